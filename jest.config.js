@@ -1,0 +1,33 @@
+const UNCOMPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'n2words',
+  'react-error-boundary',
+];
+
+const transformIgnorePatterns = [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`];
+
+/** The layers that touch the device run once on each phone's code path. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/{screens,components,context,services}/**/*.test.{ts,tsx}'],
+  transformIgnorePatterns,
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/{core,locales,documents,dev,config}/**/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
