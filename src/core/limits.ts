@@ -1,0 +1,22 @@
+const MEGABYTE = 1024 * 1024;
+
+/** What the app accepts. Each applies at entry, so that whatever it exports can be imported. */
+export const LIMITS = {
+  /** Every figure is below this. */
+  amount: 1e13,
+  comparables: 2000,
+  costLines: 200,
+  technicalDetails: 50,
+  photos: 10,
+  figureLength: 40,
+  lineLength: 200,
+  longTextLength: 10_000,
+  photoEdgePixels: 1600,
+  exportFileBytes: 1024 * MEGABYTE,
+  /** An export file up to this size imports however it was re-saved. */
+  resavedExportBytes: 25 * MEGABYTE,
+  exportLineBytes: 8 * MEGABYTE,
+  tableLines: 10_000,
+  tableBytes: 10 * MEGABYTE,
+  tableUnpackedBytes: 50 * MEGABYTE,
+} as const;

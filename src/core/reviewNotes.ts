@@ -1,0 +1,80 @@
+import { remainingLife, yearOf } from './age';
+import { appraise, type Appraisal } from './appraise';
+import type { MethodId } from './choices';
+import type { RegressionModel } from './methods/regression';
+import type { Valuation } from './valuation';
+
+interface Review {
+  valuation: Valuation;
+  appraisal: Appraisal;
+  /** The methods under review that have a value. */
+  valued: MethodId[];
+  /** The fit, when Regression is one of them. */
+  model: RegressionModel | null;
+}
+
+/** Three rows for each coefficient. */
+export const saferRowCount = (model: RegressionModel): number => 3 * (model.variables.length + 1);
+
+const isLeftOut = ({ pool, averaged }: Appraisal, method: MethodId) =>
+  pool.some((entry) => entry.method === method) && !averaged?.methods.includes(method);
+
+const CHECKS = {
+  pastUsefulLife: ({ valuation, valued }) =>
+    (remainingLife(valuation) ?? 1) <= 0 && valued.some((method) => method !== 'regression'),
+  methodsDisagree: ({ appraisal }) => appraisal.recommendation?.rule === 'medianPair',
+  manyLeftOut: ({ appraisal: { pool, recommendation } }) =>
+    pool.length >= 4 && recommendation !== null && recommendation.methods.length <= pool.length / 2,
+  marketLeftOut: ({ appraisal }) => isLeftOut(appraisal, 'regression'),
+  conditionLeftOut: ({ valuation: { asset, params }, appraisal }) =>
+    (asset.condition ?? 0) >= 4 && params.helio.formula === 'standard' && isLeftOut(appraisal, 'helio'),
+  fewComparables: ({ valuation, model }) =>
+    model !== null && valuation.comparables.length < saferRowCount(model),
+  wrongSign: ({ model }) =>
+    model !== null && model.statistics.coefficients.slice(1, 3).some((slope) => slope > 0),
+  extrapolation: ({ model }) =>
+    model !== null &&
+    model.subject.some(
+      (value, j) => value < Math.min(...model.columns[j]!) || value > Math.max(...model.columns[j]!),
+    ),
+  wideInterval: ({ model }) => {
+    if (!model) return false;
+    const { confidence80, prediction } = model.statistics;
+    return confidence80[1] - confidence80[0] > prediction / 2;
+  },
+  boughtUsed: ({ valuation: { asset }, valued }) =>
+    valued.includes('indexation') &&
+    asset.acquisitionDate !== null &&
+    typeof asset.yearMade === 'number' &&
+    yearOf(asset.acquisitionDate) - asset.yearMade >= 2,
+  roundsToZero: ({ appraisal: { averaged, calculated } }) =>
+    averaged !== null && averaged.average > 0 && calculated?.value === 0,
+} satisfies Record<string, (review: Review) => boolean>;
+
+export type ReviewNote = keyof typeof CHECKS;
+
+const ALL_NOTES = Object.keys(CHECKS) as ReviewNote[];
+
+const NOTES_OF_METHOD: Record<MethodId, ReviewNote[]> = {
+  regression: ['marketLeftOut', 'fewComparables', 'wrongSign', 'extrapolation', 'wideInterval'],
+  mex: ['pastUsefulLife'],
+  ross: ['pastUsefulLife'],
+  mars: ['pastUsefulLife'],
+  helio: ['pastUsefulLife', 'conditionLeftOut'],
+  directCost: ['pastUsefulLife'],
+  indexation: ['pastUsefulLife', 'boughtUsed'],
+};
+
+/**
+ * What an appraiser should look at before signing; notes never change a value. They cover the ticked
+ * methods or, given a method, that one alone, ticked or not.
+ */
+export function reviewNotes(valuation: Valuation, method?: MethodId): ReviewNote[] {
+  const appraisal = appraise(valuation);
+  const valued = (method ? [method] : appraisal.selected).filter(
+    (id) => appraisal.results[id].value !== null,
+  );
+  const model = valued.includes('regression') ? appraisal.regression : null;
+  const review = { valuation, appraisal, valued, model };
+  return (method ? NOTES_OF_METHOD[method] : ALL_NOTES).filter((note) => CHECKS[note](review));
+}

@@ -1,0 +1,28 @@
+import type { RoundingMode } from './choices';
+import { COEFFICIENTS } from './coefficients';
+
+const { settledDecimals, bands, unroundedStep } = COEFFICIENTS.rounding;
+
+export interface Rounded {
+  value: number;
+  step: number;
+}
+
+export const toDecimals = (value: number, decimals: number): number => Number(value.toFixed(decimals));
+
+/** Half-up on the decimal digits, where binary arithmetic would not be: 1.005 gives 1.01. */
+export function toCents(value: number): number {
+  const digits = Math.abs(value).toFixed(settledDecimals);
+  const point = digits.indexOf('.');
+  const cents = Number(digits.slice(0, point) + digits.slice(point + 1, point + 3));
+  return (Math.sign(value) * (digits.charAt(point + 3) >= '5' ? cents + 1 : cents)) / 100;
+}
+
+/** In auto mode 123,456.7 gives 123,000, with a step of 1,000. */
+export function roundAverage(average: number, mode: RoundingMode): Rounded {
+  if (mode === 'none') return { value: toCents(average), step: unroundedStep };
+  const settled = toDecimals(average, settledDecimals);
+  const { step } = bands.find((band) => settled < band.below)!;
+  // Every half step is a whole number, so the decimals cannot change the outcome.
+  return { value: Math.floor((Math.floor(settled) + step / 2) / step) * step, step };
+}

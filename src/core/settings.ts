@@ -1,0 +1,31 @@
+import type { RoundingMode } from './choices';
+
+export const LANGUAGES = ['en', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
+
+export const DECIMAL_SEPARATORS = ['.', ','] as const;
+export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
+
+export const PAPER_SIZES = ['letter', 'a4'] as const;
+export type PaperSize = (typeof PAPER_SIZES)[number];
+
+/** Who signs the report. */
+export interface Appraiser {
+  appraiserName: string;
+  appraiserTitle: string;
+  firm: string;
+  licenceNumber: string;
+}
+
+export const NO_APPRAISER: Appraiser = { appraiserName: '', appraiserTitle: '', firm: '', licenceNumber: '' };
+
+export interface Preferences extends Appraiser {
+  language: (typeof LANGUAGE_SETTINGS)[number];
+  decimalSep: DecimalSeparator;
+  paperSize: PaperSize;
+  /** For new valuations; each keeps its own from then on, as it does its rounding mode. */
+  currency: string;
+  roundingMode: RoundingMode;
+}

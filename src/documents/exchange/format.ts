@@ -1,0 +1,18 @@
+import { Refusal, type ExportFault } from '../../core/refusal';
+
+export const FORMAT_VERSION = 1;
+
+/** An export is one JSON document with a record on each line, between these three lines. */
+export const openingLine = (exportedAt: string): string =>
+  `{"formatVersion":${FORMAT_VERSION},"exportedAt":${JSON.stringify(exportedAt)},"valuations":[`;
+export const PHOTOS_LINE = '],"photos":[';
+export const CLOSING_LINE = ']}';
+
+export const notAnExport = (fault: ExportFault, place?: string, limit?: number): Refusal =>
+  new Refusal({ id: 'notAnExport', fault, place, limit });
+
+/**
+ * Told how far a long job has come, from 0 to 1, after each piece. It may pause to let the screen
+ * draw, and it cancels the job by throwing.
+ */
+export type Checkpoint = (progress: number) => void | Promise<void>;

@@ -1,0 +1,106 @@
+import { LIMITS } from '../../core/limits';
+import { Refusal } from '../../core/refusal';
+import { checkSize, type ByteSource } from '../byteSource';
+import { CLOSING_LINE, FORMAT_VERSION, notAnExport, PHOTOS_LINE } from './format';
+
+const PIECE_BYTES = 256 * 1024;
+
+/** A parsed record that has not been checked yet. */
+export interface RawRecord {
+  section: 'valuations' | 'photos';
+  index: number;
+  data: unknown;
+  progress: number;
+}
+
+function parse(text: string, fault: 'notJson' | 'cutOff' | 'rewrittenLargeFile'): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw notAnExport(fault);
+  }
+}
+
+/** Fatal, so that a file re-saved in another encoding is refused and no name is silently garbled. */
+function decoder() {
+  const utf8 = new TextDecoder('utf-8', { fatal: true });
+  return (bytes: Uint8Array, stream = false) => {
+    try {
+      return utf8.decode(bytes, { stream });
+    } catch {
+      throw notAnExport('notJson');
+    }
+  };
+}
+
+function sectionsOf(document: unknown): Record<RawRecord['section'], unknown[]> {
+  const { formatVersion, valuations, photos = [] } = (document ?? {}) as Record<string, unknown>;
+  if (Number.isInteger(formatVersion) && (formatVersion as number) > FORMAT_VERSION) {
+    throw new Refusal({ id: 'newerExport' });
+  }
+  if (formatVersion === undefined || !Array.isArray(valuations)) throw notAnExport('foreign');
+  if (formatVersion !== FORMAT_VERSION) throw notAnExport('badField', 'formatVersion');
+  if (!Array.isArray(photos)) throw notAnExport('badField', 'photos');
+  return { valuations, photos };
+}
+
+async function wholeDocument(source: ByteSource): Promise<RawRecord[]> {
+  const text = decoder()(await source.read(0, source.size)).trim();
+  if (text === '') throw notAnExport('empty');
+  const { valuations, photos } = sectionsOf(parse(text, text.startsWith('{') ? 'cutOff' : 'notJson'));
+  return [...valuations, ...photos].map((data, i, all) => {
+    const isPhoto = i >= valuations.length;
+    const index = isPhoto ? i - valuations.length : i;
+    return { section: isPhoto ? 'photos' : 'valuations', index, data, progress: (i + 1) / all.length };
+  });
+}
+
+async function* linesOf(source: ByteSource): AsyncGenerator<{ line: string; progress: number }> {
+  const decode = decoder();
+  let unfinished = '';
+  for (let offset = 0; offset < source.size; offset += PIECE_BYTES) {
+    const isLast = offset + PIECE_BYTES >= source.size;
+    const lines = decode(await source.read(offset, PIECE_BYTES), !isLast).split('\n');
+    lines[0] = unfinished + lines[0];
+    if (lines[0].length > LIMITS.exportLineBytes) throw notAnExport('rewrittenLargeFile');
+    if (!isLast) unfinished = lines.pop()!;
+    for (const line of lines) yield { line: line.trim(), progress: offset / source.size };
+  }
+}
+
+async function* lineByLine(source: ByteSource): AsyncGenerator<RawRecord> {
+  let section: 'opening' | RawRecord['section'] | 'closed' = 'opening';
+  let index = 0;
+  for await (const { line, progress } of linesOf(source)) {
+    if (line === '') continue;
+    if (section === 'closed') throw notAnExport('notJson');
+    if (section === 'opening') {
+      if (!line.endsWith('[')) throw notAnExport('rewrittenLargeFile');
+      const opening = sectionsOf(parse(line + CLOSING_LINE, 'rewrittenLargeFile'));
+      if (opening.valuations.length + opening.photos.length > 0) throw notAnExport('rewrittenLargeFile');
+      section = 'valuations';
+    } else if (line === CLOSING_LINE) {
+      section = 'closed';
+    } else if (line === PHOTOS_LINE) {
+      section = 'photos';
+      index = 0;
+    } else {
+      const data = parse(line.endsWith(',') ? line.slice(0, -1) : line, 'cutOff');
+      yield { section, index: index++, data, progress };
+    }
+  }
+  if (section !== 'closed') throw notAnExport('cutOff');
+}
+
+/**
+ * Gives a way to go through a file's records, valuations first, as often as needed. A small file is
+ * parsed whole, however it was re-saved; a large one is read a line at a time, and never held in memory.
+ */
+export async function openRecords(
+  source: ByteSource,
+): Promise<() => Iterable<RawRecord> | AsyncIterable<RawRecord>> {
+  checkSize(source, LIMITS.exportFileBytes);
+  if (source.size > LIMITS.resavedExportBytes) return () => lineByLine(source);
+  const records = await wholeDocument(source);
+  return () => records;
+}

@@ -1,0 +1,85 @@
+export const results = {
+  results: {
+    title: 'Results',
+    finalValue: 'Final value',
+    noFinalValue: 'No final value yet',
+    roundedTo: 'Rounded to the nearest {{step}}',
+    roundingStep: 'Rounding step',
+    methodValues: 'Method values',
+    tickToOverride: 'Tick to override',
+    average: 'Average {{method}}',
+    recommendedAverage: 'Recommended average',
+    recommended: 'Recommended',
+    manualAverage: 'Manual average',
+    overridden: 'Manual override: the appraiser chose which methods enter the average.',
+    useRecommendation: 'Use the recommendation',
+    rule: {
+      single: 'Only {{method}} has a value, so it is the average.',
+      agreement:
+        '{{number}} methods agree, varying by {{variation}} against a limit of {{limit}}{{leftOut}}.',
+      medianPair:
+        'No two methods agree within {{limit}}, so the two closest to the median are averaged: {{methods}}.',
+    },
+    leftOut_one: '; {{methods}} is left out',
+    leftOut_other: '; {{methods}} are left out',
+    sheetIncomplete: 'The asset sheet is not complete, so this stays a draft.',
+    openSheet: 'Open the asset sheet',
+    reportDetails: 'Report details',
+    noBasis: 'Not stated',
+    standardDisclaimer:
+      'These results are technical support. Qualified professionals must interpret them under the applicable standards.',
+    restoreDisclaimer: 'Restore the standard text',
+    disclaimerRestored: 'Standard text restored',
+    pdf: 'PDF',
+    excel: 'Excel',
+    needsFinalValue: 'There is no final value to report. {{cause}}',
+  },
+  adopted: {
+    title: 'Adopt your own value',
+    hint: 'Your figure becomes the final value as typed. The report shows it with your reason, beside the calculated value.',
+    flag: 'Adopted by the appraiser',
+    calculated: 'Calculated value',
+    moved: 'Since you adopted this figure, the calculated value has moved from {{before}} to {{now}}.',
+    keep: 'Keep my figure',
+    remove: 'Use the calculated value',
+    removed: 'Adopted value removed',
+  },
+  basis: {
+    market: 'Market value',
+    fair: 'Fair value',
+    depreciatedReplacementCost: 'Depreciated replacement cost',
+    orderlyLiquidation: 'Orderly liquidation value',
+    forcedLiquidation: 'Forced liquidation value',
+  },
+  rounding: {
+    auto: 'Automatic',
+    none: 'None',
+  },
+  note: {
+    pastUsefulLife:
+      'The asset has reached its useful life, so depreciation leaves little more than salvage. If it still works, say how long it has left.',
+    methodsDisagree:
+      'No two methods agree, so the recommendation is weak. Check their inputs, or choose which to average.',
+    manyLeftOut:
+      'The recommendation leaves out half the methods or more. A small change of age or condition could move it the wrong way.',
+    marketLeftOut: 'Regression, the only market evidence, is not in the average. Consider including it.',
+    conditionLeftOut:
+      'The asset is in bad condition, yet Helio, which weighs condition most, is not in the average. Consider including it.',
+    fewComparables: 'Only {{rows}} comparables; {{safer}} or more are safer.',
+    wrongSign: 'In these comparables, price rises with age or with usage. Look for a mistyped or unlike row.',
+    extrapolation: 'The subject lies outside the range of the comparables. Add some that are closer to it.',
+    wideInterval:
+      'The 80 % confidence interval is wider than half the value. Add comparables, or remove those that fit worst.',
+    boughtUsed:
+      'The asset was acquired two or more years after it was made. Indexation needs the price when new, not a second-hand price.',
+    roundsToZero: 'The average is above 0 but rounds to 0.',
+  },
+  remedy: {
+    remainingLife: 'Enter the remaining life',
+    applyLife: 'Update the useful life',
+    average: 'Choose what to average',
+    comparables: 'Review the comparables',
+    historicalCost: 'Check the historical cost',
+    rounding: 'Turn rounding off',
+  },
+} as const;

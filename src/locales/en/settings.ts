@@ -1,0 +1,32 @@
+export const settings = {
+  settings: {
+    title: 'Settings',
+    noName: 'Your name',
+    noNameHint: 'It goes under the signature line',
+    printed: 'Printed on reports',
+    appraiserName: 'Appraiser name',
+    appraiserTitle: 'Professional title',
+    firm: 'Firm',
+    licenceNumber: 'Licence number',
+    paperSize: 'Paper size',
+    paper: {
+      letter: 'Letter',
+      a4: 'A4',
+    },
+    languageAndNumbers: 'Language and numbers',
+    language: 'Language',
+    languages: {
+      system: 'System',
+      en: 'English',
+      es: 'Español',
+    },
+    decimalSep: 'Decimal separator',
+    newValuations: 'For new valuations',
+    newValuationsHint:
+      'Saved valuations keep their own currency and rounding. No saved value changes because Settings did.',
+    yourData: 'Your data',
+    privacy:
+      'Peritia has no account and sends nothing anywhere. Your valuations and photos stay on this device until you share them. Export them regularly: that is your backup.',
+    version: 'Peritia {{version}}',
+  },
+} as const;

@@ -1,0 +1,61 @@
+import type { common as english } from '../en/common';
+import type { Translation } from '../translation';
+
+export const common: Translation<typeof english> = {
+  action: {
+    back: 'Atrás',
+    library: 'Biblioteca',
+    save: 'Guardar',
+    next: 'Siguiente',
+    cancel: 'Cancelar',
+    close: 'Cerrar',
+    done: 'Listo',
+    add: 'Agregar',
+    addAnother: 'Agregar otro',
+    delete: 'Eliminar',
+    undo: 'Deshacer',
+    retry: 'Reintentar',
+    share: 'Compartir',
+    reset: 'Restablecer',
+  },
+  form: {
+    required: '{{label}}, obligatorio',
+    optional: 'Opcional',
+    choose: 'Elegir',
+    clear: 'Borrar: {{label}}',
+    whichReading: '¿Qué cifra quiso escribir?',
+    checkFields: 'Revise los campos marcados en rojo.',
+    rowDeleted: 'Fila eliminada',
+    rowLimit: 'El límite es de {{limit}} filas.',
+    rows_one: '{{total}} fila',
+    rows_other: '{{total}} filas',
+    page: '{{from}}–{{to}} de {{total}}',
+    firstPage: 'Primera página',
+    previousPage: 'Página anterior',
+    nextPage: 'Página siguiente',
+    lastPage: 'Última página',
+  },
+  app: {
+    name: 'Peritia',
+    loading: 'Cargando…',
+    and: 'y',
+    cannotStart: 'Peritia no pudo abrir su biblioteca',
+    crashed: 'Algo salió mal',
+    crashedHint: 'Su trabajo se conserva. Vuelva a la biblioteca y abra el avalúo de nuevo.',
+    backToLibrary: 'Volver a la biblioteca',
+  },
+  status: {
+    draft: 'Borrador',
+    complete: 'Concluido',
+  },
+  saving: {
+    saved: 'Guardado',
+    savedComplete: 'Guardado como concluido',
+    savedDraft: 'Guardado como borrador',
+    failed: 'Sus últimos cambios aún no se han guardado. {{cause}}',
+  },
+  sharing: {
+    kept: 'Aquí no es posible compartir. El archivo queda en el almacenamiento de la aplicación como {{name}}.',
+    downloading: 'Su navegador está descargando {{name}}.',
+  },
+};

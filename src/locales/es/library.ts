@@ -1,0 +1,57 @@
+import type { library as english } from '../en/library';
+import type { Translation } from '../translation';
+
+export const library: Translation<typeof english> = {
+  library: {
+    count_one: '{{total}} avalúo',
+    count_other: '{{total}} avalúos',
+    search: 'Buscar título, marca o serie',
+    clearSearch: 'Borrar la búsqueda',
+    sortBy: 'Ordenar por',
+    order: {
+      date: 'Fecha',
+      name: 'Nombre',
+    },
+    empty: 'Aún no hay avalúos',
+    emptyHint:
+      'Toque Nuevo para valuar un vehículo, una máquina o un equipo, o importe el archivo de un colega.',
+    noMatch: 'Sin coincidencias',
+    noMatchHint: 'Se busca en título, marca, modelo, serie, ubicación, solicitante y número de informe.',
+    cannotList: 'No se pudo leer la biblioteca',
+    untitled: 'Avalúo sin título',
+    noValue: 'Aún sin valor',
+    new: 'Nuevo',
+    open: 'Abrir',
+    import: 'Importar',
+    export: 'Exportar',
+    exportAll: 'Exportar todo',
+    select: 'Elegir para exportar',
+    selected_one: '{{total}} elegido',
+    selected_other: '{{total}} elegidos',
+    duplicate: 'Duplicar',
+    duplicated: 'Duplicado como borrador con fecha de hoy',
+    menu: 'Opciones de exportación',
+    actionsFor: 'Acciones para {{title}}',
+    deleteTitle: '¿Eliminar este avalúo?',
+    deleteWarning: 'Se eliminará «{{title}}» con sus fotos. No se puede deshacer.',
+    deleted: 'Avalúo eliminado',
+  },
+  transfer: {
+    importing: 'Importando…',
+    exporting: 'Exportando…',
+    importFailed: 'No se importó nada',
+    exportFailed: 'La exportación falló',
+    cancelled: 'Cancelado. No se modificó nada.',
+    imported_one: '{{total}} avalúo importado.',
+    imported_other: '{{total}} avalúos importados.',
+    copies_one: '{{total}} ya existía y se agregó como copia.',
+    copies_other: '{{total}} ya existían y se agregaron como copias.',
+    copySuffix: ' (importado)',
+    photosLeftOut_one: 'Se omitió {{count}} foto porque falta su archivo.',
+    photosLeftOut_other: 'Se omitieron {{count}} fotos porque faltan sus archivos.',
+    part: 'parte {{number}}',
+    partsTitle: 'Comparta cada parte',
+    partsHint:
+      'La exportación no cabe en un solo archivo. Conserve todas las partes: cada una se importa por separado.',
+  },
+};

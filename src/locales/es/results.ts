@@ -1,0 +1,89 @@
+import type { results as english } from '../en/results';
+import type { Translation } from '../translation';
+
+export const results: Translation<typeof english> = {
+  results: {
+    title: 'Resultados',
+    finalValue: 'Valor concluido',
+    noFinalValue: 'Aún no hay valor concluido',
+    roundedTo: 'Redondeado al múltiplo de {{step}}',
+    roundingStep: 'Múltiplo de redondeo',
+    methodValues: 'Valores por método',
+    tickToOverride: 'Marque para cambiar',
+    average: 'Promediar {{method}}',
+    recommendedAverage: 'Promedio recomendado',
+    recommended: 'Recomendado',
+    manualAverage: 'Promedio manual',
+    overridden: 'Selección manual: el perito eligió qué métodos entran en el promedio.',
+    useRecommendation: 'Usar la recomendación',
+    rule: {
+      single: 'Solo {{method}} tiene valor, por lo que es el promedio.',
+      agreement:
+        '{{number}} métodos concuerdan, con una variación de {{variation}} frente a un límite de {{limit}}{{leftOut}}.',
+      medianPair:
+        'Ningún par de métodos concuerda dentro de {{limit}}, por lo que se promedian los dos más cercanos a la mediana: {{methods}}.',
+    },
+    leftOut_one: '; se excluye {{methods}}',
+    leftOut_other: '; se excluyen {{methods}}',
+    sheetIncomplete: 'La ficha técnica no está completa, por lo que sigue como borrador.',
+    openSheet: 'Abrir la ficha técnica',
+    reportDetails: 'Datos del informe',
+    noBasis: 'Sin indicar',
+    standardDisclaimer:
+      'Estos resultados son un apoyo técnico. Deben ser interpretados por profesionales calificados conforme a las normas aplicables.',
+    restoreDisclaimer: 'Restaurar el texto estándar',
+    disclaimerRestored: 'Se restauró el texto estándar',
+    pdf: 'PDF',
+    excel: 'Excel',
+    needsFinalValue: 'No hay valor concluido para el informe. {{cause}}',
+  },
+  adopted: {
+    title: 'Adoptar un valor propio',
+    hint: 'Su cifra será el valor concluido tal como la escriba. El informe la muestra con su motivo, junto al valor calculado.',
+    flag: 'Adoptado por el perito',
+    calculated: 'Valor calculado',
+    moved: 'Desde que adoptó esta cifra, el valor calculado pasó de {{before}} a {{now}}.',
+    keep: 'Mantener mi cifra',
+    remove: 'Usar el valor calculado',
+    removed: 'Se quitó el valor adoptado',
+  },
+  basis: {
+    market: 'Valor de mercado',
+    fair: 'Valor razonable',
+    depreciatedReplacementCost: 'Valor neto de reposición',
+    orderlyLiquidation: 'Valor de liquidación ordenada',
+    forcedLiquidation: 'Valor de liquidación forzosa',
+  },
+  rounding: {
+    auto: 'Automático',
+    none: 'Ninguno',
+  },
+  note: {
+    pastUsefulLife:
+      'El bien alcanzó su vida útil, por lo que la depreciación deja poco más que el valor residual. Si aún funciona, indique cuánta vida le queda.',
+    methodsDisagree:
+      'Ningún par de métodos concuerda, por lo que la recomendación es débil. Revise sus datos o elija cuáles promediar.',
+    manyLeftOut:
+      'La recomendación excluye la mitad de los métodos o más. Un pequeño cambio de edad o de estado podría moverla en sentido contrario.',
+    marketLeftOut: 'La regresión, única evidencia de mercado, no está en el promedio. Considere incluirla.',
+    conditionLeftOut:
+      'El bien está en mal estado, pero Helio, que más pondera el estado, no está en el promedio. Considere incluirlo.',
+    fewComparables: 'Solo hay {{rows}} comparables; es más seguro usar {{safer}} o más.',
+    wrongSign:
+      'En estos comparables, el precio sube con la edad o con el uso. Busque una fila mal escrita o poco comparable.',
+    extrapolation: 'El bien valuado queda fuera del rango de los comparables. Agregue algunos más parecidos.',
+    wideInterval:
+      'El intervalo de confianza del 80 % es más amplio que la mitad del valor. Agregue comparables o quite los de peor ajuste.',
+    boughtUsed:
+      'El bien se adquirió dos o más años después de su fabricación. La indexación requiere el precio de nuevo, no el de segunda mano.',
+    roundsToZero: 'El promedio es mayor que 0, pero se redondea a 0.',
+  },
+  remedy: {
+    remainingLife: 'Indicar la vida útil remanente',
+    applyLife: 'Actualizar la vida útil',
+    average: 'Elegir qué promediar',
+    comparables: 'Revisar los comparables',
+    historicalCost: 'Revisar el costo histórico',
+    rounding: 'Desactivar el redondeo',
+  },
+};

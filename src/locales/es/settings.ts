@@ -1,0 +1,35 @@
+import type { settings as english } from '../en/settings';
+import type { Translation } from '../translation';
+
+export const settings: Translation<typeof english> = {
+  settings: {
+    title: 'Configuración',
+    noName: 'Su nombre',
+    noNameHint: 'Aparece bajo la línea de firma',
+    printed: 'Se imprime en los informes',
+    appraiserName: 'Nombre del perito valuador',
+    appraiserTitle: 'Título profesional',
+    firm: 'Empresa',
+    licenceNumber: 'Registro profesional',
+    paperSize: 'Tamaño de papel',
+    paper: {
+      letter: 'Carta',
+      a4: 'A4',
+    },
+    languageAndNumbers: 'Idioma y números',
+    language: 'Idioma',
+    languages: {
+      system: 'Sistema',
+      en: 'English',
+      es: 'Español',
+    },
+    decimalSep: 'Separador decimal',
+    newValuations: 'Para avalúos nuevos',
+    newValuationsHint:
+      'Los avalúos guardados conservan su moneda y su redondeo. Ningún valor guardado cambia al modificar la configuración.',
+    yourData: 'Sus datos',
+    privacy:
+      'Peritia no usa cuentas ni envía nada. Sus avalúos y fotos permanecen en este dispositivo hasta que usted los comparte. Expórtelos con regularidad: ese es su respaldo.',
+    version: 'Peritia {{version}}',
+  },
+};

@@ -1,0 +1,43 @@
+import { createInstance, type TFunction } from 'i18next';
+import type { DecimalSeparator, Language } from '../core/settings';
+import { datePrinter } from './dates';
+import { en } from './en';
+import { es } from './es';
+import { numberPrinter, type NumberPrinter } from './printNumber';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    enableSelector: false;
+    resources: { translation: typeof en };
+  }
+}
+
+/** Words, numbers and dates as one user reads them. */
+export interface Locale {
+  language: Language;
+  decimalSep: DecimalSeparator;
+  t: TFunction;
+  print: NumberPrinter;
+  shortDate: (day: string) => string;
+  longDate: (day: string) => string;
+}
+
+const translations = createInstance();
+
+void translations.init({
+  resources: { en: { translation: en }, es: { translation: es } },
+  lng: 'en',
+  fallbackLng: false,
+  initAsync: false,
+  // Each output escapes for itself: the report for HTML, and screens and cells not at all.
+  interpolation: { escapeValue: false },
+});
+
+export const localeFor = (language: Language, decimalSep: DecimalSeparator): Locale => ({
+  language,
+  decimalSep,
+  t: translations.getFixedT(language),
+  print: numberPrinter(decimalSep),
+  shortDate: datePrinter(language, 'short'),
+  longDate: datePrinter(language, 'long'),
+});

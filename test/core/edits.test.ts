@@ -1,0 +1,78 @@
+import { withAsset, withAveraged, withRemainingLife, withSelected } from '../../src/core/edits';
+import { blankValuation, canComplete, duplicateOf } from '../../src/core/lifecycle';
+import { pickup, pickupWith } from '../support/cases';
+
+const NOW = { instant: '2027-03-01T10:00:00.000Z', today: '2027-03-01' };
+const blank = blankValuation('id', NOW, { currency: 'USD', roundingMode: 'auto' });
+
+test('the title follows brand, model and year until the user writes one', () => {
+  const named = withAsset(withAsset(blank, { brand: 'Toyota ', model: 'Hilux' }), { yearMade: 2019 });
+  expect(named.title).toBe('Toyota Hilux 2019');
+  expect(withAsset({ ...named, title: 'Unit 4' }, { yearMade: 2020 }).title).toBe('Unit 4');
+});
+
+test('a generated title is shortened to fit, between whole characters', () => {
+  expect(withAsset(blank, { brand: 'x'.repeat(198), model: '🚜🚜' }).title).toBe(`${'x'.repeat(198)} `);
+});
+
+test('the usage unit follows the type, but never under a usage already entered', () => {
+  expect(withAsset(blank, { type: 'machine' }).asset.usageUnit).toBe('hours');
+  expect(withAsset(pickup, { type: 'machine' }).asset.usageUnit).toBe('km');
+});
+
+test('an override starts from the recommendation, and unticking a method takes it out', () => {
+  const overridden = withAveraged(pickup, 'regression', false);
+  expect(overridden.override).toEqual(['mex', 'ross', 'helio', 'directCost', 'indexation']);
+  expect(withSelected(overridden, ['mex', 'ross'], false).override).toEqual([
+    'helio',
+    'directCost',
+    'indexation',
+  ]);
+});
+
+test('a remaining life is added to the age', () => {
+  expect(withRemainingLife(pickupWith({ effectiveAgeYears: 20.1 }), 4.2).asset.usefulLifeYears).toBe(24.3);
+});
+
+test('completing needs a valid asset sheet and a final value', () => {
+  const changes = [
+    {},
+    { title: ' ' },
+    { currency: 'MX' },
+    { asset: { condition: null } },
+    { asset: { usageValue: -1 } },
+    { selectedMethods: [] },
+  ];
+  expect(changes.map((change) => canComplete(pickupWith(change)))).toEqual([
+    true,
+    false,
+    false,
+    false,
+    false,
+    false,
+  ]);
+});
+
+test('a duplicate is a draft dated today, without the original’s judgements', () => {
+  let count = 0;
+  const original = pickupWith({
+    override: ['ross'],
+    adopted: { value: 1, reason: 'why', calculatedValue: 2 },
+    effectiveAgeYears: 3,
+    reportNumber: 'A-1',
+    client: 'Banco',
+    params: { regression: { subjectAgeYears: 4, subjectUsage: 5 } },
+  });
+  const copy = duplicateOf(original, () => `new-${count++}`, NOW);
+  expect(copy).toMatchObject({
+    status: 'draft',
+    valuationDate: NOW.today,
+    override: null,
+    adopted: null,
+    effectiveAgeYears: null,
+    reportNumber: '',
+    client: 'Banco',
+    params: { regression: { subjectAgeYears: null, subjectUsage: 5 } },
+  });
+  expect([copy, ...copy.comparables, ...copy.costLines].every(({ id }) => id.startsWith('new-'))).toBe(true);
+});

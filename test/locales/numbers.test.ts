@@ -1,0 +1,110 @@
+import fc from 'fast-check';
+import { numberPrinter } from '../../src/locales/printNumber';
+import { readFigure, readingsOf, readNumber } from '../../src/locales/readNumber';
+import { amountInWords } from '../../src/locales/words';
+import { SEEDED } from '../support/arbitraries';
+import { english, readCase, spanish } from '../support/cases';
+
+const either = (value, options) => (value === 'any' ? options : [value]);
+
+test.each([
+  ...readCase('typed-numbers.json'),
+  ...Object.entries({
+    'MXN $620,000.50': 620000.5,
+    '1500 eur': 1500,
+    'R$ 1.234,5': 1234.5,
+    'S/.80': 80,
+    'Q.500': 500,
+    '$.50': 0.5,
+    '-$5': -5,
+    '−7': -7,
+    '59’043': 59043,
+    '45 mil': 'invalid',
+    '15k$': 'invalid',
+    '1,234.567.8': 'invalid',
+    $: 'invalid',
+    '.': 'invalid',
+  }).map(([text, reads]) => ({ text, reads, field: 'any', decimalSep: 'any' })),
+])('"$text" reads as $reads', ({ text, field, decimalSep, reads, choices }) => {
+  for (const kind of either(field, ['amount', 'other'])) {
+    for (const separator of either(decimalSep, ['.', ','])) {
+      const reading = readNumber(text, kind, separator);
+      expect([reading.value ?? reading.status, reading.choices]).toEqual([reads, choices]);
+    }
+  }
+});
+
+test('a printed number reads back as itself, focused or not', () => {
+  const value = fc.oneof(
+    fc.double({ min: -9e12, max: 9e12, noNaN: true }),
+    fc.integer().map((whole) => whole / 1000),
+    fc.integer({ min: -2000, max: 2000 }),
+  );
+  fc.assert(
+    fc.property(
+      value,
+      fc.constantFrom('amount', 'other'),
+      fc.constantFrom('.', ','),
+      (number, kind, separator) => {
+        const print = numberPrinter(separator);
+        for (const text of [print.asRead(number, kind), print.editable(number, kind)]) {
+          expect(readNumber(text, kind, separator).value).toBe(number || 0);
+        }
+      },
+    ),
+    { ...SEEDED, numRuns: 2000 },
+  );
+});
+
+test('only amounts are grouped, and three decimals gain a zero', () => {
+  const { asRead, editable, cents, money } = spanish.print;
+  expect([
+    asRead(2019),
+    asRead(620000, 'amount'),
+    editable(620000, 'amount'),
+    asRead(1.234, 'amount'),
+  ]).toEqual(['2019', '620.000', '620000', '1,2340']);
+  expect([cents(1844762.535), cents(-0.001), money(1500.5), money(-123456)]).toEqual([
+    '1.844.762,54',
+    '0,00',
+    '1.500,50',
+    '-123.456',
+  ]);
+});
+
+test('a salvage between 0 and 1 is asked about', () => {
+  const figure = readFigure('0,07', 'salvagePercent', '.');
+  expect([figure, readingsOf(figure, 'salvagePercent')]).toEqual([{ typed: '0,07' }, [0.07, 7]]);
+});
+
+test('an amount past the limit is kept as typed, with no reading to choose', () => {
+  const figure = readFigure('10000000000000', 'price', '.');
+  expect([figure, readingsOf(figure, 'price')]).toEqual([{ typed: '10000000000000' }, []]);
+});
+
+test.each([
+  [0, 'Cero'],
+  [100, 'Cien'],
+  [21000, 'Veintiún mil'],
+  [131021, 'Ciento treinta y un mil veintiuno'],
+  [980000, 'Novecientos ochenta mil'],
+  [1000000, 'Un millón'],
+  [1050000, 'Un millón cincuenta mil'],
+  [21000000, 'Veintiún millones'],
+  [1e9, 'Mil millones'],
+  [2345680000, 'Dos mil trescientos cuarenta y cinco millones seiscientos ochenta mil'],
+  [1001e9, 'Un billón mil millones'],
+])('%d in Spanish is "%s"', (amount, words) => {
+  expect(amountInWords(amount, 'COP', 'es')).toBe(`${words} 00/100 COP`);
+});
+
+test('words in English carry the cents', () => {
+  expect(amountInWords(41819.81, 'USD', 'en')).toBe('Forty-one thousand eight hundred nineteen 81/100 USD');
+});
+
+test('dates follow the language and no time zone', () => {
+  expect([english.shortDate('2026-01-01'), spanish.longDate('2026-12-31')]).toEqual([
+    '1 Jan 2026',
+    '31 de diciembre de 2026',
+  ]);
+});
