@@ -1,0 +1,62 @@
+import { appraise } from '../../core/appraise';
+import { sum } from '../../core/statistics/summary';
+import { calculatedText, finalValueText, type Fact } from '../../locales/describeOutcome';
+import { describeReason } from '../../locales/describeReason';
+import { titleOf } from '../../locales/names';
+import { amountInWords } from '../../locales/words';
+import { appraiserFacts, engagementFacts, shown, stated, type DocumentSubject } from '../facts';
+import { factTable, html, jpegImage, type Markup } from './html';
+
+const LONG_TITLE = 70;
+const CHARACTERS_PER_LINE = 60;
+/** In points: what the photo and the facts share on a Letter page, and the photo's least and most of it. */
+const ROOM = { shared: 440, line: 13.5, row: 7, leastPhoto: 70, mostPhoto: 280 };
+
+/** The photo gives way to the facts, so that page one stays one page. */
+const roomLeftBy = (facts: Fact[]) =>
+  ROOM.shared -
+  sum(facts.map(({ text }) => ROOM.row + ROOM.line * Math.ceil(text.length / CHARACTERS_PER_LINE)));
+
+function conclusion({ valuation, locale }: DocumentSubject): Markup {
+  const { t } = locale;
+  const { finalValue, calculated, reason } = appraise(valuation);
+  if (reason) return html`<b>${t('results.noFinalValue')}</b><div>${describeReason(reason, locale)}</div>`;
+  const adoption = `${t('adopted.flag')} · ${t('adopted.calculated')}: ${calculatedText(calculated!, valuation.currency, locale)}`;
+  return html`<b>${t('results.finalValue')}</b>
+    <div class="amount">${finalValueText(valuation, locale)}</div>
+    <div>${amountInWords(finalValue!, valuation.currency, locale.language)}</div>
+    ${valuation.adopted && html`<p><b>${adoption}</b></p>`}`;
+}
+
+/** Page one, which stands alone. */
+export function cover(subject: DocumentSubject, leadPhoto: string | undefined): Markup {
+  const { valuation, locale } = subject;
+  const { t } = locale;
+  const { asset } = valuation;
+  const title = titleOf(valuation, locale);
+  const description = [t(`assetType.${asset.type}`), asset.brand, asset.model, shown(asset.yearMade, String)];
+  const facts = [
+    ...stated([
+      [t('report.asset'), description.filter((part) => part.trim()).join(' · ')],
+      [t('field.serial'), asset.serial],
+      [t('field.location'), asset.location],
+    ]),
+    ...engagementFacts(subject),
+    { label: t('field.valuationDate'), text: locale.longDate(valuation.valuationDate) },
+  ];
+  const signer = appraiserFacts(subject);
+  const room = roomLeftBy([...facts, ...signer]);
+  const photoHeight = Math.min(Math.max(room, ROOM.leastPhoto), ROOM.mostPhoto);
+
+  return html`<header class="cover ${room < ROOM.leastPhoto && 'crowded'}">
+    <div class="masthead">
+      <span>${t('report.title')}</span>
+      ${valuation.status === 'draft' && html`<span class="marked">${t('status.draft')}</span>`}
+    </div>
+    <h1 class="typed ${title.length > LONG_TITLE && 'long'}">${title}</h1>
+    ${leadPhoto && html`<div class="lead" style="--room: ${photoHeight}pt">${jpegImage(leadPhoto, title)}</div>`}
+    <div class="conclusion">${conclusion(subject)}</div>
+    ${factTable(facts)} ${factTable(signer)}
+    <p class="colophon quiet">${t('report.madeWith')}</p>
+  </header>`;
+}

@@ -1,0 +1,82 @@
+import { appraise } from '../../core/appraise';
+import { FIGURE_RULES } from '../../core/figures';
+import { subjectFigure, variablesOf } from '../../core/methods/regression';
+import { worstFitting } from '../../core/statistics/inference';
+import { describeCoefficients, describeFit, type Fact } from '../../locales/describeOutcome';
+import { variableName } from '../../locales/names';
+import { DASH } from '../../locales/printNumber';
+import { shown, stated, type DocumentSubject } from '../facts';
+import {
+  dataTable,
+  factStrip,
+  figureColumn,
+  html,
+  INDEX_COLUMN,
+  textColumn,
+  type Content,
+  type Markup,
+} from './html';
+
+export function subjectFacts({ valuation, locale }: DocumentSubject): Fact[] {
+  return stated(
+    variablesOf(valuation).map((variable) => {
+      const value = subjectFigure(valuation, variable);
+      return [
+        `${locale.t('regression.subject')}: ${variableName(variable, valuation, locale)}`,
+        typeof value === 'number' && locale.print.asRead(value, FIGURE_RULES[variable].kind),
+      ];
+    }),
+  );
+}
+
+export function comparablesTables({ valuation, locale }: DocumentSubject): Markup[] {
+  const { t, print } = locale;
+  const { comparables, currency } = valuation;
+  const statistics = appraise(valuation).regression?.statistics;
+  const worst = statistics && worstFitting(statistics);
+  const variables = variablesOf(valuation);
+  const isDescribed = comparables.some(({ description }) => description.trim());
+
+  const columns = [
+    INDEX_COLUMN,
+    ...(isDescribed ? [textColumn(t('field.description'))] : []),
+    figureColumn(`${t('field.price')} (${currency})`),
+    ...variables.map((variable) => figureColumn(variableName(variable, valuation, locale))),
+    ...(statistics ? [figureColumn(t('regression.residual'))] : []),
+  ];
+  const rows = comparables.map((row, i) => [
+    i + 1,
+    ...(isDescribed ? [row.description] : []),
+    shown(row.price, print.money) || DASH,
+    ...variables.map(
+      (name) => shown(row[name], (value) => print.asRead(value, FIGURE_RULES[name].kind)) || DASH,
+    ),
+    ...(statistics
+      ? [html`<span class="${worst?.has(i) && 'marked'}">${print.cents(statistics.residuals[i]!)}</span>`]
+      : []),
+  ]);
+  return dataTable(columns, rows);
+}
+
+export function fitTables({ valuation, locale }: DocumentSubject): Content {
+  const { t } = locale;
+  const { regression } = appraise(valuation);
+  if (!regression) return null;
+  const columns = [
+    textColumn(t('regression.term')),
+    figureColumn(t('regression.coefficient')),
+    figureColumn(t('regression.standardError')),
+    figureColumn(t('regression.p')),
+  ];
+  const rows = describeCoefficients(regression, valuation, locale).map((row) => [
+    row.label,
+    row.coefficient,
+    row.standardError,
+    row.p,
+  ]);
+  return [
+    html`<p class="quiet">${t('regression.residualHint')}</p>`,
+    dataTable(columns, rows),
+    factStrip(Object.values(describeFit(regression, locale))),
+  ];
+}

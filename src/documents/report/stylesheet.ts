@@ -1,0 +1,70 @@
+import { PALETTE } from '../../constants/tokens';
+import type { PaperSize } from '../../core/settings';
+import { Markup } from './html';
+import { PAGE_MARGIN, PAPER } from './paper';
+
+const { text, subtitle, green, greenTint, amber, amberTint, tonal, rule, barLine, surface } = PALETTE;
+const FONT = `-apple-system, Roboto, "Segoe UI", Helvetica, Arial, sans-serif`;
+
+export const stylesheet = (paper: PaperSize): Markup =>
+  new Markup(`
+@page {
+  size: ${paper}; margin: ${PAGE_MARGIN}pt;
+  @bottom-left { content: "Peritia"; font: 8pt ${FONT}; color: ${subtitle}; }
+  @bottom-right { content: counter(page) " / " counter(pages); font: 8pt ${FONT}; color: ${subtitle}; }
+}
+* { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+html { background: ${surface}; -webkit-text-size-adjust: 100%; }
+body { font: 9.5pt/1.4 ${FONT}; color: ${text}; font-variant-numeric: tabular-nums; font-variant-ligatures: none; }
+h1 { font-size: 23pt; line-height: 1.15; }
+h1.long { font-size: 14pt; }
+h2 { font-size: 13.5pt; margin: 22pt 0 7pt; padding-bottom: 3pt; border-bottom: 1pt solid ${text}; }
+h3 { font-size: 11pt; margin: 14pt 0 4pt; }
+h2, h3 { break-after: avoid; }
+p { margin-top: 5pt; orphans: 3; widows: 3; }
+table { width: 100%; border-collapse: collapse; }
+th, td { padding: 3.2pt 6pt; text-align: left; vertical-align: top; border-bottom: 0.75pt solid ${barLine}; }
+tr, figure, .data, .strip, .whole { break-inside: avoid; }
+.typed { white-space: pre-wrap; overflow-wrap: anywhere; }
+.quiet, dt, figcaption, .facts th { color: ${subtitle}; font-weight: 400; }
+.amount { color: ${green}; font-weight: 700; }
+.facts th { width: 30%; }
+.data { margin-top: 7pt; }
+.data th { background: ${tonal}; font-size: 8.5pt; vertical-align: bottom; white-space: pre-wrap; overflow-wrap: anywhere; }
+.figure { text-align: right; }
+td.figure { white-space: nowrap; }
+.step { width: 26%; }
+.index { width: 30pt; color: ${subtitle}; }
+.strip { display: flex; flex-wrap: wrap; gap: 4pt 20pt; margin: 7pt 6pt; }
+.strip dt { font-size: 8pt; }
+.strip dd { font-weight: 600; }
+.flag { margin-top: 7pt; padding: 6pt 9pt; background: ${amberTint}; border-left: 2.5pt solid ${amber}; }
+.marked { color: ${amber}; font-weight: 700; }
+.total { margin-top: 7pt; border-top: 1.5pt solid ${green}; }
+.total th { font-weight: 400; }
+.total tr:last-child > * { font-size: 13pt; font-weight: 700; border: 0; }
+.cover { break-after: page; }
+.cover + section h2 { margin-top: 0; }
+.masthead { display: flex; justify-content: space-between; gap: 12pt; margin-bottom: 14pt; padding-bottom: 6pt;
+  border-bottom: 2pt solid ${text}; font-size: 11pt; font-weight: 700; letter-spacing: 0.05em; text-transform: uppercase; }
+.lead { margin-top: 12pt; text-align: center; }
+.lead img { max-width: 100%; max-height: var(--room); border-radius: 4pt; vertical-align: top; }
+.conclusion { margin: 14pt 0; padding: 12pt 16pt; background: ${greenTint}; border-bottom: 2pt solid ${green}; text-align: center; }
+.conclusion .amount { font-size: 26pt; line-height: 1.25; }
+.cover .facts + .facts { margin-top: 10pt; }
+.crowded .facts { font-size: 8pt; }
+.photos { display: flex; gap: 14pt; margin-top: 10pt; }
+.photos figure { width: calc(50% - 7pt); text-align: center; }
+.photos img { max-width: 100%; max-height: 172pt; border-radius: 3pt; }
+.signature { width: 250pt; max-width: 100%; margin-top: 58pt; padding-top: 4pt; border-top: 0.75pt solid ${text}; }
+.lookup { table-layout: fixed; margin-bottom: 4pt; }
+.lookup caption { padding: 5pt 6pt 2pt; text-align: left; color: ${subtitle}; }
+.lookup th { background: ${tonal}; font-size: 8.5pt; font-weight: 400; }
+.colophon { margin-top: 12pt; font-size: 8pt; }
+@media screen {
+  body { max-width: ${PAPER[paper].width}pt; margin: auto; padding: min(${PAGE_MARGIN}pt, 4vw); }
+  section { overflow-x: auto; }
+  .cover { margin-bottom: 22pt; padding-bottom: 22pt; border-bottom: 0.75pt solid ${rule}; }
+  .conclusion .amount { font-size: min(26pt, 7.5vw); }
+}
+`);

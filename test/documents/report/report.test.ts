@@ -1,0 +1,88 @@
+import fc from 'fast-check';
+import { NO_APPRAISER } from '../../../src/core/settings';
+import { buildReport } from '../../../src/documents/report/buildReport';
+import { anyDraft, jpegLike, SEEDED, withTextEverywhere } from '../../support/arbitraries';
+import { comparablesOf, english, pickup, pickupWith, spanish } from '../../support/cases';
+
+const reportOf = (valuation, job = {}) =>
+  buildReport({
+    valuation,
+    locale: english,
+    appraiser: NO_APPRAISER,
+    paperSize: 'letter',
+    photos: new Map(),
+    ...job,
+  });
+const textOf = (...job) =>
+  reportOf(...job)
+    .replace(/<style>[^]*<\/style>|<[^>]*>/g, ' ')
+    .replace(/\s+/g, ' ');
+
+test('page one has the value in figures and words, and the sections are numbered without gaps', () => {
+  const text = textOf(pickup);
+  expect(text).toContain('Final value MXN 395,000 Three hundred ninety-five thousand 00/100 MXN');
+  expect(text.match(/ \d\. [A-Z]\w+/g)).toEqual([' 1. Technical', ' 2. Methods', ' 3. Inputs', ' 4. Terms']);
+  expect(text).toContain('Good (c = 4)');
+  expect(text).not.toMatch(/Client|Owner|Licence|Assumptions|Draft|safer/);
+});
+
+test('it follows the language and the decimal separator', () => {
+  const text = textOf({ ...pickup, disclaimer: null }, { locale: spanish });
+  expect(text).toContain('Valor concluido MXN 395.000 Trescientos noventa y cinco mil 00/100 MXN');
+  expect(text).toMatch(/Promedio recomendado 395\.281,94 .*R² 0,9989 .*apoyo técnico/);
+});
+
+test('an unticked method appears nowhere, unless another depreciates by it', () => {
+  const text = textOf(pickupWith({ selectedMethods: ['mex', 'directCost'] }));
+  expect(text).not.toMatch(/Mars|Ross|Regression|Indexation|Exponent/);
+  expect(text.slice(text.indexOf('Appendix'))).toMatch(/Mex .* Helio /);
+});
+
+test('an override, an adopted value, an effective age and a draft are each flagged', () => {
+  const adopted = { value: 410000, reason: 'A firm offer', calculatedValue: null };
+  const text = textOf(pickupWith({ status: 'draft', override: ['ross'], effectiveAgeYears: 7.5, adopted }));
+  expect(text).toMatch(/Draft .*MXN 410,000 .*Adopted by the appraiser · Calculated value: MXN 411,000/);
+  expect(text).toMatch(/Manual override: .*Reason: A firm offer .*Effective age \(e\) 7\.5 years/);
+});
+
+test('a published formula goes by its full name, with its own constants', () => {
+  const text = textOf(
+    pickupWith({
+      selectedMethods: ['helio'],
+      params: { helio: { formula: 'published', maintenance: 10, workload: 15 } },
+    }),
+  );
+  expect(text).toMatch(/3\.1 Hélio de Caires .*Heavy \(τ = 15\).*Appendix.*1\.347961431/);
+});
+
+test('long tables come in parts of 24 rows, each with its header', () => {
+  const comparables = comparablesOf(
+    Array.from({ length: 60 }, (_, i) => [500000 - i * 999, i % 9, i * 3000]),
+  );
+  expect(textOf({ ...pickup, comparables }).match(/Price \(MXN\)/g)).toHaveLength(3);
+});
+
+test('photos come in order, and a missing one is said to be left out', () => {
+  const photos = ['a', 'b', 'c'].map((id) => ({ id, caption: `View ${id}` }));
+  const job = { photos: new Map(['c', 'b'].map((id) => [id, jpegLike(id)])) };
+  expect(reportOf({ ...pickup, photos }, job).match(/(?<=base64,)[^"]+/g)).toEqual(
+    ['b', 'b', 'c'].map((id) => jpegLike(id)),
+  );
+  expect(textOf({ ...pickup, photos }, job)).toContain('Photo 1 View b Photo 2 View c 1 photo was left out');
+});
+
+test('users’ text stays text, and the page can load and run nothing', () => {
+  const report = reportOf(withTextEverywhere(pickup, '"><script>alert(1)</script>'));
+  expect(report).not.toContain('<script');
+  expect(report).toContain(`content="default-src 'none'; style-src 'unsafe-inline'; img-src data:"`);
+});
+
+test('any draft makes a report without a hole in it', () => {
+  fc.assert(
+    fc.property(
+      anyDraft,
+      (draft) => void expect(textOf(draft)).not.toMatch(/undefined|NaN|Infinity|\bnull\b|\[object/),
+    ),
+    { ...SEEDED, numRuns: 60 },
+  );
+});
