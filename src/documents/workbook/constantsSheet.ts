@@ -1,0 +1,34 @@
+import { constantsInUse, type ConstantId } from '../constantsInUse';
+import type { DocumentSubject } from '../facts';
+import { Grid, inputCell, spanningCell, textCell, type GridCell } from './grid';
+
+/** The name that formulas know a constant by. A table's name covers its keys and its values. */
+export type ConstantNames = Record<ConstantId, string>;
+
+const formatOf = (value: number) => (Number.isInteger(value) ? 'grouped' : 'figure');
+
+export function constantsSheet({ valuation, locale }: DocumentSubject) {
+  const grid = new Grid(locale.t('constants.title'), [38, 16, 18]);
+  const names = {} as ConstantNames;
+  grid.add(spanningCell(grid.title, 'title'));
+
+  for (const { title, scalars, tables } of constantsInUse(valuation, locale)) {
+    grid.add();
+    grid.add(spanningCell(title, 'header'));
+    for (const { id, label, value } of scalars) {
+      names[id] = grid.name(
+        label,
+        `C${grid.add(textCell(label), textCell(''), inputCell(value, formatOf(value)))}`,
+      );
+    }
+    for (const { id, label, rows } of tables) {
+      const first = grid.add(spanningCell(label, 'section')) + 1;
+      for (const { label: rowLabel, key, value } of rows) {
+        const keyCell: GridCell = { value: key, format: formatOf(key), look: 'quiet' };
+        grid.add(textCell(rowLabel), keyCell, inputCell(value, formatOf(value)));
+      }
+      names[id] = grid.name(label, `B${first}:C${grid.next - 1}`);
+    }
+  }
+  return { grid, names };
+}

@@ -1,0 +1,120 @@
+import { sum } from '../../core/statistics/summary';
+import { fold } from '../../core/text';
+import type { Figure } from '../../core/valuation';
+import { DASH } from '../../locales/printNumber';
+import { fontSizeOf, type CellFormat, type CellLook } from './styles';
+
+export interface GridCell {
+  /** Stored beside a formula too, since previews on phones calculate nothing. */
+  value: number | string | null;
+  formula?: string;
+  format: CellFormat;
+  look: CellLook;
+  /** For text that runs on to the sheet's last column: how many rows it covers. */
+  rowsSpanned?: number;
+}
+
+export const textCell = (value: string, look: CellLook = 'plain'): GridCell => ({
+  value,
+  format: 'text',
+  look,
+});
+
+export const spanningCell = (value: string, look?: CellLook): GridCell => ({
+  ...textCell(value, look),
+  rowsSpanned: 1,
+});
+
+/** The first heading is over labels, and the rest over figures. */
+export const headerCells = (headings: string[]): GridCell[] =>
+  headings.map((value, j) => ({ value, format: j === 0 ? 'text' : 'figure', look: 'header' }));
+
+export function inputCell(figure: Figure, format: CellFormat = 'figure'): GridCell {
+  const value = typeof figure === 'object' && figure ? figure.typed : figure;
+  return {
+    value,
+    format: format === 'grouped' && !Number.isInteger(value) ? 'money' : format,
+    look: 'input',
+  };
+}
+
+/** A formula with the figure that the app found for it. Where the app has none, the formula gives a dash. */
+export const formulaCell = (
+  formula: string,
+  found: unknown,
+  format: CellFormat = 'figure',
+  look: CellLook = 'plain',
+): GridCell => ({ formula, value: typeof found === 'number' ? found : DASH, format, look });
+
+/** No sheet here is wider than 26 columns. */
+export const columnLetter = (index: number): string => String.fromCharCode(65 + index);
+
+const LEAST_ROW_HEIGHT = 18;
+/** Excel allows 409 points. */
+const MOST_ROW_HEIGHT = 400;
+const LINE_SPACING = 1.36;
+const CELL_PADDING = 3;
+
+/** One sheet, filled from the top. */
+export class Grid {
+  readonly rows: GridCell[][] = [];
+  /** In points. Set here, because no spreadsheet fits a row to text in merged cells. */
+  readonly heights: number[] = [];
+  /** Names that formulas use in place of addresses, with the cells that they stand for. */
+  readonly names = new Map<string, string>();
+  frozenRows = 0;
+
+  constructor(
+    readonly title: string,
+    /** In characters. */
+    readonly widths: number[],
+  ) {}
+
+  /** The number of the row that comes next. */
+  get next(): number {
+    return this.rows.length + 1;
+  }
+
+  /** Adds a row and gives its number. Text too tall for one row covers the next ones too. */
+  add(...cells: GridCell[]): number {
+    const number = this.next;
+    const height = Math.max(LEAST_ROW_HEIGHT, ...cells.map((cell, column) => this.heightOf(cell, column)));
+    const count = Math.ceil(height / MOST_ROW_HEIGHT);
+    this.rows.push(
+      count === 1 ? cells : cells.map((cell) => ({ ...cell, rowsSpanned: cell.rowsSpanned && count })),
+    );
+    for (let i = 1; i < count; i++) this.rows.push([]);
+    for (let i = 0; i < count; i++) this.heights.push(Math.ceil(height / count));
+    return number;
+  }
+
+  private heightOf({ value, look, rowsSpanned }: GridCell, column: number): number {
+    if (typeof value !== 'string') return 0;
+    const size = fontSizeOf(look);
+    const width = sum(this.widths.slice(column, rowsSpanned ? undefined : column + 1));
+    const perLine = ((width - CELL_PADDING) * fontSizeOf('plain')) / size;
+    const lines = sum(value.split('\n').map((line) => Math.max(1, Math.ceil(line.length / perLine))));
+    return (lines + 0.2) * size * LINE_SPACING;
+  }
+
+  /** An address as other sheets write it. */
+  reference(cells: string): string {
+    return `'${this.title}'!${cells.replace(/([A-Z])(\d+)/g, '$$$1$$$2')}`;
+  }
+
+  /** Names cells after their label, so that a formula reads "Useful_life". */
+  name(label: string, cells: string): string {
+    const words = fold(label)
+      .match(/[a-z]+/g)!
+      .join('_');
+    const name = words.charAt(0).toUpperCase() + words.slice(1);
+    this.names.set(name, this.reference(cells));
+    return name;
+  }
+}
+
+/** A cell or an expression, with the figure that the app found for it. */
+export interface Live {
+  ref: string;
+  value: number | null;
+}

@@ -1,0 +1,78 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import type { CellObject, Range, WorkSheet } from 'xlsx';
+import { write } from 'xlsx/dist/xlsx.mini.min.js';
+import { columnLetter, type Grid, type GridCell } from './grid';
+import { styleIndex, stylesPart } from './styles';
+
+/** XML cannot hold U+FFFE, U+FFFF or half of a surrogate pair. */
+const UNWRITABLE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF\uFFFE\uFFFF]/g;
+/** Spreadsheets read "_x0041_" as an escape for "A", unless its own underscore is escaped. */
+const LOOKS_ESCAPED = /_(?=x[\da-f]{4}_)/gi;
+
+function toCellObject({ value, formula }: GridCell): CellObject {
+  // xlsx writes no cell without a value, so a blank is written as a false, which `dress` then empties.
+  if (value === null || value === '') return { t: 'b', v: false };
+  if (typeof value === 'number') return { t: 'n', v: value, f: formula };
+  return { t: 's', v: value.replace(UNWRITABLE, '$1').replace(LOOKS_ESCAPED, '_x005F_'), f: formula };
+}
+
+function toWorkSheet({ rows, widths, heights }: Grid): WorkSheet {
+  const merges: Range[] = [];
+  const sheet: WorkSheet = {
+    '!ref': `A1:${columnLetter(widths.length - 1)}${rows.length}`,
+    '!cols': widths.map((width) => ({ width })),
+    '!rows': heights.map((hpt) => ({ hpt })),
+    '!merges': merges,
+    '!margins': { left: 0.5, right: 0.5, top: 0.6, bottom: 0.6, header: 0.3, footer: 0.3 },
+  };
+  rows.forEach((cells, r) =>
+    cells.forEach((cell, c) => {
+      sheet[`${columnLetter(c)}${r + 1}`] = toCellObject(cell);
+      if (cell.rowsSpanned)
+        merges.push({ s: { r, c }, e: { r: r + cell.rowsSpanned - 1, c: widths.length - 1 } });
+    }),
+  );
+  return sheet;
+}
+
+/** Adds what xlsx drops: each cell's style, frozen headings, and a page that fits the sheet's width. */
+function dress(xml: string, { rows, frozenRows }: Grid): string {
+  const pane = frozenRows
+    ? `<pane ySplit="${frozenRows}" topLeftCell="A${frozenRows + 1}" activePane="bottomLeft" state="frozen"/>`
+    : '';
+  const cellTag = /<c r="([A-Z])(\d+)"(?: t="(\w+)")?>(<f>[^<]*<\/f>)?<v>([^<]*)<\/v><\/c>/g;
+  return xml
+    .replace(cellTag, (_, letter: string, row: string, type = 'n', formula = '', stored: string) => {
+      const { look, format, value } = rows[Number(row) - 1]![letter.charCodeAt(0) - 65]!;
+      const opening = `<c r="${letter}${row}" s="${styleIndex(look, format)}"`;
+      if (type === 'b') return `${opening}/>`;
+      // A formula's text result belongs in the cell, not in the table of shared strings.
+      if (formula && type === 's') return `${opening} t="str">${formula}<v>${value}</v></c>`;
+      return `${opening} t="${type}">${formula}<v>${stored}</v></c>`;
+    })
+    .replace('<dimension ', '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr><dimension ')
+    .replace(
+      '<sheetView workbookViewId="0"/>',
+      `<sheetView showGridLines="0" workbookViewId="0">${pane}</sheetView>`,
+    )
+    .replace(/<pageMargins [^>]*>/, '$&<pageSetup orientation="landscape" fitToHeight="0"/>');
+}
+
+export function writeXlsx(grids: Grid[]): Uint8Array {
+  const book = {
+    SheetNames: grids.map(({ title }) => title),
+    Sheets: Object.fromEntries(grids.map((grid) => [grid.title, toWorkSheet(grid)])),
+    Workbook: { Names: grids.flatMap(({ names }) => [...names].map(([Name, Ref]) => ({ Name, Ref }))) },
+    Props: { Author: 'Peritia' },
+  };
+  const parts: Record<string, Uint8Array> = unzipSync(
+    new Uint8Array(write(book, { type: 'array', bookType: 'xlsx', bookSST: true })),
+  );
+  grids.forEach((grid, i) => {
+    const path = `xl/worksheets/sheet${i + 1}.xml`;
+    parts[path] = strToU8(dress(strFromU8(parts[path]!), grid));
+  });
+  parts['xl/styles.xml'] = strToU8(stylesPart());
+  // Stored, not compressed: deflating would take longer than all the rest, for a file this small.
+  return zipSync(parts, { level: 0 });
+}

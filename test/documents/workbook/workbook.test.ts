@@ -1,0 +1,69 @@
+import fc from 'fast-check';
+import { read } from 'xlsx';
+import { NO_APPRAISER } from '../../../src/core/settings';
+import { buildWorkbook } from '../../../src/documents/workbook/buildWorkbook';
+import { anyDraft, SEEDED } from '../../support/arbitraries';
+import { english, pickup, pickupWith, spanish } from '../../support/cases';
+
+// Recalculation needs LibreOffice, and is in e2e/workbook.spec.ts.
+
+const bookOf = (valuation, locale = english) =>
+  read(buildWorkbook({ valuation, locale, appraiser: NO_APPRAISER }), { type: 'array' });
+const cellsOf = (book) =>
+  Object.values(book.Sheets).flatMap((sheet) => Object.values(sheet).filter((cell) => cell.t));
+
+test('the sheets follow the language', () => {
+  expect(bookOf(pickup).SheetNames).toEqual([
+    'Summary',
+    'Technical sheet',
+    'Inputs',
+    'Methods',
+    'Comparables',
+    'Subsets',
+    'Constants',
+  ]);
+  expect(bookOf(pickup, spanish).SheetNames).toEqual([
+    'Resumen',
+    'Ficha técnica',
+    'Datos',
+    'Métodos',
+    'Comparables',
+    'Subconjuntos',
+    'Constantes',
+  ]);
+});
+
+test('formulas read by name, and carry their values for previews', () => {
+  const cells = cellsOf(bookOf(pickupWith({ selectedMethods: ['ross'] })));
+  expect(cells).toContainEqual(expect.objectContaining({ f: 'New_replacement_value', v: 620000 }));
+  expect(cells).toContainEqual(
+    expect.objectContaining({ f: 'IF(C8=1,Weight_of_age*(C9+C9^2),"—")', v: expect.closeTo(0.342222, 6) }),
+  );
+  expect(cells.filter(({ v }) => v === 429000).map(({ f }) => Boolean(f))).toEqual([true]);
+});
+
+test('an unticked method appears nowhere', () => {
+  expect(JSON.stringify(cellsOf(bookOf(pickupWith({ selectedMethods: ['mex', 'helio'] }))))).not.toMatch(
+    /Mars|Ross|Regression|Exponent/,
+  );
+});
+
+test('characters that XML cannot hold are dropped, and the rest kept', () => {
+  expect(bookOf({ ...pickup, title: 'a\uFFFE\uD83Db🚜' }).Sheets.Summary.A1.v).toBe('ab🚜');
+});
+
+test('any draft makes a workbook whose formulas are whole and whose names are distinct', () => {
+  fc.assert(
+    fc.property(anyDraft, fc.constantFrom(english, spanish), (draft, locale) => {
+      const book = bookOf(draft, locale);
+      const names = book.Workbook.Names.map(({ Name }) => Name);
+      expect(new Set(names).size).toBe(names.length);
+      expect(
+        cellsOf(book).filter(
+          ({ f, v }) => f && (/undefined|null/.test(f) || !(v === '—' || Number.isFinite(v))),
+        ),
+      ).toEqual([]);
+    }),
+    { ...SEEDED, numRuns: 30 },
+  );
+});
