@@ -1,0 +1,281 @@
+import { readFileSync } from 'node:fs';
+import { zipSync } from 'fflate';
+import { utils, write } from 'xlsx';
+import { LIMITS } from '../../../src/core/limits';
+import { flagRows } from '../../../src/documents/tables/flags';
+import { proposeLayout, proposeSheet } from '../../../src/documents/tables/proposeLayout';
+import { readRows } from '../../../src/documents/tables/readRows';
+import { readTableFile } from '../../../src/documents/tables/readTableFile';
+import { inUnit } from '../../../src/documents/tables/units';
+import { describeError } from '../../../src/locales/describeError';
+import {
+  comparablesOf,
+  english,
+  hasReferenceData,
+  readReference,
+  referencePath,
+  sourceOf,
+} from '../../support/cases';
+
+async function read(content, { columns, ...context } = {}) {
+  const sheets = await readTableFile(content.read ? content : sourceOf(content));
+  const layout = proposeLayout(sheets[proposeSheet(sheets)]);
+  return readRows(
+    { ...layout, columns: { ...layout.columns, ...columns } },
+    { valuationYear: 2026, decimalSep: '.', ...context },
+  );
+}
+
+const figures = ({ rows }) => rows.map(({ price, ageYears, usage }) => [price, ageYears, usage]);
+const reasons = ({ skipped }) => skipped.map(({ line, reason }) => [line, reason]);
+const refusalOf = (content) => read(content).then(figures, (error) => describeError(error, english));
+
+function workbook(sheets) {
+  const book = utils.book_new();
+  for (const [name, rows] of Object.entries(sheets))
+    utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
+  return write(book, { type: 'buffer', compression: true });
+}
+
+const CLEAN = [
+  [455000, 4, 62000],
+  [418000, 5, 98000],
+  [399000, 7, 85000],
+];
+
+test.each([
+  ['commas', 'price,year,km\n455000,2022,62000\n418000,2021,98000\n399000,2019,85000'],
+  ['tabs and ages', 'Age\tUsage\tPrice\n4\t62000\t455000\n5\t98000\t418000\n7\t85000\t399000\n'],
+  [
+    'semicolons and decimal commas',
+    'Precio;Año;Kilometraje\r\n455.000,00;2022;62.000\r\n418.000,00;2021;98.000\r\n399.000,00;2019;85.000',
+  ],
+  [
+    'pipes and Portuguese',
+    'Preço|Ano|Quilometragem\r455000|2022/2023|62000\r418000|2021/21|98000\r399000|2019|85000',
+  ],
+  [
+    'a sep= line and a byte-order mark',
+    '\uFEFFsep=:\nprice:year:km\n455000:2022:62000\n418000:2021:98000\n399000:2019:85000',
+  ],
+  [
+    'columns lined up with spaces',
+    'price    year   km\n455 000  2022   62 000\n418 000  2021   98 000\n399 000  2019   85 000',
+  ],
+  [
+    'titles and empty rows',
+    'Hilux prices, by year, 2026;;\n\n;;\n  PRICE ; YEAR ;Km \n455000;2022;62000\n;;\n418000;2021;98000\n399000;2019;85000\n\n',
+  ],
+  ['no header', '455000,4,62000\n418000,5,98000\n399000,7,85000'],
+  [
+    'no header, usage first and a counter',
+    'Comparables\n1,Hilux,62000,2022,455000\n2,Hilux,98000,2021,418000\n3,Hilux,85000,2019,399000',
+  ],
+  ['unknown headings', 'Preis,Baujahr,Laufleistung\n455000,2022,62000\n418000,2021,98000\n399000,2019,85000'],
+  [
+    '"modelo" for the year',
+    'Marca,Modelo,Kms,Valor\nToyota,2022,62000,455000\nToyota,2021,98000,418000\nToyota,2019,85000,399000',
+  ],
+  [
+    'a new price beside the price',
+    'New price,Price,Year,Km\n9,455000,2022,62000\n9,418000,2021,98000\n9,399000,2019,85000',
+  ],
+  [
+    'signs, units and remarks',
+    'price, age, km\n"$455,000 (negotiable)", 4 years, "62,000 km"\nMXN 418000,5 años,98.000 Kms. [est.]\n$ 399.000.-,7,85 000KM',
+  ],
+  [
+    'Windows-1252',
+    Buffer.from(
+      'Descripción;Año;Kilómetros;Precio\nCamión;2022;62.000;455.000\nb;2021;98.000;418.000\nc;2019;85.000;399.000',
+      'latin1',
+    ),
+  ],
+  [
+    'Windows-1252 spaces and euro signs',
+    Buffer.from(
+      'Año;Km;Precio\n2022;62\xa0000\xa0km;455\xa0000\xa0\x80\n2021;98\xa0000;\x80418.000\n2019;85000;399.000,00 \x80',
+      'latin1',
+    ),
+  ],
+  ['trailing separators', 'price,year,km\n455000,2022,62000,\n418000,2021,98000,,\n399000,2019,85000'],
+  [
+    'a workbook’s second sheet',
+    workbook({
+      Notes: [['Read me']],
+      Cars: [
+        ['Hilux'],
+        [],
+        ['Price', 'Year', 'Km'],
+        [455000, 2022, 62000],
+        ['418,000', '2021', '98.000 km'],
+        [399000, 2019, 85000],
+      ],
+    }),
+  ],
+])('a table with %s reads like the clean one', async (_, content) => {
+  const table = await read(content);
+  expect([figures(table), table.skipped]).toEqual([CLEAN, []]);
+});
+
+test.each([
+  ['45k,2020,100', 'multiplier'],
+  ['45 mil,2020,100', 'multiplier'],
+  ['$1.2M,2020,100', 'multiplier'],
+  ['45 (mil),2020,100', 'multiplier'],
+  ['45000,2020,60 mil km', 'multiplier'],
+  ['ask for price,2020,100', 'badPrice'],
+  ['40000-45000,2020,100', 'badPrice'],
+  ['0,2020,100', 'badPrice'],
+  [',2020,100', 'noPrice'],
+  ['1250.000,2020,100', 'ambiguous'],
+  ['US$ 25000,2020,100', 'otherCurrency'],
+  ['25000 €,2020,100', 'otherCurrency'],
+  ['25000 (dólares),2020,100', 'otherCurrency'],
+  ['455,000,2020,100', 'surplusCells'],
+  ['Total,2020,100', 'total'],
+  ['45000,1000,100', 'impossibleYear'],
+  ['45000,19,100', 'impossibleYear'],
+  ['45000,2027,100', 'futureYear'],
+  ['45000,,100', 'noAge'],
+  ['45000,2020,', 'noUsage'],
+  ['45000,2020', 'noUsage'],
+  ['45000,2020,n/a', 'badUsage'],
+  ['45000,2024,0', 'zeroUsage'],
+  ['45000,2020,900 hours', 'otherUnit'],
+])('the line "%s" is skipped as %s', async (line, reason) => {
+  const table = await read(
+    `price,year,km\n455000,2022,62000\n${line}\n418000,2021,98000\n399000,2019,85000`,
+    { currency: 'MXN' },
+  );
+  expect([figures(table), reasons(table)]).toEqual([CLEAN, [[3, reason]]]);
+});
+
+test('totals are told from descriptions and conditions that use the same words', async () => {
+  const table = await read(
+    'name,price,age,km\n"Total loss,\nrebuilt",100,4,5\nPrecio promedio:,100,4,5\nGRAND TOTAL,100,4,5',
+  );
+  expect([table.rows[0].description, reasons(table)]).toEqual([
+    'Total loss, rebuilt',
+    [
+      [4, 'total'],
+      [5, 'total'],
+    ],
+  ]);
+  expect(reasons(await read('price,age,km,condition\n100,4,5,Average'))).toEqual([]);
+});
+
+test.each(['Price (thousands),year,km', 'Precio (miles),año,km', 'price,year,km x1000'])(
+  'the heading "%s" is a multiplier',
+  async (header) => {
+    expect(reasons(await read(`${header}\n455,2022,62`))).toEqual([[2, 'multiplier']]);
+  },
+);
+
+test('one odd cell never rescales a column, but most of a column does', async () => {
+  const prices = async (cells) =>
+    (await read(`price;age;km\n${cells.map((cell) => `${cell};1;1`).join('\n')}`)).rows.map(
+      ({ price }) => price,
+    );
+  expect(await prices(['14.000', '15.500', '52.9'])).toEqual([14000, 15500, 52.9]);
+  expect(await prices(['14.25', '15.5', '52.899'])).toEqual([14.25, 15.5, 52.899]);
+});
+
+test('years become ages at the sale date, in any of its forms', async () => {
+  const dates = [
+    '1/27/2022 0:00',
+    '27.01.2022',
+    '2022-01-27',
+    '1/27/22',
+    '27-Jan-22',
+    '27 de enero de 2022',
+    '44588',
+    'soon',
+    '31/31/2022',
+    '',
+    '2017-05-05',
+    '2030-01-01',
+  ];
+  const table = await read(
+    `price;year made;hours;sale date\n${dates.map((date) => `100;2018;5;${date}`).join('\n')}`,
+  );
+  expect(table.rows.map(({ ageYears }) => ageYears)).toEqual(Array(7).fill(4));
+  expect(table.skipped.map(({ reason }) => reason)).toEqual([
+    'badSaleDate',
+    'badSaleDate',
+    'badSaleDate',
+    'futureYear',
+    'futureYear',
+  ]);
+  const dated = workbook({
+    Sales: [
+      ['Fecha de venta', 'Año', 'Horas', 'Precio'],
+      [new Date(2022, 5, 1), 2018, 5, 100.125],
+    ],
+  });
+  expect(figures(await read(dated))).toEqual([[100.125, 4, 5]]);
+});
+
+test('a whole table in another currency than the valuation’s is not taken', async () => {
+  const content = 'Price (USD),year,km\n25000,2020,100';
+  expect(reasons(await read(content, { currency: 'MXN' }))).toEqual([[2, 'otherCurrency']]);
+  expect(reasons(await read(content, { currency: 'USD' }))).toEqual([]);
+});
+
+test('an extra variable is read from the column that the user picks', async () => {
+  const table = await read('price,age,km,hp\n100,1,1,150\n100,2,2,', { columns: { extraVar: 3 } });
+  expect([table.rows[0].extraVar, reasons(table)]).toEqual([150, [[3, 'badExtraVar']]]);
+});
+
+test('miles are told from kilometres, and convert', async () => {
+  const { rows, unit } = await read('price,age,odometer\n100,1,1000 mi\n100,2,2000 miles\n100,3,500 km');
+  expect([unit, inUnit(rows, 'km').map(({ usage }) => usage)]).toEqual(['miles', [1609, 3219, 500]]);
+});
+
+test('repeats and placeholders are flagged', async () => {
+  const { rows } = await read(
+    'price,age,km\n20000,1,900\n20000,1,900\n21000,2,1\n1900,3,800\n19000,4,700\n150,5,600\n22000,6,500',
+  );
+  expect(flagRows(rows, 30000, comparablesOf([[22000, 6, 500]]))).toEqual([
+    [],
+    ['duplicate'],
+    ['usageOfOne'],
+    ['farFromMedian'],
+    [],
+    ['farFromMedian', 'farFromNewValue'],
+    ['duplicate'],
+  ]);
+});
+
+test.each(
+  [
+    [/no rows to read/, '\n,,\n'],
+    [/line 3 is not closed/, 'price,year,km\n1,2020,3\n"4,2020,6\n7,2020,9'],
+    [/No column is set for “Usage”/, 'price,year,doors\n100,2020,4'],
+    [/neither UTF-8 text nor an XLSX/, Buffer.from('\uFEFFprice\tyear', 'utf16le')],
+    [/neither UTF-8 text nor an XLSX/, zipSync({ 'word/document.xml': new Uint8Array(9) })],
+    [/old XLS or has a password/, Buffer.from([0xd0, 0xcf, 0x11, 0xe0, 0, 0])],
+    [/at most 2,000 comparables/, '1,2020,3\n'.repeat(LIMITS.tableLines + 1)],
+    [/limit of 10 MB/, { size: LIMITS.tableBytes + 1, read: () => Promise.reject(new Error('read')) }],
+    [
+      /unpacks to more than the limit of 50 MB/,
+      zipSync({ 'xl/big.xml': new Uint8Array(LIMITS.tableUnpackedBytes + 1) }, { level: 1 }),
+    ],
+  ].map(([message, content]) => ({ message, content })),
+)('a file is refused: $message', async ({ message, content }) => {
+  expect(await refusalOf(content)).toMatch(message);
+});
+
+(hasReferenceData ? test : test.skip)('real listings give the expected rows and skipped lines', async () => {
+  const files = Object.entries(readReference('listings/expected.json'));
+  expect(files).toHaveLength(4);
+  for (const [name, expected] of files) {
+    const table = await read(readFileSync(referencePath(`listings/${name}`)), {
+      valuationYear: expected.year,
+    });
+    expect([figures(table), table.skipped.map(({ line }) => line)]).toEqual([
+      figures(expected),
+      expected.skippedLines,
+    ]);
+  }
+});
