@@ -1,0 +1,107 @@
+import {
+  appendFileSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { appraise } from '../src/core/appraise';
+import { reviewNotes } from '../src/core/reviewNotes';
+import { DECIMAL_SEPARATORS, LANGUAGES, NO_APPRAISER } from '../src/core/settings';
+import type { Valuation } from '../src/core/valuation';
+import { readExport, type ExportReader } from '../src/documents/exchange/readExport';
+import { writeExport } from '../src/documents/exchange/writeExport';
+import { buildReport } from '../src/documents/report/buildReport';
+import { buildWorkbook } from '../src/documents/workbook/buildWorkbook';
+import { describeReason } from '../src/locales/describeReason';
+import { localeFor } from '../src/locales/locale';
+import { fileSource, runCommand, userPath } from './command';
+
+const USAGE = 'Usage: npm run -s appraise -- FILE [--out DIR] [--language en|es] [--decimal .|,]';
+
+let locale = localeFor('en', '.');
+
+function outcomeOf(valuation: Valuation) {
+  const { selected, results, recommendation, finalValue, calculated, regression } = appraise(valuation);
+  return {
+    id: valuation.id,
+    results: Object.fromEntries(
+      selected.map((method) => {
+        const { value, reason } = results[method];
+        return [method, reason ? { error: describeReason(reason, locale) } : { value }];
+      }),
+    ),
+    recommended: recommendation?.methods ?? [],
+    recommendedAverage: recommendation?.average ?? null,
+    finalValue,
+    roundingStep: calculated?.step ?? null,
+    notes: reviewNotes(valuation),
+    regression: (selected.includes('regression') && regression?.statistics) || null,
+  };
+}
+
+async function writeDocuments(reader: ExportReader, out: string, photoPath: (id: string) => string) {
+  const base64Of = ({ id }: { id: string }) => readFileSync(photoPath(id), 'base64');
+  mkdirSync(out, { recursive: true });
+  for await (const valuation of reader.valuations()) {
+    const subject = { valuation, locale, appraiser: NO_APPRAISER };
+    const photos = new Map(valuation.photos.map((photo) => [photo.id, base64Of(photo)]));
+    writeFileSync(
+      join(out, `${valuation.id}.html`),
+      buildReport({ ...subject, photos, paperSize: 'letter' }),
+    );
+    writeFileSync(join(out, `${valuation.id}.xlsx`), buildWorkbook(subject));
+  }
+
+  // Written under another name first, since the file being read may be this very export.json.
+  const unfinished = join(out, 'export.json.part');
+  writeFileSync(unfinished, '');
+  await writeExport({
+    valuations: reader.valuations(),
+    exportedAt: new Date().toISOString(),
+    partBytes: Infinity,
+    photoBytes: async ({ id }) => statSync(photoPath(id)).size,
+    photoBase64: async (photo) => base64Of(photo),
+    openPart: () => ({
+      write: (text) => appendFileSync(unfinished, text),
+      close: () => renameSync(unfinished, join(out, 'export.json')),
+    }),
+  });
+}
+
+async function main() {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      out: { type: 'string' },
+      language: { type: 'string', default: 'en' },
+      decimal: { type: 'string', default: '.' },
+    },
+  });
+  const language = LANGUAGES.find((option) => option === values.language);
+  const decimalSep = DECIMAL_SEPARATORS.find((option) => option === values.decimal);
+  if (positionals.length !== 1 || !language || !decimalSep) throw new Error(USAGE);
+  locale = localeFor(language, decimalSep);
+
+  const reader = await readExport(fileSource(userPath(positionals[0]!)));
+  const scratch = mkdtempSync(join(tmpdir(), 'peritia-'));
+  const photoPath = (id: string) => join(scratch, Buffer.from(id).toString('hex'));
+  try {
+    await reader.check((id, base64) => values.out && writeFileSync(photoPath(id), base64, 'base64'));
+    if (values.out) await writeDocuments(reader, userPath(values.out), photoPath);
+  } finally {
+    rmSync(scratch, { recursive: true });
+  }
+
+  const lines: string[] = [];
+  for await (const valuation of reader.valuations()) lines.push(JSON.stringify(outcomeOf(valuation)));
+  return `[\n${lines.join(',\n')}\n]`;
+}
+
+runCommand(main, () => locale);
