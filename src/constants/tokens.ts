@@ -26,6 +26,9 @@ export const PALETTE = {
   shadow: 'rgba(17, 24, 31, 0.12)',
 } as const;
 
+export type Colour = keyof typeof PALETTE;
+
+/** The colours that have a tint. */
 export type Tone = 'blue' | 'green' | 'amber' | 'red';
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32, wide: 40 } as const;

@@ -28,6 +28,14 @@ export function withAsset(valuation: Valuation, changes: Partial<Asset>): Valuat
   return { ...valuation, asset, title };
 }
 
+/** For a form that shows the valuation's fields beside its asset's: each change goes where it belongs. */
+export const withFields = (valuation: Valuation, changes: Partial<Valuation & Asset>): Valuation =>
+  Object.entries(changes).reduce(
+    (changed, [name, value]) =>
+      name in changed.asset ? withAsset(changed, { [name]: value }) : { ...changed, [name]: value },
+    valuation,
+  );
+
 export function withParams<Method extends MethodId>(
   valuation: Valuation,
   method: Method,
@@ -35,6 +43,14 @@ export function withParams<Method extends MethodId>(
 ): Valuation {
   const { params } = valuation;
   return { ...valuation, params: { ...params, [method]: { ...params[method], ...changes } } };
+}
+
+/** Sets the extra variable, in every row and the subject, to what another version had. Null removes it. */
+export function withExtraVariableOf(valuation: Valuation, version: Valuation | null): Valuation {
+  const figures = new Map(version?.comparables.map(({ id, extraVar }) => [id, extraVar]));
+  const comparables = valuation.comparables.map((row) => ({ ...row, extraVar: figures.get(row.id) ?? null }));
+  const { subjectExtraVar = null, extraVarName = '' } = version?.params.regression ?? {};
+  return withParams({ ...valuation, comparables }, 'regression', { subjectExtraVar, extraVarName });
 }
 
 const setMembers = (list: readonly MethodId[], methods: readonly MethodId[], isMember: boolean) =>

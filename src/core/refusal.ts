@@ -28,6 +28,9 @@ export type Grounds =
         | 'notATable'
         | 'oldSpreadsheet'
         | 'tooManyComparables'
+        | 'tooManyPhotos'
+        | 'writeFailed'
+        | 'notAPicture'
         | 'photoPermission'
         | 'printTimedOut';
     };

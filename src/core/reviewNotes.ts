@@ -1,7 +1,7 @@
 import { remainingLife, yearOf } from './age';
 import { appraise, type Appraisal } from './appraise';
 import type { MethodId } from './choices';
-import type { RegressionModel } from './methods/regression';
+import { variablesOf, type RegressionModel } from './methods/regression';
 import type { Valuation } from './valuation';
 
 interface Review {
@@ -14,7 +14,7 @@ interface Review {
 }
 
 /** Three rows for each coefficient. */
-export const saferRowCount = (model: RegressionModel): number => 3 * (model.variables.length + 1);
+export const saferRowCount = (valuation: Valuation): number => 3 * (variablesOf(valuation).length + 1);
 
 const isLeftOut = ({ pool, averaged }: Appraisal, method: MethodId) =>
   pool.some((entry) => entry.method === method) && !averaged?.methods.includes(method);
@@ -29,7 +29,7 @@ const CHECKS = {
   conditionLeftOut: ({ valuation: { asset, params }, appraisal }) =>
     (asset.condition ?? 0) >= 4 && params.helio.formula === 'standard' && isLeftOut(appraisal, 'helio'),
   fewComparables: ({ valuation, model }) =>
-    model !== null && valuation.comparables.length < saferRowCount(model),
+    model !== null && valuation.comparables.length < saferRowCount(valuation),
   wrongSign: ({ model }) =>
     model !== null && model.statistics.coefficients.slice(1, 3).some((slope) => slope > 0),
   extrapolation: ({ model }) =>

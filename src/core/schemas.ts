@@ -22,7 +22,7 @@ const optional = (field: FigureField) => figureWithin(FIGURE_RULES[field], false
 const requiredText = string().trim().required(MISSING);
 const requiredChoice = mixed().required(MISSING);
 
-export const currencySchema = string()
+const currencySchema = string()
   .required(NOT_CURRENCY)
   .matches(/^[A-Z]{3}$/, NOT_CURRENCY);
 
@@ -33,8 +33,6 @@ export const assetSheetOf = ({ title, currency, valuationDate, asset }: Valuatio
   ...asset,
 });
 
-export type AssetSheet = ReturnType<typeof assetSheetOf>;
-
 export const assetSheetSchema = object({
   title: requiredText,
   yearMade: mixed().when('valuationDate', ([date]: string[]) => figureWithin(yearMadeRule(date!), true)),
@@ -43,6 +41,8 @@ export const assetSheetSchema = object({
   condition: requiredChoice,
   currency: currencySchema,
 });
+
+export const preferencesSchema = object({ currency: currencySchema });
 
 export const depreciationSchema = object({
   replacementValue: required('replacementValue'),

@@ -4,6 +4,7 @@ import type { Figure, Valuation } from '../core/valuation';
 import type { Fact } from '../locales/describeOutcome';
 import type { Locale } from '../locales/locale';
 import { conditionName, inYears } from '../locales/names';
+import { shown } from '../locales/printNumber';
 
 /** What the report and the workbook are made from. */
 export interface DocumentSubject {
@@ -17,10 +18,6 @@ type Entry = [label: string, text: string | null | false];
 /** Empty fields leave no gaps. */
 export const stated = (entries: Entry[]): Fact[] =>
   entries.flatMap(([label, text]) => (text && text.trim() ? [{ label, text }] : []));
-
-/** A figure in the given form, or as typed where a draft could not read it. */
-export const shown = (figure: Figure, show: (value: number) => string): string =>
-  typeof figure === 'number' ? show(figure) : (figure?.typed ?? '');
 
 export const yearsText = (figure: Figure, locale: Locale): string =>
   shown(figure, (years) => locale.t('unit.yearCount', inYears(years, locale)));

@@ -30,6 +30,8 @@ function describeGrounds(grounds: Grounds, { t, print }: Locale): string {
       return t('refusal.missingColumn', { column: t(`table.role.${grounds.column}`) });
     case 'tooManyComparables':
       return t('refusal.tooManyComparables', { limit: print.money(LIMITS.comparables) });
+    case 'tooManyPhotos':
+      return t('refusal.tooManyPhotos', { limit: String(LIMITS.photos) });
     default:
       return t(`refusal.${grounds.id}`);
   }

@@ -1,12 +1,14 @@
 import { appraise } from '../core/appraise';
 import type { MethodId } from '../core/choices';
 import { COEFFICIENTS } from '../core/coefficients';
-import { subscripted, type RegressionModel } from '../core/methods/regression';
+import { FIGURE_RULES } from '../core/figures';
+import { subscripted, type RegressionModel, type RegressionVariable } from '../core/methods/regression';
 import type { Rounded } from '../core/rounding';
 import type { Interval } from '../core/statistics/inference';
-import type { Valuation } from '../core/valuation';
+import type { Figure, Valuation } from '../core/valuation';
 import type { Locale } from './locale';
 import { methodName, variableName } from './names';
+import { DASH, shown } from './printNumber';
 
 export interface Fact {
   label: string;
@@ -55,6 +57,18 @@ export function describeRecommendation(valuation: Valuation, locale: Locale): st
     limit,
     leftOut: others.length ? t('results.leftOut', { count: others.length, methods: names(others) }) : '',
   });
+}
+
+export function comparableFigure<Field extends 'price' | RegressionVariable>(
+  row: Record<Field, Figure>,
+  field: Field,
+  { print }: Locale,
+): string {
+  return (
+    shown(row[field], (value) =>
+      field === 'price' ? print.money(value) : print.asRead(value, FIGURE_RULES[field].kind),
+    ) || DASH
+  );
 }
 
 export function describeCoefficients(

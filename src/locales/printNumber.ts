@@ -1,9 +1,14 @@
 import type { FigureKind } from '../core/figures';
 import { toCents } from '../core/rounding';
 import type { DecimalSeparator } from '../core/settings';
+import type { Figure } from '../core/valuation';
 
 /** Stands where there is no figure. */
 export const DASH = '—';
+
+/** A figure in the given form, or as typed where a draft could not read it. */
+export const shown = (figure: Figure, show: (value: number) => string): string =>
+  typeof figure === 'number' ? show(figure) : (figure?.typed ?? '');
 
 /** JavaScript's shortest digits for a number, without an exponent. */
 function plainDigits(value: number): string {

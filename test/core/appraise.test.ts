@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { appraise, movedSinceAdoption } from '../../src/core/appraise';
 import { recommend } from '../../src/core/average';
 import { CAIRES_SCORES, DEPRECIATIONS, METHODS } from '../../src/core/choices';

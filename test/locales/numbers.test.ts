@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { numberPrinter } from '../../src/locales/printNumber';
 import { readFigure, readingsOf, readNumber } from '../../src/locales/readNumber';
 import { amountInWords } from '../../src/locales/words';

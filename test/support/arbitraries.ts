@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as choices from '../../src/core/choices';
 
 export const SEEDED = { seed: 20261103, numRuns: 200 };

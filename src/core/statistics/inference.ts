@@ -81,3 +81,7 @@ export function worstFitting({ residuals, residualStandardError }: RegressionSta
   for (let i = 0; i < residuals.length; i++) if (Math.abs(residuals[i]!) >= threshold) rows.add(i);
   return rows;
 }
+
+/** Every row's index, from the worst fit to the best. */
+export const worstFirst = ({ residuals }: RegressionStatistics): number[] =>
+  residuals.map((_, i) => i).sort((a, b) => Math.abs(residuals[b]!) - Math.abs(residuals[a]!));

@@ -3,8 +3,9 @@ import { sum } from '../../core/statistics/summary';
 import { calculatedText, finalValueText, type Fact } from '../../locales/describeOutcome';
 import { describeReason } from '../../locales/describeReason';
 import { titleOf } from '../../locales/names';
+import { shown } from '../../locales/printNumber';
 import { amountInWords } from '../../locales/words';
-import { appraiserFacts, engagementFacts, shown, stated, type DocumentSubject } from '../facts';
+import { appraiserFacts, engagementFacts, stated, type DocumentSubject } from '../facts';
 import { factTable, html, jpegImage, type Markup } from './html';
 
 const LONG_TITLE = 70;

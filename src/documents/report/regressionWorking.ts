@@ -2,10 +2,14 @@ import { appraise } from '../../core/appraise';
 import { FIGURE_RULES } from '../../core/figures';
 import { subjectFigure, variablesOf } from '../../core/methods/regression';
 import { worstFitting } from '../../core/statistics/inference';
-import { describeCoefficients, describeFit, type Fact } from '../../locales/describeOutcome';
+import {
+  comparableFigure,
+  describeCoefficients,
+  describeFit,
+  type Fact,
+} from '../../locales/describeOutcome';
 import { variableName } from '../../locales/names';
-import { DASH } from '../../locales/printNumber';
-import { shown, stated, type DocumentSubject } from '../facts';
+import { stated, type DocumentSubject } from '../facts';
 import {
   dataTable,
   factStrip,
@@ -47,10 +51,7 @@ export function comparablesTables({ valuation, locale }: DocumentSubject): Marku
   const rows = comparables.map((row, i) => [
     i + 1,
     ...(isDescribed ? [row.description] : []),
-    shown(row.price, print.money) || DASH,
-    ...variables.map(
-      (name) => shown(row[name], (value) => print.asRead(value, FIGURE_RULES[name].kind)) || DASH,
-    ),
+    ...(['price', ...variables] as const).map((field) => comparableFigure(row, field, locale)),
     ...(statistics
       ? [html`<span class="${worst?.has(i) && 'marked'}">${print.cents(statistics.residuals[i]!)}</span>`]
       : []),

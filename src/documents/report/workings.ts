@@ -16,7 +16,8 @@ import {
   obsolescenceName,
   workloadName,
 } from '../../locales/names';
-import { actualAgeText, shown, stated, yearsText, type DocumentSubject } from '../facts';
+import { shown } from '../../locales/printNumber';
+import { actualAgeText, stated, yearsText, type DocumentSubject } from '../facts';
 import {
   dataTable,
   factStrip,

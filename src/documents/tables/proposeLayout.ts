@@ -18,7 +18,7 @@ export interface TableLayout {
 }
 
 const SAMPLE_LINES = 40;
-const MOST_COLUMNS = 100;
+export const MOST_COLUMNS = 100;
 const OLDEST_LIKELY_AGE = 60;
 const LATEST_LIKELY_YEAR = 2100;
 

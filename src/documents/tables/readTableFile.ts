@@ -17,3 +17,8 @@ export async function readTableFile(source: ByteSource): Promise<TableSheet[]> {
   if (startsWith(COMPOUND_FILE)) throw new Refusal({ id: 'oldSpreadsheet' });
   return startsWith(ZIP) ? readTableXlsx(bytes) : [readTableText(new TextDecoder().decode(bytes))];
 }
+
+export function readPastedCells(text: string): TableSheet[] {
+  checkSize({ size: text.length }, LIMITS.tableBytes);
+  return [readTableText(text)];
+}

@@ -119,7 +119,6 @@ export const asset = {
     caption: 'Caption',
     leadHint: 'The first photo leads the report. Tap one to caption, move or remove it.',
     adding: 'Adding photos…',
-    full: 'A valuation holds at most {{limit}} photos.',
     failed: 'A photo could not be added. {{cause}}',
     missing: 'File missing',
     previous: 'Previous photo',

@@ -6,6 +6,7 @@ export const common = {
     next: 'Next',
     cancel: 'Cancel',
     close: 'Close',
+    closeDialog: 'Close the dialog',
     done: 'Done',
     add: 'Add',
     addAnother: 'Add another',

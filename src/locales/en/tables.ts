@@ -8,7 +8,7 @@ export const tables = {
     preview: 'Preview',
     columns: 'Columns',
     sheet: 'Sheet',
-    column: 'Column {{letter}}',
+    column: 'Column {{number}}',
     noColumn: 'None',
     role: {
       price: 'Price',
@@ -22,6 +22,9 @@ export const tables = {
     noRows: 'No row can be used. Check the columns and the skipped lines.',
     line: 'Line {{line}}',
     skipped: 'Skipped lines',
+    leftOut: 'Left out',
+    skippedCount_one: '{{total}} line is skipped; see why below.',
+    skippedCount_other: '{{total}} lines are skipped; see why below.',
     agesAtSale: 'Years became ages at each sale date.',
     agesAtValuation: 'Years became ages in {{year}}.',
     garbled:

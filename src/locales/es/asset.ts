@@ -122,7 +122,6 @@ export const asset: Translation<typeof english> = {
     caption: 'Pie de foto',
     leadHint: 'La primera foto encabeza el informe. Toque una para describirla, moverla o quitarla.',
     adding: 'Agregando fotos…',
-    full: 'Un avalúo admite como máximo {{limit}} fotos.',
     failed: 'No se pudo agregar una foto. {{cause}}',
     missing: 'Falta el archivo',
     previous: 'Foto anterior',

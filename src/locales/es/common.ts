@@ -9,6 +9,7 @@ export const common: Translation<typeof english> = {
     next: 'Siguiente',
     cancel: 'Cancelar',
     close: 'Cerrar',
+    closeDialog: 'Cerrar el diálogo',
     done: 'Listo',
     add: 'Agregar',
     addAnother: 'Agregar otro',

@@ -79,6 +79,9 @@ export const problems: Translation<typeof english> = {
     photoPermission:
       'Peritia no tiene permiso para usar la cámara o sus fotos. Todo lo demás sigue funcionando.',
     printTimedOut: 'La creación del PDF tardó demasiado.',
+    tooManyPhotos: 'Un avalúo admite como máximo {{limit}} fotos.',
+    writeFailed: 'El dispositivo no pudo escribir en su almacenamiento, que podría estar lleno.',
+    notAPicture: 'El archivo no es una imagen que este dispositivo pueda leer.',
     diskFull: 'El almacenamiento del dispositivo está lleno. Libere espacio e inténtelo de nuevo.',
     unexpected: 'El dispositivo informó: {{message}}',
   },

@@ -11,7 +11,7 @@ export const tables: Translation<typeof english> = {
     preview: 'Vista previa',
     columns: 'Columnas',
     sheet: 'Hoja',
-    column: 'Columna {{letter}}',
+    column: 'Columna {{number}}',
     noColumn: 'Ninguna',
     role: {
       price: 'Precio',
@@ -25,6 +25,9 @@ export const tables: Translation<typeof english> = {
     noRows: 'No se puede usar ninguna fila. Revise las columnas y las líneas omitidas.',
     line: 'Línea {{line}}',
     skipped: 'Líneas omitidas',
+    leftOut: 'Omitida',
+    skippedCount_one: 'Se omite {{total}} línea; vea el motivo abajo.',
+    skippedCount_other: 'Se omiten {{total}} líneas; vea los motivos abajo.',
     agesAtSale: 'Los años se convirtieron en edades a la fecha de cada venta.',
     agesAtValuation: 'Los años se convirtieron en edades a {{year}}.',
     garbled:

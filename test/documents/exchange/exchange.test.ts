@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LIMITS } from '../../../src/core/limits';
 import { readExport } from '../../../src/documents/exchange/readExport';
 import { writeExport } from '../../../src/documents/exchange/writeExport';

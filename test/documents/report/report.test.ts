@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { NO_APPRAISER } from '../../../src/core/settings';
 import { buildReport } from '../../../src/documents/report/buildReport';
 import { anyDraft, jpegLike, SEEDED, withTextEverywhere } from '../../support/arbitraries';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { read } from 'xlsx';
 import { NO_APPRAISER } from '../../../src/core/settings';
 import { buildWorkbook } from '../../../src/documents/workbook/buildWorkbook';

@@ -1,0 +1,86 @@
+import type { Valuation } from '../../core/valuation';
+import { fromRecord, toRecord } from '../../documents/exchange/record';
+import type { Connection } from './connection';
+import { listingKeysOf } from './listing';
+import type { SqlTable } from './table';
+import { TABLES, type Ordered, type Owned } from './tables';
+
+/** Gives each valuation's rows, without the columns that only place them. */
+function byValuation<Row extends Owned<{ order?: number }>>(rows: Row[]) {
+  const groups = new Map<string, Omit<Row, 'valuationId' | 'order'>[]>();
+  for (const { valuationId, order, ...row } of rows) {
+    if (!groups.has(valuationId)) groups.set(valuationId, []);
+    groups.get(valuationId)!.push(row);
+  }
+  return (id: string) => groups.get(id) ?? [];
+}
+
+/** Those of the valuations that exist, in the order of their ids. */
+export async function readValuations(db: Connection, ids: string[]): Promise<Valuation[]> {
+  const rows = await TABLES.valuations.list(db, ids);
+  const assets = byValuation(await TABLES.assets.list(db, ids));
+  const methodInputs = byValuation(await TABLES.methodInputs.list(db, ids));
+  const comparables = byValuation(await TABLES.comparables.list(db, ids));
+  const costLines = byValuation(await TABLES.costLines.list(db, ids));
+  const photos = byValuation(await TABLES.photos.list(db, ids));
+  return rows.map(({ dateKey, nameKey, searchText, ...row }) =>
+    fromRecord({
+      ...row,
+      asset: assets(row.id)[0]!,
+      methodInputs: methodInputs(row.id),
+      comparables: comparables(row.id),
+      costLines: costLines(row.id),
+      photos: photos(row.id),
+    }),
+  );
+}
+
+export interface Revision {
+  valuation: Valuation;
+  /** What the database holds now, if anything. Only the rows that differ from it are written. */
+  stored?: Valuation;
+}
+
+async function writeOrdered<Row extends object>(
+  db: Connection,
+  table: SqlTable<Ordered<Row>>,
+  revisions: Revision[],
+  rowsOf: (valuation: Valuation) => Row[],
+) {
+  const changed: Ordered<Row>[] = [];
+  for (const { valuation, stored } of revisions) {
+    const rows = rowsOf(valuation);
+    const before = stored ? rowsOf(stored) : [];
+    if (before.length > rows.length) await table.delete(db, valuation.id, rows.length);
+    rows.forEach(
+      (row, order) => row !== before[order] && changed.push({ ...row, valuationId: valuation.id, order }),
+    );
+  }
+  await table.save(db, changed);
+}
+
+/** To be called inside a transaction. */
+export async function writeValuations(db: Connection, revisions: Revision[]): Promise<void> {
+  const records = revisions.map(({ valuation }) => ({ ...toRecord(valuation), ...listingKeysOf(valuation) }));
+  await TABLES.valuations.save(db, records);
+  await TABLES.assets.save(
+    db,
+    records.map(({ id, asset }) => ({ ...asset, valuationId: id })),
+  );
+  await TABLES.methodInputs.save(
+    db,
+    records.flatMap(({ id, methodInputs }) => methodInputs.map((input) => ({ ...input, valuationId: id }))),
+  );
+  await writeOrdered(db, TABLES.comparables, revisions, ({ comparables }) => comparables);
+  await writeOrdered(db, TABLES.costLines, revisions, ({ costLines }) => costLines);
+
+  // Photo ids are unique, so two photos cannot swap places row by row: a changed list is written afresh.
+  const rephotographed = revisions.filter(({ valuation, stored }) => valuation.photos !== stored?.photos);
+  for (const { stored } of rephotographed) if (stored) await TABLES.photos.delete(db, stored.id);
+  await writeOrdered(
+    db,
+    TABLES.photos,
+    rephotographed.map(({ valuation }) => ({ valuation })),
+    ({ photos }) => photos,
+  );
+}

@@ -1,0 +1,130 @@
+import { duplicateOf, type Moment } from '../core/lifecycle';
+import { Refusal } from '../core/refusal';
+import type { AssetPhoto, Valuation } from '../core/valuation';
+import { BOUND_LIST, columnOf, prepareDatabase, transact, type Connection } from './database/connection';
+import { listEntries, type ListQuery } from './database/listing';
+import { strayFiles } from './database/strayFiles';
+import { TABLES } from './database/tables';
+import { readValuations, writeValuations, type Revision } from './database/valuationRows';
+import { takingTurns } from './inTurn';
+import { photoUriFor, thumbnailUriOf, type PhotoStore } from './photos/photoStore';
+
+const urisOf = (photos: AssetPhoto[] = []) => photos.map(({ localUri }) => localUri);
+
+/** Writes valuations, and takes their photos' files off the stray record. To be called inside a transaction. */
+export async function storeValuations(db: Connection, revisions: Revision[]): Promise<void> {
+  await writeValuations(db, revisions);
+  await strayFiles.clear(
+    db,
+    revisions.flatMap(({ valuation, stored }) =>
+      valuation.photos === stored?.photos ? [] : urisOf(valuation.photos),
+    ),
+  );
+}
+
+/**
+ * The stored valuations with their photos. Every change is one transaction, and whatever fails or is cut
+ * short, the next start finds the whole old state or the whole new one.
+ */
+export async function openLibrary(db: Connection, files: PhotoStore, newId: () => string) {
+  // One connection and one queue: expo-sqlite lets overlapping transactions mix their statements.
+  const inTurn = takingTurns();
+  const change = (task: (db: Connection) => Promise<void>) => inTurn(() => transact(db, () => task(db)));
+
+  /** Removes stray files: these, or all. Those that resist stay on record for the next start. */
+  async function sweep(uris?: string[]): Promise<void> {
+    if (uris?.length === 0) return;
+    const wanted = uris && new Set(uris);
+    await inTurn(async () => {
+      const strays = (await strayFiles.list(db)).filter((uri) => !wanted || wanted.has(uri));
+      for (const uri of strays) {
+        await files.remove(uri);
+        await files.remove(thumbnailUriOf(uri));
+      }
+      await strayFiles.clear(db, strays);
+    }).catch(() => undefined);
+  }
+
+  /** Runs a task that writes files under names that it reserves first. If it fails, they are removed. */
+  async function withNewFiles<Result>(
+    task: (reserve: (count: number) => Promise<string[]>) => Promise<Result>,
+  ) {
+    let reserved: string[] = [];
+    try {
+      return await task(async (count) => {
+        const uris = Array.from({ length: count }, () => photoUriFor(newId()));
+        reserved = reserved.concat(uris);
+        await inTurn(() => strayFiles.record(db, uris));
+        return uris;
+      });
+    } catch (error) {
+      await sweep(reserved);
+      throw error;
+    }
+  }
+
+  const countOf = (rows: string, params?: string[]) =>
+    inTurn(async () => (await columnOf<number>(db, `SELECT count(*) FROM ${rows}`, params))[0]!);
+  const getMany = (ids: string[]) => inTurn(() => readValuations(db, ids));
+
+  async function get(id: string): Promise<Valuation> {
+    const [valuation] = await getMany([id]);
+    if (!valuation) throw new Refusal({ id: 'valuationGone' });
+    return valuation;
+  }
+
+  /** `stored` is the version that was last read or saved; a new valuation has none. */
+  async function save(valuation: Valuation, stored?: Valuation): Promise<void> {
+    const dropped = urisOf(stored?.photos).filter((uri) => !urisOf(valuation.photos).includes(uri));
+    await change(async () => {
+      await storeValuations(db, [{ valuation, stored }]);
+      await strayFiles.record(db, dropped);
+    });
+    await sweep(dropped);
+  }
+
+  await prepareDatabase(db);
+  await sweep();
+
+  return {
+    files,
+    newId,
+    change,
+    withNewFiles,
+    get,
+    getMany,
+    save,
+    list: (query: ListQuery) => inTurn(() => listEntries(db, query)),
+    ids: () => inTurn(() => columnOf(db, 'SELECT id FROM valuations ORDER BY id')),
+    count: () => countOf('valuations'),
+    photoCount: (ids: string[]) =>
+      countOf(`photos WHERE valuationId IN ${BOUND_LIST}`, [JSON.stringify(ids)]),
+
+    async delete(id: string): Promise<void> {
+      let dropped: string[] = [];
+      await change(async () => {
+        dropped = urisOf(await TABLES.photos.list(db, [id]));
+        await strayFiles.record(db, dropped);
+        await TABLES.valuations.delete(db, id);
+      });
+      await sweep(dropped);
+    },
+
+    duplicate: (id: string, now: Moment) =>
+      withNewFiles(async (reserve) => {
+        const original = await get(id);
+        const uris = await reserve(original.photos.length);
+        const photos: AssetPhoto[] = [];
+        for (const [i, { localUri, caption }] of original.photos.entries()) {
+          if (!(await files.has(localUri))) continue;
+          await files.copy(localUri, uris[i]!);
+          photos.push({ id: newId(), localUri: uris[i]!, caption });
+        }
+        const copy = { ...duplicateOf(original, newId, now), photos };
+        await save(copy);
+        return copy;
+      }),
+  };
+}
+
+export type Library = Awaited<ReturnType<typeof openLibrary>>;

@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as ImagePicker from 'expo-image-picker';
+import { LIMITS } from '../../core/limits';
+import { Refusal } from '../../core/refusal';
+import type { AssetPhoto } from '../../core/valuation';
+import { freshId } from '../device';
+import type { Library } from '../library';
+import { encodeJpeg } from './encode';
+import { discardTemporary, photoFiles } from './photoFiles';
+
+/** Holds the valuation's id while a picker is open, since Android may kill the app behind it. */
+const AWAITING_PHOTOS = 'peritia.awaitingPhotos';
+
+export type PhotoSource = 'camera' | 'gallery';
+
+async function launch(source: PhotoSource, room: number) {
+  // The system's gallery picker needs no permission on either platform.
+  if (source === 'gallery') {
+    return ImagePicker.launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: room > 1,
+      selectionLimit: room,
+      orderedSelection: true,
+    });
+  }
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) throw new Refusal({ id: 'photoPermission' });
+  return ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
+}
+
+/** The addresses of the pictures that the user takes or picks. Browsers may give more than there is room for. */
+export async function choosePictures(
+  source: PhotoSource,
+  valuationId: string,
+  room: number,
+): Promise<string[]> {
+  await AsyncStorage.setItem(AWAITING_PHOTOS, valuationId);
+  try {
+    const { assets } = await launch(source, room);
+    return assets?.map(({ uri }) => uri) ?? [];
+  } catch (error) {
+    // Up to Android 9, the camera also asks for storage once it is launched.
+    throw /PERMISSION/.test((error as { code?: string }).code ?? '')
+      ? new Refusal({ id: 'photoPermission' })
+      : error;
+  } finally {
+    AsyncStorage.removeItem(AWAITING_PHOTOS).catch(() => undefined);
+  }
+}
+
+/** Pictures that were taken or picked while Android had killed the app, and whose they are. */
+export async function recoverPictures(): Promise<{ valuationId: string; addresses: string[] } | null> {
+  const valuationId = await AsyncStorage.getItem(AWAITING_PHOTOS);
+  if (!valuationId) return null;
+  const pending = await ImagePicker.getPendingResultAsync();
+  await AsyncStorage.removeItem(AWAITING_PHOTOS);
+  const assets = pending && 'assets' in pending && pending.assets;
+  return assets ? { valuationId, addresses: assets.map(({ uri }) => uri) } : null;
+}
+
+/** Re-encodes a picture into app storage. Its file is a stray until a valuation is saved with the photo. */
+export async function storePicture(library: Library, address: string): Promise<AssetPhoto> {
+  const base64 = await encodeJpeg(address, LIMITS.photoEdgePixels);
+  const localUri = await library.withNewFiles(async (reserve) => {
+    const [uri] = await reserve(1);
+    await photoFiles.write(uri!, base64);
+    return uri!;
+  });
+  // The picker's copy still has its location tags.
+  await discardTemporary(address).catch(() => undefined);
+  return { id: freshId(), localUri, caption: '' };
+}

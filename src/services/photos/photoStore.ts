@@ -1,0 +1,17 @@
+/** Where photos are kept, by `localUri`: the document folder on a phone, IndexedDB in a browser. */
+export interface PhotoStore {
+  write(uri: string, base64: string): Promise<void>;
+  read(uri: string): Promise<string>;
+  has(uri: string): Promise<boolean>;
+  /** In bytes, or null when the file is gone. */
+  sizeOf(uri: string): Promise<number | null>;
+  copy(from: string, to: string): Promise<void>;
+  /** Does nothing when the file is gone. */
+  remove(uri: string): Promise<void>;
+  /** An address that an image can load, or null when the file is gone. */
+  addressOf(uri: string): Promise<string | null>;
+}
+
+export const photoUriFor = (name: string): string => `photos/${name}.jpg`;
+
+export const thumbnailUriOf = (uri: string): string => uri.replace(/\.jpg$/, '.small.jpg');
