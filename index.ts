@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { Peritia } from './src/App';
+
+registerRootComponent(Peritia);

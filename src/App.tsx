@@ -1,0 +1,116 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { AppState, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { StateView, WaitingView } from './components/feedback/StateView';
+import { ToastScope } from './components/feedback/toasts';
+import { drawGlyph } from './components/layout/Glyph';
+import { paperTheme } from './components/paperTheme';
+import { PALETTE } from './constants/tokens';
+import { PreferencesScope, useLocale } from './context/preferences';
+import type { Routes } from './context/routes';
+import { openWorkspace, useWorkspace, WorkspaceContext, type Workspace } from './context/workspace';
+import { describeError } from './locales/describeError';
+import { AssetScreen } from './screens/asset/AssetScreen';
+import { LibraryScreen } from './screens/library/LibraryScreen';
+import { MethodScreen } from './screens/methods/MethodScreen';
+import { SelectionScreen } from './screens/methods/SelectionScreen';
+import { TablePreviewScreen } from './screens/methods/table/TablePreviewScreen';
+import { ReportScreen } from './screens/report/ReportScreen';
+import { ResultsScreen } from './screens/results/ResultsScreen';
+import { PreferencesScreen } from './screens/settings/PreferencesScreen';
+
+const Pages = createNativeStackNavigator<Routes>();
+const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTE.page } };
+const PAPER_SETTINGS = { icon: drawGlyph };
+
+function Screens() {
+  const { editor } = useWorkspace();
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', editor.flush);
+    return () => subscription.remove();
+  }, [editor]);
+
+  return (
+    <NavigationContainer
+      theme={NAVIGATION_THEME}
+      documentTitle={{ enabled: false }}
+      onStateChange={editor.flush}
+    >
+      <Pages.Navigator screenOptions={{ headerShown: false }}>
+        <Pages.Screen name="Library" component={LibraryScreen} />
+        <Pages.Screen name="Asset" component={AssetScreen} />
+        <Pages.Screen name="Methods" component={SelectionScreen} />
+        <Pages.Screen name="Method" component={MethodScreen} />
+        <Pages.Screen name="TablePreview" component={TablePreviewScreen} />
+        <Pages.Screen name="Results" component={ResultsScreen} />
+        <Pages.Screen name="Report" component={ReportScreen} />
+        <Pages.Screen name="Settings" component={PreferencesScreen} />
+      </Pages.Navigator>
+    </NavigationContainer>
+  );
+}
+
+/** The open valuation lives outside the screens, so it survives their crash and is saved as ever. */
+function Crashed({ resetErrorBoundary }: FallbackProps) {
+  const { t } = useLocale();
+  return (
+    <StateView
+      title={t('app.crashed')}
+      hint={t('app.crashedHint')}
+      action={{ label: t('app.backToLibrary'), onPress: resetErrorBoundary }}
+    />
+  );
+}
+
+function Opening() {
+  const locale = useLocale();
+  const { t } = locale;
+  const [opened, setOpened] = useState<{ workspace?: Workspace; error?: unknown }>();
+  useEffect(() => {
+    if (!opened)
+      openWorkspace().then(
+        (workspace) => setOpened({ workspace }),
+        (error: unknown) => setOpened({ error }),
+      );
+  }, [opened]);
+
+  if (!opened) return <WaitingView label={t('app.loading')} />;
+  if (!opened.workspace) {
+    const retry = { label: t('action.retry'), onPress: () => setOpened(undefined) };
+    return (
+      <StateView title={t('app.cannotStart')} hint={describeError(opened.error, locale)} action={retry} />
+    );
+  }
+  return (
+    <WorkspaceContext value={opened.workspace}>
+      <ErrorBoundary FallbackComponent={Crashed} onError={opened.workspace.editor.flush}>
+        <ToastScope>
+          <Screens />
+        </ToastScope>
+      </ErrorBoundary>
+    </WorkspaceContext>
+  );
+}
+
+export function Peritia() {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="dark" />
+      <SafeAreaProvider>
+        <PreferencesScope>
+          <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+            <Opening />
+          </PaperProvider>
+        </PreferencesScope>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: PALETTE.page } });

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
+import { arrange } from '../layout/arrange';
+import { LinkButton, type ButtonSpec } from '../layout/buttons';
+import { Glyph } from '../layout/Glyph';
+import { Txt } from '../layout/Txt';
+
+interface NoticeProps {
+  text: string;
+  tone?: 'amber' | 'red' | 'blue';
+  /** What settles it. */
+  action?: ButtonSpec;
+  children?: ReactNode;
+}
+
+export function Notice({ text, tone = 'amber', action, children }: NoticeProps) {
+  return (
+    <View
+      role={tone === 'red' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: PALETTE[`${tone}Tint`] }, action && styles.acted]}
+    >
+      <Glyph
+        name={tone === 'blue' ? 'information-outline' : 'alert-circle-outline'}
+        size="title"
+        colour={tone}
+      />
+      <View style={arrange.fill}>
+        <Txt>{text}</Txt>
+        {children}
+        {action && <LinkButton {...action} colour={tone === 'red' ? 'red' : 'blue'} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS.card },
+  acted: { paddingBottom: 0 },
+});

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { useLocale } from '../../context/preferences';
+import { useWorkspace } from '../../context/workspace';
+import type { Checkpoint } from '../../documents/exchange/format';
+import { describeError } from '../../locales/describeError';
+import { counted } from '../../locales/names';
+import type { OutgoingFile } from '../../services/outgoing';
+import { withPickedFile } from '../../services/pickFile';
+import { pacedCheckpoint } from '../../services/transfer/batches';
+import { exportToOutbox } from '../../services/transfer/exportToOutbox';
+import { LinkButton } from '../layout/buttons';
+import { Prompt } from './Prompt';
+import { useToast } from './toasts';
+import { useHandOver } from './useHandOver';
+import { useTask } from './useTask';
+
+type Shown =
+  | { title: string; progress: number; cancel(): void }
+  | { title: string; text: string; parts?: OutgoingFile[] };
+
+/** Export and import, with the dialog that shows their progress and their outcome. */
+export function useTransfer() {
+  const locale = useLocale();
+  const { t } = locale;
+  const { library, editor } = useWorkspace();
+  const toast = useToast();
+  const handOver = useHandOver();
+  const { run } = useTask();
+  const [shown, setShown] = useState<Shown | null>(null);
+
+  /** Gives null when the job was cancelled or failed, having said so. */
+  function withProgress<Result>(
+    title: string,
+    failureTitle: string,
+    job: (checkpoint: Checkpoint) => Promise<Result>,
+  ) {
+    const controller = new AbortController();
+    const report = (progress: number) => setShown({ title, progress, cancel: () => controller.abort() });
+    report(0);
+    return job(pacedCheckpoint(controller.signal, report))
+      .finally(() => setShown(null))
+      .catch((error: unknown) => {
+        if (controller.signal.aborted) toast(t('transfer.cancelled'));
+        else setShown({ title: failureTitle, text: describeError(error, locale) });
+        return null;
+      });
+  }
+
+  /** Without ids, the whole library. */
+  const exportValuations = (name: string, ids?: string[]) =>
+    run(async () => {
+      const outcome = await withProgress(
+        t('transfer.exporting'),
+        t('transfer.exportFailed'),
+        async (checkpoint) => {
+          if (!(await editor.flush())) throw editor.failure()?.error;
+          const nameOfPart = (number: number) =>
+            number > 1 ? `${name} ${t('transfer.part', { number: String(number) })}` : name;
+          return exportToOutbox(library, ids ?? (await library.ids()), nameOfPart, checkpoint);
+        },
+      );
+      if (!outcome) return;
+      const { parts, photosLeftOut } = outcome;
+      const leftOut = photosLeftOut > 0 ? t('transfer.photosLeftOut', { count: photosLeftOut }) : '';
+      if (parts.length > 1)
+        return setShown({
+          title: t('transfer.partsTitle'),
+          text: `${t('transfer.partsHint')} ${leftOut}`,
+          parts,
+        });
+      if (leftOut) setShown({ title: t('library.export'), text: leftOut });
+      await handOver(parts[0]!);
+    });
+
+  const importValuations = (onImported: () => void) =>
+    run(async () => {
+      const outcome = await withPickedFile((source) =>
+        withProgress(t('transfer.importing'), t('transfer.importFailed'), async (checkpoint) =>
+          (await loadImporter()).importFile(library, source, t('transfer.copySuffix'), checkpoint),
+        ),
+      );
+      if (!outcome) return;
+      onImported();
+      const copies = outcome.copies > 0 ? ` ${t('transfer.copies', counted(outcome.copies, locale))}` : '';
+      toast(t('transfer.imported', counted(outcome.imported, locale)) + copies);
+    });
+
+  const dialog =
+    shown &&
+    ('progress' in shown ? (
+      <Prompt isSticky title={shown.title} onDismiss={shown.cancel}>
+        <View style={{ height: 4 }}>
+          <ProgressBar animatedValue={shown.progress} aria-label={shown.title} />
+        </View>
+      </Prompt>
+    ) : (
+      <Prompt
+        title={shown.title}
+        text={shown.text}
+        dismissLabel={t('action.close')}
+        onDismiss={() => setShown(null)}
+      >
+        {shown.parts?.map((part) => (
+          <LinkButton
+            key={part.name}
+            icon="share-variant"
+            label={part.name}
+            onPress={() => run(() => handOver(part))}
+          />
+        ))}
+      </Prompt>
+    ));
+
+  return { exportValuations, importValuations, dialog };
+}
+
+const loadImporter = () => import('../../services/transfer/importFile');

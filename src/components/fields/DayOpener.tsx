@@ -1,0 +1,65 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useLocale } from '../../context/preferences';
+import { calendarDay, noonOf } from '../../locales/dates';
+import { Prompt } from '../feedback/Prompt';
+import { Touch } from '../layout/Touch';
+import { fieldLook } from './Labelled';
+
+export interface DayOpenerProps {
+  label: string;
+  value: string | null;
+  onChange(day: string): void;
+  children: ReactNode;
+}
+
+/** Opens the platform's date picker: Android's own dialog, or iOS's wheels in one of ours. */
+export function DayOpener({ label, value, onChange, children }: DayOpenerProps) {
+  const { t, language, longDate } = useLocale();
+  const [turnedTo, setTurnedTo] = useState<Date | null>(null);
+
+  function open() {
+    const start = value ? noonOf(value) : new Date();
+    if (Platform.OS === 'ios') return setTurnedTo(start);
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: start,
+      positiveButton: { label: t('action.done') },
+      negativeButton: { label: t('action.cancel') },
+      onValueChange: (_, date) => onChange(calendarDay(date)),
+    });
+  }
+
+  return (
+    <>
+      <Touch
+        aria-label={`${label}: ${value ? longDate(value) : t('form.choose')}`}
+        onPress={open}
+        style={fieldLook.opener}
+      >
+        {children}
+      </Touch>
+      {turnedTo && (
+        <Prompt
+          title={label}
+          onDismiss={() => setTurnedTo(null)}
+          confirm={{
+            label: t('action.done'),
+            onPress: () => onChange(calendarDay(turnedTo)),
+          }}
+        >
+          <DateTimePicker
+            mode="date"
+            display="spinner"
+            themeVariant="light"
+            locale={language}
+            value={turnedTo}
+            onValueChange={(_, date) => setTurnedTo(date)}
+            style={{ alignSelf: 'center' }}
+          />
+        </Prompt>
+      )}
+    </>
+  );
+}

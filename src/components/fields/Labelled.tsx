@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MEASURE, PALETTE, RADIUS, SPACE, TYPE_SCALE } from '../../constants/tokens';
+import { arrange } from '../layout/arrange';
+import { Txt } from '../layout/Txt';
+
+export interface Labelling {
+  label: string;
+  isRequired?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+/** A field under its small capital label, with its error or its hint beneath. */
+export function Labelled({ label, isRequired, hint, error, children }: Labelling & { children: ReactNode }) {
+  return (
+    <View style={arrange.tight}>
+      <Txt kind="label" colour="secondary" aria-hidden>
+        {label}
+        {isRequired && (
+          <Txt kind="label" colour="red">
+            {'\u00a0*'}
+          </Txt>
+        )}
+      </Txt>
+      {children}
+      <FieldRemark hint={hint} error={error} />
+    </View>
+  );
+}
+
+export function FieldRemark({ hint, error }: Pick<Labelling, 'hint' | 'error'>) {
+  if (error)
+    return (
+      <Txt kind="caption" colour="red" role="alert">
+        {error}
+      </Txt>
+    );
+  return hint ? (
+    <Txt kind="caption" colour="secondary">
+      {hint}
+    </Txt>
+  ) : null;
+}
+
+export const fieldLook = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: PALETTE.fieldBorder,
+    borderRadius: RADIUS.card,
+    backgroundColor: PALETTE.surface,
+  },
+  focused: { borderColor: PALETTE.blue, boxShadow: `0 0 0 1px ${PALETTE.blue}` },
+  faulty: { borderColor: PALETTE.red },
+  input: {
+    ...TYPE_SCALE.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: MEASURE.touch,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    color: PALETTE.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  /** A field that opens a picker. */
+  opener: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
+});

@@ -1,0 +1,138 @@
+import isEqual from 'fast-deep-equal';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { PALETTE, SPACE } from '../../constants/tokens';
+import { useLocale } from '../../context/preferences';
+import { FIGURE_RULES, type FigureField, type FigureRule } from '../../core/figures';
+import { LIMITS } from '../../core/limits';
+import type { Figure } from '../../core/valuation';
+import { readFigure, readingsOf } from '../../locales/readNumber';
+import { arrange } from '../layout/arrange';
+import { ChipButton } from '../layout/buttons';
+import { Txt } from '../layout/Txt';
+import type { Labelling } from './Labelled';
+import { selectAll } from './selectAll';
+import { TextEntry, type EntryWiring } from './TextEntry';
+
+interface NumberEntryProps extends Partial<Labelling>, EntryWiring {
+  field: FigureField;
+  value: Figure;
+  onChange(figure: Figure): void;
+  /** What a blank stands for, shown in its place. */
+  fallback?: Figure;
+  currency?: string;
+  unit?: string;
+  autoFocus?: boolean;
+}
+
+function keypadFor({ whole, min, above }: FigureRule) {
+  if (whole) return 'number-pad';
+  // iOS's decimal pad has no minus sign.
+  return (min ?? above) === undefined
+    ? Platform.OS === 'ios'
+      ? 'numbers-and-punctuation'
+      : 'numeric'
+    : 'decimal-pad';
+}
+
+/** A number as people type it. It shows no grouping while focused, and the number as read once left. */
+export function NumberEntry({
+  field,
+  value,
+  onChange,
+  fallback = null,
+  currency,
+  unit,
+  label,
+  error,
+  onLeave,
+  ref,
+  ...entry
+}: NumberEntryProps) {
+  const { t, print, decimalSep } = useLocale();
+  const rule = FIGURE_RULES[field];
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current!);
+  /** The text in a focused field, with the figure that it stands for. */
+  const [editing, setEditing] = useState<{ text: string; figure: Figure; isFresh?: boolean } | null>(null);
+
+  // Dropping the grouping moves the caret, so a field is entered with its figure selected.
+  useLayoutEffect(() => {
+    if (editing?.isFresh && input.current) selectAll(input.current, editing.text.length);
+  }, [editing]);
+
+  const shown = value ?? fallback;
+  const textOf = (show: typeof print.editable) =>
+    typeof shown === 'number' ? show(shown, rule.kind) : (shown?.typed ?? '');
+  const readings = readingsOf(value, field);
+
+  return (
+    <View style={arrange.tight}>
+      <TextEntry
+        {...entry}
+        ref={input}
+        label={label ?? t(`field.${field}`)}
+        error={readings.length > 0 ? t('form.whichReading') : error}
+        value={
+          editing && isEqual(editing.figure, value)
+            ? editing.text
+            : textOf(editing ? print.editable : print.asRead)
+        }
+        limit={LIMITS.figureLength}
+        keyboardType={keypadFor(rule)}
+        style={[styles.figure, unit !== undefined && styles.beforeUnit]}
+        before={
+          currency ? (
+            <View style={styles.currency}>
+              <Txt kind="strong" colour="secondary">
+                {currency}
+              </Txt>
+            </View>
+          ) : null
+        }
+        after={
+          unit ? (
+            <Txt colour="secondary" style={styles.unit}>
+              {unit}
+            </Txt>
+          ) : null
+        }
+        onEnter={() => setEditing({ text: textOf(print.editable), figure: value, isFresh: true })}
+        onChange={(text) => {
+          const figure = readFigure(text, field, decimalSep);
+          setEditing({ text, figure });
+          onChange(figure);
+        }}
+        onLeave={() => {
+          setEditing(null);
+          onLeave?.();
+        }}
+      />
+      {readings.length > 0 && (
+        <View style={arrange.wrap}>
+          {readings.map((reading) => (
+            <ChipButton
+              key={reading}
+              label={`${print.editable(reading, rule.kind)} ${unit ?? ''}`.trim()}
+              onPress={() => onChange(reading)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  beforeUnit: { paddingRight: SPACE.xs },
+  unit: { flexShrink: 0, paddingRight: SPACE.md },
+  currency: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md,
+    borderRightWidth: 1,
+    borderRightColor: PALETTE.barLine,
+    backgroundColor: PALETTE.inset,
+  },
+});

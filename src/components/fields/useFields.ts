@@ -1,0 +1,92 @@
+import isEqual from 'fast-deep-equal';
+import { useFormik, type FormikTouched } from 'formik';
+import { useEffect, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+import type { AnyObjectSchema } from 'yup';
+import { useLocale } from '../../context/preferences';
+import type { FigureField } from '../../core/figures';
+import type { FormFault } from '../../core/schemas';
+import { describeFault } from '../../locales/describeReason';
+
+interface FieldsOptions<Values> {
+  /** From the open valuation, which stays the only copy. */
+  values: Values;
+  schema?: AnyObjectSchema;
+  /** Writes a change straight through. */
+  write(changes: Partial<Values>): void;
+  /** The fields that the return key moves through. */
+  order: (keyof Values & string)[];
+}
+
+/**
+ * Wires fields to their values, errors and return key. Formik validates and remembers what was visited;
+ * it follows the values and never leads them, so a screen lower in the stack cannot save stale ones.
+ */
+export function useFields<Values extends object>({ values, schema, write, order }: FieldsOptions<Values>) {
+  type Name = keyof Values & string;
+  const locale = useLocale();
+  const [inputs] = useState(() => new Map<Name, TextInput | null>());
+  const touchedWhere = (test: (value: unknown) => boolean) =>
+    Object.fromEntries(
+      Object.entries(values).map(([name, value]) => [name, test(value)]),
+    ) as FormikTouched<Values>;
+
+  const formik = useFormik({
+    initialValues: values,
+    // A draft's bad figures show their errors on opening; its blanks wait to be visited.
+    initialTouched: touchedWhere((value) => value !== null && value !== ''),
+    validationSchema: schema,
+    validateOnMount: true,
+    validateOnBlur: false,
+    onSubmit: () => undefined,
+  });
+  const { setValues, values: followed } = formik;
+  useEffect(() => {
+    if (!isEqual(followed, values)) void setValues(values);
+  }, [followed, values, setValues]);
+
+  function errorOf(name: Name): string | undefined {
+    const fault = formik.touched[name] ? (formik.errors[name] as FormFault | undefined) : undefined;
+    return fault && describeFault(fault, name, locale);
+  }
+
+  const choice = <Field extends Name>(name: Field) => ({
+    value: values[name],
+    error: errorOf(name),
+    onChange: (value: Values[Field]) => write({ [name]: value } as unknown as Partial<Values>),
+  });
+
+  const text = <Field extends Name>(name: Field) => ({
+    ...choice(name),
+    ref: (input: TextInput | null) => void inputs.set(name, input),
+    onChange(value: Values[Field]) {
+      // "20" on the way to "2019" is no error yet.
+      void formik.setFieldTouched(name, false);
+      choice(name).onChange(value);
+    },
+    onLeave: () => void formik.setFieldTouched(name),
+    onNext() {
+      const next =
+        order.includes(name) && order.slice(order.indexOf(name) + 1).find((later) => inputs.get(later));
+      if (next) inputs.get(next)!.focus();
+      else Keyboard.dismiss();
+    },
+  });
+
+  return {
+    choice,
+    text,
+    figure: <Field extends Name & FigureField>(name: Field) => ({ ...text(name), field: name }),
+
+    /** Shows every error and moves to the first typed field that has one. Gives the fields at fault. */
+    async check(): Promise<Name[]> {
+      void formik.setTouched(touchedWhere(() => true));
+      const faulty = Object.keys(await formik.validateForm(values)) as Name[];
+      const first = order.find((name) => faulty.includes(name)) ?? faulty.find((name) => inputs.get(name));
+      if (first) inputs.get(first)?.focus();
+      return faulty;
+    },
+  };
+}
+
+export type Fields<Values extends object> = ReturnType<typeof useFields<Values>>;

@@ -1,0 +1,70 @@
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { PALETTE, SPACE } from '../../constants/tokens';
+import { SaveFailure } from '../feedback/SaveFailure';
+import { ToastOutlet } from '../feedback/toasts';
+import { arrange } from './arrange';
+import { TopBar, type TopBarProps } from './TopBar';
+
+export interface ShellHandle {
+  /** Scrolls a part of the page into view. */
+  reveal(view: View | null): void;
+}
+
+interface ShellProps extends TopBarProps {
+  children: ReactNode;
+  /** The fixed action bar. */
+  bar?: ReactNode;
+  /** For a page that does its own scrolling. */
+  isFixed?: boolean;
+  ref?: Ref<ShellHandle>;
+}
+
+/** Every screen: a white header, a pale page, and a white bar that clears the keyboard and the safe area. */
+export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
+  const scroller = useRef<ScrollView>(null);
+  const page = useRef<View>(null);
+  useImperativeHandle(ref, () => ({
+    reveal: (view) =>
+      view?.measureLayout(page.current!, (_, y) => scroller.current?.scrollTo({ y: y - SPACE.lg })),
+  }));
+
+  return (
+    // Android draws edge to edge and no longer resizes for the keyboard, so both platforms need the padding.
+    <SafeAreaView style={styles.frame}>
+      <KeyboardAvoidingView behavior="padding" style={arrange.fill}>
+        <View role="banner" style={styles.header}>
+          <TopBar {...top} />
+        </View>
+        <View role="main" style={styles.main}>
+          <SaveFailure />
+          {isFixed ? (
+            children
+          ) : (
+            <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+              <View ref={page} collapsable={false} style={[arrange.content, styles.page]}>
+                {children}
+              </View>
+            </ScrollView>
+          )}
+          <ToastOutlet />
+        </View>
+        {bar ? (
+          <View role="contentinfo" style={styles.footer}>
+            <View style={[arrange.content, styles.bar]}>{bar}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: PALETTE.surface },
+  header: { borderBottomWidth: 1, borderBottomColor: PALETTE.barLine },
+  main: { flex: 1, backgroundColor: PALETTE.page },
+  page: { padding: SPACE.lg, gap: SPACE.md },
+  footer: { borderTopWidth: 1, borderTopColor: PALETTE.barLine },
+  bar: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
+});

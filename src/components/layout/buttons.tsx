@@ -1,0 +1,129 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button } from 'react-native-paper';
+import { MEASURE, PALETTE, RADIUS, SPACE, TYPE_SCALE, type Colour } from '../../constants/tokens';
+import { arrange } from './arrange';
+import { Glyph, type GlyphName } from './Glyph';
+import { Touch } from './Touch';
+import { Txt } from './Txt';
+
+export interface ButtonSpec {
+  label: string;
+  icon?: GlyphName;
+  colour?: Colour;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+/** Roughly the room that a label's character and a pill's icon and padding take, in points. */
+const PILL_ROOM = { character: 7.5, rest: 52 };
+
+/** Filled for a screen's main action, outlined for the others. Pills share a row equally, and wrap before a label is cut. */
+export function Pill({
+  label,
+  icon,
+  colour = 'blue',
+  disabled,
+  onPress,
+  filled,
+  busy,
+}: ButtonSpec & { filled?: boolean; busy?: boolean }) {
+  const { fontScale, width } = useWindowDimensions();
+  const minWidth = Math.min(label.length * PILL_ROOM.character * fontScale + PILL_ROOM.rest, width * 0.7);
+  return (
+    <Button
+      mode={filled ? 'contained' : 'outlined'}
+      icon={icon}
+      buttonColor={filled ? PALETTE[colour] : undefined}
+      disabled={disabled}
+      loading={busy}
+      onPress={() => onPress()}
+      style={[styles.pill, { minWidth }]}
+      contentStyle={styles.pillContent}
+      labelStyle={TYPE_SCALE.strong}
+      compact
+    >
+      {label}
+    </Button>
+  );
+}
+
+export function LinkButton({ label, icon, colour = 'blue', disabled, onPress }: ButtonSpec) {
+  return (
+    <Touch disabled={disabled} onPress={() => onPress()} style={[arrange.row, styles.link]}>
+      {icon && <Glyph name={icon} size="title" colour={colour} />}
+      <Txt kind="strong" colour={colour}>
+        {label}
+      </Txt>
+    </Touch>
+  );
+}
+
+export function GlyphButton({
+  label,
+  icon,
+  colour = 'text',
+  disabled,
+  onPress,
+}: ButtonSpec & { icon: GlyphName }) {
+  return (
+    <Touch aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.middle}>
+      <Glyph name={icon} colour={colour} />
+    </Touch>
+  );
+}
+
+/** One of a pair of sources, such as camera and gallery. */
+export function TileButton({ label, icon, disabled, onPress }: ButtonSpec & { icon: GlyphName }) {
+  return (
+    <Touch disabled={disabled} onPress={() => onPress()} style={[styles.middle, styles.tile]}>
+      <Glyph name={icon} size="tile" />
+      <Txt kind="strong" colour="blue" style={arrange.centred}>
+        {label}
+      </Txt>
+    </Touch>
+  );
+}
+
+/** With `isOn` it is one of a set of choices; without, a one-tap shortcut. */
+export function ChipButton({ label, icon, isOn, onPress }: ButtonSpec & { isOn?: boolean }) {
+  const glyph = isOn ? 'check' : icon;
+  return (
+    <Touch
+      role={isOn === undefined ? 'button' : 'radio'}
+      aria-checked={isOn}
+      onPress={() => onPress()}
+      style={[arrange.row, styles.chip, isOn && styles.chipOn]}
+    >
+      {glyph && <Glyph name={glyph} size="detail" />}
+      <Txt kind="strong" colour={isOn ? 'blue' : 'text'}>
+        {label}
+      </Txt>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { flex: 1, borderRadius: RADIUS.pill },
+  pillContent: { minHeight: MEASURE.touch, paddingHorizontal: SPACE.xs },
+  link: { alignSelf: 'flex-start', gap: SPACE.xs, maxWidth: '100%' },
+  middle: { alignItems: 'center', justifyContent: 'center' },
+  tile: {
+    flexGrow: 1,
+    minWidth: '40%',
+    maxWidth: '100%',
+    gap: SPACE.xs,
+    padding: SPACE.md,
+    borderRadius: RADIUS.tile,
+    backgroundColor: PALETTE.tonal,
+  },
+  chip: {
+    gap: SPACE.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
+    borderColor: PALETTE.fieldBorder,
+    borderRadius: RADIUS.card,
+    backgroundColor: PALETTE.surface,
+  },
+  chipOn: { backgroundColor: PALETTE.blueTint, borderColor: PALETTE.blueTint },
+});

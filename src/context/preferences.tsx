@@ -1,0 +1,55 @@
+import { useLocales } from 'expo-localization';
+import { createContext, useContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import type { Preferences } from '../core/settings';
+import { localeFor, type Locale } from '../locales/locale';
+import { readPreferences, storePreferences } from '../services/preferences';
+import { systemLanguage } from '../services/region';
+
+interface PreferencesState {
+  preferences: Preferences;
+  /** Applies at once, and stores. With no changes it retries a failed write. */
+  update(changes: Partial<Preferences>): void;
+  failure: { error: unknown } | null;
+}
+
+const PreferencesContext = createContext<PreferencesState | null>(null);
+const LocaleContext = createContext<Locale | null>(null);
+
+export function PreferencesScope({ children }: { children: ReactNode }) {
+  const [stored, setStored] = useState<Preferences>();
+  useEffect(() => void readPreferences().then(setStored), []);
+  return stored && <LoadedScope initial={stored}>{children}</LoadedScope>;
+}
+
+function LoadedScope({ initial, children }: { initial: Preferences; children: ReactNode }) {
+  const [preferences, setPreferences] = useState(initial);
+  const [failure, setFailure] = useState<PreferencesState['failure']>(null);
+  const latest = useRef(initial);
+
+  function update(changes: Partial<Preferences>) {
+    latest.current = { ...latest.current, ...changes };
+    setPreferences(latest.current);
+    storePreferences(latest.current).then(
+      () => setFailure(null),
+      (error: unknown) => setFailure({ error }),
+    );
+  }
+
+  const deviceLocales = useLocales();
+  const language = preferences.language === 'system' ? systemLanguage(deviceLocales) : preferences.language;
+  const locale = useMemo(
+    () => localeFor(language, preferences.decimalSep),
+    [language, preferences.decimalSep],
+  );
+
+  return (
+    <PreferencesContext value={{ preferences, update, failure }}>
+      <LocaleContext value={locale}>{children}</LocaleContext>
+    </PreferencesContext>
+  );
+}
+
+export const usePreferences = (): PreferencesState => useContext(PreferencesContext)!;
+
+/** Words, numbers and dates in the user's language and decimal separator. */
+export const useLocale = (): Locale => useContext(LocaleContext)!;

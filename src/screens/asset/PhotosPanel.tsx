@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/feedback/Notice';
+import { FieldRemark } from '../../components/fields/Labelled';
+import { arrange } from '../../components/layout/arrange';
+import { TileButton } from '../../components/layout/buttons';
+import { Panel } from '../../components/layout/Panel';
+import { PhotoImage } from '../../components/layout/PhotoImage';
+import { Touch } from '../../components/layout/Touch';
+import { Txt } from '../../components/layout/Txt';
+import { MEASURE, PALETTE, RADIUS } from '../../constants/tokens';
+import { useLocale } from '../../context/preferences';
+import { LIMITS } from '../../core/limits';
+import { Refusal } from '../../core/refusal';
+import type { AssetPhoto } from '../../core/valuation';
+import { describeError } from '../../locales/describeError';
+import { Lightbox, MissingPhoto } from './Lightbox';
+import { usePhotoIntake } from './usePhotoIntake';
+
+export function PhotosPanel({ photos, recovered }: { photos: AssetPhoto[]; recovered?: string[] }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { addFrom, isBusy, problem } = usePhotoIntake(recovered);
+  const [viewed, setViewed] = useState<number | null>(null);
+  const limit = String(LIMITS.photos);
+  const isClosed = isBusy || photos.length >= LIMITS.photos;
+  const wasDenied = problem?.error instanceof Refusal && problem.error.grounds.id === 'photoPermission';
+
+  return (
+    <Panel
+      icon="camera"
+      title={t('photos.title')}
+      aside={isBusy ? t('photos.adding') : t('photos.count', { number: String(photos.length), limit })}
+    >
+      {photos.length > 0 && (
+        <>
+          <View style={arrange.wrap}>
+            {photos.map(({ id, localUri, caption }, index) => (
+              <Touch
+                key={id}
+                aria-label={`${t('photos.numbered', { number: String(index + 1) })} ${caption}`.trim()}
+                onPress={() => setViewed(index)}
+                style={[arrange.tight, styles.cell]}
+              >
+                <View style={styles.thumbnail}>
+                  <PhotoImage uri={localUri} placeholder={<MissingPhoto colour="subtitle" />} />
+                </View>
+                {caption ? (
+                  <Txt kind="caption" colour="secondary" numberOfLines={1}>
+                    {caption}
+                  </Txt>
+                ) : null}
+              </Touch>
+            ))}
+          </View>
+          <FieldRemark hint={t('photos.leadHint')} />
+        </>
+      )}
+      <View style={arrange.wrap}>
+        <TileButton
+          icon="camera-plus"
+          label={t('photos.camera')}
+          disabled={isClosed}
+          onPress={() => addFrom('camera')}
+        />
+        <TileButton
+          icon="image-multiple"
+          label={t('photos.gallery')}
+          disabled={isClosed}
+          onPress={() => addFrom('gallery')}
+        />
+      </View>
+      {problem && (
+        <Notice
+          text={t('photos.failed', { cause: describeError(problem.error, locale) })}
+          action={
+            wasDenied
+              ? { label: t('photos.openSettings'), onPress: () => void Linking.openSettings() }
+              : undefined
+          }
+        />
+      )}
+      {viewed !== null && photos.length > 0 && (
+        <Lightbox photos={photos} index={Math.min(viewed, photos.length - 1)} onView={setViewed} />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { width: MEASURE.thumbnail },
+  thumbnail: {
+    height: MEASURE.thumbnail,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: PALETTE.tonal,
+  },
+});

@@ -1,0 +1,41 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTask } from '../../components/feedback/useTask';
+import { useWorkspace } from '../../context/workspace';
+import { LIMITS } from '../../core/limits';
+import { Refusal } from '../../core/refusal';
+import { choosePictures, storePicture, type PhotoSource } from '../../services/photos/capture';
+
+/** Brings pictures into the open valuation, one at a time and up to the limit. One that fails does not stop the rest. */
+export function usePhotoIntake(recovered: string[] | undefined) {
+  const { library, editor } = useWorkspace();
+  const [problem, setProblem] = useState<{ error: unknown } | null>(null);
+  const report = (error: unknown) => setProblem({ error });
+  const { run, isBusy } = useTask(report);
+  const room = () => LIMITS.photos - editor.valuation()!.photos.length;
+
+  async function addPicture(address: string) {
+    if (room() === 0) throw new Refusal({ id: 'tooManyPhotos' });
+    const photo = await storePicture(library, address);
+    editor.edit((open) => ({ ...open, photos: [...open.photos, photo] }));
+    await editor.flush();
+  }
+
+  const addAll = (addresses: string[]) =>
+    editor.holdOpen(async () => {
+      for (const address of addresses) await addPicture(address).catch(report);
+    });
+
+  const addRecovered = useEffectEvent((addresses: string[]) => run(() => addAll(addresses)));
+  useEffect(() => {
+    if (recovered) addRecovered(recovered);
+  }, [recovered]);
+
+  const addFrom = (source: PhotoSource) =>
+    run(async () => {
+      setProblem(null);
+      // Android may kill the app behind the picker, so nothing unsaved goes there with it.
+      if (await editor.flush()) await addAll(await choosePictures(source, editor.valuation()!.id, room()));
+    });
+
+  return { addFrom, isBusy, problem };
+}

@@ -1,0 +1,75 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { StateView, WaitingView } from '../../components/feedback/StateView';
+import { arrange } from '../../components/layout/arrange';
+import { useRoom } from '../../components/layout/useRoom';
+import { SPACE } from '../../constants/tokens';
+import { useLocale } from '../../context/preferences';
+import { describeError } from '../../locales/describeError';
+import type { LibraryEntry } from '../../services/database/listing';
+import { EntryCard, type EntryAction } from './EntryCard';
+import { ListControls } from './ListControls';
+import type { useLibraryList } from './useLibraryList';
+
+interface EntryListProps {
+  list: ReturnType<typeof useLibraryList>;
+  /** The ids chosen for an export, while choosing. */
+  ticked: string[] | null;
+  onAction(action: EntryAction, entry: LibraryEntry): void;
+}
+
+/** The cards, or the state that stands in for them. */
+export function EntryList({ list, ticked, onAction }: EntryListProps) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { isWide } = useRoom();
+  const { listing, failure } = list;
+
+  if (failure) {
+    const retry = { label: t('action.retry'), onPress: list.refresh };
+    return (
+      <StateView title={t('library.cannotList')} hint={describeError(failure.error, locale)} action={retry} />
+    );
+  }
+  if (!listing) return <WaitingView label={t('app.loading')} />;
+  if (listing.entries.length === 0 && listing.search === '') {
+    return <StateView icon="bookshelf" title={t('library.empty')} hint={t('library.emptyHint')} />;
+  }
+  return (
+    <>
+      <ListControls
+        search={list.search}
+        order={list.order}
+        onSearch={list.setSearch}
+        onOrder={list.setOrder}
+      />
+      {listing.entries.length === 0 ? (
+        <StateView icon="magnify" title={t('library.noMatch')} hint={t('library.noMatchHint')} />
+      ) : (
+        <FlatList
+          key={`${isWide} ${listing.order}`}
+          data={listing.entries}
+          extraData={ticked}
+          numColumns={isWide ? 2 : 1}
+          initialNumToRender={6}
+          windowSize={5}
+          onEndReached={list.loadMore}
+          onEndReachedThreshold={1}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={[arrange.content, styles.list]}
+          renderItem={({ item }) => (
+            <View style={[styles.cell, isWide && styles.half]}>
+              <EntryCard entry={item} isTicked={ticked?.includes(item.id)} onAction={onAction} />
+            </View>
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: SPACE.lg - SPACE.md / 2, paddingTop: 0 },
+  cell: { padding: SPACE.md / 2 },
+  half: { width: '50%' },
+});

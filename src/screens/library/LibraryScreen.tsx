@@ -1,0 +1,144 @@
+import { useEffect, useState } from 'react';
+import { BackHandler, View } from 'react-native';
+import { Prompt } from '../../components/feedback/Prompt';
+import { useTransfer } from '../../components/feedback/useTransfer';
+import { arrange } from '../../components/layout/arrange';
+import { GlyphButton, Pill } from '../../components/layout/buttons';
+import { Shell } from '../../components/layout/Shell';
+import { useLocale } from '../../context/preferences';
+import type { RouteProps } from '../../context/routes';
+import { counted, titleOf } from '../../locales/names';
+import type { LibraryEntry } from '../../services/database/listing';
+import { ActionMenu, type MenuSpec } from './ActionMenu';
+import type { EntryAction } from './EntryCard';
+import { EntryList } from './EntryList';
+import { useLibraryActions } from './useLibraryActions';
+import { useLibraryList } from './useLibraryList';
+
+export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
+  const locale = useLocale();
+  const { t } = locale;
+  const list = useLibraryList();
+  const actions = useLibraryActions(list.refresh);
+  const { exportValuations, importValuations, dialog } = useTransfer();
+  const [ticked, setTicked] = useState<string[] | null>(null);
+  const [menu, setMenu] = useState<MenuSpec | null>(null);
+  const [doomed, setDoomed] = useState<LibraryEntry | null>(null);
+
+  const isChoosing = ticked !== null;
+  useEffect(() => {
+    if (!isChoosing) return;
+    const leaveChoosing = () => {
+      setTicked(null);
+      return true;
+    };
+    const subscription = BackHandler.addEventListener('hardwareBackPress', leaveChoosing);
+    return () => subscription.remove();
+  }, [isChoosing]);
+
+  const choose = (ids: string[]) =>
+    ({
+      icon: 'checkbox-multiple-marked-outline',
+      label: t('library.select'),
+      onPress: () => setTicked(ids),
+    }) as const;
+
+  function onAction(action: EntryAction, entry: LibraryEntry) {
+    const { id } = entry;
+    const title = titleOf(entry, locale);
+    if (ticked)
+      return setTicked(ticked.includes(id) ? ticked.filter((other) => other !== id) : [...ticked, id]);
+    if (action === 'press') return actions.open(id);
+    if (action === 'duplicate') return actions.duplicate(id);
+    if (action === 'delete') return setDoomed(entry);
+    setMenu({
+      title,
+      items: [
+        { icon: 'folder-open-outline', label: t('library.open'), onPress: () => actions.open(id) },
+        { icon: 'content-duplicate', label: t('library.duplicate'), onPress: () => actions.duplicate(id) },
+        { icon: 'tray-arrow-up', label: t('library.export'), onPress: () => exportValuations(title, [id]) },
+        choose([id]),
+        { icon: 'delete-outline', label: t('action.delete'), colour: 'red', onPress: () => setDoomed(entry) },
+      ],
+    });
+  }
+
+  const exportMenu: MenuSpec = {
+    title: t('library.export'),
+    items: [
+      {
+        icon: 'tray-arrow-up',
+        label: t('library.exportAll'),
+        onPress: () => exportValuations(t('action.library')),
+      },
+      choose([]),
+    ],
+  };
+
+  function exportTicked(ids: string[]) {
+    exportValuations(t('library.count', counted(ids.length, locale)), ids);
+    setTicked(null);
+  }
+
+  return (
+    <Shell
+      isFixed
+      leading={null}
+      title={ticked ? t('library.selected', counted(ticked.length, locale)) : t('app.name')}
+      subtitle={list.total ? t('library.count', counted(list.total, locale)) : undefined}
+      actions={
+        !ticked && (
+          <>
+            {Boolean(list.total) && (
+              <GlyphButton
+                icon="tray-arrow-up"
+                label={t('library.menu')}
+                onPress={() => setMenu(exportMenu)}
+              />
+            )}
+            <GlyphButton
+              icon="cog-outline"
+              label={t('settings.title')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </>
+        )
+      }
+      bar={
+        ticked ? (
+          <View style={arrange.wrap}>
+            <Pill icon="close" label={t('action.cancel')} onPress={() => setTicked(null)} />
+            <Pill
+              filled
+              icon="tray-arrow-up"
+              label={t('library.export')}
+              disabled={ticked.length === 0}
+              onPress={() => exportTicked(ticked)}
+            />
+          </View>
+        ) : (
+          <View style={arrange.wrap}>
+            <Pill
+              icon="tray-arrow-down"
+              label={t('library.import')}
+              onPress={() => importValuations(list.refresh)}
+            />
+            <Pill filled icon="plus" label={t('library.new')} onPress={actions.create} />
+          </View>
+        )
+      }
+    >
+      <EntryList list={list} ticked={ticked} onAction={onAction} />
+      {dialog}
+      {menu && <ActionMenu {...menu} onDismiss={() => setMenu(null)} />}
+      {doomed && (
+        <Prompt
+          title={t('library.deleteTitle')}
+          text={t('library.deleteWarning', { title: titleOf(doomed, locale) })}
+          onDismiss={() => setDoomed(null)}
+          confirm={{ label: t('action.delete'), colour: 'red', onPress: () => actions.remove(doomed.id) }}
+        />
+      )}
+    </Shell>
+  );
+}

@@ -1,0 +1,45 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/Swipeable';
+import { Glyph, type GlyphName } from '../../components/layout/Glyph';
+import { PALETTE, RADIUS, type Tone } from '../../constants/tokens';
+
+interface SwipeShortcutsProps {
+  onDuplicate(): void;
+  onDelete(): void;
+  children: ReactNode;
+}
+
+const behind = (icon: GlyphName, tone: Tone) => (
+  <View style={[styles.behind, { backgroundColor: PALETTE[`${tone}Tint`] }]}>
+    <Glyph name={icon} colour={tone} />
+  </View>
+);
+
+/** Right to duplicate, left to delete. This `Swipeable` needs no reanimated; Expo SDK 58 drops it. */
+export function SwipeShortcuts({ onDuplicate, onDelete, children }: SwipeShortcutsProps) {
+  const swipeable = useRef<Swipeable>(null);
+  return (
+    <Swipeable
+      ref={swipeable}
+      leftThreshold={SWIPE_LENGTH}
+      rightThreshold={SWIPE_LENGTH}
+      containerStyle={styles.unclipped}
+      renderLeftActions={() => behind('content-duplicate', 'blue')}
+      renderRightActions={() => behind('delete-outline', 'red')}
+      onSwipeableOpen={(side) => {
+        swipeable.current?.close();
+        (side === 'left' ? onDuplicate : onDelete)();
+      }}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const SWIPE_LENGTH = 96;
+
+const styles = StyleSheet.create({
+  unclipped: { overflow: 'visible' },
+  behind: { width: SWIPE_LENGTH, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card },
+});

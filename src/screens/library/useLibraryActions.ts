@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useToast } from '../../components/feedback/toasts';
+import { useTask } from '../../components/feedback/useTask';
+import { useLocale, usePreferences } from '../../context/preferences';
+import { useStack, type Routes } from '../../context/routes';
+import { useWorkspace } from '../../context/workspace';
+import { blankValuation } from '../../core/lifecycle';
+import { freshId, presentMoment } from '../../services/device';
+import { recoverPictures } from '../../services/photos/capture';
+
+export function useLibraryActions(refresh: () => void) {
+  const { t } = useLocale();
+  const { preferences } = usePreferences();
+  const { library, editor } = useWorkspace();
+  const stack = useStack();
+  const toast = useToast();
+  const { run } = useTask();
+  const recovery = useTask();
+
+  const start = (id: string) => editor.start(blankValuation(id, presentMoment(), preferences));
+  async function showSheet(opening: Promise<boolean>, params?: Routes['Asset']) {
+    if (await opening) stack.navigate('Asset', params);
+  }
+
+  const recover = useEffectEvent(() =>
+    recovery.run(async () => {
+      const found = await recoverPictures();
+      if (!found) return;
+      const { valuationId, addresses } = found;
+      // A valuation that was still untouched when the camera opened was never stored.
+      const [stored] = await library.getMany([valuationId]);
+      await showSheet(stored ? editor.open(valuationId) : start(valuationId), { recovered: addresses });
+    }),
+  );
+  useEffect(() => recover(), []);
+
+  return {
+    create: () => run(() => showSheet(start(freshId()))),
+    open: (id: string) => run(() => showSheet(editor.open(id))),
+    duplicate: (id: string) =>
+      run(async () => {
+        if (!(await editor.flush())) return;
+        await library.duplicate(id, presentMoment());
+        refresh();
+        toast(t('library.duplicated'));
+      }),
+    remove: (id: string) =>
+      run(async () => {
+        await editor.delete(id);
+        refresh();
+        toast(t('library.deleted'));
+      }),
+  };
+}

@@ -1,0 +1,115 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { ReviewNotes } from '../../components/feedback/ReviewNotes';
+import { arrange } from '../../components/layout/arrange';
+import { Pill } from '../../components/layout/buttons';
+import { Columns } from '../../components/layout/Columns';
+import { Shell, type ShellHandle } from '../../components/layout/Shell';
+import { Txt } from '../../components/layout/Txt';
+import { useLocale } from '../../context/preferences';
+import type { RouteProps } from '../../context/routes';
+import { useEdit, useOpenValuation } from '../../context/workspace';
+import { appraise } from '../../core/appraise';
+import { isCurveMethod, type MethodId } from '../../core/choices';
+import { withSelected } from '../../core/edits';
+import type { Valuation } from '../../core/valuation';
+import { describeReason } from '../../locales/describeReason';
+import { methodName } from '../../locales/names';
+import { CostLinesPanel } from './CostLinesPanel';
+import { DepreciationPanel } from './DepreciationPanel';
+import { FormulaPanel } from './FormulaPanel';
+import { IndexationPanel } from './IndexationPanel';
+import { FitPanels } from './regression/FitPanels';
+import { RegressionInputs } from './regression/RegressionInputs';
+import { SharedInputsPanel } from './SharedInputsPanel';
+import { StepsPanel } from './StepsPanel';
+
+function MethodInputs({ method, valuation }: { method: MethodId; valuation: Valuation }) {
+  if (method === 'regression') return <RegressionInputs valuation={valuation} />;
+  return (
+    <>
+      {method === 'directCost' && <CostLinesPanel valuation={valuation} />}
+      {method === 'indexation' && (
+        <IndexationPanel params={valuation.params.indexation} currency={valuation.currency} />
+      )}
+      {!isCurveMethod(method) && <DepreciationPanel method={method} params={valuation.params} />}
+      <SharedInputsPanel method={method} valuation={valuation} />
+      {isCurveMethod(method) && <FormulaPanel method={method} valuation={valuation} />}
+    </>
+  );
+}
+
+/** One method's inputs and worked steps, with its live result or what it lacks in the bar. */
+export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
+  const { method } = route.params;
+  const locale = useLocale();
+  const { t, print } = locale;
+  const valuation = useOpenValuation();
+  const edit = useEdit();
+  const shell = useRef<ShellHandle>(null);
+  const inputs = useRef<View>(null);
+  const { results, regression } = appraise(valuation);
+  const { value, steps, reason } = results[method];
+  const name = methodName(method, valuation.params, locale);
+
+  function showResults() {
+    edit((open) => withSelected(open, [method], true));
+    navigation.navigate('Results', undefined, { pop: true });
+  }
+
+  return (
+    <Shell
+      ref={shell}
+      title={name}
+      subtitle={valuation.title}
+      bar={
+        <>
+          <View role="status" aria-live="polite" accessible style={arrange.spread}>
+            {reason ? (
+              <Txt kind="cardTitle" colour="amber">
+                {describeReason(reason, locale)}
+              </Txt>
+            ) : (
+              <>
+                <Txt kind="strong">{t('methods.valueOf', { method: name })}</Txt>
+                <Txt
+                  kind="section"
+                  colour="green"
+                  style={arrange.trailing}
+                >{`${valuation.currency} ${print.cents(value)}`}</Txt>
+              </>
+            )}
+          </View>
+          <View style={arrange.wrap}>
+            <Pill
+              icon="format-list-checks"
+              label={t('methods.title')}
+              onPress={() => navigation.popTo('Methods')}
+            />
+            <Pill filled icon="arrow-right" label={t('results.title')} onPress={showResults} />
+          </View>
+        </>
+      }
+    >
+      <Columns
+        first={
+          <View ref={inputs} collapsable={false} style={arrange.stack}>
+            <MethodInputs method={method} valuation={valuation} />
+          </View>
+        }
+        second={
+          <>
+            <ReviewNotes
+              valuation={valuation}
+              method={method}
+              onShowAverage={showResults}
+              onShowMethod={() => shell.current?.reveal(inputs.current)}
+            />
+            {method === 'regression' && regression && <FitPanels model={regression} valuation={valuation} />}
+            <StepsPanel steps={steps} />
+          </>
+        }
+      />
+    </Shell>
+  );
+}

@@ -1,0 +1,76 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import { useToast } from '../../components/feedback/toasts';
+import { arrange } from '../../components/layout/arrange';
+import { LinkButton, Pill } from '../../components/layout/buttons';
+import { Columns } from '../../components/layout/Columns';
+import { Shell } from '../../components/layout/Shell';
+import { Txt } from '../../components/layout/Txt';
+import { useLocale } from '../../context/preferences';
+import type { RouteProps } from '../../context/routes';
+import { useEdit, useOpenValuation } from '../../context/workspace';
+import { appraise } from '../../core/appraise';
+import { CURVE_METHODS, METHODS } from '../../core/choices';
+import { withSelected } from '../../core/edits';
+import { MethodRow } from './MethodRow';
+
+const GROUPS = {
+  market: ['regression'],
+  depreciation: CURVE_METHODS,
+  cost: ['directCost', 'indexation'],
+} as const;
+
+export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
+  const { t } = useLocale();
+  const valuation = useOpenValuation();
+  const edit = useEdit();
+  const toast = useToast();
+  const { results, selected } = appraise(valuation);
+  const waiting = METHODS.filter((method) => results[method].value !== null && !selected.includes(method));
+
+  const group = (name: keyof typeof GROUPS) => (
+    <Fragment key={name}>
+      <Txt kind="section" role="heading" aria-level={2}>
+        {t(`methods.group.${name}`)}
+      </Txt>
+      {GROUPS[name].map((method) => (
+        <MethodRow key={method} method={method} valuation={valuation} />
+      ))}
+    </Fragment>
+  );
+
+  return (
+    <Shell
+      title={t('methods.title')}
+      subtitle={valuation.title}
+      bar={
+        <>
+          <View style={arrange.spread}>
+            <Txt kind="cardTitle" role="status">
+              {t('methods.selected', { number: String(selected.length), total: String(METHODS.length) })}
+            </Txt>
+            {waiting.length > 0 && (
+              <LinkButton
+                icon="check-all"
+                label={t('methods.tickReady')}
+                onPress={() => edit((open) => withSelected(open, waiting, true))}
+              />
+            )}
+          </View>
+          <View style={arrange.wrap}>
+            <Pill
+              filled
+              icon="arrow-right"
+              label={t('results.title')}
+              onPress={() =>
+                selected.length > 0 ? navigation.navigate('Results') : toast(t('reason.noMethodSelected'))
+              }
+            />
+          </View>
+        </>
+      }
+    >
+      <Columns first={[group('market'), group('depreciation')]} second={group('cost')} />
+    </Shell>
+  );
+}

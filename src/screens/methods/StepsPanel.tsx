@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { FigureLine } from '../../components/layout/FigureLine';
+import { Panel } from '../../components/layout/Panel';
+import { Txt } from '../../components/layout/Txt';
+import { useLocale } from '../../context/preferences';
+import type { WorkedStep } from '../../core/steps';
+import { describeStep } from '../../locales/describeStep';
+
+export function StepsPanel({ steps }: { steps: WorkedStep[] | null }) {
+  const locale = useLocale();
+  return (
+    <Panel icon="function-variant" title={locale.t('methods.steps')}>
+      <View>
+        {!steps && <Txt colour="secondary">{locale.t('methods.stepsPending')}</Txt>}
+        {steps?.map((step) => {
+          const { label, formula, worked, result } = describeStep(step, locale);
+          return (
+            <FigureLine key={step.name} label={label} figure={result} remark={`${formula}\n${worked}`} />
+          );
+        })}
+      </View>
+    </Panel>
+  );
+}

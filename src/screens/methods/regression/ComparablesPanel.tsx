@@ -1,0 +1,105 @@
+import { Fragment, useState } from 'react';
+import { View } from 'react-native';
+import { FieldRemark } from '../../../components/fields/Labelled';
+import { arrange } from '../../../components/layout/arrange';
+import { Pill } from '../../../components/layout/buttons';
+import { Panel } from '../../../components/layout/Panel';
+import { Txt } from '../../../components/layout/Txt';
+import { useLocale } from '../../../context/preferences';
+import { appraise } from '../../../core/appraise';
+import { COMPARABLE_ROWS } from '../../../core/rowLists';
+import { worstFitting } from '../../../core/statistics/inference';
+import type { Comparable, Valuation } from '../../../core/valuation';
+import { counted } from '../../../locales/names';
+import { ExpandingRow, RowHeadings } from '../ExpandingRow';
+import { FigureColumns, figuresOf, type ColumnNames } from '../FigureColumns';
+import { TableSourcePrompt } from '../table/TableSourcePrompt';
+import { useExpandingRows } from '../useExpandingRows';
+import { ComparableEditor } from './ComparableEditor';
+
+interface ComparableLineProps extends ColumnNames {
+  row: Comparable;
+  number: number;
+  isOpen: boolean;
+  fitsPoorly: boolean;
+  onToggle(id: string): void;
+}
+
+function ComparableLine({ row, number, isOpen, fitsPoorly, onToggle, unit, extraName }: ComparableLineProps) {
+  const locale = useLocale();
+  const { t } = locale;
+  const words = [...figuresOf(row, extraName, locale), ...(fitsPoorly ? [t('regression.worstMark')] : [])];
+  return (
+    <ExpandingRow
+      number={number}
+      label={`${t('regression.row', { row: String(number) })}: ${words.join('; ')}`}
+      isOpen={isOpen}
+      isMarked={fitsPoorly}
+      onToggle={() => onToggle(row.id)}
+    >
+      <FigureColumns row={row} unit={unit} extraName={extraName} />
+      {row.description ? (
+        <Txt kind="caption" colour="subtitle" numberOfLines={1} style={arrange.trailing}>
+          {row.description}
+        </Txt>
+      ) : null}
+    </ExpandingRow>
+  );
+}
+
+export function ComparablesPanel({ valuation, extraName }: { valuation: Valuation; extraName?: string }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { comparables, currency, asset } = valuation;
+  const { results, regression } = appraise(valuation);
+  const rows = useExpandingRows(COMPARABLE_ROWS, comparables, results.regression.reason);
+  const [isBringingIn, setBringingIn] = useState(false);
+  const worst = regression ? worstFitting(regression.statistics) : new Set();
+  const unit = t(`unit.${asset.usageUnit}`);
+
+  return (
+    <Panel
+      icon="table"
+      title={t('regression.comparables')}
+      aside={t('form.rows', counted(comparables.length, locale))}
+    >
+      <View>
+        {comparables.length === 0 ? (
+          <Txt colour="secondary">{t('regression.empty')}</Txt>
+        ) : (
+          <RowHeadings>
+            <FigureColumns unit={unit} extraName={extraName} />
+          </RowHeadings>
+        )}
+        {rows.shown.map(({ row, index }) => (
+          <Fragment key={row.id}>
+            <ComparableLine
+              row={row}
+              number={index + 1}
+              isOpen={row.id === rows.openId}
+              fitsPoorly={worst.has(index)}
+              onToggle={rows.toggle}
+              unit={unit}
+              extraName={extraName}
+            />
+            {row.id === rows.openId && (
+              <ComparableEditor
+                {...rows.editingOf(row, index)}
+                currency={currency}
+                unit={unit}
+                extraName={extraName}
+              />
+            )}
+          </Fragment>
+        ))}
+        {rows.pager}
+      </View>
+      {worst.size > 0 && <FieldRemark hint={t('regression.worstHint')} />}
+      <View style={arrange.wrap}>
+        <Pill icon="plus" label={t('action.add')} onPress={rows.add} />
+        <Pill icon="content-paste" label={t('table.open')} onPress={() => setBringingIn(true)} />
+      </View>
+      {isBringingIn && <TableSourcePrompt onDismiss={() => setBringingIn(false)} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,92 @@
+import { StyleSheet, View } from 'react-native';
+import { FieldRemark } from '../../../components/fields/Labelled';
+import { arrange } from '../../../components/layout/arrange';
+import { FigureLine } from '../../../components/layout/FigureLine';
+import { usePaging } from '../../../components/layout/Pager';
+import { FoldedPanel, Panel } from '../../../components/layout/Panel';
+import { Txt } from '../../../components/layout/Txt';
+import { SPACE } from '../../../constants/tokens';
+import { useLocale } from '../../../context/preferences';
+import type { RegressionModel } from '../../../core/methods/regression';
+import { worstFirst, worstFitting, type RegressionStatistics } from '../../../core/statistics/inference';
+import type { Valuation } from '../../../core/valuation';
+import { describeCoefficients, describeFit, type Fact } from '../../../locales/describeOutcome';
+
+function FigureTile({ label, text }: Fact) {
+  return (
+    <View accessible style={[arrange.inset, styles.tile]}>
+      <Txt kind="badge" colour="secondary" style={arrange.centred}>
+        {label}
+      </Txt>
+      <Txt kind="strong" style={arrange.centred}>
+        {text}
+      </Txt>
+    </View>
+  );
+}
+
+function Residuals({ statistics }: { statistics: RegressionStatistics }) {
+  const { t, print } = useLocale();
+  const worst = worstFitting(statistics);
+  const { shown, pager } = usePaging(worstFirst(statistics));
+  return (
+    <View style={arrange.tight}>
+      <Txt kind="strong">{t('regression.residuals')}</Txt>
+      <FieldRemark hint={t('regression.residualHint')} />
+      <View>
+        {shown.map(({ row }) => (
+          <FigureLine
+            key={row}
+            label={t('regression.row', { row: String(row + 1) })}
+            figure={print.cents(statistics.residuals[row]!)}
+            colour={worst.has(row) ? 'amber' : 'text'}
+          />
+        ))}
+      </View>
+      {pager}
+    </View>
+  );
+}
+
+/** The coefficients and R², with the rest of the statistics folded beneath. */
+export function FitPanels({ model, valuation }: { model: RegressionModel; valuation: Valuation }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { r2, confidence80, ...more } = describeFit(model, locale);
+  const terms = describeCoefficients(model, valuation, locale);
+  return (
+    <>
+      <Panel icon="chart-scatter-plot" title={t('regression.fit')}>
+        <View style={arrange.wrap}>
+          <FigureTile {...r2} />
+          <FigureTile {...confidence80} />
+        </View>
+        <View>
+          {terms.map(({ label, coefficient }, j) => (
+            <FigureLine key={j} label={label} figure={coefficient} />
+          ))}
+        </View>
+      </Panel>
+      <FoldedPanel icon="sigma" title={t('regression.statistics')}>
+        <View style={arrange.wrap}>
+          {Object.values(more).map((fact) => (
+            <FigureTile key={fact.label} {...fact} />
+          ))}
+        </View>
+        <View>
+          {terms.map(({ label, standardError, p }, j) => (
+            <FigureLine
+              key={j}
+              label={label}
+              figure={`${t('regression.p')} ${p}`}
+              remark={`${t('regression.standardError')} ${standardError}`}
+            />
+          ))}
+        </View>
+        <Residuals statistics={model.statistics} />
+      </FoldedPanel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1, maxWidth: '100%', gap: SPACE.xs } });

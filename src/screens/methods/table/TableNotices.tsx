@@ -1,0 +1,41 @@
+import { Notice } from '../../../components/feedback/Notice';
+import { TickBox } from '../../../components/fields/TickBox';
+import { Txt } from '../../../components/layout/Txt';
+import { useLocale } from '../../../context/preferences';
+import type { UsageUnit } from '../../../core/choices';
+import { describeError } from '../../../locales/describeError';
+import type { TablePreviewState } from './useTablePreview';
+
+/** What the user should know before using the rows, each with the one tap that settles it. */
+export function TableNotices({ state, assetUnit }: { state: TablePreviewState; assetUnit: UsageUnit }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { preview, refusal, choices, choose } = state;
+  const mismatch = preview?.mismatch;
+  const units = { from: t(`unit.${mismatch?.unit ?? assetUnit}`), to: t(`unit.${assetUnit}`) };
+  return (
+    <>
+      {refusal !== undefined && <Notice tone="red" text={describeError(refusal, locale)} />}
+      {mismatch && (
+        <Notice text={mismatch.isCertain ? t('table.otherUnit', units) : t('table.perhapsMiles')}>
+          {mismatch.canConvert && (
+            <TickBox isTicked={mismatch.converts} onChange={(converts) => choose({ converts })}>
+              <Txt kind="strong">{t('table.convert', units)}</Txt>
+            </TickBox>
+          )}
+        </Notice>
+      )}
+      {preview && preview.flaggedCount > 0 && (
+        <Notice text={t('table.flagged', { count: preview.flaggedCount })}>
+          <TickBox
+            isTicked={choices.leavesOutFlagged}
+            onChange={(leavesOutFlagged) => choose({ leavesOutFlagged })}
+          >
+            <Txt kind="strong">{t('table.leaveOut')}</Txt>
+          </TickBox>
+        </Notice>
+      )}
+      {preview?.isGarbled && <Notice text={t('table.garbled')} />}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { getStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Notice } from '../../../components/feedback/Notice';
+import { Prompt } from '../../../components/feedback/Prompt';
+import { useTask } from '../../../components/feedback/useTask';
+import { arrange } from '../../../components/layout/arrange';
+import { TileButton } from '../../../components/layout/buttons';
+import { useLocale } from '../../../context/preferences';
+import { useStack } from '../../../context/routes';
+import { useWorkspace } from '../../../context/workspace';
+import type { TableSheet } from '../../../documents/tables/table';
+import { describeError } from '../../../locales/describeError';
+import { withPickedFile } from '../../../services/pickFile';
+
+const loadReader = () => import('../../../documents/tables/readTableFile');
+
+async function pastedSheets() {
+  const text = await getStringAsync();
+  return (await loadReader()).readPastedCells(text);
+}
+
+const pickedSheets = () => withPickedFile(async (source) => (await loadReader()).readTableFile(source));
+
+export function TableSourcePrompt({ onDismiss }: { onDismiss(): void }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const stack = useStack();
+  const { editor } = useWorkspace();
+  const [problem, setProblem] = useState<string | null>(null);
+  const { run, isBusy } = useTask((error) => setProblem(describeError(error, locale)));
+
+  const preview = (read: () => Promise<TableSheet[] | null>) =>
+    run(async () => {
+      setProblem(null);
+      await editor.flush();
+      const sheets = await read();
+      if (!sheets) return;
+      onDismiss();
+      stack.navigate('TablePreview', { sheets });
+    });
+
+  return (
+    <Prompt title={t('table.title')} text={t('table.hint')} onDismiss={onDismiss}>
+      <View style={arrange.wrap}>
+        <TileButton
+          icon="content-paste"
+          label={t('table.paste')}
+          disabled={isBusy}
+          onPress={() => preview(pastedSheets)}
+        />
+        <TileButton
+          icon="file-table-outline"
+          label={t('table.file')}
+          disabled={isBusy}
+          onPress={() => preview(pickedSheets)}
+        />
+      </View>
+      {problem ? <Notice tone="red" text={problem} /> : null}
+    </Prompt>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Notice } from '../../components/feedback/Notice';
+import { StateView, WaitingView } from '../../components/feedback/StateView';
+import { arrange } from '../../components/layout/arrange';
+import { Pill, type ButtonSpec } from '../../components/layout/buttons';
+import { Shell } from '../../components/layout/Shell';
+import { useLocale } from '../../context/preferences';
+import { describeError } from '../../locales/describeError';
+import type { useReport } from './useReport';
+
+interface ReportFrameProps {
+  report: ReturnType<typeof useReport<unknown>>;
+  action: ButtonSpec;
+  /** The preview, once there is one. */
+  children: ReactNode;
+}
+
+/** The Report preview screen around each platform's own way of showing the report. */
+export function ReportFrame({
+  report: { title, shown, photosLeftOut, failure, retry },
+  action,
+  children,
+}: ReportFrameProps) {
+  const locale = useLocale();
+  const { t } = locale;
+  return (
+    <Shell
+      isFixed
+      title={t('report.preview')}
+      subtitle={title}
+      bar={
+        <View style={arrange.wrap}>
+          <Pill filled {...action} disabled={!shown} />
+        </View>
+      }
+    >
+      {photosLeftOut ? <Notice text={t('transfer.photosLeftOut', { count: photosLeftOut })} /> : null}
+      {failure && (
+        <StateView
+          title={t('report.failed')}
+          hint={describeError(failure.error, locale)}
+          action={{ label: t('action.retry'), onPress: retry }}
+        />
+      )}
+      {!failure && (shown ? children : <WaitingView label={t('report.making')} />)}
+    </Shell>
+  );
+}

@@ -1,0 +1,34 @@
+import { useHandOver } from '../../components/feedback/useHandOver';
+import { useTask } from '../../components/feedback/useTask';
+import { useLocale } from '../../context/preferences';
+import type { Preferences } from '../../core/settings';
+import type { Valuation } from '../../core/valuation';
+import { fileNameFor } from '../../documents/fileName';
+import { printPdf } from '../../services/pdf/printPdf';
+import { PdfPages } from './PdfPages';
+import { ReportFrame } from './ReportFrame';
+import { useReport } from './useReport';
+
+const toPdf = (html: string, { title, valuationDate }: Valuation, { paperSize }: Preferences) =>
+  printPdf(html, paperSize, fileNameFor(title, valuationDate, 'pdf'));
+
+/** On a phone the preview is the real PDF, the same file that is shared. */
+export function ReportScreen() {
+  const { t } = useLocale();
+  const handOver = useHandOver();
+  const { run } = useTask();
+  const report = useReport(toPdf);
+  const pdf = report.shown;
+  return (
+    <ReportFrame
+      report={report}
+      action={{
+        icon: 'share-variant',
+        label: t('report.share'),
+        onPress: () => pdf && run(() => handOver(pdf.file)),
+      }}
+    >
+      {pdf && <PdfPages base64={pdf.base64} />}
+    </ReportFrame>
+  );
+}

@@ -1,0 +1,58 @@
+import { useEffect, useState } from 'react';
+import { useLocale, usePreferences } from '../../context/preferences';
+import { useWorkspace } from '../../context/workspace';
+import type { Preferences } from '../../core/settings';
+import type { Valuation } from '../../core/valuation';
+import type { Locale } from '../../locales/locale';
+import { reportPhotos } from '../../services/pdf/reportPhotos';
+
+/** Turns the report's HTML into what the platform shows. */
+type Finish<Shown> = (html: string, valuation: Valuation, preferences: Preferences) => Promise<Shown>;
+
+async function makeReport<Shown>(
+  valuation: Valuation,
+  preferences: Preferences,
+  locale: Locale,
+  finish: Finish<Shown>,
+) {
+  const [{ buildReport }, photos] = await Promise.all([
+    import('../../documents/report/buildReport'),
+    reportPhotos(valuation.photos),
+  ]);
+  const html = buildReport({
+    valuation,
+    locale,
+    photos,
+    appraiser: preferences,
+    paperSize: preferences.paperSize,
+  });
+  return {
+    shown: await finish(html, valuation, preferences),
+    photosLeftOut: valuation.photos.length - photos.size,
+  };
+}
+
+export function useReport<Shown>(finish: Finish<Shown>) {
+  const locale = useLocale();
+  const { preferences } = usePreferences();
+  const { editor } = useWorkspace();
+  const [valuation] = useState(() => editor.valuation()!);
+  const [attempt, setAttempt] = useState(0);
+  const [outcome, setOutcome] = useState<{
+    shown?: Shown;
+    photosLeftOut?: number;
+    failure?: { error: unknown };
+  }>({});
+
+  useEffect(() => {
+    makeReport(valuation, preferences, locale, finish).then(setOutcome, (error: unknown) =>
+      setOutcome({ failure: { error } }),
+    );
+  }, [valuation, preferences, locale, finish, attempt]);
+
+  function retry() {
+    setOutcome({});
+    setAttempt(attempt + 1);
+  }
+  return { ...outcome, title: valuation.title, retry };
+}

@@ -1,0 +1,29 @@
+import { useToast } from '../../components/feedback/toasts';
+import { TextEntry } from '../../components/fields/TextEntry';
+import { LinkButton } from '../../components/layout/buttons';
+import { Sheet } from '../../components/layout/Panel';
+import { useLocale } from '../../context/preferences';
+import { useEdit } from '../../context/workspace';
+
+export function DisclaimerPanel({ disclaimer }: { disclaimer: string | null }) {
+  const { t } = useLocale();
+  const edit = useEdit();
+  const toast = useToast();
+  const standard = t('results.standardDisclaimer');
+  const write = (text: string | null) =>
+    edit((open) => ({ ...open, disclaimer: text === standard ? null : text }));
+
+  function restore() {
+    write(null);
+    toast(t('results.disclaimerRestored'), () => write(disclaimer));
+  }
+
+  return (
+    <Sheet>
+      <TextEntry label={t('field.disclaimer')} isLong value={disclaimer ?? standard} onChange={write} />
+      {disclaimer !== null && (
+        <LinkButton icon="restore" label={t('results.restoreDisclaimer')} onPress={restore} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,153 @@
+import type { Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/feedback/Notice';
+import { Segments } from '../../components/fields/choices';
+import { FieldRemark } from '../../components/fields/Labelled';
+import { TickBox } from '../../components/fields/TickBox';
+import { arrange } from '../../components/layout/arrange';
+import { Glyph } from '../../components/layout/Glyph';
+import { Panel } from '../../components/layout/Panel';
+import { Touch } from '../../components/layout/Touch';
+import { Txt } from '../../components/layout/Txt';
+import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
+import { useLocale } from '../../context/preferences';
+import { useEdit } from '../../context/workspace';
+import { appraise } from '../../core/appraise';
+import { ROUNDING_MODES, type MethodId } from '../../core/choices';
+import { withAveraged } from '../../core/edits';
+import type { Valuation } from '../../core/valuation';
+import { describeRecommendation } from '../../locales/describeOutcome';
+import { describeReason } from '../../locales/describeReason';
+import { methodName } from '../../locales/names';
+
+interface LedgerProps {
+  valuation: Valuation;
+  onShowMethod(method: MethodId): void;
+}
+
+function LedgerLine({ valuation, method, onShowMethod }: LedgerProps & { method: MethodId }) {
+  const locale = useLocale();
+  const edit = useEdit();
+  const { results, pool, averaged } = appraise(valuation);
+  const { value, reason } = results[method];
+  const name = methodName(method, valuation.params, locale);
+
+  if (reason) {
+    return (
+      <Touch onPress={() => onShowMethod(method)} style={arrange.row}>
+        <Glyph name="alert-circle-outline" colour="amber" />
+        <View style={arrange.fill}>
+          <Txt kind="strong">{name}</Txt>
+          <Txt kind="caption" colour="amber">
+            {describeReason(reason, locale)}
+          </Txt>
+        </View>
+        <Glyph name="chevron-right" colour="secondary" />
+      </Touch>
+    );
+  }
+
+  const isAveraged = averaged?.methods.includes(method) ?? false;
+  const highest = Math.max(...pool.map((entry) => entry.value)) || 1;
+  return (
+    <TickBox isTicked={isAveraged} onChange={(isOn) => edit((open) => withAveraged(open, method, isOn))}>
+      <View style={[arrange.fill, arrange.tight, styles.line]}>
+        <View style={arrange.spread}>
+          <Txt kind="strong">{name}</Txt>
+          <Txt kind="strong" colour={isAveraged ? 'green' : 'secondary'} style={arrange.trailing}>
+            {locale.print.cents(value)}
+          </Txt>
+        </View>
+        <View style={styles.track}>
+          <View
+            style={[
+              styles.track,
+              {
+                width: `${(100 * value) / highest}%`,
+                backgroundColor: isAveraged ? PALETTE.green : PALETTE.rule,
+              },
+            ]}
+          />
+        </View>
+      </View>
+    </TickBox>
+  );
+}
+
+function TotalLine({ label, amount, isUsed }: { label: string; amount: number; isUsed: boolean }) {
+  const { print } = useLocale();
+  return (
+    <View accessible style={arrange.spread}>
+      <Txt kind="cardTitle">{label}</Txt>
+      <Txt
+        kind="section"
+        colour={isUsed ? 'green' : 'secondary'}
+        maxFontSizeMultiplier={1.5}
+        style={arrange.trailing}
+      >
+        {print.cents(amount)}
+      </Txt>
+    </View>
+  );
+}
+
+/** The method values over a green rule, with the recommendation and any override beneath. */
+export function LedgerPanel({ ref, ...ledger }: LedgerProps & { ref: Ref<View> }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const edit = useEdit();
+  const { valuation } = ledger;
+  const { override, roundingMode } = valuation;
+  const { selected, recommendation, averaged } = appraise(valuation);
+
+  return (
+    <Panel
+      ref={ref}
+      icon="scale-balance"
+      title={t('results.methodValues')}
+      aside={t('results.tickToOverride')}
+    >
+      <View>
+        {selected.map((method) => (
+          <LedgerLine key={method} method={method} {...ledger} />
+        ))}
+      </View>
+      {recommendation && (
+        <View style={[arrange.tight, styles.totals]}>
+          <TotalLine
+            label={t('results.recommendedAverage')}
+            amount={recommendation.average}
+            isUsed={!override}
+          />
+          <FieldRemark hint={describeRecommendation(valuation, locale)!} />
+          {override && averaged && (
+            <TotalLine label={t('results.manualAverage')} amount={averaged.average} isUsed />
+          )}
+        </View>
+      )}
+      {override && (
+        <Notice
+          text={t('results.overridden')}
+          action={{
+            icon: 'restore',
+            label: t('results.useRecommendation'),
+            onPress: () => edit((open) => ({ ...open, override: null })),
+          }}
+        />
+      )}
+      <Segments
+        label={t('field.roundingMode')}
+        options={ROUNDING_MODES}
+        value={roundingMode}
+        nameOf={(mode) => t(`rounding.${mode}`)}
+        onChange={(mode) => edit((open) => ({ ...open, roundingMode: mode }))}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: SPACE.xs },
+  track: { height: SPACE.xs, borderRadius: RADIUS.pill, backgroundColor: PALETTE.rowLine },
+  totals: { paddingTop: SPACE.md, borderTopWidth: 2, borderTopColor: PALETTE.green },
+});

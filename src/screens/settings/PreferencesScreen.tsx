@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { version } from '../../../package.json';
+import { useTransfer } from '../../components/feedback/useTransfer';
+import { Segments } from '../../components/fields/choices';
+import { CurrencyEntry } from '../../components/fields/CurrencyEntry';
+import { FieldRemark } from '../../components/fields/Labelled';
+import { useFields } from '../../components/fields/useFields';
+import { arrange } from '../../components/layout/arrange';
+import { Pill } from '../../components/layout/buttons';
+import { Columns } from '../../components/layout/Columns';
+import { Panel } from '../../components/layout/Panel';
+import { Shell } from '../../components/layout/Shell';
+import { Txt } from '../../components/layout/Txt';
+import { useLocale, usePreferences } from '../../context/preferences';
+import { ROUNDING_MODES } from '../../core/choices';
+import { preferencesSchema } from '../../core/schemas';
+import { DECIMAL_SEPARATORS, LANGUAGE_SETTINGS } from '../../core/settings';
+import { numberPrinter } from '../../locales/printNumber';
+import { APPRAISER_FIELDS, AppraiserPanels } from './AppraiserPanels';
+
+const SAMPLE_AMOUNT = 1234.56;
+
+/** Settings. Each applies and is stored as it changes. */
+export function PreferencesScreen() {
+  const { t } = useLocale();
+  const { preferences, update } = usePreferences();
+  const { exportValuations, dialog } = useTransfer();
+  // An unfinished currency code stays on this screen, so that no new valuation starts with it.
+  const [currency, setCurrency] = useState(preferences.currency);
+  const form = useFields({
+    values: { ...preferences, currency },
+    schema: preferencesSchema,
+    order: [...APPRAISER_FIELDS],
+    write(changes) {
+      if (changes.currency !== undefined) setCurrency(changes.currency);
+      if (changes.currency === undefined || preferencesSchema.isValidSync(changes)) update(changes);
+    },
+  });
+
+  return (
+    <Shell title={t('settings.title')}>
+      <Columns
+        first={<AppraiserPanels form={form} />}
+        second={
+          <>
+            <Panel icon="translate" title={t('settings.languageAndNumbers')}>
+              <Segments
+                {...form.choice('language')}
+                label={t('settings.language')}
+                options={LANGUAGE_SETTINGS}
+                nameOf={(language) => t(`settings.languages.${language}`)}
+              />
+              <Segments
+                {...form.choice('decimalSep')}
+                label={t('settings.decimalSep')}
+                options={DECIMAL_SEPARATORS}
+                nameOf={(mark) => numberPrinter(mark).cents(SAMPLE_AMOUNT)}
+              />
+            </Panel>
+            <Panel icon="cash-multiple" title={t('settings.newValuations')}>
+              <CurrencyEntry {...form.text('currency')} />
+              <Segments
+                {...form.choice('roundingMode')}
+                label={t('field.roundingMode')}
+                options={ROUNDING_MODES}
+                nameOf={(mode) => t(`rounding.${mode}`)}
+              />
+              <FieldRemark hint={t('settings.newValuationsHint')} />
+            </Panel>
+            <Panel icon="shield-lock-outline" title={t('settings.yourData')}>
+              <Txt>{t('settings.privacy')}</Txt>
+              <View style={arrange.wrap}>
+                <Pill
+                  icon="tray-arrow-up"
+                  label={t('library.exportAll')}
+                  onPress={() => exportValuations(t('action.library'))}
+                />
+              </View>
+            </Panel>
+          </>
+        }
+      />
+      <Txt kind="caption" colour="subtitle" style={arrange.centred}>
+        {t('settings.version', { version })}
+      </Txt>
+      {dialog}
+    </Shell>
+  );
+}
