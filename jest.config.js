@@ -6,6 +6,7 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'n2words',
+  'country-to-currency',
   'react-error-boundary',
 ];
 
@@ -15,6 +16,8 @@ const transformIgnorePatterns = [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/phone/setup.ts'],
   testMatch: ['<rootDir>/test/{screens,components,context,services}/**/*.test.{ts,tsx}'],
   transformIgnorePatterns,
 });

@@ -31,7 +31,7 @@ export type Colour = keyof typeof PALETTE;
 /** The colours that have a tint. */
 export type Tone = 'blue' | 'green' | 'amber' | 'red';
 
-export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32, wide: 40 } as const;
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 
 export const RADIUS = { badge: 6, card: 8, tile: 12, pill: 999 } as const;
 
@@ -49,5 +49,8 @@ export const TYPE_SCALE = {
   badge: { fontSize: 12, fontWeight: '600' },
   label: { fontSize: 12, fontWeight: '600', textTransform: 'uppercase', letterSpacing: 0.3 },
 } as const;
+
+/** The most that figures grow with the user's text size. */
+export const FIGURE_GROWTH = 1.5;
 
 export const MEASURE = { touch: 44, thumbnail: 100, tabletFrom: 600, dialog: 440, content: 1100 } as const;

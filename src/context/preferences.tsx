@@ -2,6 +2,7 @@ import { useLocales } from 'expo-localization';
 import { createContext, useContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import type { Preferences } from '../core/settings';
 import { localeFor, type Locale } from '../locales/locale';
+import { declareLanguage } from '../services/pageLanguage';
 import { readPreferences, storePreferences } from '../services/preferences';
 import { systemLanguage } from '../services/region';
 
@@ -37,6 +38,7 @@ function LoadedScope({ initial, children }: { initial: Preferences; children: Re
 
   const deviceLocales = useLocales();
   const language = preferences.language === 'system' ? systemLanguage(deviceLocales) : preferences.language;
+  useEffect(() => declareLanguage(language), [language]);
   const locale = useMemo(
     () => localeFor(language, preferences.decimalSep),
     [language, preferences.decimalSep],

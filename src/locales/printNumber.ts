@@ -53,7 +53,7 @@ export function numberPrinter(decimalSep: DecimalSeparator) {
       value % 1 !== 0 && toCents(value) === value ? cents(value) : asRead(value, 'amount'),
     /** Up to this many decimals, with no trailing zeros. */
     short: (value: number, decimals: number) => asRead(Number(value.toFixed(decimals))),
-    significant: (value: number, digits: number) => asRead(Number(value.toPrecision(digits)), 'amount'),
+    significant: (value: number, digits: number) => grouped(plainDigits(Number(value.toPrecision(digits)))),
     percent: (fraction: number, decimals: number) => `${fixed(fraction * 100, decimals)}\u00a0%`,
     probability: (p: number | null) =>
       p !== null && p < 0.0001 ? `<\u00a0${fixed(0.0001, 4)}` : fixed(p, 4),

@@ -128,10 +128,4 @@ export const withTextEverywhere = (valuation, typed) => ({
   costLines: valuation.costLines.map((line) => ({ ...line, label: typed })),
 });
 
-/** Bytes that pass for a JPEG, different for each seed. */
-export const jpegLike = (seed, length = 60) =>
-  Buffer.concat([
-    Buffer.from([0xff, 0xd8, 0xff, 0xe0]),
-    Buffer.alloc(length, `photo ${seed}`),
-    Buffer.from([0xff, 0xd9]),
-  ]).toString('base64');
+export { jpegLike } from '../../dev/samples/bytes';

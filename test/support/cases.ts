@@ -45,7 +45,4 @@ export const referenceRows = (name) =>
     .slice(1)
     .map((line) => line.split(',').map(Number));
 
-export function sourceOf(content) {
-  const bytes = new Uint8Array(Buffer.from(content));
-  return { size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };
-}
+export { sourceOf } from '../../dev/samples/bytes';

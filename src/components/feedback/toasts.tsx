@@ -1,16 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { MEASURE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
-import { useWorkspace } from '../../context/workspace';
 
 interface ToastMessage {
   text: string;
   undo?(): void;
-  /** The valuation that was open, which alone `undo` may change. */
-  valuationId?: string;
   /** Tells two equal messages apart, so that the second gets its own time on screen. */
   serial: number;
 }
@@ -19,45 +24,34 @@ interface ToastMessage {
 const DURATION_MS = { least: 2500, perCharacter: 60, undo: 8000 };
 
 const ToastContext = createContext<ToastMessage | null>(null);
-const ShowToastContext = createContext<(text: string | null, undo?: () => void) => void>(() => undefined);
+const SetToastContext = createContext<Dispatch<SetStateAction<ToastMessage | null>> | null>(null);
 
 export function ToastScope({ children }: { children: ReactNode }) {
-  const { editor } = useWorkspace();
   const [toast, setToast] = useState<ToastMessage | null>(null);
-  const [show] = useState(
-    () => (text: string | null, undo?: () => void) =>
-      setToast((last) =>
-        text ? { text, undo, valuationId: editor.valuation()?.id, serial: (last?.serial ?? 0) + 1 } : null,
-      ),
-  );
-  useEffect(() => {
-    if (toast?.undo)
-      return editor.subscribe(() => editor.valuation()?.id !== toast.valuationId && show(null));
-  }, [editor, toast, show]);
-
   return (
-    <ShowToastContext value={show}>
+    <SetToastContext value={setToast}>
       <ToastContext value={toast}>{children}</ToastContext>
-    </ShowToastContext>
+    </SetToastContext>
   );
 }
 
-/** Gives a function that shows a passing message, with a way to undo where one is given. Null clears it. */
-export const useToast = () => useContext(ShowToastContext);
+/** Gives a function that shows a passing message, with a way to undo where one is given. */
+export function useToast() {
+  const setToast = useContext(SetToastContext)!;
+  return (text: string, undo?: () => void) =>
+    setToast((last) => ({ text, undo, serial: (last?.serial ?? 0) + 1 }));
+}
 
-/** Shows the message above the action bar of the screen in front. */
-export function ToastOutlet() {
+function PassingMessage({ toast }: { toast: ToastMessage }) {
   const { t } = useLocale();
-  const toast = useContext(ToastContext);
-  const show = useToast();
-  const isFocused = useIsFocused();
-  if (!toast || !isFocused) return null;
-  const { text, undo, serial } = toast;
+  const setToast = useContext(SetToastContext)!;
+  const { text, undo } = toast;
+  // A message leaves with its screen, so that an undo can never reach another valuation.
+  useEffect(() => () => setToast((current) => (current === toast ? null : current)), [toast, setToast]);
   return (
     <Snackbar
-      key={serial}
       visible
-      onDismiss={() => show(null)}
+      onDismiss={() => setToast(null)}
       duration={undo ? DURATION_MS.undo : Math.max(DURATION_MS.least, text.length * DURATION_MS.perCharacter)}
       action={undo && { label: t('action.undo'), onPress: undo, contentStyle: styles.undo }}
       wrapperStyle={styles.wrapper}
@@ -65,6 +59,12 @@ export function ToastOutlet() {
       {text}
     </Snackbar>
   );
+}
+
+/** Shows the message above the action bar of the screen in front. */
+export function ToastOutlet() {
+  const toast = useContext(ToastContext);
+  return useIsFocused() && toast && <PassingMessage key={toast.serial} toast={toast} />;
 }
 
 const styles = StyleSheet.create({

@@ -54,7 +54,7 @@ export const fieldLook = StyleSheet.create({
     backgroundColor: PALETTE.surface,
   },
   focused: { borderColor: PALETTE.blue, boxShadow: `0 0 0 1px ${PALETTE.blue}` },
-  faulty: { borderColor: PALETTE.red },
+  faulty: { borderColor: PALETTE.red, boxShadow: 'none' },
   input: {
     ...TYPE_SCALE.body,
     flex: 1,

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
-import { PALETTE, SPACE } from '../../constants/tokens';
+import { FIGURE_GROWTH, PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
 import { FIGURE_RULES, type FigureField, type FigureRule } from '../../core/figures';
 import { LIMITS } from '../../core/limits';
@@ -10,6 +10,7 @@ import { readFigure, readingsOf } from '../../locales/readNumber';
 import { arrange } from '../layout/arrange';
 import { ChipButton } from '../layout/buttons';
 import { Txt } from '../layout/Txt';
+import { useRoom } from '../layout/useRoom';
 import type { Labelling } from './Labelled';
 import { selectAll } from './selectAll';
 import { TextEntry, type EntryWiring } from './TextEntry';
@@ -50,6 +51,7 @@ export function NumberEntry({
   ...entry
 }: NumberEntryProps) {
   const { t, print, decimalSep } = useLocale();
+  const { fitsTables } = useRoom();
   const rule = FIGURE_RULES[field];
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current!);
@@ -79,10 +81,11 @@ export function NumberEntry({
             : textOf(editing ? print.editable : print.asRead)
         }
         limit={LIMITS.figureLength}
+        maxFontSizeMultiplier={FIGURE_GROWTH}
         keyboardType={keypadFor(rule)}
         style={[styles.figure, unit !== undefined && styles.beforeUnit]}
         before={
-          currency ? (
+          currency && fitsTables ? (
             <View style={styles.currency}>
               <Txt kind="strong" colour="secondary">
                 {currency}

@@ -18,7 +18,10 @@ export interface TextEntryProps
   extends
     Labelling,
     EntryWiring,
-    Pick<TextInputProps, 'autoCapitalize' | 'autoFocus' | 'keyboardType' | 'placeholder' | 'style'> {
+    Pick<
+      TextInputProps,
+      'autoCapitalize' | 'autoFocus' | 'keyboardType' | 'maxFontSizeMultiplier' | 'placeholder' | 'style'
+    > {
   value: string;
   onChange(text: string): void;
   onEnter?(): void;

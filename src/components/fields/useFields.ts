@@ -50,6 +50,12 @@ export function useFields<Values extends object>({ values, schema, write, order 
     return fault && describeFault(fault, name, locale);
   }
 
+  function focusAfter(name: Name) {
+    const next = order.slice(order.indexOf(name) + 1).find((later) => inputs.get(later));
+    if (next) inputs.get(next)!.focus();
+    else Keyboard.dismiss();
+  }
+
   const choice = <Field extends Name>(name: Field) => ({
     value: values[name],
     error: errorOf(name),
@@ -65,12 +71,7 @@ export function useFields<Values extends object>({ values, schema, write, order 
       choice(name).onChange(value);
     },
     onLeave: () => void formik.setFieldTouched(name),
-    onNext() {
-      const next =
-        order.includes(name) && order.slice(order.indexOf(name) + 1).find((later) => inputs.get(later));
-      if (next) inputs.get(next)!.focus();
-      else Keyboard.dismiss();
-    },
+    onNext: order.slice(0, -1).includes(name) ? () => focusAfter(name) : undefined,
   });
 
   return {

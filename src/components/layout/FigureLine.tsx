@@ -16,7 +16,7 @@ export function FigureLine({ label, figure, remark, colour }: FigureLineProps) {
     <View accessible style={arrange.ruled}>
       <View style={arrange.spread}>
         <Txt colour={colour}>{label}</Txt>
-        <Txt kind="strong" colour={colour} style={arrange.trailing}>
+        <Txt kind="strong" colour={colour} isFigure style={arrange.trailing}>
           {figure}
         </Txt>
       </View>

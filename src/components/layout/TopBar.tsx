@@ -30,7 +30,7 @@ export function TopBar({ title, subtitle, leading, actions }: TopBarProps) {
       ) : (
         leading
       )}
-      <View style={arrange.fill}>
+      <View style={[arrange.fill, !actions && styles.spaced]}>
         <Txt
           kind="screenTitle"
           role="heading"
@@ -66,7 +66,7 @@ export function HomeButton() {
   return isCramped ? (
     <GlyphButton {...button} />
   ) : (
-    <View style={styles.home}>
+    <View style={styles.spaced}>
       <LinkButton {...button} />
     </View>
   );
@@ -75,5 +75,5 @@ export function HomeButton() {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, minHeight: 68, padding: SPACE.xs },
   unled: { paddingLeft: SPACE.lg },
-  home: { paddingRight: SPACE.md },
+  spaced: { paddingRight: SPACE.md },
 });

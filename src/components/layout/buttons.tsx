@@ -15,7 +15,7 @@ export interface ButtonSpec {
 }
 
 /** Roughly the room that a label's character and a pill's icon and padding take, in points. */
-const PILL_ROOM = { character: 7.5, rest: 52 };
+const PILL_ROOM = { character: 7.5, rest: 54 };
 
 /** Filled for a screen's main action, outlined for the others. Pills share a row equally, and wrap before a label is cut. */
 export function Pill({
@@ -25,8 +25,7 @@ export function Pill({
   disabled,
   onPress,
   filled,
-  busy,
-}: ButtonSpec & { filled?: boolean; busy?: boolean }) {
+}: ButtonSpec & { filled?: boolean }) {
   const { fontScale, width } = useWindowDimensions();
   const minWidth = Math.min(label.length * PILL_ROOM.character * fontScale + PILL_ROOM.rest, width * 0.7);
   return (
@@ -35,11 +34,10 @@ export function Pill({
       icon={icon}
       buttonColor={filled ? PALETTE[colour] : undefined}
       disabled={disabled}
-      loading={busy}
       onPress={() => onPress()}
-      style={[styles.pill, { minWidth }]}
+      style={[styles.pill, { minWidth }, filled && styles.filled]}
       contentStyle={styles.pillContent}
-      labelStyle={TYPE_SCALE.strong}
+      labelStyle={styles.pillLabel}
       compact
     >
       {label}
@@ -104,6 +102,8 @@ export function ChipButton({ label, icon, isOn, onPress }: ButtonSpec & { isOn?:
 
 const styles = StyleSheet.create({
   pill: { flex: 1, borderRadius: RADIUS.pill },
+  filled: { padding: 1 },
+  pillLabel: { fontWeight: TYPE_SCALE.strong.fontWeight },
   pillContent: { minHeight: MEASURE.touch, paddingHorizontal: SPACE.xs },
   link: { alignSelf: 'flex-start', gap: SPACE.xs, maxWidth: '100%' },
   middle: { alignItems: 'center', justifyContent: 'center' },

@@ -8,10 +8,11 @@ import { amountInWords } from '../../locales/words';
 import { appraiserFacts, engagementFacts, stated, type DocumentSubject } from '../facts';
 import { factTable, html, jpegImage, type Markup } from './html';
 
-const LONG_TITLE = 70;
+/** In characters: a title that takes one line, and one that is set smaller. */
+const TITLE = { oneLine: 30, long: 60 };
 const CHARACTERS_PER_LINE = 60;
-/** In points: what the photo and the facts share on a Letter page, and the photo's least and most of it. */
-const ROOM = { shared: 440, line: 13.5, row: 7, leastPhoto: 70, mostPhoto: 280 };
+/** In points: what the photo and the facts share on a Letter page, what takes from it, and the photo's least and most. */
+const ROOM = { shared: 440, moreTitle: 36, adoption: 20, line: 13.5, row: 7, leastPhoto: 70, mostPhoto: 280 };
 
 /** The photo gives way to the facts, so that page one stays one page. */
 const roomLeftBy = (facts: Fact[]) =>
@@ -46,7 +47,10 @@ export function cover(subject: DocumentSubject, leadPhoto: string | undefined): 
     { label: t('field.valuationDate'), text: locale.longDate(valuation.valuationDate) },
   ];
   const signer = appraiserFacts(subject);
-  const room = roomLeftBy([...facts, ...signer]);
+  const room =
+    roomLeftBy([...facts, ...signer]) -
+    (title.length > TITLE.oneLine ? ROOM.moreTitle : 0) -
+    (valuation.adopted ? ROOM.adoption : 0);
   const photoHeight = Math.min(Math.max(room, ROOM.leastPhoto), ROOM.mostPhoto);
 
   return html`<header class="cover ${room < ROOM.leastPhoto && 'crowded'}">
@@ -54,7 +58,7 @@ export function cover(subject: DocumentSubject, leadPhoto: string | undefined): 
       <span>${t('report.title')}</span>
       ${valuation.status === 'draft' && html`<span class="marked">${t('status.draft')}</span>`}
     </div>
-    <h1 class="typed ${title.length > LONG_TITLE && 'long'}">${title}</h1>
+    <h1 class="typed ${title.length > TITLE.long && 'long'}">${title}</h1>
     ${leadPhoto && html`<div class="lead" style="--room: ${photoHeight}pt">${jpegImage(leadPhoto, title)}</div>`}
     <div class="conclusion">${conclusion(subject)}</div>
     ${factTable(facts)} ${factTable(signer)}

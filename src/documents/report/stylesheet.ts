@@ -52,7 +52,9 @@ td.figure { white-space: nowrap; }
 .conclusion { margin: 14pt 0; padding: 12pt 16pt; background: ${greenTint}; border-bottom: 2pt solid ${green}; text-align: center; }
 .conclusion .amount { font-size: 26pt; line-height: 1.25; }
 .cover .facts + .facts { margin-top: 10pt; }
-.crowded .facts { font-size: 8pt; }
+.crowded .facts { font-size: 7.5pt; line-height: 1.2; }
+.crowded .facts th { width: 18%; }
+.crowded th, .crowded td { padding: 1.5pt 4pt; }
 .photos { display: flex; gap: 14pt; margin-top: 10pt; }
 .photos figure { width: calc(50% - 7pt); text-align: center; }
 .photos img { max-width: 100%; max-height: 172pt; border-radius: 3pt; }

@@ -1,6 +1,6 @@
 import { sum } from '../../core/statistics/summary';
-import { fold } from '../../core/text';
 import type { Figure } from '../../core/valuation';
+import { capitalised } from '../../locales/describeReason';
 import { DASH } from '../../locales/printNumber';
 import { fontSizeOf, type CellFormat, type CellLook } from './styles';
 
@@ -33,7 +33,7 @@ export function inputCell(figure: Figure, format: CellFormat = 'figure'): GridCe
   const value = typeof figure === 'object' && figure ? figure.typed : figure;
   return {
     value,
-    format: format === 'grouped' && !Number.isInteger(value) ? 'money' : format,
+    format: format === 'grouped' && !Number.isInteger(value ?? 0) ? 'money' : format,
     look: 'input',
   };
 }
@@ -104,10 +104,7 @@ export class Grid {
 
   /** Names cells after their label, so that a formula reads "Useful_life". */
   name(label: string, cells: string): string {
-    const words = fold(label)
-      .match(/[a-z]+/g)!
-      .join('_');
-    const name = words.charAt(0).toUpperCase() + words.slice(1);
+    const name = capitalised(label.match(/[a-zà-ÿ]+/gi)!.join('_'));
     this.names.set(name, this.reference(cells));
     return name;
   }

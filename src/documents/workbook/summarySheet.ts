@@ -58,6 +58,8 @@ export function summarySheet(
   grid.add();
 
   addFigure(t('results.recommendedAverage'), averageWhere('C'), recommendation?.average);
+  const byHand = inputs.isOverridden();
+  grid.add(textCell(t('workbook.manualOverride')), formulaCell(byHand.ref, byHand.value));
   const average = addFigure(t('workbook.averageUsed'), averageWhere('E'), averaged?.average);
   const settled = `ROUND(${average},${constants.settledDecimals})`;
   const byMode = (auto: string, none: string) =>
@@ -84,7 +86,6 @@ export function summarySheet(
     formulaCell(conclusion, finalValue, 'money', 'total'),
   );
   grid.add();
-  if (override) grid.add(spanningCell(t('results.overridden'), 'strong'));
   grid.add(spanningCell(`${t('workbook.legend')} ${t('workbook.manualLegend')}`, 'quiet'));
   grid.add(spanningCell(t('report.madeWith'), 'quiet'));
   return grid;

@@ -41,55 +41,61 @@ export function EntryCard({ entry, isTicked, onAction }: EntryCardProps) {
       onDuplicate={() => onAction('duplicate', entry)}
       onDelete={() => onAction('delete', entry)}
     >
-      <View style={[arrange.card, isTicked && styles.chosen]}>
-        <Touch
-          role={isChoosing ? 'checkbox' : 'button'}
-          aria-checked={isTicked}
-          onPress={() => onAction('press', entry)}
-          style={styles.body}
-        >
-          <View style={styles.thumbnail}>
-            {leadPhotoUri ? <PhotoImage uri={leadPhotoUri} placeholder={typeGlyph} /> : typeGlyph}
-          </View>
-          <View style={[arrange.fill, arrange.tight]}>
-            <Txt kind="cardTitle" numberOfLines={2} style={styles.title}>
-              {title}
-            </Txt>
-            <View style={styles.details}>
-              <Detail icon="tag-outline" text={t(`assetType.${type}`)} />
-              <Detail icon="calendar-outline" text={locale.shortDate(entry.valuationDate)} />
+      {(isSwiping) => (
+        <View style={[arrange.card, isTicked && styles.chosen]}>
+          <Touch
+            role={isChoosing ? 'checkbox' : 'button'}
+            aria-checked={isTicked}
+            onPress={() => !isSwiping && onAction('press', entry)}
+            style={styles.body}
+          >
+            <View style={styles.thumbnail}>
+              {leadPhotoUri ? <PhotoImage uri={leadPhotoUri} placeholder={typeGlyph} /> : typeGlyph}
             </View>
-            <View style={arrange.spread}>
-              <Tag label={t(`status.${status}`)} tone={status === 'complete' ? 'green' : 'amber'} />
-              {finalValue === null ? (
-                <Txt kind="caption" colour="secondary">
-                  {t('library.noValue')}
-                </Txt>
-              ) : (
-                <Txt kind="cardTitle" colour="green">{`${entry.currency} ${print.money(finalValue)}`}</Txt>
-              )}
+            <View style={[arrange.fill, arrange.tight]}>
+              <Txt kind="cardTitle" numberOfLines={2} style={styles.title}>
+                {title}
+              </Txt>
+              <View style={styles.details}>
+                <Detail icon="tag-outline" text={t(`assetType.${type}`)} />
+                <Detail icon="calendar-outline" text={locale.shortDate(entry.valuationDate)} />
+              </View>
+              <View style={arrange.spread}>
+                <Tag label={t(`status.${status}`)} tone={status === 'complete' ? 'green' : 'amber'} />
+                {finalValue === null ? (
+                  <Txt kind="caption" colour="secondary">
+                    {t('library.noValue')}
+                  </Txt>
+                ) : (
+                  <Txt
+                    kind="cardTitle"
+                    colour="green"
+                    isFigure
+                  >{`${entry.currency} ${print.money(finalValue)}`}</Txt>
+                )}
+              </View>
             </View>
-          </View>
-          {isChoosing && (
-            <View style={[styles.corner, styles.tick]}>
-              <Glyph
-                name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                colour={isTicked ? 'blue' : 'secondary'}
+            {isChoosing && (
+              <View style={[styles.corner, styles.tick]}>
+                <Glyph
+                  name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                  colour={isTicked ? 'blue' : 'secondary'}
+                />
+              </View>
+            )}
+          </Touch>
+          {!isChoosing && (
+            <View style={styles.corner}>
+              <GlyphButton
+                icon="dots-vertical"
+                colour="subtitle"
+                label={t('library.actionsFor', { title })}
+                onPress={() => onAction('menu', entry)}
               />
             </View>
           )}
-        </Touch>
-        {!isChoosing && (
-          <View style={styles.corner}>
-            <GlyphButton
-              icon="dots-vertical"
-              colour="subtitle"
-              label={t('library.actionsFor', { title })}
-              onPress={() => onAction('menu', entry)}
-            />
-          </View>
-        )}
-      </View>
+        </View>
+      )}
     </SwipeShortcuts>
   );
 }

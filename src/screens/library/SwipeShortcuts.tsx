@@ -1,13 +1,16 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { Glyph, type GlyphName } from '../../components/layout/Glyph';
 import { PALETTE, RADIUS, type Tone } from '../../constants/tokens';
 
+const SWIPE_LENGTH = 96;
+
 interface SwipeShortcutsProps {
   onDuplicate(): void;
   onDelete(): void;
-  children: ReactNode;
+  /** Told of a swipe under way, since a browser ends a drag with a click on what was dragged. */
+  children(isSwiping: boolean): ReactNode;
 }
 
 const behind = (icon: GlyphName, tone: Tone) => (
@@ -19,6 +22,7 @@ const behind = (icon: GlyphName, tone: Tone) => (
 /** Right to duplicate, left to delete. This `Swipeable` needs no reanimated; Expo SDK 58 drops it. */
 export function SwipeShortcuts({ onDuplicate, onDelete, children }: SwipeShortcutsProps) {
   const swipeable = useRef<Swipeable>(null);
+  const [isSwiping, setSwiping] = useState(false);
   return (
     <Swipeable
       ref={swipeable}
@@ -27,17 +31,17 @@ export function SwipeShortcuts({ onDuplicate, onDelete, children }: SwipeShortcu
       containerStyle={styles.unclipped}
       renderLeftActions={() => behind('content-duplicate', 'blue')}
       renderRightActions={() => behind('delete-outline', 'red')}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableWillClose={() => setSwiping(false)}
       onSwipeableOpen={(side) => {
         swipeable.current?.close();
         (side === 'left' ? onDuplicate : onDelete)();
       }}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }
-
-const SWIPE_LENGTH = 96;
 
 const styles = StyleSheet.create({
   unclipped: { overflow: 'visible' },

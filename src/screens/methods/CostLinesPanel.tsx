@@ -66,7 +66,9 @@ export function CostLinesPanel({ valuation }: { valuation: Valuation }) {
               >
                 <View style={arrange.spread}>
                   <Txt numberOfLines={2}>{name}</Txt>
-                  <Txt style={arrange.trailing}>{amount}</Txt>
+                  <Txt isFigure style={arrange.trailing}>
+                    {amount}
+                  </Txt>
                 </View>
               </ExpandingRow>
               {row.id === rows.openId && (

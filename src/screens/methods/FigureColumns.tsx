@@ -42,7 +42,9 @@ export function FigureColumns({ row, unit, extraName }: ColumnNames & { row?: Fi
         <Txt kind="label" colour="subtitle" numberOfLines={1}>
           {headings[j]}
         </Txt>
-        <Txt style={arrange.trailing}>{figure}</Txt>
+        <Txt isFigure style={arrange.trailing}>
+          {figure}
+        </Txt>
       </View>
     ));
   }

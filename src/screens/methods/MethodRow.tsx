@@ -44,7 +44,7 @@ export function MethodRow({ method, valuation }: { method: MethodId; valuation: 
       <Touch onPress={() => stack.navigate('Method', { method })} style={[arrange.row, styles.opener]}>
         <View style={styles.words}>
           <Txt kind="cardTitle">{name}</Txt>
-          <Txt colour="secondary">
+          <Txt colour="secondary" isFigure={!reason}>
             {reason ? describeReason(reason, locale) : `${valuation.currency} ${print.cents(value)}`}
           </Txt>
           {isCramped && tag}

@@ -75,6 +75,7 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
                 <Txt
                   kind="section"
                   colour="green"
+                  isFigure
                   style={arrange.trailing}
                 >{`${valuation.currency} ${print.cents(value)}`}</Txt>
               </>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { FieldRemark } from '../../components/fields/Labelled';
 import { FigureLine } from '../../components/layout/FigureLine';
 import { Panel } from '../../components/layout/Panel';
 import { Txt } from '../../components/layout/Txt';
@@ -19,6 +20,11 @@ export function StepsPanel({ steps }: { steps: WorkedStep[] | null }) {
           );
         })}
       </View>
+      {steps && (
+        <FieldRemark
+          hint={locale.t(steps[0]!.name === 'prediction' ? 'regression.legend' : 'methods.legend')}
+        />
+      )}
     </Panel>
   );
 }

@@ -54,7 +54,7 @@ function LedgerLine({ valuation, method, onShowMethod }: LedgerProps & { method:
       <View style={[arrange.fill, arrange.tight, styles.line]}>
         <View style={arrange.spread}>
           <Txt kind="strong">{name}</Txt>
-          <Txt kind="strong" colour={isAveraged ? 'green' : 'secondary'} style={arrange.trailing}>
+          <Txt kind="strong" colour={isAveraged ? 'green' : 'secondary'} isFigure style={arrange.trailing}>
             {locale.print.cents(value)}
           </Txt>
         </View>
@@ -82,7 +82,8 @@ function TotalLine({ label, amount, isUsed }: { label: string; amount: number; i
       <Txt
         kind="section"
         colour={isUsed ? 'green' : 'secondary'}
-        maxFontSizeMultiplier={1.5}
+
+        isFigure
         style={arrange.trailing}
       >
         {print.cents(amount)}

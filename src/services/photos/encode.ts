@@ -2,8 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Refusal } from '../../core/refusal';
 import { takingTurns } from '../inTurn';
 import { discardTemporary } from './photoFiles';
-
-const JPEG_QUALITY = 0.7;
+import { JPEG_QUALITY, sizeWithin } from './photoStore';
 
 /** One at a time: a camera's picture takes tens of megabytes once decoded. */
 const inTurn = takingTurns();
@@ -17,12 +16,8 @@ export const encodeJpeg = (address: string, longEdge: number): Promise<string> =
       // Measured after loading, which turns the picture upright; a picker's own figures may be sideways.
       let image = await context.renderAsync().catch(() => Promise.reject(new Refusal({ id: 'notAPicture' })));
       held.push(image);
-      const scale = longEdge / Math.max(image.width, image.height);
-      if (scale < 1) {
-        const [width, height] = [image.width, image.height].map((side) =>
-          Math.max(1, Math.round(side * scale)),
-        );
-        held.push((image = await context.resize({ width, height }).renderAsync()));
+      if (Math.max(image.width, image.height) > longEdge) {
+        held.push((image = await context.resize(sizeWithin(image, longEdge)).renderAsync()));
       }
       // The base64 is used, not the saved file, which Android leaves cut short without an error on a full disk.
       const { uri, base64 } = await image.saveAsync({

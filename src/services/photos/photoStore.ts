@@ -15,3 +15,11 @@ export interface PhotoStore {
 export const photoUriFor = (name: string): string => `photos/${name}.jpg`;
 
 export const thumbnailUriOf = (uri: string): string => uri.replace(/\.jpg$/, '.small.jpg');
+
+export const JPEG_QUALITY = 0.7;
+
+/** The same shape, no longer than `longEdge` on either side. A picture is never enlarged. */
+export function sizeWithin({ width, height }: { width: number; height: number }, longEdge: number) {
+  const scale = Math.min(1, longEdge / Math.max(width, height));
+  return { width: Math.round(width * scale) || 1, height: Math.round(height * scale) || 1 };
+}

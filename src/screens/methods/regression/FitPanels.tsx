@@ -18,7 +18,7 @@ function FigureTile({ label, text }: Fact) {
       <Txt kind="badge" colour="secondary" style={arrange.centred}>
         {label}
       </Txt>
-      <Txt kind="strong" style={arrange.centred}>
+      <Txt kind="strong" isFigure style={arrange.centred}>
         {text}
       </Txt>
     </View>

@@ -36,10 +36,10 @@ export function ReadLinesPanel({
       <View>
         {shown.map(({ row }) => (
           <View key={row.line} accessible style={arrange.ruled}>
-            <FigureColumns row={row} {...names} />
             <Txt kind="caption" colour="secondary" numberOfLines={1}>
               {[t('table.line', { line: String(row.line) }), row.description].filter(Boolean).join(' · ')}
             </Txt>
+            <FigureColumns row={row} {...names} />
             {row.flags.length > 0 && (
               <Txt kind="badge" colour="amber">
                 {[

@@ -1,0 +1,55 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+// Generates the Android and iOS projects in a temporary copy, which needs neither platform's SDK.
+
+const copy = mkdtempSync(join(tmpdir(), 'peritia-prebuild-'));
+const generated = (path) => readFileSync(join(copy, path), 'utf8');
+const expo = (args, APP_VARIANT = '') =>
+  execFileSync(process.execPath, [resolve('node_modules/expo/bin/cli'), ...args], {
+    cwd: copy,
+    encoding: 'utf8',
+    stdio: 'pipe',
+    env: { ...process.env, APP_VARIANT, EXPO_OFFLINE: '1', CI: '1' },
+  });
+
+beforeAll(() => {
+  for (const name of ['package.json', 'app.config.ts', 'assets'])
+    cpSync(name, join(copy, name), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(copy, 'node_modules'), 'junction');
+  expo(['prebuild', '--no-install']);
+});
+afterAll(() => rmSync(copy, { recursive: true }));
+
+test('by default Android gets no internet, no microphone and no cloud backup', () => {
+  const manifest = generated('android/app/src/main/AndroidManifest.xml');
+  for (const permission of ['INTERNET', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']) {
+    expect(manifest.match(new RegExp(`<uses-permission[^>]*${permission}[^>]*>`, 'g'))).toEqual([
+      expect.stringContaining('tools:node="remove"'),
+    ]);
+  }
+  expect(manifest).toContain('android:allowBackup="false"');
+  expect(manifest).not.toMatch(/(CAMERA|WRITE_EXTERNAL_STORAGE)[^>]*remove/);
+});
+
+test('iOS asks for the camera and photos alone, in both languages', () => {
+  const asked = (path) =>
+    generated(path)
+      .match(/NS\w+UsageDescription/g)
+      .sort();
+  const strings = (language) => `ios/Peritia/Supporting/${language}.lproj/InfoPlist.strings`;
+  for (const path of ['ios/Peritia/Info.plist', strings('en'), strings('es')]) {
+    expect(asked(path)).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  }
+  expect(generated(strings('es'))).toContain('Peritia usa la cámara');
+});
+
+test('the development build installs beside the release, and can reach Metro', () => {
+  expect(JSON.parse(expo(['config', '--json'], 'development'))).toMatchObject({
+    name: 'Peritia Dev',
+    ios: { bundleIdentifier: 'app.peritia.dev' },
+    android: { package: 'app.peritia.dev', blockedPermissions: ['android.permission.RECORD_AUDIO'] },
+  });
+});

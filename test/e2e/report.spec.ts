@@ -1,0 +1,145 @@
+import { writeFileSync } from 'node:fs';
+import { printToPdf } from '../../dev/driver';
+import { drawPhoto } from '../../dev/samples/drawPhoto';
+import { SAMPLE_APPRAISER, signedValuation } from '../../dev/samples/valuations';
+import { buildReport } from '../../src/documents/report/buildReport';
+import { feedScripts, viewerPage, zoomScript } from '../../src/documents/report/viewerPage';
+import { withTextEverywhere } from '../support/arbitraries';
+import { english, pickup, spanish } from '../support/cases';
+import { expect, importValuations, test } from './fixtures';
+import { pdfImages, pdfPages, pdfText } from './outsideTools';
+
+const print = (page, job) =>
+  printToPdf(
+    page,
+    buildReport({
+      locale: english,
+      appraiser: SAMPLE_APPRAISER,
+      paperSize: 'letter',
+      photos: new Map(),
+      ...job,
+    }),
+  );
+const everyAppraiserField = (text) =>
+  Object.fromEntries(Object.keys(SAMPLE_APPRAISER).map((name) => [name, text]));
+
+function fullValuation() {
+  const valuation = signedValuation({ comparables: 60, photos: 10 });
+  return {
+    ...valuation,
+    asset: {
+      ...valuation.asset,
+      notes: `${'The chassis shows no corrosion, and the engine starts at once from cold. '.repeat(70)}End of notes.`,
+    },
+    comparables: valuation.comparables.map((row, i) => ({
+      ...row,
+      description: `Dealer listing ${1040 + i}`,
+    })),
+  };
+}
+
+for (const locale of [english, spanish]) {
+  for (const paperSize of ['letter', 'a4']) {
+    test(`reports in ${locale.language} on ${paperSize} lose nothing and leave no page blank`, async ({
+      page,
+    }, info) => {
+      const valuation = fullValuation();
+      const photos = new Map();
+      for (const [i, { id }] of valuation.photos.entries())
+        photos.set(id, (await drawPhoto(page, i, ...(i % 2 ? [1200, 1600] : []))).toString('base64'));
+      const long = 'Word '.repeat(40);
+      const pdfs = {
+        full: await print(page, { valuation, locale, paperSize, photos }),
+        short: await print(page, {
+          valuation: { ...pickup, selectedMethods: ['ross'] },
+          locale,
+          paperSize,
+          appraiser: everyAppraiserField(''),
+        }),
+        crowded: await print(page, {
+          valuation: withTextEverywhere({ ...pickup, photos: valuation.photos.slice(1, 2) }, long),
+          locale,
+          paperSize,
+          photos,
+          appraiser: everyAppraiserField(long),
+        }),
+      };
+
+      for (const [name, pdf] of Object.entries(pdfs)) {
+        writeFileSync(info.outputPath(`${name}.pdf`), pdf);
+        const pages = pdfPages(pdf);
+        expect(pages[1].trim(), `${name}: page one stays one page`).toMatch(/^1\. /);
+        expect(pages.filter((text) => text.trim().split(/\n+/).length < 2)).toEqual([]);
+      }
+      const text = pdfText(pdfs.full);
+      expect(valuation.comparables.filter(({ description }) => !text.includes(description))).toEqual([]);
+      expect(text).toMatch(/End\s+of\s+notes\./);
+      expect(pdfImages(pdfs.full)).toHaveLength(11);
+      expect(pdfs.full.length).toBeLessThan(5e6);
+    });
+  }
+}
+
+test('ten heavy photos still make a PDF under 5 MB', async ({ app, page }) => {
+  const valuation = fullValuation();
+  const heavy = new Map();
+  // Padding after the image's end makes a JPEG heavy without changing what it shows.
+  for (const [i, { id }] of valuation.photos.entries())
+    heavy.set(id, Buffer.concat([await drawPhoto(page, i), Buffer.alloc(700_000, i)]));
+  await importValuations(app, [valuation], ({ id }) => heavy.get(id));
+  await app.go(/^Toyota/, 'Next', 'Results', 'PDF');
+  const pdf = await app.printReport();
+  expect([pdfImages(pdf).length, pdf.length < 5e6]).toEqual([11, true]);
+});
+
+test('awkward text comes out of the PDF as typed, in every text field', async ({ page }) => {
+  const timesPrinted = async (typed) => {
+    const text = pdfText(
+      await print(page, {
+        valuation: withTextEverywhere(pickup, typed),
+        appraiser: everyAppraiserField(typed),
+      }),
+    );
+    const shown = await page.locator('body').innerText();
+    return [shown.split(typed).length - 1, ...typed.split('\n').map((line) => text.split(line).length - 1)];
+  };
+  const [expected] = await timesPrinted('zq');
+  expect(expected).toBeGreaterThan(30);
+  for (const typed of ['=1+1', '<script>', '007 007', '🚜', 'zq\nqz', '{{x}}$&']) {
+    expect(new Set(await timesPrinted(typed)), typed).toEqual(new Set([expected]));
+  }
+});
+
+test('the phone’s preview page draws a real PDF, near pages only, with no request', async ({
+  page,
+  context,
+}, info) => {
+  const valuation = signedValuation({ comparables: 60, photos: 1 });
+  const photos = new Map([[valuation.photos[0].id, (await drawPhoto(page, 0)).toString('base64')]]);
+  const pdf = await print(await context.newPage(), { valuation, photos });
+  const [requests, messages] = [[], []];
+  page.on('request', (request) => requests.push(request.url()));
+  await page.exposeFunction('tellApp', (message) => messages.push(message));
+  await page.evaluate(() => (window.ReactNativeWebView = { postMessage: window.tellApp }));
+
+  await page.setContent(viewerPage());
+  await expect.poll(() => messages).toEqual(['ready']);
+  for (const script of feedScripts(pdf.toString('base64'))) await page.evaluate(script);
+  await expect.poll(() => messages.slice(1)).toEqual(['drawn', 'drawn', 'drawn']);
+  await expect(page.locator('main div')).toHaveCount(pdfPages(pdf).length);
+  await page.screenshot({ path: info.outputPath('preview.png') });
+  const inked = await page
+    .locator('canvas')
+    .first()
+    .evaluate((canvas) => {
+      const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+      return data.filter((level) => level < 200).length / data.length;
+    });
+  expect(inked).toBeGreaterThan(0.02);
+
+  await page.evaluate(zoomScript(2));
+  await page.locator('main div').last().scrollIntoViewIfNeeded();
+  await expect(page.locator('main div:last-child canvas')).toHaveJSProperty('offsetWidth', 756);
+  await expect(page.locator('main div:first-child canvas')).toHaveCount(0);
+  expect(requests).toEqual([]);
+});

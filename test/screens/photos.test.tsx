@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { printToFileAsync } from 'expo-print';
+import { Linking } from 'react-native';
+import { pickup } from '../support/cases';
+import { go, launch, PICKUP, relaunch, sharedFile, tap, type } from '../support/phone/app';
+import { CANCELLED, filesUnder, pickedPictures } from '../support/phone/modules';
+import { sqlite } from '../support/phone/sqlite';
+
+const storedFiles = () =>
+  sqlite.rows('SELECT localUri FROM photos ORDER BY "order"').map(([uri]) => new File(Paths.document, uri));
+const storedSizes = () => storedFiles().map((file) => /\d+x\d+ jpeg/.exec(file.textSync())[0]);
+
+async function addFromGallery(...sizes) {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce(
+    sizes.length ? pickedPictures(...sizes) : CANCELLED,
+  );
+  await tap('Gallery');
+}
+
+test('pictures are re-encoded into app storage in order, and nothing of them stays in the cache', async () => {
+  await launch(pickup);
+  await tap(PICKUP);
+  await addFromGallery('4032x3024', '3024x4032', '640x480');
+  expect(storedSizes()).toEqual(['1600x1200 jpeg', '1200x1600 jpeg', '640x480 jpeg']);
+  expect(filesUnder(Paths.cache)).toEqual([]);
+});
+
+test('the picker is told how many still fit, never 0, which it takes for no limit', async () => {
+  await launch(pickup);
+  await tap(PICKUP);
+  await addFromGallery(...Array(9).fill('80x60'));
+  await addFromGallery('80x60');
+  expect(ImagePicker.launchImageLibraryAsync.mock.calls.flat()).toMatchObject([
+    { selectionLimit: 10, allowsMultipleSelection: true },
+    { selectionLimit: 1, allowsMultipleSelection: false },
+  ]);
+  expect(screen.getByRole('button', { name: 'Gallery' })).toBeDisabled();
+});
+
+test('a cancel changes nothing, and an unreadable picture does not stop the others', async () => {
+  await launch(pickup);
+  await tap(PICKUP);
+  await addFromGallery();
+  expect(sqlite.rows('SELECT status FROM valuations')).toEqual([['complete']]);
+  await addFromGallery('broken', '80x60');
+  expect(screen.getByText(/not a picture that this device can read/)).toBeOnTheScreen();
+  expect(storedSizes()).toEqual(['80x60 jpeg']);
+});
+
+test.each([
+  ['when asked', () => ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })],
+  [
+    'at launch, as on Android 9',
+    () => ImagePicker.launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' }),
+  ],
+])('a permission refused %s offers the settings, and the rest works', async (_, refuse) => {
+  await launch(pickup);
+  refuse();
+  await go(PICKUP, 'Camera', 'Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  await addFromGallery('80x60');
+  expect(storedSizes()).toHaveLength(1);
+});
+
+test.each([
+  ['its valuation', () => type('Brand', 'Komatsu'), 'Komatsu'],
+  ['a valuation that was still untouched', () => undefined, ''],
+])('a photo taken while the app was killed arrives in %s', async (_, fillIn, title) => {
+  await launch(pickup);
+  await tap('New');
+  await fillIn();
+  ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => undefined));
+  await tap('Camera');
+
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(pickedPictures('4000x3000'));
+  await relaunch();
+  expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
+  expect(sqlite.rows('SELECT title FROM valuations JOIN photos ON valuationId = valuations.id')).toEqual([
+    [title],
+  ]);
+});
+
+test('a missing file shows a placeholder, and the report and the export say that it was left out', async () => {
+  await launch(pickup);
+  await tap(PICKUP);
+  await addFromGallery('80x60', '60x80');
+  storedFiles()[0].delete();
+  await relaunch();
+  await tap(PICKUP);
+  expect(await screen.findByText('File missing')).toBeOnTheScreen();
+
+  await go('Next', 'Results', 'PDF');
+  expect(await screen.findByText(/1 photo was left out/)).toBeOnTheScreen();
+  expect(printToFileAsync.mock.lastCall[0].html).toContain('1 photo was left out');
+  await go('Back', 'Library', /^Actions for/, 'Export');
+  expect(JSON.parse(await (await sharedFile()).text()).photos).toHaveLength(1);
+  expect(screen.getByText(/1 photo was left out/)).toBeOnTheScreen();
+});
