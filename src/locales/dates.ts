@@ -1,6 +1,4 @@
-import type { Language } from '../core/settings';
-
-const DAY_FIRST: Record<Language, string> = { en: 'en-GB', es: 'es' };
+import type { TFunction } from 'i18next';
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -11,16 +9,11 @@ export const calendarDay = (date: Date): string =>
 /** Noon of that day, local time, which no change of the clocks moves into another day. */
 export const noonOf = (day: string): Date => new Date(`${day}T12:00:00`);
 
-/** Prints YYYY-MM-DD as "3 Nov 2026" or "3 November 2026", the same in every time zone. */
-export function datePrinter(language: Language, month: 'short' | 'long'): (day: string) => string {
-  let format: Intl.DateTimeFormat | undefined;
-  return (day) => {
-    format ??= new Intl.DateTimeFormat(DAY_FIRST[language], {
-      day: 'numeric',
-      month,
-      year: 'numeric',
-      timeZone: 'UTC',
-    });
-    return format.format(new Date(`${day}T12:00:00Z`));
+/** Prints YYYY-MM-DD as "3 Nov 2026" or "3 November 2026", from its text, so that no time zone can move it. */
+export function datePrinter(t: TFunction, length: 'short' | 'long'): (day: string) => string {
+  const months = t(`date.${length}Months`).split(' ');
+  return (text) => {
+    const [year, month, day] = text.split('-').map(Number);
+    return t(`date.${length}`, { day: String(day), month: months[month! - 1]!, year: String(year) });
   };
 }

@@ -33,11 +33,14 @@ void translations.init({
   interpolation: { escapeValue: false },
 });
 
-export const localeFor = (language: Language, decimalSep: DecimalSeparator): Locale => ({
-  language,
-  decimalSep,
-  t: translations.getFixedT(language),
-  print: numberPrinter(decimalSep),
-  shortDate: datePrinter(language, 'short'),
-  longDate: datePrinter(language, 'long'),
-});
+export function localeFor(language: Language, decimalSep: DecimalSeparator): Locale {
+  const t = translations.getFixedT(language);
+  return {
+    language,
+    decimalSep,
+    t,
+    print: numberPrinter(decimalSep),
+    shortDate: datePrinter(t, 'short'),
+    longDate: datePrinter(t, 'long'),
+  };
+}

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { FIGURE_GROWTH, PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
@@ -37,7 +37,7 @@ function keypadFor({ whole, min, above }: FigureRule) {
 }
 
 /** A number as people type it. It shows no grouping while focused, and the number as read once left. */
-export function NumberEntry({
+export const NumberEntry = memo(function NumberEntry({
   field,
   value,
   onChange,
@@ -124,7 +124,7 @@ export function NumberEntry({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { memo, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { PALETTE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
@@ -32,7 +32,7 @@ export interface TextEntryProps
 }
 
 /** A bordered input. Text past its limit is refused with a message, never cut short in silence. */
-export function TextEntry(props: TextEntryProps) {
+export const TextEntry = memo(function TextEntry(props: TextEntryProps) {
   const {
     label,
     isRequired,
@@ -89,6 +89,6 @@ export function TextEntry(props: TextEntryProps) {
       </View>
     </Labelled>
   );
-}
+});
 
 const styles = StyleSheet.create({ long: { minHeight: 112, textAlignVertical: 'top' } });

@@ -1,7 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { useFormik, type FormikTouched } from 'formik';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { AnyObjectSchema } from 'yup';
 import { useLocale } from '../../context/preferences';
 import type { FigureField } from '../../core/figures';
@@ -41,38 +42,51 @@ export function useFields<Values extends object>({ values, schema, write, order 
     onSubmit: () => undefined,
   });
   const { setValues, values: followed } = formik;
+  const isTyping = useRef(false);
+  const showsError = Object.keys(formik.errors).some((name) => formik.touched[name as Name]);
   useEffect(() => {
-    if (!isEqual(followed, values)) void setValues(values);
-  }, [followed, values, setValues]);
+    // Validating at each key would redraw the form twice more, for errors that are not shown yet.
+    if ((showsError || !isTyping.current) && !isEqual(followed, values)) void setValues(values);
+  });
 
   function errorOf(name: Name): string | undefined {
     const fault = formik.touched[name] ? (formik.errors[name] as FormFault | undefined) : undefined;
     return fault && describeFault(fault, name, locale);
   }
 
-  function focusAfter(name: Name) {
+  const change = useLatestCallback((name: Name, value: unknown, isTyped: boolean) => {
+    // "20" on the way to "2019" is no error yet.
+    if (isTyped) void formik.setFieldTouched(name, false);
+    isTyping.current = isTyped;
+    write({ [name]: value } as Partial<Values>);
+  });
+  const leave = useLatestCallback((name: Name) => {
+    isTyping.current = false;
+    void formik.setFieldTouched(name);
+  });
+  const focusAfter = useLatestCallback((name: Name) => {
     const next = order.slice(order.indexOf(name) + 1).find((later) => inputs.get(later));
     if (next) inputs.get(next)!.focus();
     else Keyboard.dismiss();
-  }
+  });
+
+  // Made once, so that typing in one field redraws no other.
+  const [handlers] = useState(() => {
+    const handlersOf = (name: Name) => ({
+      ref: (input: TextInput | null) => void inputs.set(name, input),
+      onChange: (value: unknown) => change(name, value, true),
+      onLeave: () => leave(name),
+      onNext: order.slice(0, -1).includes(name) ? () => focusAfter(name) : undefined,
+    });
+    return new Map((Object.keys(values) as Name[]).map((name) => [name, handlersOf(name)]));
+  });
 
   const choice = <Field extends Name>(name: Field) => ({
     value: values[name],
     error: errorOf(name),
-    onChange: (value: Values[Field]) => write({ [name]: value } as unknown as Partial<Values>),
+    onChange: (value: Values[Field]) => change(name, value, false),
   });
-
-  const text = <Field extends Name>(name: Field) => ({
-    ...choice(name),
-    ref: (input: TextInput | null) => void inputs.set(name, input),
-    onChange(value: Values[Field]) {
-      // "20" on the way to "2019" is no error yet.
-      void formik.setFieldTouched(name, false);
-      choice(name).onChange(value);
-    },
-    onLeave: () => void formik.setFieldTouched(name),
-    onNext: order.slice(0, -1).includes(name) ? () => focusAfter(name) : undefined,
-  });
+  const text = <Field extends Name>(name: Field) => ({ ...choice(name), ...handlers.get(name)! });
 
   return {
     choice,

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 import { MEASURE, PALETTE, RADIUS, SPACE, TYPE_SCALE, type Colour } from '../../constants/tokens';
 import { arrange } from './arrange';
 import { Glyph, type GlyphName } from './Glyph';
@@ -27,6 +28,8 @@ export function Pill({
   filled,
 }: ButtonSpec & { filled?: boolean }) {
   const { fontScale, width } = useWindowDimensions();
+  // Paper's button is costly to draw, so a new handler alone does not redraw it.
+  const press = useLatestCallback(() => onPress());
   const minWidth = Math.min(label.length * PILL_ROOM.character * fontScale + PILL_ROOM.rest, width * 0.7);
   return (
     <Button
@@ -34,7 +37,7 @@ export function Pill({
       icon={icon}
       buttonColor={filled ? PALETTE[colour] : undefined}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       style={[styles.pill, { minWidth }, filled && styles.filled]}
       contentStyle={styles.pillContent}
       labelStyle={styles.pillLabel}

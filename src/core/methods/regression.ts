@@ -2,7 +2,7 @@ import { actualAge } from '../age';
 import { FIGURE_RULES, faultOf, isWithinLimit } from '../figures';
 import { isReason, usable, type Reason } from '../reasons';
 import { inferFrom, type RegressionStatistics } from '../statistics/inference';
-import { fitLeastSquares } from '../statistics/leastSquares';
+import { fitLeastSquares, predict, type Fit } from '../statistics/leastSquares';
 import { step, term, type WorkedStep } from '../steps';
 import type { Comparable, Valuation } from '../valuation';
 import { incomplete, worked, type MethodResult } from './result';
@@ -14,7 +14,9 @@ export interface RegressionModel {
   /** The comparables' figures and the subject's, variable by variable. */
   columns: number[][];
   subject: number[];
-  statistics: RegressionStatistics;
+  fit: Fit;
+  /** Worked out when first read, since saving, importing and exporting need only the value. */
+  readonly statistics: RegressionStatistics;
 }
 
 /** Age and usage, and the extra variable once any row or the subject has it. */
@@ -73,19 +75,29 @@ export function fitComparables(valuation: Valuation): RegressionModel | Reason {
     if (isReason(figure)) return figure;
     subject.push(figure);
   }
-  return { variables, columns, subject, statistics: inferFrom(fit, subject) };
+  let statistics: RegressionStatistics | undefined;
+  return {
+    variables,
+    columns,
+    subject,
+    fit,
+    get statistics() {
+      return (statistics ??= inferFrom(fit, subject));
+    },
+  };
 }
 
 /** b₀ is the intercept, and b₁ multiplies x₁. */
 export const subscripted = (symbol: 'b' | 'x', index: number): string => symbol + '₀₁₂₃'.charAt(index);
 
-function predictionStep({ variables, subject, statistics }: RegressionModel): WorkedStep {
-  const b = (j: number) => term(subscripted('b', j), statistics.coefficients[j]!, 'coefficient');
+function predictionStep({ variables, subject, fit }: RegressionModel, prediction: number): WorkedStep {
+  const coefficients = [fit.intercept, ...fit.slopes];
+  const b = (j: number) => term(subscripted('b', j), coefficients[j]!, 'coefficient');
   const products = variables.flatMap((variable, j) => [
     b(j + 1),
     term(subscripted('x', j + 1), subject[j]!, variable === 'usage' ? 'amount' : 'plain'),
   ]);
-  return step('prediction', term(null, statistics.prediction, 'money'), {
+  return step('prediction', term(null, prediction, 'money'), {
     text: ['', ...variables.flatMap(() => [' + ', ' × ']), ''],
     terms: [b(0), ...products],
   });
@@ -94,7 +106,9 @@ function predictionStep({ variables, subject, statistics }: RegressionModel): Wo
 /** Regression: the price that the fit predicts for the subject. */
 export function regression(model: RegressionModel | Reason): MethodResult {
   if (isReason(model)) return incomplete(model);
-  const { prediction } = model.statistics;
+  const prediction = predict(model.fit, model.subject);
   if (prediction < 0) return incomplete({ id: 'negativePrediction' });
-  return isWithinLimit(prediction) ? worked([predictionStep(model)]) : incomplete({ id: 'resultTooLarge' });
+  return isWithinLimit(prediction)
+    ? worked([predictionStep(model, prediction)])
+    : incomplete({ id: 'resultTooLarge' });
 }

@@ -42,6 +42,12 @@ export const common = {
     crashedHint: 'Your work is kept. Go back to the library and open the valuation again.',
     backToLibrary: 'Back to the library',
   },
+  date: {
+    short: '{{day}} {{month}} {{year}}',
+    long: '{{day}} {{month}} {{year}}',
+    shortMonths: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+    longMonths: 'January February March April May June July August September October November December',
+  },
   status: {
     draft: 'Draft',
     complete: 'Complete',

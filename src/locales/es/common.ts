@@ -45,6 +45,12 @@ export const common: Translation<typeof english> = {
     crashedHint: 'Su trabajo se conserva. Vuelva a la biblioteca y abra el avalúo de nuevo.',
     backToLibrary: 'Volver a la biblioteca',
   },
+  date: {
+    short: '{{day}} {{month}} {{year}}',
+    long: '{{day}} de {{month}} de {{year}}',
+    shortMonths: 'ene feb mar abr may jun jul ago sep oct nov dic',
+    longMonths: 'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre',
+  },
   status: {
     draft: 'Borrador',
     complete: 'Concluido',

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tag } from '../../components/feedback/Tag';
 import { arrange } from '../../components/layout/arrange';
@@ -28,7 +29,7 @@ const Detail = ({ icon, text }: { icon: GlyphName; text: string }) => (
   </View>
 );
 
-export function EntryCard({ entry, isTicked, onAction }: EntryCardProps) {
+export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: EntryCardProps) {
   const locale = useLocale();
   const { t, print } = locale;
   const { type, status, finalValue, leadPhotoUri } = entry;
@@ -98,7 +99,7 @@ export function EntryCard({ entry, isTicked, onAction }: EntryCardProps) {
       )}
     </SwipeShortcuts>
   );
-}
+});
 
 const styles = StyleSheet.create({
   body: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },

@@ -1,4 +1,5 @@
 import { FlatList, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { StateView, WaitingView } from '../../components/feedback/StateView';
 import { arrange } from '../../components/layout/arrange';
 import { useRoom } from '../../components/layout/useRoom';
@@ -23,6 +24,7 @@ export function EntryList({ list, ticked, onAction }: EntryListProps) {
   const { t } = locale;
   const { isWide } = useRoom();
   const { listing, failure } = list;
+  const act = useLatestCallback(onAction);
 
   if (failure) {
     const retry = { label: t('action.retry'), onPress: list.refresh };
@@ -51,6 +53,7 @@ export function EntryList({ list, ticked, onAction }: EntryListProps) {
           extraData={ticked}
           numColumns={isWide ? 2 : 1}
           initialNumToRender={6}
+          maxToRenderPerBatch={4}
           windowSize={5}
           onEndReached={list.loadMore}
           onEndReachedThreshold={1}
@@ -59,7 +62,7 @@ export function EntryList({ list, ticked, onAction }: EntryListProps) {
           contentContainerStyle={[arrange.content, styles.list]}
           renderItem={({ item }) => (
             <View style={[styles.cell, isWide && styles.half]}>
-              <EntryCard entry={item} isTicked={ticked?.includes(item.id)} onAction={onAction} />
+              <EntryCard entry={item} isTicked={ticked?.includes(item.id)} onAction={act} />
             </View>
           )}
         />

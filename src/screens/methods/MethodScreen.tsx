@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
 import { arrange } from '../../components/layout/arrange';
@@ -39,6 +39,18 @@ function MethodInputs({ method, valuation }: { method: MethodId; valuation: Valu
   );
 }
 
+function Working(notes: ComponentProps<typeof ReviewNotes> & { method: MethodId }) {
+  const { method, valuation } = notes;
+  const { results, regression } = appraise(valuation);
+  return (
+    <>
+      <ReviewNotes {...notes} />
+      {method === 'regression' && regression && <FitPanels model={regression} valuation={valuation} />}
+      <StepsPanel steps={results[method].steps} />
+    </>
+  );
+}
+
 /** One method's inputs and worked steps, with its live result or what it lacks in the bar. */
 export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
   const { method } = route.params;
@@ -48,8 +60,10 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
   const edit = useEdit();
   const shell = useRef<ShellHandle>(null);
   const inputs = useRef<View>(null);
-  const { results, regression } = appraise(valuation);
-  const { value, steps, reason } = results[method];
+  const showInputs = () => shell.current?.reveal(inputs.current);
+  // The field and the result are drawn first, and the working just after.
+  const settled = useDeferredValue(valuation);
+  const { value, reason } = appraise(valuation).results[method];
   const name = methodName(method, valuation.params, locale);
 
   function showResults() {
@@ -99,16 +113,12 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
           </View>
         }
         second={
-          <>
-            <ReviewNotes
-              valuation={valuation}
-              method={method}
-              onShowAverage={showResults}
-              onShowMethod={() => shell.current?.reveal(inputs.current)}
-            />
-            {method === 'regression' && regression && <FitPanels model={regression} valuation={valuation} />}
-            <StepsPanel steps={steps} />
-          </>
+          <Working
+            method={method}
+            valuation={settled}
+            onShowAverage={showResults}
+            onShowMethod={showInputs}
+          />
         }
       />
     </Shell>

@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { Fragment, memo, useState } from 'react';
 import { View } from 'react-native';
 import { FieldRemark } from '../../../components/fields/Labelled';
 import { arrange } from '../../../components/layout/arrange';
@@ -25,7 +25,15 @@ interface ComparableLineProps extends ColumnNames {
   onToggle(id: string): void;
 }
 
-function ComparableLine({ row, number, isOpen, fitsPoorly, onToggle, unit, extraName }: ComparableLineProps) {
+const ComparableLine = memo(function ComparableLine({
+  row,
+  number,
+  isOpen,
+  fitsPoorly,
+  onToggle,
+  unit,
+  extraName,
+}: ComparableLineProps) {
   const locale = useLocale();
   const { t } = locale;
   const words = [...figuresOf(row, extraName, locale), ...(fitsPoorly ? [t('regression.worstMark')] : [])];
@@ -45,7 +53,7 @@ function ComparableLine({ row, number, isOpen, fitsPoorly, onToggle, unit, extra
       ) : null}
     </ExpandingRow>
   );
-}
+});
 
 export function ComparablesPanel({ valuation, extraName }: { valuation: Valuation; extraName?: string }) {
   const locale = useLocale();
