@@ -33,6 +33,7 @@ const config: ExpoConfig = {
   locales: { en: { ios: PERMISSION_TEXTS.en }, es: { ios: PERMISSION_TEXTS.es } },
   ios: {
     bundleIdentifier: identifier,
+    buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -42,6 +43,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: identifier,
+    versionCode: 1,
     allowBackup: false,
     blockedPermissions: blockedPermissions.map((name) => `android.permission.${name}`),
     adaptiveIcon: {

@@ -138,3 +138,10 @@ export function signedValuation(size: { comparables: number; photos: number }): 
     photos: valuation.photos.map((photo, i) => ({ ...photo, caption: captions[i % captions.length]! })),
   };
 }
+
+/** A small library to try the app with: one valuation ready to sign, and one still a draft. */
+export const demoValuations = (photos: number): Valuation[] => [
+  signedValuation({ comparables: 8, photos }),
+  { ...sampleValuation(2), status: 'draft', selectedMethods: [] },
+  ...[1, 3, 4].map((seed) => sampleValuation(seed)),
+];

@@ -1,8 +1,7 @@
 import { FIGURE_RULES, faultOf, type FigureFault, type FigureField } from './figures';
 import type { Figure } from './valuation';
 
-export type InputField =
-  FigureField | 'condition' | 'depreciation' | 'maintenance' | 'workload' | 'adoptedReason';
+type InputField = FigureField | 'condition' | 'depreciation' | 'maintenance' | 'workload' | 'adoptedReason';
 
 interface FieldReason {
   id: FigureFault;

@@ -35,7 +35,7 @@ export const test = base.extend({
   },
 });
 
-export const thisYear = new Date().getFullYear();
+const thisYear = new Date().getFullYear();
 
 export async function importValuations(app, valuations, jpegOf) {
   await app.giveFiles(/^Import(ar)?$/, upload('export.json', await exportOf(valuations, jpegOf)));

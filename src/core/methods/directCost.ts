@@ -6,7 +6,7 @@ import { depreciate } from './depreciate';
 import { incomplete, type MethodResult } from './result';
 
 /** The new cost V, as the sum of the cost lines. */
-export function totalCost(costLines: readonly CostLine[]): WorkedStep | Reason {
+function totalCost(costLines: readonly CostLine[]): WorkedStep | Reason {
   if (costLines.length === 0) return { id: 'noCostLines' };
   const amounts: number[] = [];
   for (const line of costLines) {

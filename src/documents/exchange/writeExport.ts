@@ -8,7 +8,7 @@ const FRAME_BYTES = 200;
 /** The most that one UTF-16 unit takes in UTF-8. */
 const BYTES_PER_CHARACTER = 3;
 
-export interface TextSink {
+interface TextSink {
   write(text: string): void | Promise<void>;
   close(): void | Promise<void>;
 }

@@ -12,7 +12,7 @@ import { checkLineCount, commonest, isFilled } from './table';
 import { isDistance } from './units';
 import { yearMadeIn, yearOfDate } from './years';
 
-export type SkipReason =
+type SkipReason =
   | 'total'
   | 'surplusCells'
   | 'multiplier'

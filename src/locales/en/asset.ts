@@ -99,7 +99,6 @@ export const asset = {
     label: 'Detail',
     value: 'Value',
     other: 'Other',
-    row: 'Detail {{row}}',
     plate: 'Plate',
     engineNumber: 'Engine number',
     fuel: 'Fuel',

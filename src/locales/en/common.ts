@@ -13,8 +13,6 @@ export const common = {
     delete: 'Delete',
     undo: 'Undo',
     retry: 'Try again',
-    share: 'Share',
-    reset: 'Reset',
   },
   form: {
     required: '{{label}}, required',

@@ -7,7 +7,6 @@ export const results = {
     roundingStep: 'Rounding step',
     methodValues: 'Method values',
     tickToOverride: 'Tick to override',
-    average: 'Average {{method}}',
     recommendedAverage: 'Recommended average',
     recommended: 'Recommended',
     manualAverage: 'Manual average',

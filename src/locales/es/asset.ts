@@ -102,7 +102,6 @@ export const asset: Translation<typeof english> = {
     label: 'Dato',
     value: 'Valor',
     other: 'Otro',
-    row: 'Dato {{row}}',
     plate: 'Placa',
     engineNumber: 'Número de motor',
     fuel: 'Combustible',

@@ -16,8 +16,6 @@ export const common: Translation<typeof english> = {
     delete: 'Eliminar',
     undo: 'Deshacer',
     retry: 'Reintentar',
-    share: 'Compartir',
-    reset: 'Restablecer',
   },
   form: {
     required: '{{label}}, obligatorio',

@@ -10,7 +10,6 @@ export const results: Translation<typeof english> = {
     roundingStep: 'Múltiplo de redondeo',
     methodValues: 'Valores por método',
     tickToOverride: 'Marque para cambiar',
-    average: 'Promediar {{method}}',
     recommendedAverage: 'Promedio recomendado',
     recommended: 'Recomendado',
     manualAverage: 'Promedio manual',

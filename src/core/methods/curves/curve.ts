@@ -5,7 +5,7 @@ import type { MethodParams } from '../../valuation';
 
 export type CurveId = Depreciation | 'rossHeidecke' | 'mexicano' | 'marstonAgg' | 'caires';
 
-export interface CurveInputs {
+interface CurveInputs {
   /** Age, useful life, and their ratio capped at 1. */
   e: Term;
   T: Term;

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { copyFileSync, existsSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import initSqlJs, { type BindParams } from 'sql.js';
-import type { Connection } from '../../src/services/database/connection';
-import { openLibrary } from '../../src/services/library';
-import type { PhotoStore } from '../../src/services/photos/photoStore';
+import type { Connection } from '../src/services/database/connection';
+import { openLibrary } from '../src/services/library';
+import type { PhotoStore } from '../src/services/photos/photoStore';
 
 function folderStore(folder: string): PhotoStore {
   const at = (uri: string) => join(folder, uri);
@@ -40,5 +40,8 @@ export async function nodeLibrary(folder: string) {
       database.exec('COMMIT');
     },
   };
-  return () => openLibrary(connection as unknown as Connection, folderStore(folder), randomUUID);
+  return {
+    start: () => openLibrary(connection as unknown as Connection, folderStore(folder), randomUUID),
+    databaseFile: () => database.export(),
+  };
 }

@@ -1,0 +1,37 @@
+import { execFileSync } from 'node:child_process';
+import { upload } from './driver';
+import { drawPhoto } from './samples/drawPhoto';
+import { exportOf } from './samples/exportOf';
+import { demoValuations, SAMPLE_APPRAISER } from './samples/valuations';
+import { withWebBuild } from './webBuild';
+
+// Remakes the README's pictures from the web build. The report's page needs Poppler's pdftoppm.
+
+const FOLDER = 'docs/images';
+
+void withWebBuild(async (install) => {
+  const app = await install({ locale: 'en-MX', deviceScaleFactor: 1.5 });
+  const { page } = app;
+  async function capture(name: string) {
+    await page.mouse.move(0, 0);
+    await page.waitForTimeout(1000);
+    await page.screenshot({ path: `${FOLDER}/${name}.png` });
+  }
+
+  const jpeg = await drawPhoto(page, 0);
+  await app.giveFiles('Import', upload('library.json', await exportOf(demoValuations(1), () => jpeg)));
+  await app.text('5 valuations imported').waitFor();
+  await app.tap('Settings');
+  await app.type('Appraiser name', SAMPLE_APPRAISER.appraiserName);
+  await app.type('Firm', SAMPLE_APPRAISER.firm);
+  await app.tap('Back');
+  await capture('library');
+  await app.go(/^Toyota/, 'Next', /^Ross/);
+  await capture('method');
+  await app.tap('Results');
+  await capture('results');
+  await app.tap('PDF');
+  execFileSync('pdftoppm', ['-png', '-r', '100', '-singlefile', '-', `${FOLDER}/report`], {
+    input: await app.printReport(),
+  });
+});

@@ -1,0 +1,75 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File, Paths } from 'expo-file-system';
+import { openWorkspace } from '../../src/context/workspace';
+import { DATABASE_FILE } from '../../src/services/database/connection';
+import { readPreferences } from '../../src/services/preferences';
+import { exportFile } from '../../src/services/transfer/exportFile';
+import { importFile } from '../../src/services/transfer/importFile';
+import { sourceOf } from '../support/cases';
+import { near } from '../support/near';
+import { sqlite } from '../support/phone/sqlite';
+
+const FOLDER = join(__dirname, '../releases');
+const RELEASES = readdirSync(FOLDER).sort(new Intl.Collator('en', { numeric: true }).compare);
+const kept = (release, name) => readFileSync(join(FOLDER, release, name));
+const nothing = () => undefined;
+
+async function restore(release) {
+  await sqlite.install(new Uint8Array(kept(release, DATABASE_FILE)));
+  await AsyncStorage.setItem('peritia.settings', String(kept(release, 'settings.json')));
+  for (const name of readdirSync(join(FOLDER, release, 'photos'))) {
+    const file = new File(Paths.document, 'photos', name);
+    file.create({ intermediates: true });
+    file.write(new Uint8Array(kept(release, `photos/${name}`)));
+  }
+  return (await openWorkspace()).library;
+}
+
+async function contentsOf(library) {
+  let text = '';
+  const openPart = () => ({ write: (piece) => void (text += piece), close: nothing });
+  await exportFile(library, await library.ids(), { exportedAt: '', openPart }, nothing);
+  return JSON.parse(text);
+}
+
+describe.each(RELEASES)('what release %s stored', (release) => {
+  const { valuations, photos } = JSON.parse(kept(release, 'export.json'));
+  const expected = { valuations, photos };
+
+  test('opens whole, with the same results: database, photos and settings', async () => {
+    expect(near(await contentsOf(await restore(release)), expected)).toMatchObject(expected);
+    expect(await readPreferences()).toMatchObject(JSON.parse(kept(release, 'settings.json')));
+  });
+
+  test('imports whole from its export', async () => {
+    const { library } = await openWorkspace();
+    await importFile(library, sourceOf(kept(release, 'export.json')), '', nothing);
+    expect(near(await contentsOf(library), expected)).toMatchObject(expected);
+  });
+
+  test('migrates to a new install’s schema, which fails if a released migration was edited', async () => {
+    const schema = () => sqlite.rows('SELECT sql FROM sqlite_schema ORDER BY name');
+    await openWorkspace();
+    const ofNewInstall = schema();
+    await restore(release);
+    expect(schema()).toEqual(ofNewInstall);
+  });
+});
+
+test('the export and the settings have the newest kept release’s fields, so a change of format must be kept too', async () => {
+  const pathsIn = (value, path = '') =>
+    value && typeof value === 'object'
+      ? Object.entries(value).flatMap(([key, item]) =>
+          pathsIn(item, `${path}/${Array.isArray(value) ? '*' : key}`),
+        )
+      : `${path}: ${typeof value}`;
+  const newest = RELEASES.at(-1);
+  const today = { export: await contentsOf(await restore(newest)), settings: await readPreferences() };
+  const then = {
+    export: JSON.parse(kept(newest, 'export.json')),
+    settings: JSON.parse(kept(newest, 'settings.json')),
+  };
+  expect(new Set(pathsIn(today))).toEqual(new Set(pathsIn(then)));
+});
