@@ -20,7 +20,7 @@ export type Reading =
     };
 
 const SYMBOL = '[$¢£¤¥ƒ؋৳฿៛\\u20A0-\\u20C1﷼＄￥]';
-const NAMED_SIGN = 'US\\$|U\\$[SD]|R\\$|[BS]/\\.?|Bs\\.?|Rs\\.?|Q\\.?';
+const NAMED_SIGN = 'US\\$|U\\$[SD]|R\\$|[BS]/\\.?|[BRG]s\\.?|Q\\.?';
 const LEADING_SIGN = new RegExp(`^(?:([A-Z]{3})(?![A-Z])|${NAMED_SIGN}|[A-Z]{1,2}\\$|${SYMBOL})\\s*`, 'i');
 const TRAILING_SIGN = new RegExp(`(?<![A-Z])(?:([A-Z]{3})|${NAMED_SIGN}|${SYMBOL})$`, 'i');
 const MINUS = /^[-−]\s*/;

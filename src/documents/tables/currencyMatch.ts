@@ -25,7 +25,7 @@ const US_DOLLAR = ['USD', 'PAB'];
 const MEANINGS: [sign: RegExp, currencies: string[]][] = [
   [/^[$＄]$/, [...DOLLARS, ...PESOS, 'BRL', 'NIO']],
   [/^(USD|PAB|US\$|U\$[SD]|B\/\.?|BALBOAS)$/, US_DOLLAR],
-  [/^(D.LL?AR|DLL)/, DOLLARS],
+  [/^(D.LL?AR|DL)/, DOLLARS],
   [/^PESO/, PESOS],
   [/^(R\$|REAIS)$/, ['BRL']],
   [/^MX\$$/, ['MXN']],
@@ -38,7 +38,7 @@ const MEANINGS: [sign: RegExp, currencies: string[]][] = [
   [/^(S\/\.?|SOLES)$/, ['PEN']],
   [/^(Q\.?|QUETZALES)$/, ['GTQ']],
   [/^([₡¢]|COLONES)$/, ['CRC']],
-  [/^₲$/, ['PYG']],
+  [/^(₲|GS\.?)$/, ['PYG']],
   [/^₱$/, ['PHP']],
   [/^BS\.?$/, ['BOB', 'VES', 'VED']],
   [/^(₹|RS\.?)$/, ['INR', 'PKR', 'LKR', 'NPR']],
@@ -63,7 +63,8 @@ export function otherCurrencyTest(
   const own =
     currency && !isUnlisted ? [currency] : usualMeanings.filter((code) => !isBare || PESOS.includes(code));
 
-  const verdicts = new Map<string, boolean>();
+  // Among prices in R$, a bare "$" is dollars.
+  const verdicts = new Map<string, boolean>(usual === 'R$' ? [['$', true]] : []);
   const isOther = (sign: string) => {
     if (!verdicts.has(sign)) verdicts.set(sign, !meaningsOf(sign).some((code) => own.includes(code)));
     return verdicts.get(sign);

@@ -1,6 +1,6 @@
 import { median } from '../../core/statistics/summary';
 import type { Comparable, Figure } from '../../core/valuation';
-import type { ReadRow } from './readRows';
+import type { ReadRow } from './table';
 
 export type RowFlag = 'duplicate' | 'usageOfOne' | 'farFromMedian' | 'farFromNewValue';
 

@@ -1,4 +1,5 @@
 import { yearOf } from '../../core/age';
+import { isDistance } from '../../core/distance';
 import { withParams } from '../../core/edits';
 import type { DecimalSeparator } from '../../core/settings';
 import { fitLine } from '../../core/text';
@@ -7,7 +8,7 @@ import { flagRows } from './flags';
 import { suggestsMiles } from './headings';
 import type { TableLayout } from './proposeLayout';
 import { readRows } from './readRows';
-import { inUnit, isDistance } from './units';
+import { inUnit } from './units';
 
 export interface PreviewChoices {
   /** Null until the user chooses: then a stated unit is converted, and one that is only suggested is not. */

@@ -1,203 +1,146 @@
-import { FIGURE_RULES } from '../../core/figures';
-import { mean, median } from '../../core/statistics/summary';
-import { parseCell, roughValue, signsIn, unitOfWord, type ParsedCell } from './cells';
-import { HEADING_ROLES, headingScore, namesAnAge, type ColumnRole, type HeadingRole } from './headings';
-import { commonest, isFilled, type TableCell, type TableLine, type TableSheet } from './table';
-import { yearMadeIn, yearOfDate } from './years';
+import { profileOf, trendWithAge, type ColumnProfile } from './columnProfile';
+import { findFrame, SAMPLE, type TableFrame } from './frame';
+import {
+  headingScore,
+  namesADate,
+  REQUIRED_ROLES,
+  SURE,
+  type ColumnRole,
+  type HeadingRole,
+} from './headings';
+import { isFilled, type TableSheet } from './table';
+import { signsIn } from './vocabulary';
 
-/** Which column holds what, by index. */
-export type ColumnChoice = Partial<Record<ColumnRole | HeadingRole, number>>;
+type Role = ColumnRole | 'currency' | 'unit';
 
-export interface TableLayout {
-  /** Empty when the table has no header. */
-  headings: TableCell[];
-  /** The lines beneath the header and any titles. */
-  body: TableLine[];
-  width: number;
-  columns: ColumnChoice;
+export interface TableLayout extends TableFrame {
+  /** Which column holds what, by index. */
+  columns: Partial<Record<Role, number>>;
 }
 
-const SAMPLE_LINES = 40;
-export const MOST_COLUMNS = 100;
-const OLDEST_LIKELY_AGE = 60;
-const LATEST_LIKELY_YEAR = 2100;
-
-export const isLikelyYear = (value: number | null): boolean =>
-  value !== null &&
-  Number.isInteger(value) &&
-  value >= FIGURE_RULES.yearMade.min! &&
-  value <= LATEST_LIKELY_YEAR;
-
-const figureCount = ({ cells }: TableLine) =>
-  cells.slice(0, MOST_COLUMNS).filter((cell) => yearMadeIn(cell) !== null).length;
-
-const roleCount = ({ cells }: TableLine) =>
-  cells.slice(0, MOST_COLUMNS).filter((cell) => HEADING_ROLES.some((role) => headingScore(cell, role) > 0))
-    .length;
-
-/** Above the first line of figures, the header is the line that names most roles, or else the last with three cells. */
-function splitHeader(lines: TableLine[]): Pick<TableLayout, 'headings' | 'body'> {
-  const top = lines.slice(0, SAMPLE_LINES);
-  const firstFigures =
-    [3, 2].map((least) => top.findIndex((line) => figureCount(line) >= least)).find((i) => i >= 0) ??
-    top.length;
-  const isWide = ({ cells }: TableLine) => cells.filter(isFilled).length >= 3;
-  const scores = top.slice(0, firstFigures).map((line) => {
-    const roles = roleCount(line);
-    if (roles >= 2 && figureCount(line) < 2) return roles;
-    return isWide(line) && figureCount(line) === 0 ? 1 : 0;
-  });
-  const best = Math.max(0, ...scores);
-  if (best === 0)
-    return {
-      headings: [],
-      body: lines.slice(
-        Math.max(
-          0,
-          top.findIndex((line) => isWide(line) || figureCount(line) >= 2),
-        ),
-      ),
-    };
-  const index = scores.lastIndexOf(best);
-  return { headings: lines[index]!.cells, body: lines.slice(index + 1) };
-}
-
-/** What the first lines say about a column. */
-function profile(index: number, heading: TableCell | undefined, sample: TableLine[]) {
-  const cells = sample.map((line) => line.cells[index]).filter(isFilled);
-  const parsed = sample.map((line) => parseCell(line.cells[index]));
-  const values = sample.map((line, i) => roughValue(parsed[i]!) ?? yearMadeIn(line.cells[index]));
-  const figures = values.filter((value) => value !== null);
-  const most = <T>(items: T[], test: (item: T) => unknown) => items.filter(test).length > cells.length / 2;
-  const isFigure = ({ reading }: ParsedCell) => reading.status !== 'invalid' && reading.status !== 'missing';
-  const isDates = most(
-    cells,
-    (cell) => /\d.*[-/. ].*[-/. ]\S*\d/.test(String(cell)) && yearOfDate(cell) !== null,
-  );
+/** The columns that have no role yet, and a way to give one to the first of some. A role, once given, stays. */
+function casting(profiles: ColumnProfile[]) {
+  const columns: TableLayout['columns'] = {};
   return {
-    index,
-    heading,
-    cells,
-    values,
-    isDates,
-    hasFigures: parsed.some(isFigure) || figures.length > 0,
-    isFigures: most(parsed, isFigure),
-    isYears: !isDates && most(figures, isLikelyYear),
-    isSmall: figures.length > 0 && median(figures) <= OLDEST_LIKELY_AGE,
-    isCounter: figures.length >= 3 && figures.every((value, i) => value === figures[0]! + i),
-    hasSigns: most(parsed, ({ signs }) => signs.length > 0),
-    hasUnits: most(parsed, ({ unit }) => unit),
+    columns,
+    free: (test: (column: ColumnProfile) => unknown) =>
+      profiles.filter((column) => !Object.values(columns).includes(column.index) && test(column)),
+    assign(role: Role, [column]: (ColumnProfile | undefined)[]) {
+      if (column) columns[role] ??= column.index;
+    },
   };
 }
 
-type Profile = ReturnType<typeof profile>;
+type Casting = ReturnType<typeof casting>;
 
-/** Whether the figures beneath a heading bear it out. A sure heading needs less than a vague one. */
-const FITS: Record<HeadingRole, (column: Profile, isSure: boolean) => boolean> = {
-  price: (column, isSure) => (isSure ? column.hasFigures : column.isFigures && !column.isYears),
-  saleDate: ({ cells }) => cells.some((cell) => isLikelyYear(yearOfDate(cell))),
+/** Whether the cells beneath a heading bear it out. A sure heading needs less than a vague one. */
+const FITS: Record<HeadingRole, (column: ColumnProfile, isSure: boolean) => boolean> = {
+  // Dates that cannot be read still claim their column, so that their rows are skipped and not aged wrongly.
+  saleDate: (column) => column.isDates || column.isYears || (namesADate(column.heading) && !column.isEmpty),
+  price: (column, isSure) =>
+    !column.isDates && (isSure ? column.hasFigures : column.isFigures && !column.isYears),
   age: (column, isSure) => (isSure ? column.hasFigures : column.isYears || column.isDates),
   usage: (column) => column.hasFigures,
-  currency: ({ cells }) => cells.some((cell) => signsIn(String(cell)).length > 0),
-  unit: ({ cells }) => cells.some((cell) => unitOfWord(String(cell).toLowerCase())),
-  description: (column, isSure) => column.cells.length > 0 && (isSure || !column.isFigures),
+  description: (column, isSure) => !column.isEmpty && (isSure || !column.isFigures),
 };
 
-/** Above 0 when a column rises with the asset's age. */
-function trendWithAge(column: Profile, age: Profile): number {
-  const pairs = column.values.flatMap((value, i) =>
-    value === null || age.values[i] === null ? [] : [[value, age.values[i]!]],
-  );
-  const [centre, ageCentre] = [0, 1].map((j) => mean(pairs.map((pair) => pair[j]!)));
-  return (
-    (age.isYears ? -1 : 1) * mean(pairs.map(([value, years]) => (value! - centre!) * (years! - ageCentre!)))
-  );
-}
-
-/** Finds the header, and proposes the columns from their headings and then from their figures. */
-export function proposeLayout({ lines }: TableSheet): TableLayout {
-  const { headings, body } = splitHeader(lines);
-  const sample = body.slice(0, SAMPLE_LINES);
-  const width = headings.length || (commonest(sample.map(({ cells }) => cells.length)) ?? 0);
-  const profiles = Array.from({ length: Math.min(width, MOST_COLUMNS) }, (_, i) =>
-    profile(i, headings[i], sample),
-  );
-
-  const columns: ColumnChoice = {};
-  const free = () => profiles.filter(({ index }) => !Object.values(columns).includes(index));
-  const assign = (role: HeadingRole, column: Profile | undefined) => {
-    if (column && columns[role] === undefined) columns[role] = column.index;
-  };
-
-  for (const score of [2, 1]) {
-    for (const role of Object.keys(FITS) as HeadingRole[]) {
-      const named = free().filter(
-        (column) => headingScore(column.heading, role) === score && FITS[role](column, score === 2),
-      );
-      assign(role, named.find(({ heading }) => role === 'age' && namesAnAge(heading)) ?? named[0]);
-    }
-  }
-  // A column that is surely named keeps its role though nothing in it can be read: no other is guessed in its place.
-  for (const role of ['price', 'age', 'usage'] as const) {
+function castByHeadings({ free, assign }: Casting, currency?: string) {
+  for (const role of Object.keys(FITS) as HeadingRole[]) {
+    const scoreOf = ({ heading }: ColumnProfile) => headingScore(heading, role);
+    const rank = (column: ColumnProfile) =>
+      scoreOf(column) + (currency && signsIn(column.heading).includes(currency) ? 0.5 : 0);
+    const named = free((column) => scoreOf(column) > 0 && FITS[role](column, scoreOf(column) >= SURE));
     assign(
       role,
-      free().find(({ heading }) => headingScore(heading, role) === 2),
+      named.sort((a, b) => rank(b) - rank(a)),
     );
   }
-
-  // Once two of the three are named, an unnamed column of figures is more likely doors or horsepower than the third.
-  const isHeaded =
-    [columns.price, columns.age, columns.usage].filter((index) => index !== undefined).length >= 2;
-  const numeric = () =>
-    free().filter(({ isFigures, heading }) => isFigures && !(isHeaded && isFilled(heading)));
-  assign(
-    'price',
-    free().find(({ hasSigns }) => hasSigns),
-  );
-  assign(
-    'usage',
-    free().find(({ hasUnits }) => hasUnits),
-  );
-  assign(
-    'age',
-    free().find(({ isYears }) => isYears),
-  );
-  const small = numeric().filter(({ isSmall }) => isSmall);
-  assign('age', small.find(({ isCounter }) => !isCounter) ?? small[small.length - 1]);
-
-  // Of two bare columns, the price falls with age and the usage rises.
-  const rest = numeric()
-    .filter(({ isCounter }) => !isCounter)
-    .sort((a, b) => Number(a.isSmall) - Number(b.isSmall));
-  const age = columns.age === undefined ? undefined : profiles[columns.age];
-  if (age && rest[1] && trendWithAge(rest[0]!, age) > 0 && trendWithAge(rest[1], age) < 0)
-    assign('price', rest[1]);
-  assign('price', rest[0]);
-  assign(
-    'usage',
-    rest.find(({ index }) => index !== columns.price),
-  );
-
-  if (headings.length === 0)
+  // A column that is surely named keeps its role though nothing in it can be read: no other is guessed in its place.
+  for (const role of REQUIRED_ROLES)
     assign(
-      'saleDate',
-      free().find(({ isDates }) => isDates),
+      role,
+      free(({ heading }) => headingScore(heading, role) >= SURE),
     );
-  assign(
-    'description',
-    free().find(({ cells, isFigures, isDates }) => cells.length > 0 && !isFigures && !isDates),
-  );
-  return { headings, body, width, columns };
 }
 
-export const missingColumn = (columns: ColumnChoice) =>
-  (['price', 'age', 'usage'] as const).find((role) => columns[role] === undefined);
+/** A model's number comes early in a row and repeats, so of several columns the later, varying ones are likelier. */
+const likeliestFirst = (columns: ColumnProfile[]) => {
+  const doubt = ({ isCounter, isConstant, isYears }: ColumnProfile) =>
+    Number(isConstant || (isCounter && !isYears));
+  return [...columns].reverse().sort((a, b) => doubt(a) - doubt(b));
+};
 
-/** The first sheet in which price, age and usage are all found, or else the first. */
-export const proposeSheet = (sheets: TableSheet[]): number =>
-  sheets.length === 1
-    ? 0
-    : Math.max(
-        0,
-        sheets.findIndex((sheet) => !missingColumn(proposeLayout(sheet).columns)),
-      );
+function castByFigures({ columns, free, assign }: Casting, profiles: ColumnProfile[]) {
+  // Once two of the three are named, another named column is something else: doors, or the year of purchase.
+  const isHeaded = REQUIRED_ROLES.filter((role) => columns[role] !== undefined).length >= 2;
+  const unnamed = (test: (column: ColumnProfile) => unknown) =>
+    free((column) => !(isHeaded && isFilled(column.heading)) && test(column));
+
+  assign(
+    'price',
+    unnamed(({ hasSigns }) => hasSigns),
+  );
+  assign(
+    'usage',
+    free(({ hasUnits }) => hasUnits),
+  );
+  assign('age', likeliestFirst(unnamed(({ isYears }) => isYears)));
+  assign('age', likeliestFirst(unnamed(({ isFigures, isSmall }) => isFigures && isSmall)));
+
+  const open = (['price', 'usage'] as const).filter((role) => columns[role] === undefined);
+  const [first, second] = likeliestFirst(unnamed(({ isFigures, isCounter }) => isFigures && !isCounter))
+    .sort((a, b) => Number(a.isSmall) - Number(b.isSmall))
+    .slice(0, open.length)
+    .sort((a, b) => a.index - b.index);
+  // Of two bare columns the price comes first, unless that one rises with age while the other falls.
+  const age = profiles[columns.age ?? -1];
+  const isSwapped = age && second && trendWithAge(first!, age) > 0 && trendWithAge(second, age) < 0;
+  open.forEach((role, i) => assign(role, (isSwapped ? [second, first] : [first, second]).slice(i)));
+
+  assign(
+    'saleDate',
+    free(({ isDates, heading }) => isDates && !isFilled(heading)),
+  );
+  assign(
+    'currency',
+    free(({ namesCurrencies }) => namesCurrencies),
+  );
+  assign(
+    'unit',
+    free(({ namesUnits }) => namesUnits),
+  );
+  assign(
+    'description',
+    free(({ isEmpty, isFigures, isDates }) => !isEmpty && !isFigures && !isDates),
+  );
+}
+
+/** Proposes the columns from their headings, and then from their figures. Of two prices it takes the one in `currency`. */
+export function proposeLayout({ lines }: TableSheet, currency?: string): TableLayout {
+  const frame = findFrame(lines);
+  const sample = frame.body.slice(0, SAMPLE.lines);
+  const profiles = Array.from({ length: Math.min(frame.width, SAMPLE.columns) }, (_, i) =>
+    profileOf(i, frame.headings[i], sample),
+  );
+  const cast = casting(profiles);
+  castByHeadings(cast, currency);
+  castByFigures(cast, profiles);
+  return { ...frame, columns: cast.columns };
+}
+
+export const missingColumn = ({ columns }: TableLayout) =>
+  REQUIRED_ROLES.find((role) => columns[role] === undefined);
+
+/** Of the sheets that have all three columns, the one that names them best, and then the longest. */
+export function proposeSheet(sheets: TableSheet[]): number {
+  if (sheets.length === 1) return 0;
+  const merits = sheets.map((sheet) => {
+    const layout = proposeLayout(sheet);
+    if (missingColumn(layout)) return 0;
+    const named = REQUIRED_ROLES.filter(
+      (role) => headingScore(layout.headings[layout.columns[role]!], role) > 0,
+    ).length;
+    return named + Number(/compar|mercado|market/i.test(sheet.name)) + (1 - 1 / (layout.body.length + 1));
+  });
+  return merits.indexOf(Math.max(...merits));
+}

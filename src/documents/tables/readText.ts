@@ -5,6 +5,7 @@ import { checkLineCount, isFilled, type TableLine, type TableSheet } from './tab
 /** The comma comes last, since it is also found inside figures and descriptions. */
 const SEPARATORS = ['\t', ';', '|', ','];
 const DECLARED_SEPARATOR = /^"?sep=([^\n])"?[^\n]*/i;
+const QUOTED_FIRST_WORD = /(?<=^|\t)"[^"\t\n]+" [^\s,;][^\t\n]*/gm;
 const SAMPLE_LENGTH = 20_000;
 /** Without chunks, papaparse takes quadratic time on quoted text. */
 const CHUNK_LENGTH = 64 * 1024;
@@ -27,6 +28,8 @@ export function readTableText(pasted: string): TableSheet {
   if (text.includes('\0')) throw new Refusal({ id: 'notATable' });
   const declared = DECLARED_SEPARATOR.exec(text);
   if (declared) text = text.slice(declared[0].length);
+  // Copied cells are quoted only around line breaks, so one may start with a quoted word of its own.
+  if (text.includes('\t')) text = text.replace(QUOTED_FIRST_WORD, (cell) => `"${cell.replace(/"/g, '""')}"`);
   const separator = declared?.[1] ?? separatorOf(text);
   // Text copied from a page or a PDF has its columns lined up with spaces.
   if (!separator) text = text.replace(/^ +/gm, '').replace(/ {2,}/g, '\t');

@@ -1,3 +1,4 @@
+import type { UsageUnit } from '../../core/choices';
 import { LIMITS } from '../../core/limits';
 import { checkComparableCount } from '../../core/refusal';
 
@@ -14,6 +15,37 @@ export interface TableLine {
 export interface TableSheet {
   name: string;
   lines: TableLine[];
+}
+
+export type SkipReason =
+  | 'total'
+  | 'otherTable'
+  | 'surplusCells'
+  | 'multiplier'
+  | 'ambiguous'
+  | 'noPrice'
+  | 'badPrice'
+  | 'otherCurrency'
+  | 'noAge'
+  | 'badAge'
+  | 'impossibleYear'
+  | 'futureYear'
+  | 'badSaleDate'
+  | 'noUsage'
+  | 'badUsage'
+  | 'zeroUsage'
+  | 'otherUnit'
+  | 'badExtraVar';
+
+export interface ReadRow {
+  line: number;
+  price: number;
+  ageYears: number;
+  usage: number;
+  /** Null when the table does not say. */
+  unit: UsageUnit | null;
+  extraVar: number | null;
+  description: string;
 }
 
 /** Real lists lose many lines to skipping, so more lines are read than a valuation can hold. */

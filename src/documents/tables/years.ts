@@ -1,15 +1,24 @@
+import { FIGURE_RULES } from '../../core/figures';
 import { parseCell, roughValue } from './cells';
 import type { TableCell } from './table';
 
 const TWO_YEARS = /^(\d{4})\s*[/–-]\s*(\d{4}|\d{2})\s*(?:[([].*)?$/;
 const YEAR_FIRST = /^(\d{4})(?:[-/.](\d\d?)(?:[-/.](\d\d?))?|(\d\d)(\d\d))(?:[T\s].*)?$/;
 const YEAR_LAST = /^(?:(\d\d?)[-/.](?=\d\d?[-/.]))?(\d\d?)[-/.](\d{4})(?:,?\s.*)?$/;
-const SHORT_YEAR_LAST = /^(\d\d?)[/.](\d\d?)[/.](\d\d)(?:,?\s.*)?$/;
+const SHORT_YEAR_LAST = /^(\d\d?)[-/.](\d\d?)[-/.](\d\d)(?:,?\s.*)?$/;
 const MONTH = '(?:jan|ene|feb|fev|mar|apr|abr|may|mai|jun|jul|aug|ago|sep|set|oct|out|nov|dec|dic|dez)\\S*';
 const NAMED_MONTH = new RegExp(`\\b${MONTH}.*\\b(\\d{4})\\b`, 'i');
-const NAMED_MONTH_SHORT_YEAR = new RegExp(`^\\d\\d?[-/ ]${MONTH}[-/ ](\\d\\d)$`, 'i');
+const NAMED_MONTH_SHORT_YEAR = new RegExp(`^(?:\\d\\d?[-/ ]${MONTH}[-/ ]|${MONTH}[-/])(\\d\\d)$`, 'i');
 /** Spreadsheet day numbers from 1954 to 2119, which no year can be mistaken for. */
 const SERIALS = { from: 20_000, to: 80_000 };
+
+const LATEST_LIKELY_YEAR = 2100;
+
+export const isLikelyYear = (value: number | null): boolean =>
+  value !== null &&
+  Number.isInteger(value) &&
+  value >= FIGURE_RULES.yearMade.min! &&
+  value <= LATEST_LIKELY_YEAR;
 
 /** Only the year matters, so day and month may come in either order. */
 const isDayAndMonth = (a = '1', b = '1') =>

@@ -11,6 +11,10 @@ export const asset = {
     yearsLeft_one: '{{years}} year left',
     yearsLeft_other: '{{years}} years left',
     noYearsLeft: 'No life left',
+    effectiveAge: 'effective age {{years}}',
+    convert: 'Convert',
+    convertHint: 'The asset and its comparables share one unit. Converting keeps their distances the same.',
+    keepFigures: 'Keep the figures: only the unit was wrong',
     currencyHint: 'Amounts are not converted',
   },
   field: {

@@ -74,6 +74,8 @@ export const problems = {
     photoPermission: 'Peritia is not allowed to use the camera or your photos. Everything else still works.',
     printTimedOut: 'Making the PDF took too long.',
     tooManyPhotos: 'A valuation holds at most {{limit}} photos.',
+    photoNotDelivered:
+      'Peritia was closed while the camera was open, and no photo reached it. If the camera will not open now, restart the app.',
     writeFailed: 'The device could not write to its storage, which may be full.',
     notAPicture: 'The file is not a picture that this device can read.',
     diskFull: 'The device’s storage is full. Free some space and try again.',

@@ -26,7 +26,7 @@ export const settings = {
       'Saved valuations keep their own currency and rounding. No saved value changes because Settings did.',
     yourData: 'Your data',
     privacy:
-      'Peritia has no account and sends nothing anywhere. Your valuations and photos stay on this device until you share them. Export them regularly: that is your backup.',
+      'Peritia has no account and sends nothing anywhere. Your valuations and photos stay on this device until you share them, apart from your own iPhone or iPad backup. Export them regularly to keep them safe.',
     version: 'Peritia {{version}}',
   },
 } as const;

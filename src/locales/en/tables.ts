@@ -53,6 +53,7 @@ export const tables = {
   },
   skip: {
     total: 'A total or an average',
+    otherTable: 'Part of another table: bring it in by itself',
     surplusCells: 'More cells than the table has columns',
     multiplier: 'A multiplier such as “k” or “mil”: write the figure in full',
     ambiguous: 'A figure can be read two ways',

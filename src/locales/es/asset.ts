@@ -14,6 +14,10 @@ export const asset: Translation<typeof english> = {
     yearsLeft_one: 'Queda {{years}} año',
     yearsLeft_other: 'Quedan {{years}} años',
     noYearsLeft: 'Sin vida remanente',
+    effectiveAge: 'edad efectiva de {{years}}',
+    convert: 'Convertir',
+    convertHint: 'El bien y sus comparables comparten la unidad. Al convertir, sus distancias se mantienen.',
+    keepFigures: 'Conservar las cifras: solo la unidad estaba mal',
     currencyHint: 'Los importes no se convierten',
   },
   field: {

@@ -80,6 +80,8 @@ export const problems: Translation<typeof english> = {
       'Peritia no tiene permiso para usar la cámara o sus fotos. Todo lo demás sigue funcionando.',
     printTimedOut: 'La creación del PDF tardó demasiado.',
     tooManyPhotos: 'Un avalúo admite como máximo {{limit}} fotos.',
+    photoNotDelivered:
+      'Peritia se cerró mientras la cámara estaba abierta y no recibió ninguna foto. Si ahora la cámara no abre, reinicie la aplicación.',
     writeFailed: 'El dispositivo no pudo escribir en su almacenamiento, que podría estar lleno.',
     notAPicture: 'El archivo no es una imagen que este dispositivo pueda leer.',
     diskFull: 'El almacenamiento del dispositivo está lleno. Libere espacio e inténtelo de nuevo.',

@@ -29,7 +29,7 @@ export const settings: Translation<typeof english> = {
       'Los avalúos guardados conservan su moneda y su redondeo. Ningún valor guardado cambia al modificar la configuración.',
     yourData: 'Sus datos',
     privacy:
-      'Peritia no usa cuentas ni envía nada. Sus avalúos y fotos permanecen en este dispositivo hasta que usted los comparte. Expórtelos con regularidad: ese es su respaldo.',
+      'Peritia no usa cuentas ni envía nada. Sus avalúos y fotos permanecen en este dispositivo hasta que usted los comparte, salvo por su propio respaldo de iPhone o iPad. Expórtelos con regularidad para no perderlos.',
     version: 'Peritia {{version}}',
   },
 };

@@ -56,6 +56,7 @@ export const tables: Translation<typeof english> = {
   },
   skip: {
     total: 'Es un total o un promedio',
+    otherTable: 'Es parte de otra tabla: tráigala por separado',
     surplusCells: 'Tiene más celdas que columnas la tabla',
     multiplier: 'Un multiplicador como «k» o «mil»: escriba la cifra completa',
     ambiguous: 'Una cifra puede leerse de dos maneras',

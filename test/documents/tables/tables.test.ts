@@ -19,7 +19,7 @@ import {
 
 async function read(content, { columns, ...context } = {}) {
   const sheets = await readTableFile(content.read ? content : sourceOf(content));
-  const layout = proposeLayout(sheets[proposeSheet(sheets)]);
+  const layout = proposeLayout(sheets[proposeSheet(sheets)], context.currency);
   return readRows(
     { ...layout, columns: { ...layout.columns, ...columns } },
     { valuationYear: 2026, decimalSep: '.', ...context },
@@ -149,6 +149,81 @@ test.each([
     { currency: 'MXN' },
   );
   expect([figures(table), reasons(table)]).toEqual([CLEAN, [[3, reason]]]);
+});
+
+test.each([
+  ['Años de uso', 4],
+  ['Km/año', 15500],
+  ['Rendimiento km/l', 12],
+  ['Distance (mi)', 30],
+  ['Vida útil (horas)', 12000],
+  ['List price', 620000],
+  ['Preço 0km', 620000],
+  ['Valor de reposición', 620000],
+  ['Precio USD', 25000],
+  ['Año de adquisición', 2024],
+  ['Listing age (days)', 30],
+  ['Modelo', 2008],
+  ['Fecha de adquisición', '15/03/2023'],
+  ['Auction lot', 45000],
+])('the look-alike column "%s" is passed over', async (heading, cell) => {
+  const table = await read(`${heading};Precio MXN;Año;Km\n${cell};455000;2022;62000`, { currency: 'MXN' });
+  expect(figures(table)).toEqual([CLEAN[0]]);
+});
+
+test.each([
+  ['prices that look like day numbers', 'Year,Hours,Sold for\n2018,3200,45000', [45000, 8, 3200]],
+  ['a month and year of sale', 'Price,Year,Hours,Sale date\n25000,2018,6200,Mar-23', [25000, 5, 6200]],
+  ['a line of units under the header', 'Price,Age,Usage\nUSD,months,miles\n25000,36,900', [25000, 3, 900]],
+  ['a model number and no header', 'CAT;320;2018;5200;95000\nCAT;330;2015;9100;70000', [95000, 8, 5200]],
+  [
+    'a model that looks like a year',
+    'Peugeot;2008;2021;300000;40000\nPeugeot;2008;2019;250000;70000',
+    [300000, 5, 40000],
+  ],
+  ['"moneda nacional"', 'Precio;Año;Km\n$455,000.00 M.N.;2022;62000', CLEAN[0]],
+  ['remarks that hold units or codes', 'price;year;km\n455000 (low miles, top trim);2022;62000', CLEAN[0]],
+  ['a quoted word in a copied cell', '"Big" CAT\t455000\t2022\t62000', CLEAN[0]],
+])('a table with %s reads right', async (_, content, first) => {
+  expect(figures(await read(content))[0]).toEqual(first);
+});
+
+test.each([
+  ['Price,Year,Hours,Sale date\n25000,2018,6200,pending', 'badSaleDate'],
+  ['Precio;Moneda;Año;Km\n25000;Dlls.;2018;6200', 'otherCurrency'],
+  ['25000;U.S.D.;2018;6200', 'otherCurrency'],
+  ['Precio;Año;Km\n25000 (en dólares);2018;6200', 'otherCurrency'],
+  ['Precios en USD\nPrecio;Año;Km\n25000;2018;6200', 'otherCurrency'],
+  ['Precios en miles de pesos\nPrecio;Año;Km\n455;2018;6200', 'multiplier'],
+  ['Precio;Año;Km\n(miles de pesos);;\n455;2018;6200', 'multiplier'],
+  ['Precio;Año;Km\n455000;2018;85 (mil km)', 'multiplier'],
+  ['Year,Miles,Price,Notes\n2016,98000,$22,500', 'surplusCells'],
+])('nothing is taken from %j', async (content, reason) => {
+  const { rows, skipped } = await read(content, { currency: 'MXN' });
+  expect([rows, skipped.map((line) => line.reason)]).toEqual([[], [reason]]);
+});
+
+test.each([
+  ...['Promedio de mercado', 'Média das amostras', 'Weighted average', 'TOTAL 3 unidades', 'Std dev'].map(
+    (label) => `${label};400000;5;80000`,
+  ),
+  ';1272000;16;245000',
+  ';424000;5;81667',
+])('the closing line "%s" is a total', async (line) => {
+  const table = await read(
+    ['Descripción;Precio;Edad;Km', ...CLEAN.map((row) => `D-Max;${row.join(';')}`), line].join('\n'),
+  );
+  expect([figures(table), reasons(table)]).toEqual([CLEAN, [[5, 'total']]]);
+});
+
+test('other tables in the same sheet are not read by this one’s columns', async () => {
+  const table = await read(
+    'Sujeto;2019;118000;15\nKm;Año;Precio\n62000;2022;455000\nPrecio;Año;Millas\n20000;2020;9000',
+  );
+  expect([figures(table), reasons(table)]).toEqual([
+    [CLEAN[0]],
+    [1, 4, 5].map((line) => [line, 'otherTable']),
+  ]);
 });
 
 test('totals are told from descriptions and conditions that use the same words', async () => {

@@ -3,8 +3,8 @@ import { Pair } from '../../../components/layout/Columns';
 import { Panel } from '../../../components/layout/Panel';
 import { useLocale } from '../../../context/preferences';
 import { fitLine } from '../../../core/text';
+import { SAMPLE } from '../../../documents/tables/frame';
 import { COLUMN_ROLES } from '../../../documents/tables/headings';
-import { MOST_COLUMNS } from '../../../documents/tables/proposeLayout';
 import type { TableSheet } from '../../../documents/tables/table';
 import type { TablePreviewState } from './useTablePreview';
 
@@ -14,7 +14,7 @@ const SAMPLE_CELLS = 3;
 export function ColumnsPanel({ sheets, state }: { sheets: TableSheet[]; state: TablePreviewState }) {
   const { t } = useLocale();
   const { headings, body, width, columns } = state.layout;
-  const options = [null, ...Array.from({ length: Math.min(width, MOST_COLUMNS) }, (_, index) => index)];
+  const options = [null, ...Array.from({ length: Math.min(width, SAMPLE.columns) }, (_, index) => index)];
   const nameOf = (index: number | null) =>
     index === null
       ? t('table.noColumn')

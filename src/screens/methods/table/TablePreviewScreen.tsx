@@ -39,9 +39,7 @@ export function TablePreviewScreen({ navigation, route }: RouteProps<'TablePrevi
     if (!preview || !navigation.isFocused()) return;
     editor.edit((open) => preview.applyTo(open, freshId));
     navigation.goBack();
-    toast(t('table.added', taken), () =>
-      editor.edit((open) => ({ ...open, comparables: before.comparables })),
-    );
+    toast(t('table.added', taken), () => editor.edit(() => before));
   }
 
   return (

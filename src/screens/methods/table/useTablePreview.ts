@@ -22,7 +22,7 @@ function attempt(...inputs: Parameters<typeof previewTable>): { preview?: TableP
 export function useTablePreview(sheets: TableSheet[], valuation: Valuation) {
   const { decimalSep } = useLocale();
   const [sheet, setSheet] = useState(() => proposeSheet(sheets));
-  const [layout, setLayout] = useState(() => proposeLayout(sheets[sheet]!));
+  const [layout, setLayout] = useState(() => proposeLayout(sheets[sheet]!, valuation.currency));
   const [choices, setChoices] = useState<PreviewChoices>({
     converts: null,
     leavesOutFlagged: false,
@@ -42,7 +42,7 @@ export function useTablePreview(sheets: TableSheet[], valuation: Valuation) {
       setLayout({ ...layout, columns: { ...layout.columns, [role]: index } }),
     chooseSheet(index: number) {
       setSheet(index);
-      setLayout(proposeLayout(sheets[index]!));
+      setLayout(proposeLayout(sheets[index]!, valuation.currency));
     },
   };
 }
