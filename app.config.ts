@@ -55,6 +55,7 @@ const config: ExpoConfig = {
   web: { name: 'Peritia', favicon: './assets/favicon.png' },
   experiments: { reactCompiler: true },
   plugins: [
+    'expo-localization',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: PAGE }],
     [
       'expo-image-picker',

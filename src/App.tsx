@@ -7,6 +7,7 @@ import { AppState, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { PromptScope } from './components/feedback/Prompt';
 import { StateView, WaitingView } from './components/feedback/StateView';
 import { ToastScope } from './components/feedback/toasts';
 import { drawGlyph } from './components/layout/Glyph';
@@ -14,9 +15,11 @@ import { paperTheme } from './components/paperTheme';
 import { PALETTE } from './constants/tokens';
 import { PreferencesScope, useLocale } from './context/preferences';
 import type { Routes } from './context/routes';
-import { openWorkspace, useWorkspace, WorkspaceContext, type Workspace } from './context/workspace';
+import { sharedWorkspace } from './context/sharedWorkspace';
+import { useWorkspace, WorkspaceContext, type Workspace } from './context/workspace';
 import { describeError } from './locales/describeError';
 import { AssetScreen } from './screens/asset/AssetScreen';
+import { LightboxScreen } from './screens/asset/LightboxScreen';
 import { LibraryScreen } from './screens/library/LibraryScreen';
 import { MethodScreen } from './screens/methods/MethodScreen';
 import { SelectionScreen } from './screens/methods/SelectionScreen';
@@ -45,6 +48,7 @@ function Screens() {
       <Pages.Navigator screenOptions={{ headerShown: false }}>
         <Pages.Screen name="Library" component={LibraryScreen} />
         <Pages.Screen name="Asset" component={AssetScreen} />
+        <Pages.Screen name="Photo" component={LightboxScreen} options={{ animation: 'fade' }} />
         <Pages.Screen name="Methods" component={SelectionScreen} />
         <Pages.Screen name="Method" component={MethodScreen} />
         <Pages.Screen name="TablePreview" component={TablePreviewScreen} />
@@ -74,7 +78,7 @@ function Opening() {
   const [opened, setOpened] = useState<{ workspace?: Workspace; error?: unknown }>();
   useEffect(() => {
     if (!opened)
-      openWorkspace().then(
+      sharedWorkspace().then(
         (workspace) => setOpened({ workspace }),
         (error: unknown) => setOpened({ error }),
       );
@@ -91,7 +95,9 @@ function Opening() {
     <WorkspaceContext value={opened.workspace}>
       <ErrorBoundary FallbackComponent={Crashed} onError={opened.workspace.editor.flush}>
         <ToastScope>
-          <Screens />
+          <PromptScope>
+            <Screens />
+          </PromptScope>
         </ToastScope>
       </ErrorBoundary>
     </WorkspaceContext>

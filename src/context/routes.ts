@@ -7,6 +7,7 @@ export type Routes = {
   Library: undefined;
   /** `recovered` holds the addresses of pictures that arrived while the app was not running. */
   Asset: { recovered?: string[]; showFaults?: boolean } | undefined;
+  Photo: { index: number };
   Methods: undefined;
   Method: { method: MethodId };
   TablePreview: { sheets: TableSheet[] };

@@ -1,10 +1,11 @@
 import { depreciationAge } from './age';
 import { appraise } from './appraise';
 import { METHODS, type AssetType, type MethodId, type UsageUnit } from './choices';
+import { convertedTo } from './distance';
 import { isReason } from './reasons';
 import { toDecimals } from './rounding';
 import { fitLine } from './text';
-import type { AdoptedValue, Asset, MethodParams, Valuation } from './valuation';
+import type { AdoptedValue, Asset, Figure, MethodParams, Valuation } from './valuation';
 
 const USUAL_UNIT: Record<AssetType, UsageUnit> = { vehicle: 'km', machine: 'hours', equipment: 'hours' };
 
@@ -53,6 +54,20 @@ export function withExtraVariableOf(valuation: Valuation, version: Valuation | n
   return withParams({ ...valuation, comparables }, 'regression', { subjectExtraVar, extraVarName });
 }
 
+/** Changes between miles and kilometres, converting every usage so that it stays the same distance. */
+export function withDistancesIn(valuation: Valuation, usageUnit: 'km' | 'miles'): Valuation {
+  if (usageUnit === valuation.asset.usageUnit) return valuation;
+  const convert = (figure: Figure) => (typeof figure === 'number' ? convertedTo(usageUnit, figure) : figure);
+  const comparables = valuation.comparables.map((row) => ({ ...row, usage: convert(row.usage) }));
+  const converted = withAsset(
+    { ...valuation, comparables },
+    { usageUnit, usageValue: convert(valuation.asset.usageValue) },
+  );
+  return withParams(converted, 'regression', {
+    subjectUsage: convert(valuation.params.regression.subjectUsage),
+  });
+}
+
 const setMembers = (list: readonly MethodId[], methods: readonly MethodId[], isMember: boolean) =>
   METHODS.filter((method) => (methods.includes(method) ? isMember : list.includes(method)));
 
@@ -71,10 +86,11 @@ export function withSelected(
   };
 }
 
-/** Puts a method into the average or takes it out, by hand. The first change starts from the recommendation. */
+/** Puts a method into the average or takes it out, by hand. Arriving back at the recommendation ends the override. */
 export function withAveraged(valuation: Valuation, method: MethodId, isAveraged: boolean): Valuation {
-  const current = valuation.override ?? appraise(valuation).recommendation?.methods ?? [];
-  return { ...valuation, override: setMembers(current, [method], isAveraged) };
+  const recommended = appraise(valuation).recommendation?.methods ?? [];
+  const override = setMembers(valuation.override ?? recommended, [method], isAveraged);
+  return { ...valuation, override: String(override) === String(recommended) ? null : override };
 }
 
 /** Notes the calculated value whenever the figure itself is set. With both fields blank nothing is adopted. */

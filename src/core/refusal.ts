@@ -28,6 +28,7 @@ export type Grounds =
         | 'notATable'
         | 'oldSpreadsheet'
         | 'tooManyComparables'
+        | 'photoNotDelivered'
         | 'tooManyPhotos'
         | 'writeFailed'
         | 'notAPicture'

@@ -16,6 +16,9 @@ interface Review {
 /** Three rows for each coefficient. */
 export const saferRowCount = (valuation: Valuation): number => 3 * (variablesOf(valuation).length + 1);
 
+/** A slope that moves the price by less than this share of it is rounding error. */
+const NOISE = 1e-9;
+
 const isLeftOut = ({ pool, averaged }: Appraisal, method: MethodId) =>
   pool.some((entry) => entry.method === method) && !averaged?.methods.includes(method);
 
@@ -31,7 +34,10 @@ const CHECKS = {
   fewComparables: ({ valuation, model }) =>
     model !== null && valuation.comparables.length < saferRowCount(valuation),
   wrongSign: ({ model }) =>
-    model !== null && model.statistics.coefficients.slice(1, 3).some((slope) => slope > 0),
+    model !== null &&
+    [0, 1].some(
+      (j) => model.fit.slopes[j]! * Math.max(...model.columns[j]!) > NOISE * Math.abs(model.fit.intercept),
+    ),
   extrapolation: ({ model }) =>
     model !== null &&
     model.subject.some(

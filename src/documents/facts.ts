@@ -83,6 +83,9 @@ export function appraiserFacts({ appraiser, locale: { t } }: DocumentSubject): F
 export function termsFacts({ valuation, locale: { t } }: DocumentSubject): Fact[] {
   return stated([
     [t('field.assumptions'), valuation.assumptions],
-    [t('field.disclaimer'), valuation.disclaimer ?? t('results.standardDisclaimer')],
+    [
+      t('field.disclaimer'),
+      valuation.disclaimer?.trim() ? valuation.disclaimer : t('results.standardDisclaimer'),
+    ],
   ]);
 }

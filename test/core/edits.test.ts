@@ -30,6 +30,10 @@ test('an override starts from the recommendation, and unticking a method takes i
   ]);
 });
 
+test('ticking back to the recommendation ends the override', () => {
+  expect(withAveraged(withAveraged(pickup, 'mars', true), 'mars', false).override).toBeNull();
+});
+
 test('a remaining life is added to the age', () => {
   expect(withRemainingLife(pickupWith({ effectiveAgeYears: 20.1 }), 4.2).asset.usefulLifeYears).toBe(24.3);
 });

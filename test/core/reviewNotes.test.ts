@@ -34,7 +34,7 @@ test.each([
   ],
   ['fewComparables', market(8), market(9)],
   ['wrongSign', market(9, { perKm: 0.3 }), market(9)],
-  ['wrongSign', market(9, { perYear: 2000 }), market(9, { perYear: -2000 })],
+  ['wrongSign', market(9, { perYear: 2000 }), market(9, { perYear: 0, perKm: -0.7, noise: 0 })],
   ['extrapolation', { asset: { usageValue: 171001 } }, { asset: { usageValue: 171000 } }],
   ['wideInterval', market(6, { noise: 120000 }), market(6, { noise: 80000 })],
   ['boughtUsed', { asset: { acquisitionDate: '2021-01-01' } }, { asset: { acquisitionDate: '2020-12-31' } }],

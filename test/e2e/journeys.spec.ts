@@ -218,6 +218,27 @@ test('a deleted comparable comes back in its place', async ({ app }) => {
   await expect(app.result).toContainText('368,220.90');
 });
 
+test('an undo lapses at the next edit', async ({ app }) => {
+  await openPickup(app, {}, 'Next', REGRESSION);
+  await pasteCells(app, 'Price\tAge\tKm\n300000\t10\t180000');
+  await app.tap('Use 1 row');
+  await expect(app.control('Undo')).toBeVisible();
+  await app.type('Subject age', 8);
+  await expect(app.control('Undo')).toBeHidden({ timeout: 2000 });
+});
+
+test('a change to miles converts the comparables too, so the value stands', async ({ app, page }) => {
+  await openPickup(app, {});
+  await app.pick('Unit', 'miles');
+  await app.tap('Convert');
+  await expect(app.field('Usage')).toHaveValue('73,322');
+  await app.tap('Next');
+  await expect(app.control(REGRESSION)).toContainText('368,22');
+  await app.control('Use Mars', 'checkbox').focus();
+  await page.keyboard.press('Space');
+  await expect(app.result).toHaveText('6 of 7 selected');
+});
+
 test('a messy file is previewed before anything changes', async ({ app }) => {
   await openPickup(app, {}, 'Next', REGRESSION, 'Paste or file');
   await app.giveFiles('Choose a file', upload('list.csv', readFileSync('dev/samples/comparables.csv')));

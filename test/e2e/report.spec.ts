@@ -80,6 +80,16 @@ for (const locale of [english, spanish]) {
   }
 }
 
+test('page one stays one page when printed 7 % larger, as WebKit does', async ({ page }) => {
+  const valuation = signedValuation({ comparables: 6, photos: 1 });
+  const photos = new Map([[valuation.photos[0].id, (await drawPhoto(page, 0)).toString('base64')]]);
+  const adopted = { value: 987654321.5, reason: 'A firm offer', calculatedValue: null };
+  for (const changes of [{}, { adopted, title: 'Toyota Hilux SR 2019 doble cabina turbodiésel con grúa' }]) {
+    await print(page, { valuation: { ...valuation, ...changes }, photos, locale: spanish });
+    expect(pdfPages(await page.pdf({ preferCSSPageSize: true, scale: 16 / 15 }))[1].trim()).toMatch(/^1\. /);
+  }
+});
+
 test('ten heavy photos still make a PDF under 5 MB', async ({ app, page }) => {
   const valuation = fullValuation();
   const heavy = new Map();

@@ -82,6 +82,23 @@ test.each([
   ]);
 });
 
+test.each([
+  ['is taken from the file that the camera wrote', '4000x3000', /^1 of 10$/],
+  ['is said to be lost when the camera wrote nothing', '', /closed while the camera was open/],
+])('a photo of which the picker remembers nothing %s', async (_, content, shown) => {
+  await launch(pickup);
+  const earlier = new File(pickedPictures('80x60').assets[0].uri);
+  await tap(PICKUP);
+  ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => undefined));
+  // The stand-in file system keeps a clock of its own.
+  const now = jest.spyOn(Date, 'now').mockReturnValue(earlier.info().modificationTime + 1);
+  await tap('Camera');
+  now.mockRestore();
+  pickedPictures(content);
+  await relaunch();
+  expect(await screen.findByText(shown)).toBeOnTheScreen();
+});
+
 test('a missing file shows a placeholder, and the report and the export say that it was left out', async () => {
   await launch(pickup);
   await tap(PICKUP);

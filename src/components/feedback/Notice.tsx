@@ -5,6 +5,7 @@ import { arrange } from '../layout/arrange';
 import { LinkButton, type ButtonSpec } from '../layout/buttons';
 import { Glyph } from '../layout/Glyph';
 import { Txt } from '../layout/Txt';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   text: string;
@@ -15,6 +16,7 @@ interface NoticeProps {
 }
 
 export function Notice({ text, tone = 'amber', action, children }: NoticeProps) {
+  useAnnouncement(tone === 'red' && text);
   return (
     <View
       role={tone === 'red' ? 'alert' : undefined}

@@ -1,11 +1,37 @@
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { MEASURE, PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
 import { arrange } from '../layout/arrange';
 import { Pill, type ButtonSpec } from '../layout/buttons';
 import { Txt } from '../layout/Txt';
+
+const OpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+
+/** Keeps TalkBack off the screens while a dialog is over them. Paper does so only for VoiceOver. */
+export function PromptScope({ children }: { children: ReactNode }) {
+  const [openCount, setOpenCount] = useState(0);
+  return (
+    <OpenCountContext value={setOpenCount}>
+      <View
+        collapsable={false}
+        importantForAccessibility={openCount > 0 ? 'no-hide-descendants' : 'auto'}
+        style={arrange.fill}
+      >
+        {children}
+      </View>
+    </OpenCountContext>
+  );
+}
 
 interface PromptProps {
   title: string;
@@ -21,7 +47,14 @@ interface PromptProps {
 /** A centred dialog. Android's back button dismisses it. */
 export function Prompt({ title, text, children, confirm, dismissLabel, isSticky, onDismiss }: PromptProps) {
   const { t } = useLocale();
-  useEffect(() => Keyboard.dismiss(), []);
+  const { width } = useWindowDimensions();
+  const setOpenCount = useContext(OpenCountContext)!;
+  useEffect(() => {
+    Keyboard.dismiss();
+    setOpenCount((count) => count + 1);
+    return () => setOpenCount((count) => count - 1);
+  }, [setOpenCount]);
+
   return (
     <Portal>
       <Modal
@@ -31,7 +64,7 @@ export function Prompt({ title, text, children, confirm, dismissLabel, isSticky,
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('action.closeDialog')}
         style={styles.backdrop}
-        contentContainerStyle={styles.dialog}
+        contentContainerStyle={[styles.dialog, { width: Math.min(width - 2 * SPACE.lg, MEASURE.dialog) }]}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.body}>
           <ScrollView contentContainerStyle={arrange.stack} keyboardShouldPersistTaps="handled">
@@ -63,8 +96,6 @@ export function Prompt({ title, text, children, confirm, dismissLabel, isSticky,
 const styles = StyleSheet.create({
   backdrop: { alignItems: 'center', padding: SPACE.lg },
   dialog: {
-    width: '100%',
-    maxWidth: MEASURE.dialog,
     maxHeight: '100%',
     borderRadius: RADIUS.tile,
     backgroundColor: PALETTE.surface,

@@ -8,10 +8,12 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { MEASURE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
+import { useWorkspace } from '../../context/workspace';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ToastMessage {
   text: string;
@@ -45,8 +47,13 @@ export function useToast() {
 function PassingMessage({ toast }: { toast: ToastMessage }) {
   const { t } = useLocale();
   const setToast = useContext(SetToastContext)!;
+  const { editor } = useWorkspace();
   const { text, undo } = toast;
-  // A message leaves with its screen, so that an undo can never reach another valuation.
+  // Snackbar's live region reaches TalkBack, but not VoiceOver.
+  useAnnouncement(Platform.OS === 'ios' && text);
+  // An undo lapses at the next edit, so that it can never overwrite newer work.
+  useEffect(() => undo && editor.subscribe(() => setToast(null)), [undo, editor, setToast]);
+  // A message leaves with its screen.
   useEffect(() => () => setToast((current) => (current === toast ? null : current)), [toast, setToast]);
   return (
     <Snackbar

@@ -56,7 +56,7 @@ export function DayOpener({ label, value, onChange, children }: DayOpenerProps) 
             locale={language}
             value={turnedTo}
             onValueChange={(_, date) => setTurnedTo(date)}
-            style={{ alignSelf: 'center' }}
+            style={{ width: '100%' }}
           />
         </Prompt>
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MEASURE, PALETTE, RADIUS, SPACE, TYPE_SCALE } from '../../constants/tokens';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { arrange } from '../layout/arrange';
 import { Txt } from '../layout/Txt';
 
@@ -30,6 +31,7 @@ export function Labelled({ label, isRequired, hint, error, children }: Labelling
 }
 
 export function FieldRemark({ hint, error }: Pick<Labelling, 'hint' | 'error'>) {
+  useAnnouncement(error);
   if (error)
     return (
       <Txt kind="caption" colour="red" role="alert">

@@ -101,7 +101,13 @@ export const NumberEntry = memo(function NumberEntry({
           ) : null
         }
         onEnter={() => setEditing({ text: textOf(print.editable), figure: value, isFresh: true })}
-        onChange={(text) => {
+        onChange={(typed) => {
+          // A key can land before the field has dropped its grouping, and "620,00" would then read as 620.
+          const isEarly = typeof shown === 'number' && (!editing || editing.isFresh);
+          const text =
+            isEarly && typed === textOf(print.asRead).slice(0, -1)
+              ? textOf(print.editable).slice(0, -1)
+              : typed;
           const figure = readFigure(text, field, decimalSep);
           setEditing({ text, figure });
           onChange(figure);

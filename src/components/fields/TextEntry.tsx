@@ -69,6 +69,7 @@ export const TextEntry = memo(function TextEntry(props: TextEntryProps) {
           autoComplete="off"
           placeholderTextColor={PALETTE.secondary}
           returnKeyType={isLong ? 'default' : onNext ? 'next' : 'done'}
+          inputAccessoryViewButtonLabel={t(onNext ? 'action.next' : 'action.done')}
           submitBehavior={isLong ? 'newline' : onNext ? 'submit' : 'blurAndSubmit'}
           onSubmitEditing={isLong ? undefined : onNext}
           onChangeText={(text) => {

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PALETTE, SPACE } from '../../constants/tokens';
@@ -6,6 +6,7 @@ import { SaveFailure } from '../feedback/SaveFailure';
 import { ToastOutlet } from '../feedback/toasts';
 import { arrange } from './arrange';
 import { TopBar, type TopBarProps } from './TopBar';
+import { usePageScroll } from './usePageScroll';
 
 export interface ShellHandle {
   /** Scrolls a part of the page into view. */
@@ -23,12 +24,8 @@ interface ShellProps extends TopBarProps {
 
 /** Every screen: a white header, a pale page, and a white bar that clears the keyboard and the safe area. */
 export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
-  const scroller = useRef<ScrollView>(null);
-  const page = useRef<View>(null);
-  useImperativeHandle(ref, () => ({
-    reveal: (view) =>
-      view?.measureLayout(page.current!, (_, y) => scroller.current?.scrollTo({ y: y - SPACE.lg })),
-  }));
+  const { scroller, page, reveal, revealFocusedField, onScroll, onLayout } = usePageScroll();
+  useImperativeHandle(ref, () => ({ reveal }));
 
   return (
     // Android draws edge to edge and no longer resizes for the keyboard, so both platforms need the padding.
@@ -42,8 +39,18 @@ export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
           {isFixed ? (
             children
           ) : (
-            <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-              <View ref={page} collapsable={false} style={[arrange.content, styles.page]}>
+            <ScrollView
+              ref={scroller}
+              onScroll={onScroll}
+              onLayout={onLayout}
+              keyboardShouldPersistTaps="handled"
+            >
+              <View
+                ref={page}
+                onFocus={revealFocusedField}
+                collapsable={false}
+                style={[arrange.content, styles.page]}
+              >
                 {children}
               </View>
             </ScrollView>

@@ -1,7 +1,22 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { MEASURE } from '../../constants/tokens';
 
 export type TouchProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+/** In a browser, the space bar works buttons by itself but not checkboxes or radios. */
+function clickOnSpace(event: KeyboardEvent<HTMLElement>) {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Touch({ style, ...props }: TouchProps) {
@@ -9,6 +24,7 @@ export function Touch({ style, ...props }: TouchProps) {
     <Pressable
       role="button"
       {...props}
+      {...(props.role && props.role !== 'button' && Platform.OS === 'web' && { onKeyDown: clickOnSpace })}
       style={({ pressed }) => [
         styles.target,
         style,

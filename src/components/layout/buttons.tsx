@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from 'react-native-paper';
 import useLatestCallback from 'use-latest-callback';
 import { MEASURE, PALETTE, RADIUS, SPACE, TYPE_SCALE, type Colour } from '../../constants/tokens';
@@ -15,10 +15,10 @@ export interface ButtonSpec {
   onPress(): void;
 }
 
-/** Roughly the room that a label's character and a pill's icon and padding take, in points. */
-const PILL_ROOM = { character: 7.5, rest: 54 };
+/** Roughly the room that a label's character and a pill's icon and padding take, in points. Usual labels get equal pills. */
+const PILL_ROOM = { usualLabel: 10, character: 7.5, rest: 54 };
 
-/** Filled for a screen's main action, outlined for the others. Pills share a row equally, and wrap before a label is cut. */
+/** Filled for a screen's main action, outlined for the others. Pills share a row, and wrap before a label is cut. */
 export function Pill({
   label,
   icon,
@@ -30,21 +30,27 @@ export function Pill({
   const { fontScale, width } = useWindowDimensions();
   // Paper's button is costly to draw, so a new handler alone does not redraw it.
   const press = useLatestCallback(() => onPress());
-  const minWidth = Math.min(label.length * PILL_ROOM.character * fontScale + PILL_ROOM.rest, width * 0.7);
+  const flexBasis = Math.min(
+    Math.max(label.length, PILL_ROOM.usualLabel) * PILL_ROOM.character * fontScale + PILL_ROOM.rest,
+    width * 0.7,
+  );
   return (
-    <Button
-      mode={filled ? 'contained' : 'outlined'}
-      icon={icon}
-      buttonColor={filled ? PALETTE[colour] : undefined}
-      disabled={disabled}
-      onPress={press}
-      style={[styles.pill, { minWidth }, filled && styles.filled]}
-      contentStyle={styles.pillContent}
-      labelStyle={styles.pillLabel}
-      compact
-    >
-      {label}
-    </Button>
+    // On iOS, Paper splits a button's style between two views, so its size is set from outside.
+    <View style={[styles.slot, { flexBasis }]}>
+      <Button
+        mode={filled ? 'contained' : 'outlined'}
+        icon={icon}
+        buttonColor={filled ? PALETTE[colour] : undefined}
+        disabled={disabled}
+        onPress={press}
+        style={[styles.pill, filled && styles.filled]}
+        contentStyle={styles.pillContent}
+        labelStyle={styles.pillLabel}
+        compact
+      >
+        {label}
+      </Button>
+    </View>
   );
 }
 
@@ -104,7 +110,8 @@ export function ChipButton({ label, icon, isOn, onPress }: ButtonSpec & { isOn?:
 }
 
 const styles = StyleSheet.create({
-  pill: { flex: 1, borderRadius: RADIUS.pill },
+  slot: { flexGrow: 1, flexShrink: 1 },
+  pill: { borderRadius: RADIUS.pill },
   filled: { padding: 1 },
   pillLabel: { fontWeight: TYPE_SCALE.strong.fontWeight },
   pillContent: { minHeight: MEASURE.touch, paddingHorizontal: SPACE.xs },

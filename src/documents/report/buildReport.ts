@@ -12,6 +12,8 @@ import { working } from './workings';
 
 export interface ReportJob extends DocumentSubject {
   paperSize: PaperSize;
+  /** iOS's printer is given the margins itself, and the page's own might be added to them. */
+  printerSetsPage?: boolean;
   /** JPEGs as base64, by photo id. A photo that is not here is left out, and the report says so. */
   photos: ReadonlyMap<string, string>;
 }
@@ -110,7 +112,7 @@ export function buildReport(job: ReportJob): string {
         <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${t('report.title')} · ${titleOf(valuation, locale)}</title>
-        <style>${stylesheet(paperSize)}</style>
+        <style>${stylesheet(paperSize, job.printerSetsPage)}</style>
       </head>
       <body>
         ${cover(job, printed[0]?.base64)} ${sections} ${section(t('report.appendix'), appendixBlocks(job))}

@@ -12,9 +12,9 @@ import { factTable, html, jpegImage, type Markup } from './html';
 const TITLE = { oneLine: 30, long: 60 };
 const CHARACTERS_PER_LINE = 60;
 /** In points: what the photo and the facts share on a Letter page, what takes from it, and the photo's least and most. */
-const ROOM = { shared: 440, moreTitle: 36, adoption: 20, line: 13.5, row: 7, leastPhoto: 70, mostPhoto: 280 };
+const ROOM = { shared: 390, moreTitle: 36, adoption: 20, line: 13.5, row: 7, leastPhoto: 70, mostPhoto: 280 };
 
-/** The photo gives way to the facts, so that page one stays one page. */
+/** The photo gives way to the facts, so that page one stays one page even as WebKit prints it, 7 % larger. */
 const roomLeftBy = (facts: Fact[]) =>
   ROOM.shared -
   sum(facts.map(({ text }) => ROOM.row + ROOM.line * Math.ceil(text.length / CHARACTERS_PER_LINE)));

@@ -6,13 +6,14 @@ import { PAGE_MARGIN, PAPER } from './paper';
 const { text, subtitle, green, greenTint, amber, amberTint, tonal, rule, barLine, surface } = PALETTE;
 const FONT = `-apple-system, Roboto, "Segoe UI", Helvetica, Arial, sans-serif`;
 
-export const stylesheet = (paper: PaperSize): Markup =>
-  new Markup(`
-@page {
+const pageRule = (paper: PaperSize) => `@page {
   size: ${paper}; margin: ${PAGE_MARGIN}pt;
   @bottom-left { content: "Peritia"; font: 8pt ${FONT}; color: ${subtitle}; }
   @bottom-right { content: counter(page) " / " counter(pages); font: 8pt ${FONT}; color: ${subtitle}; }
-}
+}`;
+
+export const stylesheet = (paper: PaperSize, printerSetsPage = false): Markup =>
+  new Markup(`${printerSetsPage ? '' : pageRule(paper)}
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 html { background: ${surface}; -webkit-text-size-adjust: 100%; }
 body { font: 9.5pt/1.4 ${FONT}; color: ${text}; font-variant-numeric: tabular-nums; font-variant-ligatures: none; }

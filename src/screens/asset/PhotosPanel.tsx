@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/feedback/Notice';
 import { FieldRemark } from '../../components/fields/Labelled';
@@ -10,18 +9,19 @@ import { Touch } from '../../components/layout/Touch';
 import { Txt } from '../../components/layout/Txt';
 import { MEASURE, PALETTE, RADIUS } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
+import { useStack } from '../../context/routes';
 import { LIMITS } from '../../core/limits';
 import { Refusal } from '../../core/refusal';
 import type { AssetPhoto } from '../../core/valuation';
 import { describeError } from '../../locales/describeError';
-import { Lightbox, MissingPhoto } from './Lightbox';
+import { MissingPhoto } from './MissingPhoto';
 import { usePhotoIntake } from './usePhotoIntake';
 
 export function PhotosPanel({ photos, recovered }: { photos: AssetPhoto[]; recovered?: string[] }) {
   const locale = useLocale();
   const { t } = locale;
   const { addFrom, isBusy, problem } = usePhotoIntake(recovered);
-  const [viewed, setViewed] = useState<number | null>(null);
+  const stack = useStack();
   const limit = String(LIMITS.photos);
   const isClosed = isBusy || photos.length >= LIMITS.photos;
   const wasDenied = problem?.error instanceof Refusal && problem.error.grounds.id === 'photoPermission';
@@ -39,7 +39,7 @@ export function PhotosPanel({ photos, recovered }: { photos: AssetPhoto[]; recov
               <Touch
                 key={id}
                 aria-label={`${t('photos.numbered', { number: String(index + 1) })} ${caption}`.trim()}
-                onPress={() => setViewed(index)}
+                onPress={() => stack.navigate('Photo', { index })}
                 style={[arrange.tight, styles.cell]}
               >
                 <View style={styles.thumbnail}>
@@ -79,9 +79,6 @@ export function PhotosPanel({ photos, recovered }: { photos: AssetPhoto[]; recov
               : undefined
           }
         />
-      )}
-      {viewed !== null && photos.length > 0 && (
-        <Lightbox photos={photos} index={Math.min(viewed, photos.length - 1)} onView={setViewed} />
       )}
     </Panel>
   );

@@ -25,7 +25,11 @@ export function usePhotoIntake(recovered: string[] | undefined) {
       for (const address of addresses) await addPicture(address).catch(report);
     });
 
-  const addRecovered = useEffectEvent((addresses: string[]) => run(() => addAll(addresses)));
+  const addRecovered = useEffectEvent((addresses: string[]) =>
+    run(() =>
+      addresses.length > 0 ? addAll(addresses) : Promise.reject(new Refusal({ id: 'photoNotDelivered' })),
+    ),
+  );
   useEffect(() => {
     if (recovered) addRecovered(recovered);
   }, [recovered]);

@@ -29,8 +29,8 @@ export function SwipeShortcuts({ onDuplicate, onDelete, children }: SwipeShortcu
       leftThreshold={SWIPE_LENGTH}
       rightThreshold={SWIPE_LENGTH}
       containerStyle={styles.unclipped}
-      renderLeftActions={() => isSwiping && behind('content-duplicate', 'blue')}
-      renderRightActions={() => isSwiping && behind('delete-outline', 'red')}
+      renderLeftActions={() => behind('content-duplicate', 'blue')}
+      renderRightActions={() => behind('delete-outline', 'red')}
       onSwipeableOpenStartDrag={() => setSwiping(true)}
       onSwipeableWillClose={() => setSwiping(false)}
       onSwipeableOpen={(side) => {

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { useLocale, usePreferences } from '../../context/preferences';
 import { useWorkspace } from '../../context/workspace';
 import type { Preferences } from '../../core/settings';
@@ -25,6 +26,7 @@ async function makeReport<Shown>(
     photos,
     appraiser: preferences,
     paperSize: preferences.paperSize,
+    printerSetsPage: Platform.OS === 'ios',
   });
   return {
     shown: await finish(html, valuation, preferences),

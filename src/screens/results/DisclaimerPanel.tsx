@@ -20,7 +20,13 @@ export function DisclaimerPanel({ disclaimer }: { disclaimer: string | null }) {
 
   return (
     <Sheet>
-      <TextEntry label={t('field.disclaimer')} isLong value={disclaimer ?? standard} onChange={write} />
+      <TextEntry
+        label={t('field.disclaimer')}
+        isLong
+        placeholder={standard}
+        value={disclaimer ?? standard}
+        onChange={write}
+      />
       {disclaimer !== null && (
         <LinkButton icon="restore" label={t('results.restoreDisclaimer')} onPress={restore} />
       )}

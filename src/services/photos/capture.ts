@@ -6,12 +6,18 @@ import type { AssetPhoto } from '../../core/valuation';
 import { freshId } from '../device';
 import type { Library } from '../library';
 import { encodeJpeg } from './encode';
-import { discardTemporary, photoFiles } from './photoFiles';
+import { cameraLeftovers, discardTemporary, photoFiles } from './photoFiles';
 
-/** Holds the valuation's id while a picker is open, since Android may kill the app behind it. */
+/** Says whose pictures are awaited while a picker is open, since Android may kill the app behind it. */
 const AWAITING_PHOTOS = 'peritia.awaitingPhotos';
 
 export type PhotoSource = 'camera' | 'gallery';
+
+interface Awaited {
+  valuationId: string;
+  source: PhotoSource;
+  since: number;
+}
 
 async function launch(source: PhotoSource, room: number) {
   // The system's gallery picker needs no permission on either platform.
@@ -34,7 +40,10 @@ export async function choosePictures(
   valuationId: string,
   room: number,
 ): Promise<string[]> {
-  await AsyncStorage.setItem(AWAITING_PHOTOS, valuationId);
+  await AsyncStorage.setItem(
+    AWAITING_PHOTOS,
+    JSON.stringify({ valuationId, source, since: Date.now() } satisfies Awaited),
+  );
   try {
     const { assets } = await launch(source, room);
     return assets?.map(({ uri }) => uri) ?? [];
@@ -48,14 +57,20 @@ export async function choosePictures(
   }
 }
 
-/** Pictures that were taken or picked while Android had killed the app, and whose they are. */
+/**
+ * Pictures that were taken or picked while Android had killed the app, and whose they are. After the
+ * camera, an empty list means that the photo may be lost.
+ */
 export async function recoverPictures(): Promise<{ valuationId: string; addresses: string[] } | null> {
-  const valuationId = await AsyncStorage.getItem(AWAITING_PHOTOS);
-  if (!valuationId) return null;
+  const awaited = await AsyncStorage.getItem(AWAITING_PHOTOS);
+  if (!awaited) return null;
+  const { valuationId, source, since } = JSON.parse(awaited) as Awaited;
   const pending = await ImagePicker.getPendingResultAsync();
   await AsyncStorage.removeItem(AWAITING_PHOTOS);
   const assets = pending && 'assets' in pending && pending.assets;
-  return assets ? { valuationId, addresses: assets.map(({ uri }) => uri) } : null;
+  if (assets) return { valuationId, addresses: assets.map(({ uri }) => uri) };
+  // The picker has no pending result when the whole process died, but the camera still wrote its file.
+  return source === 'camera' ? { valuationId, addresses: await cameraLeftovers(since) } : null;
 }
 
 /** Re-encodes a picture into app storage. Its file is a stray until a valuation is saved with the photo. */

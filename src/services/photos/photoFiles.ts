@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoStore } from './photoStore';
 
 const fileAt = (uri: string) => new File(Paths.document, uri);
@@ -31,4 +31,13 @@ export const photoFiles: PhotoStore = {
 /** Frees what a picker or the encoder left in the cache. Any other address may be the user's original. */
 export async function discardTemporary(address: string): Promise<void> {
   if (address.startsWith(Paths.cache.uri)) await removeIfThere(new File(address));
+}
+
+/** What the camera has written into expo-image-picker's folder since a moment. A cancelled shot is an empty file. */
+export async function cameraLeftovers(since: number): Promise<string[]> {
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  const entries = folder.exists ? await folder.list() : [];
+  return entries
+    .filter((entry) => entry.size && (entry.info().modificationTime ?? 0) >= since)
+    .map(({ uri }) => uri);
 }

@@ -27,3 +27,6 @@ export const photoFiles: PhotoStore = {
 };
 
 export const discardTemporary = async (address: string): Promise<void> => URL.revokeObjectURL(address);
+
+/** A browser keeps nothing of a picture that it did not deliver. */
+export const cameraLeftovers = async (): Promise<string[]> => [];

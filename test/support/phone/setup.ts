@@ -13,7 +13,6 @@ jest.mock(
   '../../../node_modules/expo-sqlite/build/ExpoSQLite',
   () => jest.requireActual('./sqlite').nativeSqlite,
 );
-jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => undefined) }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -26,6 +25,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
+}));
+// Each launch in a test stands for a new process.
+jest.mock('../../../src/context/sharedWorkspace', () => ({
+  sharedWorkspace: jest.requireActual('../../../src/context/workspace').openWorkspace,
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));

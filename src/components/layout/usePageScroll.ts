@@ -1,0 +1,42 @@
+import { useRef } from 'react';
+import {
+  Platform,
+  TextInput,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+  type View,
+} from 'react-native';
+import { SPACE } from '../../constants/tokens';
+
+/** Scrolls a page to a part of it, and keeps the focused field above the keyboard and the action bar. */
+export function usePageScroll() {
+  const scroller = useRef<ScrollView>(null);
+  const page = useRef<View>(null);
+  const visible = useRef({ top: 0, height: 0 });
+
+  // Android and browsers do this by themselves.
+  function revealFocusedField() {
+    if (Platform.OS !== 'ios' || !page.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(page.current, (_x, y, _width, height) => {
+      const top = Math.min(y, y + height + SPACE.xxl - visible.current.height);
+      if (top > visible.current.top) scroller.current?.scrollTo({ y: top });
+    });
+  }
+
+  return {
+    scroller,
+    page,
+    revealFocusedField,
+    reveal: (view: View | null) =>
+      view?.measureLayout(page.current!, (_x, y) => scroller.current?.scrollTo({ y: y - SPACE.lg })),
+    onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+      visible.current.top = nativeEvent.contentOffset.y;
+    },
+    onLayout({ nativeEvent }: LayoutChangeEvent) {
+      visible.current.height = nativeEvent.layout.height;
+      revealFocusedField();
+    },
+  };
+}

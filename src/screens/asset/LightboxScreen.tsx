@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { StatusBar } from 'expo-status-bar';
+import { Prompt } from '../../components/feedback/Prompt';
+import { TextEntry } from '../../components/fields/TextEntry';
+import { arrange } from '../../components/layout/arrange';
+import { GlyphButton, LinkButton } from '../../components/layout/buttons';
+import { PhotoImage } from '../../components/layout/PhotoImage';
+import { Txt } from '../../components/layout/Txt';
+import { PALETTE, SPACE } from '../../constants/tokens';
+import { useLocale } from '../../context/preferences';
+import type { RouteProps } from '../../context/routes';
+import { useEdit, useOpenValuation } from '../../context/workspace';
+import type { AssetPhoto } from '../../core/valuation';
+import { MissingPhoto } from './MissingPhoto';
+
+/** One photo on a dark screen, where it is captioned, moved or removed. */
+export function LightboxScreen({ navigation, route }: RouteProps<'Photo'>) {
+  const { t } = useLocale();
+  const edit = useEdit();
+  const { photos } = useOpenValuation();
+  const [wanted, view] = useState(route.params.index);
+  const [isRemoving, setRemoving] = useState(false);
+  const index = Math.min(wanted, photos.length - 1);
+  const photo = photos[index];
+  if (!photo) return <View style={styles.dark} />;
+  const [isFirst, isLast] = [index === 0, index === photos.length - 1];
+
+  /** Takes the photo out of the list, and puts a version of it back at a place. */
+  const place = (version: AssetPhoto | null, at = index) =>
+    edit((open) => {
+      const others = open.photos.filter(({ id }) => id !== photo.id);
+      return { ...open, photos: version ? [...others.slice(0, at), version, ...others.slice(at)] : others };
+    });
+
+  const close = () => navigation.isFocused() && navigation.goBack();
+
+  function remove() {
+    if (photos.length === 1) close();
+    place(null);
+  }
+
+  function moveTo(at: number) {
+    place(photo!, at);
+    view(at);
+  }
+
+  return (
+    <SafeAreaView role="main" style={styles.dark}>
+      <StatusBar style="light" />
+      <KeyboardAvoidingView behavior="padding" style={[arrange.fill, arrange.content]}>
+        <View style={[arrange.row, styles.top]}>
+          <GlyphButton icon="close" colour="surface" label={t('action.close')} onPress={close} />
+          <Txt kind="cardTitle" colour="surface" style={arrange.fill}>
+            {t('photos.count', { number: String(index + 1), limit: String(photos.length) })}
+          </Txt>
+          <GlyphButton
+            icon="chevron-left"
+            colour="surface"
+            label={t('photos.previous')}
+            disabled={isFirst}
+            onPress={() => view(index - 1)}
+          />
+          <GlyphButton
+            icon="chevron-right"
+            colour="surface"
+            label={t('photos.next')}
+            disabled={isLast}
+            onPress={() => view(index + 1)}
+          />
+        </View>
+        <View style={arrange.fill}>
+          <PhotoImage isFullSize uri={photo.localUri} placeholder={<MissingPhoto colour="surface" />} />
+        </View>
+        <View style={[arrange.card, styles.tools]}>
+          <TextEntry
+            key={photo.id}
+            label={t('photos.caption')}
+            value={photo.caption}
+            onChange={(caption) => place({ ...photo, caption })}
+          />
+          <View style={arrange.spread}>
+            <LinkButton
+              icon="arrow-left"
+              label={t('photos.moveEarlier')}
+              disabled={isFirst}
+              onPress={() => moveTo(index - 1)}
+            />
+            <LinkButton
+              icon="arrow-right"
+              label={t('photos.moveLater')}
+              disabled={isLast}
+              onPress={() => moveTo(index + 1)}
+            />
+            <LinkButton
+              icon="delete-outline"
+              colour="red"
+              label={t('photos.remove')}
+              onPress={() => setRemoving(true)}
+            />
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      {isRemoving && (
+        <Prompt
+          title={t('photos.removeTitle')}
+          text={t('photos.removeWarning')}
+          onDismiss={() => setRemoving(false)}
+          confirm={{ label: t('photos.remove'), colour: 'red', onPress: remove }}
+        />
+      )}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  dark: { flex: 1, backgroundColor: PALETTE.viewer },
+  top: { padding: SPACE.xs },
+  tools: { margin: SPACE.md, padding: SPACE.md, paddingBottom: SPACE.xs, gap: SPACE.xs },
+});

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { Prompt } from '../../components/feedback/Prompt';
+import { PickList } from '../../components/fields/choices';
+import { LinkButton } from '../../components/layout/buttons';
+import { useLocale } from '../../context/preferences';
+import { useEdit } from '../../context/workspace';
+import { USAGE_UNITS, type UsageUnit } from '../../core/choices';
+import { isDistance } from '../../core/distance';
+import { withAsset, withDistancesIn } from '../../core/edits';
+
+/** The comparables share the asset's unit, so a change between miles and kilometres asks what it means for them. */
+export function UnitChoice({ unit, hasComparables }: { unit: UsageUnit; hasComparables: boolean }) {
+  const { t } = useLocale();
+  const edit = useEdit();
+  const [asked, setAsked] = useState<'km' | 'miles' | null>(null);
+
+  function relabel(usageUnit: UsageUnit) {
+    setAsked(null);
+    edit((open) => withAsset(open, { usageUnit }));
+  }
+
+  function choose(chosen: UsageUnit) {
+    if (hasComparables && chosen !== unit && isDistance(chosen) && isDistance(unit)) setAsked(chosen);
+    else relabel(chosen);
+  }
+
+  return (
+    <>
+      <PickList
+        label={t('field.usageUnit')}
+        options={USAGE_UNITS}
+        value={unit}
+        nameOf={(option) => t(`unit.${option}`)}
+        onChange={choose}
+      />
+      {asked && (
+        <Prompt
+          title={t('table.convert', { from: t(`unit.${unit}`), to: t(`unit.${asked}`) })}
+          text={t('asset.convertHint')}
+          confirm={{ label: t('asset.convert'), onPress: () => edit((open) => withDistancesIn(open, asked)) }}
+          onDismiss={() => setAsked(null)}
+        >
+          <LinkButton label={t('asset.keepFigures')} onPress={() => relabel(asked)} />
+        </Prompt>
+      )}
+    </>
+  );
+}
