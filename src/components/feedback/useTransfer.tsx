@@ -8,7 +8,7 @@ import { describeError } from '../../locales/describeError';
 import { counted } from '../../locales/names';
 import type { OutgoingFile } from '../../services/outgoing';
 import { withPickedFile } from '../../services/pickFile';
-import { pacedCheckpoint } from '../../services/transfer/batches';
+import { pacedCheckpoint } from '../../services/transfer/pacing';
 import { exportToOutbox } from '../../services/transfer/exportToOutbox';
 import { LinkButton } from '../layout/buttons';
 import { Prompt } from './Prompt';

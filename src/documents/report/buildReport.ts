@@ -55,12 +55,15 @@ function termsBlocks(job: ReportJob): Content[] {
   return terms.every(({ text }) => text.length <= KEPT_WITH_SIGNATURE) ? [blocks] : [null, blocks];
 }
 
+const constantGroup = (title: string, ...contents: Content[]) =>
+  html`<div class="constants whole"><h3>${title}</h3><div>${contents}</div></div>`;
+
 function appendixBlocks({ valuation, locale }: ReportJob): Content[] {
   const show = (value: number) => locale.print.asRead(value, Number.isInteger(value) ? 'amount' : 'other');
   return constantsInUse(valuation, locale).map(({ title, scalars, tables }) =>
-    together(
-      html`<h3>${title}</h3>`,
-      scalars.length > 0 && factStrip(scalars.map(({ label, value }) => ({ label, text: show(value) }))),
+    constantGroup(
+      title,
+      factStrip(scalars.map(({ label, value }) => ({ label, text: show(value) }))),
       tables.map(
         ({ label, rows }) => html`<table class="lookup">
           <caption>${label}</caption>

@@ -6,18 +6,29 @@ import { titleOf } from '../../locales/names';
 import { shown } from '../../locales/printNumber';
 import { amountInWords } from '../../locales/words';
 import { appraiserFacts, engagementFacts, stated, type DocumentSubject } from '../facts';
-import { factTable, html, jpegImage, type Markup } from './html';
+import { factStrip, html, jpegImage, type Markup } from './html';
 
 /** In characters: a title that takes one line, and one that is set smaller. */
 const TITLE = { oneLine: 30, long: 60 };
-const CHARACTERS_PER_LINE = 60;
+const CHARACTERS_PER_LINE = 42;
 /** In points: what the photo and the facts share on a Letter page, what takes from it, and the photo's least and most. */
-const ROOM = { shared: 390, moreTitle: 36, adoption: 20, line: 13.5, row: 7, leastPhoto: 70, mostPhoto: 280 };
+const ROOM = {
+  shared: 385,
+  moreTitle: 36,
+  adoption: 20,
+  line: 13.5,
+  row: 19,
+  leastPhoto: 70,
+  mostPhoto: 280,
+};
 
-/** The photo gives way to the facts, so that page one stays one page even as WebKit prints it, 7 % larger. */
-const roomLeftBy = (facts: Fact[]) =>
-  ROOM.shared -
-  sum(facts.map(({ text }) => ROOM.row + ROOM.line * Math.ceil(text.length / CHARACTERS_PER_LINE)));
+/** About how tall facts stand in two columns. */
+function heightOf(facts: Fact[]): number {
+  const lines = facts.map(({ text }) => Math.ceil(text.length / CHARACTERS_PER_LINE));
+  return sum(
+    lines.map((count, i) => (i % 2 ? 0 : ROOM.row + ROOM.line * Math.max(count, lines[i + 1] ?? 0))),
+  );
+}
 
 function conclusion({ valuation, locale }: DocumentSubject): Markup {
   const { t } = locale;
@@ -47,8 +58,11 @@ export function cover(subject: DocumentSubject, leadPhoto: string | undefined): 
     { label: t('field.valuationDate'), text: locale.longDate(valuation.valuationDate) },
   ];
   const signer = appraiserFacts(subject);
+  // The photo gives way to the facts, so that page one stays one page even as WebKit prints it, 7 % larger.
   const room =
-    roomLeftBy([...facts, ...signer]) -
+    ROOM.shared -
+    heightOf(facts) -
+    heightOf(signer) -
     (title.length > TITLE.oneLine ? ROOM.moreTitle : 0) -
     (valuation.adopted ? ROOM.adoption : 0);
   const photoHeight = Math.min(Math.max(room, ROOM.leastPhoto), ROOM.mostPhoto);
@@ -61,7 +75,7 @@ export function cover(subject: DocumentSubject, leadPhoto: string | undefined): 
     <h1 class="typed ${title.length > TITLE.long && 'long'}">${title}</h1>
     ${leadPhoto && html`<div class="lead" style="--room: ${photoHeight}pt">${jpegImage(leadPhoto, title)}</div>`}
     <div class="conclusion">${conclusion(subject)}</div>
-    ${factTable(facts)} ${factTable(signer)}
+    ${factStrip(facts)} ${factStrip(signer)}
     <p class="colophon quiet">${t('report.madeWith')}</p>
   </header>`;
 }

@@ -36,8 +36,9 @@ export const factTable = (facts: Fact[]): Content =>
   html`<table class="facts">${facts.map(({ label, text }) => html`<tr><th scope="row" class="typed">${label}</th><td class="typed">${text}</td></tr>`)}</table>`;
 
 /** Facts side by side, where a table of them would be mostly air. */
-export const factStrip = (facts: Fact[]): Markup =>
-  html`<dl class="strip">${facts.map(({ label, text }) => html`<div><dt class="typed">${label}</dt><dd>${text}</dd></div>`)}</dl>`;
+export const factStrip = (facts: Fact[]): Content =>
+  facts.length > 0 &&
+  html`<dl class="strip">${facts.map(({ label, text }) => html`<div><dt class="typed">${label}</dt><dd class="typed">${text}</dd></div>`)}</dl>`;
 
 interface Column {
   heading: string;

@@ -2,12 +2,8 @@ import { appraise } from '../../core/appraise';
 import { FIGURE_RULES } from '../../core/figures';
 import { subjectFigure, variablesOf } from '../../core/methods/regression';
 import { worstFitting } from '../../core/statistics/inference';
-import {
-  comparableFigure,
-  describeCoefficients,
-  describeFit,
-  type Fact,
-} from '../../locales/describeOutcome';
+import { comparableFigure, describeCoefficients, describeFit } from '../../locales/describeRegression';
+import type { Fact } from '../../locales/describeOutcome';
 import { variableName } from '../../locales/names';
 import { stated, type DocumentSubject } from '../facts';
 import {

@@ -37,6 +37,7 @@ td.figure { white-space: nowrap; }
 .step { width: 26%; }
 .index { width: 30pt; color: ${subtitle}; }
 .strip { display: flex; flex-wrap: wrap; gap: 4pt 20pt; margin: 7pt 6pt; }
+.strip div { max-width: 100%; }
 .strip dt { font-size: 8pt; }
 .strip dd { font-weight: 600; }
 .flag { margin-top: 7pt; padding: 6pt 9pt; background: ${amberTint}; border-left: 2.5pt solid ${amber}; }
@@ -52,14 +53,17 @@ td.figure { white-space: nowrap; }
 .lead img { max-width: 100%; max-height: var(--room); border-radius: 4pt; vertical-align: top; }
 .conclusion { margin: 14pt 0; padding: 12pt 16pt; background: ${greenTint}; border-bottom: 2pt solid ${green}; text-align: center; }
 .conclusion .amount { font-size: 26pt; line-height: 1.25; }
-.cover .facts + .facts { margin-top: 10pt; }
-.crowded .facts { font-size: 7.5pt; line-height: 1.2; }
-.crowded .facts th { width: 18%; }
-.crowded th, .crowded td { padding: 1.5pt 4pt; }
+.cover .strip { gap: 7pt 20pt; }
+.cover .strip div { width: calc(50% - 11pt); }
+.cover .strip + .strip { margin-top: 10pt; padding-top: 10pt; border-top: 0.75pt solid ${rule}; }
+.crowded .strip dd { font-size: 7.5pt; font-weight: 400; line-height: 1.2; }
 .photos { display: flex; gap: 14pt; margin-top: 10pt; }
 .photos figure { width: calc(50% - 7pt); text-align: center; }
 .photos img { max-width: 100%; max-height: 172pt; border-radius: 3pt; }
 .signature { width: 250pt; max-width: 100%; margin-top: 58pt; padding-top: 4pt; border-top: 0.75pt solid ${text}; }
+.constants { display: flex; }
+.constants h3 { flex: none; width: 80pt; margin-top: 7pt; }
+.constants > div { flex: 1; min-width: 0; }
 .lookup { table-layout: fixed; margin-bottom: 4pt; }
 .lookup caption { padding: 5pt 6pt 2pt; text-align: left; color: ${subtitle}; }
 .lookup th { background: ${tonal}; font-size: 8.5pt; font-weight: 400; }

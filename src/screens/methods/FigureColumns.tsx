@@ -5,7 +5,7 @@ import { useRoom } from '../../components/layout/useRoom';
 import { SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
 import type { Comparable } from '../../core/valuation';
-import { comparableFigure } from '../../locales/describeOutcome';
+import { comparableFigure } from '../../locales/describeRegression';
 import type { Locale } from '../../locales/locale';
 
 const FIELDS = ['price', 'ageYears', 'usage', 'extraVar'] as const;

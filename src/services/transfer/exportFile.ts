@@ -1,7 +1,7 @@
 import type { Checkpoint } from '../../documents/exchange/format';
 import { writeExport, type ExportJob } from '../../documents/exchange/writeExport';
 import type { Library } from '../library';
-import { BATCH_SIZE } from './batches';
+import { BATCH_SIZE } from './pacing';
 
 export async function exportFile(
   library: Library,

@@ -6,7 +6,7 @@ import type { Checkpoint } from '../../documents/exchange/format';
 import { readExport } from '../../documents/exchange/readExport';
 import { BOUND_LIST, columnOf, type Connection } from '../database/connection';
 import { storeValuations, type Library } from '../library';
-import { BATCH_SIZE } from './batches';
+import { BATCH_SIZE } from './pacing';
 
 /** The share of the progress bar for checking the file and writing its photos. */
 const READING_SHARE = 0.7;

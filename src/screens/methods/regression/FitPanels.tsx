@@ -10,7 +10,8 @@ import { useLocale } from '../../../context/preferences';
 import type { RegressionModel } from '../../../core/methods/regression';
 import { worstFirst, worstFitting, type RegressionStatistics } from '../../../core/statistics/inference';
 import type { Valuation } from '../../../core/valuation';
-import { describeCoefficients, describeFit, type Fact } from '../../../locales/describeOutcome';
+import { describeCoefficients, describeFit } from '../../../locales/describeRegression';
+import type { Fact } from '../../../locales/describeOutcome';
 
 function FigureTile({ label, text }: Fact) {
   return (
