@@ -193,6 +193,8 @@ for (const { name, locale, viewport, isStrained, fontScale } of DEVICES) {
       await inspect('methods');
       await app.go(starting(t('method.regressionInFull')), /^Comparable 2:/, t('regression.statistics'));
       await inspect('regression');
+      await app.tap(t('regression.addExtra'));
+      await inspect('regression-extra');
       await pasteCells(app, ' ', [t('table.open'), t('table.paste')]);
       await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
       await inspect('table-source');

@@ -17,7 +17,7 @@ export function Columns({ first, second }: { first: ReactNode; second: ReactNode
 }
 
 /** Fields that pair up when each can be `least` points wide. */
-export function Pair({ children, least = 152 }: { children: ReactNode; least?: number }) {
+export function Pair({ children, least = 140 }: { children: ReactNode; least?: number }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.pair}>

@@ -9,7 +9,8 @@ import { comparableFigure } from '../../locales/describeRegression';
 import type { Locale } from '../../locales/locale';
 
 const FIELDS = ['price', 'ageYears', 'usage', 'extraVar'] as const;
-const WIDTH_SHARES = [11, 4, 7, 5];
+/** Of price, age and usage. A fourth column would leave no room for a long price. */
+const WIDTH_SHARES = [11, 4, 7];
 
 type Figures = Pick<Comparable, (typeof FIELDS)[number]>;
 
@@ -24,42 +25,36 @@ export const figuresOf = (row: Figures, extraName: string | undefined, locale: L
     comparableFigure(row, field, locale),
   );
 
-/** A comparable's figures in columns or, without a row, their headings. Where columns would not fit, each gets a line. */
+/** A comparable's figures in columns or, without a row, their headings. A figure with no column gets a line. */
 export function FigureColumns({ row, unit, extraName }: ColumnNames & { row?: Figures }) {
   const locale = useLocale();
-  const { fitsTables, isCramped } = useRoom();
-  const headings = [
-    locale.t('field.price'),
-    locale.t('field.ageYears'),
-    unit,
-    ...(extraName === undefined ? [] : [extraName]),
-  ];
+  const shares = useRoom().fitsTables ? WIDTH_SHARES : [];
+  const headings = [locale.t('field.price'), locale.t('field.ageYears'), unit, extraName];
   const figures = row && figuresOf(row, extraName, locale);
-
-  if (!fitsTables || (isCramped && extraName !== undefined)) {
-    return figures?.map((figure, j) => (
-      <View key={j} style={arrange.spread}>
-        <Txt kind="label" colour="subtitle" numberOfLines={1}>
-          {headings[j]}
-        </Txt>
-        <Txt isFigure style={arrange.trailing}>
-          {figure}
-        </Txt>
-      </View>
-    ));
-  }
   return (
-    <View style={styles.columns}>
-      {(figures ?? headings).map((text, j) => (
-        <Txt
-          key={j}
-          {...(!figures && { kind: 'label', colour: 'subtitle', numberOfLines: 1 })}
-          style={[styles.cell, { flex: WIDTH_SHARES[j] }]}
-        >
-          {text}
-        </Txt>
+    <>
+      <View style={styles.columns}>
+        {shares.map((flex, j) => (
+          <Txt
+            key={j}
+            {...(!figures && { kind: 'label', colour: 'subtitle', numberOfLines: 1 })}
+            style={[styles.cell, { flex }]}
+          >
+            {(figures ?? headings)[j]}
+          </Txt>
+        ))}
+      </View>
+      {figures?.slice(shares.length).map((figure, j) => (
+        <View key={j} style={arrange.spread}>
+          <Txt kind="label" colour="subtitle" numberOfLines={1}>
+            {headings[shares.length + j]}
+          </Txt>
+          <Txt isFigure style={arrange.trailing}>
+            {figure}
+          </Txt>
+        </View>
       ))}
-    </View>
+    </>
   );
 }
 

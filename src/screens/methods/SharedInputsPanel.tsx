@@ -70,7 +70,7 @@ export function SharedInputsPanel({ method, valuation }: { method: MethodId; val
           onPress={() => form.choice('effectiveAgeYears').onChange(null)}
         />
       )}
-      <Pair least={140}>
+      <Pair>
         <PickList
           {...form.choice('condition')}
           label={t('methods.condition')}
