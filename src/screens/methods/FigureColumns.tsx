@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { arrange } from '../../components/layout/arrange';
 import { Txt } from '../../components/layout/Txt';
 import { useRoom } from '../../components/layout/useRoom';
 import { SPACE } from '../../constants/tokens';
@@ -45,14 +44,10 @@ export function FigureColumns({ row, unit, extraName }: ColumnNames & { row?: Fi
         ))}
       </View>
       {figures?.slice(shares.length).map((figure, j) => (
-        <View key={j} style={arrange.spread}>
-          <Txt kind="label" colour="subtitle" numberOfLines={1}>
-            {headings[shares.length + j]}
-          </Txt>
-          <Txt isFigure style={arrange.trailing}>
-            {figure}
-          </Txt>
-        </View>
+        <Txt key={j} isFigure style={styles.cell}>
+          <Txt kind="caption" colour="subtitle">{`${headings[shares.length + j]}: `}</Txt>
+          {figure}
+        </Txt>
       ))}
     </>
   );
