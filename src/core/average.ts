@@ -76,7 +76,7 @@ export function recommend(pool: readonly MethodValue[]): Recommendation | null {
   if (pool.length === 1) return { rule: 'single', ...averageOf(pool) };
 
   for (let size = pool.length; size >= 2; size--) {
-    const tightest = leastBy(combinations(pool, size), coefficientOfVariation);
+    const tightest = leastBy(combinations(pool, size), variationOf);
     if (tightest.variation <= maxVariation) return { rule: 'agreement', ...tightest };
   }
 

@@ -44,6 +44,15 @@ test.each(readCase('averages.json'))('the recommendation: $why', ({ values, reco
   expect(near(found, { average })).toMatchObject({ methods: recommended, rule, average });
 });
 
+test.each([2, 3, 5, 7, 10])(
+  'of two pairs that vary alike, one %d times the other, the lower is taken',
+  (times) => {
+    const values = [20_000 * times, 21_000 * times, 20_000, 21_000];
+    const found = recommend(values.map((value, i) => ({ method: METHODS[i], value })));
+    expect(found).toMatchObject({ methods: METHODS.slice(2, 4), rule: 'agreement', average: 20_500 });
+  },
+);
+
 test.each(readCase('rounding.json'))(
   '$average rounds to $finalValue in mode $mode',
   ({ mode, average, finalValue, roundingStep }) => {
