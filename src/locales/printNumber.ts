@@ -1,5 +1,5 @@
 import type { FigureKind } from '../core/figures';
-import { toCents } from '../core/rounding';
+import { toCents, toDecimals } from '../core/rounding';
 import type { DecimalSeparator } from '../core/settings';
 import type { Figure } from '../core/valuation';
 
@@ -52,7 +52,7 @@ export function numberPrinter(decimalSep: DecimalSeparator) {
     money: (value: number) =>
       value % 1 !== 0 && toCents(value) === value ? cents(value) : asRead(value, 'amount'),
     /** Up to this many decimals, with no trailing zeros. */
-    short: (value: number, decimals: number) => asRead(Number(value.toFixed(decimals))),
+    short: (value: number, decimals: number) => asRead(toDecimals(value, decimals)),
     significant: (value: number, digits: number) => grouped(plainDigits(Number(value.toPrecision(digits)))),
     percent: (fraction: number, decimals: number) => `${fixed(fraction * 100, decimals)}\u00a0%`,
     probability: (p: number | null) =>

@@ -2,6 +2,7 @@ import { toCardinal as inEnglish } from 'n2words/en-US';
 import { toCardinal } from 'n2words/es-MX';
 import { toCents } from '../core/rounding';
 import type { Language } from '../core/settings';
+import { capitalised } from './describeReason';
 
 const SPANISH_SCALES = [
   { size: 1e12, one: 'un billón', many: 'billones' },
@@ -26,5 +27,5 @@ const shortenUno = (words: string) =>
 export function amountInWords(amount: number, currency: string, language: Language): string {
   const [whole, cents] = toCents(amount).toFixed(2).split('.');
   const words = language === 'es' ? shortenUno(inSpanish(Number(whole))) : inEnglish(Number(whole));
-  return `${words.charAt(0).toUpperCase()}${words.slice(1)} ${cents}/100 ${currency}`;
+  return `${capitalised(words)} ${cents}/100 ${currency}`;
 }

@@ -9,7 +9,7 @@ import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   text: string;
-  tone?: 'amber' | 'red' | 'blue';
+  tone?: 'amber' | 'red';
   /** What settles it. */
   action?: ButtonSpec;
   children?: ReactNode;
@@ -22,11 +22,7 @@ export function Notice({ text, tone = 'amber', action, children }: NoticeProps) 
       role={tone === 'red' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: PALETTE[`${tone}Tint`] }, action && styles.acted]}
     >
-      <Glyph
-        name={tone === 'blue' ? 'information-outline' : 'alert-circle-outline'}
-        size="title"
-        colour={tone}
-      />
+      <Glyph name="alert-circle-outline" size="title" colour={tone} />
       <View style={arrange.fill}>
         <Txt>{text}</Txt>
         {children}

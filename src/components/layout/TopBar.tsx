@@ -11,24 +11,22 @@ import { useRoom } from './useRoom';
 export interface TopBarProps {
   title: string;
   subtitle?: string;
-  /** Takes the place of the back arrow. Null on the first screen. */
-  leading?: ReactNode;
+  /** The first screen has no back arrow. */
+  isFirst?: boolean;
   actions?: ReactNode;
 }
 
-export function TopBar({ title, subtitle, leading, actions }: TopBarProps) {
+export function TopBar({ title, subtitle, isFirst, actions }: TopBarProps) {
   const { t } = useLocale();
   const stack = useStack();
   return (
-    <View style={[arrange.content, styles.bar, leading === null && styles.unled]}>
-      {leading === undefined ? (
+    <View style={[arrange.content, styles.bar, isFirst && styles.unled]}>
+      {!isFirst && (
         <GlyphButton
           icon="arrow-left"
           label={t('action.back')}
           onPress={() => stack.isFocused() && stack.goBack()}
         />
-      ) : (
-        leading
       )}
       <View style={[arrange.fill, !actions && styles.spaced]}>
         <Txt

@@ -83,7 +83,7 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
   return (
     <Shell
       isFixed
-      leading={null}
+      isFirst
       title={ticked ? t('library.selected', counted(ticked.length, locale)) : t('app.name')}
       subtitle={list.total ? t('library.count', counted(list.total, locale)) : undefined}
       actions={

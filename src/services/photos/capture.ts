@@ -13,7 +13,7 @@ const AWAITING_PHOTOS = 'peritia.awaitingPhotos';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-interface Awaited {
+interface OpenPicker {
   valuationId: string;
   source: PhotoSource;
   since: number;
@@ -42,7 +42,7 @@ export async function choosePictures(
 ): Promise<string[]> {
   await AsyncStorage.setItem(
     AWAITING_PHOTOS,
-    JSON.stringify({ valuationId, source, since: Date.now() } satisfies Awaited),
+    JSON.stringify({ valuationId, source, since: Date.now() } satisfies OpenPicker),
   );
   try {
     const { assets } = await launch(source, room);
@@ -64,7 +64,7 @@ export async function choosePictures(
 export async function recoverPictures(): Promise<{ valuationId: string; addresses: string[] } | null> {
   const awaited = await AsyncStorage.getItem(AWAITING_PHOTOS);
   if (!awaited) return null;
-  const { valuationId, source, since } = JSON.parse(awaited) as Awaited;
+  const { valuationId, source, since } = JSON.parse(awaited) as OpenPicker;
   const pending = await ImagePicker.getPendingResultAsync();
   await AsyncStorage.removeItem(AWAITING_PHOTOS);
   const assets = pending && 'assets' in pending && pending.assets;

@@ -62,6 +62,7 @@ export const importFile = (
         const kept = isCopy
           ? { ...withNewIds(original, newId), title: fitLine(original.title, copySuffix) }
           : original;
+        // Appraisals are cached by object, so one that needs no change is not calculated twice.
         return { valuation: photos.length > 0 ? { ...kept, photos } : kept };
       });
       await storeValuations(db, revisions);
