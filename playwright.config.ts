@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { LAUNCH_OPTIONS } from './dev/chromium';
 
-const PORT = 4710;
+const PORT = Number(process.env.E2E_PORT ?? 4710);
 
 export default defineConfig({
   testDir: 'test/e2e',

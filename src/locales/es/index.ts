@@ -3,19 +3,25 @@ import { common } from './common';
 import { documents } from './documents';
 import { library } from './library';
 import { methods } from './methods';
+import { photos } from './photos';
 import { problems } from './problems';
+import { refusals } from './refusals';
 import { results } from './results';
 import { settings } from './settings';
 import { tables } from './tables';
+import { workbook } from './workbook';
 
 export const es = {
   ...common,
   ...problems,
+  ...refusals,
   ...library,
   ...asset,
+  ...photos,
   ...methods,
   ...tables,
   ...results,
   ...documents,
+  ...workbook,
   ...settings,
 };

@@ -59,45 +59,4 @@ export const problems: Translation<typeof english> = {
     maintenance: 'el mantenimiento',
     workload: 'el régimen de trabajo',
   },
-  refusal: {
-    notAnExport: 'El archivo no es una exportación de avalúos. {{cause}}',
-    newerExport:
-      'Este archivo proviene de una versión más reciente de Peritia. Actualice la aplicación para importarlo.',
-    newerDatabase:
-      'Su biblioteca se guardó con una versión más reciente de Peritia y no se ha modificado. Actualice la aplicación para abrirla.',
-    openElsewhere: 'Peritia está abierta en otra pestaña. Ciérrela e inténtelo de nuevo.',
-    valuationGone: 'Ese avalúo ya no está en la biblioteca.',
-    fileTooLarge: 'El archivo supera el límite de {{limit}}.',
-    unpacksTooLarge: 'El libro descomprimido supera el límite de {{limit}}.',
-    unclosedQuote:
-      'Unas comillas de la línea {{line}} no están bien cerradas. Corríjalas e inténtelo de nuevo.',
-    missingColumn: 'No hay una columna asignada a «{{column}}».',
-    emptyTable: 'No hay filas que leer. Copie las celdas o elija otro archivo.',
-    notATable: 'No es texto UTF-8 ni un libro XLSX. Guárdelo como «CSV UTF-8» o XLSX.',
-    oldSpreadsheet: 'Este libro es un XLS antiguo o tiene contraseña. Guárdelo como XLSX sin contraseña.',
-    tooManyComparables: 'Un avalúo admite como máximo {{limit}} comparables.',
-    photoPermission:
-      'Peritia no tiene permiso para usar la cámara o sus fotos. Todo lo demás sigue funcionando.',
-    printTimedOut: 'La creación del PDF tardó demasiado.',
-    tooManyPhotos: 'Un avalúo admite como máximo {{limit}} fotos.',
-    photoNotDelivered:
-      'Peritia se cerró mientras la cámara estaba abierta y no recibió ninguna foto. Si ahora la cámara no abre, reinicie la aplicación.',
-    writeFailed: 'El dispositivo no pudo escribir en su almacenamiento, que podría estar lleno.',
-    notAPicture: 'El archivo no es una imagen que este dispositivo pueda leer.',
-    diskFull: 'El almacenamiento del dispositivo está lleno. Libere espacio e inténtelo de nuevo.',
-    unexpected: 'El dispositivo informó: {{message}}',
-  },
-  exportFault: {
-    empty: 'Está vacío.',
-    notJson: 'No es JSON válido en UTF-8.',
-    cutOff: 'Está truncado o dañado.',
-    foreign: 'No tiene versión de formato o lista de avalúos.',
-    badField: '{{place}} falta o no es válido.',
-    pastLimit: '{{place}} supera el límite de {{limit}}.',
-    repeatedId: 'El identificador {{place}} aparece dos veces.',
-    missingPhoto: 'Falta la foto {{place}}.',
-    notJpeg: 'La foto {{place}} no es un JPEG completo.',
-    rewrittenLargeFile:
-      'Por encima de {{fileLimit}}, el archivo debe conservar las líneas que escribió Peritia, cada una de menos de {{lineLimit}}.',
-  },
 };

@@ -1,0 +1,22 @@
+export const photos = {
+  photos: {
+    title: 'Photos',
+    count: '{{number}} of {{limit}}',
+    camera: 'Camera',
+    gallery: 'Gallery',
+    numbered: 'Photo {{number}}',
+    caption: 'Caption',
+    leadHint: 'The first photo leads the report. Tap one to caption, move or remove it.',
+    adding: 'Adding photos…',
+    failed: 'A photo could not be added. {{cause}}',
+    missing: 'File missing',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    moveEarlier: 'Move earlier',
+    moveLater: 'Move later',
+    remove: 'Remove',
+    removeTitle: 'Remove this photo?',
+    removeWarning: 'A photo taken in Peritia is kept nowhere else. This cannot be undone.',
+    openSettings: 'Open settings',
+  },
+} as const;

@@ -1,0 +1,40 @@
+export const refusals = {
+  refusal: {
+    notAnExport: 'File is not a valuation export. {{cause}}',
+    newerExport: 'This file comes from a newer Peritia. Update the app to import it.',
+    newerDatabase:
+      'Your library was saved by a newer Peritia and has been left untouched. Update the app to open it.',
+    openElsewhere: 'Peritia is open in another tab. Close that tab and try again.',
+    valuationGone: 'That valuation is no longer in the library.',
+    fileTooLarge: 'The file is larger than the limit of {{limit}}.',
+    unpacksTooLarge: 'The workbook unpacks to more than the limit of {{limit}}.',
+    unclosedQuote: 'A quotation mark on line {{line}} is not closed properly. Correct it and try again.',
+    missingColumn: 'No column is set for “{{column}}”.',
+    emptyTable: 'There are no rows to read. Copy the cells or choose another file.',
+    notATable: 'This is neither UTF-8 text nor an XLSX workbook. Save it as “CSV UTF-8” or XLSX.',
+    oldSpreadsheet: 'This workbook is an old XLS or has a password. Save it as XLSX without one.',
+    tooManyComparables: 'A valuation holds at most {{limit}} comparables.',
+    photoPermission: 'Peritia is not allowed to use the camera or your photos. Everything else still works.',
+    printTimedOut: 'Making the PDF took too long.',
+    tooManyPhotos: 'A valuation holds at most {{limit}} photos.',
+    photoNotDelivered:
+      'Peritia was closed while the camera was open, and no photo reached it. If the camera will not open now, restart the app.',
+    writeFailed: 'The device could not write to its storage, which may be full.',
+    notAPicture: 'The file is not a picture that this device can read.',
+    diskFull: 'The device’s storage is full. Free some space and try again.',
+    unexpected: 'The device reported: {{message}}',
+  },
+  exportFault: {
+    empty: 'It is empty.',
+    notJson: 'It is not valid JSON in UTF-8.',
+    cutOff: 'It is cut off or damaged.',
+    foreign: 'It has no format version or no list of valuations.',
+    badField: '{{place}} is missing or not valid.',
+    pastLimit: '{{place}} passes the limit of {{limit}}.',
+    repeatedId: 'The id {{place}} appears twice.',
+    missingPhoto: 'The photo {{place}} is missing.',
+    notJpeg: 'The photo {{place}} is not a whole JPEG.',
+    rewrittenLargeFile:
+      'Above {{fileLimit}}, a file must keep the lines that Peritia wrote, each under {{lineLimit}}.',
+  },
+} as const;
