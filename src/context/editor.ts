@@ -8,7 +8,8 @@ import type { Library } from '../services/library';
 /** The longest that a change waits to be saved, however steadily the user types. */
 const AUTOSAVE_MS = 400;
 
-export type Edit = (change: (valuation: Valuation) => Valuation) => void;
+export type Change = (valuation: Valuation) => Valuation;
+export type Edit = (change: Change) => void;
 
 /** Holds the one open valuation, and saves it. */
 export function createEditor(library: Pick<Library, 'get' | 'save' | 'delete'>) {
@@ -87,6 +88,14 @@ export function createEditor(library: Pick<Library, 'get' | 'save' | 'delete'>) 
     failure: () => failure,
     open: (id: string) => switchTo(() => library.get(id), true),
     start: (blank: Valuation) => switchTo(async () => blank, false),
+
+    /** Makes an edit, and gives the way back to the very version before it. That lapses at the next change. */
+    editUndoably(change: Change) {
+      const before = current!;
+      edit(change);
+      const after = current;
+      return after === before ? null : () => void (current === after && replace(before));
+    },
 
     subscribe(listener: () => void) {
       listeners.add(listener);

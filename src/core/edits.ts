@@ -46,12 +46,10 @@ export function withParams<Method extends MethodId>(
   return { ...valuation, params: { ...params, [method]: { ...params[method], ...changes } } };
 }
 
-/** Sets the extra variable, in every row and the subject, to what another version had. Null removes it. */
-export function withExtraVariableOf(valuation: Valuation, version: Valuation | null): Valuation {
-  const figures = new Map(version?.comparables.map(({ id, extraVar }) => [id, extraVar]));
-  const comparables = valuation.comparables.map((row) => ({ ...row, extraVar: figures.get(row.id) ?? null }));
-  const { subjectExtraVar = null, extraVarName = '' } = version?.params.regression ?? {};
-  return withParams({ ...valuation, comparables }, 'regression', { subjectExtraVar, extraVarName });
+/** Takes the extra variable out of every row and the subject. */
+export function withoutExtraVariable(valuation: Valuation): Valuation {
+  const comparables = valuation.comparables.map((row) => ({ ...row, extraVar: null }));
+  return withParams({ ...valuation, comparables }, 'regression', { subjectExtraVar: null, extraVarName: '' });
 }
 
 /** Changes between miles and kilometres, converting every usage so that it stays the same distance. */

@@ -82,3 +82,17 @@ test('a slow task finishes in its own valuation before another opens', async () 
     pickup.id,
   ]);
 });
+
+test('an undo brings back the very version before, status included, and lapses at the next edit', async () => {
+  const undo = editor.editUndoably(retitle('A'));
+  await editor.flush();
+  undo();
+  await editor.flush();
+  expect(library.save.mock.lastCall[0]).toBe(pickup);
+
+  const lapsed = editor.editUndoably(retitle('B'));
+  expect(editor.editUndoably(retitle('B'))).toBeNull();
+  editor.edit(retitle('C'));
+  lapsed();
+  expect(editor.valuation().title).toBe('C');
+});

@@ -11,6 +11,7 @@ import {
 import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { MEASURE } from '../../constants/tokens';
+import type { Change } from '../../context/editor';
 import { useLocale } from '../../context/preferences';
 import { useWorkspace } from '../../context/workspace';
 import { useAnnouncement } from './useAnnouncement';
@@ -37,11 +38,23 @@ export function ToastScope({ children }: { children: ReactNode }) {
   );
 }
 
-/** Gives a function that shows a passing message, with a way to undo where one is given. */
-export function useToast() {
+function useShowToast() {
   const setToast = useContext(SetToastContext)!;
   return (text: string, undo?: () => void) =>
     setToast((last) => ({ text, undo, serial: (last?.serial ?? 0) + 1 }));
+}
+
+/** Gives a function that shows a passing message. */
+export const useToast: () => (text: string) => void = useShowToast;
+
+/** Gives a function that edits the open valuation and says so, with Undo. One that changes nothing says nothing. */
+export function useUndoableEdit() {
+  const { editor } = useWorkspace();
+  const show = useShowToast();
+  return (text: string, change: Change) => {
+    const undo = editor.editUndoably(change);
+    if (undo) show(text, undo);
+  };
 }
 
 function PassingMessage({ toast }: { toast: ToastMessage }) {

@@ -1,4 +1,4 @@
-import { useToast } from '../../components/feedback/toasts';
+import { useUndoableEdit } from '../../components/feedback/toasts';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { NumberEntry } from '../../components/fields/NumberEntry';
 import { TextEntry } from '../../components/fields/TextEntry';
@@ -15,7 +15,7 @@ import type { AdoptedValue } from '../../core/valuation';
 export function AdoptionPanel({ adopted, currency }: { adopted: AdoptedValue | null; currency: string }) {
   const { t } = useLocale();
   const edit = useEdit();
-  const toast = useToast();
+  const editUndoably = useUndoableEdit();
   const form = useFields({
     values: { adoptedValue: adopted?.value ?? null, adoptedReason: adopted?.reason ?? '' },
     schema: adopted ? adoptionSchema : undefined,
@@ -24,10 +24,7 @@ export function AdoptionPanel({ adopted, currency }: { adopted: AdoptedValue | n
       edit((open) => withAdopted(open, value === undefined ? { reason } : { value })),
   });
 
-  function remove() {
-    edit((open) => ({ ...open, adopted: null }));
-    toast(t('adopted.removed'), () => edit((open) => ({ ...open, adopted })));
-  }
+  const remove = () => editUndoably(t('adopted.removed'), (open) => ({ ...open, adopted: null }));
 
   return (
     <FoldedPanel

@@ -1,4 +1,4 @@
-import { useToast } from '../../components/feedback/toasts';
+import { useUndoableEdit } from '../../components/feedback/toasts';
 import { TextEntry } from '../../components/fields/TextEntry';
 import { LinkButton } from '../../components/layout/buttons';
 import { Sheet } from '../../components/layout/Panel';
@@ -8,15 +8,11 @@ import { useEdit } from '../../context/workspace';
 export function DisclaimerPanel({ disclaimer }: { disclaimer: string | null }) {
   const { t } = useLocale();
   const edit = useEdit();
-  const toast = useToast();
+  const editUndoably = useUndoableEdit();
   const standard = t('results.standardDisclaimer');
-  const write = (text: string | null) =>
-    edit((open) => ({ ...open, disclaimer: text === standard ? null : text }));
-
-  function restore() {
-    write(null);
-    toast(t('results.disclaimerRestored'), () => write(disclaimer));
-  }
+  const write = (text: string) => edit((open) => ({ ...open, disclaimer: text === standard ? null : text }));
+  const restore = () =>
+    editUndoably(t('results.disclaimerRestored'), (open) => ({ ...open, disclaimer: null }));
 
   return (
     <Sheet>

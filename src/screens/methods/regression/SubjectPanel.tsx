@@ -1,4 +1,4 @@
-import { useToast } from '../../../components/feedback/toasts';
+import { useUndoableEdit } from '../../../components/feedback/toasts';
 import { NumberEntry } from '../../../components/fields/NumberEntry';
 import { TextEntry } from '../../../components/fields/TextEntry';
 import { useFields } from '../../../components/fields/useFields';
@@ -8,7 +8,7 @@ import { Panel } from '../../../components/layout/Panel';
 import { useLocale } from '../../../context/preferences';
 import { useEdit } from '../../../context/workspace';
 import { actualAge } from '../../../core/age';
-import { withExtraVariableOf, withParams } from '../../../core/edits';
+import { withoutExtraVariable, withParams } from '../../../core/edits';
 import { subjectSchema } from '../../../core/schemas';
 import type { MethodParams, Valuation } from '../../../core/valuation';
 
@@ -22,7 +22,7 @@ interface SubjectPanelProps {
 export function SubjectPanel({ valuation, hasExtra, onWantExtra }: SubjectPanelProps) {
   const { t } = useLocale();
   const edit = useEdit();
-  const toast = useToast();
+  const editUndoably = useUndoableEdit();
   const { asset } = valuation;
   const own = valuation.params.regression;
   const write = (changes: Partial<MethodParams['regression']>) =>
@@ -38,8 +38,7 @@ export function SubjectPanel({ valuation, hasExtra, onWantExtra }: SubjectPanelP
 
   function removeExtra() {
     onWantExtra(false);
-    edit((open) => withExtraVariableOf(open, null));
-    toast(t('regression.extraRemoved'), () => edit((open) => withExtraVariableOf(open, valuation)));
+    editUndoably(t('regression.extraRemoved'), withoutExtraVariable);
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useToast } from '../../../components/feedback/toasts';
+import { useUndoableEdit } from '../../../components/feedback/toasts';
 import { Segments } from '../../../components/fields/choices';
 import { arrange } from '../../../components/layout/arrange';
 import { Pill } from '../../../components/layout/buttons';
@@ -25,7 +25,7 @@ export function TablePreviewScreen({ navigation, route }: RouteProps<'TablePrevi
   const locale = useLocale();
   const { t } = locale;
   const { editor } = useWorkspace();
-  const toast = useToast();
+  const editUndoably = useUndoableEdit();
   const [before] = useState(() => editor.valuation()!);
   const state = useTablePreview(sheets, before);
   const { preview, refusal, choices, layout } = state;
@@ -37,9 +37,8 @@ export function TablePreviewScreen({ navigation, route }: RouteProps<'TablePrevi
 
   function takeRows() {
     if (!preview || !navigation.isFocused()) return;
-    editor.edit((open) => preview.applyTo(open, freshId));
+    editUndoably(t('table.added', taken), (open) => preview.applyTo(open, freshId));
     navigation.goBack();
-    toast(t('table.added', taken), () => editor.edit(() => before));
   }
 
   return (
