@@ -5,18 +5,19 @@ import { convertedTo } from './distance';
 import { isReason } from './reasons';
 import { toDecimals } from './rounding';
 import { fitLine } from './text';
+import { splitTitle } from './titleMarks';
 import type { AdoptedValue, Asset, Figure, MethodParams, Valuation } from './valuation';
 
 const USUAL_UNIT: Record<AssetType, UsageUnit> = { vehicle: 'km', machine: 'hours', equipment: 'hours' };
 
-function titleFor({ brand, model, yearMade }: Asset): string {
+function titleFor({ brand, model, yearMade }: Asset, marks: string): string {
   const year = typeof yearMade === 'number' ? String(yearMade) : '';
-  return fitLine([brand.trim(), model.trim(), year].filter(Boolean).join(' '));
+  return fitLine([brand.trim(), model.trim(), year].filter(Boolean).join(' '), marks);
 }
 
 /**
- * The title follows brand, model and year until the user writes their own, and the usage unit follows
- * the type until a usage is entered in it or another unit is picked.
+ * The title follows brand, model and year unless the user has written their own, and the usage unit
+ * follows the type until a usage is entered in it or another unit is picked.
  */
 export function withAsset(valuation: Valuation, changes: Partial<Asset>): Valuation {
   const before = valuation.asset;
@@ -25,8 +26,10 @@ export function withAsset(valuation: Valuation, changes: Partial<Asset>): Valuat
   if (asset.type !== before.type && isUnitUnused && asset.usageUnit === USUAL_UNIT[before.type]) {
     asset.usageUnit = USUAL_UNIT[asset.type];
   }
-  const title = valuation.title === titleFor(before) ? titleFor(asset) : valuation.title;
-  return { ...valuation, asset, title };
+  const { name, marks } = splitTitle(valuation.title);
+  const [was, now] = [titleFor(before, marks), titleFor(asset, marks)];
+  const follows = now !== was && (valuation.title === was || name.trim() === '');
+  return { ...valuation, asset, title: follows ? now : valuation.title };
 }
 
 /** For a form that shows the valuation's fields beside its asset's: each change goes where it belongs. */

@@ -11,6 +11,13 @@ test('the title follows brand, model and year until the user writes one', () => 
   expect(withAsset({ ...named, title: 'Unit 4' }, { yearMade: 2020 }).title).toBe('Unit 4');
 });
 
+test('a cleared title follows again, and a copy’s follows under its mark', () => {
+  const titleAfter = (title, changes) => withAsset({ ...pickup, title }, changes).title;
+  expect(titleAfter('', { model: 'Tacoma' })).toBe('Toyota Tacoma 2019');
+  expect(titleAfter('', { serial: '1' })).toBe('');
+  expect(titleAfter(`${pickup.title} (copia)`, { yearMade: 2020 })).toBe('Toyota Hilux SR 2020 (copia)');
+});
+
 test('a generated title is shortened to fit, between whole characters', () => {
   expect(withAsset(blank, { brand: 'x'.repeat(198), model: '🚜🚜' }).title).toBe(`${'x'.repeat(198)} `);
 });
