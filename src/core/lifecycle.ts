@@ -84,6 +84,7 @@ export function withNewIds(valuation: Valuation, newId: () => string): Valuation
 /** A draft dated today, without the judgements that belonged to the original's date and report. */
 export function duplicateOf(original: Valuation, newId: () => string, now: Moment): Valuation {
   const { params } = original;
+  const isSameMonth = original.valuationDate.slice(0, 7) === now.today.slice(0, 7);
   return {
     ...withNewIds(original, newId),
     createdAt: now.instant,
@@ -94,7 +95,12 @@ export function duplicateOf(original: Valuation, newId: () => string, now: Momen
     adopted: null,
     effectiveAgeYears: null,
     reportNumber: '',
-    params: { ...params, regression: { ...params.regression, subjectAgeYears: null } },
+    inspectionDate: null,
+    params: {
+      ...params,
+      regression: { ...params.regression, subjectAgeYears: null },
+      indexation: { ...params.indexation, currentIndex: isSameMonth ? params.indexation.currentIndex : null },
+    },
   };
 }
 

@@ -87,3 +87,16 @@ test('a duplicate is a draft dated today, without the original’s judgements', 
   });
   expect([copy, ...copy.comparables, ...copy.costLines].every(({ id }) => id.startsWith('new-'))).toBe(true);
 });
+
+test('a duplicate drops the inspection date, and the current index once the month has changed', () => {
+  const copyOn = (today) =>
+    duplicateOf(pickupWith({ inspectionDate: '2026-11-02' }), String, { ...NOW, today });
+  expect(copyOn('2026-11-30')).toMatchObject({
+    inspectionDate: null,
+    params: { indexation: { currentIndex: 141.7 } },
+  });
+  expect(copyOn('2027-11-03').params.indexation).toMatchObject({
+    acquisitionIndex: 103.3,
+    currentIndex: null,
+  });
+});
