@@ -14,6 +14,7 @@ import { parseArgs } from 'node:util';
 import { appraise } from '../src/core/appraise';
 import { reviewNotes } from '../src/core/reviewNotes';
 import { DECIMAL_SEPARATORS, LANGUAGES, NO_APPRAISER } from '../src/core/settings';
+import { signerOf } from '../src/core/signer';
 import type { Valuation } from '../src/core/valuation';
 import { readExport, type ExportReader } from '../src/documents/exchange/readExport';
 import { writeExport } from '../src/documents/exchange/writeExport';
@@ -50,7 +51,7 @@ async function writeDocuments(reader: ExportReader, out: string, photoPath: (id:
   const base64Of = ({ id }: { id: string }) => readFileSync(photoPath(id), 'base64');
   mkdirSync(out, { recursive: true });
   for await (const valuation of reader.valuations()) {
-    const subject = { valuation, locale, appraiser: NO_APPRAISER };
+    const subject = { valuation, locale, appraiser: signerOf(valuation, NO_APPRAISER) };
     const photos = new Map(valuation.photos.map((photo) => [photo.id, base64Of(photo)]));
     writeFileSync(
       join(out, `${valuation.id}.html`),

@@ -1,6 +1,6 @@
 import { METHODS } from '../../src/core/choices';
 import { withAsset, withParams } from '../../src/core/edits';
-import { blankValuation, canComplete } from '../../src/core/lifecycle';
+import { asComplete, blankValuation, canComplete } from '../../src/core/lifecycle';
 import type { Appraiser } from '../../src/core/settings';
 import type { Asset, Valuation } from '../../src/core/valuation';
 
@@ -112,7 +112,7 @@ export function sampleValuation(seed: number, { comparables = 9, photos = 0 } = 
       caption: '',
     })),
   };
-  return { ...valuation, status: canComplete(valuation) ? 'complete' : 'draft' };
+  return canComplete(valuation) ? asComplete(valuation, SAMPLE_APPRAISER) : valuation;
 }
 
 /** The pickup with everything that a signed report can carry. */

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
-import { canComplete } from '../core/lifecycle';
+import { asComplete, canComplete } from '../core/lifecycle';
+import type { Appraiser } from '../core/settings';
 import type { Valuation } from '../core/valuation';
 import { presentMoment } from '../services/device';
 import { takingTurns } from '../services/inTurn';
@@ -77,7 +78,7 @@ export function createEditor(library: Pick<Library, 'get' | 'save' | 'delete'>) 
   const edit: Edit = (change) => {
     const next = current && change(current);
     if (next && !isEqual(next, current))
-      replace({ ...next, status: 'draft', updatedAt: presentMoment().instant });
+      replace({ ...next, status: 'draft', signer: null, updatedAt: presentMoment().instant });
   };
 
   return {
@@ -89,10 +90,10 @@ export function createEditor(library: Pick<Library, 'get' | 'save' | 'delete'>) 
     open: (id: string) => switchTo(() => library.get(id), true),
     start: (blank: Valuation) => switchTo(async () => blank, false),
 
-    /** Makes an edit, and gives the way back to the very version before it. That lapses at the next change. */
-    editUndoably(change: Change) {
+    /** Runs an action, and gives the way back to the very version before it. That lapses at the next change. */
+    undoably(act: () => void) {
       const before = current!;
-      edit(change);
+      act();
       const after = current;
       return after === before ? null : () => void (current === after && replace(before));
     },
@@ -102,11 +103,14 @@ export function createEditor(library: Pick<Library, 'get' | 'save' | 'delete'>) 
       return () => void listeners.delete(listener);
     },
 
-    /** Marks the valuation complete if it can be, and saves. */
-    complete() {
-      if (current?.status === 'draft' && canComplete(current)) replace({ ...current, status: 'complete' });
+    /** Marks the valuation complete if it can be, under this device's signer, and saves. */
+    complete(device: Appraiser) {
+      if (current?.status === 'draft' && canComplete(current)) replace(asComplete(current, device));
       return flush();
     },
+
+    /** Names who signs a complete valuation, which stays complete. */
+    sign: (signer: Appraiser) => replace({ ...current!, signer, updatedAt: presentMoment().instant }),
 
     /** Deletes any valuation. If it is the open one, its pending save goes with it. */
     delete: (id: string) =>

@@ -1,6 +1,7 @@
 import { appraise } from './appraise';
 import { assetSheetOf, assetSheetSchema } from './schemas';
-import type { Preferences } from './settings';
+import type { Appraiser, Preferences } from './settings';
+import { namedSigner } from './signer';
 import type { MethodParams, Valuation } from './valuation';
 
 /** The present, which the device supplies: an ISO instant, and the date on the user's own calendar. */
@@ -19,6 +20,8 @@ export const BLANK_PARAMS: MethodParams = {
   indexation: { historicalCost: null, acquisitionIndex: null, currentIndex: null, depreciation: null },
 };
 
+const NEVER_COMPLETED = { status: 'draft', wasComplete: false, signer: null } as const;
+
 export function blankValuation(
   id: string,
   now: Moment,
@@ -29,7 +32,7 @@ export function blankValuation(
     title: '',
     createdAt: now.instant,
     updatedAt: now.instant,
-    status: 'draft',
+    ...NEVER_COMPLETED,
     currency,
     disclaimer: null,
     valuationDate: now.today,
@@ -90,7 +93,7 @@ export function duplicateOf(original: Valuation, newId: () => string, now: Momen
     createdAt: now.instant,
     updatedAt: now.instant,
     valuationDate: now.today,
-    status: 'draft',
+    ...NEVER_COMPLETED,
     override: null,
     adopted: null,
     effectiveAgeYears: null,
@@ -109,3 +112,10 @@ export const isAssetSheetValid = (valuation: Valuation): boolean =>
 
 export const canComplete = (valuation: Valuation): boolean =>
   appraise(valuation).finalValue !== null && isAssetSheetValid(valuation);
+
+export const asComplete = (valuation: Valuation, device: Appraiser): Valuation => ({
+  ...valuation,
+  status: 'complete',
+  wasComplete: true,
+  signer: namedSigner(device),
+});

@@ -12,6 +12,7 @@ import type {
   UsageUnit,
   ValuationStatus,
 } from './choices';
+import type { Appraiser } from './settings';
 
 /**
  * What a number field holds: the number as read (in range or not), null when blank, or the text
@@ -100,6 +101,10 @@ export interface Valuation {
   createdAt: string;
   updatedAt: string;
   status: ValuationStatus;
+  /** Once it has been complete, only Save, PDF or Excel completes it again. */
+  wasComplete: boolean;
+  /** Who signs a complete valuation. Null in a draft, and until somebody is named. */
+  signer: Appraiser | null;
   /** Three capital letters, or fewer in a draft. */
   currency: string;
   /** Null until edited, so that the standard text follows the language. */

@@ -1,3 +1,4 @@
+import { SAMPLE_APPRAISER } from '../../dev/samples/valuations';
 import { createEditor } from '../../src/context/editor';
 import { blankValuation } from '../../src/core/lifecycle';
 import { pickup } from '../support/cases';
@@ -23,7 +24,7 @@ afterEach(() => jest.useRealTimers());
 
 test('looking makes no draft and saves nothing, and nor does an untouched valuation', async () => {
   editor.edit((valuation) => ({ ...valuation, asset: { ...valuation.asset } }));
-  await editor.complete();
+  await editor.complete(SAMPLE_APPRAISER);
   expect(editor.valuation()).toBe(pickup);
   await editor.start(blank);
   await editor.flush();
@@ -35,7 +36,7 @@ test('an edit makes a draft, and completing does not count as one', async () => 
   const { status, updatedAt } = editor.valuation();
   expect([status, updatedAt]).toEqual(['draft', new Date().toISOString()]);
   await jest.advanceTimersByTimeAsync(5000);
-  await editor.complete();
+  await editor.complete(SAMPLE_APPRAISER);
   expect(library.save.mock.lastCall[0]).toMatchObject({ status: 'complete', updatedAt });
 });
 
@@ -84,14 +85,14 @@ test('a slow task finishes in its own valuation before another opens', async () 
 });
 
 test('an undo brings back the very version before, status included, and lapses at the next edit', async () => {
-  const undo = editor.editUndoably(retitle('A'));
+  const undo = editor.undoably(() => editor.edit(retitle('A')));
   await editor.flush();
   undo();
   await editor.flush();
   expect(library.save.mock.lastCall[0]).toBe(pickup);
 
-  const lapsed = editor.editUndoably(retitle('B'));
-  expect(editor.editUndoably(retitle('B'))).toBeNull();
+  const lapsed = editor.undoably(() => editor.edit(retitle('B')));
+  expect(editor.undoably(() => editor.edit(retitle('B')))).toBeNull();
   editor.edit(retitle('C'));
   lapsed();
   expect(editor.valuation().title).toBe('C');

@@ -45,6 +45,8 @@ export const anyDraft = record({
   createdAt: instant,
   updatedAt: instant,
   status: fc.constant('draft'),
+  wasComplete: fc.boolean(),
+  signer: fc.constant(null),
   currency: pick(['MXN', 'US', '']),
   disclaimer: maybe(text),
   valuationDate: day,

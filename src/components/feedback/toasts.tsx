@@ -13,7 +13,7 @@ import { Snackbar } from 'react-native-paper';
 import { MEASURE } from '../../constants/tokens';
 import type { Change } from '../../context/editor';
 import { useLocale } from '../../context/preferences';
-import { useWorkspace } from '../../context/workspace';
+import { useEdit, useWorkspace } from '../../context/workspace';
 import { useAnnouncement } from './useAnnouncement';
 
 interface ToastMessage {
@@ -47,14 +47,20 @@ function useShowToast() {
 /** Gives a function that shows a passing message. */
 export const useToast: () => (text: string) => void = useShowToast;
 
-/** Gives a function that edits the open valuation and says so, with Undo. One that changes nothing says nothing. */
-export function useUndoableEdit() {
+/** Gives a function that changes the open valuation and says so, with Undo. Where nothing changed, it says nothing. */
+export function useUndoOffer() {
   const { editor } = useWorkspace();
   const show = useShowToast();
-  return (text: string, change: Change) => {
-    const undo = editor.editUndoably(change);
+  return (text: string, act: () => void) => {
+    const undo = editor.undoably(act);
     if (undo) show(text, undo);
   };
+}
+
+export function useUndoableEdit() {
+  const edit = useEdit();
+  const offerUndo = useUndoOffer();
+  return (text: string, change: Change) => offerUndo(text, () => edit(change));
 }
 
 function PassingMessage({ toast }: { toast: ToastMessage }) {

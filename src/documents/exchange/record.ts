@@ -63,5 +63,10 @@ export function fromRecord(record: ValuationRecord): Valuation {
   for (const input of methodInputs) {
     params[input.method] = { ...params[input.method], ...withoutBlanks(input.method, input.params) };
   }
-  return { ...inputs, override: manualOverride ? includedInAverage : null, params: params as MethodParams };
+  return {
+    ...inputs,
+    wasComplete: inputs.wasComplete || inputs.status === 'complete',
+    override: manualOverride ? includedInAverage : null,
+    params: params as MethodParams,
+  };
 }

@@ -95,6 +95,11 @@ export const valuationRecordSchema = v.object({
   createdAt: instant,
   updatedAt: instant,
   status: v.picklist(VALUATION_STATUSES),
+  wasComplete: v.nullish(v.boolean(), false),
+  signer: v.nullish(
+    v.object({ appraiserName: line, appraiserTitle: line, firm: line, licenceNumber: line }),
+    null,
+  ),
   currency: v.pipe(v.string(), v.regex(/^[A-Z]{0,3}$/)),
   disclaimer: v.nullable(longText),
   valuationDate: day,

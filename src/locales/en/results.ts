@@ -43,6 +43,17 @@ export const results = {
     remove: 'Use the calculated value',
     removed: 'Adopted value removed',
   },
+  signer: {
+    title: 'Who signs',
+    nobody: 'The signature line has no name.',
+    useOwn: 'Use the signer in this device’s Settings',
+    changed: 'Signer changed',
+    enterName: 'Enter your name in Settings',
+    question: 'Who signs this valuation?',
+    questionHint: 'It was completed without a signer. This device’s Settings name:',
+    sign: 'Use this signer',
+    leaveBlank: 'Leave the name blank',
+  },
   basis: {
     market: 'Market value',
     fair: 'Fair value',

@@ -46,6 +46,17 @@ export const results: Translation<typeof english> = {
     remove: 'Usar el valor calculado',
     removed: 'Se quitó el valor adoptado',
   },
+  signer: {
+    title: 'Quién firma',
+    nobody: 'La línea de firma no lleva nombre.',
+    useOwn: 'Usar el firmante configurado en este dispositivo',
+    changed: 'Se cambió el firmante',
+    enterName: 'Escribir su nombre en Configuración',
+    question: '¿Quién firma este avalúo?',
+    questionHint: 'Se concluyó sin firmante. En este dispositivo está configurado:',
+    sign: 'Usar este firmante',
+    leaveBlank: 'Dejar el nombre en blanco',
+  },
   basis: {
     market: 'Valor de mercado',
     fair: 'Valor razonable',

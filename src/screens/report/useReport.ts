@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { useLocale, usePreferences } from '../../context/preferences';
 import { useWorkspace } from '../../context/workspace';
 import type { Preferences } from '../../core/settings';
+import { signerOf } from '../../core/signer';
 import type { Valuation } from '../../core/valuation';
 import type { Locale } from '../../locales/locale';
 import { reportPhotos } from '../../services/pdf/reportPhotos';
@@ -24,7 +25,7 @@ async function makeReport<Shown>(
     valuation,
     locale,
     photos,
-    appraiser: preferences,
+    appraiser: signerOf(valuation, preferences),
     paperSize: preferences.paperSize,
     printerSetsPage: Platform.OS === 'ios',
   });

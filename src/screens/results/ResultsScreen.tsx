@@ -21,6 +21,7 @@ import { DisclaimerPanel } from './DisclaimerPanel';
 import { EngagementPanel } from './EngagementPanel';
 import { FinalValuePanel } from './FinalValuePanel';
 import { LedgerPanel } from './LedgerPanel';
+import { SignerPanel } from './SignerPanel';
 import { useConclusion } from './useConclusion';
 
 export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
@@ -28,7 +29,7 @@ export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
   const { isWide } = useRoom();
   const valuation = useOpenValuation();
   const edit = useEdit();
-  const { save, showReport, shareWorkbook } = useConclusion();
+  const { save, showReport, shareWorkbook, dialog } = useConclusion();
   const shell = useRef<ShellHandle>(null);
   const ledger = useRef<View>(null);
   const { adopted } = valuation;
@@ -92,10 +93,12 @@ export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
             />
             <AdoptionPanel adopted={adopted} currency={valuation.currency} />
             <EngagementPanel valuation={valuation} />
+            <SignerPanel valuation={valuation} />
             <DisclaimerPanel disclaimer={valuation.disclaimer} />
           </>
         }
       />
+      {dialog}
     </Shell>
   );
 }

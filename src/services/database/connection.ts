@@ -24,15 +24,24 @@ export async function transact(db: Connection, task: () => Promise<void>): Promi
   }
 }
 
-/** Sets the connection up and applies the migrations that it lacks. A newer app's database is not touched. */
-export async function prepareDatabase(db: Connection, migrations = MIGRATIONS): Promise<void> {
+/**
+ * Sets the connection up and, in one transaction, applies the migrations that it lacks and then upgrades
+ * its rows. A newer app's database is not touched.
+ */
+export async function prepareDatabase(
+  db: Connection,
+  migrations = MIGRATIONS,
+  upgradeRows?: () => Promise<void>,
+): Promise<void> {
   const [stored] = await db.getAllAsync<{ user_version: number }>('PRAGMA user_version');
   const version = stored!.user_version;
   if (version > migrations.length) throw new Refusal({ id: 'newerDatabase' });
   await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL');
-  for (let applied = version; applied < migrations.length; applied++) {
-    await transact(db, () => db.execAsync(`${migrations[applied]}; PRAGMA user_version = ${applied + 1}`));
-  }
+  if (version === migrations.length) return;
+  await transact(db, async () => {
+    await db.execAsync(`${migrations.slice(version).join(';')}; PRAGMA user_version = ${migrations.length}`);
+    await upgradeRows?.();
+  });
 }
 
 /** Stands after IN, for a list that is bound as one JSON array. */

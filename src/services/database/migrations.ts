@@ -96,4 +96,8 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE strayFiles (localUri TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
   `,
+  `
+  ALTER TABLE valuations ADD COLUMN wasComplete INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE valuations ADD COLUMN signer TEXT;
+  `,
 ];

@@ -18,6 +18,8 @@ export const TABLES = {
     createdAt: 'plain',
     updatedAt: 'plain',
     status: 'plain',
+    wasComplete: 'flag',
+    signer: 'json',
     currency: 'plain',
     valuationDate: 'plain',
     roundingMode: 'plain',

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useToast } from '../../components/feedback/toasts';
 import { useHandOver } from '../../components/feedback/useHandOver';
 import { useTask } from '../../components/feedback/useTask';
@@ -7,14 +8,21 @@ import { useLocale, usePreferences } from '../../context/preferences';
 import { useStack } from '../../context/routes';
 import { useWorkspace } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
+import { namedSigner, signerOf } from '../../core/signer';
 import type { Valuation } from '../../core/valuation';
 import { fileNameFor } from '../../documents/fileName';
 import { describeReason } from '../../locales/describeReason';
 import { outgoingFileOf } from '../../services/outgoingFileOf';
+import { SignerQuestion } from './SignerPanel';
 
 const loadWorkbookWriter = () => import('../../documents/workbook/buildWorkbook');
 
-/** Save, PDF and Excel. Each of them completes the valuation if it can be, and so does leaving the screen. */
+type Delivery = (valuation: Valuation) => unknown;
+
+/**
+ * Save, PDF and Excel. Each of them completes the valuation if it can be. Leaving the screen does so only
+ * the first time, so that a signed figure is never replaced unasked.
+ */
 export function useConclusion() {
   const locale = useLocale();
   const { t } = locale;
@@ -24,23 +32,33 @@ export function useConclusion() {
   const toast = useToast();
   const handOver = useHandOver();
   const { run } = useTask();
+  const [awaitingSigner, setAwaitingSigner] = useState<{ make: Delivery } | null>(null);
 
-  useFocusEffect(useCallback(() => () => void editor.complete(), [editor]));
+  const leave = useLatestCallback(() => {
+    if (!editor.valuation()!.wasComplete) void editor.complete(preferences);
+  });
+  useFocusEffect(useCallback(() => leave, [leave]));
 
-  const deliver = (make: (valuation: Valuation) => unknown) =>
+  const deliver = (make: Delivery) =>
     run(async () => {
-      await editor.complete();
+      await editor.complete(preferences);
       const valuation = editor.valuation()!;
       const { reason } = appraise(valuation);
-      return reason
-        ? toast(t('results.needsFinalValue', { cause: describeReason(reason, locale) }))
-        : make(valuation);
+      if (reason) return toast(t('results.needsFinalValue', { cause: describeReason(reason, locale) }));
+      const asksWhoSigns = valuation.status === 'complete' && !valuation.signer && namedSigner(preferences);
+      return asksWhoSigns ? setAwaitingSigner({ make }) : make(valuation);
     });
 
   return {
+    dialog: awaitingSigner && (
+      <SignerQuestion
+        onAnswered={() => deliver(awaitingSigner.make)}
+        onDismiss={() => setAwaitingSigner(null)}
+      />
+    ),
     save: () =>
       run(async () => {
-        if (await editor.complete())
+        if (await editor.complete(preferences))
           toast(t(editor.valuation()!.status === 'complete' ? 'saving.savedComplete' : 'saving.savedDraft'));
       }),
     showReport: () => deliver(() => stack.navigate('Report')),
@@ -49,7 +67,7 @@ export function useConclusion() {
         const bytes = (await loadWorkbookWriter()).buildWorkbook({
           valuation,
           locale,
-          appraiser: preferences,
+          appraiser: signerOf(valuation, preferences),
         });
         await handOver(
           await outgoingFileOf(bytes, fileNameFor(valuation.title, valuation.valuationDate, 'xlsx'), 'xlsx'),
