@@ -6,7 +6,7 @@ import { fitComparables, regression, type RegressionModel } from './methods/regr
 import { depreciatedReplacement } from './methods/replacement';
 import type { MethodResult } from './methods/result';
 import { isReason, usable, type Reason } from './reasons';
-import { roundAverage, type Rounded } from './rounding';
+import { roundAverage, toCents, type Rounded } from './rounding';
 import type { Valuation } from './valuation';
 
 /** Everything derived from a valuation. Screens, report, workbook and storage all show this one outcome. */
@@ -22,8 +22,10 @@ export interface Appraisal {
   recommendation: Recommendation | null;
   /** What is rounded: the override where there is one, or else the recommendation. */
   averaged: Averaged | null;
+  /** Whether the methods chosen by hand differ from the recommended ones. */
+  isOverridden: boolean;
   calculated: Rounded | null;
-  /** The adopted value where there is one, or else the calculated value. */
+  /** To the cent: the adopted value where there is one, or else the calculated value. */
   finalValue: number | null;
   /** Why there is no final value. */
   reason: Reason | null;
@@ -36,7 +38,8 @@ function conclude(valuation: Valuation, pool: MethodValue[], calculated: Rounded
   if (!calculated) return { id: 'emptyOverride' };
   if (!adopted) return calculated.value;
   const value = usable(adopted.value, 'adoptedValue');
-  return isReason(value) || adopted.reason.trim() ? value : { id: 'missing', field: 'adoptedReason' };
+  if (isReason(value)) return value;
+  return adopted.reason.trim() ? toCents(value) : { id: 'missing', field: 'adoptedReason' };
 }
 
 function calculate(valuation: Valuation): Appraisal {
@@ -70,6 +73,9 @@ function calculate(valuation: Valuation): Appraisal {
     pool,
     recommendation,
     averaged,
+    isOverridden: pool.some(
+      ({ method }) => override && override.includes(method) !== recommendation?.methods.includes(method),
+    ),
     calculated,
     finalValue: isReason(conclusion) ? null : conclusion,
     reason: isReason(conclusion) ? conclusion : null,

@@ -1,7 +1,7 @@
 import { appraise } from '../core/appraise';
 import type { MethodId } from '../core/choices';
 import { COEFFICIENTS } from '../core/coefficients';
-import type { Rounded } from '../core/rounding';
+import { toCents, type Rounded } from '../core/rounding';
 import type { Valuation } from '../core/valuation';
 import type { Locale } from './locale';
 import { methodName } from './names';
@@ -11,17 +11,29 @@ export interface Fact {
   text: string;
 }
 
-export const calculatedText = ({ value, step }: Rounded, currency: string, { print }: Locale): string =>
-  `${currency} ${step < 1 ? print.cents(value) : print.money(value)}`;
+interface FinalAmount {
+  finalValue: number;
+  roundingStep: number | null;
+  currency: string;
+}
+
+/** A final value as every screen and document prints it: with cents if it has any or was not rounded. */
+export function finalAmountText(
+  { finalValue, roundingStep, currency }: FinalAmount,
+  { print }: Locale,
+): string {
+  const isUnrounded = roundingStep === COEFFICIENTS.rounding.unroundedStep;
+  return `${currency} ${isUnrounded ? print.cents(finalValue) : print.money(toCents(finalValue))}`;
+}
+
+export const calculatedText = ({ value, step }: Rounded, currency: string, locale: Locale): string =>
+  finalAmountText({ finalValue: value, roundingStep: step, currency }, locale);
 
 /** "MXN 395,000", or null while there is no final value. */
 export function finalValueText(valuation: Valuation, locale: Locale): string | null {
   const { finalValue, calculated } = appraise(valuation);
   if (finalValue === null || !calculated) return null;
-  const { adopted, currency } = valuation;
-  return adopted
-    ? `${currency} ${locale.print.money(finalValue)}`
-    : calculatedText(calculated, currency, locale);
+  return finalAmountText({ finalValue, roundingStep: calculated.step, currency: valuation.currency }, locale);
 }
 
 function listOf(names: string[], { t, language }: Locale): string {
