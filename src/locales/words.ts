@@ -9,13 +9,16 @@ const SPANISH_SCALES = [
   { size: 1e6, one: 'un millón', many: 'millones' },
 ];
 
+/** n2words leaves the accent off "dieciséis". */
+const belowMillion = (whole: number) => toCardinal(whole).replace(/dieciseis/g, 'dieciséis');
+
 /** Spanish counts in millions, so n2words is given six digits at a time: left alone, it repeats "millones". */
 function inSpanish(whole: number): string {
   const scale = SPANISH_SCALES.find(({ size }) => whole >= size);
-  if (!scale) return toCardinal(whole);
+  if (!scale) return belowMillion(whole);
   const count = Math.floor(whole / scale.size);
   const rest = whole % scale.size;
-  const head = count === 1 ? scale.one : `${toCardinal(count)} ${scale.many}`;
+  const head = count === 1 ? scale.one : `${belowMillion(count)} ${scale.many}`;
   return rest ? `${head} ${inSpanish(rest)}` : head;
 }
 
