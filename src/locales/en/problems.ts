@@ -2,9 +2,18 @@ export const problems = {
   fault: {
     missing: 'Required',
     unreadable: 'This is not a number',
-    notCurrency: 'Three letters, such as USD',
+    notCurrency: 'Choose a currency from the list',
+    beforeMade: 'Cannot be earlier than the year before the year made',
+    afterValuation: 'Cannot be after the valuation date',
+    afterToday: 'Cannot be after today',
+    otherCurrency: '{{sign}} is not this valuation’s currency. Enter the amount in {{currency}}.',
+    yearForAge: 'This is a year, not an age.',
+    notAge: 'This is neither an age nor a year up to {{year}}.',
     tooLong: 'That would pass the limit of {{limit}} characters, so it was not entered.',
     mustBe: 'Must be {{range}}',
+  },
+  offer: {
+    madeIn: 'Made in {{year}}: {{age}}',
   },
   range: {
     above: 'above {{bound}}',

@@ -5,9 +5,18 @@ export const problems: Translation<typeof english> = {
   fault: {
     missing: 'Obligatorio',
     unreadable: 'No es un número',
-    notCurrency: 'Tres letras, como MXN',
+    notCurrency: 'Elija una moneda de la lista',
+    beforeMade: 'No puede ser anterior al año previo al de fabricación',
+    afterValuation: 'No puede ser posterior a la fecha del avalúo',
+    afterToday: 'No puede ser posterior a hoy',
+    otherCurrency: '{{sign}} no es la moneda de este avalúo. Escriba el importe en {{currency}}.',
+    yearForAge: 'Es un año, no una edad.',
+    notAge: 'No es una edad ni un año hasta {{year}}.',
     tooLong: 'Eso superaría el límite de {{limit}} caracteres, por lo que no se ingresó.',
     mustBe: 'Debe ser {{range}}',
+  },
+  offer: {
+    madeIn: 'Fabricado en {{year}}: {{age}}',
   },
   range: {
     above: 'mayor que {{bound}}',
