@@ -1,5 +1,6 @@
 import { duplicateOf, type Moment } from '../core/lifecycle';
 import { Refusal } from '../core/refusal';
+import { NO_APPRAISER, type Appraiser } from '../core/settings';
 import type { AssetPhoto, Valuation } from '../core/valuation';
 import { BOUND_LIST, columnOf, prepareDatabase, transact, type Connection } from './database/connection';
 import { listEntries, type ListQuery } from './database/listing';
@@ -26,7 +27,12 @@ export async function storeValuations(db: Connection, revisions: Revision[]): Pr
  * The stored valuations with their photos. Every change is one transaction, and whatever fails or is cut
  * short, the next start finds the whole old state or the whole new one.
  */
-export async function openLibrary(db: Connection, files: PhotoStore, newId: () => string) {
+export async function openLibrary(
+  db: Connection,
+  files: PhotoStore,
+  newId: () => string,
+  deviceSigner: Appraiser = NO_APPRAISER,
+) {
   // One connection and one queue: expo-sqlite lets overlapping transactions mix their statements.
   const inTurn = takingTurns();
   const change = (task: (db: Connection) => Promise<void>) => inTurn(() => transact(db, () => task(db)));

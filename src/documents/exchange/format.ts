@@ -1,6 +1,7 @@
 import { Refusal, type ExportFault } from '../../core/refusal';
 
-export const FORMAT_VERSION = 1;
+/** The format that is written. Every earlier one is still read. */
+export const FORMAT_VERSION = 2;
 
 /** An export is one JSON document with a record on each line, between these three lines. */
 export const openingLine = (exportedAt: string): string =>

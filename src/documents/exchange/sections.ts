@@ -10,6 +10,8 @@ export interface RawRecord {
   section: 'valuations' | 'photos';
   index: number;
   data: unknown;
+  /** That of its file. */
+  formatVersion: number;
   progress: number;
 }
 
@@ -33,25 +35,27 @@ function decoder() {
   };
 }
 
-function sectionsOf(document: unknown): Record<RawRecord['section'], unknown[]> {
+const isVersion = (value: unknown): value is number => Number.isInteger(value) && (value as number) >= 1;
+
+function sectionsOf(document: unknown) {
   const { formatVersion, valuations, photos = [] } = (document ?? {}) as Record<string, unknown>;
-  if (Number.isInteger(formatVersion) && (formatVersion as number) > FORMAT_VERSION) {
-    throw new Refusal({ id: 'newerExport' });
-  }
+  if (isVersion(formatVersion) && formatVersion > FORMAT_VERSION) throw new Refusal({ id: 'newerExport' });
   if (formatVersion === undefined || !Array.isArray(valuations)) throw notAnExport('foreign');
-  if (formatVersion !== FORMAT_VERSION) throw notAnExport('badField', 'formatVersion');
+  if (!isVersion(formatVersion)) throw notAnExport('badField', 'formatVersion');
   if (!Array.isArray(photos)) throw notAnExport('badField', 'photos');
-  return { valuations, photos };
+  return { formatVersion, valuations: valuations as unknown[], photos: photos as unknown[] };
 }
 
 async function wholeDocument(source: ByteSource): Promise<RawRecord[]> {
   const text = decoder()(await source.read(0, source.size)).trim();
   if (text === '') throw notAnExport('empty');
-  const { valuations, photos } = sectionsOf(parse(text, text.startsWith('{') ? 'cutOff' : 'notJson'));
+  const document = parse(text, text.startsWith('{') ? 'cutOff' : 'notJson');
+  const { formatVersion, valuations, photos } = sectionsOf(document);
   return [...valuations, ...photos].map((data, i, all) => {
     const isPhoto = i >= valuations.length;
     const index = isPhoto ? i - valuations.length : i;
-    return { section: isPhoto ? 'photos' : 'valuations', index, data, progress: (i + 1) / all.length };
+    const section = isPhoto ? 'photos' : 'valuations';
+    return { section, index, data, formatVersion, progress: (i + 1) / all.length };
   });
 }
 
@@ -71,6 +75,7 @@ async function* linesOf(source: ByteSource): AsyncGenerator<{ line: string; prog
 async function* lineByLine(source: ByteSource): AsyncGenerator<RawRecord> {
   let section: 'opening' | RawRecord['section'] | 'closed' = 'opening';
   let index = 0;
+  let formatVersion = FORMAT_VERSION;
   for await (const { line, progress } of linesOf(source)) {
     if (line === '') continue;
     if (section === 'closed') throw notAnExport('notJson');
@@ -78,6 +83,7 @@ async function* lineByLine(source: ByteSource): AsyncGenerator<RawRecord> {
       if (!line.endsWith('[')) throw notAnExport('rewrittenLargeFile');
       const opening = sectionsOf(parse(line + CLOSING_LINE, 'rewrittenLargeFile'));
       if (opening.valuations.length + opening.photos.length > 0) throw notAnExport('rewrittenLargeFile');
+      formatVersion = opening.formatVersion;
       section = 'valuations';
     } else if (line === CLOSING_LINE) {
       section = 'closed';
@@ -86,7 +92,7 @@ async function* lineByLine(source: ByteSource): AsyncGenerator<RawRecord> {
       index = 0;
     } else {
       const data = parse(line.endsWith(',') ? line.slice(0, -1) : line, 'cutOff');
-      yield { section, index: index++, data, progress };
+      yield { section, index: index++, data, formatVersion, progress };
     }
   }
   if (section !== 'closed') throw notAnExport('cutOff');

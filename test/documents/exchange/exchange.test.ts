@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { LIMITS } from '../../../src/core/limits';
 import { readExport } from '../../../src/documents/exchange/readExport';
+import { openRecords } from '../../../src/documents/exchange/sections';
 import { writeExport } from '../../../src/documents/exchange/writeExport';
 import { fileNameFor } from '../../../src/documents/fileName';
 import { describeError } from '../../../src/locales/describeError';
@@ -59,9 +60,12 @@ test('any draft survives export and import', async () => {
   );
 });
 
-test('an export is one JSON document in format 1, with a record on each line', async () => {
+test('an export is one JSON document in format 2, with a record on each line', async () => {
   const { text } = await exported([pickup]);
-  expect(near(JSON.parse(text), readCase('pickup.json'))).toMatchObject(readCase('pickup.json'));
+  expect(near(JSON.parse(text), readCase('pickup.json'))).toMatchObject({
+    ...readCase('pickup.json'),
+    formatVersion: 2,
+  });
   expect((await exported([withPhotos('a', 2), withPhotos('b', 1)])).text.trim().split('\n')).toHaveLength(
     3 + 2 + 3,
   );
@@ -156,7 +160,7 @@ describe('a file', () => {
   });
 
   test('from a newer app asks for an update', async () => {
-    expect(await refusalOf('{"formatVersion":2,"library":{}}')).toMatch(/Update the app/);
+    expect(await refusalOf('{"formatVersion":3,"library":{}}')).toMatch(/Update the app/);
   });
 
   test('past the size limit is refused unread', async () => {
@@ -182,6 +186,17 @@ describe('a file above 25 MB', () => {
       50,
     );
     expect(Math.max(...read.mock.calls.map(([, length]) => length))).toBeLessThan(1e6);
+  });
+
+  test.each([1, 2])('gives each record its format, %i, as a small one does', async (version) => {
+    for (const content of [text, (await exported([pickup])).text]) {
+      const records = await openRecords(
+        sourceOf(content.replace('"formatVersion":2', `"formatVersion":${version}`)),
+      );
+      const versions = new Set();
+      for await (const { formatVersion } of records()) versions.add(formatVersion);
+      expect([...versions]).toEqual([version]);
+    }
   });
 
   test('is refused when cut off, or rewritten on one line', async () => {
