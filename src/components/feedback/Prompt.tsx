@@ -7,12 +7,20 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { MEASURE, PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
 import { arrange } from '../layout/arrange';
 import { Pill, type ButtonSpec } from '../layout/buttons';
+import { GivesWay } from '../layout/GivesWay';
 import { Txt } from '../layout/Txt';
 
 const OpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
@@ -41,11 +49,31 @@ interface PromptProps {
   dismissLabel?: string;
   /** For a job in progress, which a stray tap beside the dialog must not cancel. */
   isSticky?: boolean;
+  /** For content that does its own scrolling. The dialog keeps its height however little the content holds. */
+  isFixed?: boolean;
   onDismiss(): void;
 }
 
+/** A layer over the screens, which ends where the keyboard begins. */
+const Overlay = ({ children }: { children: ReactNode }) => (
+  <Portal>
+    <KeyboardAvoidingView behavior="padding" style={arrange.fill}>
+      <View style={arrange.fill}>{children}</View>
+    </KeyboardAvoidingView>
+  </Portal>
+);
+
 /** A centred dialog. Android's back button dismisses it. */
-export function Prompt({ title, text, children, confirm, dismissLabel, isSticky, onDismiss }: PromptProps) {
+export function Prompt({
+  title,
+  text,
+  children,
+  confirm,
+  dismissLabel,
+  isSticky,
+  isFixed,
+  onDismiss,
+}: PromptProps) {
   const { t } = useLocale();
   const { width } = useWindowDimensions();
   const setOpenCount = useContext(OpenCountContext)!;
@@ -55,8 +83,17 @@ export function Prompt({ title, text, children, confirm, dismissLabel, isSticky,
     return () => setOpenCount((count) => count - 1);
   }, [setOpenCount]);
 
+  const heading = (
+    <>
+      <Txt kind="section" role="heading" aria-level={2} numberOfLines={3}>
+        {title}
+      </Txt>
+      {text ? <Txt colour="subtitle">{text}</Txt> : null}
+    </>
+  );
+
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         dismissable={!isSticky}
@@ -64,17 +101,25 @@ export function Prompt({ title, text, children, confirm, dismissLabel, isSticky,
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('action.closeDialog')}
         style={styles.backdrop}
-        contentContainerStyle={[styles.dialog, { width: Math.min(width - 2 * SPACE.lg, MEASURE.dialog) }]}
+        contentContainerStyle={[
+          styles.dialog,
+          isFixed && styles.tall,
+          { width: Math.min(width - 2 * SPACE.lg, MEASURE.dialog) },
+        ]}
       >
-        <View role="dialog" aria-modal aria-label={title} style={styles.body}>
-          <ScrollView contentContainerStyle={arrange.stack} keyboardShouldPersistTaps="handled">
-            <Txt kind="section" role="heading" aria-level={2} numberOfLines={3}>
-              {title}
-            </Txt>
-            {text ? <Txt colour="subtitle">{text}</Txt> : null}
-            {children}
-          </ScrollView>
-          <View style={arrange.wrap}>
+        <View role="dialog" aria-modal aria-label={title} style={[styles.body, isFixed && arrange.fill]}>
+          {isFixed ? (
+            <View style={[arrange.fill, arrange.stack]}>
+              <GivesWay style={arrange.stack}>{heading}</GivesWay>
+              {children}
+            </View>
+          ) : (
+            <ScrollView contentContainerStyle={arrange.stack} keyboardShouldPersistTaps="handled">
+              {heading}
+              {children}
+            </ScrollView>
+          )}
+          <GivesWay style={arrange.wrap}>
             <Pill label={dismissLabel ?? t('action.cancel')} onPress={onDismiss} />
             {confirm && (
               <Pill
@@ -86,10 +131,10 @@ export function Prompt({ title, text, children, confirm, dismissLabel, isSticky,
                 }}
               />
             )}
-          </View>
+          </GivesWay>
         </View>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 
@@ -100,5 +145,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
     backgroundColor: PALETTE.surface,
   },
+  tall: { height: 600, flexShrink: 1 },
   body: { flexShrink: 1, padding: SPACE.xl, gap: SPACE.lg },
 });

@@ -5,12 +5,13 @@ import { PALETTE, SPACE } from '../../constants/tokens';
 import { SaveFailure } from '../feedback/SaveFailure';
 import { ToastOutlet } from '../feedback/toasts';
 import { arrange } from './arrange';
+import { GivesWay } from './GivesWay';
 import { TopBar, type TopBarProps } from './TopBar';
-import { usePageScroll } from './usePageScroll';
+import { RevealContext, usePageScroll, type Reveal } from './usePageScroll';
 
 export interface ShellHandle {
   /** Scrolls a part of the page into view. */
-  reveal(view: View | null): void;
+  reveal: Reveal;
 }
 
 interface ShellProps extends TopBarProps {
@@ -28,42 +29,44 @@ export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
   useImperativeHandle(ref, () => ({ reveal }));
 
   return (
-    // Android draws edge to edge and no longer resizes for the keyboard, so both platforms need the padding.
-    <SafeAreaView style={styles.frame}>
-      <KeyboardAvoidingView behavior="padding" style={arrange.fill}>
-        <View role="banner" style={styles.header}>
-          <TopBar {...top} />
-        </View>
-        <View role="main" style={styles.main}>
-          <SaveFailure />
-          {isFixed ? (
-            children
-          ) : (
-            <ScrollView
-              ref={scroller}
-              onScroll={onScroll}
-              onLayout={onLayout}
-              keyboardShouldPersistTaps="handled"
-            >
-              <View
-                ref={page}
-                onFocus={revealFocusedField}
-                collapsable={false}
-                style={[arrange.content, styles.page]}
+    <RevealContext value={reveal}>
+      <SafeAreaView style={styles.frame}>
+        {/* Android draws edge to edge and no longer resizes for the keyboard, so both platforms need the padding. */}
+        <KeyboardAvoidingView behavior="padding" style={arrange.fill}>
+          <GivesWay role="banner" style={styles.header}>
+            <TopBar {...top} />
+          </GivesWay>
+          <View role="main" style={styles.main}>
+            <SaveFailure />
+            {isFixed ? (
+              children
+            ) : (
+              <ScrollView
+                ref={scroller}
+                onScroll={onScroll}
+                onLayout={onLayout}
+                keyboardShouldPersistTaps="handled"
               >
-                {children}
-              </View>
-            </ScrollView>
-          )}
-          <ToastOutlet />
-        </View>
-        {bar ? (
-          <View role="contentinfo" style={styles.footer}>
-            <View style={[arrange.content, styles.bar]}>{bar}</View>
+                <View
+                  ref={page}
+                  onFocus={revealFocusedField}
+                  collapsable={false}
+                  style={[arrange.content, styles.page]}
+                >
+                  {children}
+                </View>
+              </ScrollView>
+            )}
+            <ToastOutlet />
           </View>
-        ) : null}
-      </KeyboardAvoidingView>
-    </SafeAreaView>
+          {bar ? (
+            <GivesWay role="contentinfo" style={styles.footer}>
+              <View style={[arrange.content, styles.bar]}>{bar}</View>
+            </GivesWay>
+          ) : null}
+        </KeyboardAvoidingView>
+      </SafeAreaView>
+    </RevealContext>
   );
 }
 

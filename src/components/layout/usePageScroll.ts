@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { createContext, useCallback, useContext, useRef } from 'react';
 import {
   Platform,
   TextInput,
@@ -10,11 +10,23 @@ import {
 } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 
+export type Reveal = (view: View | null) => void;
+
+export const RevealContext = createContext<Reveal>(() => {});
+
+/** Gives a function that scrolls a part of the surrounding page into view. In a dialog it does nothing. */
+export const useReveal = () => useContext(RevealContext);
+
 /** Scrolls a page to a part of it, and keeps the focused field above the keyboard and the action bar. */
 export function usePageScroll() {
   const scroller = useRef<ScrollView>(null);
   const page = useRef<View>(null);
   const visible = useRef({ top: 0, height: 0 });
+
+  const reveal = useCallback<Reveal>((view) => {
+    if (page.current)
+      view?.measureLayout(page.current, (_x, y) => scroller.current?.scrollTo({ y: y - SPACE.lg }));
+  }, []);
 
   // Android and browsers do this by themselves.
   function revealFocusedField() {
@@ -29,8 +41,7 @@ export function usePageScroll() {
     scroller,
     page,
     revealFocusedField,
-    reveal: (view: View | null) =>
-      view?.measureLayout(page.current!, (_x, y) => scroller.current?.scrollTo({ y: y - SPACE.lg })),
+    reveal,
     onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
       visible.current.top = nativeEvent.contentOffset.y;
     },
