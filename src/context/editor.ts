@@ -87,8 +87,16 @@ export function createEditor(library: Pick<Library, 'get' | 'save' | 'delete'>) 
     holdOpen,
     valuation: () => current,
     failure: () => failure,
+    unsaved: () => (current === settled ? undefined : current),
     open: (id: string) => switchTo(() => library.get(id), true),
     start: (blank: Valuation) => switchTo(async () => blank, false),
+
+    /** Takes up work that the last run could not save, over the version that is stored. */
+    resume(unsaved: Valuation, before: Valuation | undefined) {
+      stored = settled = before;
+      current = unsaved;
+      return flush();
+    },
 
     /** Runs an action, and gives the way back to the very version before it. That lapses at the next change. */
     undoably(act: () => void) {

@@ -5,6 +5,7 @@ import { connect } from '../services/database/connect';
 import { freshId } from '../services/device';
 import { openLibrary, type Library } from '../services/library';
 import { photoFiles } from '../services/photos/photoFiles';
+import { setAsideOnClosing, takeSetAside } from '../services/unsavedWork';
 import { createEditor, type Edit, type Editor } from './editor';
 
 export interface Workspace {
@@ -14,7 +15,11 @@ export interface Workspace {
 
 export async function openWorkspace(): Promise<Workspace> {
   const library = await openLibrary(await connect(), photoFiles, freshId);
-  return { library, editor: createEditor(library) };
+  const editor = createEditor(library);
+  const unsaved = takeSetAside();
+  if (unsaved) await editor.resume(unsaved, (await library.getMany([unsaved.id]))[0]);
+  setAsideOnClosing(editor.unsaved);
+  return { library, editor };
 }
 
 export const WorkspaceContext = createContext<Workspace | null>(null);
