@@ -1,5 +1,5 @@
 import { appraise } from '../core/appraise';
-import { CONDITIONS, HEIDECKE_STATES } from '../core/choices';
+import { CONDITIONS, HEIDECKE_STATES, type MethodId } from '../core/choices';
 import { COEFFICIENTS } from '../core/coefficients';
 import type { CurveId } from '../core/methods/curves/curve';
 import { curveOfMethod } from '../core/methods/depreciate';
@@ -83,10 +83,14 @@ const OF_CURVE: Record<CurveId, ConstantId[]> = {
 const isScalar = (id: ConstantId): id is ScalarId => id in SCALARS;
 const isTable = (id: ConstantId): id is TableId => id in TABLES;
 
-/** The rows of the constants table that the ticked methods draw on, each listed once. */
-export function constantsInUse(valuation: Valuation, locale: Locale): ConstantGroup[] {
+/** The rows of the constants table that these methods draw on, each listed once. */
+export function constantsInUse(
+  valuation: Valuation,
+  locale: Locale,
+  methods: MethodId[] = appraise(valuation).selected,
+): ConstantGroup[] {
   const { t } = locale;
-  const owners = appraise(valuation).selected.map((method): [string, ConstantId[]] => {
+  const owners = methods.map((method): [string, ConstantId[]] => {
     if (method === 'regression') return [t('method.regression'), ['collinearBelow']];
     const curve = curveOfMethod(method, valuation.params);
     return curve ? [t(`method.${curve}`), OF_CURVE[curve]] : ['', []];

@@ -1,10 +1,11 @@
 import { appraise } from '../../core/appraise';
+import type { MethodId } from '../../core/choices';
 import type { PaperSize } from '../../core/settings';
 import type { AssetPhoto } from '../../core/valuation';
-import { titleOf } from '../../locales/names';
 import { constantsInUse } from '../constantsInUse';
 import { ageAndUseFacts, identityFacts, termsFacts, type DocumentSubject } from '../facts';
-import { cover } from './cover';
+import { cover, reportTitle } from './cover';
+import { footer } from './footer';
 import { factStrip, factTable, html, jpegImage, type Content } from './html';
 import { ledger } from './ledger';
 import { stylesheet } from './stylesheet';
@@ -58,9 +59,9 @@ function termsBlocks(job: ReportJob): Content[] {
 const constantGroup = (title: string, ...contents: Content[]) =>
   html`<div class="constants whole"><h3>${title}</h3><div>${contents}</div></div>`;
 
-function appendixBlocks({ valuation, locale }: ReportJob): Content[] {
+function appendixBlocks(methods: MethodId[], { valuation, locale }: ReportJob): Content[] {
   const show = (value: number) => locale.print.asRead(value, Number.isInteger(value) ? 'amount' : 'other');
-  return constantsInUse(valuation, locale).map(({ title, scalars, tables }) =>
+  return constantsInUse(valuation, locale, methods).map(({ title, scalars, tables }) =>
     constantGroup(
       title,
       factStrip(scalars.map(({ label, value }) => ({ label, text: show(value) }))),
@@ -83,6 +84,8 @@ const section = (heading: string, [first, ...rest]: Content[]) =>
 export function buildReport(job: ReportJob): string {
   const { valuation, locale, photos, paperSize } = job;
   const { t } = locale;
+  const methods = appraise(valuation).pool.map(({ method }) => method);
+  const { rules: footerRules, stamp } = footer(job);
   const printed = valuation.photos.flatMap((photo) => {
     const base64 = photos.get(photo.id);
     return base64 ? { ...photo, base64 } : [];
@@ -100,7 +103,7 @@ export function buildReport(job: ReportJob): string {
   addSection(t('report.conclusion'), ledger(job));
   addSection(
     t('report.workings'),
-    appraise(valuation).selected.flatMap((method, i) => {
+    methods.flatMap((method, i) => {
       const [first, ...rest] = working(method, `${sections.length + 1}.${i + 1}`, job);
       return [together(first), ...rest];
     }),
@@ -114,11 +117,12 @@ export function buildReport(job: ReportJob): string {
         <meta charset="utf-8" />
         <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${t('report.title')} · ${titleOf(valuation, locale)}</title>
-        <style>${stylesheet(paperSize, job.printerSetsPage)}</style>
+        <title>${t('report.title')} · ${reportTitle(job)}</title>
+        <style>${stylesheet(paperSize, job.printerSetsPage)}${footerRules}</style>
       </head>
       <body>
-        ${cover(job, printed[0]?.base64)} ${sections} ${section(t('report.appendix'), appendixBlocks(job))}
+        ${stamp}
+        ${cover(job, printed[0]?.base64)} ${sections} ${section(t('report.appendix'), appendixBlocks(methods, job))}
       </body>
     </html>`.source;
 }

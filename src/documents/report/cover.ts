@@ -1,5 +1,6 @@
 import { appraise } from '../../core/appraise';
 import { sum } from '../../core/statistics/summary';
+import { splitTitle } from '../../core/titleMarks';
 import { calculatedText, finalValueText, type Fact } from '../../locales/describeOutcome';
 import { describeReason } from '../../locales/describeReason';
 import { titleOf } from '../../locales/names';
@@ -15,7 +16,7 @@ const CHARACTERS_PER_LINE = 42;
 const ROOM = {
   shared: 385,
   moreTitle: 36,
-  adoption: 20,
+  departure: 20,
   line: 13.5,
   row: 19,
   leastPhoto: 70,
@@ -30,15 +31,27 @@ function heightOf(facts: Fact[]): number {
   );
 }
 
-function conclusion({ valuation, locale }: DocumentSubject): Markup {
+export const reportTitle = ({ valuation, locale }: DocumentSubject): string =>
+  titleOf({ title: splitTitle(valuation.title).name }, locale);
+
+/** Where the appraiser departed from the calculation. */
+function departures({ valuation, locale }: DocumentSubject): string[] {
   const { t } = locale;
-  const { finalValue, calculated, reason } = appraise(valuation);
+  const { calculated, isOverridden } = appraise(valuation);
+  if (!calculated) return [];
+  const adoption = `${t('adopted.flag')} · ${t('adopted.calculated')}: ${calculatedText(calculated, valuation.currency, locale)}`;
+  return [...(isOverridden ? [t('results.overridden')] : []), ...(valuation.adopted ? [adoption] : [])];
+}
+
+function conclusion(subject: DocumentSubject): Markup {
+  const { valuation, locale } = subject;
+  const { t } = locale;
+  const { finalValue, reason } = appraise(valuation);
   if (reason) return html`<b>${t('results.noFinalValue')}</b><div>${describeReason(reason, locale)}</div>`;
-  const adoption = `${t('adopted.flag')} · ${t('adopted.calculated')}: ${calculatedText(calculated!, valuation.currency, locale)}`;
   return html`<b>${t('results.finalValue')}</b>
     <div class="amount">${finalValueText(valuation, locale)}</div>
     <div>${amountInWords(finalValue!, valuation.currency, locale.language)}</div>
-    ${valuation.adopted && html`<p><b>${adoption}</b></p>`}`;
+    ${departures(subject).map((departure) => html`<p><b>${departure}</b></p>`)}`;
 }
 
 /** Page one, which stands alone. */
@@ -46,7 +59,7 @@ export function cover(subject: DocumentSubject, leadPhoto: string | undefined): 
   const { valuation, locale } = subject;
   const { t } = locale;
   const { asset } = valuation;
-  const title = titleOf(valuation, locale);
+  const title = reportTitle(subject);
   const description = [t(`assetType.${asset.type}`), asset.brand, asset.model, shown(asset.yearMade, String)];
   const facts = [
     ...stated([
@@ -64,7 +77,7 @@ export function cover(subject: DocumentSubject, leadPhoto: string | undefined): 
     heightOf(facts) -
     heightOf(signer) -
     (title.length > TITLE.oneLine ? ROOM.moreTitle : 0) -
-    (valuation.adopted ? ROOM.adoption : 0);
+    departures(subject).length * ROOM.departure;
   const photoHeight = Math.min(Math.max(room, ROOM.leastPhoto), ROOM.mostPhoto);
 
   return html`<header class="cover ${room < ROOM.leastPhoto && 'crowded'}">

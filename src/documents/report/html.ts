@@ -27,6 +27,10 @@ export const html = (parts: TemplateStringsArray, ...contents: Content[]): Marku
     contents.reduce<string>((source, content, i) => source + render(content) + parts[i + 1], parts[0]!),
   );
 
+/** Any text as a CSS string that can close neither itself nor its style element. */
+export const cssString = (text: string): string =>
+  `"${text.replace(/[^\w ]/gu, (character) => `\\${character.codePointAt(0)!.toString(16)} `)}"`;
+
 /** The base64 comes from the device's encoder or has passed the import's check, so it is not scanned again. */
 export const jpegImage = (base64: string, description: string): Markup =>
   html`<img src="data:image/jpeg;base64,${new Markup(base64)}" alt="${description}" />`;
@@ -43,23 +47,41 @@ export const factStrip = (facts: Fact[]): Content =>
 interface Column {
   heading: string;
   /** The class of its cells: figures are right-aligned and never wrap. */
-  kind: 'figure' | 'typed' | 'index' | 'step';
+  kind: 'figure' | 'typed' | 'typed source' | 'index' | 'step';
 }
 
 export const figureColumn = (heading: string): Column => ({ heading, kind: 'figure' });
 export const textColumn = (heading: string): Column => ({ heading, kind: 'typed' });
 export const INDEX_COLUMN: Column = { heading: '#', kind: 'index' };
 
-/** WebKit repeats no header on a new page, so a long table is printed in parts that each have one. */
-const ROWS_PER_PART = 24;
+/** Estimates in points. Two parts fit on a page, so one that moves to the next leaves less than half empty. */
+const SIZE = { part: 280, rowPadding: 7, line: 13.5, table: 460, figure: 64, character: 4.6 };
+
+/** WebKit repeats no header on a new page, so a long table is printed in unbroken parts that each have one. */
+function inParts(columns: Column[], rows: Content[][]): Content[][][] {
+  const textWidth = SIZE.table - SIZE.figure * columns.filter(({ kind }) => kind === 'figure').length;
+  const linesOf = (cell: Content) =>
+    typeof cell === 'string' ? Math.ceil((cell.length * SIZE.character) / textWidth) : 1;
+  const parts: Content[][][] = [];
+  let room = 0;
+  for (const row of rows) {
+    const height = SIZE.rowPadding + SIZE.line * Math.max(...row.map(linesOf));
+    if (height > room) {
+      parts.push([]);
+      room = SIZE.part;
+    }
+    parts[parts.length - 1]!.push(row);
+    room -= height;
+  }
+  return parts;
+}
 
 export function dataTable(columns: Column[], rows: Content[][]): Markup[] {
   const header = columns.map(({ heading, kind }) => html`<th scope="col" class="${kind}">${heading}</th>`);
-  const body = rows.map(
-    (cells) => html`<tr>${cells.map((cell, j) => html`<td class="${columns[j]!.kind}">${cell}</td>`)}</tr>`,
+  const line = (cells: Content[]) =>
+    html`<tr>${cells.map((cell, j) => html`<td class="${columns[j]!.kind}">${cell}</td>`)}</tr>`;
+  return inParts(columns, rows).map(
+    (part) =>
+      html`<div class="data"><table><thead><tr>${header}</tr></thead><tbody>${part.map(line)}</tbody></table></div>`,
   );
-  return Array.from({ length: Math.ceil(body.length / ROWS_PER_PART) }, (_, part) => {
-    const partRows = body.slice(part * ROWS_PER_PART, (part + 1) * ROWS_PER_PART);
-    return html`<table class="data"><thead><tr>${header}</tr></thead><tbody>${partRows}</tbody></table>`;
-  });
 }

@@ -1,6 +1,5 @@
 import { appraise } from '../../core/appraise';
 import { calculatedText, describeRecommendation, finalValueText } from '../../locales/describeOutcome';
-import { describeReason } from '../../locales/describeReason';
 import { fullMethodName } from '../../locales/names';
 import { DASH } from '../../locales/printNumber';
 import { stated, type DocumentSubject } from '../facts';
@@ -9,33 +8,29 @@ import { dataTable, figureColumn, html, textColumn, type Markup } from './html';
 /** The method table, the rule that chose the average, and the way from there to the final value. */
 export function ledger({ valuation, locale }: DocumentSubject): Markup[] {
   const { t, print } = locale;
-  const { currency, override, adopted, params } = valuation;
-  const { selected, results, recommendation, averaged, calculated } = appraise(valuation);
-  const choices = override ? [recommendation, averaged] : [averaged];
+  const { currency, adopted, params } = valuation;
+  const { pool, recommendation, averaged, isOverridden, calculated } = appraise(valuation);
+  const choices = isOverridden ? [recommendation, averaged] : [averaged];
 
   const columns = [
     textColumn(t('report.method')),
-    ...(override ? [figureColumn(t('results.recommended'))] : []),
+    ...(isOverridden ? [figureColumn(t('results.recommended'))] : []),
     figureColumn(t('report.inAverage')),
     figureColumn(`${t('step.value')} (${currency})`),
   ];
-  const rows = selected.map((method) => {
-    const { value, reason } = results[method];
+  const rows = pool.map(({ method, value }) => {
     const isAveraged = averaged?.methods.includes(method);
     return [
-      [
-        fullMethodName(method, params, locale),
-        reason && html`<div class="quiet">${describeReason(reason, locale)}</div>`,
-      ],
+      fullMethodName(method, params, locale),
       ...choices.map((choice) =>
         choice?.methods.includes(method) ? html`<b>${t('report.yes')}</b>` : t('report.no'),
       ),
-      html`<span class="${isAveraged ? 'amount' : 'quiet'}">${value === null ? DASH : print.cents(value)}</span>`,
+      html`<span class="${isAveraged ? 'amount' : 'quiet'}">${print.cents(value)}</span>`,
     ];
   });
   const totals = stated([
     [t('results.recommendedAverage'), recommendation && print.cents(recommendation.average)],
-    [t('results.manualAverage'), override && averaged && print.cents(averaged.average)],
+    [t('results.manualAverage'), isOverridden && averaged && print.cents(averaged.average)],
     [t('results.roundingStep'), calculated && print.money(calculated.step)],
     [t('adopted.calculated'), adopted && calculated && calculatedText(calculated, currency, locale)],
   ]);
@@ -48,7 +43,7 @@ export function ledger({ valuation, locale }: DocumentSubject): Markup[] {
         <tr><th scope="row">${t('results.finalValue')}</th><td class="figure amount">${finalValueText(valuation, locale) ?? DASH}</td></tr>
       </table>
       ${why && html`<p><b>${t('report.recommendation')}</b> ${why}</p>`}
-      ${override && html`<p class="flag">${t('results.overridden')}</p>`}`,
+      ${isOverridden && html`<p class="flag">${t('results.overridden')}</p>`}`,
     html`${adopted && html`<p class="flag typed"><b>${t('adopted.flag')}.</b> ${t('field.adoptedReason')}: ${adopted.reason}</p>`}`,
   ];
 }

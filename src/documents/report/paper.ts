@@ -7,3 +7,6 @@ export const PAPER: Record<PaperSize, { width: number; height: number }> = {
 };
 
 export const PAGE_MARGIN = 48;
+
+/** In points. The footer lies in the bottom margin, a gap below the page's content. */
+export const FOOTER = { gap: 12, height: 33, fontSize: 8, lineHeight: 10, baseline: 7.5, numberWidth: 48 };

@@ -39,7 +39,7 @@ export function comparablesTables({ valuation, locale }: DocumentSubject): Marku
 
   const columns = [
     INDEX_COLUMN,
-    ...(isDescribed ? [textColumn(t('field.description'))] : []),
+    ...(isDescribed ? [{ heading: t('field.description'), kind: 'typed source' } as const] : []),
     figureColumn(`${t('field.price')} (${currency})`),
     ...variables.map((variable) => figureColumn(variableName(variable, valuation, locale))),
     ...(statistics ? [figureColumn(t('regression.residual'))] : []),

@@ -4,13 +4,9 @@ import { Markup } from './html';
 import { PAGE_MARGIN, PAPER } from './paper';
 
 const { text, subtitle, green, greenTint, amber, amberTint, tonal, rule, barLine, surface } = PALETTE;
-const FONT = `-apple-system, Roboto, "Segoe UI", Helvetica, Arial, sans-serif`;
+export const FONT = `-apple-system, Roboto, "Segoe UI", Helvetica, Arial, sans-serif`;
 
-const pageRule = (paper: PaperSize) => `@page {
-  size: ${paper}; margin: ${PAGE_MARGIN}pt;
-  @bottom-left { content: "Peritia"; font: 8pt ${FONT}; color: ${subtitle}; }
-  @bottom-right { content: counter(page) " / " counter(pages); font: 8pt ${FONT}; color: ${subtitle}; }
-}`;
+const pageRule = (paper: PaperSize) => `@page { size: ${paper}; margin: ${PAGE_MARGIN}pt; }`;
 
 export const stylesheet = (paper: PaperSize, printerSetsPage = false): Markup =>
   new Markup(`${printerSetsPage ? '' : pageRule(paper)}
@@ -33,9 +29,11 @@ tr, figure, .data, .strip, .whole { break-inside: avoid; }
 .data { margin-top: 7pt; }
 .data th { background: ${tonal}; font-size: 8.5pt; vertical-align: bottom; white-space: pre-wrap; overflow-wrap: anywhere; }
 .figure { text-align: right; }
+.source { width: 100%; }
+.source ~ .figure { min-width: 64pt; }
 td.figure { white-space: nowrap; }
 .step { width: 26%; }
-.index { width: 30pt; color: ${subtitle}; }
+.index { width: 30pt; min-width: 30pt; color: ${subtitle}; }
 .strip { display: flex; flex-wrap: wrap; gap: 4pt 20pt; margin: 7pt 6pt; }
 .strip div { max-width: 100%; }
 .strip dt { font-size: 8pt; }
@@ -70,7 +68,10 @@ td.figure { white-space: nowrap; }
 .colophon { margin-top: 12pt; font-size: 8pt; }
 @media screen {
   body { max-width: ${PAPER[paper].width}pt; margin: auto; padding: min(${PAGE_MARGIN}pt, 4vw); }
-  section { overflow-x: auto; }
+  section, .data { overflow-x: auto; }
+  .data .typed { min-width: 64pt; }
+  .data .source { min-width: 150pt; }
+  .data th { overflow-wrap: normal; }
   .cover { margin-bottom: 22pt; padding-bottom: 22pt; border-bottom: 0.75pt solid ${rule}; }
   .conclusion .amount { font-size: min(26pt, 7.5vw); }
 }

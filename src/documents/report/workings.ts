@@ -6,7 +6,6 @@ import { obsolescenceOf } from '../../core/methods/curves/mexicano';
 import { heideckeStateOf } from '../../core/methods/curves/rossHeidecke';
 import { curveOfMethod, usesSalvage } from '../../core/methods/depreciate';
 import type { Fact } from '../../locales/describeOutcome';
-import { describeReason } from '../../locales/describeReason';
 import { describeStep } from '../../locales/describeStep';
 import {
   conditionAsUsed,
@@ -97,8 +96,7 @@ function costTables({ valuation, locale: { t, print } }: DocumentSubject): Marku
 
 function stepsTable(method: MethodId, { valuation, locale }: DocumentSubject): Content {
   const { t } = locale;
-  const { steps, reason } = appraise(valuation).results[method];
-  if (reason) return html`<p class="flag">${describeReason(reason, locale)}</p>`;
+  const steps = appraise(valuation).results[method].steps!;
   return dataTable(
     [
       { heading: t('report.step'), kind: 'step' },
@@ -117,7 +115,7 @@ function stepsTable(method: MethodId, { valuation, locale }: DocumentSubject): C
   );
 }
 
-/** One method's heading, inputs and worked steps. The first block is kept on one page. */
+/** The heading, inputs and worked steps of a method that has a value. The first block is kept on one page. */
 export function working(method: MethodId, number: string, subject: DocumentSubject): Content[] {
   const name = fullMethodName(method, subject.valuation.params, subject.locale);
   const [first, ...rest] = [

@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
+import { appraise } from '../../../src/core/appraise';
 import { NO_APPRAISER } from '../../../src/core/settings';
+import { fileNameFor } from '../../../src/documents/fileName';
 import { buildReport } from '../../../src/documents/report/buildReport';
 import { anyDraft, jpegLike, SEEDED, withTextEverywhere } from '../../support/arbitraries';
 import { comparablesOf, english, pickup, pickupWith, spanish } from '../../support/cases';
@@ -55,11 +57,31 @@ test('a published formula goes by its full name, with its own constants', () => 
   expect(text).toMatch(/3\.1 Hélio de Caires .*Heavy \(τ = 15\).*Appendix.*1\.347961431/);
 });
 
-test('long tables come in parts of 24 rows, each with its header', () => {
+test.each([
+  ['', 4],
+  ['Dealer listing 1040, Autos del Norte, Monterrey, seen on 3 November', 5],
+])('forty comparables described as "%s" come in %d parts, each with its header', (description, parts) => {
   const comparables = comparablesOf(
-    Array.from({ length: 60 }, (_, i) => [500000 - i * 999, i % 9, i * 3000]),
-  );
-  expect(textOf({ ...pickup, comparables }).match(/Price \(MXN\)/g)).toHaveLength(3);
+    Array.from({ length: 40 }, (_, i) => [500000 - i * 999, i % 9, i * 3000]),
+  ).map((row) => ({ ...row, description }));
+  expect(textOf({ ...pickup, comparables }).match(/Price \(MXN\)/g)).toHaveLength(parts);
+});
+
+test('a ticked method with no value leaves no trace', () => {
+  const unfinished = { comparables: [], params: { mars: { formula: 'published', interestPercent: null } } };
+  const reportWith = (...selectedMethods) => reportOf(pickupWith({ ...unfinished, selectedMethods }));
+  expect(reportWith('regression', 'ross', 'mars')).toBe(reportWith('ross'));
+});
+
+test('the marks of a copy are in neither the report nor its file name', () => {
+  const title = `${pickup.title} (copia 2) (imported)`;
+  expect(reportOf({ ...pickup, title })).toBe(reportOf(pickup));
+  expect(fileNameFor(title, '2026-11-03', 'pdf')).toBe('Peritia Toyota Hilux SR 2019 2026-11-03.pdf');
+});
+
+test('an override is flagged on page one, unless it equals the recommendation', () => {
+  expect(textOf(pickupWith({ override: ['ross'] }))).toMatch(/Manual override: .* 1\. Technical sheet/);
+  expect(reportOf(pickupWith({ override: appraise(pickup).recommendation.methods }))).toBe(reportOf(pickup));
 });
 
 test('photos come in order, and a missing one is said to be left out', () => {
@@ -72,7 +94,7 @@ test('photos come in order, and a missing one is said to be left out', () => {
 });
 
 test('users’ text stays text, and the page can load and run nothing', () => {
-  const report = reportOf(withTextEverywhere(pickup, '"><script>alert(1)</script>'));
+  const report = reportOf(withTextEverywhere(pickup, '"></style><script>alert(1)</script>'));
   expect(report).not.toContain('<script');
   expect(report).toContain(`content="default-src 'none'; style-src 'unsafe-inline'; img-src data:"`);
 });

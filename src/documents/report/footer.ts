@@ -1,0 +1,32 @@
+import { PALETTE } from '../../constants/tokens';
+import type { DocumentSubject } from '../facts';
+import { reportTitle } from './cover';
+import { cssString, html, Markup } from './html';
+import { FOOTER } from './paper';
+import { FONT } from './stylesheet';
+
+/** In characters, so that the widest still fit the footer's three lines. Page one has both in full. */
+const LONGEST = { reportNumber: 40, title: 90 };
+
+function shortened(text: string, longest: number): string {
+  const characters = [...text.trim().replace(/\s+/g, ' ')];
+  return characters.slice(0, longest).join('') + (characters.length > longest ? '…' : '');
+}
+
+const LOOK = `font: ${FOOTER.fontSize}pt/${FOOTER.lineHeight}pt ${FONT}; color: ${PALETTE.subtitle}; overflow-wrap: anywhere;`;
+const IN_MARGIN = `${LOOK} vertical-align: top; padding-top: ${FOOTER.gap}pt;`;
+
+/** What ties each inner page to its valuation. A browser prints it in the margin, beside the page's number. */
+export function footer(subject: DocumentSubject): { rules: Markup; stamp: Markup } {
+  const number = shortened(subject.valuation.reportNumber, LONGEST.reportNumber);
+  const title = shortened(reportTitle(subject), LONGEST.title);
+  const text = number ? `${subject.locale.t('field.reportNumber')}: ${number} · ${title}` : title;
+  const rules = new Markup(`
+    @page {
+      @bottom-left { content: ${cssString(text)}; ${IN_MARGIN} }
+      @bottom-right { content: counter(page) " / " counter(pages); width: ${FOOTER.numberWidth}pt; ${IN_MARGIN} }
+    }
+    @page :first { @bottom-left { content: ""; } }
+    .stamp { display: none; margin-right: ${FOOTER.numberWidth}pt; break-after: page; ${LOOK} }`);
+  return { rules, stamp: html`<div class="stamp">${text}</div>` };
+}
