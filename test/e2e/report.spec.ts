@@ -1,16 +1,21 @@
+import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { printToPdf } from '../../dev/driver';
 import { drawPhoto } from '../../dev/samples/drawPhoto';
 import { SAMPLE_APPRAISER, signedValuation } from '../../dev/samples/valuations';
 import { buildReport } from '../../src/documents/report/buildReport';
+import { PAGE_MARGIN, PAPER } from '../../src/documents/report/paper';
+import { stampPages, withStampPage } from '../../src/documents/report/stampPages';
 import { feedScripts, viewerPage, zoomScript } from '../../src/documents/report/viewerPage';
 import { withTextEverywhere } from '../support/arbitraries';
 import { english, pickup, spanish } from '../support/cases';
 import { expect, importValuations, test } from './fixtures';
 import { pdfImages, pdfPages, pdfText } from './outsideTools';
 
-const print = (page, job) =>
-  printToPdf(
+const printAsPhone = async (page, html) =>
+  Buffer.from(await stampPages(await printToPdf(page, withStampPage(html))));
+const print = (page, job, printer = printToPdf) =>
+  printer(
     page,
     buildReport({
       locale: english,
@@ -22,6 +27,24 @@ const print = (page, job) =>
   );
 const everyAppraiserField = (text) =>
   Object.fromEntries(Object.keys(SAMPLE_APPRAISER).map((name) => [name, text]));
+
+/** Each Letter page's text between two heights, in points from its top. */
+function textBetween(pdf, from, to) {
+  const band = ['-x', 0, '-W', PAPER.letter.width, '-y', from, '-H', to - from].map(String);
+  return execFileSync('pdftotext', ['-layout', ...band, '-', '-'], { input: pdf, encoding: 'utf8' })
+    .split('\f')
+    .slice(0, -1);
+}
+const FOOT = PAPER.letter.height - PAGE_MARGIN;
+
+function withLongSources() {
+  const valuation = signedValuation({ comparables: 40, photos: 0 });
+  const comparables = valuation.comparables.map((row, i) => ({
+    ...row,
+    description: `Dealer listing ${1040 + i}, Autos del Norte, Monterrey, seen on 3 November 2026`,
+  }));
+  return { ...valuation, comparables };
+}
 
 function fullValuation() {
   const valuation = signedValuation({ comparables: 60, photos: 10 });
@@ -84,10 +107,52 @@ test('page one stays one page when printed 7 % larger, as WebKit does', async ({
   const valuation = signedValuation({ comparables: 6, photos: 1 });
   const photos = new Map([[valuation.photos[0].id, (await drawPhoto(page, 0)).toString('base64')]]);
   const adopted = { value: 987654321.5, reason: 'A firm offer', calculatedValue: null };
-  for (const changes of [{}, { adopted, title: 'Toyota Hilux SR 2019 doble cabina turbodiésel con grúa' }]) {
+  for (const changes of [
+    {},
+    { adopted, override: ['ross'], title: 'Toyota Hilux SR 2019 doble cabina turbodiésel con grúa' },
+  ]) {
     await print(page, { valuation: { ...valuation, ...changes }, photos, locale: spanish });
     expect(pdfPages(await page.pdf({ preferCSSPageSize: true, scale: 16 / 15 }))[1].trim()).toMatch(/^1\. /);
   }
+});
+
+for (const [name, printer] of Object.entries({ browser: printToPdf, phone: printAsPhone })) {
+  test(`a ${name} numbers every page, and names the valuation on each inner one`, async ({ page }, info) => {
+    const title = 'Grúa "Łódź" Кран \\26 </style> $& 🚜';
+    const pdf = await print(page, { valuation: { ...pickup, title, reportNumber: 'Ω-7' } }, printer);
+    writeFileSync(info.outputPath('footers.pdf'), pdf);
+    const unspaced = (text) => text.replace(/\s/g, '');
+    const footers = textBetween(pdf, FOOT, PAPER.letter.height).map(unspaced);
+    expect(footers.length).toBeGreaterThan(3);
+    expect(footers).toEqual(
+      footers.map((_, i) =>
+        unspaced(`${i ? `Report number: Ω-7 · ${title}` : ''} ${i + 1} / ${footers.length}`),
+      ),
+    );
+    expect(pdfPages(pdf)[0]).toContain('Three hundred ninety-five thousand');
+  });
+}
+
+test('forty two-line comparables leave no page half empty, and no row without a header', async ({
+  page,
+}, info) => {
+  const pdf = await print(page, { valuation: withLongSources(), locale: spanish }, printAsPhone);
+  writeFileSync(info.outputPath('forty.pdf'), pdf);
+  const lowerHalves = textBetween(pdf, PAPER.letter.height / 2, FOOT).slice(1, -1);
+  expect(lowerHalves.map((text) => text.trim())).not.toContain('');
+  const withRows = pdfPages(pdf).filter((text) => text.includes('Dealer listing'));
+  expect(withRows).toHaveLength(3);
+  for (const text of withRows) expect(text.split('Dealer listing')[0]).toContain('Precio');
+});
+
+test('the preview on a narrow phone leaves a comparable’s description readable', async ({ page }, info) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await print(page, { valuation: withLongSources(), locale: spanish });
+  const description = page.getByText('Dealer listing 1040');
+  await description.scrollIntoViewIfNeeded();
+  await page.screenshot({ path: info.outputPath('narrow.png') });
+  expect((await description.boundingBox()).width).toBeGreaterThan(180);
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
 });
 
 test('ten heavy photos still make a PDF under 5 MB', async ({ app, page }) => {
@@ -104,12 +169,11 @@ test('ten heavy photos still make a PDF under 5 MB', async ({ app, page }) => {
 
 test('awkward text comes out of the PDF as typed, in every text field', async ({ page }) => {
   const timesPrinted = async (typed) => {
-    const text = pdfText(
-      await print(page, {
-        valuation: withTextEverywhere(pickup, typed),
-        appraiser: everyAppraiserField(typed),
-      }),
-    );
+    const pdf = await print(page, {
+      valuation: withTextEverywhere(pickup, typed),
+      appraiser: everyAppraiserField(typed),
+    });
+    const text = textBetween(pdf, 0, FOOT).join('');
     const shown = await page.locator('body').innerText();
     return [shown.split(typed).length - 1, ...typed.split('\n').map((line) => text.split(line).length - 1)];
   };

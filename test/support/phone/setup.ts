@@ -46,8 +46,10 @@ jest.mock('expo-localization', () => {
   return { getLocales, useLocales: getLocales };
 });
 jest.mock('expo-print', () => ({
-  printToFileAsync: jest.fn(async ({ html }) => ({
-    uri: jest.requireActual('./modules').cachedFile('Print/3F2A.pdf', `%PDF ${html}`),
+  printToFileAsync: jest.fn(async (options) => ({
+    uri: jest
+      .requireActual('./modules')
+      .cachedFile('Print/3F2A.pdf', await jest.requireActual('./printer').pdfOf(options)),
   })),
 }));
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(async () => true), shareAsync: jest.fn() }));
