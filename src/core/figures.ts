@@ -6,30 +6,34 @@ export type FigureKind = 'amount' | 'other';
 
 export interface FigureRule {
   kind: FigureKind;
+  /** A percentage may have been typed as a fraction, and an age as a year, so each is asked about. */
+  measures?: 'percent' | 'age';
   above?: number;
   min?: number;
   max?: number;
   whole?: boolean;
 }
 
+const EARLIEST_YEAR = 1900;
+
 const RULES = {
-  yearMade: { kind: 'other', min: 1900, whole: true },
+  yearMade: { kind: 'other', min: EARLIEST_YEAR, whole: true },
   usageValue: { kind: 'amount', min: 0 },
   usefulLifeYears: { kind: 'other', above: 0 },
   remainingLifeYears: { kind: 'other', above: 0 },
   replacementValue: { kind: 'amount', above: 0 },
-  salvagePercent: { kind: 'other', min: 0, max: 50 },
-  effectiveAgeYears: { kind: 'other', min: 0 },
-  interestPercent: { kind: 'other', min: 0, max: 100 },
+  salvagePercent: { kind: 'other', measures: 'percent', min: 0, max: 50 },
+  effectiveAgeYears: { kind: 'other', measures: 'age', min: 0 },
+  interestPercent: { kind: 'other', measures: 'percent', min: 0, max: 100 },
   historicalCost: { kind: 'amount', above: 0 },
   acquisitionIndex: { kind: 'other', above: 0 },
   currentIndex: { kind: 'other', above: 0 },
   amount: { kind: 'amount', min: 0 },
   price: { kind: 'amount', above: 0 },
-  ageYears: { kind: 'other', min: 0 },
+  ageYears: { kind: 'other', measures: 'age', min: 0 },
   usage: { kind: 'amount', min: 0 },
   extraVar: { kind: 'other' },
-  subjectAgeYears: { kind: 'other', min: 0 },
+  subjectAgeYears: { kind: 'other', measures: 'age', min: 0 },
   subjectUsage: { kind: 'amount', min: 0 },
   subjectExtraVar: { kind: 'other' },
   adoptedValue: { kind: 'amount', min: 0 },
@@ -43,6 +47,9 @@ export const FIGURE_RULES: Record<FigureField, FigureRule> = RULES;
 export type FigureFault = 'missing' | 'unreadable' | 'outOfRange' | 'tooLarge';
 
 export const isWithinLimit = (value: number): boolean => value < LIMITS.amount && value > -LIMITS.amount;
+
+export const isYearForAge = (value: number, field: FigureField): boolean =>
+  FIGURE_RULES[field].measures === 'age' && value >= EARLIEST_YEAR;
 
 /** Why a figure cannot be used, or null when it can. */
 export function faultOf(figure: Figure, rule: FigureRule): FigureFault | null {

@@ -1,5 +1,12 @@
 import { isIsoCurrency } from '../core/currencies';
-import { FIGURE_RULES, isWithinLimit, type FigureField, type FigureKind } from '../core/figures';
+import { meaningsOf } from '../core/currencySigns';
+import {
+  FIGURE_RULES,
+  isWithinLimit,
+  isYearForAge,
+  type FigureField,
+  type FigureKind,
+} from '../core/figures';
 import type { DecimalSeparator } from '../core/settings';
 import type { Figure } from '../core/valuation';
 
@@ -90,16 +97,29 @@ export function readNumber(text: string, kind: FigureKind, decimalSep: DecimalSe
   return looksGrouped ? reading : { status: 'read', value: choices[1] };
 }
 
-/** A salvage of 0.1 may mean a tenth or a tenth of one percent. */
-const mayBeFraction = (field: FigureField, value: number) =>
-  field === 'salvagePercent' && value > 0 && value < 1;
+/** A percentage of 0.1, typed without its sign, may mean a tenth or a tenth of one percent. */
+const mayBeFraction = (text: string, value: number, field: FigureField) =>
+  FIGURE_RULES[field].measures === 'percent' && value > 0 && value < 1 && !text.includes('%');
 
-/** What a field stores for its text. */
-export function readFigure(text: string, field: FigureField, decimalSep: DecimalSeparator): Figure {
+/** The sign in a typed amount that cannot stand for the valuation's currency. */
+export const otherCurrencyIn = (text: string, currency?: string): string | undefined =>
+  currency ? withoutCurrency(text).signs.find((sign) => !meaningsOf(sign).includes(currency)) : undefined;
+
+/** What a field stores for its text. A field that holds money gives the valuation's currency. */
+export function readFigure(
+  text: string,
+  field: FigureField,
+  decimalSep: DecimalSeparator,
+  currency?: string,
+): Figure {
   const reading = readNumber(text, FIGURE_RULES[field].kind, decimalSep);
   if (reading.status === 'missing') return null;
   const isSettled =
-    reading.status === 'read' && isWithinLimit(reading.value) && !mayBeFraction(field, reading.value);
+    reading.status === 'read' &&
+    isWithinLimit(reading.value) &&
+    !mayBeFraction(text, reading.value, field) &&
+    !isYearForAge(reading.value, field) &&
+    !otherCurrencyIn(text, currency);
   return isSettled ? reading.value : { typed: text };
 }
 
@@ -110,5 +130,5 @@ export function readingsOf(figure: Figure, field: FigureField): number[] {
   if (reading.status === 'ask') return reading.choices.filter(isWithinLimit);
   if (reading.status !== 'read' || !isWithinLimit(reading.value)) return [];
   const { value } = reading;
-  return mayBeFraction(field, value) ? [value, Number((value * 100).toPrecision(15))] : [value];
+  return mayBeFraction(figure.typed, value, field) ? [value, Number((value * 100).toPrecision(15))] : [value];
 }

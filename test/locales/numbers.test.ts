@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { askAbout } from '../../src/locales/askAbout';
 import { numberPrinter } from '../../src/locales/printNumber';
 import { readFigure, readingsOf, readNumber } from '../../src/locales/readNumber';
 import { amountInWords } from '../../src/locales/words';
@@ -72,9 +73,49 @@ test('only amounts are grouped, and three decimals gain a zero', () => {
   ]);
 });
 
-test('a salvage between 0 and 1 is asked about', () => {
-  const figure = readFigure('0,07', 'salvagePercent', '.');
-  expect([figure, readingsOf(figure, 'salvagePercent')]).toEqual([{ typed: '0,07' }, [0.07, 7]]);
+test.each(['salvagePercent', 'interestPercent'])(
+  '%s between 0 and 1 is asked about, unless it has its sign',
+  (field) => {
+    const figure = readFigure('0,07', field, '.');
+    expect([figure, readingsOf(figure, field)]).toEqual([{ typed: '0,07' }, [0.07, 7]]);
+    expect(['0.07 %', '0', '1'].map((text) => readFigure(text, field, '.'))).toEqual([0.07, 0, 1]);
+  },
+);
+
+test.each(['ageYears', 'effectiveAgeYears', 'subjectAgeYears'])(
+  '%s of 1900 or more is offered as a year',
+  (field) => {
+    const ask = (figure) => askAbout(figure, field, { valuationYear: 2026 }, english);
+    const typed = (text) => readFigure(text, field, '.');
+    const asYear = { label: 'Made in 2019: 7 years', value: 7 };
+    expect(['1899', '1900'].map(typed)).toEqual([1899, { typed: '1900' }]);
+    expect(ask(typed('2019'))).toEqual({ text: 'This is a year, not an age.', offers: [asYear] });
+    expect(ask(typed('2,019')).offers).toEqual([asYear, expect.objectContaining({ value: 2.019 })]);
+    expect(ask(typed('2027'))).toEqual({ text: 'This is neither an age nor a year up to 2026.', offers: [] });
+    expect([ask(2019).offers, ask(7)]).toEqual([[asYear], null]);
+  },
+);
+
+test.each([
+  ['USD 500', 'USD', 'USD'],
+  ['500 eur', 'EUR', 'EUR'],
+  ['US$500', 'US$', 'USD'],
+  ['$500 USD', 'USD', 'USD'],
+  ['€500', '€', 'EUR'],
+  ['R$ 500', 'R$', 'BRL'],
+  ['NZ$500', 'NZ$', 'NZD'],
+  ['₦500', '₦', 'NGN'],
+])('"%s" is not taken as Mexican pesos', (text, sign, own) => {
+  const figure = readFigure(text, 'price', '.', 'MXN');
+  expect([figure, readFigure(text, 'price', '.', own)]).toEqual([{ typed: text }, 500]);
+  expect(askAbout(figure, 'price', { valuationYear: 2026, currency: 'MXN' }, english)).toEqual({
+    text: `${sign} is not this valuation’s currency. Enter the amount in MXN.`,
+    offers: [],
+  });
+});
+
+test.each(['$500', 'MX$500', 'mxn $500'])('"%s" is taken as Mexican pesos', (text) => {
+  expect(readFigure(text, 'price', '.', 'MXN')).toBe(500);
 });
 
 test('an amount past the limit is kept as typed, with no reading to choose', () => {

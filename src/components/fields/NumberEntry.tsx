@@ -1,12 +1,15 @@
 import isEqual from 'fast-deep-equal';
-import { memo, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useImperativeHandle, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { FIGURE_GROWTH, PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
+import { useWorkspace } from '../../context/workspace';
+import { yearOf } from '../../core/age';
 import { FIGURE_RULES, type FigureField, type FigureRule } from '../../core/figures';
 import { LIMITS } from '../../core/limits';
 import type { Figure } from '../../core/valuation';
-import { readFigure, readingsOf } from '../../locales/readNumber';
+import { askAbout } from '../../locales/askAbout';
+import { readFigure } from '../../locales/readNumber';
 import { arrange } from '../layout/arrange';
 import { ChipButton } from '../layout/buttons';
 import { Txt } from '../layout/Txt';
@@ -50,7 +53,12 @@ export const NumberEntry = memo(function NumberEntry({
   ref,
   ...entry
 }: NumberEntryProps) {
-  const { t, print, decimalSep } = useLocale();
+  const locale = useLocale();
+  const { t, print, decimalSep } = locale;
+  const { editor } = useWorkspace();
+  const valuationYear = useSyncExternalStore(editor.subscribe, () =>
+    yearOf(editor.valuation()!.valuationDate),
+  );
   const { fitsTables } = useRoom();
   const rule = FIGURE_RULES[field];
   const input = useRef<TextInput>(null);
@@ -66,7 +74,7 @@ export const NumberEntry = memo(function NumberEntry({
   const shown = value ?? fallback;
   const textOf = (show: typeof print.editable) =>
     typeof shown === 'number' ? show(shown, rule.kind) : (shown?.typed ?? '');
-  const readings = readingsOf(value, field);
+  const question = askAbout(value, field, { valuationYear, currency, unit }, locale);
 
   return (
     <View style={arrange.tight}>
@@ -74,7 +82,7 @@ export const NumberEntry = memo(function NumberEntry({
         {...entry}
         ref={input}
         label={label ?? t(`field.${field}`)}
-        error={readings.length > 0 ? t('form.whichReading') : error}
+        error={question?.text ?? error}
         value={
           editing && isEqual(editing.figure, value)
             ? editing.text
@@ -108,7 +116,7 @@ export const NumberEntry = memo(function NumberEntry({
             isEarly && typed === textOf(print.asRead).slice(0, -1)
               ? textOf(print.editable).slice(0, -1)
               : typed;
-          const figure = readFigure(text, field, decimalSep);
+          const figure = readFigure(text, field, decimalSep, currency);
           setEditing({ text, figure });
           onChange(figure);
         }}
@@ -117,14 +125,10 @@ export const NumberEntry = memo(function NumberEntry({
           onLeave?.();
         }}
       />
-      {readings.length > 0 && (
+      {question && question.offers.length > 0 && (
         <View style={arrange.wrap}>
-          {readings.map((reading) => (
-            <ChipButton
-              key={reading}
-              label={`${print.editable(reading, rule.kind)} ${unit ?? ''}`.trim()}
-              onPress={() => onChange(reading)}
-            />
+          {question.offers.map((offer) => (
+            <ChipButton key={offer.label} label={offer.label} onPress={() => onChange(offer.value)} />
           ))}
         </View>
       )}

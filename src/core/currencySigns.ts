@@ -1,0 +1,41 @@
+const PESOS = ['MXN', 'COP', 'ARS', 'CLP', 'UYU', 'DOP', 'CUP', 'PHP'];
+const DOLLARS = `USD PAB CAD AUD NZD SGD HKD TWD BZD BSD BBD JMD TTD GYD XCD BMD BND FJD KYD LRD NAD SBD
+  SRD`.split(/\s+/);
+/** The balboa is the US dollar under another name. */
+const US_DOLLAR = ['USD', 'PAB'];
+
+const MEANINGS: [sign: RegExp, currencies: string[]][] = [
+  [/^[$＄]$/, [...DOLLARS, ...PESOS, 'BRL', 'NIO']],
+  [/^(USD|PAB|US\$|U\$[SD]|B\/\.?|BALBOAS)$/, US_DOLLAR],
+  [/^(D.LL?AR|DL)/, DOLLARS],
+  [/^PESO/, PESOS],
+  [/^(R\$|REAIS)$/, ['BRL']],
+  [/^MX\$$/, ['MXN']],
+  [/^RD\$$/, ['DOP']],
+  [/^CA?\$$/, ['CAD', 'NIO']],
+  [/^AU?\$$/, ['AUD']],
+  [/^(€|EUROS?)$/, ['EUR']],
+  [/^£$/, ['GBP']],
+  [/^[¥￥]$/, ['JPY', 'CNY']],
+  [/^(S\/\.?|SOLES)$/, ['PEN']],
+  [/^(Q\.?|QUETZALES)$/, ['GTQ']],
+  [/^([₡¢]|COLONES)$/, ['CRC']],
+  [/^(₲|GS\.?)$/, ['PYG']],
+  [/^₱$/, ['PHP']],
+  [/^BS\.?$/, ['BOB', 'VES', 'VED']],
+  [/^([₹₨]|RS\.?)$/, ['INR', 'PKR', 'LKR', 'NPR']],
+  [/^₩$/, ['KRW', 'KPW']],
+  [/^ƒ$/i, ['ANG', 'AWG', 'XCG']],
+  [/^﷼$/, ['IRR', 'OMR', 'QAR', 'SAR', 'YER']],
+];
+
+/** Each symbol of a single currency, before its code. */
+const SYMBOLS = '؋AFN ₼AZN ৳BDT ₾GEL ₵GHS ₪ILS ៛KHR ₸KZT ₭LAK ₮MNT ₦NGN ₽RUB ฿THB ₺TRY ₴UAH ₫VND'.split(' ');
+
+/** The currencies that a sign in capitals can stand for. A code, or a sign not known here, stands for itself. */
+export function meaningsOf(sign: string): string[] {
+  const listed = MEANINGS.find(([pattern]) => pattern.test(sign))?.[1];
+  const bySymbol = SYMBOLS.find((entry) => entry[0] === sign)?.slice(1);
+  const byCountry = [...DOLLARS, ...PESOS].find((code) => sign === `${code.slice(0, 2)}$`);
+  return listed ?? [bySymbol ?? byCountry ?? sign];
+}
