@@ -2,6 +2,7 @@ import { actualAge } from '../core/age';
 import type { Appraiser } from '../core/settings';
 import type { Figure, Valuation } from '../core/valuation';
 import type { Fact } from '../locales/describeOutcome';
+import { detailLabel } from '../locales/detailLabels';
 import type { Locale } from '../locales/locale';
 import { conditionName, inYears } from '../locales/names';
 import { shown } from '../locales/printNumber';
@@ -40,13 +41,14 @@ export function engagementFacts({ valuation, locale: { t, longDate } }: Document
 }
 
 /** What identifies the asset and enters no calculation. */
-export function identityFacts({ valuation: { asset }, locale: { t, longDate } }: DocumentSubject): Fact[] {
+export function identityFacts({ valuation: { asset }, locale }: DocumentSubject): Fact[] {
+  const { t, longDate } = locale;
   return stated([
     [t('field.type'), t(`assetType.${asset.type}`)],
     [t('field.brand'), asset.brand],
     [t('field.model'), asset.model],
     [t('field.serial'), asset.serial],
-    ...asset.details.map(({ label, value }): Entry => [label, value]),
+    ...asset.details.map(({ label, value }): Entry => [detailLabel(label, locale), value]),
     [t('field.location'), asset.location],
     [t('field.acquisitionDate'), asset.acquisitionDate && longDate(asset.acquisitionDate)],
   ]);

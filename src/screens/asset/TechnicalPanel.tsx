@@ -11,10 +11,8 @@ import { useLocale } from '../../context/preferences';
 import type { AssetType } from '../../core/choices';
 import { DETAIL_ROWS } from '../../core/rowLists';
 import type { TechnicalDetail } from '../../core/valuation';
+import { detailLabel, oneTapLabels } from '../../locales/detailLabels';
 import { counted } from '../../locales/names';
-
-const VEHICLE_LABELS = ['plate', 'engineNumber', 'fuel', 'transmission', 'colour'] as const;
-const PLANT_LABELS = ['capacity', 'power', 'origin', 'attachments'] as const;
 
 interface TechnicalRowProps {
   detail: TechnicalDetail;
@@ -24,8 +22,19 @@ interface TechnicalRowProps {
 }
 
 function TechnicalRow({ detail, isNew, onChange, onDelete }: TechnicalRowProps) {
-  const { t } = useLocale();
-  const form = useFields({ values: detail, order: ['label', 'value'], write: onChange });
+  const locale = useLocale();
+  const { t } = locale;
+  // "Color" on the way to "Color code" must not turn into "Colour" under the caret.
+  const [typed, setTyped] = useState<string>();
+  const label = detail.label === typed ? typed : detailLabel(detail.label, locale);
+  const form = useFields({
+    values: { ...detail, label },
+    order: ['label', 'value'],
+    write(changes) {
+      setTyped(changes.label);
+      onChange(changes);
+    },
+  });
   return (
     <View style={{ flexDirection: 'row', alignItems: 'flex-end' }}>
       <View style={arrange.fill}>
@@ -45,7 +54,7 @@ function TechnicalRow({ detail, isNew, onChange, onDelete }: TechnicalRowProps) 
       <GlyphButton
         icon="delete-outline"
         colour="red"
-        label={`${t('action.delete')}: ${detail.label || t('details.label')}`}
+        label={`${t('action.delete')}: ${label || t('details.label')}`}
         onPress={onDelete}
       />
     </View>
@@ -58,9 +67,8 @@ export function TechnicalPanel({ details, type }: { details: TechnicalDetail[]; 
   const { t } = locale;
   const list = useRowList(DETAIL_ROWS);
   const [newest, setNewest] = useState<string>();
-  const unused = (type === 'vehicle' ? VEHICLE_LABELS : PLANT_LABELS)
-    .map((key) => t(`details.${key}`))
-    .filter((label) => !details.some((detail) => detail.label === label));
+  const used = details.map(({ label }) => detailLabel(label, locale));
+  const unused = oneTapLabels(type, locale).filter((label) => !used.includes(label));
 
   return (
     <FoldedPanel
@@ -68,13 +76,13 @@ export function TechnicalPanel({ details, type }: { details: TechnicalDetail[]; 
       title={t('details.title')}
       aside={details.length ? t('form.rows', counted(details.length, locale)) : t('form.optional')}
     >
-      {details.map((detail, index) => (
+      {details.map((detail) => (
         <TechnicalRow
           key={detail.id}
           detail={detail}
           isNew={detail.id === newest}
           onChange={(changes) => list.change(detail.id, changes)}
-          onDelete={() => list.remove(detail, index)}
+          onDelete={() => list.remove(detail)}
         />
       ))}
       <View style={arrange.wrap}>
