@@ -1,21 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MethodId } from '../core/choices';
 import type { TableSheet } from '../documents/tables/table';
 
+/** The field that a screen is to show, and its comparable or cost line, counted from 1. */
+type SoughtField = { field?: string; row?: number };
+
 export type Routes = {
   Library: undefined;
   /** `recovered` holds the addresses of pictures that arrived while the app was not running. */
-  Asset: { recovered?: string[]; showFaults?: boolean } | undefined;
+  Asset: ({ recovered?: string[]; showFaults?: boolean } & SoughtField) | undefined;
   Photo: { index: number };
   Methods: undefined;
-  Method: { method: MethodId };
+  Method: { method: MethodId } & SoughtField;
   TablePreview: { sheets: TableSheet[] };
-  Results: undefined;
+  Results: SoughtField | undefined;
   Report: undefined;
   Settings: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useSoughtField = (): SoughtField => useRoute().params ?? {};
 
 export const useStack = () => useNavigation<NativeStackNavigationProp<Routes>>();

@@ -95,7 +95,13 @@ export const depreciationSchema = object({
   salvagePercent: required('salvagePercent'),
 });
 
-export const interestSchema = object({ interestPercent: required('interestPercent') });
+export const depreciationChoiceSchema = object({ depreciation: requiredChoice });
+
+export const formulaSchema = object({
+  interestPercent: required('interestPercent'),
+  maintenance: requiredChoice,
+  workload: requiredChoice,
+});
 
 export const indexationSchema = object({
   historicalCost: required('historicalCost'),

@@ -4,23 +4,23 @@ import { arrange } from '../layout/arrange';
 import { GlyphButton } from '../layout/buttons';
 import { Glyph } from '../layout/Glyph';
 import { Txt } from '../layout/Txt';
+import type { PickerLabelling } from './choices';
 import { DayOpener } from './DayOpener';
 import { fieldLook, Labelled } from './Labelled';
 
-interface DayEntryProps {
-  label: string;
+interface DayEntryProps extends PickerLabelling {
   value: string | null;
   onChange(day: string): void;
   /** Given for a date that may be left out. */
   onClear?(): void;
 }
 
-export function DayEntry({ label, value, onChange, onClear }: DayEntryProps) {
+export function DayEntry({ ref, label, error, value, onChange, onClear }: DayEntryProps) {
   const { t, shortDate } = useLocale();
   const clear = value === null ? undefined : onClear;
   return (
-    <Labelled label={label}>
-      <View style={fieldLook.box}>
+    <Labelled label={label} error={error}>
+      <View ref={ref} style={[fieldLook.box, error !== undefined && fieldLook.faulty]}>
         <DayOpener label={label} value={value} onChange={onChange}>
           <Txt kind="body" colour={value ? 'text' : 'secondary'} style={arrange.fill}>
             {value ? shortDate(value) : t('form.choose')}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
@@ -9,7 +9,12 @@ import { Touch } from '../layout/Touch';
 import { Txt } from '../layout/Txt';
 import { fieldLook, Labelled, type Labelling } from './Labelled';
 
-interface ChoiceProps<Option> extends Labelling {
+export interface PickerLabelling extends Labelling {
+  /** The field's box, for its form to scroll to. */
+  ref?: Ref<View>;
+}
+
+interface ChoiceProps<Option> extends PickerLabelling {
   options: readonly Option[];
   value: NoInfer<Option> | null;
   nameOf(option: Option): string;
@@ -17,8 +22,35 @@ interface ChoiceProps<Option> extends Labelling {
   onChange(option: NoInfer<Option>): void;
 }
 
+export function RadioRow({
+  name,
+  hint,
+  isOn,
+  onPress,
+}: {
+  name: string;
+  hint?: string;
+  isOn: boolean;
+  onPress(): void;
+}) {
+  return (
+    <Touch role="radio" aria-checked={isOn} onPress={onPress} style={[styles.radio, isOn && styles.chosen]}>
+      <Glyph name={isOn ? 'radiobox-marked' : 'radiobox-blank'} colour={isOn ? 'blue' : 'secondary'} />
+      <View style={arrange.fill}>
+        <Txt kind="strong">{name}</Txt>
+        {hint ? (
+          <Txt kind="caption" colour="secondary">
+            {hint}
+          </Txt>
+        ) : null}
+      </View>
+    </Touch>
+  );
+}
+
 /** Every option on a row of its own. */
 export function RadioRows<Option>({
+  ref,
   label,
   error,
   options,
@@ -29,72 +61,73 @@ export function RadioRows<Option>({
 }: ChoiceProps<Option>) {
   return (
     <View
+      ref={ref}
       role="radiogroup"
       aria-label={label}
       style={[styles.group, error !== undefined && fieldLook.faulty]}
     >
-      {options.map((option) => {
-        const isOn = option === value;
-        const hint = hintOf?.(option);
-        return (
-          <Touch
-            key={String(option)}
-            role="radio"
-            aria-checked={isOn}
-            onPress={() => onChange(option)}
-            style={[styles.radio, isOn && styles.chosen]}
-          >
-            <Glyph name={isOn ? 'radiobox-marked' : 'radiobox-blank'} colour={isOn ? 'blue' : 'secondary'} />
-            <View style={arrange.fill}>
-              <Txt kind="strong">{nameOf(option)}</Txt>
-              {hint ? (
-                <Txt kind="caption" colour="secondary">
-                  {hint}
-                </Txt>
-              ) : null}
-            </View>
-          </Touch>
-        );
-      })}
+      {options.map((option) => (
+        <RadioRow
+          key={String(option)}
+          name={nameOf(option)}
+          hint={hintOf?.(option)}
+          isOn={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
     </View>
   );
 }
 
-/** A field that opens its options in a dialog. */
-export function PickList<Option>(props: ChoiceProps<Option>) {
-  const { label, isRequired, hint, error, options, value, nameOf, onChange } = props;
+interface PickerFieldProps extends PickerLabelling {
+  /** The choice in words, or nothing while there is none. */
+  chosen: string;
+  /** The dialog, drawn while it is open. */
+  children(close: () => void): ReactNode;
+}
+
+/** A field that shows a choice, and opens a dialog to change it. */
+export function PickerField({ ref, label, isRequired, hint, error, chosen, children }: PickerFieldProps) {
   const { t } = useLocale();
   const [isOpen, setOpen] = useState(false);
-  const isChosen = options.includes(value as Option);
-  const name = isChosen ? nameOf(value as Option) : t('form.choose');
+  const name = chosen || t('form.choose');
   return (
     <Labelled label={label} isRequired={isRequired} hint={hint} error={error}>
-      <View style={[fieldLook.box, error !== undefined && fieldLook.faulty]}>
+      <View ref={ref} style={[fieldLook.box, error !== undefined && fieldLook.faulty]}>
         <Touch
           aria-label={`${label}: ${name}`}
           aria-expanded={isOpen}
           style={fieldLook.opener}
           onPress={() => setOpen(true)}
         >
-          <Txt kind="body" colour={isChosen ? 'text' : 'secondary'} numberOfLines={3} style={arrange.fill}>
+          <Txt kind="body" colour={chosen ? 'text' : 'secondary'} numberOfLines={3} style={arrange.fill}>
             {name}
           </Txt>
           <Glyph name="menu-down" colour="secondary" />
         </Touch>
       </View>
-      {isOpen && (
-        <Prompt title={label} onDismiss={() => setOpen(false)}>
+      {isOpen && children(() => setOpen(false))}
+    </Labelled>
+  );
+}
+
+/** A field that opens its options in a dialog. */
+export function PickList<Option>(props: ChoiceProps<Option>) {
+  const { label, options, value, nameOf, hintOf, onChange } = props;
+  return (
+    <PickerField {...props} chosen={options.includes(value as Option) ? nameOf(value as Option) : ''}>
+      {(close) => (
+        <Prompt title={label} onDismiss={close}>
           <RadioRows
-            {...props}
-            error={undefined}
+            {...{ label, options, value, nameOf, hintOf }}
             onChange={(option) => {
-              setOpen(false);
+              close();
               onChange(option);
             }}
           />
         </Prompt>
       )}
-    </Labelled>
+    </PickerField>
   );
 }
 

@@ -1,13 +1,15 @@
 import isEqual from 'fast-deep-equal';
 import { useFormik, type FormikTouched } from 'formik';
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, type TextInput, type View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { AnyObjectSchema } from 'yup';
 import { useLocale } from '../../context/preferences';
 import type { FigureField } from '../../core/figures';
-import type { FormFault } from '../../core/schemas';
+import { refusedFields, type FormFault } from '../../core/schemas';
 import { describeFault } from '../../locales/describeReason';
+import { useReveal, type Reveal } from '../layout/usePageScroll';
+import { useArrival } from './useArrival';
 
 interface FieldsOptions<Values> {
   /** From the open valuation, which stays the only copy. */
@@ -17,16 +19,26 @@ interface FieldsOptions<Values> {
   write(changes: Partial<Values>): void;
   /** The fields that the return key moves through. */
   order: (keyof Values & string)[];
+  /** Scrolls to a field, for a form that is made above its screen's shell. */
+  reveal?: Reveal;
 }
 
 /**
  * Wires fields to their values, errors and return key. Formik validates and remembers what was visited;
  * it follows the values and never leads them, so a screen lower in the stack cannot save stale ones.
  */
-export function useFields<Values extends object>({ values, schema, write, order }: FieldsOptions<Values>) {
+export function useFields<Values extends object>({
+  values,
+  schema,
+  write,
+  order,
+  reveal,
+}: FieldsOptions<Values>) {
   type Name = keyof Values & string;
   const locale = useLocale();
   const [inputs] = useState(() => new Map<Name, TextInput | null>());
+  const [pickers] = useState(() => new Map<Name, View | null>());
+  const revealInPage = useReveal();
   const touchedWhere = (test: (value: unknown) => boolean) =>
     Object.fromEntries(
       Object.entries(values).map(([name, value]) => [name, test(value)]),
@@ -49,8 +61,8 @@ export function useFields<Values extends object>({ values, schema, write, order 
     if ((showsError || !isTyping.current) && !isEqual(followed, values)) void setValues(values);
   });
 
-  function errorOf(name: Name): string | undefined {
-    const fault = formik.touched[name] ? (formik.errors[name] as FormFault | undefined) : undefined;
+  function errorOf(name: Name, isDue = Boolean(formik.touched[name])): string | undefined {
+    const fault = isDue ? (formik.errors[name] as FormFault | undefined) : undefined;
     return fault && describeFault(fault, name, locale);
   }
 
@@ -70,6 +82,15 @@ export function useFields<Values extends object>({ values, schema, write, order 
     else Keyboard.dismiss();
   });
 
+  function show(name: Name) {
+    const input = inputs.get(name);
+    leave(name);
+    if (input) input.focus();
+    else Keyboard.dismiss();
+    (reveal ?? revealInPage)(input ?? pickers.get(name) ?? null);
+  }
+  useArrival(Object.keys(values) as Name[], show);
+
   // Made once, so that typing in one field redraws no other.
   const [handlers] = useState(() => {
     const handlersOf = (name: Name) => ({
@@ -82,6 +103,8 @@ export function useFields<Values extends object>({ values, schema, write, order 
   });
 
   const choice = <Field extends Name>(name: Field) => ({
+    field: name,
+    ref: (picker: View | null) => void pickers.set(name, picker),
     value: values[name],
     error: errorOf(name),
     onChange: (value: Values[Field]) => change(name, value, false),
@@ -91,14 +114,16 @@ export function useFields<Values extends object>({ values, schema, write, order 
   return {
     choice,
     text,
-    figure: <Field extends Name & FigureField>(name: Field) => ({ ...text(name), field: name }),
+    figure: <Field extends Name & FigureField>(name: Field) => text(name),
+    /** A day is picked whole, and another field can make it wrong, so its error waits for no visit. */
+    day: <Field extends Name>(name: Field) => ({ ...choice(name), error: errorOf(name, true) }),
 
-    /** Shows every error and moves to the first typed field that has one. Gives the fields at fault. */
+    /** Shows every error and moves to the first field that has one. Gives the fields at fault. */
     async check(): Promise<Name[]> {
       void formik.setTouched(touchedWhere(() => true));
-      const faulty = Object.keys(await formik.validateForm(values)) as Name[];
-      const first = order.find((name) => faulty.includes(name)) ?? faulty.find((name) => inputs.get(name));
-      if (first) inputs.get(first)?.focus();
+      await formik.validateForm(values);
+      const faulty = (schema ? refusedFields(schema, values) : []) as Name[];
+      if (faulty[0]) show(faulty[0]);
       return faulty;
     },
   };

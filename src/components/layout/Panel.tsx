@@ -1,6 +1,7 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { Children, isValidElement, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
+import { useSoughtField } from '../../context/routes';
 import { arrange } from './arrange';
 import { Glyph, type GlyphName } from './Glyph';
 import { Touch } from './Touch';
@@ -53,13 +54,23 @@ export function Panel({
   );
 }
 
-/** A card that expands in place, for detail that is folded until asked for. */
+/** A form gives each of its fields its name, so a panel can tell what it holds without drawing it. */
+const holds = (children: ReactNode, field: string): boolean =>
+  Children.toArray(children).some(
+    (child) =>
+      isValidElement<{ field?: string; children?: ReactNode }>(child) &&
+      (child.props.field === field || holds(child.props.children, field)),
+  );
+
+/** A card that expands in place, for detail that is folded until it, or a field in it, is asked for. */
 export function FoldedPanel({
   children,
   startsOpen = false,
   ...heading
 }: PanelHeading & { children: ReactNode; startsOpen?: boolean }) {
   const [isOpen, setOpen] = useState(startsOpen);
+  const { field } = useSoughtField();
+  if (!isOpen && field && holds(children, field)) setOpen(true);
   return (
     <View style={arrange.card}>
       <Touch aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={[styles.padded, arrange.row]}>

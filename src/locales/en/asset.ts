@@ -70,6 +70,10 @@ export const asset = {
     adoptedValue: 'Adopted value',
     adoptedReason: 'Reason',
   },
+  currency: {
+    search: 'Search by code or name',
+    noMatch: 'No currency matches. Try its three-letter code, such as USD.',
+  },
   assetType: {
     vehicle: 'Vehicle',
     machine: 'Machine',

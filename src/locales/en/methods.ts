@@ -24,6 +24,7 @@ export const methods = {
     ready: 'Ready',
     incomplete: 'Incomplete',
     use: 'Use {{method}}',
+    useThis: 'Use',
     tickReady: 'Tick all ready',
     selected: '{{number}} of {{total}} selected',
     valueOf: '{{method}} value',

@@ -73,6 +73,10 @@ export const asset: Translation<typeof english> = {
     adoptedValue: 'Valor adoptado',
     adoptedReason: 'Motivo',
   },
+  currency: {
+    search: 'Buscar por código o nombre',
+    noMatch: 'Ninguna moneda coincide. Pruebe con su código de tres letras, como MXN.',
+  },
   assetType: {
     vehicle: 'Vehículo',
     machine: 'Máquina',

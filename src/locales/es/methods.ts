@@ -27,6 +27,7 @@ export const methods: Translation<typeof english> = {
     ready: 'Listo',
     incomplete: 'Incompleto',
     use: 'Usar {{method}}',
+    useThis: 'Usar',
     tickReady: 'Marcar los listos',
     selected: '{{number}} de {{total}} marcados',
     valueOf: 'Valor por {{method}}',

@@ -20,7 +20,7 @@ export function AgePanel({ form, valuation }: { form: AssetForm; valuation: Valu
   const { effectiveAgeYears } = valuation;
   const effectiveHint =
     typeof effectiveAgeYears === 'number' && t('asset.effectiveAge', inYears(effectiveAgeYears, locale));
-  const acquired = form.choice('acquisitionDate');
+  const acquired = form.day('acquisitionDate');
   return (
     <Panel icon="timer-sand" title={t('asset.ageAndUse')}>
       <Pair>

@@ -28,20 +28,19 @@ export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset
   const { t } = locale;
   const { editor } = useWorkspace();
   const valuation = useOpenValuation();
-  const form = useAssetForm(valuation);
+  const shell = useRef<ShellHandle>(null);
+  const form = useAssetForm(valuation, (view) => shell.current?.reveal(view));
   const toast = useToast();
   const { run } = useTask();
-  const shell = useRef<ShellHandle>(null);
-  const conditionPanel = useRef<View>(null);
   const condition = form.choice('condition');
 
   /** The draft is saved whatever the check finds. */
   const whenValid = (proceed?: (wasSaved: boolean) => void) =>
     run(async () => {
       const [faulty, wasSaved] = await Promise.all([form.check(), editor.flush()]);
-      if (faulty.length === 0) return proceed?.(wasSaved);
+      // An earlier release completed valuations on fewer checks, and they can be read without an edit.
+      if (faulty.length === 0 || valuation.status === 'complete') return proceed?.(wasSaved);
       toast(t('form.checkFields'));
-      if (String(faulty) === 'condition') shell.current?.reveal(conditionPanel.current);
     });
 
   const showFaults = useEffectEvent(() => whenValid());
@@ -77,7 +76,6 @@ export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset
             <IdentificationPanel form={form} />
             <AgePanel form={form} valuation={valuation} />
             <Panel
-              ref={conditionPanel}
               icon="wrench-outline"
               title={t('field.condition')}
               aside={condition.value ? undefined : t('fault.missing')}

@@ -10,8 +10,8 @@ export function DateAndCurrencyPanel({ form }: { form: AssetForm }) {
   return (
     <Panel icon="calendar-check-outline" title={t('asset.valuation')}>
       <Pair>
-        <DayEntry {...form.choice('valuationDate')} label={t('field.valuationDate')} />
-        <CurrencyEntry {...form.text('currency')} isRequired hint={t('asset.currencyHint')} />
+        <DayEntry {...form.day('valuationDate')} label={t('field.valuationDate')} />
+        <CurrencyEntry {...form.choice('currency')} isRequired hint={t('asset.currencyHint')} />
       </Pair>
     </Panel>
   );

@@ -1,14 +1,16 @@
 import { useFields } from '../../components/fields/useFields';
+import type { Reveal } from '../../components/layout/usePageScroll';
 import { useEdit } from '../../context/workspace';
 import { withFields } from '../../core/edits';
-import { assetSheetOf, assetSheetSchema } from '../../core/schemas';
+import { assetEntrySchema, assetSheetOf } from '../../core/schemas';
 import type { Valuation } from '../../core/valuation';
 
-export function useAssetForm(valuation: Valuation) {
+export function useAssetForm(valuation: Valuation, reveal: Reveal) {
   const edit = useEdit();
   return useFields({
     values: assetSheetOf(valuation),
-    schema: assetSheetSchema,
+    schema: assetEntrySchema,
+    reveal,
     order: [
       'brand',
       'model',

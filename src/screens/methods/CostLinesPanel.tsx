@@ -71,9 +71,7 @@ export function CostLinesPanel({ valuation }: { valuation: Valuation }) {
                   </Txt>
                 </View>
               </ExpandingRow>
-              {row.id === rows.openId && (
-                <CostLineEditor {...rows.editingOf(row, index)} currency={currency} />
-              )}
+              {row.id === rows.openId && <CostLineEditor {...rows.editingOf(row)} currency={currency} />}
             </Fragment>
           );
         })}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { FieldRemark } from '../../components/fields/Labelled';
+import { useFields } from '../../components/fields/useFields';
 import { arrange } from '../../components/layout/arrange';
 import { ChipButton } from '../../components/layout/buttons';
 import { Panel } from '../../components/layout/Panel';
@@ -8,6 +9,7 @@ import { useEdit } from '../../context/workspace';
 import { DEPRECIATIONS } from '../../core/choices';
 import { withParams } from '../../core/edits';
 import { curveFor } from '../../core/methods/depreciate';
+import { depreciationChoiceSchema } from '../../core/schemas';
 import type { MethodParams } from '../../core/valuation';
 
 /** What Direct Cost or Indexation depreciates by. There is no default. */
@@ -20,19 +22,31 @@ export function DepreciationPanel({
 }) {
   const { t } = useLocale();
   const edit = useEdit();
+  const { ref, value, error, onChange } = useFields({
+    values: { depreciation: params[method].depreciation },
+    schema: depreciationChoiceSchema,
+    order: [],
+    write: (changes) => edit((open) => withParams(open, method, changes)),
+  }).choice('depreciation');
   return (
     <Panel icon="trending-down" title={t('field.depreciation')}>
-      <View role="radiogroup" aria-label={t('field.depreciation')} style={arrange.wrap}>
+      <View
+        ref={ref}
+        collapsable={false}
+        role="radiogroup"
+        aria-label={t('field.depreciation')}
+        style={arrange.wrap}
+      >
         {DEPRECIATIONS.map((depreciation) => (
           <ChipButton
             key={depreciation}
             label={t(`method.${curveFor(depreciation, params)}`)}
-            isOn={depreciation === params[method].depreciation}
-            onPress={() => edit((open) => withParams(open, method, { depreciation }))}
+            isOn={depreciation === value}
+            onPress={() => onChange(depreciation)}
           />
         ))}
       </View>
-      <FieldRemark hint={t('methods.asSet')} />
+      <FieldRemark hint={t('methods.asSet')} error={error} />
     </Panel>
   );
 }

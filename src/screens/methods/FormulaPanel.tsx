@@ -16,7 +16,7 @@ import { withParams } from '../../core/edits';
 import { obsolescenceOf } from '../../core/methods/curves/mexicano';
 import { heideckeStateOf } from '../../core/methods/curves/rossHeidecke';
 import { curveFor, PUBLISHED_CURVES } from '../../core/methods/depreciate';
-import { interestSchema } from '../../core/schemas';
+import { formulaSchema } from '../../core/schemas';
 import type { Valuation } from '../../core/valuation';
 import { heideckeName, maintenanceName, obsolescenceName, workloadName } from '../../locales/names';
 
@@ -29,7 +29,7 @@ export function FormulaPanel({ method, valuation }: { method: CurveMethod; valua
   const { formula } = params[method];
   const form = useFields({
     values: { ...params.mex, ...params.ross, ...params.mars, ...params.helio, formula },
-    schema: interestSchema,
+    schema: formulaSchema,
     order: ['interestPercent'],
     write: (changes) => edit((open) => withParams(open, method, changes)),
   });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Tag } from '../../components/feedback/Tag';
 import { TickBox } from '../../components/fields/TickBox';
+import { useGoToCause } from '../../components/fields/useGoToField';
 import { arrange } from '../../components/layout/arrange';
 import { Glyph } from '../../components/layout/Glyph';
 import { Touch } from '../../components/layout/Touch';
@@ -8,7 +9,6 @@ import { Txt } from '../../components/layout/Txt';
 import { useRoom } from '../../components/layout/useRoom';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
-import { useStack } from '../../context/routes';
 import { useEdit } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
 import type { MethodId } from '../../core/choices';
@@ -22,7 +22,7 @@ export function MethodRow({ method, valuation }: { method: MethodId; valuation: 
   const locale = useLocale();
   const { t, print } = locale;
   const edit = useEdit();
-  const stack = useStack();
+  const goToCause = useGoToCause();
   const { isCramped } = useRoom();
   const { value, reason } = appraise(valuation).results[method];
   const name = fullMethodName(method, valuation.params, locale);
@@ -41,7 +41,7 @@ export function MethodRow({ method, valuation }: { method: MethodId; valuation: 
         onChange={(isOn) => edit((open) => withSelected(open, [method], isOn))}
         style={styles.tick}
       />
-      <Touch onPress={() => stack.navigate('Method', { method })} style={[arrange.row, styles.opener]}>
+      <Touch onPress={() => goToCause(reason, method)} style={[arrange.row, styles.opener]}>
         <View style={styles.words}>
           <Txt kind="cardTitle">{name}</Txt>
           <Txt colour="secondary" isFigure={!reason}>

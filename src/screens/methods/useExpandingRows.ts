@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useRowList } from '../../components/fields/useRowList';
 import { usePaging } from '../../components/layout/Pager';
+import { useSoughtField } from '../../context/routes';
 import type { Reason } from '../../core/reasons';
 import type { RowList } from '../../core/rowLists';
 import type { RowEditing } from './ExpandingRow';
@@ -16,6 +17,13 @@ export function useExpandingRows<Row extends { id: string }>(
   const { shown, show, pager } = usePaging(rows, faulty);
   const [open, setOpen] = useState({ id: rows[faulty]?.id, isNew: false });
 
+  const sought = (useSoughtField().row ?? 0) - 1;
+  const soughtId = rows[sought]?.id;
+  if (soughtId && !(open.id === soughtId && shown.some(({ index }) => index === sought))) {
+    setOpen({ id: soughtId, isNew: false });
+    show(sought);
+  }
+
   function add() {
     setOpen({ id: list.add(), isNew: true });
     show(Infinity);
@@ -27,11 +35,11 @@ export function useExpandingRows<Row extends { id: string }>(
     add,
     openId: open.id,
     toggle: (id: string) => setOpen((last) => ({ id: last.id === id ? undefined : id, isNew: false })),
-    editingOf: (row: Row, index: number): RowEditing<Row> => ({
+    editingOf: (row: Row): RowEditing<Row> => ({
       row,
       isNew: open.isNew,
       onChange: (changes) => list.change(row.id, changes),
-      onDelete: () => list.remove(row, index),
+      onDelete: () => list.remove(row),
       onAddAnother: add,
     }),
   };

@@ -6,7 +6,9 @@ import { FoldedPanel } from '../../components/layout/Panel';
 import { useLocale } from '../../context/preferences';
 import { useEdit } from '../../context/workspace';
 import { BASES_OF_VALUE } from '../../core/choices';
+import { engagementSchema } from '../../core/schemas';
 import type { Valuation } from '../../core/valuation';
+import { presentMoment } from '../../services/device';
 
 const LINES = ['reportNumber', 'client', 'owner', 'purpose'] as const;
 
@@ -17,10 +19,11 @@ export function EngagementPanel({ valuation }: { valuation: Valuation }) {
   const { reportNumber, client, owner, purpose, basisOfValue, inspectionDate, assumptions } = valuation;
   const form = useFields({
     values: { reportNumber, client, owner, purpose, basisOfValue, inspectionDate, assumptions },
+    schema: engagementSchema(presentMoment().today),
     order: [...LINES, 'assumptions'],
     write: (changes) => edit((open) => ({ ...open, ...changes })),
   });
-  const inspected = form.choice('inspectionDate');
+  const inspected = form.day('inspectionDate');
   return (
     <FoldedPanel icon="file-sign" title={t('results.reportDetails')} aside={t('form.optional')}>
       {LINES.map((name) => (

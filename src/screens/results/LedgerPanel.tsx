@@ -4,6 +4,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { Segments } from '../../components/fields/choices';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { TickBox } from '../../components/fields/TickBox';
+import { useGoToCause } from '../../components/fields/useGoToField';
 import { arrange } from '../../components/layout/arrange';
 import { Glyph } from '../../components/layout/Glyph';
 import { Panel } from '../../components/layout/Panel';
@@ -20,12 +21,8 @@ import { describeRecommendation } from '../../locales/describeOutcome';
 import { describeReason } from '../../locales/describeReason';
 import { methodName } from '../../locales/names';
 
-interface LedgerProps {
-  valuation: Valuation;
-  onShowMethod(method: MethodId): void;
-}
-
-function LedgerLine({ valuation, method, onShowMethod }: LedgerProps & { method: MethodId }) {
+function LedgerLine({ valuation, method }: { valuation: Valuation; method: MethodId }) {
+  const goToCause = useGoToCause();
   const locale = useLocale();
   const edit = useEdit();
   const { results, pool, averaged } = appraise(valuation);
@@ -34,7 +31,7 @@ function LedgerLine({ valuation, method, onShowMethod }: LedgerProps & { method:
 
   if (reason) {
     return (
-      <Touch onPress={() => onShowMethod(method)} style={arrange.row}>
+      <Touch onPress={() => goToCause(reason, method)} style={arrange.row}>
         <Glyph name="alert-circle-outline" colour="amber" />
         <View style={arrange.fill}>
           <Txt kind="strong">{name}</Txt>
@@ -93,13 +90,18 @@ function TotalLine({ label, amount, isUsed }: { label: string; amount: number; i
 }
 
 /** The method values over a green rule, with the recommendation and any override beneath. */
-export function LedgerPanel({ ref, ...ledger }: LedgerProps & { ref: Ref<View> }) {
+export function LedgerPanel({
+  ref,
+  valuation,
+}: {
+  ref: Ref<View>;
+  valuation: Valuation;
+  onShowMethod?: unknown;
+}) {
   const locale = useLocale();
   const { t } = locale;
   const edit = useEdit();
-  const { valuation } = ledger;
-  const { override, roundingMode } = valuation;
-  const { selected, recommendation, averaged } = appraise(valuation);
+  const { selected, recommendation, averaged, isOverridden } = appraise(valuation);
 
   return (
     <Panel
@@ -110,7 +112,7 @@ export function LedgerPanel({ ref, ...ledger }: LedgerProps & { ref: Ref<View> }
     >
       <View>
         {selected.map((method) => (
-          <LedgerLine key={method} method={method} {...ledger} />
+          <LedgerLine key={method} method={method} valuation={valuation} />
         ))}
       </View>
       {recommendation && (
@@ -118,15 +120,15 @@ export function LedgerPanel({ ref, ...ledger }: LedgerProps & { ref: Ref<View> }
           <TotalLine
             label={t('results.recommendedAverage')}
             amount={recommendation.average}
-            isUsed={!override}
+            isUsed={!isOverridden}
           />
           <FieldRemark hint={describeRecommendation(valuation, locale)!} />
-          {override && averaged && (
+          {isOverridden && averaged && (
             <TotalLine label={t('results.manualAverage')} amount={averaged.average} isUsed />
           )}
         </View>
       )}
-      {override && (
+      {isOverridden && (
         <Notice
           text={t('results.overridden')}
           action={{
@@ -139,7 +141,7 @@ export function LedgerPanel({ ref, ...ledger }: LedgerProps & { ref: Ref<View> }
       <Segments
         label={t('field.roundingMode')}
         options={ROUNDING_MODES}
-        value={roundingMode}
+        value={valuation.roundingMode}
         nameOf={(mode) => t(`rounding.${mode}`)}
         onChange={(mode) => edit((open) => ({ ...open, roundingMode: mode }))}
       />

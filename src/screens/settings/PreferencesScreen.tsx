@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { version } from '../../../package.json';
 import { useTransfer } from '../../components/feedback/useTransfer';
@@ -26,16 +25,11 @@ export function PreferencesScreen() {
   const { t } = useLocale();
   const { preferences, update } = usePreferences();
   const { exportValuations, dialog } = useTransfer();
-  // An unfinished currency code stays on this screen, so that no new valuation starts with it.
-  const [currency, setCurrency] = useState(preferences.currency);
   const form = useFields({
-    values: { ...preferences, currency },
+    values: preferences,
     schema: preferencesSchema,
     order: [...APPRAISER_FIELDS],
-    write(changes) {
-      if (changes.currency !== undefined) setCurrency(changes.currency);
-      if (changes.currency === undefined || preferencesSchema.isValidSync(changes)) update(changes);
-    },
+    write: update,
   });
 
   return (
@@ -59,7 +53,7 @@ export function PreferencesScreen() {
               />
             </Panel>
             <Panel icon="cash-multiple" title={t('settings.newValuations')}>
-              <CurrencyEntry {...form.text('currency')} />
+              <CurrencyEntry {...form.choice('currency')} />
               <Segments
                 {...form.choice('roundingMode')}
                 label={t('field.roundingMode')}

@@ -92,7 +92,7 @@ export function ComparablesPanel({ valuation, extraName }: { valuation: Valuatio
             />
             {row.id === rows.openId && (
               <ComparableEditor
-                {...rows.editingOf(row, index)}
+                {...rows.editingOf(row)}
                 currency={currency}
                 unit={unit}
                 extraName={extraName}

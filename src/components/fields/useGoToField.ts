@@ -1,0 +1,43 @@
+import { useRoute } from '@react-navigation/native';
+import { useStack, type Routes } from '../../context/routes';
+import type { MethodId } from '../../core/choices';
+import { methodOwning } from '../../core/ownInputs';
+import type { Reason } from '../../core/reasons';
+import { assetEntrySchema, depreciationSchema } from '../../core/schemas';
+
+interface Place {
+  /** The method that needs the field. */
+  method?: MethodId;
+  /** The comparable or cost line, counted from 1. */
+  row?: number;
+}
+
+/**
+ * Leads to a field by its name. This only picks the screen and names the field in its route: there the panel or
+ * row that holds it opens, and its form scrolls to it, shows its error and gives it the focus.
+ */
+export function useGoToField() {
+  const stack = useStack();
+  const shown = (useRoute().params as Partial<Routes['Method']> | undefined)?.method;
+
+  return (field: string, { method: asking, row }: Place = {}): void => {
+    const method = methodOwning(field, asking) ?? asking;
+    if (field in assetEntrySchema.fields && !(method && field in depreciationSchema.fields))
+      stack.navigate('Asset', { field }, { pop: true });
+    else if (!method) stack.navigate('Results', { field }, { pop: true });
+    else if (shown && shown !== method) stack.push('Method', { method, field, row });
+    else stack.navigate('Method', { method, field, row });
+  };
+}
+
+/** Leads to where a reason is settled: the field that it names, or else its method's screen or the list of them. */
+export function useGoToCause() {
+  const stack = useStack();
+  const goToField = useGoToField();
+
+  return (reason: Reason | null, method?: MethodId): void => {
+    if (reason && 'field' in reason) goToField(reason.field, { method, row: reason.row });
+    else if (method) stack.navigate('Method', { method });
+    else stack.popTo('Methods');
+  };
+}

@@ -1,0 +1,23 @@
+import type { Language } from '../core/settings';
+import { fold } from '../core/text';
+import { currencyNames as en } from './en/currencies';
+import { currencyNames as es } from './es/currencies';
+
+export interface Currency {
+  code: string;
+  name: string;
+}
+
+/** Every ISO 4217 currency, by code. */
+export const currenciesIn = (language: Language): Currency[] =>
+  ({ en, es })[language].split(/;\s+/).map((entry) => ({ code: entry.slice(0, 3), name: entry.slice(4) }));
+
+/** Those whose code or name holds every word, whatever its case and accents. Codes that begin so come first. */
+export function matchingCurrencies(currencies: Currency[], search: string): Currency[] {
+  const words = fold(search).trim().split(/\s+/);
+  const found = currencies.filter(({ code, name }) =>
+    words.every((word) => fold(`${code} ${name}`).includes(word)),
+  );
+  const byCode = found.filter(({ code }) => fold(code).startsWith(words[0]!));
+  return [...new Set([...byCode, ...found])];
+}
