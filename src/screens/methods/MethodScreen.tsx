@@ -1,28 +1,30 @@
 import { useDeferredValue, useRef, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
+import { TickBox } from '../../components/fields/TickBox';
 import { arrange } from '../../components/layout/arrange';
 import { Pill } from '../../components/layout/buttons';
 import { Columns } from '../../components/layout/Columns';
 import { Shell, type ShellHandle } from '../../components/layout/Shell';
 import { Txt } from '../../components/layout/Txt';
+import { SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
 import type { RouteProps } from '../../context/routes';
-import { useEdit, useOpenValuation } from '../../context/workspace';
+import { useOpenValuation } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
 import { isCurveMethod, type MethodId } from '../../core/choices';
-import { withSelected } from '../../core/edits';
 import type { Valuation } from '../../core/valuation';
-import { describeReason } from '../../locales/describeReason';
 import { methodName } from '../../locales/names';
 import { CostLinesPanel } from './CostLinesPanel';
 import { DepreciationPanel } from './DepreciationPanel';
 import { FormulaPanel } from './FormulaPanel';
 import { IndexationPanel } from './IndexationPanel';
+import { LiveResult } from './LiveResult';
 import { FitPanels } from './regression/FitPanels';
 import { RegressionInputs } from './regression/RegressionInputs';
 import { SharedInputsPanel } from './SharedInputsPanel';
 import { StepsPanel } from './StepsPanel';
+import { useOwnTick } from './useOwnTick';
 
 function MethodInputs({ method, valuation }: { method: MethodId; valuation: Valuation }) {
   if (method === 'regression') return <RegressionInputs valuation={valuation} />;
@@ -55,19 +57,18 @@ function Working(notes: ComponentProps<typeof ReviewNotes> & { method: MethodId 
 export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
   const { method } = route.params;
   const locale = useLocale();
-  const { t, print } = locale;
+  const { t } = locale;
   const valuation = useOpenValuation();
-  const edit = useEdit();
+  const { isTicked, setTicked, tickIfMeant } = useOwnTick(method, valuation);
   const shell = useRef<ShellHandle>(null);
   const inputs = useRef<View>(null);
   const showInputs = () => shell.current?.reveal(inputs.current);
   // The field and the result are drawn first, and the working just after.
   const settled = useDeferredValue(valuation);
-  const { value, reason } = appraise(valuation).results[method];
   const name = methodName(method, valuation.params, locale);
 
   function showResults() {
-    edit((open) => withSelected(open, [method], true));
+    tickIfMeant();
     navigation.navigate('Results', undefined, { pop: true });
   }
 
@@ -76,25 +77,19 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
       ref={shell}
       title={name}
       subtitle={valuation.title}
+      actions={
+        <TickBox
+          aria-label={t('methods.use', { method: name })}
+          isTicked={isTicked}
+          onChange={setTicked}
+          style={{ paddingHorizontal: SPACE.sm }}
+        >
+          <Txt kind="strong">{t('methods.useThis')}</Txt>
+        </TickBox>
+      }
       bar={
         <>
-          <View role="status" aria-live="polite" accessible style={arrange.spread}>
-            {reason ? (
-              <Txt kind="cardTitle" colour="amber">
-                {describeReason(reason, locale)}
-              </Txt>
-            ) : (
-              <>
-                <Txt kind="strong">{t('methods.valueOf', { method: name })}</Txt>
-                <Txt
-                  kind="section"
-                  colour="green"
-                  isFigure
-                  style={arrange.trailing}
-                >{`${valuation.currency} ${print.cents(value)}`}</Txt>
-              </>
-            )}
-          </View>
+          <LiveResult method={method} valuation={valuation} onShowInputs={showInputs} />
           <View style={arrange.wrap}>
             <Pill
               icon="format-list-checks"

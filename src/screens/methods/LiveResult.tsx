@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { ReasonLink } from '../../components/fields/ReasonLink';
+import { useGoToCause } from '../../components/fields/useGoToField';
+import { arrange } from '../../components/layout/arrange';
+import { Txt } from '../../components/layout/Txt';
+import { useLocale } from '../../context/preferences';
+import { appraise } from '../../core/appraise';
+import type { MethodId } from '../../core/choices';
+import type { Valuation } from '../../core/valuation';
+import { methodName } from '../../locales/names';
+
+interface LiveResultProps {
+  method: MethodId;
+  valuation: Valuation;
+  /** For a reason that names no one field. */
+  onShowInputs(): void;
+}
+
+/** The method's value, or what it lacks. */
+export function LiveResult({ method, valuation, onShowInputs }: LiveResultProps) {
+  const locale = useLocale();
+  const { t, print } = locale;
+  const goToCause = useGoToCause();
+  const { value, reason } = appraise(valuation).results[method];
+  return (
+    <View role="status" aria-live="polite" accessible={!reason} style={!reason && arrange.spread}>
+      {reason ? (
+        <ReasonLink
+          reason={reason}
+          onPress={() => ('field' in reason ? goToCause(reason, method) : onShowInputs())}
+        />
+      ) : (
+        <>
+          <Txt kind="strong">
+            {t('methods.valueOf', { method: methodName(method, valuation.params, locale) })}
+          </Txt>
+          <Txt
+            kind="section"
+            colour="green"
+            isFigure
+            style={arrange.trailing}
+          >{`${valuation.currency} ${print.cents(value)}`}</Txt>
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import isEqual from 'fast-deep-equal';
+import { useRef } from 'react';
+import { useEdit } from '../../context/workspace';
+import { appraise } from '../../core/appraise';
+import type { MethodId } from '../../core/choices';
+import { withSelected } from '../../core/edits';
+import { ownInputsOf } from '../../core/ownInputs';
+import type { Valuation } from '../../core/valuation';
+
+/** A method's tick on its own screen. Reading a method must never bring it into the final value. */
+export function useOwnTick(method: MethodId, valuation: Valuation) {
+  const edit = useEdit();
+  const inputs = ownInputsOf(valuation, method);
+  const visit = useRef({ inputs, isSetByHand: false });
+  const tick = (isTicked: boolean) => edit((open) => withSelected(open, [method], isTicked));
+
+  return {
+    isTicked: valuation.selectedMethods.includes(method),
+
+    setTicked(isTicked: boolean) {
+      visit.current.isSetByHand = true;
+      tick(isTicked);
+    },
+
+    /** For going to Results: ticks a method with a value if it is the first, or was worked on in this visit. */
+    tickIfMeant() {
+      const { results, selected } = appraise(valuation);
+      const isMeant = selected.length === 0 || !isEqual(inputs, visit.current.inputs);
+      if (isMeant && results[method].value !== null && !visit.current.isSetByHand) tick(true);
+      visit.current = { inputs, isSetByHand: false };
+    },
+  };
+}
