@@ -1,10 +1,12 @@
 import { LIMITS } from './limits';
 
-/** Shortens text so that, with its suffix, it fits a one-line field. An emoji is never cut in half. */
-export function fitLine(text: string, suffix = ''): string {
-  const room = LIMITS.lineLength - suffix.length;
-  return (text.length > room ? text.slice(0, room).replace(/[\uD800-\uDBFF]$/, '') : text) + suffix;
-}
+/** The start of a text. An emoji is never cut in half. */
+export const cutText = (text: string, length: number): string =>
+  text.length > length ? text.slice(0, length).replace(/[\uD800-\uDBFF]$/, '') : text;
+
+/** Shortens text so that, with its suffix, it fits a one-line field. */
+export const fitLine = (text: string, suffix = ''): string =>
+  cutText(text, LIMITS.lineLength - suffix.length) + suffix;
 
 /** Lower case without accents, for matching: "Querétaro" gives "queretaro". */
 export const fold = (text: string): string =>

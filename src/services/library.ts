@@ -1,6 +1,7 @@
 import { duplicateOf, type Moment } from '../core/lifecycle';
 import { Refusal } from '../core/refusal';
-import { NO_APPRAISER, type Appraiser } from '../core/settings';
+import { NO_APPRAISER, type Appraiser, type Language } from '../core/settings';
+import { titleMarker, type TitleMark } from '../core/titleMarks';
 import type { AssetPhoto, Valuation } from '../core/valuation';
 import { BOUND_LIST, columnOf, prepareDatabase, transact, type Connection } from './database/connection';
 import { listEntries, type ListQuery } from './database/listing';
@@ -22,6 +23,10 @@ export async function storeValuations(db: Connection, revisions: Revision[]): Pr
     ),
   );
 }
+
+/** Marks the titles of copies, so that none equals a stored one. */
+export const storedTitleMarker = async (db: Connection, mark: TitleMark, language: Language) =>
+  titleMarker(await columnOf(db, "SELECT title FROM valuations WHERE title LIKE '%)'"), mark, language);
 
 /**
  * The stored valuations with their photos. Every change is one transaction, and whatever fails or is cut
@@ -116,7 +121,7 @@ export async function openLibrary(
       await sweep(dropped);
     },
 
-    duplicate: (id: string, now: Moment) =>
+    duplicate: (id: string, now: Moment, language: Language) =>
       withNewFiles(async (reserve) => {
         const original = await get(id);
         const uris = await reserve(original.photos.length);
@@ -126,7 +131,8 @@ export async function openLibrary(
           await files.copy(localUri, uris[i]!);
           photos.push({ id: newId(), localUri: uris[i]!, caption });
         }
-        const copy = { ...duplicateOf(original, newId, now), photos };
+        const marked = await inTurn(() => storedTitleMarker(db, 'copy', language));
+        const copy = { ...duplicateOf(original, newId, now), title: marked(original.title), photos };
         await save(copy);
         return copy;
       }),

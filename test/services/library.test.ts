@@ -20,7 +20,7 @@ const NOW = { instant: '2027-03-01T10:00:00.000Z', today: '2027-03-01' };
 const start = async () => openLibrary(await connect(), photoFiles, randomUUID);
 const jpegOf = ({ id }) => Buffer.from(jpegLike(`800x600 ${id}`), 'base64');
 const importInto = async (library, valuations, checkpoint = () => undefined) =>
-  importFile(library, sourceOf(await exportOf(valuations, jpegOf)), ' (imported)', checkpoint);
+  importFile(library, sourceOf(await exportOf(valuations, jpegOf)), 'en', checkpoint);
 const titles = async (library, query) =>
   (await library.list({ search: '', order: 'date', limit: 50, ...query })).map(({ title }) => title);
 
@@ -87,7 +87,7 @@ test('deleting removes rows, photos and thumbnails, and leaves a copy’s own', 
   await importInto(library, [sampleValuation(0, { photos: 2 })]);
   const original = await library.get('sample-0');
   expect(await thumbnailAddress(original.photos[0].localUri)).toMatch(/small/);
-  const copy = await library.duplicate(original.id, NOW);
+  const copy = await library.duplicate(original.id, NOW, 'en');
   await library.delete(original.id);
 
   expect(filesUnder(Paths.document)).toEqual(copy.photos.map(({ localUri }) => localUri).sort());
@@ -110,6 +110,33 @@ test('an import makes copies of what is there, and takes no file name from the f
   expect(filesUnder(Paths.document)).toEqual(
     Array(3).fill(expect.stringMatching(/^photos\/[\da-f-]{36}\.jpg$/)),
   );
+});
+
+test('copies are marked and numbered, and a long name gives way to the marks', async () => {
+  const library = await start();
+  const lathe = pickupWith({ title: 'Lathe' });
+  await library.save(lathe);
+  const first = await library.duplicate(lathe.id, NOW, 'en');
+  await library.duplicate(lathe.id, NOW, 'en');
+  await library.duplicate(first.id, NOW, 'en');
+  await library.duplicate(first.id, NOW, 'es');
+  await importInto(library, [lathe, first]);
+  await importInto(library, [lathe]);
+  expect((await titles(library)).sort()).toEqual(
+    [
+      '',
+      ' (copia)',
+      ' (copy 2)',
+      ' (copy 3)',
+      ' (copy)',
+      ' (copy) (imported)',
+      ' (imported 2)',
+      ' (imported)',
+    ].map((marks) => `Lathe${marks}`),
+  );
+
+  await library.save(pickupWith({ id: 'long', title: `${'x'.repeat(189)} (imported)` }));
+  expect((await library.duplicate('long', NOW, 'en')).title).toBe(`${'x'.repeat(182)} (imported) (copy)`);
 });
 
 test('an import or export that is cancelled at any point leaves nothing behind', async () => {
@@ -136,7 +163,7 @@ test('a file whose last photo is bad is refused with nothing written', async () 
   const file = await exportOf([sampleValuation(0, { photos: 3 })], (photo) =>
     photo.id.endsWith('2') ? Buffer.from('GIF89a') : jpegOf(photo),
   );
-  await expect(importFile(library, sourceOf(file), '', () => undefined)).rejects.toMatchObject({
+  await expect(importFile(library, sourceOf(file), 'en', () => undefined)).rejects.toMatchObject({
     grounds: { fault: 'notJpeg' },
   });
   expect([await library.count(), filesUnder(Paths.document)]).toEqual([0, []]);
@@ -214,7 +241,7 @@ describe.each([
 
   test.each([
     ['save', addAndRemovePhotos],
-    ['duplicate', (library) => library.duplicate('sample-0', NOW)],
+    ['duplicate', (library) => library.duplicate('sample-0', NOW, 'en')],
     ['delete', (library) => library.delete('sample-0')],
     [
       'import',

@@ -78,7 +78,7 @@ export function useTransfer() {
     run(async () => {
       const outcome = await withPickedFile((source) =>
         withProgress(t('transfer.importing'), t('transfer.importFailed'), async (checkpoint) =>
-          (await loadImporter()).importFile(library, source, t('transfer.copySuffix'), checkpoint),
+          (await loadImporter()).importFile(library, source, locale.language, checkpoint),
         ),
       );
       if (!outcome) return;

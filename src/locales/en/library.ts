@@ -42,7 +42,6 @@ export const library = {
     imported_other: '{{total}} valuations imported.',
     copies_one: '{{total}} was already here and came in as a copy.',
     copies_other: '{{total}} were already here and came in as copies.',
-    copySuffix: ' (imported)',
     photosLeftOut_one: '{{count}} photo was left out because its file is missing.',
     photosLeftOut_other: '{{count}} photos were left out because their files are missing.',
     part: 'part {{number}}',

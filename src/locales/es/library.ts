@@ -46,7 +46,6 @@ export const library: Translation<typeof english> = {
     imported_other: '{{total}} avalúos importados.',
     copies_one: '{{total}} ya existía y se agregó como copia.',
     copies_other: '{{total}} ya existían y se agregaron como copias.',
-    copySuffix: ' (importado)',
     photosLeftOut_one: 'Se omitió {{count}} foto porque falta su archivo.',
     photosLeftOut_other: 'Se omitieron {{count}} fotos porque faltan sus archivos.',
     part: 'parte {{number}}',

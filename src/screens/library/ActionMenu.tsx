@@ -9,12 +9,13 @@ import { SPACE } from '../../constants/tokens';
 
 export interface MenuSpec {
   title: string;
+  text?: string;
   items: (ButtonSpec & { icon: GlyphName })[];
 }
 
-export function ActionMenu({ title, items, onDismiss }: MenuSpec & { onDismiss(): void }) {
+export function ActionMenu({ title, text, items, onDismiss }: MenuSpec & { onDismiss(): void }) {
   return (
-    <Prompt title={title} onDismiss={onDismiss}>
+    <Prompt title={title} text={text} onDismiss={onDismiss}>
       <View>
         {items.map(({ label, icon, colour, onPress }) => (
           <Touch

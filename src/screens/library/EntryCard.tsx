@@ -9,8 +9,9 @@ import { Touch } from '../../components/layout/Touch';
 import { Txt } from '../../components/layout/Txt';
 import { MEASURE, PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
-import { titleOf } from '../../locales/names';
+import { finalAmountText } from '../../locales/describeOutcome';
 import type { LibraryEntry } from '../../services/database/listing';
+import { shownTitle } from './shownTitle';
 import { SwipeShortcuts } from './SwipeShortcuts';
 
 export type EntryAction = 'press' | 'menu' | 'duplicate' | 'delete';
@@ -31,9 +32,9 @@ const Detail = ({ icon, text }: { icon: GlyphName; text: string }) => (
 
 export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: EntryCardProps) {
   const locale = useLocale();
-  const { t, print } = locale;
+  const { t } = locale;
   const { type, status, finalValue, leadPhotoUri } = entry;
-  const title = titleOf(entry, locale);
+  const title = shownTitle(entry, locale);
   const isChoosing = isTicked !== undefined;
   const typeGlyph = <Glyph name={ASSET_GLYPHS[type]} size="tile" />;
 
@@ -54,8 +55,8 @@ export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: 
               {leadPhotoUri ? <PhotoImage uri={leadPhotoUri} placeholder={typeGlyph} /> : typeGlyph}
             </View>
             <View style={[arrange.fill, arrange.tight]}>
-              <Txt kind="cardTitle" numberOfLines={2} style={styles.title}>
-                {title}
+              <Txt kind="cardTitle" numberOfLines={title.marks ? undefined : 2} style={styles.title}>
+                {title.short}
               </Txt>
               <View style={styles.details}>
                 <Detail icon="tag-outline" text={t(`assetType.${type}`)} />
@@ -68,11 +69,9 @@ export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: 
                     {t('library.noValue')}
                   </Txt>
                 ) : (
-                  <Txt
-                    kind="cardTitle"
-                    colour="green"
-                    isFigure
-                  >{`${entry.currency} ${print.money(finalValue)}`}</Txt>
+                  <Txt kind="cardTitle" colour="green" isFigure>
+                    {finalAmountText({ ...entry, finalValue }, locale)}
+                  </Txt>
                 )}
               </View>
             </View>
@@ -90,7 +89,7 @@ export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: 
               <GlyphButton
                 icon="dots-vertical"
                 colour="subtitle"
-                label={t('library.actionsFor', { title })}
+                label={t('library.actionsFor', { title: title.whole })}
                 onPress={() => onAction('menu', entry)}
               />
             </View>

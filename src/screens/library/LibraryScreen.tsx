@@ -7,11 +7,12 @@ import { GlyphButton, Pill } from '../../components/layout/buttons';
 import { Shell } from '../../components/layout/Shell';
 import { useLocale } from '../../context/preferences';
 import type { RouteProps } from '../../context/routes';
-import { counted, titleOf } from '../../locales/names';
+import { counted } from '../../locales/names';
 import type { LibraryEntry } from '../../services/database/listing';
 import { ActionMenu, type MenuSpec } from './ActionMenu';
 import type { EntryAction } from './EntryCard';
 import { EntryList } from './EntryList';
+import { shownTitle } from './shownTitle';
 import { useLibraryActions } from './useLibraryActions';
 import { useLibraryList } from './useLibraryList';
 
@@ -45,18 +46,19 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
 
   function onAction(action: EntryAction, entry: LibraryEntry) {
     const { id } = entry;
-    const title = titleOf(entry, locale);
+    const { name, marks, whole } = shownTitle(entry, locale);
     if (ticked)
       return setTicked(ticked.includes(id) ? ticked.filter((other) => other !== id) : [...ticked, id]);
     if (action === 'press') return actions.open(id);
     if (action === 'duplicate') return actions.duplicate(id);
     if (action === 'delete') return setDoomed(entry);
     setMenu({
-      title,
+      title: name,
+      text: marks,
       items: [
         { icon: 'folder-open-outline', label: t('library.open'), onPress: () => actions.open(id) },
         { icon: 'content-duplicate', label: t('library.duplicate'), onPress: () => actions.duplicate(id) },
-        { icon: 'tray-arrow-up', label: t('library.export'), onPress: () => exportValuations(title, [id]) },
+        { icon: 'tray-arrow-up', label: t('library.export'), onPress: () => exportValuations(whole, [id]) },
         choose([id]),
         { icon: 'delete-outline', label: t('action.delete'), colour: 'red', onPress: () => setDoomed(entry) },
       ],
@@ -134,7 +136,7 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
       {doomed && (
         <Prompt
           title={t('library.deleteTitle')}
-          text={t('library.deleteWarning', { title: titleOf(doomed, locale) })}
+          text={t('library.deleteWarning', { title: shownTitle(doomed, locale).whole })}
           onDismiss={() => setDoomed(null)}
           confirm={{ label: t('action.delete'), colour: 'red', onPress: () => actions.remove(doomed.id) }}
         />

@@ -9,7 +9,7 @@ import { freshId, presentMoment } from '../../services/device';
 import { recoverPictures } from '../../services/photos/capture';
 
 export function useLibraryActions(refresh: () => void) {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { preferences } = usePreferences();
   const { library, editor } = useWorkspace();
   const stack = useStack();
@@ -40,7 +40,7 @@ export function useLibraryActions(refresh: () => void) {
     duplicate: (id: string) =>
       run(async () => {
         if (!(await editor.flush())) return;
-        await library.duplicate(id, presentMoment());
+        await library.duplicate(id, presentMoment(), language);
         refresh();
         toast(t('library.duplicated'));
       }),

@@ -13,6 +13,7 @@ export interface LibraryEntry extends Pick<
 > {
   type: AssetType;
   finalValue: number | null;
+  roundingStep: number | null;
   leadPhotoUri: string | null;
   /** Pass it as `after` for the entries that follow. */
   cursor: string;
@@ -60,7 +61,7 @@ export function listEntries(
   const words = fold(search).split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
   const conditions = [...words.map(() => 'instr(searchText, ?)'), ...(after ? [`${key} ${beyond} ?`] : [])];
   return db.getAllAsync<LibraryEntry>(
-    `SELECT id, title, status, currency, valuationDate, finalValue, ${key} AS cursor,
+    `SELECT id, title, status, currency, valuationDate, finalValue, roundingStep, ${key} AS cursor,
        (SELECT type FROM assets WHERE valuationId = valuations.id) AS type,
        (SELECT localUri FROM photos WHERE valuationId = valuations.id AND "order" = 0) AS leadPhotoUri
      FROM valuations WHERE ${conditions.join(' AND ') || 'true'} ORDER BY ${key} ${direction} LIMIT ?`,

@@ -1,11 +1,11 @@
 import { withNewIds } from '../../core/lifecycle';
-import { fitLine } from '../../core/text';
+import type { Language } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
 import type { ByteSource } from '../../documents/byteSource';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { readExport } from '../../documents/exchange/readExport';
 import { BOUND_LIST, columnOf, type Connection } from '../database/connection';
-import { storeValuations, type Library } from '../library';
+import { storedTitleMarker, storeValuations, type Library } from '../library';
 import { BATCH_SIZE } from './pacing';
 
 /** The share of the progress bar for checking the file and writing its photos. */
@@ -25,7 +25,7 @@ const takenIds = async (db: Connection, table: 'valuations' | 'photos', rows: { 
 export const importFile = (
   library: Library,
   source: ByteSource,
-  copySuffix: string,
+  language: Language,
   checkpoint: Checkpoint,
 ) =>
   library.withNewFiles(async (reserve) => {
@@ -45,8 +45,10 @@ export const importFile = (
     );
 
     const outcome = { imported: 0, copies: 0 };
+    let marked: ((title: string) => string) | undefined;
     async function addBatch(db: Connection, batch: Valuation[]) {
       const taken = await takenIds(db, 'valuations', batch);
+      if (taken.size > 0) marked ??= await storedTitleMarker(db, 'imported', language);
       const takenPhotos = await takenIds(
         db,
         'photos',
@@ -59,9 +61,7 @@ export const importFile = (
           localUri: uris.get(id)!,
           caption,
         }));
-        const kept = isCopy
-          ? { ...withNewIds(original, newId), title: fitLine(original.title, copySuffix) }
-          : original;
+        const kept = isCopy ? { ...withNewIds(original, newId), title: marked!(original.title) } : original;
         // Appraisals are cached by object, so one that needs no change is not calculated twice.
         return { valuation: photos.length > 0 ? { ...kept, photos } : kept };
       });
