@@ -1,15 +1,15 @@
 import { useLocales } from 'expo-localization';
 import { createContext, useContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import type { Preferences } from '../core/settings';
+import type { DevicePreferences } from '../core/settings';
 import { localeFor, type Locale } from '../locales/locale';
 import { declareLanguage } from '../services/pageLanguage';
 import { readPreferences, storePreferences } from '../services/preferences';
 import { systemLanguage } from '../services/region';
 
 interface PreferencesState {
-  preferences: Preferences;
+  preferences: DevicePreferences;
   /** Applies at once, and stores. With no changes it retries a failed write. */
-  update(changes: Partial<Preferences>): void;
+  update(changes: Partial<DevicePreferences>): void;
   failure: { error: unknown } | null;
 }
 
@@ -17,17 +17,17 @@ const PreferencesContext = createContext<PreferencesState | null>(null);
 const LocaleContext = createContext<Locale | null>(null);
 
 export function PreferencesScope({ children }: { children: ReactNode }) {
-  const [stored, setStored] = useState<Preferences>();
+  const [stored, setStored] = useState<DevicePreferences>();
   useEffect(() => void readPreferences().then(setStored), []);
   return stored && <LoadedScope initial={stored}>{children}</LoadedScope>;
 }
 
-function LoadedScope({ initial, children }: { initial: Preferences; children: ReactNode }) {
+function LoadedScope({ initial, children }: { initial: DevicePreferences; children: ReactNode }) {
   const [preferences, setPreferences] = useState(initial);
   const [failure, setFailure] = useState<PreferencesState['failure']>(null);
   const latest = useRef(initial);
 
-  function update(changes: Partial<Preferences>) {
+  function update(changes: Partial<DevicePreferences>) {
     latest.current = { ...latest.current, ...changes };
     setPreferences(latest.current);
     storePreferences(latest.current).then(

@@ -29,3 +29,15 @@ export interface Preferences extends Appraiser {
   currency: string;
   roundingMode: RoundingMode;
 }
+
+export const differingSettings = (offered: Preferences, own: Preferences) =>
+  (Object.keys(offered) as (keyof Preferences)[]).filter((key) => offered[key] !== own[key]);
+
+export const LIST_ORDERS = ['date', 'name'] as const;
+export type ListOrder = (typeof LIST_ORDERS)[number];
+
+/** Settings, and what else a device remembers but does not export. */
+export interface DevicePreferences extends Preferences {
+  /** Absent until the user first sorts the library. */
+  listOrder?: ListOrder;
+}

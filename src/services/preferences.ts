@@ -1,19 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { NO_APPRAISER, type Preferences } from '../core/settings';
+import { NO_APPRAISER, type DevicePreferences } from '../core/settings';
 import { regionalDefaults } from './region';
 
 const PREFERENCES_KEY = 'peritia.settings';
 
-export const storePreferences = (preferences: Preferences): Promise<void> =>
+export const storePreferences = (preferences: DevicePreferences): Promise<void> =>
   AsyncStorage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
 
 /** A setting that was never stored takes its first value, so later releases can add settings freely. */
-export async function readPreferences(): Promise<Preferences> {
+export async function readPreferences(): Promise<DevicePreferences> {
   // Settings that cannot be read must not stand between users and their library.
   const stored = await AsyncStorage.getItem(PREFERENCES_KEY)
-    .then((json): Partial<Preferences> => JSON.parse(json ?? '{}'))
+    .then((json): Partial<DevicePreferences> => JSON.parse(json ?? '{}'))
     .catch(() => ({}));
-  const first: Preferences = {
+  const first: DevicePreferences = {
     language: 'system',
     roundingMode: 'auto',
     ...NO_APPRAISER,

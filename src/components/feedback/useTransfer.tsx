@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { useLocale } from '../../context/preferences';
+import { useLocale, usePreferences } from '../../context/preferences';
 import { useWorkspace } from '../../context/workspace';
+import { differingSettings, type Preferences } from '../../core/settings';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { describeError } from '../../locales/describeError';
 import { counted } from '../../locales/names';
@@ -12,6 +13,7 @@ import { pacedCheckpoint } from '../../services/transfer/pacing';
 import { exportToOutbox } from '../../services/transfer/exportToOutbox';
 import { LinkButton } from '../layout/buttons';
 import { Prompt } from './Prompt';
+import { SettingsOffer } from './SettingsOffer';
 import { useToast } from './toasts';
 import { useHandOver } from './useHandOver';
 import { useTask } from './useTask';
@@ -25,10 +27,12 @@ export function useTransfer() {
   const locale = useLocale();
   const { t } = locale;
   const { library, editor } = useWorkspace();
+  const { listOrder, ...settings } = usePreferences().preferences;
   const toast = useToast();
   const handOver = useHandOver();
   const { run } = useTask();
   const [shown, setShown] = useState<Shown | null>(null);
+  const [offered, setOffered] = useState<Preferences | null>(null);
 
   /** Gives null when the job was cancelled or failed, having said so. */
   function withProgress<Result>(
@@ -48,7 +52,7 @@ export function useTransfer() {
       });
   }
 
-  /** Without ids, the whole library. */
+  /** Without ids, the whole library with Settings. */
   const exportValuations = (name: string, ids?: string[]) =>
     run(async () => {
       const outcome = await withProgress(
@@ -58,7 +62,9 @@ export function useTransfer() {
           if (!(await editor.flush())) throw editor.failure()?.error;
           const nameOfPart = (number: number) =>
             number > 1 ? `${name} ${t('transfer.part', { number: String(number) })}` : name;
-          return exportToOutbox(library, ids ?? (await library.ids()), nameOfPart, checkpoint);
+          return exportToOutbox(library, ids ?? (await library.ids()), nameOfPart, checkpoint, {
+            settings: ids ? undefined : settings,
+          });
         },
       );
       if (!outcome) return;
@@ -85,9 +91,13 @@ export function useTransfer() {
       onImported();
       const copies = outcome.copies > 0 ? ` ${t('transfer.copies', counted(outcome.copies, locale))}` : '';
       toast(t('transfer.imported', counted(outcome.imported, locale)) + copies);
+      if (outcome.settings && differingSettings(outcome.settings, settings).length > 0)
+        setOffered(outcome.settings);
     });
 
-  const dialog =
+  const dialog = offered ? (
+    <SettingsOffer offered={offered} onDismiss={() => setOffered(null)} />
+  ) : (
     shown &&
     ('progress' in shown ? (
       <Prompt isSticky title={shown.title} onDismiss={shown.cancel}>
@@ -111,7 +121,8 @@ export function useTransfer() {
           />
         ))}
       </Prompt>
-    ));
+    ))
+  );
 
   return { exportValuations, importValuations, dialog };
 }

@@ -1,11 +1,15 @@
 import { Refusal, type ExportFault } from '../../core/refusal';
+import type { Preferences } from '../../core/settings';
 
 /** The format that is written. Every earlier one is still read. */
 export const FORMAT_VERSION = 2;
 
 /** An export is one JSON document with a record on each line, between these three lines. */
-export const openingLine = (exportedAt: string): string =>
-  `{"formatVersion":${FORMAT_VERSION},"exportedAt":${JSON.stringify(exportedAt)},"valuations":[`;
+export const openingLine = (exportedAt: string, settings?: Preferences): string =>
+  JSON.stringify({ formatVersion: FORMAT_VERSION, exportedAt, settings, valuations: [] }).slice(
+    0,
+    -CLOSING_LINE.length,
+  );
 export const PHOTOS_LINE = '],"photos":[';
 export const CLOSING_LINE = ']}';
 

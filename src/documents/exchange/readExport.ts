@@ -1,5 +1,6 @@
 import { safeParse, type GenericSchema } from 'valibot';
 import { canComplete } from '../../core/lifecycle';
+import type { Preferences } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
 import type { ByteSource } from '../byteSource';
 import { notAnExport, type Checkpoint } from './format';
@@ -7,6 +8,7 @@ import { isJpeg } from './jpeg';
 import { fromRecord } from './record';
 import { photoRecordSchema, valuationRecordSchema } from './recordSchema';
 import { openRecords, type RawRecord } from './sections';
+import { settingsSchema } from './settingsSchema';
 
 const LIMIT_ISSUES = ['max_length', 'lt_value'];
 
@@ -17,9 +19,9 @@ function checked<Output>(
   const parsed = safeParse(schema, data, { abortEarly: true });
   if (parsed.success) return parsed.output;
   const [{ path = [], type, requirement }] = parsed.issues;
-  const place = [index, ...path.map(({ key }) => key)].reduce<string>(
-    (text, key) => text + (typeof key === 'number' ? `[${key}]` : `.${String(key)}`),
-    section,
+  const place = [...path].reduce<string>(
+    (text, { key }) => text + (typeof key === 'number' ? `[${key}]` : `.${String(key)}`),
+    section === 'settings' ? section : `${section}[${index}]`,
   );
   throw LIMIT_ISSUES.includes(type)
     ? notAnExport('pastLimit', place, Number(requirement))
@@ -46,7 +48,7 @@ export interface ExportReader {
   check(
     takePhoto: (id: string, base64: string, listed: ReadonlySet<string>) => unknown,
     checkpoint?: Checkpoint,
-  ): Promise<{ valuationCount: number }>;
+  ): Promise<{ valuationCount: number; settings?: Preferences }>;
   /** The valuations of a checked file. */
   valuations(): AsyncGenerator<Valuation>;
 }
@@ -58,13 +60,16 @@ export async function readExport(source: ByteSource): Promise<ExportReader> {
       const valuations = new Set<string>();
       const listed = new Set<string>();
       const present = new Set<string>();
+      let settings: Preferences | undefined;
       const note = (ids: Set<string>, id: string) => {
         if (ids.has(id)) throw notAnExport('repeatedId', id);
         ids.add(id);
       };
 
       for await (const raw of records()) {
-        if (raw.section === 'valuations') {
+        if (raw.section === 'settings') {
+          settings = checked(settingsSchema, raw);
+        } else if (raw.section === 'valuations') {
           const { id, photos } = checked(valuationRecordSchema, raw);
           note(valuations, id);
           for (const photo of photos) note(listed, photo.id);
@@ -77,13 +82,13 @@ export async function readExport(source: ByteSource): Promise<ExportReader> {
         await checkpoint?.(raw.progress);
       }
       for (const id of listed) if (!present.has(id)) throw notAnExport('missingPhoto', id);
-      return { valuationCount: valuations.size };
+      return { valuationCount: valuations.size, settings };
     },
 
     async *valuations() {
       for await (const raw of records()) {
-        if (raw.section !== 'valuations') return;
-        yield valuationOf(raw);
+        if (raw.section === 'photos') return;
+        if (raw.section === 'valuations') yield valuationOf(raw);
       }
     },
   };

@@ -7,7 +7,7 @@ const PIECE_BYTES = 256 * 1024;
 
 /** A parsed record that has not been checked yet. */
 export interface RawRecord {
-  section: 'valuations' | 'photos';
+  section: 'settings' | 'valuations' | 'photos';
   index: number;
   data: unknown;
   /** That of its file. */
@@ -38,25 +38,27 @@ function decoder() {
 const isVersion = (value: unknown): value is number => Number.isInteger(value) && (value as number) >= 1;
 
 function sectionsOf(document: unknown) {
-  const { formatVersion, valuations, photos = [] } = (document ?? {}) as Record<string, unknown>;
+  const { formatVersion, settings, valuations, photos = [] } = (document ?? {}) as Record<string, unknown>;
   if (isVersion(formatVersion) && formatVersion > FORMAT_VERSION) throw new Refusal({ id: 'newerExport' });
   if (formatVersion === undefined || !Array.isArray(valuations)) throw notAnExport('foreign');
   if (!isVersion(formatVersion)) throw notAnExport('badField', 'formatVersion');
   if (!Array.isArray(photos)) throw notAnExport('badField', 'photos');
-  return { formatVersion, valuations: valuations as unknown[], photos: photos as unknown[] };
+  return {
+    formatVersion,
+    settings: settings === undefined || settings === null ? [] : [settings],
+    valuations: valuations as unknown[],
+    photos: photos as unknown[],
+  };
 }
 
 async function wholeDocument(source: ByteSource): Promise<RawRecord[]> {
   const text = decoder()(await source.read(0, source.size)).trim();
   if (text === '') throw notAnExport('empty');
   const document = parse(text, text.startsWith('{') ? 'cutOff' : 'notJson');
-  const { formatVersion, valuations, photos } = sectionsOf(document);
-  return [...valuations, ...photos].map((data, i, all) => {
-    const isPhoto = i >= valuations.length;
-    const index = isPhoto ? i - valuations.length : i;
-    const section = isPhoto ? 'photos' : 'valuations';
-    return { section, index, data, formatVersion, progress: (i + 1) / all.length };
-  });
+  const { formatVersion, ...sections } = sectionsOf(document);
+  return (['settings', 'valuations', 'photos'] as const)
+    .flatMap((section) => sections[section].map((data, index) => ({ section, index, data, formatVersion })))
+    .map((record, i, all) => ({ ...record, progress: (i + 1) / all.length }));
 }
 
 async function* linesOf(source: ByteSource): AsyncGenerator<{ line: string; progress: number }> {
@@ -84,6 +86,8 @@ async function* lineByLine(source: ByteSource): AsyncGenerator<RawRecord> {
       const opening = sectionsOf(parse(line + CLOSING_LINE, 'rewrittenLargeFile'));
       if (opening.valuations.length + opening.photos.length > 0) throw notAnExport('rewrittenLargeFile');
       formatVersion = opening.formatVersion;
+      for (const data of opening.settings)
+        yield { section: 'settings', index, data, formatVersion, progress };
       section = 'valuations';
     } else if (line === CLOSING_LINE) {
       section = 'closed';
@@ -99,7 +103,7 @@ async function* lineByLine(source: ByteSource): AsyncGenerator<RawRecord> {
 }
 
 /**
- * Gives a way to go through a file's records, valuations first, as often as needed. A small file is
+ * Gives a way to go through a file's records, photos last, as often as needed. A small file is
  * parsed whole, however it was re-saved; a large one is read a line at a time, and never held in memory.
  */
 export async function openRecords(

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../core/limits';
+import type { Preferences } from '../../core/settings';
 import type { AssetPhoto, Valuation } from '../../core/valuation';
 import { CLOSING_LINE, openingLine, PHOTOS_LINE } from './format';
 import { toRecord } from './record';
@@ -16,6 +17,8 @@ interface TextSink {
 export interface ExportJob {
   valuations: Iterable<Valuation> | AsyncIterable<Valuation>;
   exportedAt: string;
+  /** Only an export of the whole library has them. */
+  settings?: Preferences;
   /** Null when its file is gone. */
   photoBytes(photo: AssetPhoto): Promise<number | null>;
   photoBase64(photo: AssetPhoto): Promise<string>;
@@ -35,7 +38,7 @@ async function startPart(job: ExportJob) {
     separator = ',\n';
     await job.afterRecord?.();
   };
-  await sink.write(openingLine(job.exportedAt));
+  await sink.write(openingLine(job.exportedAt, job.settings));
 
   return {
     async add(line: string, itsPhotos: AssetPhoto[]) {
@@ -56,7 +59,8 @@ async function startPart(job: ExportJob) {
 
 /** Writes a record at a time, so that memory does not grow with the library. */
 export async function writeExport(job: ExportJob): Promise<{ photosLeftOut: number }> {
-  const room = (job.partBytes ?? LIMITS.exportFileBytes) - FRAME_BYTES;
+  const settingsBytes = job.settings ? JSON.stringify(job.settings).length * BYTES_PER_CHARACTER : 0;
+  const room = (job.partBytes ?? LIMITS.exportFileBytes) - FRAME_BYTES - settingsBytes;
   let part = await startPart(job);
   let used = 0;
   let photosLeftOut = 0;

@@ -46,6 +46,13 @@ export const library: Translation<typeof english> = {
     imported_other: '{{total}} avalúos importados.',
     copies_one: '{{total}} ya existía y se agregó como copia.',
     copies_other: '{{total}} ya existían y se agregaron como copias.',
+    settingsTitle: '¿Aplicar la configuración del archivo?',
+    settingsHint:
+      'Estos datos difieren de los suyos. Si el archivo es de un colega, conserve su configuración.',
+    keepSettings: 'Conservar la mía',
+    applySettings: 'Aplicar',
+    now: 'Ahora: {{value}}',
+    blank: '(en blanco)',
     photosLeftOut_one: 'Se omitió {{count}} foto porque falta su archivo.',
     photosLeftOut_other: 'Se omitieron {{count}} fotos porque faltan sus archivos.',
     part: 'parte {{number}}',

@@ -5,7 +5,7 @@ import { ChipButton, GlyphButton } from '../../components/layout/buttons';
 import { Glyph } from '../../components/layout/Glyph';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
-import { LIST_ORDERS, type ListOrder } from '../../services/database/listing';
+import { LIST_ORDERS, type ListOrder } from '../../core/settings';
 
 interface ListControlsProps {
   search: string;

@@ -1,7 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
+import { usePreferences } from '../../context/preferences';
 import { useWorkspace } from '../../context/workspace';
-import type { LibraryEntry, ListOrder } from '../../services/database/listing';
+import type { ListOrder } from '../../core/settings';
+import type { LibraryEntry } from '../../services/database/listing';
 
 const ENTRIES_PER_PAGE = 20;
 
@@ -16,7 +18,9 @@ interface Listing {
 export function useLibraryList() {
   const { library, editor } = useWorkspace();
   const [search, setSearch] = useState('');
-  const [order, setOrder] = useState<ListOrder>('date');
+  const { preferences, update } = usePreferences();
+  const order = preferences.listOrder ?? 'date';
+  const setOrder = (listOrder: ListOrder) => update({ listOrder });
   const [listing, setListing] = useState<Listing | null>(null);
   const [total, setTotal] = useState<number | null>(null);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);

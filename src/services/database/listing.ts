@@ -1,10 +1,8 @@
 import type { AssetType } from '../../core/choices';
+import type { ListOrder } from '../../core/settings';
 import { fold } from '../../core/text';
 import type { Valuation } from '../../core/valuation';
 import type { Connection } from './connection';
-
-export const LIST_ORDERS = ['date', 'name'] as const;
-export type ListOrder = (typeof LIST_ORDERS)[number];
 
 /** All that a card in the library shows. */
 export interface LibraryEntry extends Pick<

@@ -3,10 +3,12 @@ import { writeExport, type ExportJob } from '../../documents/exchange/writeExpor
 import type { Library } from '../library';
 import { BATCH_SIZE } from './pacing';
 
+export type ExportExtras = Pick<ExportJob, 'settings'>;
+
 export async function exportFile(
   library: Library,
   ids: string[],
-  target: Pick<ExportJob, 'exportedAt' | 'openPart'>,
+  target: Pick<ExportJob, 'exportedAt' | 'openPart' | 'settings'>,
   checkpoint: Checkpoint,
 ) {
   async function* valuations() {

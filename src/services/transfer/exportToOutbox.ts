@@ -4,7 +4,7 @@ import { presentMoment } from '../device';
 import type { Library } from '../library';
 import { startOutgoingFile } from '../outbox';
 import type { OutgoingFile } from '../outgoing';
-import { exportFile } from './exportFile';
+import { exportFile, type ExportExtras } from './exportFile';
 
 /** Writes an export to files that are ready to share. One that fails or is cancelled leaves none behind. */
 export async function exportToOutbox(
@@ -12,6 +12,7 @@ export async function exportToOutbox(
   ids: string[],
   nameOfPart: (number: number) => string,
   checkpoint: Checkpoint,
+  extras?: ExportExtras,
 ) {
   const { instant, today } = presentMoment();
   const parts: OutgoingFile[] = [];
@@ -21,7 +22,10 @@ export async function exportToOutbox(
     return part;
   }
   try {
-    return { parts, ...(await exportFile(library, ids, { exportedAt: instant, openPart }, checkpoint)) };
+    return {
+      parts,
+      ...(await exportFile(library, ids, { ...extras, exportedAt: instant, openPart }, checkpoint)),
+    };
   } catch (error) {
     await Promise.allSettled(parts.map((part) => part.discard()));
     throw error;

@@ -20,7 +20,8 @@ const takenIds = async (db: Connection, table: 'valuations' | 'photos', rows: { 
 
 /**
  * Imports all of a file or none of it. Photos are written first, as strays under names of the app's own;
- * one transaction then adds every row. A valuation whose id is taken comes in as a copy.
+ * one transaction then adds every row. A valuation whose id is taken comes in as a copy. The file's
+ * settings are given back, not applied.
  */
 export const importFile = (
   library: Library,
@@ -33,7 +34,7 @@ export const importFile = (
     const reader = await readExport(source);
     const uris = new Map<string, string>();
 
-    const { valuationCount } = await reader.check(
+    const { valuationCount, settings } = await reader.check(
       async (id, base64, listed) => {
         if (uris.size === 0) {
           const reserved = await reserve(listed.size);
@@ -78,5 +79,5 @@ export const importFile = (
       }
       await addBatch(db, batch);
     });
-    return outcome;
+    return { ...outcome, settings };
   });

@@ -199,6 +199,18 @@ describe('a file above 25 MB', () => {
     }
   });
 
+  test('has its settings checked, as a small one does', async () => {
+    const settings = JSON.parse(readFileSync(casePath('../releases/1.0.0/settings.json'), 'utf8'));
+    for (const valuations of [library, [pickup]]) {
+      const file = (await exported(valuations, { photoLength: 420_000, settings })).text;
+      const reader = await readExport(sourceOf(file));
+      expect(await reader.check(() => undefined)).toEqual({ valuationCount: valuations.length, settings });
+      expect(await refusalOf(file.replace('"paperSize":"', '"paperSize":"x'))).toMatch(
+        'settings.paperSize is missing or not valid.',
+      );
+    }
+  });
+
   test('is refused when cut off, or rewritten on one line', async () => {
     expect(await refusalOf(text.slice(0, text.lastIndexOf('\n]}')))).toMatch(/cut off/);
     expect(await refusalOf(text.replaceAll('\n', ''))).toMatch(/Above 25 MB.*under 8 MB/);
