@@ -4,7 +4,8 @@ import { NO_APPRAISER, type Appraiser, type Language } from '../core/settings';
 import { titleMarker, type TitleMark } from '../core/titleMarks';
 import type { AssetPhoto, Valuation } from '../core/valuation';
 import { BOUND_LIST, columnOf, prepareDatabase, transact, type Connection } from './database/connection';
-import { listEntries, type ListQuery } from './database/listing';
+import { countEntries, listEntries, type ListFilter, type ListQuery } from './database/listing';
+import { spareRoom } from './database/spareRoom';
 import { strayFiles } from './database/strayFiles';
 import { TABLES } from './database/tables';
 import { readValuations, writeValuations, type Revision } from './database/valuationRows';
@@ -41,6 +42,7 @@ export async function openLibrary(
   // One connection and one queue: expo-sqlite lets overlapping transactions mix their statements.
   const inTurn = takingTurns();
   const change = (task: (db: Connection) => Promise<void>) => inTurn(() => transact(db, () => task(db)));
+  const spare = spareRoom(db);
 
   /** Removes stray files: these, or all. Those that resist stay on record for the next start. */
   async function sweep(uris?: string[]): Promise<void> {
@@ -74,8 +76,6 @@ export async function openLibrary(
     }
   }
 
-  const countOf = (rows: string, params?: string[]) =>
-    inTurn(async () => (await columnOf<number>(db, `SELECT count(*) FROM ${rows}`, params))[0]!);
   const getMany = (ids: string[]) => inTurn(() => readValuations(db, ids));
 
   async function get(id: string): Promise<Valuation> {
@@ -92,10 +92,12 @@ export async function openLibrary(
       await strayFiles.record(db, dropped);
     });
     await sweep(dropped);
+    await inTurn(spare.take);
   }
 
   await prepareDatabase(db);
   await sweep();
+  await spare.take();
 
   return {
     files,
@@ -107,16 +109,26 @@ export async function openLibrary(
     save,
     list: (query: ListQuery) => inTurn(() => listEntries(db, query)),
     ids: () => inTurn(() => columnOf(db, 'SELECT id FROM valuations ORDER BY id')),
-    count: () => countOf('valuations'),
-    photoCount: (ids: string[]) =>
-      countOf(`photos WHERE valuationId IN ${BOUND_LIST}`, [JSON.stringify(ids)]),
+    count: (filter: ListFilter = { search: '' }) => inTurn(() => countEntries(db, filter)),
+    makeRoomForExport: () => inTurn(() => spare.giveUp('export')),
 
+    async photoCount(ids: string[]): Promise<number> {
+      const sql = `SELECT count(*) FROM photos WHERE valuationId IN ${BOUND_LIST}`;
+      return (await inTurn(() => columnOf<number>(db, sql, [JSON.stringify(ids)])))[0]!;
+    },
+
+    /** On a full disk it uses the spare room, which is taken back only once a save has had its share. */
     async delete(id: string): Promise<void> {
       let dropped: string[] = [];
-      await change(async () => {
+      async function deleteRows() {
         dropped = urisOf(await TABLES.photos.list(db, [id]));
-        await strayFiles.record(db, dropped);
+        // In this order, the record can use the pages that the rows leave.
         await TABLES.valuations.delete(db, id);
+        await strayFiles.record(db, dropped);
+      }
+      await change(deleteRows).catch(async () => {
+        await inTurn(() => spare.giveUp('deletion'));
+        await change(deleteRows);
       });
       await sweep(dropped);
     },

@@ -66,6 +66,41 @@ test('search ignores case and accents, takes every word, and treats SQL as text'
     expect(await titles(library, { search })).toEqual([]);
 });
 
+test('search finds a code whatever its punctuation, a technical detail and an owner, and counts them', async () => {
+  const library = await start();
+  const details = [{ id: 'd', label: 'Plate', value: 'UKL 482-B' }];
+  await library.save(
+    pickupWith({ id: 'a', title: 'A', owner: 'Ibáñez', asset: { serial: '8FGU25-61234', details } }),
+  );
+  await library.save(pickupWith({ id: 'b', title: 'B', asset: { serial: 'ZX9000' } }));
+  for (const search of ['8fgu2561234', '8FGU25 61234', '8fgu/25.61234', 'ukl482b', 'UKL-482', 'ibanez'])
+    expect([search, await titles(library, { search }), await library.count({ search })]).toEqual([
+      search,
+      ['A'],
+      1,
+    ]);
+  expect(await titles(library, { search: 'zx-9000' })).toEqual(['B']);
+});
+
+test('a deletion that finds no room for its log uses the spare room, which the next save takes back', async () => {
+  const db = await connect();
+  const library = await openLibrary(db, photoFiles, randomUUID);
+  const spareMegabytes = () => {
+    const [[pages]] = sqlite.rows("ATTACH '/spare.db' AS seen; PRAGMA seen.page_count; DETACH seen");
+    return Math.round(pages / 256);
+  };
+  await library.save(pickup);
+  expect(spareMegabytes()).toBe(8);
+  await library.makeRoomForExport();
+  expect(spareMegabytes()).toBe(1);
+
+  jest.spyOn(db, 'runAsync').mockRejectedValueOnce(new Error('database or disk is full'));
+  await library.delete(pickup.id);
+  expect([await library.count(), spareMegabytes()]).toEqual([0, 0]);
+  await library.save(pickup);
+  expect(spareMegabytes()).toBe(8);
+});
+
 test('pages follow one another without gaps, by date or by name', async () => {
   const library = await start();
   const names = ['unit 10', 'Unit 2', 'Árbol', 'zeta', 'Unit 2'];
