@@ -1,13 +1,14 @@
 import { useLocales } from 'expo-localization';
 import { createContext, useContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import type { DevicePreferences } from '../core/settings';
+import type { DevicePreferences, ListOrder, Preferences } from '../core/settings';
 import { localeFor, type Locale } from '../locales/locale';
 import { declareLanguage } from '../services/pageLanguage';
 import { readPreferences, storePreferences } from '../services/preferences';
 import { systemLanguage } from '../services/region';
 
 interface PreferencesState {
-  preferences: DevicePreferences;
+  preferences: Preferences;
+  listOrder: ListOrder;
   /** Applies at once, and stores. With no changes it retries a failed write. */
   update(changes: Partial<DevicePreferences>): void;
   failure: { error: unknown } | null;
@@ -23,7 +24,7 @@ export function PreferencesScope({ children }: { children: ReactNode }) {
 }
 
 function LoadedScope({ initial, children }: { initial: DevicePreferences; children: ReactNode }) {
-  const [preferences, setPreferences] = useState(initial);
+  const [{ listOrder = 'date', ...preferences }, setPreferences] = useState(initial);
   const [failure, setFailure] = useState<PreferencesState['failure']>(null);
   const latest = useRef(initial);
 
@@ -45,7 +46,7 @@ function LoadedScope({ initial, children }: { initial: DevicePreferences; childr
   );
 
   return (
-    <PreferencesContext value={{ preferences, update, failure }}>
+    <PreferencesContext value={{ preferences, listOrder, update, failure }}>
       <LocaleContext value={locale}>{children}</LocaleContext>
     </PreferencesContext>
   );

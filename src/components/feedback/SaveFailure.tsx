@@ -11,6 +11,11 @@ export function SaveFailure() {
   const unsaved = useSaveFailure();
   const failure = unsaved ?? settings.failure;
   if (!failure) return null;
+
+  function retry() {
+    if (settings.failure) settings.update({});
+    void editor.flush();
+  }
   return (
     <Notice
       tone="red"
@@ -18,7 +23,7 @@ export function SaveFailure() {
       action={{
         label: locale.t('action.retry'),
         icon: 'refresh',
-        onPress: unsaved ? editor.flush : () => settings.update({}),
+        onPress: retry,
       }}
     />
   );

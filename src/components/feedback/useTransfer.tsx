@@ -27,7 +27,7 @@ export function useTransfer() {
   const locale = useLocale();
   const { t } = locale;
   const { library, editor } = useWorkspace();
-  const { listOrder, ...settings } = usePreferences().preferences;
+  const { preferences } = usePreferences();
   const toast = useToast();
   const handOver = useHandOver();
   const { run } = useTask();
@@ -59,11 +59,14 @@ export function useTransfer() {
         t('transfer.exporting'),
         t('transfer.exportFailed'),
         async (checkpoint) => {
-          if (!(await editor.flush())) throw editor.failure()?.error;
+          const unsaved = (await editor.flush()) ? undefined : editor.valuation();
+          if (unsaved) await library.makeRoomForExport();
+          const wanted = ids ?? [...new Set((await library.ids()).concat(unsaved?.id ?? []))];
           const nameOfPart = (number: number) =>
             number > 1 ? `${name} ${t('transfer.part', { number: String(number) })}` : name;
-          return exportToOutbox(library, ids ?? (await library.ids()), nameOfPart, checkpoint, {
-            settings: ids ? undefined : settings,
+          return exportToOutbox(library, wanted, nameOfPart, checkpoint, {
+            unsaved,
+            settings: ids ? undefined : preferences,
           });
         },
       );
@@ -91,7 +94,7 @@ export function useTransfer() {
       onImported();
       const copies = outcome.copies > 0 ? ` ${t('transfer.copies', counted(outcome.copies, locale))}` : '';
       toast(t('transfer.imported', counted(outcome.imported, locale)) + copies);
-      if (outcome.settings && differingSettings(outcome.settings, settings).length > 0)
+      if (outcome.settings && differingSettings(outcome.settings, preferences).length > 0)
         setOffered(outcome.settings);
     });
 

@@ -4,6 +4,8 @@ export const library = {
     count_other: '{{total}} valuations',
     search: 'Search title, brand or serial',
     clearSearch: 'Clear the search',
+    found_one: '{{total}} match',
+    found_other: '{{total}} matches',
     sortBy: 'Sort by',
     order: {
       date: 'Date',
@@ -12,7 +14,8 @@ export const library = {
     empty: 'No valuations yet',
     emptyHint: 'Tap New to value a vehicle, machine or piece of equipment, or import a colleague’s file.',
     noMatch: 'Nothing matches',
-    noMatchHint: 'Search looks in title, brand, model, serial, location, client and report number.',
+    noMatchHint:
+      'Search looks in title, brand, model, serial, technical details, location, client, owner and report number.',
     cannotList: 'The library could not be read',
     untitled: 'Untitled valuation',
     noValue: 'No value yet',

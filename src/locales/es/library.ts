@@ -7,6 +7,8 @@ export const library: Translation<typeof english> = {
     count_other: '{{total}} avalúos',
     search: 'Buscar título, marca o serie',
     clearSearch: 'Borrar la búsqueda',
+    found_one: '{{total}} resultado',
+    found_other: '{{total}} resultados',
     sortBy: 'Ordenar por',
     order: {
       date: 'Fecha',
@@ -16,7 +18,8 @@ export const library: Translation<typeof english> = {
     emptyHint:
       'Toque Nuevo para valuar un vehículo, una máquina o un equipo, o importe el archivo de un colega.',
     noMatch: 'Sin coincidencias',
-    noMatchHint: 'Se busca en título, marca, modelo, serie, ubicación, solicitante y número de informe.',
+    noMatchHint:
+      'Se busca en título, marca, modelo, serie, datos técnicos, ubicación, solicitante, propietario y número de informe.',
     cannotList: 'No se pudo leer la biblioteca',
     untitled: 'Avalúo sin título',
     noValue: 'Aún sin valor',

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { StateView, WaitingView } from '../../components/feedback/StateView';
@@ -9,10 +10,10 @@ import { describeError } from '../../locales/describeError';
 import type { LibraryEntry } from '../../services/database/listing';
 import { EntryCard, type EntryAction } from './EntryCard';
 import { ListControls } from './ListControls';
-import type { useLibraryList } from './useLibraryList';
+import type { LibraryList } from './useLibraryList';
 
 interface EntryListProps {
-  list: ReturnType<typeof useLibraryList>;
+  list: LibraryList;
   /** The ids chosen for an export, while choosing. */
   ticked: string[] | null;
   onAction(action: EntryAction, entry: LibraryEntry): void;
@@ -25,6 +26,10 @@ export function EntryList({ list, ticked, onAction }: EntryListProps) {
   const { isWide } = useRoom();
   const { listing, failure } = list;
   const act = useLatestCallback(onAction);
+  const cards = useRef<FlatList<LibraryEntry>>(null);
+  useEffect(() => {
+    cards.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listing?.search, list.rewinds]);
 
   if (failure) {
     const retry = { label: t('action.retry'), onPress: list.refresh };
@@ -41,6 +46,7 @@ export function EntryList({ list, ticked, onAction }: EntryListProps) {
       <ListControls
         search={list.search}
         order={list.order}
+        found={listing.search.trim() ? listing.found : null}
         onSearch={list.setSearch}
         onOrder={list.setOrder}
       />
@@ -48,6 +54,7 @@ export function EntryList({ list, ticked, onAction }: EntryListProps) {
         <StateView icon="magnify" title={t('library.noMatch')} hint={t('library.noMatchHint')} />
       ) : (
         <FlatList
+          ref={cards}
           key={`${isWide} ${listing.order}`}
           data={listing.entries}
           extraData={ticked}

@@ -20,7 +20,7 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
   const locale = useLocale();
   const { t } = locale;
   const list = useLibraryList();
-  const actions = useLibraryActions(list.refresh);
+  const actions = useLibraryActions(list);
   const { exportValuations, importValuations, dialog } = useTransfer();
   const [ticked, setTicked] = useState<string[] | null>(null);
   const [menu, setMenu] = useState<MenuSpec | null>(null);
@@ -123,7 +123,7 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
             <Pill
               icon="tray-arrow-down"
               label={t('library.import')}
-              onPress={() => importValuations(list.refresh)}
+              onPress={() => importValuations(list.showAdded)}
             />
             <Pill filled icon="plus" label={t('library.new')} onPress={actions.create} />
           </View>

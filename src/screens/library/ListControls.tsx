@@ -1,22 +1,30 @@
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { fieldLook } from '../../components/fields/Labelled';
 import { arrange } from '../../components/layout/arrange';
 import { ChipButton, GlyphButton } from '../../components/layout/buttons';
 import { Glyph } from '../../components/layout/Glyph';
+import { Txt } from '../../components/layout/Txt';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
 import { LIST_ORDERS, type ListOrder } from '../../core/settings';
+import { counted } from '../../locales/names';
 
 interface ListControlsProps {
   search: string;
   order: ListOrder;
+  /** How many the search finds, while there is one. */
+  found: number | null;
   onSearch(search: string): void;
   onOrder(order: ListOrder): void;
 }
 
-/** The fixed search bar, with the sort chips beneath. */
-export function ListControls({ search, order, onSearch, onOrder }: ListControlsProps) {
-  const { t } = useLocale();
+/** The fixed search bar, with the sort chips and the count of matches beneath. */
+export function ListControls({ search, order, found, onSearch, onOrder }: ListControlsProps) {
+  const locale = useLocale();
+  const { t } = locale;
+  const count = found !== null && t('library.found', counted(found, locale));
+  useAnnouncement(count);
   return (
     <View style={[arrange.content, styles.controls]}>
       <View style={[arrange.card, styles.search]}>
@@ -42,15 +50,18 @@ export function ListControls({ search, order, onSearch, onOrder }: ListControlsP
           />
         )}
       </View>
-      <View role="radiogroup" aria-label={t('library.sortBy')} style={arrange.wrap}>
-        {LIST_ORDERS.map((option) => (
-          <ChipButton
-            key={option}
-            label={t(`library.order.${option}`)}
-            isOn={option === order}
-            onPress={() => onOrder(option)}
-          />
-        ))}
+      <View style={arrange.spread}>
+        <View role="radiogroup" aria-label={t('library.sortBy')} style={arrange.wrap}>
+          {LIST_ORDERS.map((option) => (
+            <ChipButton
+              key={option}
+              label={t(`library.order.${option}`)}
+              isOn={option === order}
+              onPress={() => onOrder(option)}
+            />
+          ))}
+        </View>
+        {count && <Txt colour="subtitle">{count}</Txt>}
       </View>
     </View>
   );

@@ -7,8 +7,9 @@ import { useWorkspace } from '../../context/workspace';
 import { blankValuation } from '../../core/lifecycle';
 import { freshId, presentMoment } from '../../services/device';
 import { recoverPictures } from '../../services/photos/capture';
+import type { LibraryList } from './useLibraryList';
 
-export function useLibraryActions(refresh: () => void) {
+export function useLibraryActions({ refresh, showAdded }: LibraryList) {
   const { t, language } = useLocale();
   const { preferences } = usePreferences();
   const { library, editor } = useWorkspace();
@@ -35,18 +36,22 @@ export function useLibraryActions(refresh: () => void) {
   useEffect(() => recover(), []);
 
   return {
-    create: () => run(() => showSheet(start(freshId()))),
+    create: () =>
+      run(async () => {
+        await showSheet(start(freshId()));
+        showAdded();
+      }),
     open: (id: string) => run(() => showSheet(editor.open(id))),
     duplicate: (id: string) =>
       run(async () => {
         if (!(await editor.flush())) return;
-        await library.duplicate(id, presentMoment(), language);
-        refresh();
+        showAdded(await library.duplicate(id, presentMoment(), language));
         toast(t('library.duplicated'));
       }),
     remove: (id: string) =>
       run(async () => {
         await editor.delete(id);
+        // This also retries a failed save, for which there may now be room.
         refresh();
         toast(t('library.deleted'));
       }),

@@ -3,57 +3,93 @@ import { useCallback, useRef, useState } from 'react';
 import { usePreferences } from '../../context/preferences';
 import { useWorkspace } from '../../context/workspace';
 import type { ListOrder } from '../../core/settings';
-import type { LibraryEntry } from '../../services/database/listing';
+import type { Valuation } from '../../core/valuation';
+import { isFoundBy, type LibraryEntry, type ListFilter } from '../../services/database/listing';
 
 const ENTRIES_PER_PAGE = 20;
 
-interface Listing {
-  entries: LibraryEntry[];
-  hasMore: boolean;
-  search: string;
+interface Listing extends ListFilter {
   order: ListOrder;
+  entries: LibraryEntry[];
+  /** How many the search finds, and how many the library holds. */
+  found: number;
+  total: number;
 }
 
-/** The library a page at a time, read again whenever the screen comes back to the front. */
+/** The library a page at a time, read again when the screen comes back to the front or a failed save succeeds. */
 export function useLibraryList() {
   const { library, editor } = useWorkspace();
+  const { listOrder: order, update } = usePreferences();
   const [search, setSearch] = useState('');
-  const { preferences, update } = usePreferences();
-  const order = preferences.listOrder ?? 'date';
-  const setOrder = (listOrder: ListOrder) => update({ listOrder });
   const [listing, setListing] = useState<Listing | null>(null);
-  const [total, setTotal] = useState<number | null>(null);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+  /** Counts the times that the list was sent back to its top. */
+  const [rewinds, setRewinds] = useState(0);
   const shown = useRef<Listing | null>(null);
-
-  // The library answers in the order it is asked, so the last answer is always the one that stands.
-  const read = useCallback(
-    async (kept: LibraryEntry[], limit: number) => {
-      const page = await library.list({ search, order, limit, after: kept[kept.length - 1]?.cursor });
-      if (kept.length > 0 && kept !== shown.current?.entries) return;
-      shown.current = { entries: [...kept, ...page], hasMore: page.length === limit, search, order };
-      setListing(shown.current);
-      setFailure(null);
-    },
-    [library, search, order],
-  );
+  const lastReading = useRef(0);
 
   const refresh = useCallback(() => {
-    // As many as were shown, so that the list keeps its place.
-    const last = shown.current;
-    const count = last?.search === search && last.order === order ? last.entries.length : 0;
-    editor
-      .flush()
-      .then(() => read([], Math.max(ENTRIES_PER_PAGE, count)))
-      .then(library.count)
-      .then(setTotal, (error: unknown) => setFailure({ error }));
-  }, [editor, library, read, search, order]);
-  useFocusEffect(refresh);
+    const reading = ++lastReading.current;
+    async function read() {
+      const unsaved = (await editor.flush()) ? undefined : editor.valuation();
+      // As many as were shown, so that the list keeps its place.
+      const last = shown.current;
+      const count = last?.search === search && last.order === order ? last.entries.length : 0;
+      const [entries, found, total] = await Promise.all([
+        library.list({ search, unsaved, order, limit: Math.max(ENTRIES_PER_PAGE, count) }),
+        library.count({ search, unsaved }),
+        library.count({ search: '', unsaved }),
+      ]);
+      if (reading !== lastReading.current) return;
+      shown.current = { search, unsaved, order, entries, found, total };
+      setListing(shown.current);
+      setFailure(null);
+    }
+    read().catch((error: unknown) => setFailure({ error }));
+  }, [editor, library, search, order]);
+
+  useFocusEffect(
+    useCallback(() => {
+      refresh();
+      return editor.subscribe(() => shown.current?.unsaved && !editor.failure() && refresh());
+    }, [editor, refresh]),
+  );
 
   function loadMore() {
-    if (!listing?.hasMore || listing.search !== search || listing.order !== order) return;
-    read(listing.entries, ENTRIES_PER_PAGE).catch((error: unknown) => setFailure({ error }));
+    if (!listing || listing.entries.length >= listing.found) return;
+    const { entries } = listing;
+    library.list({ ...listing, limit: ENTRIES_PER_PAGE, after: entries[entries.length - 1]?.cursor }).then(
+      (page) => {
+        if (shown.current !== listing) return;
+        shown.current = { ...listing, entries: [...entries, ...page] };
+        setListing(shown.current);
+      },
+      (error: unknown) => setFailure({ error }),
+    );
   }
 
-  return { search, setSearch, order, setOrder, listing, total, failure, refresh, loadMore };
+  /** Brings what was just added into sight. The search stays only if it is known to find it. */
+  function showAdded(added?: Valuation) {
+    if (order === 'date') setRewinds((count) => count + 1);
+    if (search === '' || (added && isFoundBy(search, added))) refresh();
+    else setSearch('');
+  }
+
+  const setOrder = (listOrder: ListOrder) => update({ listOrder });
+  const total = listing?.total;
+  return {
+    search,
+    setSearch,
+    order,
+    setOrder,
+    listing,
+    total,
+    failure,
+    rewinds,
+    refresh,
+    showAdded,
+    loadMore,
+  };
 }
+
+export type LibraryList = ReturnType<typeof useLibraryList>;
