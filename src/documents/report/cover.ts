@@ -80,7 +80,7 @@ export function cover(subject: DocumentSubject, leadPhoto: string | undefined): 
     departures(subject).length * ROOM.departure;
   const photoHeight = Math.min(Math.max(room, ROOM.leastPhoto), ROOM.mostPhoto);
 
-  return html`<header class="cover ${room < ROOM.leastPhoto && 'crowded'}">
+  return html`<header class="cover ${room < (leadPhoto ? ROOM.leastPhoto : 0) && 'crowded'}">
     <div class="masthead">
       <span>${t('report.title')}</span>
       ${valuation.status === 'draft' && html`<span class="marked">${t('status.draft')}</span>`}

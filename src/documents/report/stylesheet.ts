@@ -69,10 +69,13 @@ td.figure { white-space: nowrap; }
 @media screen {
   body { max-width: ${PAPER[paper].width}pt; margin: auto; padding: min(${PAGE_MARGIN}pt, 4vw); }
   section, .data { overflow-x: auto; }
-  .data .typed { min-width: 64pt; }
-  .data .source { min-width: 150pt; }
+  .data .typed { min-width: 52pt; }
+  .data .source { min-width: 116pt; }
   .data th { overflow-wrap: normal; }
   .cover { margin-bottom: 22pt; padding-bottom: 22pt; border-bottom: 0.75pt solid ${rule}; }
   .conclusion .amount { font-size: min(26pt, 7.5vw); }
+}
+@media screen and (max-width: 480px) {
+  .data th, .data td { padding-inline: 3pt; font-size: 8.5pt; }
 }
 `);
