@@ -7,7 +7,7 @@ const LEAST_ROOM = 320;
 const TENSE = Platform.OS === 'ios' ? 'Will' : 'Did';
 
 function useKeyboardHeight() {
-  const [height, setHeight] = useState(Keyboard.metrics()?.height ?? 0);
+  const [height, setHeight] = useState(0);
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener(`keyboard${TENSE}Show`, ({ endCoordinates }) => setHeight(endCoordinates.height)),
