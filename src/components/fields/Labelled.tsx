@@ -45,6 +45,10 @@ export function FieldRemark({ hint, error }: Pick<Labelling, 'hint' | 'error'>) 
   ) : null;
 }
 
+/**
+ * A view that holds an input may change its colours and nothing else. When it gains a shadow, an outline or an
+ * opacity, React Native moves its children to another native view, and on iOS the input loses its focus.
+ */
 export const fieldLook = StyleSheet.create({
   box: {
     flexDirection: 'row',
@@ -55,8 +59,8 @@ export const fieldLook = StyleSheet.create({
     borderRadius: RADIUS.card,
     backgroundColor: PALETTE.surface,
   },
-  focused: { borderColor: PALETTE.blue, boxShadow: `0 0 0 1px ${PALETTE.blue}` },
-  faulty: { borderColor: PALETTE.red, boxShadow: 'none' },
+  focused: { borderColor: PALETTE.blue },
+  faulty: { borderColor: PALETTE.red },
   input: {
     ...TYPE_SCALE.body,
     flex: 1,

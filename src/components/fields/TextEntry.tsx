@@ -1,6 +1,6 @@
 import { memo, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { PALETTE } from '../../constants/tokens';
+import { PALETTE, RADIUS } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
 import { LIMITS } from '../../core/limits';
 import { fieldLook, Labelled, type Labelling } from './Labelled';
@@ -54,42 +54,50 @@ export const TextEntry = memo(function TextEntry(props: TextEntryProps) {
   const [isFocused, setFocused] = useState(false);
   const [wasTooLong, setTooLong] = useState(false);
   const fault = wasTooLong ? t('fault.tooLong', { limit: print.money(limit) }) : error;
+  const edge = fault === undefined ? isFocused && fieldLook.focused : fieldLook.faulty;
 
   return (
     <Labelled label={label} isRequired={isRequired} hint={hint} error={fault}>
-      <View style={[fieldLook.box, isFocused && fieldLook.focused, fault !== undefined && fieldLook.faulty]}>
-        {before}
-        <TextInput
-          {...input}
-          aria-label={isRequired ? t('form.required', { label }) : label}
-          accessibilityHint={fault ?? hint}
-          value={value}
-          multiline={isLong}
-          autoCorrect={Boolean(isLong)}
-          autoComplete="off"
-          placeholderTextColor={PALETTE.secondary}
-          returnKeyType={isLong ? 'default' : onNext ? 'next' : 'done'}
-          inputAccessoryViewButtonLabel={t(onNext ? 'action.next' : 'action.done')}
-          submitBehavior={isLong ? 'newline' : onNext ? 'submit' : 'blurAndSubmit'}
-          onSubmitEditing={isLong ? undefined : onNext}
-          onChangeText={(text) => {
-            setTooLong(text.length > limit);
-            if (text.length <= limit) onChange(text);
-          }}
-          onFocus={() => {
-            setFocused(true);
-            onEnter?.();
-          }}
-          onBlur={() => {
-            setFocused(false);
-            onLeave?.();
-          }}
-          style={[fieldLook.input, isLong && styles.long, style]}
-        />
-        {after}
+      <View style={[styles.ring, isFocused && edge]}>
+        <View style={[fieldLook.box, edge]}>
+          {before}
+          <TextInput
+            {...input}
+            aria-label={isRequired ? t('form.required', { label }) : label}
+            accessibilityHint={fault ?? hint}
+            value={value}
+            multiline={isLong}
+            autoCorrect={Boolean(isLong)}
+            autoComplete="off"
+            disableFullscreenUI
+            placeholderTextColor={PALETTE.secondary}
+            returnKeyType={isLong ? 'default' : onNext ? 'next' : 'done'}
+            inputAccessoryViewButtonLabel={t(onNext ? 'action.next' : 'action.done')}
+            submitBehavior={isLong ? 'newline' : onNext ? 'submit' : 'blurAndSubmit'}
+            onSubmitEditing={isLong ? undefined : onNext}
+            onChangeText={(text) => {
+              setTooLong(text.length > limit);
+              if (text.length <= limit) onChange(text);
+            }}
+            onFocus={() => {
+              setFocused(true);
+              onEnter?.();
+            }}
+            onBlur={() => {
+              setFocused(false);
+              onLeave?.();
+            }}
+            style={[fieldLook.input, isLong && styles.long, style]}
+          />
+          {after}
+        </View>
       </View>
     </Labelled>
   );
 });
 
-const styles = StyleSheet.create({ long: { minHeight: 112, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({
+  /** Doubles the border of the focused field. */
+  ring: { margin: -1, borderWidth: 1, borderColor: 'transparent', borderRadius: RADIUS.card + 1 },
+  long: { minHeight: 112, textAlignVertical: 'top' },
+});

@@ -1,0 +1,124 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions, Platform, StyleSheet } from 'react-native';
+import { PALETTE } from '../../src/constants/tokens';
+import { pickup } from '../support/cases';
+import { field, go, launch, PICKUP, settle } from '../support/phone/app';
+
+/** Beside its style, these decide whether a view is flattened away (`ViewShadowNode.cpp`). */
+const FLATTENING_PROPS = [
+  'accessibilityElementsHidden',
+  'accessibilityViewIsModal',
+  'accessible',
+  'aria-hidden',
+  'collapsable',
+  'importantForAccessibility',
+  'nativeID',
+  'pointerEvents',
+  'removeClippedSubviews',
+  'testID',
+];
+
+const styleOf = (view) => StyleSheet.flatten(view.props.style) ?? {};
+
+function holdersOf({ parent }) {
+  if (!parent) return [];
+  return typeof parent.type === 'string' ? [parent, ...holdersOf(parent)] : holdersOf(parent);
+}
+
+/** All but the values of colours. Gaining a colour counts, since a first background makes a native view. */
+const buildAround = (input) =>
+  holdersOf(input).map((view) => ({
+    ...Object.fromEntries(FLATTENING_PROPS.map((prop) => [prop, view.props[prop]])),
+    ...Object.fromEntries(
+      Object.entries(styleOf(view)).map(([key, value]) => [
+        key,
+        /^(background|border\w*)Color$/.test(key) || value,
+      ]),
+    ),
+  }));
+
+const inputsInFront = () => screen.getAllByLabelText(/./).filter(({ type }) => type === 'TextInput');
+
+test.each([
+  ['the library', []],
+  ['Settings', ['Settings']],
+  ['the asset sheet', [PICKUP, /^Technical details/, 'Other']],
+  ['a curve', [PICKUP, 'Next', /^Hélio de Caires/]],
+  ['Direct Cost', [PICKUP, 'Next', /^Direct Cost/, 'Add']],
+  ['Indexation', [PICKUP, 'Next', /^Indexation/]],
+  ['the regression', [PICKUP, 'Next', /^Multiple Linear Regression/, 'Add']],
+  ['Results', [PICKUP, 'Next', 'Results', /^Adopt your own value/]],
+])('on %s, focus, errors and pressing change only the colours around an input', async (_, path) => {
+  await launch(pickup);
+  await go(...path);
+  const inputs = inputsInFront();
+  expect(inputs).not.toHaveLength(0);
+  for (const input of inputs) {
+    const label = input.props['aria-label'];
+    const build = buildAround(input);
+    // A view that can be pressed dims, so none may hold an input.
+    expect([label, holdersOf(input).some(({ props }) => props.onClick)]).toEqual([label, false]);
+    for (const [event, text] of [
+      ['pressIn'],
+      ['focus'],
+      ['changeText', 'x'.repeat(50_000)],
+      ['changeText', '?'],
+      ['blur'],
+      ['focus'],
+      ['changeText', input.props.value],
+      ['blur'],
+    ]) {
+      await settle(() => fireEvent(input, event, text));
+      expect([label, event, buildAround(input)]).toEqual([label, event, build]);
+    }
+  }
+});
+
+test('focus doubles a field’s border, also while it shows an error', async () => {
+  await launch(pickup);
+  await go(PICKUP);
+  const input = field('Useful life');
+  async function bordersAfter(...event) {
+    await settle(() => fireEvent(input, ...event));
+    return holdersOf(input)
+      .slice(0, 2)
+      .map((view) => styleOf(view).borderColor);
+  }
+  expect(await bordersAfter('focus')).toEqual([PALETTE.blue, PALETTE.blue]);
+  await bordersAfter('changeText', '?');
+  expect(await bordersAfter('blur')).toEqual([PALETTE.red, 'transparent']);
+  expect(await bordersAfter('focus')).toEqual([PALETTE.red, PALETTE.red]);
+});
+
+describe('with the keyboard up', () => {
+  const usual = Dimensions.get('window');
+  afterEach(() => settle(() => Dimensions.set({ window: usual })));
+
+  const keyboard = (change, height) =>
+    settle(() =>
+      DeviceEventEmitter.emit(`keyboard${Platform.OS === 'ios' ? 'Will' : 'Did'}${change}`, {
+        endCoordinates: { height },
+      }),
+    );
+  const barButtons = () => screen.queryAllByRole('button', { name: /^(Back|Next)$/ }).length;
+
+  test.each([
+    ['give way on a phone in landscape', 844, 390, 209, 0],
+    ['stay on a small phone held upright', 320, 568, 260, 2],
+    ['stay on a tablet in landscape', 1180, 820, 400, 2],
+  ])('the bars %s, and the field is left as it is', async (_, width, height, keyboardHeight, buttons) => {
+    Dimensions.set({ window: { ...usual, width, height } });
+    await launch(pickup);
+    await go(PICKUP);
+    const input = field('Brand');
+    const build = buildAround(input);
+
+    await keyboard('Show', keyboardHeight);
+    expect(barButtons()).toBe(buttons);
+    expect(field('Brand') === input).toBe(true);
+    expect(buildAround(input)).toEqual(build);
+
+    await keyboard('Hide', 0);
+    expect(barButtons()).toBe(2);
+  });
+});
