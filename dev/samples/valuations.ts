@@ -112,7 +112,7 @@ export function sampleValuation(seed: number, { comparables = 9, photos = 0 } = 
       caption: '',
     })),
   };
-  return canComplete(valuation) ? asComplete(valuation, SAMPLE_APPRAISER) : valuation;
+  return canComplete(valuation, today) ? asComplete(valuation, SAMPLE_APPRAISER) : valuation;
 }
 
 /** The pickup with everything that a signed report can carry. */

@@ -113,7 +113,8 @@ export function createEditor(library: Pick<Library, 'get' | 'save' | 'delete'>) 
 
     /** Marks the valuation complete if it can be, under this device's signer, and saves. */
     complete(device: Appraiser) {
-      if (current?.status === 'draft' && canComplete(current)) replace(asComplete(current, device));
+      if (current?.status === 'draft' && canComplete(current, presentMoment().today))
+        replace(asComplete(current, device));
       return flush();
     },
 

@@ -1,5 +1,5 @@
 import { appraise } from './appraise';
-import { assetSheetOf, assetSheetSchema } from './schemas';
+import { assetSheetOf, assetSheetSchema, entryFaults } from './schemas';
 import type { Appraiser, Preferences } from './settings';
 import { namedSigner } from './signer';
 import type { MethodParams, Valuation } from './valuation';
@@ -107,11 +107,12 @@ export function duplicateOf(original: Valuation, newId: () => string, now: Momen
   };
 }
 
-export const isAssetSheetValid = (valuation: Valuation): boolean =>
-  assetSheetSchema.isValidSync(assetSheetOf(valuation));
+/** What every release has asked of a complete valuation, so that a stored one keeps its status. */
+export const canStayComplete = (valuation: Valuation): boolean =>
+  appraise(valuation).finalValue !== null && assetSheetSchema.isValidSync(assetSheetOf(valuation));
 
-export const canComplete = (valuation: Valuation): boolean =>
-  appraise(valuation).finalValue !== null && isAssetSheetValid(valuation);
+export const canComplete = (valuation: Valuation, today: string): boolean =>
+  appraise(valuation).finalValue !== null && entryFaults(valuation, today).length === 0;
 
 export const asComplete = (valuation: Valuation, device: Appraiser): Valuation => ({
   ...valuation,

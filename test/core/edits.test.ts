@@ -54,7 +54,7 @@ test('completing needs a valid asset sheet and a final value', () => {
     { asset: { usageValue: -1 } },
     { selectedMethods: [] },
   ];
-  expect(changes.map((change) => canComplete(pickupWith(change)))).toEqual([
+  expect(changes.map((change) => canComplete(pickupWith(change), NOW.today))).toEqual([
     true,
     false,
     false,

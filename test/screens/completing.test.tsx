@@ -54,3 +54,28 @@ test.each([
   expect(/Luis Paz/.test(await printed(PICKUP, 'Next', 'Results', 'PDF', answer))).toBe(isNamed);
   expect(/Luis Paz/.test(await printed('PDF'))).toBe(isNamed);
 });
+
+test('reading another method on the way to Results changes nothing', async () => {
+  await launch(pickupWith({ selectedMethods: ['ross'] }));
+  await go(PICKUP, 'Next', /^Mars/, 'Results', 'Library');
+  expect(stored('status, finalValue, updatedAt')).toEqual(['complete', 429000, pickup.updatedAt]);
+});
+
+test('a date that entry now refuses stands until the next edit, and then keeps the valuation a draft', async () => {
+  await launch(pickupWith({ inspectionDate: '2999-01-01' }));
+  await go(PICKUP, 'Next', 'Results', 'Save');
+  expect(stored('status')).toEqual(['complete']);
+  await tap('None', 'radio');
+  await go('Save', 'Check: Inspection date');
+  expect(stored('status')).toEqual(['draft']);
+  await go('Clear: Inspection date', 'Save');
+  expect(stored('status')).toEqual(['complete']);
+});
+
+test('Results says which ticked method the report will leave out', async () => {
+  await launch(pickupWith({ comparables: [] }));
+  await go(PICKUP, 'Next', 'Results');
+  expect(screen.getByText(/^Regression is ticked but has no value/)).toBeOnTheScreen();
+  await tap('Check: Regression');
+  expect(screen.getByRole('button', { name: 'Paste or file' })).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import { safeParse, type GenericSchema } from 'valibot';
-import { canComplete } from '../../core/lifecycle';
+import { canStayComplete } from '../../core/lifecycle';
 import type { Preferences } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
 import type { ByteSource } from '../byteSource';
@@ -35,7 +35,7 @@ function valuationOf(raw: RawRecord): Valuation {
     .sort((a, b) => a.order - b.order)
     .map(({ id, caption }) => ({ id, caption, localUri: '' }));
   const valuation = fromRecord({ ...record, photos });
-  return valuation.status === 'draft' || canComplete(valuation)
+  return valuation.status === 'draft' || canStayComplete(valuation)
     ? valuation
     : { ...valuation, status: 'draft' };
 }

@@ -21,8 +21,9 @@ export const results = {
     },
     leftOut_one: '; {{methods}} is left out',
     leftOut_other: '; {{methods}} are left out',
-    sheetIncomplete: 'The asset sheet is not complete, so this stays a draft.',
-    openSheet: 'Open the asset sheet',
+    staysDraft: 'A field is missing or wrong, so this stays a draft.',
+    notReported: '{{name}} is ticked but has no value, so the report leaves it out.',
+    check: 'Check: {{name}}',
     reportDetails: 'Report details',
     noBasis: 'Not stated',
     standardDisclaimer:

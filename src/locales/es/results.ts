@@ -24,8 +24,9 @@ export const results: Translation<typeof english> = {
     },
     leftOut_one: '; se excluye {{methods}}',
     leftOut_other: '; se excluyen {{methods}}',
-    sheetIncomplete: 'La ficha técnica no está completa, por lo que sigue como borrador.',
-    openSheet: 'Abrir la ficha técnica',
+    staysDraft: 'Falta un dato o es incorrecto, así que sigue como borrador.',
+    notReported: 'El método {{name}} está marcado pero no tiene valor, así que el informe lo omite.',
+    check: 'Revisar: {{name}}',
     reportDetails: 'Datos del informe',
     noBasis: 'Sin indicar',
     standardDisclaimer:

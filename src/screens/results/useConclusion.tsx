@@ -4,6 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import { useToast } from '../../components/feedback/toasts';
 import { useHandOver } from '../../components/feedback/useHandOver';
 import { useTask } from '../../components/feedback/useTask';
+import { useGoToCause } from '../../components/fields/useGoToField';
 import { useLocale, usePreferences } from '../../context/preferences';
 import { useStack } from '../../context/routes';
 import { useWorkspace } from '../../context/workspace';
@@ -29,6 +30,7 @@ export function useConclusion() {
   const { preferences } = usePreferences();
   const { editor } = useWorkspace();
   const stack = useStack();
+  const goToCause = useGoToCause();
   const toast = useToast();
   const handOver = useHandOver();
   const { run } = useTask();
@@ -44,6 +46,7 @@ export function useConclusion() {
       await editor.complete(preferences);
       const valuation = editor.valuation()!;
       const { reason } = appraise(valuation);
+      if (reason && 'field' in reason) goToCause(reason);
       if (reason) return toast(t('results.needsFinalValue', { cause: describeReason(reason, locale) }));
       const asksWhoSigns = valuation.status === 'complete' && !valuation.signer && namedSigner(preferences);
       return asksWhoSigns ? setAwaitingSigner({ make }) : make(valuation);

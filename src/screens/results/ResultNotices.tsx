@@ -1,0 +1,63 @@
+import { Notice } from '../../components/feedback/Notice';
+import { useGoToCause, useGoToField } from '../../components/fields/useGoToField';
+import { useLocale } from '../../context/preferences';
+import { useEdit } from '../../context/workspace';
+import { appraise, movedSinceAdoption } from '../../core/appraise';
+import { withAdopted } from '../../core/edits';
+import { entryFaults } from '../../core/schemas';
+import type { Valuation } from '../../core/valuation';
+import { methodName } from '../../locales/names';
+import { DASH, shown } from '../../locales/printNumber';
+import { presentMoment } from '../../services/device';
+
+/** What has moved under an adopted value, what keeps this a draft, and what the report will leave out. */
+export function ResultNotices({ valuation }: { valuation: Valuation }) {
+  const locale = useLocale();
+  const { t, print } = locale;
+  const edit = useEdit();
+  const goToField = useGoToField();
+  const goToCause = useGoToCause();
+  const { adopted, status, params } = valuation;
+  const { calculated, selected, results, finalValue } = appraise(valuation);
+  const [refused] = status === 'draft' ? entryFaults(valuation, presentMoment().today) : [];
+  const leftOut = finalValue === null ? [] : selected.filter((method) => results[method].reason);
+  const amount = (value: number | null = null) => shown(value, print.money) || DASH;
+  return (
+    <>
+      {adopted && movedSinceAdoption(valuation) && (
+        <Notice
+          text={t('adopted.moved', {
+            before: amount(adopted.calculatedValue),
+            now: amount(calculated?.value),
+          })}
+          action={{
+            label: t('adopted.keep'),
+            onPress: () => edit((open) => withAdopted(open, { value: adopted.value })),
+          }}
+        />
+      )}
+      {refused && (
+        <Notice
+          text={t('results.staysDraft')}
+          action={{
+            label: t('results.check', { name: t(`field.${refused as 'title'}`) }),
+            onPress: () => goToField(refused),
+          }}
+        />
+      )}
+      {leftOut.map((method) => {
+        const name = methodName(method, params, locale);
+        return (
+          <Notice
+            key={method}
+            text={t('results.notReported', { name })}
+            action={{
+              label: t('results.check', { name }),
+              onPress: () => goToCause(results[method].reason, method),
+            }}
+          />
+        );
+      })}
+    </>
+  );
+}
