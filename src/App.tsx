@@ -1,7 +1,7 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { AppState, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,10 +11,11 @@ import { PromptScope } from './components/feedback/Prompt';
 import { StateView, WaitingView } from './components/feedback/StateView';
 import { ToastScope } from './components/feedback/toasts';
 import { drawGlyph } from './components/layout/Glyph';
+import { useBrowserBack } from './components/layout/useBrowserBack';
 import { paperTheme } from './components/paperTheme';
 import { PALETTE } from './constants/tokens';
 import { PreferencesScope, useLocale } from './context/preferences';
-import type { Routes } from './context/routes';
+import { useStack, type Routes } from './context/routes';
 import { sharedWorkspace } from './context/sharedWorkspace';
 import { useWorkspace, WorkspaceContext, type Workspace } from './context/workspace';
 import { describeError } from './locales/describeError';
@@ -32,6 +33,12 @@ const Pages = createNativeStackNavigator<Routes>();
 const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTE.page } };
 const PAPER_SETTINGS = { icon: drawGlyph };
 
+/** A browser's Back closes each screen in turn, and leaves the app only from the library. */
+function BackStep({ children }: { children: ReactNode }) {
+  useBrowserBack(useStack().goBack, useRoute().name !== 'Library');
+  return children;
+}
+
 function Screens() {
   const { editor } = useWorkspace();
   useEffect(() => {
@@ -45,7 +52,10 @@ function Screens() {
       documentTitle={{ enabled: false }}
       onStateChange={editor.flush}
     >
-      <Pages.Navigator screenOptions={{ headerShown: false }}>
+      <Pages.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <BackStep>{children}</BackStep>}
+      >
         <Pages.Screen name="Library" component={LibraryScreen} />
         <Pages.Screen name="Asset" component={AssetScreen} />
         <Pages.Screen name="Photo" component={LightboxScreen} options={{ animation: 'fade' }} />

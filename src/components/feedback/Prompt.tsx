@@ -22,6 +22,7 @@ import { arrange } from '../layout/arrange';
 import { Pill, type ButtonSpec } from '../layout/buttons';
 import { GivesWay } from '../layout/GivesWay';
 import { Txt } from '../layout/Txt';
+import { useBrowserBack } from '../layout/useBrowserBack';
 
 const OpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
@@ -63,7 +64,7 @@ const Overlay = ({ children }: { children: ReactNode }) => (
   </Portal>
 );
 
-/** A centred dialog. Android's back button dismisses it. */
+/** A centred dialog. Back, on Android or in a browser, dismisses it. */
 export function Prompt({
   title,
   text,
@@ -82,6 +83,7 @@ export function Prompt({
     setOpenCount((count) => count + 1);
     return () => setOpenCount((count) => count - 1);
   }, [setOpenCount]);
+  useBrowserBack(onDismiss);
 
   const heading = (
     <>
