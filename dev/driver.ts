@@ -41,9 +41,15 @@ export class Driver {
     return this.page.frameLocator('iframe').locator('body');
   }
 
-  async tap(name: Name, role?: Role): Promise<void> {
+  /** Takes the hand away afterwards, so that the next tap is never the second half of a double tap. */
+  async tapOn(target: Locator): Promise<void> {
     this.taps++;
-    await this.control(name, role).click();
+    await target.click();
+    await this.page.mouse.move(0, 0);
+  }
+
+  async tap(name: Name, role?: Role): Promise<void> {
+    await this.tapOn(this.control(name, role));
   }
 
   /** Taps each button in turn. */
@@ -54,10 +60,7 @@ export class Driver {
   /** Types over a field's text, after a tap unless it has the focus already. */
   async type(label: string, text: string | number): Promise<void> {
     const field = this.field(label);
-    if (!(await field.evaluate((input) => input === document.activeElement))) {
-      this.taps++;
-      await field.click();
-    }
+    if (!(await field.evaluate((input) => input === document.activeElement))) await this.tapOn(field);
     this.typedFields++;
     await field.fill(String(text));
   }

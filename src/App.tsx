@@ -11,6 +11,7 @@ import { PromptScope } from './components/feedback/Prompt';
 import { StateView, WaitingView } from './components/feedback/StateView';
 import { ToastScope } from './components/feedback/toasts';
 import { drawGlyph } from './components/layout/Glyph';
+import { TapGuard } from './components/layout/TapGuard';
 import { useBrowserBack } from './components/layout/useBrowserBack';
 import { paperTheme } from './components/paperTheme';
 import { PALETTE } from './constants/tokens';
@@ -120,9 +121,11 @@ export function Peritia() {
       <StatusBar style="dark" />
       <SafeAreaProvider>
         <PreferencesScope>
-          <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-            <Opening />
-          </PaperProvider>
+          <TapGuard>
+            <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+              <Opening />
+            </PaperProvider>
+          </TapGuard>
         </PreferencesScope>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -38,6 +38,8 @@ export function Pill({
     // On iOS, Paper splits a button's style between two views, so its size is set from outside.
     <View style={[styles.slot, { flexBasis }]}>
       <Button
+        // Under another label it is another control, which a double tap must not reach.
+        key={label}
         mode={filled ? 'contained' : 'outlined'}
         icon={icon}
         buttonColor={filled ? PALETTE[colour] : undefined}
@@ -56,7 +58,7 @@ export function Pill({
 
 export function LinkButton({ label, icon, colour = 'blue', disabled, onPress }: ButtonSpec) {
   return (
-    <Touch disabled={disabled} onPress={() => onPress()} style={[arrange.row, styles.link]}>
+    <Touch key={label} disabled={disabled} onPress={() => onPress()} style={[arrange.row, styles.link]}>
       {icon && <Glyph name={icon} size="title" colour={colour} />}
       <Txt kind="strong" colour={colour}>
         {label}
