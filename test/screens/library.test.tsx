@@ -23,7 +23,7 @@ async function exportedBy(...names) {
 async function importText(text) {
   withPickedFile.mockImplementationOnce((read) => read(sourceOf(text)));
   await tap('Import');
-  await screen.findByText(/imported\./);
+  await screen.findByText(/imported\./, { includeHiddenElements: true });
 }
 
 test('the marks of a long or empty title show on its card, in its menu and in the delete prompt', async () => {
@@ -37,6 +37,11 @@ test('the marks of a long or empty title show on its card, in its menu and in th
   expect(screen.getByText('(copy 2)')).toBeOnTheScreen();
   await tap('Delete');
   expect(screen.getByText(/x \(copy 2\)” and its photos/)).toBeOnTheScreen();
+});
+
+test('a card prints its value to the cent, as the report does', async () => {
+  await launch(pickupWith({ adopted: { value: 1234.5678, reason: 'Scrap', calculatedValue: 395000 } }));
+  expect(screen.getByText('MXN 1,234.57')).toBeOnTheScreen();
 });
 
 test('a search starts at the top, gives a count, and hides nothing that was just added', async () => {
@@ -120,6 +125,12 @@ describe('on a full disk', () => {
     expect(sqlite.rows("SELECT title FROM valuations WHERE title IN ('Old', 'Unsaved')")).toEqual([
       ['Unsaved'],
     ]);
+  });
+
+  test('the unsaved valuation opens again with its edit', async () => {
+    await failToSave('New');
+    await tap(/^Unsaved/);
+    expect(await screen.findByDisplayValue(NOTES)).toBeOnTheScreen();
   });
 
   test('the list is read afresh after Try again', async () => {

@@ -41,7 +41,8 @@ export function useLibraryActions({ refresh, showAdded }: LibraryList) {
         await showSheet(start(freshId()));
         showAdded();
       }),
-    open: (id: string) => run(() => showSheet(editor.open(id))),
+    // One that cannot be saved is open already, and no other can be opened.
+    open: (id: string) => run(() => showSheet(editor.open(id).then(() => editor.valuation()?.id === id))),
     duplicate: (id: string) =>
       run(async () => {
         if (!(await editor.flush())) return;
