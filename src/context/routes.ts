@@ -9,7 +9,7 @@ type SoughtField = { field?: string; row?: number };
 export type Routes = {
   Library: undefined;
   /** `recovered` holds the addresses of pictures that arrived while the app was not running. */
-  Asset: ({ recovered?: string[]; showFaults?: boolean } & SoughtField) | undefined;
+  Asset: ({ recovered?: string[] } & SoughtField) | undefined;
   Photo: { index: number };
   Methods: undefined;
   Method: { method: MethodId } & SoughtField;

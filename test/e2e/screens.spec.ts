@@ -70,8 +70,7 @@ const capFonts = (page, scale) =>
 
 const leaves = (strings) =>
   typeof strings === 'string' ? [strings] : Object.values(strings).flatMap(leaves);
-const SAMPLE_TEXTS = ['Plate', 'Fuel'];
-const ENGLISH_ONLY = leaves(en).filter((text) => ![...leaves(es), ...SAMPLE_TEXTS].includes(text));
+const ENGLISH_ONLY = leaves(en).filter((text) => !leaves(es).includes(text));
 
 /** Controls too small for a thumb, and text that runs off the side of the screen. */
 const layoutFaults = (page) =>
@@ -184,6 +183,11 @@ for (const { name, locale, viewport, isStrained, fontScale } of DEVICES) {
       await app.go(t('action.cancel'), t('settings.title'));
       await app.type(t('settings.appraiserName'), 'Elena Robles');
       await inspect('settings');
+      await app.tap(starting(`${t('field.currency')}:`));
+      await inspect('currencies');
+      await app.type(t('currency.search'), 'zzz');
+      await inspect('currencies-none');
+      await app.tap(t('action.cancel'));
 
       await app.go(t('action.back'), /^Toyota/, starting(t('details.title')));
       await inspect('asset');
@@ -207,8 +211,9 @@ for (const { name, locale, viewport, isStrained, fontScale } of DEVICES) {
       await inspect('mex');
       await app.go(t('methods.title'), /^Mars/);
       await app.type(t('field.salvagePercent'), '0.1');
+      await app.type(t('field.ageYears'), 2019);
       await inspect('mars-asking');
-      await app.go('10 %', t('methods.title'), /^Ross/, starting(t('field.formula')));
+      await app.go('10 %', t('methods.resetAge'), t('methods.title'), /^Ross/, starting(t('field.formula')));
       await app.tap('Ross-Heidecke', 'radio');
       await app.type(t('field.ageYears'), 6);
       await inspect('ross-published');

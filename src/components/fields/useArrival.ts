@@ -22,8 +22,11 @@ export function useArrival<Name extends string>(names: Name[], onArrive: (name: 
 
   // A screen that is still sliding in may refuse the focus.
   useEffect(
-    () => stack.addListener('transitionEnd', () => latest.current && arrive(latest.current)),
+    () =>
+      stack.addListener('transitionEnd', ({ data }) => {
+        if (latest.current && !data.closing) arrive(latest.current);
+        latest.current = undefined;
+      }),
     [stack],
   );
-  useEffect(() => stack.addListener('blur', () => (latest.current = undefined)), [stack]);
 }

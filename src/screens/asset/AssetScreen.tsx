@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { useToast } from '../../components/feedback/toasts';
 import { useTask } from '../../components/feedback/useTask';
@@ -42,11 +42,6 @@ export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset
       if (faulty.length === 0 || valuation.status === 'complete') return proceed?.(wasSaved);
       toast(t('form.checkFields'));
     });
-
-  const showFaults = useEffectEvent(() => whenValid());
-  useEffect(() => {
-    if (params?.showFaults) showFaults();
-  }, [params]);
 
   return (
     <Shell

@@ -90,14 +90,7 @@ function TotalLine({ label, amount, isUsed }: { label: string; amount: number; i
 }
 
 /** The method values over a green rule, with the recommendation and any override beneath. */
-export function LedgerPanel({
-  ref,
-  valuation,
-}: {
-  ref: Ref<View>;
-  valuation: Valuation;
-  onShowMethod?: unknown;
-}) {
+export function LedgerPanel({ ref, valuation }: { ref: Ref<View>; valuation: Valuation }) {
   const locale = useLocale();
   const { t } = locale;
   const edit = useEdit();
