@@ -16,10 +16,8 @@ export function constantsSheet({ valuation, locale }: DocumentSubject) {
     grid.add();
     grid.add(spanningCell(title, 'header'));
     for (const { id, label, value } of scalars) {
-      names[id] = grid.name(
-        label,
-        `C${grid.add(textCell(label), textCell(''), inputCell(value, formatOf(value)))}`,
-      );
+      const format = id === 'maxVariation' ? 'percent' : formatOf(value);
+      names[id] = grid.name(label, `C${grid.add(textCell(label), textCell(''), inputCell(value, format))}`);
     }
     for (const { id, label, rows } of tables) {
       const first = grid.add(spanningCell(label, 'section')) + 1;

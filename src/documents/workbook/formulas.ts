@@ -11,13 +11,16 @@ export const allOf = (...conditions: string[]): string =>
 
 export const belowLimit = (expression: string): string => `${expression}<10^${Math.log10(LIMITS.amount)}`;
 
+export const isPercentage = (field: FigureField): boolean => field.endsWith('Percent');
+
 /** A field's range, as conditions on its lowest and highest figure. */
 export function inRange(field: FigureField, lowest: string, highest = lowest): string[] {
   const { above, min, max } = FIGURE_RULES[field];
+  const sign = isPercentage(field) ? '%' : '';
   return [
-    ...(above === undefined ? [] : [`${lowest}>${above}`]),
-    ...(min === undefined ? [] : [`${lowest}>=${min}`]),
-    max === undefined ? belowLimit(highest) : `${highest}<=${max}`,
+    ...(above === undefined ? [] : [`${lowest}>${above}${sign}`]),
+    ...(min === undefined ? [] : [`${lowest}>=${min}${sign}`]),
+    max === undefined ? belowLimit(highest) : `${highest}<=${max}${sign}`,
   ];
 }
 

@@ -1,4 +1,4 @@
-import type { FigureField } from '../../core/figures';
+import { FIGURE_RULES, type FigureField } from '../../core/figures';
 import { usable } from '../../core/reasons';
 import type { Figure } from '../../core/valuation';
 import { capitalised, describeRange } from '../../locales/describeReason';
@@ -20,6 +20,9 @@ interface InputRow {
 
 /** A row is added when a formula first asks for it, so the sheet holds only what the ticked methods need. */
 export type LiveInput = () => Live;
+
+const asFraction = <Other>(percent: number | Other) =>
+  typeof percent === 'number' ? percent / 100 : percent;
 
 /** The kinds of row on the inputs sheet. */
 export function inputRows(grid: Grid, locale: Locale) {
@@ -48,6 +51,19 @@ export function inputRows(grid: Grid, locale: Locale) {
           formulaFor: (cell) => within(field, cell),
           found: usable(value, field),
           remark: capitalised(describeRange(field, locale)),
+        };
+      }),
+
+    /** A spreadsheet holds 15% as 0.15, and reads a 15 typed in such a cell as 15%. */
+    percentage: (field: FigureField, value: Figure) =>
+      row(() => {
+        const { min, max } = FIGURE_RULES[field];
+        return {
+          label: locale.t(`field.${field}`),
+          entered: inputCell(asFraction(value), 'percent'),
+          formulaFor: (cell) => within(field, cell),
+          found: asFraction(usable(value, field)),
+          remark: capitalised(locale.t('range.between', { min: `${min}%`, max: `${max}%` })),
         };
       }),
 

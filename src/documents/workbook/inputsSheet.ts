@@ -21,7 +21,7 @@ export function inputsSheet({ valuation, locale }: DocumentSubject, constants: C
   const { t } = locale;
   const { asset, params, valuationDate } = valuation;
   const grid = new Grid(t('methods.inputs'), [34, 24, 24, 58]);
-  const { row, figure, choice, flag, following } = inputRows(grid, locale);
+  const { row, figure, percentage, choice, flag, following } = inputRows(grid, locale);
   grid.add(spanningCell(grid.title, 'title'));
   grid.add(spanningCell(`${t('workbook.legend')} ${t('workbook.inputsLegend')}`, 'quiet'));
   grid.frozenRows = grid.add(
@@ -82,8 +82,8 @@ export function inputsSheet({ valuation, locale }: DocumentSubject, constants: C
     condition,
     replacementValue: figure('replacementValue', valuation.replacementValue, 'money'),
     usefulLifeYears: figure('usefulLifeYears', asset.usefulLifeYears, 'figure', t('unit.years')),
-    salvagePercent: figure('salvagePercent', valuation.salvagePercent, 'figure', '%'),
-    interestPercent: figure('interestPercent', params.mars.interestPercent, 'figure', '%'),
+    salvagePercent: percentage('salvagePercent', valuation.salvagePercent),
+    interestPercent: percentage('interestPercent', params.mars.interestPercent),
     historicalCost: figure('historicalCost', params.indexation.historicalCost, 'money'),
     acquisitionIndex: figure('acquisitionIndex', params.indexation.acquisitionIndex),
     currentIndex: figure('currentIndex', params.indexation.currentIndex),

@@ -12,8 +12,10 @@ import { DASH } from '../../locales/printNumber';
 import { allOf, belowLimit, inRange, lookUp, onlyIf } from './formulas';
 import { formulaCell, Grid, inputCell, spanningCell, textCell, type Live } from './grid';
 import type { WorkbookContext } from './inputsSheet';
+import type { CellFormat } from './styles';
 
 const OPERATORS: Record<string, string> = { '×': '*', '÷': '/', '−': '-', '²': '^2', ';': ',', ' ': '' };
+const FORMAT_OF_SYMBOL: Record<string, CellFormat> = { V: 'money', H: 'money', s: 'percent', i: 'percent' };
 
 /** The app's own formula, in a spreadsheet's notation. */
 function inCells({ text, terms }: Formula, cellOf: (term: Formula['terms'][number]) => string): string {
@@ -50,10 +52,6 @@ function given(
   curve: CurveId,
   { inputs, constants, locale: { t } }: WorkbookContext,
 ): [string, Live] {
-  const fraction = ({ ref, value }: Live): Live => ({
-    ref: onlyIf(`ISNUMBER(${ref})`, `${ref}/100`),
-    value: value === null ? null : value / 100,
-  });
   const lookedUp = (
     key: Live,
     id: 'mexScore' | 'helioShare' | 'heideckeShare' | 'conditionFactor',
@@ -68,8 +66,8 @@ function given(
     V: () => [t('field.replacementValue'), inputs.replacementValue()],
     e: () => [t('workbook.depreciationAge'), inputs.age()],
     T: () => [t('field.usefulLifeYears'), inputs.usefulLifeYears()],
-    s: () => [t('field.salvagePercent'), fraction(inputs.salvagePercent())],
-    i: () => [t('field.interestPercent'), fraction(inputs.interestPercent())],
+    s: () => [t('field.salvagePercent'), inputs.salvagePercent()],
+    i: () => [t('field.interestPercent'), inputs.interestPercent()],
     c: () => lookedUp(inputs.condition(), 'mexScore'),
     k: () =>
       curve === 'helio'
@@ -115,10 +113,9 @@ function addGivens(grid: Grid, steps: WorkedStep[], curve: CurveId, context: Wor
       conditions.push(...inRange('amount', `MIN(${amounts})`, `SUM(${amounts})`), `SUM(${amounts})>0`);
     } else {
       const [label, { ref, value }] = given(symbol, curve, context);
-      const format = symbol === 'V' || symbol === 'H' ? 'money' : 'figure';
       cells.set(
         symbol,
-        `C${grid.add(textCell(label), textCell(symbol, 'quiet'), formulaCell(ref, value, format))}`,
+        `C${grid.add(textCell(label), textCell(symbol, 'quiet'), formulaCell(ref, value, FORMAT_OF_SYMBOL[symbol]))}`,
       );
     }
   }

@@ -29,6 +29,7 @@ const FORMATS = {
   grouped: '#,##0',
   money: '#,##0.00',
   factor: '0.000000',
+  percent: '0.00##%',
   date: 'yyyy\\-mm\\-dd',
 };
 

@@ -142,7 +142,7 @@ export function subsetsSheet(
       formulaCell(
         onlyIf(`ISNUMBER(${mean})`, `IF(OR(${size}=1,${mean}=0),0,${rounded(`${deviation}/${mean}`)})`),
         group.variation,
-        'factor',
+        'percent',
       ),
       formulaCell(
         `IF(AND(ISNUMBER(${variation}),${variation}<=${constants.maxVariation},${size}>=MIN(2,${COUNT})),${size},0)`,

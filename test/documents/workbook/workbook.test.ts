@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { read } from 'xlsx';
+import { read, utils } from 'xlsx';
 import { NO_APPRAISER } from '../../../src/core/settings';
 import { buildWorkbook } from '../../../src/documents/workbook/buildWorkbook';
 import { anyDraft, SEEDED } from '../../support/arbitraries';
@@ -66,4 +66,14 @@ test('any draft makes a workbook whose formulas are whole and whose names are di
     }),
     { ...SEEDED, numRuns: 30 },
   );
+});
+
+const rowOf = (sheet, label) =>
+  utils.sheet_to_json(sheet, { header: 1, raw: false }).find(([first]) => first === label);
+
+test('percentages are percentage cells', () => {
+  const { Inputs, Methods, Constants } = bookOf({ ...pickup, salvagePercent: 12.5 }).Sheets;
+  expect(rowOf(Inputs, 'Salvage')).toEqual(['Salvage', '12.50%', '12.50%', 'From 0% to 50%']);
+  expect(rowOf(Methods, 'Salvage')[2]).toBe('12.50%');
+  expect(rowOf(Constants, 'Variation limit')[2]).toBe('10.00%');
 });
