@@ -53,3 +53,72 @@ test('a percentage typed in the workbook gives the app’s figure, or a dash whe
     inApp(atInterest(8.5)),
   ]);
 });
+
+for (const extras of [null, [90, 150, 120, 95, 170, 110, 130]]) {
+  test(`comparables are added and cleared in the workbook, ${extras ? 'with' : 'without'} an extra variable`, () => {
+    const added = { description: '', price: 333000, ageYears: 8, usage: 171000 };
+    const all = [...pickup.comparables, added].map((row, i) => ({ ...row, extraVar: extras && extras[i] }));
+    const regression = { ...pickup.params.regression, subjectExtraVar: extras && 125 };
+    const withRows = (comparables) =>
+      by('regression', { comparables, params: { ...pickup.params, regression } });
+    const six = withRows(all.slice(0, 6));
+    const row = (
+      number,
+      { description = null, price = null, ageYears = null, usage = null, extraVar = null },
+    ) =>
+      typed('Comparables', 'Mean', number, [
+        description,
+        price,
+        ageYears,
+        usage,
+        ...(extras ? [extraVar] : []),
+      ]);
+    const fewest = extras ? 5 : 4;
+    const typedAfresh = (count) => [
+      withRows([]),
+      ...all.slice(0, count).map((one, i) => row(2 * i + 2, one)),
+    ];
+
+    expect(
+      finalValuesOf(
+        [six, row(7, all[6])],
+        [six, row(26, all[6])],
+        [six, row(3, {})],
+        [six, row(3, { price: ' ' }), row(9, all[6])],
+        typedAfresh(fewest),
+        typedAfresh(fewest - 1),
+        [six, row(7, { ...all[6], usage: null })],
+        [six, row(7, { ...all[6], price: 0 })],
+        [six, row(7, { ...all[6], ageYears: 'eight' })],
+        [six, row(7, { description: 'Dealer' })],
+        [six, row(28, all[6])],
+        [withRows([...all, { description: '', price: null, ageYears: null, usage: null, extraVar: null }])],
+      ),
+    ).toEqual([
+      ...[all, all, six.comparables.toSpliced(2, 1), all.toSpliced(2, 1), all.slice(0, fewest)].map((rows) =>
+        inApp(withRows(rows)),
+      ),
+      ...Array(7).fill('—'),
+    ]);
+  });
+}
+
+test('cost lines are added and cleared in the workbook', () => {
+  const { costLines } = pickup;
+  const withLines = (lines) => by('directCost', { costLines: lines });
+  const three = withLines(costLines);
+  const line = (number, label, amount) =>
+    typed('Methods', costLines[0].label, number - 1, [label, undefined, amount]);
+  const withCrane = inApp(withLines([...costLines, { label: 'Crane', amount: 25000 }]));
+  expect(
+    finalValuesOf(
+      [three, line(4, 'Crane', 25000)],
+      [three, line(13, null, 25000)],
+      [three, line(2, null, null)],
+      [three, line(4, 'Crane', null)],
+      [three, line(4, null, 'a lot')],
+      [three, line(4, 'Rebate', -1)],
+      [withLines([...costLines, { label: '', amount: null }])],
+    ),
+  ).toEqual([withCrane, withCrane, inApp(withLines(costLines.toSpliced(1, 1))), ...Array(4).fill('—')]);
+});

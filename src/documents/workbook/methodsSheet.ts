@@ -12,8 +12,10 @@ import { DASH } from '../../locales/printNumber';
 import { allOf, belowLimit, inRange, lookUp, onlyIf } from './formulas';
 import { formulaCell, Grid, inputCell, spanningCell, textCell, type Live } from './grid';
 import type { WorkbookContext } from './inputsSheet';
+import { openRow, wholeRows, withSpareRows } from './openRows';
 import type { CellFormat } from './styles';
 
+const SPARE_COST_LINES = 10;
 const OPERATORS: Record<string, string> = { '×': '*', '÷': '/', '−': '-', '²': '^2', ';': ',', ' ': '' };
 const FORMAT_OF_SYMBOL: Record<string, CellFormat> = { V: 'money', H: 'money', s: 'percent', i: 'percent' };
 
@@ -90,34 +92,44 @@ function guarded(factor: string, curve: CurveId, cells: Map<string, string>): st
   return curve === 'caires' ? `IFERROR(${factor},1)` : factor;
 }
 
+/** Adds the cost lines. Gives their sum, and the conditions for using it. */
+function addCostLines(grid: Grid, { valuation, locale }: WorkbookContext) {
+  const first = grid.next;
+  withSpareRows(valuation.costLines, SPARE_COST_LINES).forEach((line, i) => {
+    const [label, amount] = openRow(line?.label, i, [inputCell(line?.amount ?? null, 'money')]);
+    grid.add(label!, textCell('C', 'quiet'), amount!);
+  });
+  const last = grid.add(spanningCell(locale.t('workbook.rowsLegend'), 'quiet')) - 1;
+  const amounts = `C${first}:C${last}`;
+  const total = `SUM(${amounts})`;
+  return {
+    total,
+    needs: [
+      ...wholeRows(['C'], first, last, 1),
+      ...inRange('amount', `MIN(${amounts})`, total),
+      `${total}>0`,
+    ],
+  };
+}
+
 /** Adds the figures that a method is given. Gives their cells by symbol, and the conditions for using them. */
 function addGivens(grid: Grid, steps: WorkedStep[], curve: CurveId, context: WorkbookContext) {
   const derived = steps.map(({ result }) => result.symbol);
   const symbols = steps.flatMap(({ formula }) => formula.terms.flatMap(({ symbol }) => symbol ?? []));
   const cells = new Map<string, string>();
   const conditions: string[] = [];
-  const first = grid.next;
+  if (symbols.includes('C')) {
+    const { total, needs } = addCostLines(grid, context);
+    cells.set('C', total);
+    conditions.push(...needs);
+  }
 
-  for (const symbol of new Set(symbols.filter((name) => !derived.includes(name)))) {
-    if (symbol === 'C') {
-      const { costLines } = context.valuation;
-      for (const { label, amount } of costLines.length ? costLines : [{ label: '', amount: null }]) {
-        grid.add(
-          textCell(label || context.locale.t('field.costLabel')),
-          textCell(symbol, 'quiet'),
-          inputCell(amount, 'money'),
-        );
-      }
-      const amounts = `C${first}:C${grid.next - 1}`;
-      cells.set(symbol, `SUM(${amounts})`);
-      conditions.push(...inRange('amount', `MIN(${amounts})`, `SUM(${amounts})`), `SUM(${amounts})>0`);
-    } else {
-      const [label, { ref, value }] = given(symbol, curve, context);
-      cells.set(
-        symbol,
-        `C${grid.add(textCell(label), textCell(symbol, 'quiet'), formulaCell(ref, value, FORMAT_OF_SYMBOL[symbol]))}`,
-      );
-    }
+  const first = grid.next;
+  for (const symbol of symbols) {
+    if (cells.has(symbol) || derived.includes(symbol)) continue;
+    const [label, { ref, value }] = given(symbol, curve, context);
+    const figure = formulaCell(ref, value, FORMAT_OF_SYMBOL[symbol]);
+    cells.set(symbol, `C${grid.add(textCell(label), textCell(symbol, 'quiet'), figure)}`);
   }
   if (cells.has('H')) {
     conditions.push(

@@ -11,7 +11,7 @@ const LOOKS_ESCAPED = /_(?=x[\da-f]{4}_)/gi;
 
 function toCellObject({ value, formula }: GridCell): CellObject {
   // xlsx writes no cell without a value, so a blank is written as a false, which `dress` then empties.
-  if (value === null || value === '') return { t: 'b', v: false };
+  if (value === null || (value === '' && !formula)) return { t: 'b', v: false };
   if (typeof value === 'number') return { t: 'n', v: value, f: formula };
   return { t: 's', v: value.replace(UNWRITABLE, '$1').replace(LOOKS_ESCAPED, '_x005F_'), f: formula };
 }

@@ -24,6 +24,9 @@ export const workbook = {
       '1 means yes and 0 means no. The manual choice counts only when Manual override is 1 on the Inputs sheet.',
     ready: 'Inputs complete (1 = yes)',
     independent: 'Not collinear (1 = yes)',
+    lessMean: '{{name}} − mean',
+    rowsLegend:
+      'Fill in an empty row to add it, or clear all its yellow cells to leave it out. A half-filled row makes the method a dash. For more rows, insert a copy of one between two others.',
     averageUsed: 'Average used',
     subsetsLegend:
       'Each row is a group of methods (1 = member). The largest group within the variation limit wins, or else the pair closest to the median. Ties go to the lower score, then the lower mean, then the first row.',

@@ -27,6 +27,9 @@ export const workbook: Translation<typeof english> = {
       '1 significa sí y 0, no. La elección manual solo cuenta cuando Selección manual es 1 en la hoja Datos.',
     ready: 'Datos completos (1 = sí)',
     independent: 'Sin colinealidad (1 = sí)',
+    lessMean: '{{name}} − media',
+    rowsLegend:
+      'Llene una fila vacía para agregarla, o borre todas sus celdas amarillas para excluirla. Con una fila incompleta, el método muestra una raya. Para tener más filas, inserte la copia de una entre otras dos.',
     averageUsed: 'Promedio usado',
     subsetsLegend:
       'Cada fila es un grupo de métodos (1 = integrante). Gana el grupo más grande dentro del límite de variación o, si no lo hay, el par más cercano a la mediana. Desempatan el menor puntaje, la menor media y la primera fila.',
