@@ -1,3 +1,4 @@
+import { expect, test } from '@playwright/test';
 import { sampleValuation, seededRandom } from '../../dev/samples/valuations';
 import { appraise } from '../../src/core/appraise';
 import * as choices from '../../src/core/choices';
@@ -7,7 +8,6 @@ import { columnLetter } from '../../src/documents/workbook/grid';
 import { writeXlsx } from '../../src/documents/workbook/writeXlsx';
 import { AWKWARD_TEXTS, withTextEverywhere } from '../support/arbitraries';
 import { english, pickup, spanish, valuationsIn } from '../support/cases';
-import { expect, test } from './fixtures';
 import { besideLabel, recalculated } from './outsideTools';
 
 function generated(seed) {
@@ -116,6 +116,7 @@ const cellsOf = (grids) =>
       cells.map((cell, c) => ({ cell, title, address: `${columnLetter(c)}${r + 1}` })),
     ),
   );
+const inputsOf = (cells) => cells.filter(({ cell }) => cell.look === 'input');
 
 test('workbooks built from decoys and given the true inputs match the app in every formula', () => {
   const valuations = [
@@ -127,9 +128,8 @@ test('workbooks built from decoys and given the true inputs match the app in eve
   const books = recalculated(
     valuations.map((valuation, i) => {
       const grids = gridsOf(decoyOf(valuation), i);
-      cellsOf(grids).forEach(
-        ({ cell }, j) => cell.look === 'input' && (cell.value = truths[i][j].cell.value),
-      );
+      const trueInputs = inputsOf(truths[i]);
+      inputsOf(cellsOf(grids)).forEach(({ cell }, j) => (cell.value = trueInputs[j].cell.value));
       return writeXlsx(grids);
     }),
   );

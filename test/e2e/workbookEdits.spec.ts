@@ -1,9 +1,9 @@
+import { expect, test } from '@playwright/test';
 import { appraise } from '../../src/core/appraise';
 import { NO_APPRAISER } from '../../src/core/settings';
 import { layOutWorkbook } from '../../src/documents/workbook/buildWorkbook';
 import { writeXlsx } from '../../src/documents/workbook/writeXlsx';
 import { english, pickup } from '../support/cases';
-import { expect, test } from './fixtures';
 import { besideLabel, recalculated } from './outsideTools';
 
 const by = (method, changes) => ({ ...pickup, selectedMethods: [method], roundingMode: 'none', ...changes });

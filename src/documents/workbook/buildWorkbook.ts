@@ -1,6 +1,7 @@
 import { appraise } from '../../core/appraise';
 import { isCurveMethod } from '../../core/choices';
 import {
+  ageAndUseFacts,
   appraiserFacts,
   engagementFacts,
   identityFacts,
@@ -18,13 +19,16 @@ import { summarySheet } from './summarySheet';
 import { writeXlsx } from './writeXlsx';
 
 function factsSheet(subject: DocumentSubject): Grid {
-  const { t } = subject.locale;
+  const { t, longDate } = subject.locale;
+  const { asset, valuationDate } = subject.valuation;
   const grid = new Grid(t('report.technicalSheet'), [36, 90]);
   grid.add(spanningCell(grid.title, 'title'));
-  const notes = stated([[t('field.notes'), subject.valuation.asset.notes]]);
+  grid.add(spanningCell(t('workbook.factsLegend'), 'quiet'));
+  const notes = stated([[t('field.notes'), asset.notes]]);
+  const date = stated([[t('field.valuationDate'), longDate(valuationDate)]]);
   for (const facts of [
-    [...identityFacts(subject), ...notes],
-    engagementFacts(subject),
+    [...identityFacts(subject), ...ageAndUseFacts(subject), ...notes],
+    [...engagementFacts(subject), ...date],
     appraiserFacts(subject),
     termsFacts(subject),
   ]) {

@@ -1,5 +1,6 @@
 import { appraise } from '../../core/appraise';
 import type { MethodId } from '../../core/choices';
+import { splitTitle } from '../../core/titleMarks';
 import { describeReason } from '../../locales/describeReason';
 import { fullMethodName, titleOf } from '../../locales/names';
 import { allOf, onlyIf } from './formulas';
@@ -17,7 +18,7 @@ export function summarySheet(
   const { currency, override, adopted } = valuation;
   const { selected, results, recommendation, averaged, calculated, finalValue, reason } = appraise(valuation);
   const grid = new Grid(t('workbook.summary'), [38, 30, 18, 18, 18]);
-  grid.add(spanningCell(titleOf(valuation, locale), 'title'));
+  grid.add(spanningCell(titleOf({ title: splitTitle(valuation.title).name }, locale), 'title'));
   grid.add(spanningCell(`${t('report.title')} · ${t(`status.${valuation.status}`)}`, 'quiet'));
   grid.add();
   if (selected.length === 0) {

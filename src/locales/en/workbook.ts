@@ -3,6 +3,7 @@ export const workbook = {
     summary: 'Summary',
     subsets: 'Subsets',
     legend: 'Blue cells on yellow are inputs. Change one and every figure follows.',
+    factsLegend: 'As recorded in the app. To recalculate, change the Inputs sheet.',
     entered: 'Entered',
     used: 'Figure used',
     remark: 'Remark',

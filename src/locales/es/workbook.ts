@@ -6,6 +6,7 @@ export const workbook: Translation<typeof english> = {
     summary: 'Resumen',
     subsets: 'Subconjuntos',
     legend: 'Las celdas azules sobre amarillo son datos. Cambie una y todas las cifras se recalculan.',
+    factsLegend: 'Según lo registrado en la aplicación. Para recalcular, cambie la hoja Datos.',
     entered: 'Ingresado',
     used: 'Cifra usada',
     remark: 'Observación',

@@ -60,7 +60,7 @@ test('any draft makes a workbook whose formulas are whole and whose names are di
       expect(new Set(names).size).toBe(names.length);
       expect(
         cellsOf(book).filter(
-          ({ f, v }) => f && (/undefined|null/.test(f) || !(v === '—' || Number.isFinite(v))),
+          ({ f, v }) => f && (/undefined|null/.test(f) || !(['—', ''].includes(v) || Number.isFinite(v))),
         ),
       ).toEqual([]);
     }),
@@ -76,4 +76,22 @@ test('percentages are percentage cells', () => {
   expect(rowOf(Inputs, 'Salvage')).toEqual(['Salvage', '12.50%', '12.50%', 'From 0% to 50%']);
   expect(rowOf(Methods, 'Salvage')[2]).toBe('12.50%');
   expect(rowOf(Constants, 'Variation limit')[2]).toBe('10.00%');
+});
+
+test.each([[[]], [['ross']], [['regression']]])(
+  'the asset’s facts are stated with %j ticked',
+  (selectedMethods) => {
+    const sheet = bookOf(pickupWith({ selectedMethods })).Sheets['Technical sheet'];
+    expect(
+      ['Year made', 'Useful life', 'Usage', 'Condition', 'Valuation date'].map(
+        (label) => rowOf(sheet, label)[1],
+      ),
+    ).toEqual(['2019', '15 years', '118,000 km', expect.stringMatching(/^2 Good/), '3 November 2026']);
+  },
+);
+
+test('the title leaves out the marks of a copy', () => {
+  expect(bookOf({ ...pickup, title: 'Lathe (CNC) (copia 2) (imported)' }).Sheets.Summary.A1.v).toBe(
+    'Lathe (CNC)',
+  );
 });
