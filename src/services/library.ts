@@ -5,9 +5,11 @@ import { titleMarker, type TitleMark } from '../core/titleMarks';
 import type { AssetPhoto, Valuation } from '../core/valuation';
 import { BOUND_LIST, columnOf, prepareDatabase, transact, type Connection } from './database/connection';
 import { countEntries, listEntries, type ListFilter, type ListQuery } from './database/listing';
+import { MIGRATIONS } from './database/migrations';
 import { spareRoom } from './database/spareRoom';
 import { strayFiles } from './database/strayFiles';
 import { TABLES } from './database/tables';
+import { upgradeRows } from './database/upgradeRows';
 import { readValuations, writeValuations, type Revision } from './database/valuationRows';
 import { takingTurns } from './inTurn';
 import { photoUriFor, thumbnailUriOf, type PhotoStore } from './photos/photoStore';
@@ -95,7 +97,7 @@ export async function openLibrary(
     await inTurn(spare.take);
   }
 
-  await prepareDatabase(db);
+  await prepareDatabase(db, MIGRATIONS, () => upgradeRows(db, deviceSigner));
   await sweep();
   await spare.take();
 

@@ -45,7 +45,7 @@ describe.each(RELEASES)('what release %s stored', (release) => {
 
   test('imports whole from its export', async () => {
     const { library } = await openWorkspace();
-    await importFile(library, sourceOf(kept(release, 'export.json')), '', nothing);
+    await importFile(library, sourceOf(kept(release, 'export.json')), 'en', nothing);
     expect(near(await contentsOf(library), expected)).toMatchObject(expected);
   });
 
@@ -74,4 +74,30 @@ test('no field of the newest kept release is dropped, and none is added without 
   expect(pathsIn(today)).toEqual(expect.arrayContaining(pathsIn(then)));
   if (today.export.formatVersion === then.export.formatVersion)
     expect(pathsIn(then)).toEqual(expect.arrayContaining(pathsIn(today)));
+});
+
+test('the migration records this device’s signer in complete valuations, and search finds a plate', async () => {
+  const library = await restore('1.0.0');
+  const valuations = await library.getMany(await library.ids());
+  expect(valuations.map(({ status, wasComplete, signer }) => [status, wasComplete, signer?.firm])).toEqual([
+    ['complete', true, 'Robles Valuaciones'],
+    ['complete', true, 'Robles Valuaciones'],
+    ['draft', false, undefined],
+  ]);
+  expect(await library.count({ search: 'demo482' })).toBe(1);
+});
+
+test('a format 1 file keeps its value and status with a currency and dates that entry now refuses', async () => {
+  const text = String(kept('1.0.0', 'export.json'))
+    .replace('"MXN"', '"EUS"')
+    .replace('2019-06-14', '2035-06-14')
+    .replace('2026-11-02', '2999-11-02');
+  const { library } = await openWorkspace();
+  await importFile(library, sourceOf(Buffer.from(text)), 'en', nothing);
+  expect((await contentsOf(library)).valuations[0]).toMatchObject({
+    currency: 'EUS',
+    status: 'complete',
+    signer: null,
+    finalValue: 393000,
+  });
 });
