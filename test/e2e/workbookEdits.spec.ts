@@ -122,3 +122,21 @@ test('cost lines are added and cleared in the workbook', () => {
     ),
   ).toEqual([withCrane, withCrane, inApp(withLines(costLines.toSpliced(1, 1))), ...Array(4).fill('—')]);
 });
+
+test('an adopted value is rounded half-up to the cent, as in the app', () => {
+  const adopting = (value) =>
+    by('ross', { adopted: { value, reason: 'A firm offer', calculatedValue: null } });
+  const values = [1234.5678, 1.005, 2.674999999, 0];
+  const rounded = [1234.57, 1.01, 2.68, 0];
+  expect(finalValuesOf(...values.map((value) => [adopting(9), input('Adopted value', value)]))).toEqual(
+    rounded,
+  );
+  expect(values.map((value) => inApp(adopting(value)))).toEqual(rounded);
+});
+
+test('a manual choice is flagged only while it differs from the recommendation', () => {
+  const same = { ...pickup, override: appraise(pickup).recommendation.methods };
+  const tickMars = typed('Summary', 'Mars', 0, [undefined, undefined, undefined, 1]);
+  const summaries = summariesOf([[same], [same, tickMars], [same, tickMars, input('Use manual choice', 0)]]);
+  expect(summaries.map((sheet) => besideLabel(sheet, 'Manual override'))).toEqual([0, 1, 0]);
+});

@@ -90,7 +90,7 @@ export function inputsSheet({ valuation, locale }: DocumentSubject, constants: C
     adoptedValue: figure('adoptedValue', valuation.adopted?.value ?? null, 'money'),
     maintenance: choice(t('field.maintenance'), params.helio.maintenance, CAIRES_SCORES, maintenanceName),
     workload: choice(t('field.workload'), params.helio.workload, CAIRES_SCORES, workloadName),
-    isOverridden: flag(t('workbook.manualOverride'), valuation.override !== null),
+    isByHand: flag(t('workbook.useManualChoice'), valuation.override !== null),
     isRounded: flag(t('workbook.autoRounding'), valuation.roundingMode === 'auto'),
     heideckeState: following(() => lookUp(condition().ref, constants.heideckeStateOfCondition), {
       label: t('field.heideckeState'),

@@ -1,5 +1,6 @@
 import { appraise } from '../../core/appraise';
 import type { MethodId } from '../../core/choices';
+import { toCents } from '../../core/rounding';
 import { splitTitle } from '../../core/titleMarks';
 import { describeReason } from '../../locales/describeReason';
 import { fullMethodName, titleOf } from '../../locales/names';
@@ -16,7 +17,8 @@ export function summarySheet(
   const { valuation, locale, inputs, constants } = context;
   const { t } = locale;
   const { currency, override, adopted } = valuation;
-  const { selected, results, recommendation, averaged, calculated, finalValue, reason } = appraise(valuation);
+  const { selected, results, recommendation, averaged, isOverridden, calculated, finalValue, reason } =
+    appraise(valuation);
   const grid = new Grid(t('workbook.summary'), [38, 30, 18, 18, 18]);
   grid.add(spanningCell(titleOf({ title: splitTitle(valuation.title).name }, locale), 'title'));
   grid.add(spanningCell(`${t('report.title')} · ${t(`status.${valuation.status}`)}`, 'quiet'));
@@ -46,7 +48,7 @@ export function summarySheet(
       formulaCell(recommendedCells[j]!, isAmong(recommendation?.methods)),
       inputCell(isAmong(override ?? recommendation?.methods)),
       formulaCell(
-        `IF(${inputs.isOverridden().ref}=1,IF(D${row}=1,COUNT(B${row}),0),C${row})`,
+        `IF(${inputs.isByHand().ref}=1,IF(D${row}=1,COUNT(B${row}),0),C${row})`,
         isAmong(averaged?.methods),
       ),
     );
@@ -54,13 +56,15 @@ export function summarySheet(
   const down = (letter: string) => `${letter}${first}:${letter}${first + selected.length - 1}`;
   const averageWhere = (letter: string) =>
     onlyIf(`SUM(${down(letter)})>0`, `AVERAGEIF(${down(letter)},1,${down('B')})`);
-  const addFigure = (label: string, formula: string, found: number | undefined) =>
+  const addFigure = (label: string, formula: string, found: unknown) =>
     `B${grid.add(textCell(label), formulaCell(formula, found, 'money'))}`;
   grid.add();
 
   addFigure(t('results.recommendedAverage'), averageWhere('C'), recommendation?.average);
-  const byHand = inputs.isOverridden();
-  grid.add(textCell(t('workbook.manualOverride')), formulaCell(byHand.ref, byHand.value));
+  grid.add(
+    textCell(t('workbook.manualOverride')),
+    formulaCell(`IF(SUMPRODUCT(--(${down('C')}<>${down('E')}))>0,1,0)`, Number(isOverridden)),
+  );
   const average = addFigure(t('workbook.averageUsed'), averageWhere('E'), averaged?.average);
   const settled = `ROUND(${average},${constants.settledDecimals})`;
   const byMode = (auto: string, none: string) =>
@@ -78,7 +82,11 @@ export function summarySheet(
   if (adopted) {
     const calculatedCell = addFigure(t('adopted.calculated'), conclusion, calculated?.value);
     const { ref, value } = inputs.adoptedValue();
-    const adoptedCell = addFigure(t('adopted.flag'), ref, value ?? undefined);
+    const adoptedCell = addFigure(
+      t('adopted.flag'),
+      onlyIf(`ISNUMBER(${ref})`, `ROUND(ROUND(${ref},${constants.settledDecimals}),2)`),
+      value && toCents(value),
+    );
     const reasonRow = grid.add(textCell(t('field.adoptedReason')), spanningCell(adopted.reason, 'input'));
     conclusion = onlyIf(allOf(`ISNUMBER(${calculatedCell})`, `TRIM(CLEAN(B${reasonRow}))<>""`), adoptedCell);
   }

@@ -19,10 +19,11 @@ export const workbook = {
     blankForAge: 'Blank to follow the age',
     autoRounding: 'Automatic rounding',
     manualOverride: 'Manual override',
+    useManualChoice: 'Use manual choice',
     yesOrNo: '1 = yes, 0 = no',
     manualChoice: 'Manual choice',
     manualLegend:
-      '1 means yes and 0 means no. The manual choice counts only when Manual override is 1 on the Inputs sheet.',
+      '1 means yes and 0 means no. The manual choice counts only when “Use manual choice” is 1 on the Inputs sheet.',
     ready: 'Inputs complete (1 = yes)',
     independent: 'Not collinear (1 = yes)',
     lessMean: '{{name}} − mean',

@@ -22,10 +22,11 @@ export const workbook: Translation<typeof english> = {
     blankForAge: 'En blanco para seguir la edad',
     autoRounding: 'Redondeo automático',
     manualOverride: 'Selección manual',
+    useManualChoice: 'Usar elección manual',
     yesOrNo: '1 = sí, 0 = no',
     manualChoice: 'Elección manual',
     manualLegend:
-      '1 significa sí y 0, no. La elección manual solo cuenta cuando Selección manual es 1 en la hoja Datos.',
+      '1 significa sí y 0, no. La elección manual solo cuenta cuando “Usar elección manual” es 1 en la hoja Datos.',
     ready: 'Datos completos (1 = sí)',
     independent: 'Sin colinealidad (1 = sí)',
     lessMean: '{{name}} − media',
