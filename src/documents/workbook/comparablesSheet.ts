@@ -56,7 +56,7 @@ export function comparablesSheet({ valuation, locale, inputs, constants }: Workb
   const slopesTimes = (row: number) => `SUMPRODUCT(${across(`$${COEFFICIENT_ROW}`)},${across(row)})`;
   const fittedAt = (row: number) => ifFitted(`B$${COEFFICIENT_ROW}+${slopesTimes(row)}`);
 
-  const widths = [24, ...variables.map(() => 18)];
+  const widths = [24, ...variables.map(() => 20)];
   const grid = new Grid(t('regression.comparables'), [44, ...widths, 24, 24, ...widths]);
   grid.add(spanningCell(t('method.regressionInFull'), 'title'));
   grid.add();

@@ -2,12 +2,21 @@ import { PALETTE } from '../../constants/tokens';
 
 const argb = (hex: string) => `FF${hex.slice(1).toUpperCase()}`;
 
+const edge = (side: string, style: string, color: string) =>
+  `<${side} style="${style}"><color rgb="${argb(color)}"/></${side}>`;
+
+const BORDERS = {
+  none: '<left/><right/><top/><bottom/>',
+  ruled: `<left/><right/>${edge('top', 'medium', PALETTE.green)}<bottom/>`,
+  boxed: ['left', 'right', 'top', 'bottom'].map((side) => edge(side, 'thin', PALETTE.rule)).join(''),
+};
+
 interface Look {
   color?: string;
   size?: number;
   bold?: boolean;
   fill?: string;
-  ruled?: boolean;
+  border?: keyof typeof BORDERS;
 }
 
 const LOOKS = {
@@ -17,9 +26,9 @@ const LOOKS = {
   title: { bold: true, size: 16 },
   header: { bold: true, color: PALETTE.surface, fill: PALETTE.text },
   section: { bold: true, fill: PALETTE.blueTint },
-  input: { color: PALETTE.blue, fill: PALETTE.amberTint },
+  input: { color: PALETTE.blue, fill: PALETTE.amberTint, border: 'boxed' },
   amount: { bold: true, color: PALETTE.green },
-  total: { bold: true, size: 14, color: PALETTE.green, fill: PALETTE.greenTint, ruled: true },
+  total: { bold: true, size: 14, color: PALETTE.green, fill: PALETTE.greenTint, border: 'ruled' },
 } satisfies Record<string, Look>;
 
 /** Number formats. The spreadsheet program shows them with its own user's separators. */
@@ -69,13 +78,11 @@ export function stylesPart(): string {
         `<fill><patternFill patternType="solid"><fgColor rgb="${argb(fill)}"/></patternFill></fill>`,
     ),
   ];
-  const borders = ['<top/>', `<top style="medium"><color rgb="${argb(PALETTE.green)}"/></top>`].map(
-    (top) => `<border><left/><right/>${top}<bottom/><diagonal/></border>`,
-  );
-  const styles = looks.flatMap(({ fill, ruled }, i) =>
+  const borders = Object.values(BORDERS).map((edges) => `<border>${edges}<diagonal/></border>`);
+  const styles = looks.flatMap(({ fill, border = 'none' }, i) =>
     codes.map(
       (code, j) =>
-        `<xf numFmtId="${formatId(code, j)}" fontId="${i}" fillId="${fill ? i + 2 : 0}" borderId="${ruled ? 1 : 0}" xfId="0"` +
+        `<xf numFmtId="${formatId(code, j)}" fontId="${i}" fillId="${fill ? i + 2 : 0}" borderId="${Object.keys(BORDERS).indexOf(border)}" xfId="0"` +
         ' applyNumberFormat="1" applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1">' +
         `<alignment horizontal="${formatNames[j] === 'text' ? 'left' : 'right'}" vertical="top" wrapText="1" indent="1"/></xf>`,
     ),
