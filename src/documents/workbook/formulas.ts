@@ -11,12 +11,10 @@ export const allOf = (...conditions: string[]): string =>
 
 export const belowLimit = (expression: string): string => `${expression}<10^${Math.log10(LIMITS.amount)}`;
 
-export const isPercentage = (field: FigureField): boolean => field.endsWith('Percent');
-
 /** A field's range, as conditions on its lowest and highest figure. */
 export function inRange(field: FigureField, lowest: string, highest = lowest): string[] {
-  const { above, min, max } = FIGURE_RULES[field];
-  const sign = isPercentage(field) ? '%' : '';
+  const { above, min, max, measures } = FIGURE_RULES[field];
+  const sign = measures === 'percent' ? '%' : '';
   return [
     ...(above === undefined ? [] : [`${lowest}>${above}${sign}`]),
     ...(min === undefined ? [] : [`${lowest}>=${min}${sign}`]),

@@ -26,7 +26,7 @@ export const workbook: Translation<typeof english> = {
     yesOrNo: '1 = sí, 0 = no',
     manualChoice: 'Elección manual',
     manualLegend:
-      '1 significa sí y 0, no. La elección manual solo cuenta cuando “Usar elección manual” es 1 en la hoja Datos.',
+      '1 significa sí y 0, no. La elección manual solo cuenta cuando «Usar elección manual» es 1 en la hoja Datos.',
     ready: 'Datos completos (1 = sí)',
     independent: 'Sin colinealidad (1 = sí)',
     lessMean: '{{name}} − media',
