@@ -36,7 +36,7 @@ export const results = {
   },
   adopted: {
     title: 'Adopt your own value',
-    hint: 'Your figure becomes the final value as typed. The report shows it with your reason, beside the calculated value.',
+    hint: 'Your figure becomes the final value to the cent. The report shows it with your reason, beside the calculated value.',
     flag: 'Adopted by the appraiser',
     calculated: 'Calculated value',
     moved: 'Since you adopted this figure, the calculated value has moved from {{before}} to {{now}}.',

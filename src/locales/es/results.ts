@@ -39,7 +39,7 @@ export const results: Translation<typeof english> = {
   },
   adopted: {
     title: 'Adoptar un valor propio',
-    hint: 'Su cifra será el valor concluido tal como la escriba. El informe la muestra con su motivo, junto al valor calculado.',
+    hint: 'Su cifra será el valor concluido al centavo. El informe la muestra con su motivo, junto al valor calculado.',
     flag: 'Adoptado por el perito',
     calculated: 'Valor calculado',
     moved: 'Desde que adoptó esta cifra, el valor calculado pasó de {{before}} a {{now}}.',
