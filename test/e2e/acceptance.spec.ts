@@ -83,7 +83,7 @@ test('5. Rounding', async ({ app }) => {
   await app.type('Age', 0);
   await app.tap('Results');
   await expect(app.text('Recommended average123,456.70')).toBeVisible();
-  await expect(app.result).toContainText('Final valueUSD 123,000Rounded to the nearest 1,000');
+  await expect(app.result).toHaveText('Final valueUSD 123,000Rounded to the nearest 1,000');
 });
 
 test('6. Manual method selection', async ({ app }) => {

@@ -82,7 +82,7 @@ test.describe('in Mexico', () => {
     await app.go('Use 6 rows', 'Methods', /^Ross/);
     await app.type('New replacement value', 620000);
     await app.go('Methods', 'Tick all ready');
-    await expect(app.result).toContainText('5 of 7 selected');
+    await expect(app.result).toHaveText('5 of 7 selected');
     await app.go('Results', 'PDF');
     await expect(app.report).toContainText(
       /368,220\.90[^]*346,580\.00[^]*429,040\.00[^]*279,336\.31[^]*418,028\.80/,
@@ -189,7 +189,7 @@ test('review notes lead to what settles them', async ({ app }) => {
   await app.tap('Review the comparables');
   await expect(app.result).toContainText('Regression value');
   await app.go('Results', 'Back');
-  await expect(app.result).toContainText('7 of 7 selected');
+  await expect(app.result).toHaveText('7 of 7 selected');
 });
 
 test('a published formula is a choice, and Direct Cost follows it', async ({ app }) => {
@@ -236,7 +236,7 @@ test('a change to miles converts the comparables too, so the value stands', asyn
   await expect(app.control(REGRESSION)).toContainText('368,22');
   await app.control('Use Mars', 'checkbox').focus();
   await page.keyboard.press('Space');
-  await expect(app.result).toContainText('6 of 7 selected');
+  await expect(app.result).toHaveText('6 of 7 selected');
 });
 
 test('a messy file is previewed before anything changes', async ({ app }) => {
