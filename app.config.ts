@@ -39,6 +39,8 @@ const config: ExpoConfig = {
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       CFBundleLocalizations: Object.keys(PERMISSION_TEXTS),
+      // Settings belong in the same device backup as the valuations.
+      RCTAsyncStorageExcludeFromBackup: false,
     },
   },
   android: {
@@ -56,6 +58,7 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   plugins: [
     'expo-localization',
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: PAGE }],
     [
       'expo-image-picker',

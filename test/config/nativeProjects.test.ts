@@ -53,3 +53,14 @@ test('the development build installs beside the release, and can reach Metro', (
     android: { package: 'app.peritia.dev', blockedPermissions: ['android.permission.RECORD_AUDIO'] },
   });
 });
+
+test('iOS starts through a scene, as an app built for iOS 27 must', () => {
+  expect(generated('ios/Peritia/Info.plist')).toMatch(
+    /UIApplicationSceneManifest.*<key>UISceneDelegateClassName<\/key>\s*<string>\w*SceneDelegate</s,
+  );
+  expect(generated('ios/Peritia/AppDelegate.swift')).not.toContain('UIWindow(frame');
+});
+
+test('on iOS, Settings go into the device backup with the valuations', () => {
+  expect(generated('ios/Peritia/Info.plist')).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+});
