@@ -1,3 +1,5 @@
+import { nextTurn } from './nextTurn';
+
 /** How many valuations an import or export holds at once. */
 export const BATCH_SIZE = 50;
 
@@ -10,7 +12,7 @@ export function pacedCheckpoint(signal: AbortSignal, report: (progress: number) 
   return async (progress: number): Promise<void> => {
     if (Date.now() - lastPause >= WORK_SPELL_MS) {
       report(progress);
-      await new Promise((resolve) => setTimeout(resolve));
+      await nextTurn();
       lastPause = Date.now();
     }
     if (signal.aborted) throw new Error('Cancelled');

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers';
 import { File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { jpegLike } from '../arbitraries';
 
 // Stand-ins for the native modules that jest-expo leaves empty, written from each package's Kotlin and Swift.
@@ -21,6 +23,18 @@ export const pickedPictures = (...sizes) => ({
 
 export const CANCELLED = { canceled: true, assets: null };
 
+async function sizeSpeltIn(address) {
+  const [, width, height] = /(\d+)x(\d+)/.exec(await new File(address).text()).map(Number);
+  return { width, height };
+}
+
+Image.getSize = (address, onSize) =>
+  sizeSpeltIn(address).then((size) => (onSize ? onSize(size.width, size.height) : size));
+
+copyAsync.mockImplementation(({ from, to }) => new File(from).copy(new File(to)));
+
+globalThis.requestIdleCallback = setImmediate;
+
 /** Its "JPEG" spells out the size that it was encoded at. */
 export const imageManipulator = {
   SaveFormat: { JPEG: 'jpeg' },
@@ -31,8 +45,7 @@ export const imageManipulator = {
         release() {},
         resize: (wanted) => ((size = wanted), context),
         async renderAsync() {
-          const [, width, height] = /(\d+)x(\d+)/.exec(await new File(address).text()).map(Number);
-          const image = size ?? { width, height };
+          const image = size ?? (await sizeSpeltIn(address));
           const saveAsync = async ({ format }) => ({
             uri: cachedFile(`ImageManipulator/${randomUUID()}.jpg`, ''),
             base64: jpegLike(`${image.width}x${image.height} ${format} `),
