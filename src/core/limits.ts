@@ -12,6 +12,8 @@ export const LIMITS = {
   lineLength: 200,
   longTextLength: 10_000,
   photoEdgePixels: 1600,
+  /** A picture is decoded whole before it is made smaller, at four bytes a pixel. */
+  pictureMegapixels: 50,
   exportFileBytes: 1024 * MEGABYTE,
   /** An export file up to this size imports however it was re-saved. */
   resavedExportBytes: 25 * MEGABYTE,

@@ -30,6 +30,8 @@ export type Grounds =
         | 'tooManyComparables'
         | 'photoNotDelivered'
         | 'tooManyPhotos'
+        | 'tooManyPixels'
+        | 'diskFull'
         | 'writeFailed'
         | 'notAPicture'
         | 'photoPermission'

@@ -2,7 +2,7 @@ import { LIMITS } from '../core/limits';
 import { Refusal, type Grounds } from '../core/refusal';
 import type { Locale } from './locale';
 
-/** How SQLite, Android, iOS and browsers each say that there is no room. */
+/** How SQLite, Android, browsers and an English iOS each say that there is no room. */
 const DISK_FULL = /disk is full|ENOSPC|no space left|enough space|out of space|quota/i;
 
 function sizeOf(bytes: number): string {
@@ -32,6 +32,8 @@ function describeGrounds(grounds: Grounds, { t, print }: Locale): string {
       return t('refusal.tooManyComparables', { limit: print.money(LIMITS.comparables) });
     case 'tooManyPhotos':
       return t('refusal.tooManyPhotos', { limit: String(LIMITS.photos) });
+    case 'tooManyPixels':
+      return t('refusal.tooManyPixels', { limit: String(LIMITS.pictureMegapixels) });
     default:
       return t(`refusal.${grounds.id}`);
   }

@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { freshId } from './device';
+import { needingRoom } from './fullDisk';
 import { asBytes, FILE_KINDS, type FileKind, type OutgoingFile } from './outgoing';
 
 const OUTBOX = 'outbox';
@@ -21,14 +22,14 @@ export async function startOutgoingFile(name: string, kind: FileKind): Promise<O
   await tidyOutbox();
   const canShare = await isAvailableAsync();
   const file = new File(canShare ? Paths.cache : Paths.document, OUTBOX, freshId(), name);
-  await file.create({ intermediates: true });
+  await needingRoom(() => file.create({ intermediates: true }));
   // A handle reports a full disk as an error. Appending with File.write would crash the app on iOS.
   const handle = await file.open(FileMode.WriteOnly);
 
   return {
     name,
-    write: async (content) => handle.writeBytes(asBytes(content)),
-    close: async () => handle.close(),
+    write: (content) => needingRoom(() => handle.writeBytes(asBytes(content))),
+    close: () => needingRoom(() => handle.close()),
     async discard() {
       if (handle.offset !== null) await handle.close();
       await file.parentDirectory.delete();

@@ -1,19 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import type { ByteSource } from '../documents/byteSource';
+import { freshId } from './device';
+import { needingRoom } from './fullDisk';
 
-/** Lets the user pick a file of any type, and runs a task on it. Gives null when they cancel. */
-export async function withPickedFile<Result>(
-  task: (source: ByteSource) => Promise<Result>,
-): Promise<Result | null> {
-  // A copy in the cache can be read in pieces, which a cloud provider's own stream may not allow.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-  if (!assets?.[0]) return null;
-  const copy = new File(assets[0].uri);
-  const handle = await copy.open(FileMode.ReadOnly);
+async function withOpenFile<Result>(file: File, task: (source: ByteSource) => Promise<Result>) {
+  const handle = await file.open(FileMode.ReadOnly);
   try {
     return await task({
-      size: copy.size,
+      size: file.size,
       async read(offset, length) {
         handle.offset = offset;
         return handle.readBytes(length);
@@ -21,6 +17,24 @@ export async function withPickedFile<Result>(
     });
   } finally {
     await handle.close();
-    await copy.delete();
+  }
+}
+
+/** Lets the user pick a file of any type, and runs a task on it. Gives null when they cancel. */
+export async function withPickedFile<Result>(
+  task: (source: ByteSource) => Promise<Result>,
+): Promise<Result | null> {
+  // Android's picker would copy on the UI thread. Without its copy, the address is the user's own file.
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
+  const original = assets?.[0];
+  if (!original) return null;
+  // A copy in the cache can be read in pieces, which a cloud provider's own stream may not allow.
+  const copy = new File(Paths.cache, `picked-${freshId()}`);
+  try {
+    // File.copy goes by the source's size, so it would take nothing from a provider that pipes its file.
+    await needingRoom(() => copyAsync({ from: original.uri, to: copy.uri }), original.size);
+    return await withOpenFile(copy, task);
+  } finally {
+    if (copy.exists) await copy.delete();
   }
 }

@@ -17,6 +17,8 @@ export const refusals = {
     photoPermission: 'Peritia is not allowed to use the camera or your photos. Everything else still works.',
     printTimedOut: 'Making the PDF took too long.',
     tooManyPhotos: 'A valuation holds at most {{limit}} photos.',
+    tooManyPixels:
+      'A picture may have at most {{limit}} megapixels. Use a smaller copy, or a lower resolution in the camera.',
     photoNotDelivered:
       'Peritia was closed while the camera was open, and no photo reached it. If the camera will not open now, restart the app.',
     writeFailed: 'The device could not write to its storage, which may be full.',

@@ -23,6 +23,8 @@ export const refusals: Translation<typeof english> = {
       'Peritia no tiene permiso para usar la cámara o sus fotos. Todo lo demás sigue funcionando.',
     printTimedOut: 'La creación del PDF tardó demasiado.',
     tooManyPhotos: 'Un avalúo admite como máximo {{limit}} fotos.',
+    tooManyPixels:
+      'Una imagen puede tener como máximo {{limit}} megapíxeles. Use una copia más pequeña o una resolución menor en la cámara.',
     photoNotDelivered:
       'Peritia se cerró mientras la cámara estaba abierta y no recibió ninguna foto. Si ahora la cámara no abre, reinicie la aplicación.',
     writeFailed: 'El dispositivo no pudo escribir en su almacenamiento, que podría estar lleno.',

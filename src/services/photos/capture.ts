@@ -4,6 +4,7 @@ import { LIMITS } from '../../core/limits';
 import { Refusal } from '../../core/refusal';
 import type { AssetPhoto } from '../../core/valuation';
 import { freshId } from '../device';
+import { needingRoom } from '../fullDisk';
 import type { Library } from '../library';
 import { encodeJpeg } from './encode';
 import { cameraLeftovers, discardTemporary, photoFiles } from './photoFiles';
@@ -40,12 +41,14 @@ export async function choosePictures(
   valuationId: string,
   room: number,
 ): Promise<string[]> {
-  await AsyncStorage.setItem(
-    AWAITING_PHOTOS,
-    JSON.stringify({ valuationId, source, since: Date.now() } satisfies OpenPicker),
+  await needingRoom(() =>
+    AsyncStorage.setItem(
+      AWAITING_PHOTOS,
+      JSON.stringify({ valuationId, source, since: Date.now() } satisfies OpenPicker),
+    ),
   );
   try {
-    const { assets } = await launch(source, room);
+    const { assets } = await needingRoom(() => launch(source, room));
     return assets?.map(({ uri }) => uri) ?? [];
   } catch (error) {
     // Up to Android 9, the camera also asks for storage once it is launched.
@@ -75,13 +78,16 @@ export async function recoverPictures(): Promise<{ valuationId: string; addresse
 
 /** Re-encodes a picture into app storage. Its file is a stray until a valuation is saved with the photo. */
 export async function storePicture(library: Library, address: string): Promise<AssetPhoto> {
-  const base64 = await encodeJpeg(address, LIMITS.photoEdgePixels);
-  const localUri = await library.withNewFiles(async (reserve) => {
-    const [uri] = await reserve(1);
-    await photoFiles.write(uri!, base64);
-    return uri!;
-  });
-  // The picker's copy still has its location tags.
-  await discardTemporary(address).catch(() => undefined);
-  return { id: freshId(), localUri, caption: '' };
+  try {
+    const base64 = await encodeJpeg(address, LIMITS.photoEdgePixels);
+    const localUri = await library.withNewFiles(async (reserve) => {
+      const [uri] = await reserve(1);
+      await photoFiles.write(uri!, base64);
+      return uri!;
+    });
+    return { id: freshId(), localUri, caption: '' };
+  } finally {
+    // The picker's copy still has its location tags.
+    await discardTemporary(address).catch(() => undefined);
+  }
 }

@@ -1,11 +1,16 @@
 import { PALETTE } from '../../constants/tokens';
 import { Refusal } from '../../core/refusal';
 import { JPEG_QUALITY, sizeWithin } from './photoStore';
+import { checkPixels } from './pixelLimit';
 
 /** The browser's own scaling. expo-image-manipulator does it in JavaScript here, at seconds a photo. */
 export async function encodeJpeg(address: string, longEdge: number): Promise<string> {
-  const image = Object.assign(new Image(), { src: address });
-  await image.decode().catch(() => Promise.reject(new Refusal({ id: 'notAPicture' })));
+  const image = new Image();
+  // Loading gives the size. The pixels are decoded only when they are drawn.
+  await new Promise((onload, onerror) => Object.assign(image, { onload, onerror, src: address })).catch(() =>
+    Promise.reject(new Refusal({ id: 'notAPicture' })),
+  );
+  checkPixels(image);
   const canvas = Object.assign(document.createElement('canvas'), sizeWithin(image, longEdge));
   const context = Object.assign(canvas.getContext('2d')!, {
     fillStyle: PALETTE.surface,

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { needingRoom } from '../fullDisk';
 import type { PhotoStore } from './photoStore';
+import { checkJpegPixels } from './pixelLimit';
 
 const fileAt = (uri: string) => new File(Paths.document, uri);
 
@@ -10,9 +12,12 @@ async function removeIfThere(file: File): Promise<void> {
 
 export const photoFiles: PhotoStore = {
   async write(uri, base64) {
+    checkJpegPixels(base64);
     const file = fileAt(uri);
-    await file.create({ intermediates: true, overwrite: true });
-    await file.write(base64, { encoding: 'base64' });
+    await needingRoom(async () => {
+      await file.create({ intermediates: true, overwrite: true });
+      await file.write(base64, { encoding: 'base64' });
+    });
   },
   read: (uri) => fileAt(uri).base64(),
   has: async (uri) => fileAt(uri).exists,
@@ -20,7 +25,7 @@ export const photoFiles: PhotoStore = {
     const file = fileAt(uri);
     return file.exists ? file.size : null;
   },
-  copy: (from, to) => fileAt(from).copy(fileAt(to)),
+  copy: (from, to) => needingRoom(() => fileAt(from).copy(fileAt(to))),
   remove: (uri) => removeIfThere(fileAt(uri)),
   async addressOf(uri) {
     const file = fileAt(uri);

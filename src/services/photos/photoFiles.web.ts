@@ -1,5 +1,6 @@
 import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 import type { PhotoStore } from './photoStore';
+import { checkJpegPixels } from './pixelLimit';
 
 const store = createStore('peritia-photos', 'photos');
 
@@ -7,7 +8,10 @@ const stored = (uri: string) => get<string>(uri, store);
 
 /** Photos are kept as base64, the form in which the encoder, the report and an export all take them. */
 export const photoFiles: PhotoStore = {
-  write: (uri, base64) => set(uri, base64, store),
+  async write(uri, base64) {
+    checkJpegPixels(base64);
+    await set(uri, base64, store);
+  },
   async read(uri) {
     const base64 = await stored(uri);
     if (!base64) throw new Error(`${uri} is gone`);
