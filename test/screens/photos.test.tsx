@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { Linking } from 'react-native';
@@ -49,6 +50,29 @@ test('a cancel changes nothing, and an unreadable picture does not stop the othe
   expect(storedSizes()).toEqual(['80x60 jpeg']);
 });
 
+test('when more are picked than fit, the message counts those left out by cause', async () => {
+  await launch(pickup);
+  await tap(PICKUP);
+  await addFromGallery('80x60', '80x60');
+  await addFromGallery('broken', ...Array(11).fill('80x60'));
+  expect(await screen.findByText(/^8 of 12/)).toHaveTextContent(
+    '8 of 12 photos were added. 1 was left out. The file is not a picture that this device can read. ' +
+      '3 were left out. A valuation holds at most 10 photos.',
+  );
+  expect(storedSizes()).toHaveLength(10);
+});
+
+test('a picture above 50 megapixels is refused without being decoded', async () => {
+  const decode = jest.spyOn(ImageManipulator, 'manipulate');
+  await launch(pickup);
+  await tap(PICKUP);
+  await addFromGallery('16320x12240');
+  expect(screen.getByText(/could not be added. A picture may have at most 50 megapixels/)).toBeOnTheScreen();
+  expect([decode.mock.calls, filesUnder(Paths.cache)]).toEqual([[], []]);
+  await addFromGallery('8192x6144');
+  expect(storedSizes()).toEqual(['1600x1200 jpeg']);
+});
+
 test.each([
   ['when asked', () => ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false })],
   [
@@ -84,6 +108,7 @@ test.each([
 
 test.each([
   ['is taken from the file that the camera wrote', '4000x3000', /^1 of 10$/],
+  ['is held to the same limit as any other', '16320x12240', /at most 50 megapixels/],
   ['is said to be lost when the camera wrote nothing', '', /closed while the camera was open/],
 ])('a photo of which the picker remembers nothing %s', async (_, content, shown) => {
   await launch(pickup);

@@ -1,5 +1,4 @@
-import { Linking, StyleSheet, View } from 'react-native';
-import { Notice } from '../../components/feedback/Notice';
+import { StyleSheet, View } from 'react-native';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { arrange } from '../../components/layout/arrange';
 import { TileButton } from '../../components/layout/buttons';
@@ -11,20 +10,17 @@ import { MEASURE, PALETTE, RADIUS } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
 import { useStack } from '../../context/routes';
 import { LIMITS } from '../../core/limits';
-import { Refusal } from '../../core/refusal';
 import type { AssetPhoto } from '../../core/valuation';
-import { describeError } from '../../locales/describeError';
+import { IntakeNotice } from './IntakeNotice';
 import { MissingPhoto } from './MissingPhoto';
 import { usePhotoIntake } from './usePhotoIntake';
 
 export function PhotosPanel({ photos, recovered }: { photos: AssetPhoto[]; recovered?: string[] }) {
-  const locale = useLocale();
-  const { t } = locale;
+  const { t } = useLocale();
   const { addFrom, isBusy, problem } = usePhotoIntake(recovered);
   const stack = useStack();
   const limit = String(LIMITS.photos);
   const isClosed = isBusy || photos.length >= LIMITS.photos;
-  const wasDenied = problem?.error instanceof Refusal && problem.error.grounds.id === 'photoPermission';
 
   return (
     <Panel
@@ -70,16 +66,7 @@ export function PhotosPanel({ photos, recovered }: { photos: AssetPhoto[]; recov
           onPress={() => addFrom('gallery')}
         />
       </View>
-      {problem && (
-        <Notice
-          text={t('photos.failed', { cause: describeError(problem.error, locale) })}
-          action={
-            wasDenied
-              ? { label: t('photos.openSettings'), onPress: () => void Linking.openSettings() }
-              : undefined
-          }
-        />
-      )}
+      {problem && <IntakeNotice problem={problem} />}
     </Panel>
   );
 }

@@ -5,12 +5,17 @@ import { LIMITS } from '../../core/limits';
 import { Refusal } from '../../core/refusal';
 import { choosePictures, storePicture, type PhotoSource } from '../../services/photos/capture';
 
+/** How many pictures were picked together, and an error for each that was not added. */
+export interface IntakeProblem {
+  picked: number;
+  errors: unknown[];
+}
+
 /** Brings pictures into the open valuation, one at a time and up to the limit. One that fails does not stop the rest. */
 export function usePhotoIntake(recovered: string[] | undefined) {
   const { library, editor } = useWorkspace();
-  const [problem, setProblem] = useState<{ error: unknown } | null>(null);
-  const report = (error: unknown) => setProblem({ error });
-  const { run, isBusy } = useTask(report);
+  const [problem, setProblem] = useState<IntakeProblem | null>(null);
+  const { run, isBusy } = useTask((error) => setProblem({ picked: 1, errors: [error] }));
   const room = () => LIMITS.photos - editor.valuation()!.photos.length;
 
   async function addPicture(address: string) {
@@ -22,7 +27,9 @@ export function usePhotoIntake(recovered: string[] | undefined) {
 
   const addAll = (addresses: string[]) =>
     editor.holdOpen(async () => {
-      for (const address of addresses) await addPicture(address).catch(report);
+      const errors: unknown[] = [];
+      for (const address of addresses) await addPicture(address).catch((error) => errors.push(error));
+      if (errors.length > 0) setProblem({ picked: addresses.length, errors });
     });
 
   const addRecovered = useEffectEvent((addresses: string[]) =>

@@ -1,0 +1,28 @@
+import { Linking } from 'react-native';
+import { Notice } from '../../components/feedback/Notice';
+import { useLocale } from '../../context/preferences';
+import { Refusal } from '../../core/refusal';
+import { describeError } from '../../locales/describeError';
+import type { Locale } from '../../locales/locale';
+import type { IntakeProblem } from './usePhotoIntake';
+
+function describeProblem({ picked, errors }: IntakeProblem, locale: Locale): string {
+  const { t } = locale;
+  const causes = errors.map((error) => describeError(error, locale));
+  if (picked === 1) return t('photos.failed', { cause: causes[0]! });
+  return [
+    t('photos.partlyAdded', { count: picked - errors.length, picked: String(picked) }),
+    ...[...new Set(causes)].map((cause) =>
+      t('photos.leftOut', { count: causes.filter((other) => other === cause).length, cause }),
+    ),
+  ].join('\n');
+}
+
+/** Says how many pictures were not added, and why. */
+export function IntakeNotice({ problem }: { problem: IntakeProblem }) {
+  const locale = useLocale();
+  const [error] = problem.errors;
+  const wasDenied = error instanceof Refusal && error.grounds.id === 'photoPermission';
+  const openSettings = { label: locale.t('photos.openSettings'), onPress: () => void Linking.openSettings() };
+  return <Notice text={describeProblem(problem, locale)} action={wasDenied ? openSettings : undefined} />;
+}
