@@ -1,27 +1,30 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { StatusBar } from 'expo-status-bar';
 import { Prompt } from '../../components/feedback/Prompt';
+import { SaveFailure } from '../../components/feedback/SaveFailure';
 import { TextEntry } from '../../components/fields/TextEntry';
 import { arrange } from '../../components/layout/arrange';
 import { GlyphButton, LinkButton } from '../../components/layout/buttons';
-import { PhotoImage } from '../../components/layout/PhotoImage';
+import { GivesWay } from '../../components/layout/GivesWay';
 import { Txt } from '../../components/layout/Txt';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/preferences';
 import type { RouteProps } from '../../context/routes';
 import { useEdit, useOpenValuation } from '../../context/workspace';
 import type { AssetPhoto } from '../../core/valuation';
-import { MissingPhoto } from './MissingPhoto';
+import { ZoomablePhoto } from './zoom/ZoomablePhoto';
 
-/** One photo on a dark screen, where it is captioned, moved or removed. */
+/** One photo on a dark screen, where it is examined, captioned, moved or removed. */
 export function LightboxScreen({ navigation, route }: RouteProps<'Photo'>) {
   const { t } = useLocale();
   const edit = useEdit();
   const { photos } = useOpenValuation();
   const [wanted, view] = useState(route.params.index);
   const [isRemoving, setRemoving] = useState(false);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const index = Math.min(wanted, photos.length - 1);
   const photo = photos[index];
   if (!photo) return <View style={styles.dark} />;
@@ -50,7 +53,7 @@ export function LightboxScreen({ navigation, route }: RouteProps<'Photo'>) {
     <SafeAreaView role="main" style={styles.dark}>
       <StatusBar style="light" />
       <KeyboardAvoidingView behavior="padding" style={[arrange.fill, arrange.content]}>
-        <View style={[arrange.row, styles.top]}>
+        <GivesWay style={[arrange.row, styles.top]}>
           <GlyphButton icon="close" colour="surface" label={t('action.close')} onPress={close} />
           <Txt kind="cardTitle" colour="surface" style={arrange.fill}>
             {t('photos.count', { number: String(index + 1), limit: String(photos.length) })}
@@ -69,36 +72,41 @@ export function LightboxScreen({ navigation, route }: RouteProps<'Photo'>) {
             disabled={isLast}
             onPress={() => view(index + 1)}
           />
-        </View>
-        <View style={arrange.fill}>
-          <PhotoImage isFullSize uri={photo.localUri} placeholder={<MissingPhoto colour="surface" />} />
-        </View>
-        <View style={[arrange.card, styles.tools]}>
-          <TextEntry
+        </GivesWay>
+        <SaveFailure />
+        <View style={[arrange.fill, isLandscape && styles.sideBySide]}>
+          <ZoomablePhoto
             key={photo.id}
-            label={t('photos.caption')}
-            value={photo.caption}
-            onChange={(caption) => place({ ...photo, caption })}
+            uri={photo.localUri}
+            onSwipe={(step) => photos[index + step] && view(index + step)}
           />
-          <View style={arrange.spread}>
-            <LinkButton
-              icon="arrow-left"
-              label={t('photos.moveEarlier')}
-              disabled={isFirst}
-              onPress={() => moveTo(index - 1)}
+          <View style={[arrange.card, styles.tools, isLandscape && styles.beside]}>
+            <TextEntry
+              key={photo.id}
+              label={t('photos.caption')}
+              value={photo.caption}
+              onChange={(caption) => place({ ...photo, caption })}
             />
-            <LinkButton
-              icon="arrow-right"
-              label={t('photos.moveLater')}
-              disabled={isLast}
-              onPress={() => moveTo(index + 1)}
-            />
-            <LinkButton
-              icon="delete-outline"
-              colour="red"
-              label={t('photos.remove')}
-              onPress={() => setRemoving(true)}
-            />
+            <View style={arrange.spread}>
+              <LinkButton
+                icon="arrow-left"
+                label={t('photos.moveEarlier')}
+                disabled={isFirst}
+                onPress={() => moveTo(index - 1)}
+              />
+              <LinkButton
+                icon="arrow-right"
+                label={t('photos.moveLater')}
+                disabled={isLast}
+                onPress={() => moveTo(index + 1)}
+              />
+              <LinkButton
+                icon="delete-outline"
+                colour="red"
+                label={t('photos.remove')}
+                onPress={() => setRemoving(true)}
+              />
+            </View>
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -118,4 +126,6 @@ const styles = StyleSheet.create({
   dark: { flex: 1, backgroundColor: PALETTE.viewer },
   top: { padding: SPACE.xs },
   tools: { margin: SPACE.md, padding: SPACE.md, paddingBottom: SPACE.xs, gap: SPACE.xs },
+  sideBySide: { flexDirection: 'row' },
+  beside: { width: '32%', alignSelf: 'flex-start' },
 });
