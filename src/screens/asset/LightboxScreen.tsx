@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { StatusBar } from 'expo-status-bar';
 import { Prompt } from '../../components/feedback/Prompt';
@@ -80,34 +80,36 @@ export function LightboxScreen({ navigation, route }: RouteProps<'Photo'>) {
             uri={photo.localUri}
             onSwipe={(step) => photos[index + step] && view(index + step)}
           />
-          <View style={[arrange.card, styles.tools, isLandscape && styles.beside]}>
-            <TextEntry
-              key={photo.id}
-              label={t('photos.caption')}
-              value={photo.caption}
-              onChange={(caption) => place({ ...photo, caption })}
-            />
-            <View style={arrange.spread}>
-              <LinkButton
-                icon="arrow-left"
-                label={t('photos.moveEarlier')}
-                disabled={isFirst}
-                onPress={() => moveTo(index - 1)}
+          <ScrollView keyboardShouldPersistTaps="handled" style={[styles.tray, isLandscape && styles.beside]}>
+            <View style={[arrange.card, styles.tools]}>
+              <TextEntry
+                key={photo.id}
+                label={t('photos.caption')}
+                value={photo.caption}
+                onChange={(caption) => place({ ...photo, caption })}
               />
-              <LinkButton
-                icon="arrow-right"
-                label={t('photos.moveLater')}
-                disabled={isLast}
-                onPress={() => moveTo(index + 1)}
-              />
-              <LinkButton
-                icon="delete-outline"
-                colour="red"
-                label={t('photos.remove')}
-                onPress={() => setRemoving(true)}
-              />
+              <View style={arrange.spread}>
+                <LinkButton
+                  icon="arrow-left"
+                  label={t('photos.moveEarlier')}
+                  disabled={isFirst}
+                  onPress={() => moveTo(index - 1)}
+                />
+                <LinkButton
+                  icon="arrow-right"
+                  label={t('photos.moveLater')}
+                  disabled={isLast}
+                  onPress={() => moveTo(index + 1)}
+                />
+                <LinkButton
+                  icon="delete-outline"
+                  colour="red"
+                  label={t('photos.remove')}
+                  onPress={() => setRemoving(true)}
+                />
+              </View>
             </View>
-          </View>
+          </ScrollView>
         </View>
       </KeyboardAvoidingView>
       {isRemoving && (
@@ -125,7 +127,8 @@ export function LightboxScreen({ navigation, route }: RouteProps<'Photo'>) {
 const styles = StyleSheet.create({
   dark: { flex: 1, backgroundColor: PALETTE.viewer },
   top: { padding: SPACE.xs },
+  tray: { flexGrow: 0 },
   tools: { margin: SPACE.md, padding: SPACE.md, paddingBottom: SPACE.xs, gap: SPACE.xs },
   sideBySide: { flexDirection: 'row' },
-  beside: { width: '32%', alignSelf: 'flex-start' },
+  beside: { width: '32%' },
 });
