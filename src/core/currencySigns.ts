@@ -1,4 +1,4 @@
-const PESOS = ['MXN', 'COP', 'ARS', 'CLP', 'UYU', 'DOP', 'CUP', 'PHP'];
+export const PESOS = ['MXN', 'COP', 'ARS', 'CLP', 'UYU', 'DOP', 'CUP', 'PHP'];
 const DOLLARS = `USD PAB CAD AUD NZD SGD HKD TWD BZD BSD BBD JMD TTD GYD XCD BMD BND FJD KYD LRD NAD SBD
   SRD`.split(/\s+/);
 /** The balboa is the US dollar under another name. */

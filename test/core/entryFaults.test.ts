@@ -1,5 +1,5 @@
 import { withFields } from '../../src/core/edits';
-import { canComplete } from '../../src/core/lifecycle';
+import { canStayComplete } from '../../src/core/lifecycle';
 import { entryFaults } from '../../src/core/schemas';
 import { pickup } from '../support/cases';
 
@@ -16,7 +16,7 @@ test.each([
 ])('%s takes %s and refuses %s, which a stored valuation may keep', (field, taken, refused) => {
   expect(entryFaults(pickupWith({ [field]: taken }), TODAY)).toEqual([]);
   expect(entryFaults(pickupWith({ [field]: refused }), TODAY)).toEqual([field]);
-  expect(canComplete(pickupWith({ [field]: refused }))).toBe(true);
+  expect(canStayComplete(pickupWith({ [field]: refused }))).toBe(true);
 });
 
 test('faults come in the order of the screens', () => {
@@ -35,5 +35,5 @@ test('faults come in the order of the screens', () => {
 
 test('a wrong year made is not held against the acquisition', () => {
   const valuation = pickupWith({ yearMade: 20190, acquisitionDate: '2019-05-01' });
-  expect([entryFaults(valuation, TODAY), canComplete(valuation)]).toEqual([['yearMade'], false]);
+  expect([entryFaults(valuation, TODAY), canStayComplete(valuation)]).toEqual([['yearMade'], false]);
 });

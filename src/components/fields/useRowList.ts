@@ -29,7 +29,7 @@ export function useRowList<Row extends { id: string }>({ limit, blank, rowsOf, w
     },
     change: (id: string, changes: Partial<Row>) =>
       edit(toRows((rows) => rows.map((row) => (row.id === id ? { ...row, ...changes } : row)))),
-    remove: (row: Row, _index?: number) =>
+    remove: (row: Row) =>
       editUndoably(
         t('form.rowDeleted'),
         toRows((rows) => rows.filter(({ id }) => id !== row.id)),

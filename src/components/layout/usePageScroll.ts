@@ -25,7 +25,7 @@ export function usePageScroll() {
 
   const reveal = useCallback<Reveal>((view) => {
     if (page.current)
-      view?.measureLayout(page.current, (_x, y) => scroller.current?.scrollTo({ y: y - SPACE.lg }));
+      view?.measureLayout(page.current, (_x, y) => scroller.current?.scrollTo({ y: y - 2 * SPACE.xxl }));
   }, []);
 
   // Android and browsers do this by themselves.

@@ -1,51 +1,6 @@
 import { isIsoCurrency } from '../../core/currencies';
+import { meaningsOf, PESOS } from '../../core/currencySigns';
 import { commonest } from './table';
-
-const PESOS = ['MXN', 'COP', 'ARS', 'CLP', 'UYU', 'DOP', 'CUP', 'PHP'];
-const DOLLARS = [
-  'USD',
-  'PAB',
-  'CAD',
-  'AUD',
-  'NZD',
-  'SGD',
-  'HKD',
-  'TWD',
-  'BZD',
-  'BSD',
-  'BBD',
-  'JMD',
-  'TTD',
-  'GYD',
-  'XCD',
-];
-/** The balboa is the US dollar under another name. */
-const US_DOLLAR = ['USD', 'PAB'];
-
-const MEANINGS: [sign: RegExp, currencies: string[]][] = [
-  [/^[$＄]$/, [...DOLLARS, ...PESOS, 'BRL', 'NIO']],
-  [/^(USD|PAB|US\$|U\$[SD]|B\/\.?|BALBOAS)$/, US_DOLLAR],
-  [/^(D.LL?AR|DL)/, DOLLARS],
-  [/^PESO/, PESOS],
-  [/^(R\$|REAIS)$/, ['BRL']],
-  [/^MX\$$/, ['MXN']],
-  [/^RD\$$/, ['DOP']],
-  [/^CA?\$$/, ['CAD', 'NIO']],
-  [/^AU?\$$/, ['AUD']],
-  [/^(€|EUROS?)$/, ['EUR']],
-  [/^£$/, ['GBP']],
-  [/^[¥￥]$/, ['JPY', 'CNY']],
-  [/^(S\/\.?|SOLES)$/, ['PEN']],
-  [/^(Q\.?|QUETZALES)$/, ['GTQ']],
-  [/^([₡¢]|COLONES)$/, ['CRC']],
-  [/^(₲|GS\.?)$/, ['PYG']],
-  [/^₱$/, ['PHP']],
-  [/^BS\.?$/, ['BOB', 'VES', 'VED']],
-  [/^(₹|RS\.?)$/, ['INR', 'PKR', 'LKR', 'NPR']],
-];
-
-/** The currencies that a sign can stand for. A code, or a sign not listed here, stands for itself. */
-const meaningsOf = (sign: string) => MEANINGS.find(([pattern]) => pattern.test(sign))?.[1] ?? [sign];
 
 /**
  * Gives a test of whether a price's signs name another currency than the valuation's. Where that is not
