@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NO_APPRAISER, type DevicePreferences } from '../core/settings';
+import { needingRoom } from './fullDisk';
 import { regionalDefaults } from './region';
 
 const PREFERENCES_KEY = 'peritia.settings';
 
 export const storePreferences = (preferences: DevicePreferences): Promise<void> =>
-  AsyncStorage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+  needingRoom(() => AsyncStorage.setItem(PREFERENCES_KEY, JSON.stringify(preferences)));
 
 /** A setting that was never stored takes its first value, so later releases can add settings freely. */
 export async function readPreferences(): Promise<DevicePreferences> {

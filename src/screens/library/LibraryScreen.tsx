@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
-import { BackHandler, View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { Prompt } from '../../components/feedback/Prompt';
 import { useTransfer } from '../../components/feedback/useTransfer';
 import { arrange } from '../../components/layout/arrange';
 import { GlyphButton, Pill } from '../../components/layout/buttons';
 import { Shell } from '../../components/layout/Shell';
+import { useBrowserBack } from '../../components/layout/useBrowserBack';
 import { useLocale } from '../../context/preferences';
 import type { RouteProps } from '../../context/routes';
 import { counted } from '../../locales/names';
@@ -27,8 +28,9 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
   const [doomed, setDoomed] = useState<LibraryEntry | null>(null);
 
   const isChoosing = ticked !== null;
+  useBrowserBack(() => setTicked(null), isChoosing);
   useEffect(() => {
-    if (!isChoosing) return;
+    if (!isChoosing || Platform.OS !== 'android') return;
     const leaveChoosing = () => {
       setTicked(null);
       return true;

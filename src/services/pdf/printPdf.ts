@@ -3,9 +3,10 @@ import { printToFileAsync } from 'expo-print';
 import { Refusal } from '../../core/refusal';
 import type { PaperSize } from '../../core/settings';
 import { PAGE_MARGIN, PAPER } from '../../documents/report/paper';
+import { needingRoom } from '../fullDisk';
+import { takingTurns } from '../inTurn';
 import type { OutgoingFile } from '../outgoing';
 import { outgoingFileOf } from '../outgoingFileOf';
-import { takingTurns } from '../inTurn';
 
 /** How long each attempt is given, since expo-print never answers when its hidden web view fails to load. */
 const ATTEMPTS_MS = [30_000, 60_000];
@@ -53,4 +54,4 @@ const inTurn = takingTurns();
 
 /** Prints the report to a PDF under a readable name, since expo-print names its own by a UUID. */
 export const printPdf = (html: string, paperSize: PaperSize, name: string): Promise<PrintedPdf> =>
-  inTurn(() => printAndStamp(html, paperSize, name));
+  inTurn(() => needingRoom(() => printAndStamp(html, paperSize, name)));
