@@ -2,7 +2,7 @@ import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { version } from '../package.json';
 import { withAdopted, withAsset } from '../src/core/edits';
-import type { Preferences } from '../src/core/settings';
+import type { Settings } from '../src/core/settings';
 import type { AssetPhoto, Valuation } from '../src/core/valuation';
 import { DATABASE_FILE } from '../src/services/database/connection';
 import { nodeLibrary } from './nodeLibrary';
@@ -12,7 +12,7 @@ import { SAMPLE_APPRAISER, sampleValuation, signedValuation } from './samples/va
 
 // Stores a database, photos, settings and an export as this version writes them, for later versions' tests to open.
 
-const SETTINGS: Preferences = {
+const SETTINGS: Settings = {
   ...SAMPLE_APPRAISER,
   language: 'es',
   decimalSep: ',',

@@ -7,32 +7,32 @@ import { AppState, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { PromptScope } from './components/feedback/Prompt';
+import { DialogScope } from './components/feedback/Dialog';
 import { StateView, WaitingView } from './components/feedback/StateView';
 import { ToastScope } from './components/feedback/toasts';
-import { drawGlyph } from './components/layout/Glyph';
+import { drawIcon } from './components/layout/Icon';
 import { TapGuard } from './components/layout/TapGuard';
 import { useBrowserBack } from './components/layout/useBrowserBack';
 import { paperTheme } from './components/paperTheme';
 import { PALETTE } from './constants/tokens';
-import { PreferencesScope, useLocale } from './context/preferences';
+import { SettingsScope, useLocale } from './context/settings';
 import { useStack, type Routes } from './context/routes';
 import { sharedWorkspace } from './context/sharedWorkspace';
 import { useWorkspace, WorkspaceContext, type Workspace } from './context/workspace';
 import { describeError } from './locales/describeError';
 import { AssetScreen } from './screens/asset/AssetScreen';
-import { LightboxScreen } from './screens/asset/LightboxScreen';
+import { PhotoViewerScreen } from './screens/asset/PhotoViewerScreen';
 import { LibraryScreen } from './screens/library/LibraryScreen';
 import { MethodScreen } from './screens/methods/MethodScreen';
 import { SelectionScreen } from './screens/methods/SelectionScreen';
 import { TablePreviewScreen } from './screens/methods/table/TablePreviewScreen';
 import { ReportScreen } from './screens/report/ReportScreen';
 import { ResultsScreen } from './screens/results/ResultsScreen';
-import { PreferencesScreen } from './screens/settings/PreferencesScreen';
+import { SettingsScreen } from './screens/settings/SettingsScreen';
 
 const Pages = createNativeStackNavigator<Routes>();
 const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTE.page } };
-const PAPER_SETTINGS = { icon: drawGlyph };
+const PAPER_SETTINGS = { icon: drawIcon };
 
 /** A browser's Back closes each screen in turn, and leaves the app only from the library. */
 function BackStep({ children }: { children: ReactNode }) {
@@ -59,13 +59,13 @@ function Screens() {
       >
         <Pages.Screen name="Library" component={LibraryScreen} />
         <Pages.Screen name="Asset" component={AssetScreen} />
-        <Pages.Screen name="Photo" component={LightboxScreen} options={{ animation: 'fade' }} />
+        <Pages.Screen name="Photo" component={PhotoViewerScreen} options={{ animation: 'fade' }} />
         <Pages.Screen name="Methods" component={SelectionScreen} />
         <Pages.Screen name="Method" component={MethodScreen} />
         <Pages.Screen name="TablePreview" component={TablePreviewScreen} />
         <Pages.Screen name="Results" component={ResultsScreen} />
         <Pages.Screen name="Report" component={ReportScreen} />
-        <Pages.Screen name="Settings" component={PreferencesScreen} />
+        <Pages.Screen name="Settings" component={SettingsScreen} />
       </Pages.Navigator>
     </NavigationContainer>
   );
@@ -106,9 +106,9 @@ function Opening() {
     <WorkspaceContext value={opened.workspace}>
       <ErrorBoundary FallbackComponent={Crashed} onError={opened.workspace.editor.flush}>
         <ToastScope>
-          <PromptScope>
+          <DialogScope>
             <Screens />
-          </PromptScope>
+          </DialogScope>
         </ToastScope>
       </ErrorBoundary>
     </WorkspaceContext>
@@ -120,13 +120,13 @@ export function Peritia() {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="dark" />
       <SafeAreaProvider>
-        <PreferencesScope>
+        <SettingsScope>
           <TapGuard>
             <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
               <Opening />
             </PaperProvider>
           </TapGuard>
-        </PreferencesScope>
+        </SettingsScope>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

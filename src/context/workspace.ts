@@ -5,7 +5,7 @@ import { connect } from '../services/database/connect';
 import { freshId } from '../services/device';
 import { openLibrary, type Library } from '../services/library';
 import { photoFiles } from '../services/photos/photoFiles';
-import { readPreferences } from '../services/preferences';
+import { readSettings } from '../services/settings';
 import { setAsideOnClosing, takeSetAside } from '../services/unsavedWork';
 import { createEditor, type Edit, type Editor } from './editor';
 
@@ -15,7 +15,7 @@ export interface Workspace {
 }
 
 export async function openWorkspace(): Promise<Workspace> {
-  const library = await openLibrary(await connect(), photoFiles, freshId, await readPreferences());
+  const library = await openLibrary(await connect(), photoFiles, freshId, await readSettings());
   const editor = createEditor(library);
   const unsaved = takeSetAside();
   if (unsaved) await editor.resume(unsaved, (await library.getMany([unsaved.id]))[0]);

@@ -1,6 +1,6 @@
 import { appraise } from './appraise';
-import { assetSheetOf, assetSheetSchema, entryFaults } from './schemas';
-import type { Appraiser, Preferences } from './settings';
+import { assetSheetOf, assetSheetSchema, fieldsToCorrect } from './schemas';
+import type { Appraiser, Settings } from './settings';
 import { namedSigner } from './signer';
 import type { MethodParams, Valuation } from './valuation';
 
@@ -25,7 +25,7 @@ const NEVER_COMPLETED = { status: 'draft', wasComplete: false, signer: null } as
 export function blankValuation(
   id: string,
   now: Moment,
-  { currency, roundingMode }: Pick<Preferences, 'currency' | 'roundingMode'>,
+  { currency, roundingMode }: Pick<Settings, 'currency' | 'roundingMode'>,
 ): Valuation {
   return {
     id,
@@ -112,7 +112,7 @@ export const canStayComplete = (valuation: Valuation): boolean =>
   appraise(valuation).finalValue !== null && assetSheetSchema.isValidSync(assetSheetOf(valuation));
 
 export const canComplete = (valuation: Valuation, today: string): boolean =>
-  appraise(valuation).finalValue !== null && entryFaults(valuation, today).length === 0;
+  appraise(valuation).finalValue !== null && fieldsToCorrect(valuation, today).length === 0;
 
 export const asComplete = (valuation: Valuation, device: Appraiser): Valuation => ({
   ...valuation,

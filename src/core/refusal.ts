@@ -1,6 +1,6 @@
 import { LIMITS } from './limits';
 
-export type ExportFault =
+export type ExportCause =
   | 'empty'
   | 'notJson'
   | 'cutOff'
@@ -13,8 +13,8 @@ export type ExportFault =
   | 'rewrittenLargeFile';
 
 /** What the app declines to do, and why. `describeError` turns one into a sentence. */
-export type Grounds =
-  | { id: 'notAnExport'; fault: ExportFault; place?: string; limit?: number }
+export type RefusalDetails =
+  | { id: 'notAnExport'; cause: ExportCause; place?: string; limit?: number }
   | { id: 'fileTooLarge' | 'unpacksTooLarge'; limitBytes: number }
   | { id: 'unclosedQuote'; line: number }
   | { id: 'missingColumn'; column: 'price' | 'age' | 'usage' }
@@ -39,8 +39,8 @@ export type Grounds =
     };
 
 export class Refusal extends Error {
-  constructor(readonly grounds: Grounds) {
-    super(grounds.id);
+  constructor(readonly details: RefusalDetails) {
+    super(details.id);
   }
 }
 

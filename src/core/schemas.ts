@@ -80,12 +80,12 @@ export function refusedFields(schema: AnyObjectSchema, values: object): string[]
 }
 
 /** The fields to put right before a draft can be completed, in the order of the screens. */
-export const entryFaults = (valuation: Valuation, today: string): string[] => [
+export const fieldsToCorrect = (valuation: Valuation, today: string): string[] => [
   ...refusedFields(assetEntrySchema, assetSheetOf(valuation)),
   ...refusedFields(engagementSchema(today), valuation),
 ];
 
-export const preferencesSchema = object({ currency: isoCurrency });
+export const settingsSchema = object({ currency: isoCurrency });
 
 export const depreciationSchema = object({
   replacementValue: required('replacementValue'),

@@ -21,7 +21,7 @@ export interface Appraiser {
 
 export const NO_APPRAISER: Appraiser = { appraiserName: '', appraiserTitle: '', firm: '', licenceNumber: '' };
 
-export interface Preferences extends Appraiser {
+export interface Settings extends Appraiser {
   language: (typeof LANGUAGE_SETTINGS)[number];
   decimalSep: DecimalSeparator;
   paperSize: PaperSize;
@@ -30,14 +30,14 @@ export interface Preferences extends Appraiser {
   roundingMode: RoundingMode;
 }
 
-export const differingSettings = (offered: Preferences, own: Preferences) =>
-  (Object.keys(offered) as (keyof Preferences)[]).filter((key) => offered[key] !== own[key]);
+export const differingSettings = (offered: Settings, own: Settings) =>
+  (Object.keys(offered) as (keyof Settings)[]).filter((key) => offered[key] !== own[key]);
 
 export const LIST_ORDERS = ['date', 'name'] as const;
 export type ListOrder = (typeof LIST_ORDERS)[number];
 
 /** Settings, and what else a device remembers but does not export. */
-export interface DevicePreferences extends Preferences {
+export interface DeviceSettings extends Settings {
   /** Absent until the user first sorts the library. */
   listOrder?: ListOrder;
 }

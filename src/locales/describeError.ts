@@ -1,5 +1,5 @@
 import { LIMITS } from '../core/limits';
-import { Refusal, type Grounds } from '../core/refusal';
+import { Refusal, type RefusalDetails } from '../core/refusal';
 import type { Locale } from './locale';
 
 /** How SQLite, Android, browsers and an English iOS each say that there is no room. */
@@ -10,12 +10,12 @@ function sizeOf(bytes: number): string {
   return megabytes >= 1024 ? `${megabytes / 1024} GB` : `${megabytes} MB`;
 }
 
-function describeGrounds(grounds: Grounds, { t, print }: Locale): string {
-  switch (grounds.id) {
+function describeRefusal(details: RefusalDetails, { t, print }: Locale): string {
+  switch (details.id) {
     case 'notAnExport': {
-      const cause = t(`exportFault.${grounds.fault}`, {
-        place: grounds.place ?? '',
-        limit: print.money(grounds.limit ?? 0),
+      const cause = t(`exportCause.${details.cause}`, {
+        place: details.place ?? '',
+        limit: print.money(details.limit ?? 0),
         fileLimit: sizeOf(LIMITS.resavedExportBytes),
         lineLimit: sizeOf(LIMITS.exportLineBytes),
       });
@@ -23,11 +23,11 @@ function describeGrounds(grounds: Grounds, { t, print }: Locale): string {
     }
     case 'fileTooLarge':
     case 'unpacksTooLarge':
-      return t(`refusal.${grounds.id}`, { limit: sizeOf(grounds.limitBytes) });
+      return t(`refusal.${details.id}`, { limit: sizeOf(details.limitBytes) });
     case 'unclosedQuote':
-      return t('refusal.unclosedQuote', { line: String(grounds.line) });
+      return t('refusal.unclosedQuote', { line: String(details.line) });
     case 'missingColumn':
-      return t('refusal.missingColumn', { column: t(`table.role.${grounds.column}`) });
+      return t('refusal.missingColumn', { column: t(`table.role.${details.column}`) });
     case 'tooManyComparables':
       return t('refusal.tooManyComparables', { limit: print.money(LIMITS.comparables) });
     case 'tooManyPhotos':
@@ -35,13 +35,13 @@ function describeGrounds(grounds: Grounds, { t, print }: Locale): string {
     case 'tooManyPixels':
       return t('refusal.tooManyPixels', { limit: String(LIMITS.pictureMegapixels) });
     default:
-      return t(`refusal.${grounds.id}`);
+      return t(`refusal.${details.id}`);
   }
 }
 
 /** Anything thrown, as a sentence for the user. */
 export function describeError(error: unknown, locale: Locale): string {
-  if (error instanceof Refusal) return describeGrounds(error.grounds, locale);
+  if (error instanceof Refusal) return describeRefusal(error.details, locale);
   if (DISK_FULL.test(String(error))) return locale.t('refusal.diskFull');
   return locale.t('refusal.unexpected', { message: error instanceof Error ? error.message : String(error) });
 }

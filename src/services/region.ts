@@ -1,6 +1,6 @@
 import currencyOfRegion from 'country-to-currency';
 import { getLocales, type Locale as DeviceLocale } from 'expo-localization';
-import { LANGUAGES, type Language, type Preferences } from '../core/settings';
+import { LANGUAGES, type Language, type Settings } from '../core/settings';
 
 /** From the Unicode CLDR, for each region's main language. Android reports the separator of the user's language. */
 const DECIMAL_COMMA =
@@ -12,7 +12,7 @@ const DECIMAL_COMMA =
 const LETTER_PAPER = 'BZ CA CL CO CR DO GT HN MX NI PA PH PR SV US VE'.split(' ');
 
 /** The settings that start from the device's region. */
-export function regionalDefaults(): Pick<Preferences, 'currency' | 'decimalSep' | 'paperSize'> {
+export function regionalDefaults(): Pick<Settings, 'currency' | 'decimalSep' | 'paperSize'> {
   const [{ regionCode, currencyCode, decimalSeparator }] = getLocales();
   const region = regionCode ?? '';
   const currency = (currencyOfRegion as Record<string, string | undefined>)[region];

@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import { exportOf } from '../../dev/samples/exportOf';
 import { sampleValuation } from '../../dev/samples/valuations';
 import { withPickedFile } from '../../src/services/pickFile';
-import { readPreferences } from '../../src/services/preferences';
+import { readSettings } from '../../src/services/settings';
 import { pickup, pickupWith, sourceOf } from '../support/cases';
 import { go, launch, PICKUP, relaunch, settle, sharedFile, tap, type } from '../support/phone/app';
 import { sqlite } from '../support/phone/sqlite';
@@ -78,7 +78,7 @@ test('only Export all carries Settings, and Import asks before it applies those 
   await launch(pickup);
   expect(await exportedBy(/^Actions for/, 'Export')).not.toHaveProperty('settings');
   const file = await exportedBy('Export options', 'Export all');
-  expect(file.settings).toEqual(await readPreferences());
+  expect(file.settings).toEqual(await readSettings());
   await importText(JSON.stringify(file));
   expect(screen.queryByText(/settings\?/)).toBeNull();
 
@@ -87,10 +87,10 @@ test('only Export all carries Settings, and Import asks before it applies those 
   for (const text of ['Ana Ruiz', 'A4', 'Now: Letter'])
     expect(await screen.findByText(text)).toBeOnTheScreen();
   await tap('Keep mine');
-  expect(await readPreferences()).toEqual(file.settings);
+  expect(await readSettings()).toEqual(file.settings);
   await importText(JSON.stringify({ ...file, settings }));
   await tap('Apply');
-  expect(await readPreferences()).toEqual(settings);
+  expect(await readSettings()).toEqual(settings);
 });
 
 describe('on a full disk', () => {

@@ -42,7 +42,7 @@ describe('a write that fails in the language of the device', () => {
   const fail = () => {
     throw failure;
   };
-  const FULL = { grounds: { id: 'diskFull' } };
+  const FULL = { details: { id: 'diskFull' } };
 
   test.each([
     ['a photo', 'write', fail, () => photoFiles.write('photos/a.jpg', jpegLike('a'))],
@@ -78,7 +78,7 @@ test.each([
     );
   await photoFiles.write('photos/50.jpg', jpeg('18002000'));
   await expect(photoFiles.write('photos/200.jpg', jpeg('2fd03fc0'))).rejects.toMatchObject({
-    grounds: { id: 'tooManyPixels' },
+    details: { id: 'tooManyPixels' },
   });
   expect(filesUnder(Paths.document)).toEqual(['photos/50.jpg']);
 });

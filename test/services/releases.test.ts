@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { openWorkspace } from '../../src/context/workspace';
 import { DATABASE_FILE } from '../../src/services/database/connection';
-import { readPreferences } from '../../src/services/preferences';
+import { readSettings } from '../../src/services/settings';
 import { exportFile } from '../../src/services/transfer/exportFile';
 import { importFile } from '../../src/services/transfer/importFile';
 import { sourceOf } from '../support/cases';
@@ -40,7 +40,7 @@ describe.each(RELEASES)('what release %s stored', (release) => {
 
   test('opens whole, with the same results: database, photos and settings', async () => {
     expect(near(await contentsOf(await restore(release)), expected)).toMatchObject(expected);
-    expect(await readPreferences()).toMatchObject(JSON.parse(kept(release, 'settings.json')));
+    expect(await readSettings()).toMatchObject(JSON.parse(kept(release, 'settings.json')));
   });
 
   test('imports whole from its export', async () => {
@@ -66,7 +66,7 @@ test('no field of the newest kept release is dropped, and none is added without 
         )
       : `${path}: ${typeof value}`;
   const newest = RELEASES.at(-1);
-  const today = { export: await contentsOf(await restore(newest)), settings: await readPreferences() };
+  const today = { export: await contentsOf(await restore(newest)), settings: await readSettings() };
   const then = {
     export: JSON.parse(kept(newest, 'export.json')),
     settings: JSON.parse(kept(newest, 'settings.json')),

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
-import { arrange } from '../layout/arrange';
+import { layouts } from '../layout/layouts';
 import { LinkButton, type ButtonSpec } from '../layout/buttons';
-import { Glyph } from '../layout/Glyph';
-import { Txt } from '../layout/Txt';
+import { Icon } from '../layout/Icon';
+import { AppText } from '../layout/AppText';
 import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
@@ -22,9 +22,9 @@ export function Notice({ text, tone = 'amber', action, children }: NoticeProps) 
       role={tone === 'red' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: PALETTE[`${tone}Tint`] }, action && styles.acted]}
     >
-      <Glyph name="alert-circle-outline" size="title" colour={tone} />
-      <View style={arrange.fill}>
-        <Txt>{text}</Txt>
+      <Icon name="alert-circle-outline" size="title" colour={tone} />
+      <View style={layouts.fill}>
+        <AppText>{text}</AppText>
         {children}
         {action && <LinkButton {...action} colour={tone === 'red' ? 'red' : 'blue'} />}
       </View>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import type { MethodId } from '../../core/choices';
 import { withRemainingLife } from '../../core/edits';

@@ -1,4 +1,4 @@
-import { useLocale, usePreferences } from '../../context/preferences';
+import { useLocale, useSettings } from '../../context/settings';
 import { useSaveFailure, useWorkspace } from '../../context/workspace';
 import { describeError } from '../../locales/describeError';
 import { Notice } from './Notice';
@@ -7,13 +7,13 @@ import { Notice } from './Notice';
 export function SaveFailure() {
   const locale = useLocale();
   const { editor } = useWorkspace();
-  const settings = usePreferences();
+  const stored = useSettings();
   const unsaved = useSaveFailure();
-  const failure = unsaved ?? settings.failure;
+  const failure = unsaved ?? stored.failure;
   if (!failure) return null;
 
   function retry() {
-    if (settings.failure) settings.update({});
+    if (stored.failure) stored.update({});
     void editor.flush();
   }
   return (

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { useLocale, usePreferences } from '../../context/preferences';
-import { differingSettings, type Preferences } from '../../core/settings';
+import { useLocale, useSettings } from '../../context/settings';
+import { differingSettings, type Settings } from '../../core/settings';
 import type { Locale } from '../../locales/locale';
 import { numberPrinter } from '../../locales/printNumber';
-import { arrange } from '../layout/arrange';
-import { Txt } from '../layout/Txt';
-import { Prompt } from './Prompt';
+import { layouts } from '../layout/layouts';
+import { AppText } from '../layout/AppText';
+import { Dialog } from './Dialog';
 
-function valueName(key: keyof Preferences, settings: Preferences, { t }: Locale): string {
+function valueName(key: keyof Settings, settings: Settings, { t }: Locale): string {
   switch (key) {
     case 'language':
       return t(`settings.languages.${settings.language}`);
@@ -23,12 +23,12 @@ function valueName(key: keyof Preferences, settings: Preferences, { t }: Locale)
 }
 
 /** Shows what an imported file's settings would change, and applies them only if asked to. */
-export function SettingsOffer({ offered, onDismiss }: { offered: Preferences; onDismiss(): void }) {
+export function SettingsOffer({ offered, onDismiss }: { offered: Settings; onDismiss(): void }) {
   const locale = useLocale();
   const { t } = locale;
-  const { preferences, update } = usePreferences();
+  const { settings, update } = useSettings();
   return (
-    <Prompt
+    <Dialog
       title={t('transfer.settingsTitle')}
       text={t('transfer.settingsHint')}
       dismissLabel={t('transfer.keepSettings')}
@@ -36,16 +36,18 @@ export function SettingsOffer({ offered, onDismiss }: { offered: Preferences; on
       onDismiss={onDismiss}
     >
       <View>
-        {differingSettings(offered, preferences).map((key) => (
-          <View key={key} accessible style={arrange.ruled}>
-            <Txt kind="caption" colour="secondary">
+        {differingSettings(offered, settings).map((key) => (
+          <View key={key} accessible style={layouts.ruled}>
+            <AppText kind="caption" colour="secondary">
               {t(key === 'currency' || key === 'roundingMode' ? `field.${key}` : `settings.${key}`)}
-            </Txt>
-            <Txt kind="strong">{valueName(key, offered, locale)}</Txt>
-            <Txt colour="secondary">{t('transfer.now', { value: valueName(key, preferences, locale) })}</Txt>
+            </AppText>
+            <AppText kind="strong">{valueName(key, offered, locale)}</AppText>
+            <AppText colour="secondary">
+              {t('transfer.now', { value: valueName(key, settings, locale) })}
+            </AppText>
           </View>
         ))}
       </View>
-    </Prompt>
+    </Dialog>
   );
 }

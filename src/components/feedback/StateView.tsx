@@ -1,13 +1,13 @@
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { MEASURE, PALETTE, SPACE } from '../../constants/tokens';
-import { arrange } from '../layout/arrange';
-import { Pill, type ButtonSpec } from '../layout/buttons';
-import { Glyph, type GlyphName } from '../layout/Glyph';
-import { Txt } from '../layout/Txt';
+import { layouts } from '../layout/layouts';
+import { ActionButton, type ButtonSpec } from '../layout/buttons';
+import { Icon, type IconName } from '../layout/Icon';
+import { AppText } from '../layout/AppText';
 
 interface StateViewProps {
   /** Without one, the state is an error. */
-  icon?: GlyphName;
+  icon?: IconName;
   title: string;
   hint: string;
   action?: ButtonSpec;
@@ -17,16 +17,16 @@ interface StateViewProps {
 export function StateView({ icon, title, hint, action }: StateViewProps) {
   return (
     <ScrollView contentContainerStyle={styles.state}>
-      <Glyph name={icon ?? 'alert-circle-outline'} size="state" colour={icon ? 'subtitle' : 'red'} />
-      <Txt kind="section" role="heading" aria-level={2} style={styles.text}>
+      <Icon name={icon ?? 'alert-circle-outline'} size="state" colour={icon ? 'subtitle' : 'red'} />
+      <AppText kind="section" role="heading" aria-level={2} style={styles.text}>
         {title}
-      </Txt>
-      <Txt colour="subtitle" style={styles.text}>
+      </AppText>
+      <AppText colour="subtitle" style={styles.text}>
         {hint}
-      </Txt>
+      </AppText>
       {action && (
-        <View style={[arrange.row, styles.action]}>
-          <Pill filled {...action} />
+        <View style={[layouts.row, styles.action]}>
+          <ActionButton filled {...action} />
         </View>
       )}
     </ScrollView>
@@ -37,9 +37,9 @@ export function WaitingView({ label }: { label: string }) {
   return (
     <View style={styles.state}>
       <ActivityIndicator size="large" color={PALETTE.blue} aria-label={label} />
-      <Txt colour="subtitle" style={styles.text}>
+      <AppText colour="subtitle" style={styles.text}>
         {label}
-      </Txt>
+      </AppText>
     </View>
   );
 }

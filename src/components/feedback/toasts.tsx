@@ -12,7 +12,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { MEASURE } from '../../constants/tokens';
 import type { Change } from '../../context/editor';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useEdit, useWorkspace } from '../../context/workspace';
 import { useAnnouncement } from './useAnnouncement';
 

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { describeError } from '../../locales/describeError';
 import { useToast } from './toasts';
 

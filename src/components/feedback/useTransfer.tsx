@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { useLocale, usePreferences } from '../../context/preferences';
+import { useLocale, useSettings } from '../../context/settings';
 import { useWorkspace } from '../../context/workspace';
-import { differingSettings, type Preferences } from '../../core/settings';
+import { differingSettings, type Settings } from '../../core/settings';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { describeError } from '../../locales/describeError';
 import { counted } from '../../locales/names';
@@ -12,10 +12,10 @@ import { withPickedFile } from '../../services/pickFile';
 import { pacedCheckpoint } from '../../services/transfer/pacing';
 import { exportToOutbox } from '../../services/transfer/exportToOutbox';
 import { LinkButton } from '../layout/buttons';
-import { Prompt } from './Prompt';
+import { Dialog } from './Dialog';
 import { SettingsOffer } from './SettingsOffer';
 import { useToast } from './toasts';
-import { useHandOver } from './useHandOver';
+import { useShare } from './useShare';
 import { useTask } from './useTask';
 
 type Shown =
@@ -27,12 +27,12 @@ export function useTransfer() {
   const locale = useLocale();
   const { t } = locale;
   const { library, editor } = useWorkspace();
-  const { preferences } = usePreferences();
+  const { settings } = useSettings();
   const toast = useToast();
-  const handOver = useHandOver();
+  const share = useShare();
   const { run } = useTask();
   const [shown, setShown] = useState<Shown | null>(null);
-  const [offered, setOffered] = useState<Preferences | null>(null);
+  const [offered, setOffered] = useState<Settings | null>(null);
 
   /** Gives null when the job was cancelled or failed, having said so. */
   function withProgress<Result>(
@@ -66,7 +66,7 @@ export function useTransfer() {
             number > 1 ? `${name} ${t('transfer.part', { number: String(number) })}` : name;
           return exportToOutbox(library, wanted, nameOfPart, checkpoint, {
             unsaved,
-            settings: ids ? undefined : preferences,
+            settings: ids ? undefined : settings,
           });
         },
       );
@@ -80,7 +80,7 @@ export function useTransfer() {
           parts,
         });
       if (leftOut) setShown({ title: t('library.export'), text: leftOut });
-      await handOver(parts[0]!);
+      await share(parts[0]!);
     });
 
   const importValuations = (onImported: () => void) =>
@@ -94,7 +94,7 @@ export function useTransfer() {
       onImported();
       const copies = outcome.copies > 0 ? ` ${t('transfer.copies', counted(outcome.copies, locale))}` : '';
       toast(t('transfer.imported', counted(outcome.imported, locale)) + copies);
-      if (outcome.settings && differingSettings(outcome.settings, preferences).length > 0)
+      if (outcome.settings && differingSettings(outcome.settings, settings).length > 0)
         setOffered(outcome.settings);
     });
 
@@ -103,13 +103,13 @@ export function useTransfer() {
   ) : (
     shown &&
     ('progress' in shown ? (
-      <Prompt isSticky title={shown.title} onDismiss={shown.cancel}>
+      <Dialog isSticky title={shown.title} onDismiss={shown.cancel}>
         <View style={{ height: 4 }}>
           <ProgressBar animatedValue={shown.progress} aria-label={shown.title} />
         </View>
-      </Prompt>
+      </Dialog>
     ) : (
-      <Prompt
+      <Dialog
         title={shown.title}
         text={shown.text}
         dismissLabel={t('action.close')}
@@ -120,10 +120,10 @@ export function useTransfer() {
             key={part.name}
             icon="share-variant"
             label={part.name}
-            onPress={() => run(() => handOver(part))}
+            onPress={() => run(() => share(part))}
           />
         ))}
-      </Prompt>
+      </Dialog>
     ))
   );
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { currenciesIn, matchingCurrencies, type Currency } from '../../locales/currencyList';
-import { Prompt } from '../feedback/Prompt';
-import { arrange } from '../layout/arrange';
-import { Txt } from '../layout/Txt';
+import { Dialog } from '../feedback/Dialog';
+import { layouts } from '../layout/layouts';
+import { AppText } from '../layout/AppText';
 import { PickerField, RadioRow, type PickerLabelling } from './choices';
 import { TextEntry } from './TextEntry';
 
@@ -22,11 +22,11 @@ function CurrencySearch({ currencies, value, onChange }: CurrencyChoice & { curr
   return (
     <>
       <TextEntry label={t('currency.search')} value={search} onChange={setSearch} autoCapitalize="none" />
-      <View style={arrange.fill}>
+      <View style={layouts.fill}>
         {found.length === 0 ? (
-          <Txt colour="secondary" role="status">
+          <AppText colour="secondary" role="status">
             {t('currency.noMatch')}
-          </Txt>
+          </AppText>
         ) : (
           <FlatList
             key={search}
@@ -58,7 +58,7 @@ export function CurrencyEntry({
   return (
     <PickerField {...labelling} label={label} chosen={name ? `${value} · ${name}` : value}>
       {(close) => (
-        <Prompt title={label} onDismiss={close} isFixed>
+        <Dialog title={label} onDismiss={close} isFixed>
           <CurrencySearch
             currencies={currencies}
             value={value}
@@ -67,7 +67,7 @@ export function CurrencyEntry({
               onChange(code);
             }}
           />
-        </Prompt>
+        </Dialog>
       )}
     </PickerField>
   );

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { useLocale } from '../../context/preferences';
-import { arrange } from '../layout/arrange';
-import { GlyphButton } from '../layout/buttons';
-import { Glyph } from '../layout/Glyph';
-import { Txt } from '../layout/Txt';
+import { useLocale } from '../../context/settings';
+import { layouts } from '../layout/layouts';
+import { IconButton } from '../layout/buttons';
+import { Icon } from '../layout/Icon';
+import { AppText } from '../layout/AppText';
 import type { PickerLabelling } from './choices';
 import { DayOpener } from './DayOpener';
-import { fieldLook, Labelled } from './Labelled';
+import { fieldStyles, Labelled } from './Labelled';
 
 interface DayEntryProps extends PickerLabelling {
   value: string | null;
@@ -20,15 +20,15 @@ export function DayEntry({ ref, label, error, value, onChange, onClear }: DayEnt
   const clear = value === null ? undefined : onClear;
   return (
     <Labelled label={label} error={error}>
-      <View ref={ref} style={[fieldLook.box, error !== undefined && fieldLook.faulty]}>
+      <View ref={ref} style={[fieldStyles.box, error !== undefined && fieldStyles.faulty]}>
         <DayOpener label={label} value={value} onChange={onChange}>
-          <Txt kind="body" colour={value ? 'text' : 'secondary'} style={arrange.fill}>
+          <AppText kind="body" colour={value ? 'text' : 'secondary'} style={layouts.fill}>
             {value ? shortDate(value) : t('form.choose')}
-          </Txt>
-          {!clear && <Glyph name="calendar-outline" size="title" colour="secondary" />}
+          </AppText>
+          {!clear && <Icon name="calendar-outline" size="title" colour="secondary" />}
         </DayOpener>
         {clear && (
-          <GlyphButton icon="close" colour="secondary" label={t('form.clear', { label })} onPress={clear} />
+          <IconButton icon="close" colour="secondary" label={t('form.clear', { label })} onPress={clear} />
         )}
       </View>
     </Labelled>

@@ -1,11 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { calendarDay, noonOf } from '../../locales/dates';
-import { Prompt } from '../feedback/Prompt';
-import { Touch } from '../layout/Touch';
-import { fieldLook } from './Labelled';
+import { Dialog } from '../feedback/Dialog';
+import { Touchable } from '../layout/Touchable';
+import { fieldStyles } from './Labelled';
 
 export interface DayOpenerProps {
   label: string;
@@ -33,15 +33,15 @@ export function DayOpener({ label, value, onChange, children }: DayOpenerProps) 
 
   return (
     <>
-      <Touch
+      <Touchable
         aria-label={`${label}: ${value ? longDate(value) : t('form.choose')}`}
         onPress={open}
-        style={fieldLook.opener}
+        style={fieldStyles.opener}
       >
         {children}
-      </Touch>
+      </Touchable>
       {turnedTo && (
-        <Prompt
+        <Dialog
           title={label}
           onDismiss={() => setTurnedTo(null)}
           confirm={{
@@ -58,7 +58,7 @@ export function DayOpener({ label, value, onChange, children }: DayOpenerProps) 
             onValueChange={(_, date) => setTurnedTo(date)}
             style={{ width: '100%' }}
           />
-        </Prompt>
+        </Dialog>
       )}
     </>
   );

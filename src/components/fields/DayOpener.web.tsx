@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { MEASURE, PALETTE, SPACE, TYPE_SCALE } from '../../constants/tokens';
 import type { DayOpenerProps } from './DayOpener';
-import { fieldLook } from './Labelled';
+import { fieldStyles } from './Labelled';
 
 /** The browser's own date input, laid over the field and seen only while it has the focus. */
 export function DayOpener({ label, value, onChange, children }: DayOpenerProps) {
   const [typed, setTyped] = useState<string | null>(null);
   return (
-    <View style={[fieldLook.opener, { minHeight: MEASURE.touch }]}>
+    <View style={[fieldStyles.opener, { minHeight: MEASURE.touch }]}>
       {children}
       <input
         type="date"

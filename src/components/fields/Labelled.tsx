@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MEASURE, PALETTE, RADIUS, SPACE, TYPE_SCALE } from '../../constants/tokens';
 import { useAnnouncement } from '../feedback/useAnnouncement';
-import { arrange } from '../layout/arrange';
-import { Txt } from '../layout/Txt';
+import { layouts } from '../layout/layouts';
+import { AppText } from '../layout/AppText';
 
 export interface Labelling {
   label: string;
@@ -15,15 +15,15 @@ export interface Labelling {
 /** A field under its small capital label, with its error or its hint beneath. */
 export function Labelled({ label, isRequired, hint, error, children }: Labelling & { children: ReactNode }) {
   return (
-    <View style={arrange.tight}>
-      <Txt kind="label" colour="secondary" aria-hidden>
+    <View style={layouts.tight}>
+      <AppText kind="label" colour="secondary" aria-hidden>
         {label}
         {isRequired && (
-          <Txt kind="label" colour="red">
+          <AppText kind="label" colour="red">
             {'\u00a0*'}
-          </Txt>
+          </AppText>
         )}
-      </Txt>
+      </AppText>
       {children}
       <FieldRemark hint={hint} error={error} />
     </View>
@@ -34,14 +34,14 @@ export function FieldRemark({ hint, error }: Pick<Labelling, 'hint' | 'error'>) 
   useAnnouncement(error);
   if (error)
     return (
-      <Txt kind="caption" colour="red" role="alert">
+      <AppText kind="caption" colour="red" role="alert">
         {error}
-      </Txt>
+      </AppText>
     );
   return hint ? (
-    <Txt kind="caption" colour="secondary">
+    <AppText kind="caption" colour="secondary">
       {hint}
-    </Txt>
+    </AppText>
   ) : null;
 }
 
@@ -49,7 +49,7 @@ export function FieldRemark({ hint, error }: Pick<Labelling, 'hint' | 'error'>) 
  * A view that holds an input may change its colours and nothing else. When it gains a shadow, an outline or an
  * opacity, React Native moves its children to another native view, and on iOS the input loses its focus.
  */
-export const fieldLook = StyleSheet.create({
+export const fieldStyles = StyleSheet.create({
   box: {
     flexDirection: 'row',
     alignItems: 'center',

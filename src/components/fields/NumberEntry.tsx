@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { memo, useImperativeHandle, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { FIGURE_GROWTH, PALETTE, SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useWorkspace } from '../../context/workspace';
 import { yearOf } from '../../core/age';
 import { FIGURE_RULES, type FigureField, type FigureRule } from '../../core/figures';
@@ -10,10 +10,10 @@ import { LIMITS } from '../../core/limits';
 import type { Figure } from '../../core/valuation';
 import { askAbout } from '../../locales/askAbout';
 import { readFigure } from '../../locales/readNumber';
-import { arrange } from '../layout/arrange';
+import { layouts } from '../layout/layouts';
 import { ChipButton } from '../layout/buttons';
-import { Txt } from '../layout/Txt';
-import { useRoom } from '../layout/useRoom';
+import { AppText } from '../layout/AppText';
+import { useScreenWidth } from '../layout/useScreenWidth';
 import type { Labelling } from './Labelled';
 import { selectAll } from './selectAll';
 import { TextEntry, type EntryWiring } from './TextEntry';
@@ -59,7 +59,7 @@ export const NumberEntry = memo(function NumberEntry({
   const valuationYear = useSyncExternalStore(editor.subscribe, () =>
     yearOf(editor.valuation()!.valuationDate),
   );
-  const { fitsTables } = useRoom();
+  const { fitsTables } = useScreenWidth();
   const rule = FIGURE_RULES[field];
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current!);
@@ -77,7 +77,7 @@ export const NumberEntry = memo(function NumberEntry({
   const question = askAbout(value, field, { valuationYear, currency, unit }, locale);
 
   return (
-    <View style={arrange.tight}>
+    <View style={layouts.tight}>
       <TextEntry
         {...entry}
         ref={input}
@@ -95,17 +95,17 @@ export const NumberEntry = memo(function NumberEntry({
         before={
           currency && fitsTables ? (
             <View style={styles.currency}>
-              <Txt kind="strong" colour="secondary">
+              <AppText kind="strong" colour="secondary">
                 {currency}
-              </Txt>
+              </AppText>
             </View>
           ) : null
         }
         after={
           unit ? (
-            <Txt colour="secondary" style={styles.unit}>
+            <AppText colour="secondary" style={styles.unit}>
               {unit}
-            </Txt>
+            </AppText>
           ) : null
         }
         onEnter={() => setEditing({ text: textOf(print.editable), figure: value, isFresh: true })}
@@ -126,7 +126,7 @@ export const NumberEntry = memo(function NumberEntry({
         }}
       />
       {question && question.offers.length > 0 && (
-        <View style={arrange.wrap}>
+        <View style={layouts.wrap}>
           {question.offers.map((offer) => (
             <ChipButton key={offer.label} label={offer.label} onPress={() => onChange(offer.value)} />
           ))}

@@ -1,20 +1,20 @@
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import type { Reason } from '../../core/reasons';
 import { describeReason } from '../../locales/describeReason';
-import { arrange } from '../layout/arrange';
-import { Glyph } from '../layout/Glyph';
-import { Touch } from '../layout/Touch';
-import { Txt } from '../layout/Txt';
+import { layouts } from '../layout/layouts';
+import { Icon } from '../layout/Icon';
+import { Touchable } from '../layout/Touchable';
+import { AppText } from '../layout/AppText';
 
 /** Why there is no value, as the way to where that is settled. */
 export function ReasonLink({ reason, onPress }: { reason: Reason; onPress(): void }) {
   const locale = useLocale();
   return (
-    <Touch onPress={() => onPress()} style={arrange.row}>
-      <Txt kind="cardTitle" colour="amber">
+    <Touchable onPress={() => onPress()} style={layouts.row}>
+      <AppText kind="cardTitle" colour="amber">
         {describeReason(reason, locale)}
-      </Txt>
-      <Glyph name="chevron-right" colour="amber" />
-    </Touch>
+      </AppText>
+      <Icon name="chevron-right" colour="amber" />
+    </Touchable>
   );
 }

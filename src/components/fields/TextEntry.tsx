@@ -1,9 +1,9 @@
 import { memo, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { PALETTE, RADIUS } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { LIMITS } from '../../core/limits';
-import { fieldLook, Labelled, type Labelling } from './Labelled';
+import { fieldStyles, Labelled, type Labelling } from './Labelled';
 
 /** What a form gives each of its typed fields. */
 export interface EntryWiring {
@@ -54,12 +54,12 @@ export const TextEntry = memo(function TextEntry(props: TextEntryProps) {
   const [isFocused, setFocused] = useState(false);
   const [wasTooLong, setTooLong] = useState(false);
   const fault = wasTooLong ? t('fault.tooLong', { limit: print.money(limit) }) : error;
-  const edge = fault === undefined ? isFocused && fieldLook.focused : fieldLook.faulty;
+  const edge = fault === undefined ? isFocused && fieldStyles.focused : fieldStyles.faulty;
 
   return (
     <Labelled label={label} isRequired={isRequired} hint={hint} error={fault}>
       <View style={[styles.ring, isFocused && edge]}>
-        <View style={[fieldLook.box, edge]}>
+        <View style={[fieldStyles.box, edge]}>
           {before}
           <TextInput
             {...input}
@@ -87,7 +87,7 @@ export const TextEntry = memo(function TextEntry(props: TextEntryProps) {
               setFocused(false);
               onLeave?.();
             }}
-            style={[fieldLook.input, isLong && styles.long, style]}
+            style={[fieldStyles.input, isLong && styles.long, style]}
           />
           {after}
         </View>

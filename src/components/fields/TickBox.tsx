@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { arrange } from '../layout/arrange';
-import { Glyph } from '../layout/Glyph';
-import { Touch, type TouchProps } from '../layout/Touch';
+import { layouts } from '../layout/layouts';
+import { Icon } from '../layout/Icon';
+import { Touchable, type TouchableProps } from '../layout/Touchable';
 
-interface TickBoxProps extends Pick<TouchProps, 'aria-label' | 'disabled' | 'style'> {
+interface TickBoxProps extends Pick<TouchableProps, 'aria-label' | 'disabled' | 'style'> {
   isTicked: boolean;
   onChange(isTicked: boolean): void;
   children?: ReactNode;
@@ -12,18 +12,18 @@ interface TickBoxProps extends Pick<TouchProps, 'aria-label' | 'disabled' | 'sty
 /** Paper's own checkbox is invisible on iOS when unticked, and its state does not reach screen readers in a browser. */
 export function TickBox({ isTicked, onChange, children, style, ...touch }: TickBoxProps) {
   return (
-    <Touch
+    <Touchable
       {...touch}
       role="checkbox"
       aria-checked={isTicked}
       onPress={() => onChange(!isTicked)}
-      style={[arrange.row, style]}
+      style={[layouts.row, style]}
     >
-      <Glyph
+      <Icon
         name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
         colour={isTicked ? 'blue' : 'secondary'}
       />
       {children}
-    </Touch>
+    </Touchable>
   );
 }

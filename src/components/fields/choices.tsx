@@ -1,13 +1,13 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
-import { Prompt } from '../feedback/Prompt';
-import { arrange } from '../layout/arrange';
-import { Glyph } from '../layout/Glyph';
-import { Touch } from '../layout/Touch';
-import { Txt } from '../layout/Txt';
-import { fieldLook, Labelled, type Labelling } from './Labelled';
+import { useLocale } from '../../context/settings';
+import { Dialog } from '../feedback/Dialog';
+import { layouts } from '../layout/layouts';
+import { Icon } from '../layout/Icon';
+import { Touchable } from '../layout/Touchable';
+import { AppText } from '../layout/AppText';
+import { fieldStyles, Labelled, type Labelling } from './Labelled';
 
 export interface PickerLabelling extends Labelling {
   /** The field's box, for its form to scroll to. */
@@ -34,17 +34,22 @@ export function RadioRow({
   onPress(): void;
 }) {
   return (
-    <Touch role="radio" aria-checked={isOn} onPress={onPress} style={[styles.radio, isOn && styles.chosen]}>
-      <Glyph name={isOn ? 'radiobox-marked' : 'radiobox-blank'} colour={isOn ? 'blue' : 'secondary'} />
-      <View style={arrange.fill}>
-        <Txt kind="strong">{name}</Txt>
+    <Touchable
+      role="radio"
+      aria-checked={isOn}
+      onPress={onPress}
+      style={[styles.radio, isOn && styles.chosen]}
+    >
+      <Icon name={isOn ? 'radiobox-marked' : 'radiobox-blank'} colour={isOn ? 'blue' : 'secondary'} />
+      <View style={layouts.fill}>
+        <AppText kind="strong">{name}</AppText>
         {hint ? (
-          <Txt kind="caption" colour="secondary">
+          <AppText kind="caption" colour="secondary">
             {hint}
-          </Txt>
+          </AppText>
         ) : null}
       </View>
-    </Touch>
+    </Touchable>
   );
 }
 
@@ -64,7 +69,7 @@ export function RadioRows<Option>({
       ref={ref}
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, error !== undefined && fieldLook.faulty]}
+      style={[styles.group, error !== undefined && fieldStyles.faulty]}
     >
       {options.map((option) => (
         <RadioRow
@@ -93,18 +98,18 @@ export function PickerField({ ref, label, isRequired, hint, error, chosen, child
   const name = chosen || t('form.choose');
   return (
     <Labelled label={label} isRequired={isRequired} hint={hint} error={error}>
-      <View ref={ref} style={[fieldLook.box, error !== undefined && fieldLook.faulty]}>
-        <Touch
+      <View ref={ref} style={[fieldStyles.box, error !== undefined && fieldStyles.faulty]}>
+        <Touchable
           aria-label={`${label}: ${name}`}
           aria-expanded={isOpen}
-          style={fieldLook.opener}
+          style={fieldStyles.opener}
           onPress={() => setOpen(true)}
         >
-          <Txt kind="body" colour={chosen ? 'text' : 'secondary'} numberOfLines={3} style={arrange.fill}>
+          <AppText kind="body" colour={chosen ? 'text' : 'secondary'} numberOfLines={3} style={layouts.fill}>
             {name}
-          </Txt>
-          <Glyph name="menu-down" colour="secondary" />
-        </Touch>
+          </AppText>
+          <Icon name="menu-down" colour="secondary" />
+        </Touchable>
       </View>
       {isOpen && children(() => setOpen(false))}
     </Labelled>
@@ -117,7 +122,7 @@ export function PickList<Option>(props: ChoiceProps<Option>) {
   return (
     <PickerField {...props} chosen={options.includes(value as Option) ? nameOf(value as Option) : ''}>
       {(close) => (
-        <Prompt title={label} onDismiss={close}>
+        <Dialog title={label} onDismiss={close}>
           <RadioRows
             {...{ label, options, value, nameOf, hintOf }}
             onChange={(option) => {
@@ -125,7 +130,7 @@ export function PickList<Option>(props: ChoiceProps<Option>) {
               onChange(option);
             }}
           />
-        </Prompt>
+        </Dialog>
       )}
     </PickerField>
   );
@@ -139,17 +144,17 @@ export function Segments<Option>({ label, hint, options, value, nameOf, onChange
         {options.map((option) => {
           const isOn = option === value;
           return (
-            <Touch
+            <Touchable
               key={String(option)}
               role="radio"
               aria-checked={isOn}
               onPress={() => onChange(option)}
               style={[styles.segment, { minWidth: `${98 / options.length}%` }, isOn && styles.segmentOn]}
             >
-              <Txt kind="strong" colour={isOn ? 'blue' : 'text'} style={arrange.centred}>
+              <AppText kind="strong" colour={isOn ? 'blue' : 'text'} style={layouts.centred}>
                 {nameOf(option)}
-              </Txt>
-            </Touch>
+              </AppText>
+            </Touchable>
           );
         })}
       </View>

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput, type View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { AnyObjectSchema } from 'yup';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import type { FigureField } from '../../core/figures';
 import { refusedFields, type FormFault } from '../../core/schemas';
 import { describeFault } from '../../locales/describeReason';

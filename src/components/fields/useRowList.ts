@@ -1,4 +1,4 @@
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import type { RowList } from '../../core/rowLists';
 import type { Valuation } from '../../core/valuation';

@@ -1,15 +1,15 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
-import { arrange } from './arrange';
-import { useRoom } from './useRoom';
+import { layouts } from './layouts';
+import { useScreenWidth } from './useScreenWidth';
 
 /** Two runs of cards: side by side on a tablet, and one after the other on a phone. */
 export function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {
-  const { isWide } = useRoom();
-  const column = [arrange.stack, isWide && arrange.fill];
+  const { isWide } = useScreenWidth();
+  const column = [layouts.stack, isWide && layouts.fill];
   return (
-    <View style={[arrange.stack, isWide && styles.abreast]}>
+    <View style={[layouts.stack, isWide && styles.abreast]}>
       <View style={column}>{first}</View>
       <View style={column}>{second}</View>
     </View>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { Colour } from '../../constants/tokens';
-import { arrange } from './arrange';
-import { Txt } from './Txt';
+import { layouts } from './layouts';
+import { AppText } from './AppText';
 
 interface FigureLineProps {
   label: string;
@@ -13,17 +13,17 @@ interface FigureLineProps {
 /** A ruled line with a label at left, its figure at right, and a remark beneath. */
 export function FigureLine({ label, figure, remark, colour }: FigureLineProps) {
   return (
-    <View accessible style={arrange.ruled}>
-      <View style={arrange.spread}>
-        <Txt colour={colour}>{label}</Txt>
-        <Txt kind="strong" colour={colour} isFigure style={arrange.trailing}>
+    <View accessible style={layouts.ruled}>
+      <View style={layouts.spread}>
+        <AppText colour={colour}>{label}</AppText>
+        <AppText kind="strong" colour={colour} isFigure style={layouts.trailing}>
           {figure}
-        </Txt>
+        </AppText>
       </View>
       {remark ? (
-        <Txt kind="caption" colour="secondary">
+        <AppText kind="caption" colour="secondary">
           {remark}
-        </Txt>
+        </AppText>
       ) : null}
     </View>
   );

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useLocale } from '../../context/preferences';
-import { arrange } from './arrange';
-import { GlyphButton } from './buttons';
-import { Txt } from './Txt';
+import { useLocale } from '../../context/settings';
+import { layouts } from './layouts';
+import { IconButton } from './buttons';
+import { AppText } from './AppText';
 
 const ROWS_PER_PAGE = 15;
 
@@ -37,28 +37,28 @@ function Pager({
   const to = print.money(Math.min(total, (page + 1) * ROWS_PER_PAGE));
   return (
     <View style={{ flexDirection: 'row', alignItems: 'center' }}>
-      <GlyphButton
+      <IconButton
         icon="page-first"
         label={t('form.firstPage')}
         disabled={page === 0}
         onPress={() => onChange(0)}
       />
-      <GlyphButton
+      <IconButton
         icon="chevron-left"
         label={t('form.previousPage')}
         disabled={page === 0}
         onPress={() => onChange(page - 1)}
       />
-      <Txt kind="caption" colour="secondary" style={[arrange.fill, arrange.centred]}>
+      <AppText kind="caption" colour="secondary" style={[layouts.fill, layouts.centred]}>
         {t('form.page', { from, to, total: print.money(total) })}
-      </Txt>
-      <GlyphButton
+      </AppText>
+      <IconButton
         icon="chevron-right"
         label={t('form.nextPage')}
         disabled={page === last}
         onPress={() => onChange(page + 1)}
       />
-      <GlyphButton
+      <IconButton
         icon="page-last"
         label={t('form.lastPage')}
         disabled={page === last}

@@ -2,13 +2,13 @@ import { Children, isValidElement, useState, type ReactNode, type Ref } from 're
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { useSoughtField } from '../../context/routes';
-import { arrange } from './arrange';
-import { Glyph, type GlyphName } from './Glyph';
-import { Touch } from './Touch';
-import { Txt } from './Txt';
+import { layouts } from './layouts';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 interface PanelHeading {
-  icon: GlyphName;
+  icon: IconName;
   title: string;
   /** A short remark at the right. */
   aside?: string;
@@ -16,25 +16,25 @@ interface PanelHeading {
 
 function Heading({ icon, title, aside, isPlain }: PanelHeading & { isPlain?: boolean }) {
   return (
-    <View style={[arrange.spread, styles.heading]}>
-      <View style={[arrange.row, styles.title]}>
-        <Glyph name={icon} size="title" />
-        <Txt kind="cardTitle" {...(!isPlain && { role: 'heading', 'aria-level': 2 })}>
+    <View style={[layouts.spread, styles.heading]}>
+      <View style={[layouts.row, styles.title]}>
+        <Icon name={icon} size="title" />
+        <AppText kind="cardTitle" {...(!isPlain && { role: 'heading', 'aria-level': 2 })}>
           {title}
-        </Txt>
+        </AppText>
       </View>
       {aside ? (
-        <Txt kind="caption" colour="secondary">
+        <AppText kind="caption" colour="secondary">
           {aside}
-        </Txt>
+        </AppText>
       ) : null}
     </View>
   );
 }
 
-export function Sheet({ children, ref }: { children: ReactNode; ref?: Ref<View> }) {
+export function PlainCard({ children, ref }: { children: ReactNode; ref?: Ref<View> }) {
   return (
-    <View ref={ref} style={[arrange.card, styles.padded]}>
+    <View ref={ref} style={[layouts.card, styles.padded]}>
       {children}
     </View>
   );
@@ -47,10 +47,10 @@ export function Panel({
   ...heading
 }: PanelHeading & { children: ReactNode; ref?: Ref<View> }) {
   return (
-    <Sheet ref={ref}>
+    <PlainCard ref={ref}>
       <Heading {...heading} />
       {children}
-    </Sheet>
+    </PlainCard>
   );
 }
 
@@ -72,11 +72,11 @@ export function FoldedPanel({
   const { field } = useSoughtField();
   if (!isOpen && field && holds(children, field)) setOpen(true);
   return (
-    <View style={arrange.card}>
-      <Touch aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={[styles.padded, arrange.row]}>
+    <View style={layouts.card}>
+      <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={[styles.padded, layouts.row]}>
         <Heading {...heading} isPlain />
-        <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} size="title" colour="subtitle" />
-      </Touch>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size="title" colour="subtitle" />
+      </Touchable>
       {isOpen && <View style={[styles.padded, styles.unfolded]}>{children}</View>}
     </View>
   );

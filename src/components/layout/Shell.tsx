@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import { SaveFailure } from '../feedback/SaveFailure';
 import { ToastOutlet } from '../feedback/toasts';
-import { arrange } from './arrange';
+import { layouts } from './layouts';
 import { GivesWay } from './GivesWay';
 import { TopBar, type TopBarProps } from './TopBar';
 import { RevealContext, usePageScroll, type Reveal } from './usePageScroll';
@@ -32,7 +32,7 @@ export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
     <RevealContext value={reveal}>
       <SafeAreaView style={styles.frame}>
         {/* Android draws edge to edge and no longer resizes for the keyboard, so both platforms need the padding. */}
-        <KeyboardAvoidingView behavior="padding" style={arrange.fill}>
+        <KeyboardAvoidingView behavior="padding" style={layouts.fill}>
           <GivesWay role="banner" style={styles.header}>
             <TopBar {...top} />
           </GivesWay>
@@ -51,7 +51,7 @@ export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
                   ref={page}
                   onFocus={revealFocusedField}
                   collapsable={false}
-                  style={[arrange.content, styles.page]}
+                  style={[layouts.content, styles.page]}
                 >
                   {children}
                 </View>
@@ -61,7 +61,7 @@ export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
           </View>
           {bar ? (
             <GivesWay role="contentinfo" style={styles.footer}>
-              <View style={[arrange.content, styles.bar]}>{bar}</View>
+              <View style={[layouts.content, styles.bar]}>{bar}</View>
             </GivesWay>
           ) : null}
         </KeyboardAvoidingView>

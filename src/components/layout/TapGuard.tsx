@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import { arrange } from './arrange';
+import { layouts } from './layouts';
 import { TapWatch, type Contact } from './tapWatch';
 
 const contactOf = ({ nativeEvent, target }: GestureResponderEvent): Contact => ({
@@ -19,7 +19,7 @@ export function TapGuard({ children }: { children: ReactNode }) {
       onTouchMove={(event) => watch.move(contactOf(event))}
       onTouchEnd={(event) => watch.lift(contactOf(event))}
       onTouchCancel={() => watch.forget()}
-      style={arrange.fill}
+      style={layouts.fill}
     >
       {children}
     </View>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useStack } from '../../context/routes';
-import { arrange } from './arrange';
-import { GlyphButton, LinkButton } from './buttons';
-import { Txt } from './Txt';
-import { useRoom } from './useRoom';
+import { layouts } from './layouts';
+import { IconButton, LinkButton } from './buttons';
+import { AppText } from './AppText';
+import { useScreenWidth } from './useScreenWidth';
 
 export interface TopBarProps {
   title: string;
@@ -20,16 +20,16 @@ export function TopBar({ title, subtitle, isFirst, actions }: TopBarProps) {
   const { t } = useLocale();
   const stack = useStack();
   return (
-    <View style={[arrange.content, styles.bar, isFirst && styles.unled]}>
+    <View style={[layouts.content, styles.bar, isFirst && styles.unled]}>
       {!isFirst && (
-        <GlyphButton
+        <IconButton
           icon="arrow-left"
           label={t('action.back')}
           onPress={() => stack.isFocused() && stack.goBack()}
         />
       )}
-      <View style={[arrange.fill, !actions && styles.spaced]}>
-        <Txt
+      <View style={[layouts.fill, !actions && styles.spaced]}>
+        <AppText
           kind="screenTitle"
           role="heading"
           aria-level={1}
@@ -38,11 +38,11 @@ export function TopBar({ title, subtitle, isFirst, actions }: TopBarProps) {
           maxFontSizeMultiplier={1.25}
         >
           {title}
-        </Txt>
+        </AppText>
         {subtitle ? (
-          <Txt kind="badge" colour="subtitle" numberOfLines={1}>
+          <AppText kind="badge" colour="subtitle" numberOfLines={1}>
             {subtitle}
-          </Txt>
+          </AppText>
         ) : null}
       </View>
       {actions}
@@ -54,7 +54,7 @@ export function TopBar({ title, subtitle, isFirst, actions }: TopBarProps) {
 export function HomeButton() {
   const { t } = useLocale();
   const stack = useStack();
-  const { isCramped } = useRoom();
+  const { isCramped } = useScreenWidth();
   const button = {
     icon: 'bookshelf',
     colour: 'blue',
@@ -62,7 +62,7 @@ export function HomeButton() {
     onPress: () => stack.popTo('Library'),
   } as const;
   return isCramped ? (
-    <GlyphButton {...button} />
+    <IconButton {...button} />
   ) : (
     <View style={styles.spaced}>
       <LinkButton {...button} />

@@ -2,14 +2,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from 'react-native-paper';
 import useLatestCallback from 'use-latest-callback';
 import { MEASURE, PALETTE, RADIUS, SPACE, TYPE_SCALE, type Colour } from '../../constants/tokens';
-import { arrange } from './arrange';
-import { Glyph, type GlyphName } from './Glyph';
-import { Touch } from './Touch';
-import { Txt } from './Txt';
+import { layouts } from './layouts';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 export interface ButtonSpec {
   label: string;
-  icon?: GlyphName;
+  icon?: IconName;
   colour?: Colour;
   disabled?: boolean;
   onPress(): void;
@@ -19,7 +19,7 @@ export interface ButtonSpec {
 const PILL_ROOM = { usualLabel: 10, character: 7.5, rest: 54 };
 
 /** Filled for a screen's main action, outlined for the others. Pills share a row, and wrap before a label is cut. */
-export function Pill({
+export function ActionButton({
   label,
   icon,
   colour = 'blue',
@@ -58,56 +58,56 @@ export function Pill({
 
 export function LinkButton({ label, icon, colour = 'blue', disabled, onPress }: ButtonSpec) {
   return (
-    <Touch key={label} disabled={disabled} onPress={() => onPress()} style={[arrange.row, styles.link]}>
-      {icon && <Glyph name={icon} size="title" colour={colour} />}
-      <Txt kind="strong" colour={colour}>
+    <Touchable key={label} disabled={disabled} onPress={() => onPress()} style={[layouts.row, styles.link]}>
+      {icon && <Icon name={icon} size="title" colour={colour} />}
+      <AppText kind="strong" colour={colour}>
         {label}
-      </Txt>
-    </Touch>
+      </AppText>
+    </Touchable>
   );
 }
 
-export function GlyphButton({
+export function IconButton({
   label,
   icon,
   colour = 'text',
   disabled,
   onPress,
-}: ButtonSpec & { icon: GlyphName }) {
+}: ButtonSpec & { icon: IconName }) {
   return (
-    <Touch aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.middle}>
-      <Glyph name={icon} colour={colour} />
-    </Touch>
+    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.middle}>
+      <Icon name={icon} colour={colour} />
+    </Touchable>
   );
 }
 
 /** One of a pair of sources, such as camera and gallery. */
-export function TileButton({ label, icon, disabled, onPress }: ButtonSpec & { icon: GlyphName }) {
+export function TileButton({ label, icon, disabled, onPress }: ButtonSpec & { icon: IconName }) {
   return (
-    <Touch disabled={disabled} onPress={() => onPress()} style={[styles.middle, styles.tile]}>
-      <Glyph name={icon} size="tile" />
-      <Txt kind="strong" colour="blue" style={arrange.centred}>
+    <Touchable disabled={disabled} onPress={() => onPress()} style={[styles.middle, styles.tile]}>
+      <Icon name={icon} size="tile" />
+      <AppText kind="strong" colour="blue" style={layouts.centred}>
         {label}
-      </Txt>
-    </Touch>
+      </AppText>
+    </Touchable>
   );
 }
 
 /** With `isOn` it is one of a set of choices; without, a one-tap shortcut. */
 export function ChipButton({ label, icon, isOn, onPress }: ButtonSpec & { isOn?: boolean }) {
-  const glyph = isOn ? 'check' : icon;
+  const iconName = isOn ? 'check' : icon;
   return (
-    <Touch
+    <Touchable
       role={isOn === undefined ? 'button' : 'radio'}
       aria-checked={isOn}
       onPress={() => onPress()}
-      style={[arrange.row, styles.chip, isOn && styles.chipOn]}
+      style={[layouts.row, styles.chip, isOn && styles.chipOn]}
     >
-      {glyph && <Glyph name={glyph} size="detail" />}
-      <Txt kind="strong" colour={isOn ? 'blue' : 'text'}>
+      {iconName && <Icon name={iconName} size="detail" />}
+      <AppText kind="strong" colour={isOn ? 'blue' : 'text'}>
         {label}
-      </Txt>
-    </Touch>
+      </AppText>
+    </Touchable>
   );
 }
 

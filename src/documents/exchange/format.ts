@@ -1,11 +1,11 @@
-import { Refusal, type ExportFault } from '../../core/refusal';
-import type { Preferences } from '../../core/settings';
+import { Refusal, type ExportCause } from '../../core/refusal';
+import type { Settings } from '../../core/settings';
 
 /** The format that is written. Every earlier one is still read. */
 export const FORMAT_VERSION = 2;
 
 /** An export is one JSON document with a record on each line, between these three lines. */
-export const openingLine = (exportedAt: string, settings?: Preferences): string =>
+export const openingLine = (exportedAt: string, settings?: Settings): string =>
   JSON.stringify({ formatVersion: FORMAT_VERSION, exportedAt, settings, valuations: [] }).slice(
     0,
     -CLOSING_LINE.length,
@@ -13,8 +13,8 @@ export const openingLine = (exportedAt: string, settings?: Preferences): string 
 export const PHOTOS_LINE = '],"photos":[';
 export const CLOSING_LINE = ']}';
 
-export const notAnExport = (fault: ExportFault, place?: string, limit?: number): Refusal =>
-  new Refusal({ id: 'notAnExport', fault, place, limit });
+export const notAnExport = (cause: ExportCause, place?: string, limit?: number): Refusal =>
+  new Refusal({ id: 'notAnExport', cause, place, limit });
 
 /**
  * Told how far a long job has come, from 0 to 1, after each piece. It may pause to let the screen

@@ -1,6 +1,6 @@
 import { safeParse, type GenericSchema } from 'valibot';
 import { canStayComplete } from '../../core/lifecycle';
-import type { Preferences } from '../../core/settings';
+import type { Settings } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
 import type { ByteSource } from '../byteSource';
 import { notAnExport, type Checkpoint } from './format';
@@ -48,7 +48,7 @@ export interface ExportReader {
   check(
     takePhoto: (id: string, base64: string, listed: ReadonlySet<string>) => unknown,
     checkpoint?: Checkpoint,
-  ): Promise<{ valuationCount: number; settings?: Preferences }>;
+  ): Promise<{ valuationCount: number; settings?: Settings }>;
   /** The valuations of a checked file. */
   valuations(): AsyncGenerator<Valuation>;
 }
@@ -60,7 +60,7 @@ export async function readExport(source: ByteSource): Promise<ExportReader> {
       const valuations = new Set<string>();
       const listed = new Set<string>();
       const present = new Set<string>();
-      let settings: Preferences | undefined;
+      let settings: Settings | undefined;
       const note = (ids: Set<string>, id: string) => {
         if (ids.has(id)) throw notAnExport('repeatedId', id);
         ids.add(id);

@@ -15,11 +15,11 @@ export interface RawRecord {
   progress: number;
 }
 
-function parse(text: string, fault: 'notJson' | 'cutOff' | 'rewrittenLargeFile'): unknown {
+function parse(text: string, cause: 'notJson' | 'cutOff' | 'rewrittenLargeFile'): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw notAnExport(fault);
+    throw notAnExport(cause);
   }
 }
 

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { ROUNDING_MODES } from '../../core/choices';
 import { LIMITS } from '../../core/limits';
-import { DECIMAL_SEPARATORS, LANGUAGE_SETTINGS, PAPER_SIZES, type Preferences } from '../../core/settings';
+import { DECIMAL_SEPARATORS, LANGUAGE_SETTINGS, PAPER_SIZES, type Settings } from '../../core/settings';
 
 const line = v.pipe(v.string(), v.maxLength(LIMITS.lineLength));
 
-export const settingsSchema: v.GenericSchema<unknown, Preferences> = v.object({
+export const settingsSchema: v.GenericSchema<unknown, Settings> = v.object({
   appraiserName: line,
   appraiserTitle: line,
   firm: line,

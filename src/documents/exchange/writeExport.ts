@@ -1,5 +1,5 @@
 import { LIMITS } from '../../core/limits';
-import type { Preferences } from '../../core/settings';
+import type { Settings } from '../../core/settings';
 import type { AssetPhoto, Valuation } from '../../core/valuation';
 import { CLOSING_LINE, openingLine, PHOTOS_LINE } from './format';
 import { toRecord } from './record';
@@ -18,7 +18,7 @@ export interface ExportJob {
   valuations: Iterable<Valuation> | AsyncIterable<Valuation>;
   exportedAt: string;
   /** Only an export of the whole library has them. */
-  settings?: Preferences;
+  settings?: Settings;
   /** Null when its file is gone. */
   photoBytes(photo: AssetPhoto): Promise<number | null>;
   photoBase64(photo: AssetPhoto): Promise<string>;

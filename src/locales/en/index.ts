@@ -4,7 +4,7 @@ import { documents } from './documents';
 import { library } from './library';
 import { methods } from './methods';
 import { photos } from './photos';
-import { problems } from './problems';
+import { reasons } from './reasons';
 import { refusals } from './refusals';
 import { results } from './results';
 import { settings } from './settings';
@@ -13,7 +13,7 @@ import { workbook } from './workbook';
 
 export const en = {
   ...common,
-  ...problems,
+  ...reasons,
   ...refusals,
   ...library,
   ...asset,

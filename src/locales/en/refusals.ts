@@ -26,7 +26,7 @@ export const refusals = {
     diskFull: 'The device’s storage is full. Free some space and try again.',
     unexpected: 'The device reported: {{message}}',
   },
-  exportFault: {
+  exportCause: {
     empty: 'It is empty.',
     notJson: 'It is not valid JSON in UTF-8.',
     cutOff: 'It is cut off or damaged.',

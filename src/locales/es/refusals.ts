@@ -32,7 +32,7 @@ export const refusals: Translation<typeof english> = {
     diskFull: 'El almacenamiento del dispositivo está lleno. Libere espacio e inténtelo de nuevo.',
     unexpected: 'El dispositivo informó: {{message}}',
   },
-  exportFault: {
+  exportCause: {
     empty: 'Está vacío.',
     notJson: 'No es JSON válido en UTF-8.',
     cutOff: 'Está truncado o dañado.',

@@ -2,7 +2,7 @@ import { DayEntry } from '../../components/fields/DayEntry';
 import { NumberEntry } from '../../components/fields/NumberEntry';
 import { Pair } from '../../components/layout/Columns';
 import { Panel } from '../../components/layout/Panel';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { actualAge, remainingLife } from '../../core/age';
 import type { Valuation } from '../../core/valuation';
 import { inYears } from '../../locales/names';

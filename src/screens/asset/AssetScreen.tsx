@@ -5,13 +5,13 @@ import { useTask } from '../../components/feedback/useTask';
 import { RadioRows } from '../../components/fields/choices';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { TextEntry } from '../../components/fields/TextEntry';
-import { arrange } from '../../components/layout/arrange';
-import { Pill } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
+import { ActionButton } from '../../components/layout/buttons';
 import { Columns } from '../../components/layout/Columns';
 import { Panel } from '../../components/layout/Panel';
 import { Shell, type ShellHandle } from '../../components/layout/Shell';
 import { HomeButton } from '../../components/layout/TopBar';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import type { RouteProps } from '../../context/routes';
 import { useOpenValuation, useWorkspace } from '../../context/workspace';
 import { CONDITIONS } from '../../core/choices';
@@ -50,13 +50,13 @@ export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset
       subtitle={valuation.title}
       actions={<HomeButton />}
       bar={
-        <View style={arrange.wrap}>
-          <Pill
+        <View style={layouts.wrap}>
+          <ActionButton
             icon="content-save"
             label={t('action.save')}
             onPress={() => whenValid((wasSaved) => wasSaved && toast(t('saving.saved')))}
           />
-          <Pill
+          <ActionButton
             filled
             icon="arrow-right"
             label={t('action.next')}

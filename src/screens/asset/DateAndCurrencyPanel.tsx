@@ -2,7 +2,7 @@ import { CurrencyEntry } from '../../components/fields/CurrencyEntry';
 import { DayEntry } from '../../components/fields/DayEntry';
 import { Pair } from '../../components/layout/Columns';
 import { Panel } from '../../components/layout/Panel';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import type { AssetForm } from './useAssetForm';
 
 export function DateAndCurrencyPanel({ form }: { form: AssetForm }) {

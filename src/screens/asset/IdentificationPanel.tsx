@@ -1,35 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 import { TextEntry } from '../../components/fields/TextEntry';
-import { arrange } from '../../components/layout/arrange';
+import { layouts } from '../../components/layout/layouts';
 import { Pair } from '../../components/layout/Columns';
-import { ASSET_GLYPHS, Glyph } from '../../components/layout/Glyph';
+import { ASSET_ICONS, Icon } from '../../components/layout/Icon';
 import { Panel } from '../../components/layout/Panel';
-import { Touch } from '../../components/layout/Touch';
-import { Txt } from '../../components/layout/Txt';
+import { Touchable } from '../../components/layout/Touchable';
+import { AppText } from '../../components/layout/AppText';
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { ASSET_TYPES, type AssetType } from '../../core/choices';
 import type { AssetForm } from './useAssetForm';
 
 function TypeTiles({ value, onChange }: { value: AssetType; onChange(type: AssetType): void }) {
   const { t } = useLocale();
   return (
-    <View role="radiogroup" aria-label={t('field.type')} style={arrange.wrap}>
+    <View role="radiogroup" aria-label={t('field.type')} style={layouts.wrap}>
       {ASSET_TYPES.map((type) => {
         const colour = type === value ? 'surface' : 'blue';
         return (
-          <Touch
+          <Touchable
             key={type}
             role="radio"
             aria-checked={type === value}
             onPress={() => onChange(type)}
             style={[styles.tile, type === value && styles.chosen]}
           >
-            <Glyph name={ASSET_GLYPHS[type]} colour={colour} />
-            <Txt kind="strong" colour={colour}>
+            <Icon name={ASSET_ICONS[type]} colour={colour} />
+            <AppText kind="strong" colour={colour}>
               {t(`assetType.${type}`)}
-            </Txt>
-          </Touch>
+            </AppText>
+          </Touchable>
         );
       })}
     </View>

@@ -1,12 +1,12 @@
 import { Linking } from 'react-native';
 import { Notice } from '../../components/feedback/Notice';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { Refusal } from '../../core/refusal';
 import { describeError } from '../../locales/describeError';
 import type { Locale } from '../../locales/locale';
-import type { IntakeProblem } from './usePhotoIntake';
+import type { IntakeFailure } from './usePhotoIntake';
 
-function describeProblem({ picked, errors }: IntakeProblem, locale: Locale): string {
+function describeFailure({ picked, errors }: IntakeFailure, locale: Locale): string {
   const { t } = locale;
   const causes = errors.map((error) => describeError(error, locale));
   if (picked === 1) return t('photos.failed', { cause: causes[0]! });
@@ -19,10 +19,10 @@ function describeProblem({ picked, errors }: IntakeProblem, locale: Locale): str
 }
 
 /** Says how many pictures were not added, and why. */
-export function IntakeNotice({ problem }: { problem: IntakeProblem }) {
+export function IntakeNotice({ failure }: { failure: IntakeFailure }) {
   const locale = useLocale();
-  const [error] = problem.errors;
-  const wasDenied = error instanceof Refusal && error.grounds.id === 'photoPermission';
+  const [error] = failure.errors;
+  const wasDenied = error instanceof Refusal && error.details.id === 'photoPermission';
   const openSettings = { label: locale.t('photos.openSettings'), onPress: () => void Linking.openSettings() };
-  return <Notice text={describeProblem(problem, locale)} action={wasDenied ? openSettings : undefined} />;
+  return <Notice text={describeFailure(failure, locale)} action={wasDenied ? openSettings : undefined} />;
 }

@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { arrange } from '../../components/layout/arrange';
-import { Glyph } from '../../components/layout/Glyph';
-import { Txt } from '../../components/layout/Txt';
+import { layouts } from '../../components/layout/layouts';
+import { Icon } from '../../components/layout/Icon';
+import { AppText } from '../../components/layout/AppText';
 import { SPACE, type Colour } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 
 export function MissingPhoto({ colour }: { colour: Colour }) {
   const { t } = useLocale();
   return (
     <View style={styles.missing}>
-      <Glyph name="image-off-outline" size="tile" colour={colour} />
-      <Txt kind="caption" colour={colour} style={arrange.centred}>
+      <Icon name="image-off-outline" size="tile" colour={colour} />
+      <AppText kind="caption" colour={colour} style={layouts.centred}>
         {t('photos.missing')}
-      </Txt>
+      </AppText>
     </View>
   );
 }

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { FieldRemark } from '../../components/fields/Labelled';
-import { arrange } from '../../components/layout/arrange';
+import { layouts } from '../../components/layout/layouts';
 import { TileButton } from '../../components/layout/buttons';
 import { Panel } from '../../components/layout/Panel';
 import { PhotoImage } from '../../components/layout/PhotoImage';
-import { Touch } from '../../components/layout/Touch';
-import { Txt } from '../../components/layout/Txt';
+import { Touchable } from '../../components/layout/Touchable';
+import { AppText } from '../../components/layout/AppText';
 import { MEASURE, PALETTE, RADIUS } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useStack } from '../../context/routes';
 import { LIMITS } from '../../core/limits';
 import type { AssetPhoto } from '../../core/valuation';
@@ -17,7 +17,7 @@ import { usePhotoIntake } from './usePhotoIntake';
 
 export function PhotosPanel({ photos, recovered }: { photos: AssetPhoto[]; recovered?: string[] }) {
   const { t } = useLocale();
-  const { addFrom, isBusy, problem } = usePhotoIntake(recovered);
+  const { addFrom, isBusy, failure } = usePhotoIntake(recovered);
   const stack = useStack();
   const limit = String(LIMITS.photos);
   const isClosed = isBusy || photos.length >= LIMITS.photos;
@@ -30,29 +30,29 @@ export function PhotosPanel({ photos, recovered }: { photos: AssetPhoto[]; recov
     >
       {photos.length > 0 && (
         <>
-          <View style={arrange.wrap}>
+          <View style={layouts.wrap}>
             {photos.map(({ id, localUri, caption }, index) => (
-              <Touch
+              <Touchable
                 key={id}
                 aria-label={`${t('photos.numbered', { number: String(index + 1) })} ${caption}`.trim()}
                 onPress={() => stack.navigate('Photo', { index })}
-                style={[arrange.tight, styles.cell]}
+                style={[layouts.tight, styles.cell]}
               >
                 <View style={styles.thumbnail}>
                   <PhotoImage uri={localUri} placeholder={<MissingPhoto colour="subtitle" />} />
                 </View>
                 {caption ? (
-                  <Txt kind="caption" colour="secondary" numberOfLines={1}>
+                  <AppText kind="caption" colour="secondary" numberOfLines={1}>
                     {caption}
-                  </Txt>
+                  </AppText>
                 ) : null}
-              </Touch>
+              </Touchable>
             ))}
           </View>
           <FieldRemark hint={t('photos.leadHint')} />
         </>
       )}
-      <View style={arrange.wrap}>
+      <View style={layouts.wrap}>
         <TileButton
           icon="camera-plus"
           label={t('photos.camera')}
@@ -66,7 +66,7 @@ export function PhotosPanel({ photos, recovered }: { photos: AssetPhoto[]; recov
           onPress={() => addFrom('gallery')}
         />
       </View>
-      {problem && <IntakeNotice problem={problem} />}
+      {failure && <IntakeNotice failure={failure} />}
     </Panel>
   );
 }

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { TextEntry } from '../../components/fields/TextEntry';
 import { useFields } from '../../components/fields/useFields';
 import { useRowList } from '../../components/fields/useRowList';
-import { arrange } from '../../components/layout/arrange';
-import { ChipButton, GlyphButton } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
+import { ChipButton, IconButton } from '../../components/layout/buttons';
 import { Pair } from '../../components/layout/Columns';
 import { FoldedPanel } from '../../components/layout/Panel';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import type { AssetType } from '../../core/choices';
 import { DETAIL_ROWS } from '../../core/rowLists';
 import type { TechnicalDetail } from '../../core/valuation';
@@ -37,7 +37,7 @@ function TechnicalRow({ detail, isNew, onChange, onDelete }: TechnicalRowProps) 
   });
   return (
     <View style={{ flexDirection: 'row', alignItems: 'flex-end' }}>
-      <View style={arrange.fill}>
+      <View style={layouts.fill}>
         <Pair least={120}>
           <TextEntry
             {...form.text('label')}
@@ -51,7 +51,7 @@ function TechnicalRow({ detail, isNew, onChange, onDelete }: TechnicalRowProps) 
           />
         </Pair>
       </View>
-      <GlyphButton
+      <IconButton
         icon="delete-outline"
         colour="red"
         label={`${t('action.delete')}: ${label || t('details.label')}`}
@@ -85,7 +85,7 @@ export function TechnicalPanel({ details, type }: { details: TechnicalDetail[]; 
           onDelete={() => list.remove(detail)}
         />
       ))}
-      <View style={arrange.wrap}>
+      <View style={layouts.wrap}>
         {unused.map((label) => (
           <ChipButton key={label} icon="plus" label={label} onPress={() => setNewest(list.add({ label }))} />
         ))}

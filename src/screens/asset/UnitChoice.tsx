@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Prompt } from '../../components/feedback/Prompt';
+import { Dialog } from '../../components/feedback/Dialog';
 import { PickList } from '../../components/fields/choices';
 import { LinkButton } from '../../components/layout/buttons';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { USAGE_UNITS, type UsageUnit } from '../../core/choices';
 import { isDistance } from '../../core/distance';
@@ -34,14 +34,14 @@ export function UnitChoice({ unit, hasComparables }: { unit: UsageUnit; hasCompa
         onChange={choose}
       />
       {asked && (
-        <Prompt
+        <Dialog
           title={t('table.convert', { from: t(`unit.${unit}`), to: t(`unit.${asked}`) })}
           text={t('asset.convertHint')}
           confirm={{ label: t('asset.convert'), onPress: () => edit((open) => withDistancesIn(open, asked)) }}
           onDismiss={() => setAsked(null)}
         >
           <LinkButton label={t('asset.keepFigures')} onPress={() => relabel(asked)} />
-        </Prompt>
+        </Dialog>
       )}
     </>
   );

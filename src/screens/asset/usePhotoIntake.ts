@@ -6,7 +6,7 @@ import { Refusal } from '../../core/refusal';
 import { choosePictures, storePicture, type PhotoSource } from '../../services/photos/capture';
 
 /** How many pictures were picked together, and an error for each that was not added. */
-export interface IntakeProblem {
+export interface IntakeFailure {
   picked: number;
   errors: unknown[];
 }
@@ -14,8 +14,8 @@ export interface IntakeProblem {
 /** Brings pictures into the open valuation, one at a time and up to the limit. One that fails does not stop the rest. */
 export function usePhotoIntake(recovered: string[] | undefined) {
   const { library, editor } = useWorkspace();
-  const [problem, setProblem] = useState<IntakeProblem | null>(null);
-  const { run, isBusy } = useTask((error) => setProblem({ picked: 1, errors: [error] }));
+  const [failure, setFailure] = useState<IntakeFailure | null>(null);
+  const { run, isBusy } = useTask((error) => setFailure({ picked: 1, errors: [error] }));
   const room = () => LIMITS.photos - editor.valuation()!.photos.length;
 
   async function addPicture(address: string) {
@@ -29,7 +29,7 @@ export function usePhotoIntake(recovered: string[] | undefined) {
     editor.holdOpen(async () => {
       const errors: unknown[] = [];
       for (const address of addresses) await addPicture(address).catch((error) => errors.push(error));
-      if (errors.length > 0) setProblem({ picked: addresses.length, errors });
+      if (errors.length > 0) setFailure({ picked: addresses.length, errors });
     });
 
   const addRecovered = useEffectEvent((addresses: string[]) =>
@@ -43,10 +43,10 @@ export function usePhotoIntake(recovered: string[] | undefined) {
 
   const addFrom = (source: PhotoSource) =>
     run(async () => {
-      setProblem(null);
+      setFailure(null);
       // Android may kill the app behind the picker, so nothing unsaved goes there with it.
       if (await editor.flush()) await addAll(await choosePictures(source, editor.valuation()!.id, room()));
     });
 
-  return { addFrom, isBusy, problem };
+  return { addFrom, isBusy, failure };
 }

@@ -1,39 +1,39 @@
 import { StyleSheet, View } from 'react-native';
-import { Prompt } from '../../components/feedback/Prompt';
-import { arrange } from '../../components/layout/arrange';
+import { Dialog } from '../../components/feedback/Dialog';
+import { layouts } from '../../components/layout/layouts';
 import type { ButtonSpec } from '../../components/layout/buttons';
-import { Glyph, type GlyphName } from '../../components/layout/Glyph';
-import { Touch } from '../../components/layout/Touch';
-import { Txt } from '../../components/layout/Txt';
+import { Icon, type IconName } from '../../components/layout/Icon';
+import { Touchable } from '../../components/layout/Touchable';
+import { AppText } from '../../components/layout/AppText';
 import { SPACE } from '../../constants/tokens';
 
 export interface MenuSpec {
   title: string;
   text?: string;
-  items: (ButtonSpec & { icon: GlyphName })[];
+  items: (ButtonSpec & { icon: IconName })[];
 }
 
 export function ActionMenu({ title, text, items, onDismiss }: MenuSpec & { onDismiss(): void }) {
   return (
-    <Prompt title={title} text={text} onDismiss={onDismiss}>
+    <Dialog title={title} text={text} onDismiss={onDismiss}>
       <View>
         {items.map(({ label, icon, colour, onPress }) => (
-          <Touch
+          <Touchable
             key={label}
-            style={[arrange.row, arrange.ruled, styles.item]}
+            style={[layouts.row, layouts.ruled, styles.item]}
             onPress={() => {
               onDismiss();
               onPress();
             }}
           >
-            <Glyph name={icon} colour={colour} />
-            <Txt kind="body" colour={colour}>
+            <Icon name={icon} colour={colour} />
+            <AppText kind="body" colour={colour}>
               {label}
-            </Txt>
-          </Touch>
+            </AppText>
+          </Touchable>
         ))}
       </View>
-    </Prompt>
+    </Dialog>
   );
 }
 

@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Tag } from '../../components/feedback/Tag';
-import { arrange } from '../../components/layout/arrange';
-import { GlyphButton } from '../../components/layout/buttons';
-import { ASSET_GLYPHS, Glyph, type GlyphName } from '../../components/layout/Glyph';
+import { Badge } from '../../components/feedback/Badge';
+import { layouts } from '../../components/layout/layouts';
+import { IconButton } from '../../components/layout/buttons';
+import { ASSET_ICONS, Icon, type IconName } from '../../components/layout/Icon';
 import { PhotoImage } from '../../components/layout/PhotoImage';
-import { Touch } from '../../components/layout/Touch';
-import { Txt } from '../../components/layout/Txt';
+import { Touchable } from '../../components/layout/Touchable';
+import { AppText } from '../../components/layout/AppText';
 import { MEASURE, PALETTE, RADIUS, SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { finalAmountText } from '../../locales/describeOutcome';
 import type { LibraryEntry } from '../../services/database/listing';
 import { shownTitle } from './shownTitle';
@@ -23,10 +23,10 @@ interface EntryCardProps {
   onAction(action: EntryAction, entry: LibraryEntry): void;
 }
 
-const Detail = ({ icon, text }: { icon: GlyphName; text: string }) => (
-  <View style={[arrange.row, styles.detail]}>
-    <Glyph name={icon} size="detail" colour="secondary" />
-    <Txt colour="secondary">{text}</Txt>
+const Detail = ({ icon, text }: { icon: IconName; text: string }) => (
+  <View style={[layouts.row, styles.detail]}>
+    <Icon name={icon} size="detail" colour="secondary" />
+    <AppText colour="secondary">{text}</AppText>
   </View>
 );
 
@@ -36,7 +36,7 @@ export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: 
   const { type, status, finalValue, leadPhotoUri } = entry;
   const title = shownTitle(entry, locale);
   const isChoosing = isTicked !== undefined;
-  const typeGlyph = <Glyph name={ASSET_GLYPHS[type]} size="tile" />;
+  const typeIcon = <Icon name={ASSET_ICONS[type]} size="tile" />;
 
   return (
     <SwipeShortcuts
@@ -44,49 +44,49 @@ export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: 
       onDelete={() => onAction('delete', entry)}
     >
       {(isSwiping) => (
-        <View style={[arrange.card, isTicked && styles.chosen]}>
-          <Touch
+        <View style={[layouts.card, isTicked && styles.chosen]}>
+          <Touchable
             role={isChoosing ? 'checkbox' : 'button'}
             aria-checked={isTicked}
             onPress={() => !isSwiping && onAction('press', entry)}
             style={styles.body}
           >
             <View style={styles.thumbnail}>
-              {leadPhotoUri ? <PhotoImage uri={leadPhotoUri} placeholder={typeGlyph} /> : typeGlyph}
+              {leadPhotoUri ? <PhotoImage uri={leadPhotoUri} placeholder={typeIcon} /> : typeIcon}
             </View>
-            <View style={[arrange.fill, arrange.tight]}>
-              <Txt kind="cardTitle" numberOfLines={title.marks ? undefined : 2} style={styles.title}>
+            <View style={[layouts.fill, layouts.tight]}>
+              <AppText kind="cardTitle" numberOfLines={title.marks ? undefined : 2} style={styles.title}>
                 {title.short}
-              </Txt>
+              </AppText>
               <View style={styles.details}>
                 <Detail icon="tag-outline" text={t(`assetType.${type}`)} />
                 <Detail icon="calendar-outline" text={locale.shortDate(entry.valuationDate)} />
               </View>
-              <View style={arrange.spread}>
-                <Tag label={t(`status.${status}`)} tone={status === 'complete' ? 'green' : 'amber'} />
+              <View style={layouts.spread}>
+                <Badge label={t(`status.${status}`)} tone={status === 'complete' ? 'green' : 'amber'} />
                 {finalValue === null ? (
-                  <Txt kind="caption" colour="secondary">
+                  <AppText kind="caption" colour="secondary">
                     {t('library.noValue')}
-                  </Txt>
+                  </AppText>
                 ) : (
-                  <Txt kind="cardTitle" colour="green" isFigure>
+                  <AppText kind="cardTitle" colour="green" isFigure>
                     {finalAmountText({ ...entry, finalValue }, locale)}
-                  </Txt>
+                  </AppText>
                 )}
               </View>
             </View>
             {isChoosing && (
               <View style={[styles.corner, styles.tick]}>
-                <Glyph
+                <Icon
                   name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
                   colour={isTicked ? 'blue' : 'secondary'}
                 />
               </View>
             )}
-          </Touch>
+          </Touchable>
           {!isChoosing && (
             <View style={styles.corner}>
-              <GlyphButton
+              <IconButton
                 icon="dots-vertical"
                 colour="subtitle"
                 label={t('library.actionsFor', { title: title.whole })}

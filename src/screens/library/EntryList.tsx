@@ -2,10 +2,10 @@ import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { StateView, WaitingView } from '../../components/feedback/StateView';
-import { arrange } from '../../components/layout/arrange';
-import { useRoom } from '../../components/layout/useRoom';
+import { layouts } from '../../components/layout/layouts';
+import { useScreenWidth } from '../../components/layout/useScreenWidth';
 import { SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { describeError } from '../../locales/describeError';
 import type { LibraryEntry } from '../../services/database/listing';
 import { EntryCard, type EntryAction } from './EntryCard';
@@ -23,7 +23,7 @@ interface EntryListProps {
 export function EntryList({ list, ticked, onAction }: EntryListProps) {
   const locale = useLocale();
   const { t } = locale;
-  const { isWide } = useRoom();
+  const { isWide } = useScreenWidth();
   const { listing, failure } = list;
   const act = useLatestCallback(onAction);
   const cards = useRef<FlatList<LibraryEntry>>(null);
@@ -66,7 +66,7 @@ export function EntryList({ list, ticked, onAction }: EntryListProps) {
           onEndReachedThreshold={1}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          contentContainerStyle={[arrange.content, styles.list]}
+          contentContainerStyle={[layouts.content, styles.list]}
           renderItem={({ item }) => (
             <View style={[styles.cell, isWide && styles.half]}>
               <EntryCard entry={item} isTicked={ticked?.includes(item.id)} onAction={act} />

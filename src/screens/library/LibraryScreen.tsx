@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
-import { Prompt } from '../../components/feedback/Prompt';
+import { Dialog } from '../../components/feedback/Dialog';
 import { useTransfer } from '../../components/feedback/useTransfer';
-import { arrange } from '../../components/layout/arrange';
-import { GlyphButton, Pill } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
+import { IconButton, ActionButton } from '../../components/layout/buttons';
 import { Shell } from '../../components/layout/Shell';
 import { useBrowserBack } from '../../components/layout/useBrowserBack';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import type { RouteProps } from '../../context/routes';
 import { counted } from '../../locales/names';
 import type { LibraryEntry } from '../../services/database/listing';
@@ -94,13 +94,13 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
         !ticked && (
           <>
             {Boolean(list.total) && (
-              <GlyphButton
+              <IconButton
                 icon="tray-arrow-up"
                 label={t('library.menu')}
                 onPress={() => setMenu(exportMenu)}
               />
             )}
-            <GlyphButton
+            <IconButton
               icon="cog-outline"
               label={t('settings.title')}
               onPress={() => navigation.navigate('Settings')}
@@ -110,9 +110,9 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
       }
       bar={
         ticked ? (
-          <View style={arrange.wrap}>
-            <Pill icon="close" label={t('action.cancel')} onPress={() => setTicked(null)} />
-            <Pill
+          <View style={layouts.wrap}>
+            <ActionButton icon="close" label={t('action.cancel')} onPress={() => setTicked(null)} />
+            <ActionButton
               filled
               icon="tray-arrow-up"
               label={t('library.export')}
@@ -121,13 +121,13 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
             />
           </View>
         ) : (
-          <View style={arrange.wrap}>
-            <Pill
+          <View style={layouts.wrap}>
+            <ActionButton
               icon="tray-arrow-down"
               label={t('library.import')}
               onPress={() => importValuations(list.showAdded)}
             />
-            <Pill filled icon="plus" label={t('library.new')} onPress={actions.create} />
+            <ActionButton filled icon="plus" label={t('library.new')} onPress={actions.create} />
           </View>
         )
       }
@@ -136,7 +136,7 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
       {dialog}
       {menu && <ActionMenu {...menu} onDismiss={() => setMenu(null)} />}
       {doomed && (
-        <Prompt
+        <Dialog
           title={t('library.deleteTitle')}
           text={t('library.deleteWarning', { title: shownTitle(doomed, locale).whole })}
           onDismiss={() => setDoomed(null)}

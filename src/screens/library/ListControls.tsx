@@ -1,12 +1,12 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
-import { fieldLook } from '../../components/fields/Labelled';
-import { arrange } from '../../components/layout/arrange';
-import { ChipButton, GlyphButton } from '../../components/layout/buttons';
-import { Glyph } from '../../components/layout/Glyph';
-import { Txt } from '../../components/layout/Txt';
+import { fieldStyles } from '../../components/fields/Labelled';
+import { layouts } from '../../components/layout/layouts';
+import { ChipButton, IconButton } from '../../components/layout/buttons';
+import { Icon } from '../../components/layout/Icon';
+import { AppText } from '../../components/layout/AppText';
 import { PALETTE, SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { LIST_ORDERS, type ListOrder } from '../../core/settings';
 import { counted } from '../../locales/names';
 
@@ -26,9 +26,9 @@ export function ListControls({ search, order, found, onSearch, onOrder }: ListCo
   const count = found !== null && t('library.found', counted(found, locale));
   useAnnouncement(count);
   return (
-    <View style={[arrange.content, styles.controls]}>
-      <View style={[arrange.card, styles.search]}>
-        <Glyph name="magnify" />
+    <View style={[layouts.content, styles.controls]}>
+      <View style={[layouts.card, styles.search]}>
+        <Icon name="magnify" />
         <TextInput
           role="searchbox"
           aria-label={t('library.search')}
@@ -39,10 +39,10 @@ export function ListControls({ search, order, found, onSearch, onOrder }: ListCo
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"
-          style={fieldLook.input}
+          style={fieldStyles.input}
         />
         {search !== '' && (
-          <GlyphButton
+          <IconButton
             icon="close"
             colour="secondary"
             label={t('library.clearSearch')}
@@ -50,8 +50,8 @@ export function ListControls({ search, order, found, onSearch, onOrder }: ListCo
           />
         )}
       </View>
-      <View style={arrange.spread}>
-        <View role="radiogroup" aria-label={t('library.sortBy')} style={arrange.wrap}>
+      <View style={layouts.spread}>
+        <View role="radiogroup" aria-label={t('library.sortBy')} style={layouts.wrap}>
           {LIST_ORDERS.map((option) => (
             <ChipButton
               key={option}
@@ -61,7 +61,7 @@ export function ListControls({ search, order, found, onSearch, onOrder }: ListCo
             />
           ))}
         </View>
-        {count && <Txt colour="subtitle">{count}</Txt>}
+        {count && <AppText colour="subtitle">{count}</AppText>}
       </View>
     </View>
   );

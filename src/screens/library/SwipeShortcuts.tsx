@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
-import { Glyph, type GlyphName } from '../../components/layout/Glyph';
+import { Icon, type IconName } from '../../components/layout/Icon';
 import { PALETTE, RADIUS, type Tone } from '../../constants/tokens';
 
 const SWIPE_LENGTH = 96;
@@ -13,9 +13,9 @@ interface SwipeShortcutsProps {
   children(isSwiping: boolean): ReactNode;
 }
 
-const behind = (icon: GlyphName, tone: Tone) => (
+const behind = (icon: IconName, tone: Tone) => (
   <View style={[styles.behind, { backgroundColor: PALETTE[`${tone}Tint`] }]}>
-    <Glyph name={icon} colour={tone} />
+    <Icon name={icon} colour={tone} />
   </View>
 );
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useToast } from '../../components/feedback/toasts';
 import { useTask } from '../../components/feedback/useTask';
-import { useLocale, usePreferences } from '../../context/preferences';
+import { useLocale, useSettings } from '../../context/settings';
 import { useStack, type Routes } from '../../context/routes';
 import { useWorkspace } from '../../context/workspace';
 import { blankValuation } from '../../core/lifecycle';
@@ -11,14 +11,14 @@ import type { LibraryList } from './useLibraryList';
 
 export function useLibraryActions({ refresh, showAdded }: LibraryList) {
   const { t, language } = useLocale();
-  const { preferences } = usePreferences();
+  const { settings } = useSettings();
   const { library, editor } = useWorkspace();
   const stack = useStack();
   const toast = useToast();
   const { run } = useTask();
   const recovery = useTask();
 
-  const start = (id: string) => editor.start(blankValuation(id, presentMoment(), preferences));
+  const start = (id: string) => editor.start(blankValuation(id, presentMoment(), settings));
   async function showSheet(opening: Promise<boolean>, params?: Routes['Asset']) {
     if (await opening) stack.navigate('Asset', params);
   }

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { usePreferences } from '../../context/preferences';
+import { useSettings } from '../../context/settings';
 import { useWorkspace } from '../../context/workspace';
 import type { ListOrder } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
@@ -19,7 +19,7 @@ interface Listing extends ListFilter {
 /** The library a page at a time, read again when the screen comes back to the front or a failed save succeeds. */
 export function useLibraryList() {
   const { library, editor } = useWorkspace();
-  const { listOrder: order, update } = usePreferences();
+  const { listOrder: order, update } = useSettings();
   const [search, setSearch] = useState('');
   const [listing, setListing] = useState<Listing | null>(null);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { NumberEntry } from '../../components/fields/NumberEntry';
 import { TextEntry } from '../../components/fields/TextEntry';
 import { useFields } from '../../components/fields/useFields';
-import { arrange } from '../../components/layout/arrange';
-import { Pill } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
+import { ActionButton } from '../../components/layout/buttons';
 import { Panel } from '../../components/layout/Panel';
-import { Txt } from '../../components/layout/Txt';
-import { useLocale } from '../../context/preferences';
+import { AppText } from '../../components/layout/AppText';
+import { useLocale } from '../../context/settings';
 import { appraise } from '../../core/appraise';
 import { COST_ROWS } from '../../core/rowLists';
 import { costLineSchema } from '../../core/schemas';
@@ -52,7 +52,7 @@ export function CostLinesPanel({ valuation }: { valuation: Valuation }) {
       aside={t('form.rows', counted(costLines.length, locale))}
     >
       <View>
-        {costLines.length === 0 && <Txt colour="secondary">{t('costLines.empty')}</Txt>}
+        {costLines.length === 0 && <AppText colour="secondary">{t('costLines.empty')}</AppText>}
         {rows.shown.map(({ row, index }) => {
           const name = row.label || t('costLines.row', { row: String(index + 1) });
           const amount = shown(row.amount, print.money) || DASH;
@@ -64,11 +64,11 @@ export function CostLinesPanel({ valuation }: { valuation: Valuation }) {
                 isOpen={row.id === rows.openId}
                 onToggle={() => rows.toggle(row.id)}
               >
-                <View style={arrange.spread}>
-                  <Txt numberOfLines={2}>{name}</Txt>
-                  <Txt isFigure style={arrange.trailing}>
+                <View style={layouts.spread}>
+                  <AppText numberOfLines={2}>{name}</AppText>
+                  <AppText isFigure style={layouts.trailing}>
                     {amount}
-                  </Txt>
+                  </AppText>
                 </View>
               </ExpandingRow>
               {row.id === rows.openId && <CostLineEditor {...rows.editingOf(row)} currency={currency} />}
@@ -77,8 +77,8 @@ export function CostLinesPanel({ valuation }: { valuation: Valuation }) {
         })}
         {rows.pager}
       </View>
-      <View style={arrange.wrap}>
-        <Pill icon="plus" label={t('action.add')} onPress={rows.add} />
+      <View style={layouts.wrap}>
+        <ActionButton icon="plus" label={t('action.add')} onPress={rows.add} />
       </View>
     </Panel>
   );

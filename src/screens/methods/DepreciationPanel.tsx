@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { useFields } from '../../components/fields/useFields';
-import { arrange } from '../../components/layout/arrange';
+import { layouts } from '../../components/layout/layouts';
 import { ChipButton } from '../../components/layout/buttons';
 import { Panel } from '../../components/layout/Panel';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { DEPRECIATIONS } from '../../core/choices';
 import { withParams } from '../../core/edits';
@@ -35,7 +35,7 @@ export function DepreciationPanel({
         collapsable={false}
         role="radiogroup"
         aria-label={t('field.depreciation')}
-        style={arrange.wrap}
+        style={layouts.wrap}
       >
         {DEPRECIATIONS.map((depreciation) => (
           <ChipButton

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { arrange } from '../../components/layout/arrange';
+import { layouts } from '../../components/layout/layouts';
 import { LinkButton } from '../../components/layout/buttons';
-import { Glyph } from '../../components/layout/Glyph';
-import { Touch } from '../../components/layout/Touch';
-import { Txt } from '../../components/layout/Txt';
+import { Icon } from '../../components/layout/Icon';
+import { Touchable } from '../../components/layout/Touchable';
+import { AppText } from '../../components/layout/AppText';
 import { ICON_SIZE, PALETTE, SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 
 interface ExpandingRowProps {
   /** Counted from 1. */
@@ -22,22 +22,22 @@ interface ExpandingRowProps {
 /** The line that stands for a row, and opens its editor beneath. */
 export function ExpandingRow({ number, label, isOpen, isMarked, onToggle, children }: ExpandingRowProps) {
   return (
-    <Touch
+    <Touchable
       aria-label={label}
       aria-expanded={isOpen}
       onPress={onToggle}
-      style={[arrange.ruled, styles.line, isMarked && styles.marked]}
+      style={[layouts.ruled, styles.line, isMarked && styles.marked]}
     >
-      <Txt
+      <AppText
         kind={isMarked ? 'badge' : 'caption'}
         colour={isMarked ? 'amber' : 'subtitle'}
         style={styles.number}
       >
         {number}
-      </Txt>
-      <View style={arrange.fill}>{children}</View>
-      <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} size="detail" colour="subtitle" />
-    </Touch>
+      </AppText>
+      <View style={layouts.fill}>{children}</View>
+      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size="detail" colour="subtitle" />
+    </Touchable>
   );
 }
 
@@ -62,9 +62,9 @@ export function RowEditor({
 }: Pick<RowEditing<never>, 'onDelete' | 'onAddAnother'> & { children: ReactNode }) {
   const { t } = useLocale();
   return (
-    <View style={[arrange.inset, styles.editor]}>
+    <View style={[layouts.inset, styles.editor]}>
       {children}
-      <View style={arrange.spread}>
+      <View style={layouts.spread}>
         <LinkButton icon="plus" label={t('action.addAnother')} onPress={onAddAnother} />
         <LinkButton icon="delete-outline" colour="red" label={t('action.delete')} onPress={onDelete} />
       </View>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Txt } from '../../components/layout/Txt';
-import { useRoom } from '../../components/layout/useRoom';
+import { AppText } from '../../components/layout/AppText';
+import { useScreenWidth } from '../../components/layout/useScreenWidth';
 import { SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import type { Comparable } from '../../core/valuation';
 import { comparableFigure } from '../../locales/describeRegression';
 import type { Locale } from '../../locales/locale';
@@ -27,27 +27,27 @@ export const figuresOf = (row: Figures, extraName: string | undefined, locale: L
 /** A comparable's figures in columns or, without a row, their headings. A figure with no column gets a line. */
 export function FigureColumns({ row, unit, extraName }: ColumnNames & { row?: Figures }) {
   const locale = useLocale();
-  const shares = useRoom().fitsTables ? WIDTH_SHARES : [];
+  const shares = useScreenWidth().fitsTables ? WIDTH_SHARES : [];
   const headings = [locale.t('field.price'), locale.t('field.ageYears'), unit, extraName];
   const figures = row && figuresOf(row, extraName, locale);
   return (
     <>
       <View style={styles.columns}>
         {shares.map((flex, j) => (
-          <Txt
+          <AppText
             key={j}
             {...(!figures && { kind: 'label', colour: 'subtitle', numberOfLines: 1 })}
             style={[styles.cell, { flex }]}
           >
             {(figures ?? headings)[j]}
-          </Txt>
+          </AppText>
         ))}
       </View>
       {figures?.slice(shares.length).map((figure, j) => (
-        <Txt key={j} isFigure style={styles.cell}>
-          <Txt kind="caption" colour="subtitle">{`${headings[shares.length + j]}: `}</Txt>
+        <AppText key={j} isFigure style={styles.cell}>
+          <AppText kind="caption" colour="subtitle">{`${headings[shares.length + j]}: `}</AppText>
           {figure}
-        </Txt>
+        </AppText>
       ))}
     </>
   );

@@ -2,7 +2,7 @@ import { PickList, Segments } from '../../components/fields/choices';
 import { NumberEntry } from '../../components/fields/NumberEntry';
 import { useFields } from '../../components/fields/useFields';
 import { FoldedPanel } from '../../components/layout/Panel';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { depreciationAge } from '../../core/age';
 import {

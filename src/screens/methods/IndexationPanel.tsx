@@ -2,7 +2,7 @@ import { NumberEntry } from '../../components/fields/NumberEntry';
 import { useFields } from '../../components/fields/useFields';
 import { Pair } from '../../components/layout/Columns';
 import { Panel } from '../../components/layout/Panel';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { withParams } from '../../core/edits';
 import { indexationSchema } from '../../core/schemas';

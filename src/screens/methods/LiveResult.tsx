@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { ReasonLink } from '../../components/fields/ReasonLink';
 import { useGoToCause } from '../../components/fields/useGoToField';
-import { arrange } from '../../components/layout/arrange';
-import { Txt } from '../../components/layout/Txt';
-import { useLocale } from '../../context/preferences';
+import { layouts } from '../../components/layout/layouts';
+import { AppText } from '../../components/layout/AppText';
+import { useLocale } from '../../context/settings';
 import { appraise } from '../../core/appraise';
 import type { MethodId } from '../../core/choices';
 import type { Valuation } from '../../core/valuation';
@@ -23,7 +23,7 @@ export function LiveResult({ method, valuation, onShowInputs }: LiveResultProps)
   const goToCause = useGoToCause();
   const { value, reason } = appraise(valuation).results[method];
   return (
-    <View role="status" aria-live="polite" accessible={!reason} style={!reason && arrange.spread}>
+    <View role="status" aria-live="polite" accessible={!reason} style={!reason && layouts.spread}>
       {reason ? (
         <ReasonLink
           reason={reason}
@@ -31,15 +31,15 @@ export function LiveResult({ method, valuation, onShowInputs }: LiveResultProps)
         />
       ) : (
         <>
-          <Txt kind="strong">
+          <AppText kind="strong">
             {t('methods.valueOf', { method: methodName(method, valuation.params, locale) })}
-          </Txt>
-          <Txt
+          </AppText>
+          <AppText
             kind="section"
             colour="green"
             isFigure
-            style={arrange.trailing}
-          >{`${valuation.currency} ${print.cents(value)}`}</Txt>
+            style={layouts.trailing}
+          >{`${valuation.currency} ${print.cents(value)}`}</AppText>
         </>
       )}
     </View>

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { Tag } from '../../components/feedback/Tag';
+import { Badge } from '../../components/feedback/Badge';
 import { TickBox } from '../../components/fields/TickBox';
 import { useGoToCause } from '../../components/fields/useGoToField';
-import { arrange } from '../../components/layout/arrange';
-import { Glyph } from '../../components/layout/Glyph';
-import { Touch } from '../../components/layout/Touch';
-import { Txt } from '../../components/layout/Txt';
-import { useRoom } from '../../components/layout/useRoom';
+import { layouts } from '../../components/layout/layouts';
+import { Icon } from '../../components/layout/Icon';
+import { Touchable } from '../../components/layout/Touchable';
+import { AppText } from '../../components/layout/AppText';
+import { useScreenWidth } from '../../components/layout/useScreenWidth';
 import { PALETTE, SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
 import type { MethodId } from '../../core/choices';
@@ -23,35 +23,35 @@ export function MethodRow({ method, valuation }: { method: MethodId; valuation: 
   const { t, print } = locale;
   const edit = useEdit();
   const goToCause = useGoToCause();
-  const { isCramped } = useRoom();
+  const { isCramped } = useScreenWidth();
   const { value, reason } = appraise(valuation).results[method];
   const name = fullMethodName(method, valuation.params, locale);
   const isTicked = valuation.selectedMethods.includes(method);
   const tag = reason ? (
-    <Tag tone="amber" label={t('methods.incomplete')} />
+    <Badge tone="amber" label={t('methods.incomplete')} />
   ) : (
-    <Tag tone="green" label={t('methods.ready')} />
+    <Badge tone="green" label={t('methods.ready')} />
   );
 
   return (
-    <View style={[arrange.card, styles.row, isTicked && styles.ticked]}>
+    <View style={[layouts.card, styles.row, isTicked && styles.ticked]}>
       <TickBox
         aria-label={t('methods.use', { method: name })}
         isTicked={isTicked}
         onChange={(isOn) => edit((open) => withSelected(open, [method], isOn))}
         style={styles.tick}
       />
-      <Touch onPress={() => goToCause(reason, method)} style={[arrange.row, styles.opener]}>
+      <Touchable onPress={() => goToCause(reason, method)} style={[layouts.row, styles.opener]}>
         <View style={styles.words}>
-          <Txt kind="cardTitle">{name}</Txt>
-          <Txt colour="secondary" isFigure={!reason}>
+          <AppText kind="cardTitle">{name}</AppText>
+          <AppText colour="secondary" isFigure={!reason}>
             {reason ? describeReason(reason, locale) : `${valuation.currency} ${print.cents(value)}`}
-          </Txt>
+          </AppText>
           {isCramped && tag}
         </View>
         {!isCramped && tag}
-        <Glyph name="chevron-right" colour="secondary" />
-      </Touch>
+        <Icon name="chevron-right" colour="secondary" />
+      </Touchable>
     </View>
   );
 }

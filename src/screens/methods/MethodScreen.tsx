@@ -2,13 +2,13 @@ import { useDeferredValue, useRef, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
 import { TickBox } from '../../components/fields/TickBox';
-import { arrange } from '../../components/layout/arrange';
-import { Pill } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
+import { ActionButton } from '../../components/layout/buttons';
 import { Columns } from '../../components/layout/Columns';
 import { Shell, type ShellHandle } from '../../components/layout/Shell';
-import { Txt } from '../../components/layout/Txt';
+import { AppText } from '../../components/layout/AppText';
 import { SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import type { RouteProps } from '../../context/routes';
 import { useOpenValuation } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
@@ -84,26 +84,26 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
           onChange={setTicked}
           style={{ paddingHorizontal: SPACE.sm }}
         >
-          <Txt kind="strong">{t('methods.useThis')}</Txt>
+          <AppText kind="strong">{t('methods.useThis')}</AppText>
         </TickBox>
       }
       bar={
         <>
           <LiveResult method={method} valuation={valuation} onShowInputs={showInputs} />
-          <View style={arrange.wrap}>
-            <Pill
+          <View style={layouts.wrap}>
+            <ActionButton
               icon="format-list-checks"
               label={t('methods.title')}
               onPress={() => navigation.popTo('Methods')}
             />
-            <Pill filled icon="arrow-right" label={t('results.title')} onPress={showResults} />
+            <ActionButton filled icon="arrow-right" label={t('results.title')} onPress={showResults} />
           </View>
         </>
       }
     >
       <Columns
         first={
-          <View ref={inputs} collapsable={false} style={arrange.stack}>
+          <View ref={inputs} collapsable={false} style={layouts.stack}>
             <MethodInputs method={method} valuation={valuation} />
           </View>
         }

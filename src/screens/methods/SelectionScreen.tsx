@@ -1,12 +1,12 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { useToast } from '../../components/feedback/toasts';
-import { arrange } from '../../components/layout/arrange';
-import { LinkButton, Pill } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
+import { LinkButton, ActionButton } from '../../components/layout/buttons';
 import { Columns } from '../../components/layout/Columns';
 import { Shell } from '../../components/layout/Shell';
-import { Txt } from '../../components/layout/Txt';
-import { useLocale } from '../../context/preferences';
+import { AppText } from '../../components/layout/AppText';
+import { useLocale } from '../../context/settings';
 import type { RouteProps } from '../../context/routes';
 import { useEdit, useOpenValuation } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
@@ -30,9 +30,9 @@ export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
 
   const group = (name: keyof typeof GROUPS) => (
     <Fragment key={name}>
-      <Txt kind="section" role="heading" aria-level={2}>
+      <AppText kind="section" role="heading" aria-level={2}>
         {t(`methods.group.${name}`)}
-      </Txt>
+      </AppText>
       {GROUPS[name].map((method) => (
         <MethodRow key={method} method={method} valuation={valuation} />
       ))}
@@ -45,10 +45,10 @@ export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
       subtitle={valuation.title}
       bar={
         <>
-          <View style={arrange.spread}>
-            <Txt kind="cardTitle" role="status">
+          <View style={layouts.spread}>
+            <AppText kind="cardTitle" role="status">
               {t('methods.selected', { number: String(selected.length), total: String(METHODS.length) })}
-            </Txt>
+            </AppText>
             {waiting.length > 0 && (
               <LinkButton
                 icon="check-all"
@@ -57,8 +57,8 @@ export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
               />
             )}
           </View>
-          <View style={arrange.wrap}>
-            <Pill
+          <View style={layouts.wrap}>
+            <ActionButton
               filled
               icon="arrow-right"
               label={t('results.title')}

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { FigureLine } from '../../components/layout/FigureLine';
 import { Panel } from '../../components/layout/Panel';
-import { Txt } from '../../components/layout/Txt';
-import { useLocale } from '../../context/preferences';
+import { AppText } from '../../components/layout/AppText';
+import { useLocale } from '../../context/settings';
 import type { WorkedStep } from '../../core/steps';
 import { describeStep } from '../../locales/describeStep';
 
@@ -12,7 +12,7 @@ export function StepsPanel({ steps }: { steps: WorkedStep[] | null }) {
   return (
     <Panel icon="function-variant" title={locale.t('methods.steps')}>
       <View>
-        {!steps && <Txt colour="secondary">{locale.t('methods.stepsPending')}</Txt>}
+        {!steps && <AppText colour="secondary">{locale.t('methods.stepsPending')}</AppText>}
         {steps?.map((step) => {
           const { label, formula, worked, result } = describeStep(step, locale);
           return (

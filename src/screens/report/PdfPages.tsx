@@ -2,10 +2,10 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { StateView, WaitingView } from '../../components/feedback/StateView';
-import { arrange } from '../../components/layout/arrange';
-import { GlyphButton } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
+import { IconButton } from '../../components/layout/buttons';
 import { PALETTE, SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 
 const ZOOMS = [1, 1.5, 2, 3];
 /** A web view too old for pdf.js says nothing at all. */
@@ -47,7 +47,7 @@ export function PdfPages({ base64 }: { base64: string }) {
   };
 
   return (
-    <View style={arrange.fill}>
+    <View style={layouts.fill}>
       <WebView
         ref={webView}
         aria-label={t('report.title')}
@@ -67,14 +67,14 @@ export function PdfPages({ base64 }: { base64: string }) {
       {stage === 'drawing' ? (
         <View style={StyleSheet.absoluteFill}>{waiting}</View>
       ) : (
-        <View style={[arrange.card, styles.zoom]}>
-          <GlyphButton
+        <View style={[layouts.card, styles.zoom]}>
+          <IconButton
             icon="magnify-minus-outline"
             label={t('report.zoomOut')}
             disabled={zoom === 0}
             onPress={() => zoomTo(zoom - 1)}
           />
-          <GlyphButton
+          <IconButton
             icon="magnify-plus-outline"
             label={t('report.zoomIn')}
             disabled={zoom === ZOOMS.length - 1}

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Notice } from '../../components/feedback/Notice';
 import { StateView, WaitingView } from '../../components/feedback/StateView';
-import { arrange } from '../../components/layout/arrange';
-import { Pill, type ButtonSpec } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
+import { ActionButton, type ButtonSpec } from '../../components/layout/buttons';
 import { Shell } from '../../components/layout/Shell';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { describeError } from '../../locales/describeError';
 import type { useReport } from './useReport';
 
@@ -30,8 +30,8 @@ export function ReportFrame({
       title={t('report.preview')}
       subtitle={title}
       bar={
-        <View style={arrange.wrap}>
-          <Pill filled {...action} disabled={!shown} />
+        <View style={layouts.wrap}>
+          <ActionButton filled {...action} disabled={!shown} />
         </View>
       }
     >

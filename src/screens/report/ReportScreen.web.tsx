@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { ReportFrame } from './ReportFrame';
 import { useReport } from './useReport';
 

@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { useLocale, usePreferences } from '../../context/preferences';
+import { useLocale, useSettings } from '../../context/settings';
 import { useWorkspace } from '../../context/workspace';
-import type { Preferences } from '../../core/settings';
+import type { Settings } from '../../core/settings';
 import { signerOf } from '../../core/signer';
 import type { Valuation } from '../../core/valuation';
 import type { Locale } from '../../locales/locale';
 import { reportPhotos } from '../../services/pdf/reportPhotos';
 
 /** Turns the report's HTML into what the platform shows. */
-type Finish<Shown> = (html: string, valuation: Valuation, preferences: Preferences) => Promise<Shown>;
+type Finish<Shown> = (html: string, valuation: Valuation, settings: Settings) => Promise<Shown>;
 
 async function makeReport<Shown>(
   valuation: Valuation,
-  preferences: Preferences,
+  settings: Settings,
   locale: Locale,
   finish: Finish<Shown>,
 ) {
@@ -25,19 +25,19 @@ async function makeReport<Shown>(
     valuation,
     locale,
     photos,
-    appraiser: signerOf(valuation, preferences),
-    paperSize: preferences.paperSize,
+    appraiser: signerOf(valuation, settings),
+    paperSize: settings.paperSize,
     printerSetsPage: Platform.OS === 'ios',
   });
   return {
-    shown: await finish(html, valuation, preferences),
+    shown: await finish(html, valuation, settings),
     photosLeftOut: valuation.photos.length - photos.size,
   };
 }
 
 export function useReport<Shown>(finish: Finish<Shown>) {
   const locale = useLocale();
-  const { preferences } = usePreferences();
+  const { settings } = useSettings();
   const { editor } = useWorkspace();
   const [valuation] = useState(() => editor.valuation()!);
   const [attempt, setAttempt] = useState(0);
@@ -48,10 +48,10 @@ export function useReport<Shown>(finish: Finish<Shown>) {
   }>({});
 
   useEffect(() => {
-    makeReport(valuation, preferences, locale, finish).then(setOutcome, (error: unknown) =>
+    makeReport(valuation, settings, locale, finish).then(setOutcome, (error: unknown) =>
       setOutcome({ failure: { error } }),
     );
-  }, [valuation, preferences, locale, finish, attempt]);
+  }, [valuation, settings, locale, finish, attempt]);
 
   function retry() {
     setOutcome({});

@@ -5,7 +5,7 @@ import { TextEntry } from '../../components/fields/TextEntry';
 import { useFields } from '../../components/fields/useFields';
 import { LinkButton } from '../../components/layout/buttons';
 import { FoldedPanel } from '../../components/layout/Panel';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { withAdopted } from '../../core/edits';
 import { adoptionSchema } from '../../core/schemas';

@@ -1,8 +1,8 @@
 import { useUndoableEdit } from '../../components/feedback/toasts';
 import { TextEntry } from '../../components/fields/TextEntry';
 import { LinkButton } from '../../components/layout/buttons';
-import { Sheet } from '../../components/layout/Panel';
-import { useLocale } from '../../context/preferences';
+import { PlainCard } from '../../components/layout/Panel';
+import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 
 export function DisclaimerPanel({ disclaimer }: { disclaimer: string | null }) {
@@ -15,7 +15,7 @@ export function DisclaimerPanel({ disclaimer }: { disclaimer: string | null }) {
     editUndoably(t('results.disclaimerRestored'), (open) => ({ ...open, disclaimer: null }));
 
   return (
-    <Sheet>
+    <PlainCard>
       <TextEntry
         label={t('field.disclaimer')}
         isLong
@@ -26,6 +26,6 @@ export function DisclaimerPanel({ disclaimer }: { disclaimer: string | null }) {
       {disclaimer !== null && (
         <LinkButton icon="restore" label={t('results.restoreDisclaimer')} onPress={restore} />
       )}
-    </Sheet>
+    </PlainCard>
   );
 }

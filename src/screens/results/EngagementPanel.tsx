@@ -3,7 +3,7 @@ import { DayEntry } from '../../components/fields/DayEntry';
 import { TextEntry } from '../../components/fields/TextEntry';
 import { useFields } from '../../components/fields/useFields';
 import { FoldedPanel } from '../../components/layout/Panel';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { BASES_OF_VALUE } from '../../core/choices';
 import { engagementSchema } from '../../core/schemas';

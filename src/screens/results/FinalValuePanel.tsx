@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { Tag } from '../../components/feedback/Tag';
+import { Badge } from '../../components/feedback/Badge';
 import { ReasonLink } from '../../components/fields/ReasonLink';
 import { useGoToCause } from '../../components/fields/useGoToField';
-import { arrange } from '../../components/layout/arrange';
-import { Sheet } from '../../components/layout/Panel';
-import { Txt } from '../../components/layout/Txt';
+import { layouts } from '../../components/layout/layouts';
+import { PlainCard } from '../../components/layout/Panel';
+import { AppText } from '../../components/layout/AppText';
 import { SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { appraise } from '../../core/appraise';
 import type { Reason } from '../../core/reasons';
 import type { Valuation } from '../../core/valuation';
@@ -22,9 +22,9 @@ function Obstacle({ reason, valuation }: { reason: Reason; valuation: Valuation 
   const { selected, results } = appraise(valuation);
   const method = reason.id === 'noMethodValue' ? selected[0] : undefined;
   return reason.id === 'emptyOverride' ? (
-    <Txt kind="cardTitle" colour="amber" style={arrange.centred}>
+    <AppText kind="cardTitle" colour="amber" style={layouts.centred}>
       {describeReason(reason, locale)}
-    </Txt>
+    </AppText>
   ) : (
     <ReasonLink reason={reason} onPress={() => goToCause(method ? results[method].reason : reason, method)} />
   );
@@ -36,37 +36,37 @@ export function FinalValuePanel({ valuation }: { valuation: Valuation }) {
   const { calculated, reason } = appraise(valuation);
   const text = finalValueText(valuation, locale);
   return (
-    <Sheet>
+    <PlainCard>
       <View role="status" aria-live="polite" accessible={!reason} style={styles.middle}>
-        <Txt kind="label" colour="secondary" style={arrange.centred}>
+        <AppText kind="label" colour="secondary" style={layouts.centred}>
           {t(text ? 'results.finalValue' : 'results.noFinalValue')}
-        </Txt>
+        </AppText>
         {text ? (
-          <Txt
+          <AppText
             kind={text.length > LONGEST_HEADLINE ? 'screenTitle' : 'headline'}
             colour="green"
             maxFontSizeMultiplier={1.25}
-            style={arrange.centred}
+            style={layouts.centred}
           >
             {text}
-          </Txt>
+          </AppText>
         ) : null}
         {reason && <Obstacle reason={reason} valuation={valuation} />}
         {valuation.adopted && calculated && (
           <>
-            {!reason && <Tag tone="amber" label={t('adopted.flag')} />}
-            <Txt
-              style={arrange.centred}
-            >{`${t('adopted.calculated')}: ${calculatedText(calculated, valuation.currency, locale)}`}</Txt>
+            {!reason && <Badge tone="amber" label={t('adopted.flag')} />}
+            <AppText
+              style={layouts.centred}
+            >{`${t('adopted.calculated')}: ${calculatedText(calculated, valuation.currency, locale)}`}</AppText>
           </>
         )}
         {calculated && (
-          <Txt kind="caption" colour="secondary" style={arrange.centred}>
+          <AppText kind="caption" colour="secondary" style={layouts.centred}>
             {t('results.roundedTo', { step: print.money(calculated.step) })}
-          </Txt>
+          </AppText>
         )}
       </View>
-    </Sheet>
+    </PlainCard>
   );
 }
 

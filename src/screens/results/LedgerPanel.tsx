@@ -5,13 +5,13 @@ import { Segments } from '../../components/fields/choices';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { TickBox } from '../../components/fields/TickBox';
 import { useGoToCause } from '../../components/fields/useGoToField';
-import { arrange } from '../../components/layout/arrange';
-import { Glyph } from '../../components/layout/Glyph';
+import { layouts } from '../../components/layout/layouts';
+import { Icon } from '../../components/layout/Icon';
 import { Panel } from '../../components/layout/Panel';
-import { Touch } from '../../components/layout/Touch';
-import { Txt } from '../../components/layout/Txt';
+import { Touchable } from '../../components/layout/Touchable';
+import { AppText } from '../../components/layout/AppText';
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
 import { ROUNDING_MODES, type MethodId } from '../../core/choices';
@@ -31,16 +31,16 @@ function LedgerLine({ valuation, method }: { valuation: Valuation; method: Metho
 
   if (reason) {
     return (
-      <Touch onPress={() => goToCause(reason, method)} style={arrange.row}>
-        <Glyph name="alert-circle-outline" colour="amber" />
-        <View style={arrange.fill}>
-          <Txt kind="strong">{name}</Txt>
-          <Txt kind="caption" colour="amber">
+      <Touchable onPress={() => goToCause(reason, method)} style={layouts.row}>
+        <Icon name="alert-circle-outline" colour="amber" />
+        <View style={layouts.fill}>
+          <AppText kind="strong">{name}</AppText>
+          <AppText kind="caption" colour="amber">
             {describeReason(reason, locale)}
-          </Txt>
+          </AppText>
         </View>
-        <Glyph name="chevron-right" colour="secondary" />
-      </Touch>
+        <Icon name="chevron-right" colour="secondary" />
+      </Touchable>
     );
   }
 
@@ -48,12 +48,17 @@ function LedgerLine({ valuation, method }: { valuation: Valuation; method: Metho
   const highest = Math.max(...pool.map((entry) => entry.value)) || 1;
   return (
     <TickBox isTicked={isAveraged} onChange={(isOn) => edit((open) => withAveraged(open, method, isOn))}>
-      <View style={[arrange.fill, arrange.tight, styles.line]}>
-        <View style={arrange.spread}>
-          <Txt kind="strong">{name}</Txt>
-          <Txt kind="strong" colour={isAveraged ? 'green' : 'secondary'} isFigure style={arrange.trailing}>
+      <View style={[layouts.fill, layouts.tight, styles.line]}>
+        <View style={layouts.spread}>
+          <AppText kind="strong">{name}</AppText>
+          <AppText
+            kind="strong"
+            colour={isAveraged ? 'green' : 'secondary'}
+            isFigure
+            style={layouts.trailing}
+          >
             {locale.print.cents(value)}
-          </Txt>
+          </AppText>
         </View>
         <View style={styles.track}>
           <View
@@ -74,17 +79,17 @@ function LedgerLine({ valuation, method }: { valuation: Valuation; method: Metho
 function TotalLine({ label, amount, isUsed }: { label: string; amount: number; isUsed: boolean }) {
   const { print } = useLocale();
   return (
-    <View accessible style={arrange.spread}>
-      <Txt kind="cardTitle">{label}</Txt>
-      <Txt
+    <View accessible style={layouts.spread}>
+      <AppText kind="cardTitle">{label}</AppText>
+      <AppText
         kind="section"
         colour={isUsed ? 'green' : 'secondary'}
 
         isFigure
-        style={arrange.trailing}
+        style={layouts.trailing}
       >
         {print.cents(amount)}
-      </Txt>
+      </AppText>
     </View>
   );
 }
@@ -109,7 +114,7 @@ export function LedgerPanel({ ref, valuation }: { ref: Ref<View>; valuation: Val
         ))}
       </View>
       {recommendation && (
-        <View style={[arrange.tight, styles.totals]}>
+        <View style={[layouts.tight, styles.totals]}>
           <TotalLine
             label={t('results.recommendedAverage')}
             amount={recommendation.average}

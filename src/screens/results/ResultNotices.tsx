@@ -1,10 +1,10 @@
 import { Notice } from '../../components/feedback/Notice';
 import { useGoToCause, useGoToField } from '../../components/fields/useGoToField';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { appraise, movedSinceAdoption } from '../../core/appraise';
 import { withAdopted } from '../../core/edits';
-import { entryFaults } from '../../core/schemas';
+import { fieldsToCorrect } from '../../core/schemas';
 import type { Valuation } from '../../core/valuation';
 import { methodName } from '../../locales/names';
 import { DASH, shown } from '../../locales/printNumber';
@@ -19,7 +19,7 @@ export function ResultNotices({ valuation }: { valuation: Valuation }) {
   const goToCause = useGoToCause();
   const { adopted, status, params } = valuation;
   const { calculated, selected, results, finalValue } = appraise(valuation);
-  const [refused] = status === 'draft' ? entryFaults(valuation, presentMoment().today) : [];
+  const [refused] = status === 'draft' ? fieldsToCorrect(valuation, presentMoment().today) : [];
   const leftOut = finalValue === null ? [] : selected.filter((method) => results[method].reason);
   const amount = (value: number | null = null) => shown(value, print.money) || DASH;
   return (

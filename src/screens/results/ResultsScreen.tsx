@@ -1,13 +1,13 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
-import { arrange } from '../../components/layout/arrange';
-import { Pill } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
+import { ActionButton } from '../../components/layout/buttons';
 import { Columns } from '../../components/layout/Columns';
 import { Shell, type ShellHandle } from '../../components/layout/Shell';
 import { HomeButton } from '../../components/layout/TopBar';
-import { useRoom } from '../../components/layout/useRoom';
-import { useLocale } from '../../context/preferences';
+import { useScreenWidth } from '../../components/layout/useScreenWidth';
+import { useLocale } from '../../context/settings';
 import type { RouteProps } from '../../context/routes';
 import { useOpenValuation } from '../../context/workspace';
 import type { MethodId } from '../../core/choices';
@@ -22,7 +22,7 @@ import { useConclusion } from './useConclusion';
 
 export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
   const { t } = useLocale();
-  const { isWide } = useRoom();
+  const { isWide } = useScreenWidth();
   const valuation = useOpenValuation();
   const { save, showReport, shareWorkbook, dialog } = useConclusion();
   const shell = useRef<ShellHandle>(null);
@@ -30,7 +30,7 @@ export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
   const { adopted } = valuation;
   const showMethod = (method: MethodId) => navigation.navigate('Method', { method });
   const saveButton = (
-    <Pill filled colour="green" icon="check-circle" label={t('action.save')} onPress={save} />
+    <ActionButton filled colour="green" icon="check-circle" label={t('action.save')} onPress={save} />
   );
 
   return (
@@ -41,12 +41,12 @@ export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
       actions={<HomeButton />}
       bar={
         <>
-          <View style={arrange.wrap}>
-            <Pill icon="file-pdf-box" label={t('results.pdf')} onPress={showReport} />
-            <Pill icon="file-excel-outline" label={t('results.excel')} onPress={shareWorkbook} />
+          <View style={layouts.wrap}>
+            <ActionButton icon="file-pdf-box" label={t('results.pdf')} onPress={showReport} />
+            <ActionButton icon="file-excel-outline" label={t('results.excel')} onPress={shareWorkbook} />
             {isWide && saveButton}
           </View>
-          {!isWide && <View style={arrange.wrap}>{saveButton}</View>}
+          {!isWide && <View style={layouts.wrap}>{saveButton}</View>}
         </>
       }
     >

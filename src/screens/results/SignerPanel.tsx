@@ -1,11 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import { View } from 'react-native';
-import { Prompt } from '../../components/feedback/Prompt';
+import { Dialog } from '../../components/feedback/Dialog';
 import { useUndoOffer } from '../../components/feedback/toasts';
 import { LinkButton } from '../../components/layout/buttons';
 import { Panel } from '../../components/layout/Panel';
-import { Txt } from '../../components/layout/Txt';
-import { useLocale, usePreferences } from '../../context/preferences';
+import { AppText } from '../../components/layout/AppText';
+import { useLocale, useSettings } from '../../context/settings';
 import { useStack } from '../../context/routes';
 import { useWorkspace } from '../../context/workspace';
 import { NO_APPRAISER, type Appraiser } from '../../core/settings';
@@ -16,8 +16,8 @@ function SignerLines({ signer }: { signer: Appraiser }) {
   const [first, ...rest] = Object.values<string>({ ...signer }).filter((text) => text.trim());
   return (
     <View accessible>
-      <Txt kind="strong">{first}</Txt>
-      {rest.length > 0 && <Txt colour="secondary">{rest.join(' · ')}</Txt>}
+      <AppText kind="strong">{first}</AppText>
+      {rest.length > 0 && <AppText colour="secondary">{rest.join(' · ')}</AppText>}
     </View>
   );
 }
@@ -25,15 +25,15 @@ function SignerLines({ signer }: { signer: Appraiser }) {
 /** Whom the documents will print, with this device's signer on offer where that is somebody else. */
 export function SignerPanel({ valuation }: { valuation: Valuation }) {
   const { t } = useLocale();
-  const { preferences } = usePreferences();
+  const { settings } = useSettings();
   const { editor } = useWorkspace();
   const stack = useStack();
   const offerUndo = useUndoOffer();
-  const own = namedSigner(preferences);
-  const signer = namedSigner(signerOf(valuation, preferences));
+  const own = namedSigner(settings);
+  const signer = namedSigner(signerOf(valuation, settings));
   return (
     <Panel icon="draw-pen" title={t('signer.title')}>
-      {signer ? <SignerLines signer={signer} /> : <Txt colour="secondary">{t('signer.nobody')}</Txt>}
+      {signer ? <SignerLines signer={signer} /> : <AppText colour="secondary">{t('signer.nobody')}</AppText>}
       {own && !isEqual(own, signer) && (
         <LinkButton
           icon="account-switch-outline"
@@ -55,7 +55,7 @@ export function SignerPanel({ valuation }: { valuation: Valuation }) {
 /** Asked before the first document of a complete valuation that names no signer. */
 export function SignerQuestion({ onAnswered, onDismiss }: { onAnswered(): void; onDismiss(): void }) {
   const { t } = useLocale();
-  const own = namedSigner(usePreferences().preferences)!;
+  const own = namedSigner(useSettings().settings)!;
   const { editor } = useWorkspace();
   function answer(signer: Appraiser) {
     onDismiss();
@@ -63,7 +63,7 @@ export function SignerQuestion({ onAnswered, onDismiss }: { onAnswered(): void; 
     onAnswered();
   }
   return (
-    <Prompt
+    <Dialog
       title={t('signer.question')}
       text={t('signer.questionHint')}
       confirm={{ label: t('signer.sign'), onPress: () => answer(own) }}
@@ -71,6 +71,6 @@ export function SignerQuestion({ onAnswered, onDismiss }: { onAnswered(): void; 
     >
       <SignerLines signer={own} />
       <LinkButton label={t('signer.leaveBlank')} onPress={() => answer(NO_APPRAISER)} />
-    </Prompt>
+    </Dialog>
   );
 }

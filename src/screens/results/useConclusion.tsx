@@ -2,10 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useToast } from '../../components/feedback/toasts';
-import { useHandOver } from '../../components/feedback/useHandOver';
+import { useShare } from '../../components/feedback/useShare';
 import { useTask } from '../../components/feedback/useTask';
 import { useGoToCause } from '../../components/fields/useGoToField';
-import { useLocale, usePreferences } from '../../context/preferences';
+import { useLocale, useSettings } from '../../context/settings';
 import { useStack } from '../../context/routes';
 import { useWorkspace } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
@@ -27,28 +27,28 @@ type Delivery = (valuation: Valuation) => unknown;
 export function useConclusion() {
   const locale = useLocale();
   const { t } = locale;
-  const { preferences } = usePreferences();
+  const { settings } = useSettings();
   const { editor } = useWorkspace();
   const stack = useStack();
   const goToCause = useGoToCause();
   const toast = useToast();
-  const handOver = useHandOver();
+  const share = useShare();
   const { run } = useTask();
   const [awaitingSigner, setAwaitingSigner] = useState<{ make: Delivery } | null>(null);
 
   const leave = useLatestCallback(() => {
-    if (!editor.valuation()!.wasComplete) void editor.complete(preferences);
+    if (!editor.valuation()!.wasComplete) void editor.complete(settings);
   });
   useFocusEffect(useCallback(() => leave, [leave]));
 
   const deliver = (make: Delivery) =>
     run(async () => {
-      await editor.complete(preferences);
+      await editor.complete(settings);
       const valuation = editor.valuation()!;
       const { reason } = appraise(valuation);
       if (reason && 'field' in reason) goToCause(reason);
       if (reason) return toast(t('results.needsFinalValue', { cause: describeReason(reason, locale) }));
-      const asksWhoSigns = valuation.status === 'complete' && !valuation.signer && namedSigner(preferences);
+      const asksWhoSigns = valuation.status === 'complete' && !valuation.signer && namedSigner(settings);
       return asksWhoSigns ? setAwaitingSigner({ make }) : make(valuation);
     });
 
@@ -61,7 +61,7 @@ export function useConclusion() {
     ),
     save: () =>
       run(async () => {
-        if (await editor.complete(preferences))
+        if (await editor.complete(settings))
           toast(t(editor.valuation()!.status === 'complete' ? 'saving.savedComplete' : 'saving.savedDraft'));
       }),
     showReport: () => deliver(() => stack.navigate('Report')),
@@ -70,9 +70,9 @@ export function useConclusion() {
         const bytes = (await loadWorkbookWriter()).buildWorkbook({
           valuation,
           locale,
-          appraiser: signerOf(valuation, preferences),
+          appraiser: signerOf(valuation, settings),
         });
-        await handOver(
+        await share(
           await outgoingFileOf(bytes, fileNameFor(valuation.title, valuation.valuationDate, 'xlsx'), 'xlsx'),
         );
       }),

@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { Segments } from '../../components/fields/choices';
 import { TextEntry } from '../../components/fields/TextEntry';
 import type { Fields } from '../../components/fields/useFields';
-import { arrange } from '../../components/layout/arrange';
-import { Glyph } from '../../components/layout/Glyph';
-import { Panel, Sheet } from '../../components/layout/Panel';
-import { Txt } from '../../components/layout/Txt';
+import { layouts } from '../../components/layout/layouts';
+import { Icon } from '../../components/layout/Icon';
+import { Panel, PlainCard } from '../../components/layout/Panel';
+import { AppText } from '../../components/layout/AppText';
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
-import { PAPER_SIZES, type Preferences } from '../../core/settings';
+import { useLocale } from '../../context/settings';
+import { PAPER_SIZES, type Settings } from '../../core/settings';
 
 export const APPRAISER_FIELDS = ['appraiserName', 'appraiserTitle', 'firm', 'licenceNumber'] as const;
 
@@ -21,33 +21,33 @@ const initialsOf = (name: string) =>
     .toUpperCase();
 
 /** Who signs the reports, and on what paper. */
-export function AppraiserPanels({ form }: { form: Fields<Preferences> }) {
+export function AppraiserPanels({ form }: { form: Fields<Settings> }) {
   const { t } = useLocale();
   const name = form.choice('appraiserName').value.trim();
   const title = form.choice('appraiserTitle').value;
   return (
     <>
-      <Sheet>
-        <View style={[arrange.row, styles.identity]}>
+      <PlainCard>
+        <View style={[layouts.row, styles.identity]}>
           <View aria-hidden style={styles.disc}>
             {name ? (
-              <Txt kind="screenTitle" colour="surface" maxFontSizeMultiplier={1}>
+              <AppText kind="screenTitle" colour="surface" maxFontSizeMultiplier={1}>
                 {initialsOf(name)}
-              </Txt>
+              </AppText>
             ) : (
-              <Glyph name="account" size="tile" colour="surface" />
+              <Icon name="account" size="tile" colour="surface" />
             )}
           </View>
-          <View style={arrange.fill}>
-            <Txt kind="section" numberOfLines={3}>
+          <View style={layouts.fill}>
+            <AppText kind="section" numberOfLines={3}>
               {name || t('settings.noName')}
-            </Txt>
-            <Txt colour="secondary" numberOfLines={3}>
+            </AppText>
+            <AppText colour="secondary" numberOfLines={3}>
               {name ? title : t('settings.noNameHint')}
-            </Txt>
+            </AppText>
           </View>
         </View>
-      </Sheet>
+      </PlainCard>
       <Panel icon="account-outline" title={t('settings.printed')}>
         {APPRAISER_FIELDS.map((field) => (
           <TextEntry

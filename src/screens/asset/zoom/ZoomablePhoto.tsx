@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
-import { arrange } from '../../../components/layout/arrange';
-import { GlyphButton } from '../../../components/layout/buttons';
+import { layouts } from '../../../components/layout/layouts';
+import { IconButton } from '../../../components/layout/buttons';
 import { PhotoImage } from '../../../components/layout/PhotoImage';
 import { PALETTE, RADIUS, SPACE } from '../../../constants/tokens';
-import { useLocale } from '../../../context/preferences';
+import { useLocale } from '../../../context/settings';
 import { MissingPhoto } from '../MissingPhoto';
 import { CLOSEST_SCALE, WHOLE } from './framing';
 import { createLens } from './lens';
@@ -40,7 +40,7 @@ export function ZoomablePhoto({ uri, onSwipe }: ZoomablePhotoProps) {
           testID="photo frame"
           collapsable={false}
           onLayout={({ nativeEvent }) => lens.measure('frame', nativeEvent.layout)}
-          style={arrange.fill}
+          style={layouts.fill}
         >
           <Animated.View testID="photo" style={[styles.photo, { transform: lens.transform }]}>
             <PhotoImage
@@ -55,7 +55,7 @@ export function ZoomablePhoto({ uri, onSwipe }: ZoomablePhotoProps) {
       <View style={styles.controls}>
         {isZoomed &&
           DIRECTIONS.map((direction) => (
-            <GlyphButton
+            <IconButton
               key={direction.name}
               icon={`arrow-${direction.name}`}
               colour="surface"
@@ -63,14 +63,14 @@ export function ZoomablePhoto({ uri, onSwipe }: ZoomablePhotoProps) {
               onPress={() => lens.look(direction)}
             />
           ))}
-        <GlyphButton
+        <IconButton
           icon="magnify-minus-outline"
           colour="surface"
           label={t('photos.zoomOut')}
           disabled={!isZoomed}
           onPress={() => lens.zoomBy(1 / ZOOM_STEP)}
         />
-        <GlyphButton
+        <IconButton
           icon="magnify-plus-outline"
           colour="surface"
           label={t('photos.zoomIn')}

@@ -2,7 +2,7 @@ import { NumberEntry } from '../../../components/fields/NumberEntry';
 import { TextEntry } from '../../../components/fields/TextEntry';
 import { useFields } from '../../../components/fields/useFields';
 import { Pair } from '../../../components/layout/Columns';
-import { useLocale } from '../../../context/preferences';
+import { useLocale } from '../../../context/settings';
 import { comparableSchema } from '../../../core/schemas';
 import type { Comparable } from '../../../core/valuation';
 import { RowEditor, type RowEditing } from '../ExpandingRow';

@@ -1,11 +1,11 @@
 import { Fragment, memo, useState } from 'react';
 import { View } from 'react-native';
 import { FieldRemark } from '../../../components/fields/Labelled';
-import { arrange } from '../../../components/layout/arrange';
-import { Pill } from '../../../components/layout/buttons';
+import { layouts } from '../../../components/layout/layouts';
+import { ActionButton } from '../../../components/layout/buttons';
 import { Panel } from '../../../components/layout/Panel';
-import { Txt } from '../../../components/layout/Txt';
-import { useLocale } from '../../../context/preferences';
+import { AppText } from '../../../components/layout/AppText';
+import { useLocale } from '../../../context/settings';
 import { appraise } from '../../../core/appraise';
 import { COMPARABLE_ROWS } from '../../../core/rowLists';
 import { worstFitting } from '../../../core/statistics/inference';
@@ -13,7 +13,7 @@ import type { Comparable, Valuation } from '../../../core/valuation';
 import { counted } from '../../../locales/names';
 import { ExpandingRow, RowHeadings } from '../ExpandingRow';
 import { FigureColumns, figuresOf, type ColumnNames } from '../FigureColumns';
-import { TableSourcePrompt } from '../table/TableSourcePrompt';
+import { TableSourceDialog } from '../table/TableSourceDialog';
 import { useExpandingRows } from '../useExpandingRows';
 import { ComparableEditor } from './ComparableEditor';
 
@@ -47,9 +47,9 @@ const ComparableLine = memo(function ComparableLine({
     >
       <FigureColumns row={row} unit={unit} extraName={extraName} />
       {row.description ? (
-        <Txt kind="caption" colour="subtitle" numberOfLines={1} style={arrange.trailing}>
+        <AppText kind="caption" colour="subtitle" numberOfLines={1} style={layouts.trailing}>
           {row.description}
-        </Txt>
+        </AppText>
       ) : null}
     </ExpandingRow>
   );
@@ -73,7 +73,7 @@ export function ComparablesPanel({ valuation, extraName }: { valuation: Valuatio
     >
       <View>
         {comparables.length === 0 ? (
-          <Txt colour="secondary">{t('regression.empty')}</Txt>
+          <AppText colour="secondary">{t('regression.empty')}</AppText>
         ) : (
           <RowHeadings>
             <FigureColumns unit={unit} extraName={extraName} />
@@ -103,11 +103,11 @@ export function ComparablesPanel({ valuation, extraName }: { valuation: Valuatio
         {rows.pager}
       </View>
       {worst.size > 0 && <FieldRemark hint={t('regression.worstHint')} />}
-      <View style={arrange.wrap}>
-        <Pill icon="plus" label={t('action.add')} onPress={rows.add} />
-        <Pill icon="content-paste" label={t('table.open')} onPress={() => setBringingIn(true)} />
+      <View style={layouts.wrap}>
+        <ActionButton icon="plus" label={t('action.add')} onPress={rows.add} />
+        <ActionButton icon="content-paste" label={t('table.open')} onPress={() => setBringingIn(true)} />
       </View>
-      {isBringingIn && <TableSourcePrompt onDismiss={() => setBringingIn(false)} />}
+      {isBringingIn && <TableSourceDialog onDismiss={() => setBringingIn(false)} />}
     </Panel>
   );
 }

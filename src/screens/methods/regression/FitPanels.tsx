@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { FieldRemark } from '../../../components/fields/Labelled';
-import { arrange } from '../../../components/layout/arrange';
+import { layouts } from '../../../components/layout/layouts';
 import { FigureLine } from '../../../components/layout/FigureLine';
 import { usePaging } from '../../../components/layout/Pager';
 import { FoldedPanel, Panel } from '../../../components/layout/Panel';
-import { Txt } from '../../../components/layout/Txt';
+import { AppText } from '../../../components/layout/AppText';
 import { SPACE } from '../../../constants/tokens';
-import { useLocale } from '../../../context/preferences';
+import { useLocale } from '../../../context/settings';
 import type { RegressionModel } from '../../../core/methods/regression';
 import { worstFirst, worstFitting, type RegressionStatistics } from '../../../core/statistics/inference';
 import type { Valuation } from '../../../core/valuation';
@@ -15,13 +15,13 @@ import type { Fact } from '../../../locales/describeOutcome';
 
 function FigureTile({ label, text }: Fact) {
   return (
-    <View accessible style={[arrange.inset, styles.tile]}>
-      <Txt kind="badge" colour="secondary" style={arrange.centred}>
+    <View accessible style={[layouts.inset, styles.tile]}>
+      <AppText kind="badge" colour="secondary" style={layouts.centred}>
         {label}
-      </Txt>
-      <Txt kind="strong" isFigure style={arrange.centred}>
+      </AppText>
+      <AppText kind="strong" isFigure style={layouts.centred}>
         {text}
-      </Txt>
+      </AppText>
     </View>
   );
 }
@@ -31,8 +31,8 @@ function Residuals({ statistics }: { statistics: RegressionStatistics }) {
   const worst = worstFitting(statistics);
   const { shown, pager } = usePaging(worstFirst(statistics));
   return (
-    <View style={arrange.tight}>
-      <Txt kind="strong">{t('regression.residuals')}</Txt>
+    <View style={layouts.tight}>
+      <AppText kind="strong">{t('regression.residuals')}</AppText>
       <FieldRemark hint={t('regression.residualHint')} />
       <View>
         {shown.map(({ row }) => (
@@ -58,7 +58,7 @@ export function FitPanels({ model, valuation }: { model: RegressionModel; valuat
   return (
     <>
       <Panel icon="chart-scatter-plot" title={t('regression.fit')}>
-        <View style={arrange.wrap}>
+        <View style={layouts.wrap}>
           <FigureTile {...r2} />
           <FigureTile {...confidence80} />
         </View>
@@ -69,7 +69,7 @@ export function FitPanels({ model, valuation }: { model: RegressionModel; valuat
         </View>
       </Panel>
       <FoldedPanel icon="sigma" title={t('regression.statistics')}>
-        <View style={arrange.wrap}>
+        <View style={layouts.wrap}>
           {Object.values(more).map((fact) => (
             <FigureTile key={fact.label} {...fact} />
           ))}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useLocale } from '../../../context/preferences';
+import { useLocale } from '../../../context/settings';
 import { variablesOf } from '../../../core/methods/regression';
 import type { Valuation } from '../../../core/valuation';
 import { variableName } from '../../../locales/names';

@@ -5,7 +5,7 @@ import { useFields } from '../../../components/fields/useFields';
 import { LinkButton } from '../../../components/layout/buttons';
 import { Pair } from '../../../components/layout/Columns';
 import { Panel } from '../../../components/layout/Panel';
-import { useLocale } from '../../../context/preferences';
+import { useLocale } from '../../../context/settings';
 import { useEdit } from '../../../context/workspace';
 import { actualAge } from '../../../core/age';
 import { withoutExtraVariable, withParams } from '../../../core/edits';

@@ -1,7 +1,7 @@
 import { PickList } from '../../../components/fields/choices';
 import { Pair } from '../../../components/layout/Columns';
 import { Panel } from '../../../components/layout/Panel';
-import { useLocale } from '../../../context/preferences';
+import { useLocale } from '../../../context/settings';
 import { fitLine } from '../../../core/text';
 import { SAMPLE } from '../../../documents/tables/frame';
 import { COLUMN_ROLES } from '../../../documents/tables/headings';

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { FieldRemark } from '../../../components/fields/Labelled';
-import { arrange } from '../../../components/layout/arrange';
+import { layouts } from '../../../components/layout/layouts';
 import { usePaging } from '../../../components/layout/Pager';
 import { Panel } from '../../../components/layout/Panel';
-import { Txt } from '../../../components/layout/Txt';
-import { useLocale } from '../../../context/preferences';
+import { AppText } from '../../../components/layout/AppText';
+import { useLocale } from '../../../context/settings';
 import type { TablePreview } from '../../../documents/tables/preview';
 import { counted } from '../../../locales/names';
 import { FigureColumns } from '../FigureColumns';
@@ -35,18 +35,18 @@ export function ReadLinesPanel({
       {shown.length > 0 && <FigureColumns {...names} />}
       <View>
         {shown.map(({ row }) => (
-          <View key={row.line} accessible style={arrange.ruled}>
-            <Txt kind="caption" colour="secondary" numberOfLines={1}>
+          <View key={row.line} accessible style={layouts.ruled}>
+            <AppText kind="caption" colour="secondary" numberOfLines={1}>
               {[t('table.line', { line: String(row.line) }), row.description].filter(Boolean).join(' · ')}
-            </Txt>
+            </AppText>
             <FigureColumns row={row} {...names} />
             {row.flags.length > 0 && (
-              <Txt kind="badge" colour="amber">
+              <AppText kind="badge" colour="amber">
                 {[
                   ...row.flags.map((flag) => t(`rowFlag.${flag}`)),
                   ...(leavesOutFlagged ? [t('table.leftOut')] : []),
                 ].join(' · ')}
-              </Txt>
+              </AppText>
             )}
           </View>
         ))}
@@ -64,11 +64,11 @@ export function SkippedLinesPanel({ skipped }: Pick<TablePreview, 'skipped'>) {
     <Panel icon="table-remove" title={t('table.skipped')} aside={locale.print.money(skipped.length)}>
       <View>
         {shown.map(({ row: { line, reason, text } }) => (
-          <View key={line} accessible style={arrange.ruled}>
-            <Txt>{`${t('table.line', { line: String(line) })}: ${t(`skip.${reason}`)}`}</Txt>
-            <Txt kind="caption" colour="secondary" numberOfLines={2}>
+          <View key={line} accessible style={layouts.ruled}>
+            <AppText>{`${t('table.line', { line: String(line) })}: ${t(`skip.${reason}`)}`}</AppText>
+            <AppText kind="caption" colour="secondary" numberOfLines={2}>
               {text}
-            </Txt>
+            </AppText>
           </View>
         ))}
         {pager}

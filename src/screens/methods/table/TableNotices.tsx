@@ -1,7 +1,7 @@
 import { Notice } from '../../../components/feedback/Notice';
 import { TickBox } from '../../../components/fields/TickBox';
-import { Txt } from '../../../components/layout/Txt';
-import { useLocale } from '../../../context/preferences';
+import { AppText } from '../../../components/layout/AppText';
+import { useLocale } from '../../../context/settings';
 import type { UsageUnit } from '../../../core/choices';
 import { describeError } from '../../../locales/describeError';
 import type { TablePreviewState } from './useTablePreview';
@@ -20,7 +20,7 @@ export function TableNotices({ state, assetUnit }: { state: TablePreviewState; a
         <Notice text={mismatch.isCertain ? t('table.otherUnit', units) : t('table.perhapsMiles')}>
           {mismatch.canConvert && (
             <TickBox isTicked={mismatch.converts} onChange={(converts) => choose({ converts })}>
-              <Txt kind="strong">{t('table.convert', units)}</Txt>
+              <AppText kind="strong">{t('table.convert', units)}</AppText>
             </TickBox>
           )}
         </Notice>
@@ -31,7 +31,7 @@ export function TableNotices({ state, assetUnit }: { state: TablePreviewState; a
             isTicked={choices.leavesOutFlagged}
             onChange={(leavesOutFlagged) => choose({ leavesOutFlagged })}
           >
-            <Txt kind="strong">{t('table.leaveOut')}</Txt>
+            <AppText kind="strong">{t('table.leaveOut')}</AppText>
           </TickBox>
         </Notice>
       )}

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useUndoableEdit } from '../../../components/feedback/toasts';
 import { Segments } from '../../../components/fields/choices';
-import { arrange } from '../../../components/layout/arrange';
-import { Pill } from '../../../components/layout/buttons';
+import { layouts } from '../../../components/layout/layouts';
+import { ActionButton } from '../../../components/layout/buttons';
 import { Columns } from '../../../components/layout/Columns';
-import { Sheet } from '../../../components/layout/Panel';
+import { PlainCard } from '../../../components/layout/Panel';
 import { Shell } from '../../../components/layout/Shell';
-import { Txt } from '../../../components/layout/Txt';
-import { useLocale } from '../../../context/preferences';
+import { AppText } from '../../../components/layout/AppText';
+import { useLocale } from '../../../context/settings';
 import type { RouteProps } from '../../../context/routes';
 import { useWorkspace } from '../../../context/workspace';
 import { yearOf } from '../../../core/age';
@@ -48,12 +48,12 @@ export function TablePreviewScreen({ navigation, route }: RouteProps<'TablePrevi
       bar={
         <>
           {preview && preview.skipped.length > 0 && (
-            <Txt kind="strong" colour="amber" role="status">
+            <AppText kind="strong" colour="amber" role="status">
               {t('table.skippedCount', counted(preview.skipped.length, locale))}
-            </Txt>
+            </AppText>
           )}
-          <View style={arrange.wrap}>
-            <Pill
+          <View style={layouts.wrap}>
+            <ActionButton
               filled
               icon="check"
               label={t('table.use', taken)}
@@ -69,7 +69,7 @@ export function TablePreviewScreen({ navigation, route }: RouteProps<'TablePrevi
           <>
             <TableNotices state={state} assetUnit={before.asset.usageUnit} />
             {before.comparables.length > 0 && (
-              <Sheet>
+              <PlainCard>
                 <Segments
                   label={t('table.existing')}
                   options={[false, true]}
@@ -77,7 +77,7 @@ export function TablePreviewScreen({ navigation, route }: RouteProps<'TablePrevi
                   nameOf={(replaces) => t(replaces ? 'table.mode.replace' : 'table.mode.add')}
                   onChange={(replaces) => state.choose({ replaces })}
                 />
-              </Sheet>
+              </PlainCard>
             )}
             <ColumnsPanel sheets={sheets} state={state} />
           </>

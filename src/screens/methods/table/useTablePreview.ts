@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useLocale } from '../../../context/preferences';
+import { useLocale } from '../../../context/settings';
 import { checkComparableCount } from '../../../core/refusal';
 import type { Valuation } from '../../../core/valuation';
 import type { ColumnRole } from '../../../documents/tables/headings';

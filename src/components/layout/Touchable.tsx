@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { MEASURE } from '../../constants/tokens';
 
-export type TouchProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** In a browser, the space bar works buttons by itself but not checkboxes or radios. */
 function clickOnSpace(event: KeyboardEvent<HTMLElement>) {
@@ -19,7 +19,7 @@ function clickOnSpace(event: KeyboardEvent<HTMLElement>) {
 }
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Touch({ style, ...props }: TouchProps) {
+export function Touchable({ style, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"

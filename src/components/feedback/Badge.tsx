@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { PALETTE, RADIUS, SPACE, type Tone } from '../../constants/tokens';
-import { Txt } from '../layout/Txt';
+import { AppText } from '../layout/AppText';
 
 /** A small badge: Draft, Complete, Ready, Incomplete. */
-export function Tag({ label, tone }: { label: string; tone: Tone }) {
+export function Badge({ label, tone }: { label: string; tone: Tone }) {
   return (
     <View style={[styles.tag, { backgroundColor: PALETTE[`${tone}Tint`] }]}>
-      <Txt kind="badge" colour={tone}>
+      <AppText kind="badge" colour={tone}>
         {label}
-      </Txt>
+      </AppText>
     </View>
   );
 }

@@ -5,7 +5,7 @@ const CRAMPED_BELOW = 360;
 const TABLES_FROM = 300;
 
 /** How much fits across the screen. Large text counts as a narrower one. */
-export function useRoom() {
+export function useScreenWidth() {
   const { width, fontScale } = useWindowDimensions();
   const across = width / fontScale;
   return {

@@ -1,6 +1,6 @@
 import { withFields } from '../../src/core/edits';
 import { canStayComplete } from '../../src/core/lifecycle';
-import { entryFaults } from '../../src/core/schemas';
+import { fieldsToCorrect } from '../../src/core/schemas';
 import { pickup } from '../support/cases';
 
 const TODAY = '2026-11-10';
@@ -14,8 +14,8 @@ test.each([
   ['acquisitionDate', null, '2035-01-01'],
   ['inspectionDate', TODAY, '2026-11-11'],
 ])('%s takes %s and refuses %s, which a stored valuation may keep', (field, taken, refused) => {
-  expect(entryFaults(pickupWith({ [field]: taken }), TODAY)).toEqual([]);
-  expect(entryFaults(pickupWith({ [field]: refused }), TODAY)).toEqual([field]);
+  expect(fieldsToCorrect(pickupWith({ [field]: taken }), TODAY)).toEqual([]);
+  expect(fieldsToCorrect(pickupWith({ [field]: refused }), TODAY)).toEqual([field]);
   expect(canStayComplete(pickupWith({ [field]: refused }))).toBe(true);
 });
 
@@ -30,10 +30,10 @@ test('faults come in the order of the screens', () => {
     currency: '',
     inspectionDate: '2035-01-01',
   };
-  expect(entryFaults({ ...pickupWith(faults), title: ' ' }, TODAY)).toEqual(Object.keys(faults));
+  expect(fieldsToCorrect({ ...pickupWith(faults), title: ' ' }, TODAY)).toEqual(Object.keys(faults));
 });
 
 test('a wrong year made is not held against the acquisition', () => {
   const valuation = pickupWith({ yearMade: 20190, acquisitionDate: '2019-05-01' });
-  expect([entryFaults(valuation, TODAY), canStayComplete(valuation)]).toEqual([['yearMade'], false]);
+  expect([fieldsToCorrect(valuation, TODAY), canStayComplete(valuation)]).toEqual([['yearMade'], false]);
 });

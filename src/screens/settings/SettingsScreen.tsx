@@ -5,15 +5,15 @@ import { Segments } from '../../components/fields/choices';
 import { CurrencyEntry } from '../../components/fields/CurrencyEntry';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { useFields } from '../../components/fields/useFields';
-import { arrange } from '../../components/layout/arrange';
-import { Pill } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
+import { ActionButton } from '../../components/layout/buttons';
 import { Columns } from '../../components/layout/Columns';
 import { Panel } from '../../components/layout/Panel';
 import { Shell } from '../../components/layout/Shell';
-import { Txt } from '../../components/layout/Txt';
-import { useLocale, usePreferences } from '../../context/preferences';
+import { AppText } from '../../components/layout/AppText';
+import { useLocale, useSettings } from '../../context/settings';
 import { ROUNDING_MODES } from '../../core/choices';
-import { preferencesSchema } from '../../core/schemas';
+import { settingsSchema } from '../../core/schemas';
 import { DECIMAL_SEPARATORS, LANGUAGE_SETTINGS } from '../../core/settings';
 import { numberPrinter } from '../../locales/printNumber';
 import { APPRAISER_FIELDS, AppraiserPanels } from './AppraiserPanels';
@@ -21,13 +21,13 @@ import { APPRAISER_FIELDS, AppraiserPanels } from './AppraiserPanels';
 const SAMPLE_AMOUNT = 1234.56;
 
 /** Settings. Each applies and is stored as it changes. */
-export function PreferencesScreen() {
+export function SettingsScreen() {
   const { t } = useLocale();
-  const { preferences, update } = usePreferences();
+  const { settings, update } = useSettings();
   const { exportValuations, dialog } = useTransfer();
   const form = useFields({
-    values: preferences,
-    schema: preferencesSchema,
+    values: settings,
+    schema: settingsSchema,
     order: [...APPRAISER_FIELDS],
     write: update,
   });
@@ -63,9 +63,9 @@ export function PreferencesScreen() {
               <FieldRemark hint={t('settings.newValuationsHint')} />
             </Panel>
             <Panel icon="shield-lock-outline" title={t('settings.yourData')}>
-              <Txt>{t('settings.privacy')}</Txt>
-              <View style={arrange.wrap}>
-                <Pill
+              <AppText>{t('settings.privacy')}</AppText>
+              <View style={layouts.wrap}>
+                <ActionButton
                   icon="tray-arrow-up"
                   label={t('library.exportAll')}
                   onPress={() => exportValuations(t('action.library'))}
@@ -75,9 +75,9 @@ export function PreferencesScreen() {
           </>
         }
       />
-      <Txt kind="caption" colour="subtitle" style={arrange.centred}>
+      <AppText kind="caption" colour="subtitle" style={layouts.centred}>
         {t('settings.version', { version })}
-      </Txt>
+      </AppText>
       {dialog}
     </Shell>
   );

@@ -2,11 +2,11 @@ import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Notice } from '../../../components/feedback/Notice';
-import { Prompt } from '../../../components/feedback/Prompt';
+import { Dialog } from '../../../components/feedback/Dialog';
 import { useTask } from '../../../components/feedback/useTask';
-import { arrange } from '../../../components/layout/arrange';
+import { layouts } from '../../../components/layout/layouts';
 import { TileButton } from '../../../components/layout/buttons';
-import { useLocale } from '../../../context/preferences';
+import { useLocale } from '../../../context/settings';
 import { useStack } from '../../../context/routes';
 import { useWorkspace } from '../../../context/workspace';
 import type { TableSheet } from '../../../documents/tables/table';
@@ -22,17 +22,17 @@ async function pastedSheets() {
 
 const pickedSheets = () => withPickedFile(async (source) => (await loadReader()).readTableFile(source));
 
-export function TableSourcePrompt({ onDismiss }: { onDismiss(): void }) {
+export function TableSourceDialog({ onDismiss }: { onDismiss(): void }) {
   const locale = useLocale();
   const { t } = locale;
   const stack = useStack();
   const { editor } = useWorkspace();
-  const [problem, setProblem] = useState<string | null>(null);
-  const { run, isBusy } = useTask((error) => setProblem(describeError(error, locale)));
+  const [failure, setFailure] = useState<string | null>(null);
+  const { run, isBusy } = useTask((error) => setFailure(describeError(error, locale)));
 
   const preview = (read: () => Promise<TableSheet[] | null>) =>
     run(async () => {
-      setProblem(null);
+      setFailure(null);
       await editor.flush();
       const sheets = await read();
       if (!sheets) return;
@@ -41,8 +41,8 @@ export function TableSourcePrompt({ onDismiss }: { onDismiss(): void }) {
     });
 
   return (
-    <Prompt title={t('table.title')} text={t('table.hint')} onDismiss={onDismiss}>
-      <View style={arrange.wrap}>
+    <Dialog title={t('table.title')} text={t('table.hint')} onDismiss={onDismiss}>
+      <View style={layouts.wrap}>
         <TileButton
           icon="content-paste"
           label={t('table.paste')}
@@ -56,7 +56,7 @@ export function TableSourcePrompt({ onDismiss }: { onDismiss(): void }) {
           onPress={() => preview(pickedSheets)}
         />
       </View>
-      {problem ? <Notice tone="red" text={problem} /> : null}
-    </Prompt>
+      {failure ? <Notice tone="red" text={failure} /> : null}
+    </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FIGURE_GROWTH, PALETTE, TYPE_SCALE, type Colour } from '../../constants/tokens';
 
-interface TxtProps extends TextProps {
+interface AppTextProps extends TextProps {
   kind?: keyof typeof TYPE_SCALE;
   colour?: Colour;
   /** A figure grows less with large text than words do, since it must not break across lines. */
@@ -9,7 +9,7 @@ interface TxtProps extends TextProps {
 }
 
 /** Text in one of the design's sizes and colours, with tabular figures. */
-export function Txt({ kind = 'detail', colour = 'text', isFigure, style, ...props }: TxtProps) {
+export function AppText({ kind = 'detail', colour = 'text', isFigure, style, ...props }: AppTextProps) {
   return (
     <Text
       maxFontSizeMultiplier={isFigure ? FIGURE_GROWTH : undefined}

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
-import { readPreferences } from '../../src/services/preferences';
+import { readSettings } from '../../src/services/settings';
 import { systemLanguage } from '../../src/services/region';
 
 test.each([
@@ -11,7 +11,7 @@ test.each([
   [{ languageCode: 'es', regionCode: null, decimalSeparator: ',' }, ['USD', ',', 'letter']],
 ])('the first settings on %j come from its region', async (locale, expected) => {
   getLocales.mockReturnValueOnce([locale]);
-  const { currency, decimalSep, paperSize } = await readPreferences();
+  const { currency, decimalSep, paperSize } = await readSettings();
   expect([currency, decimalSep, paperSize]).toEqual(expected);
 });
 
@@ -22,5 +22,5 @@ test('the system language is the first that the app speaks', () => {
 
 test('settings that cannot be read do not keep the app from starting', async () => {
   AsyncStorage.getItem.mockResolvedValueOnce('{"language":');
-  expect(await readPreferences()).toMatchObject({ language: 'system', currency: 'MXN' });
+  expect(await readSettings()).toMatchObject({ language: 'system', currency: 'MXN' });
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { MEASURE, PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 
 /** The few arrangements that most screens need. */
-export const arrange = StyleSheet.create({
+export const layouts = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },

@@ -2,22 +2,22 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { StatusBar } from 'expo-status-bar';
-import { Prompt } from '../../components/feedback/Prompt';
+import { Dialog } from '../../components/feedback/Dialog';
 import { SaveFailure } from '../../components/feedback/SaveFailure';
 import { TextEntry } from '../../components/fields/TextEntry';
-import { arrange } from '../../components/layout/arrange';
-import { GlyphButton, LinkButton } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
+import { IconButton, LinkButton } from '../../components/layout/buttons';
 import { GivesWay } from '../../components/layout/GivesWay';
-import { Txt } from '../../components/layout/Txt';
+import { AppText } from '../../components/layout/AppText';
 import { PALETTE, SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import type { RouteProps } from '../../context/routes';
 import { useEdit, useOpenValuation } from '../../context/workspace';
 import type { AssetPhoto } from '../../core/valuation';
 import { ZoomablePhoto } from './zoom/ZoomablePhoto';
 
 /** One photo on a dark screen, where it is examined, captioned, moved or removed. */
-export function LightboxScreen({ navigation, route }: RouteProps<'Photo'>) {
+export function PhotoViewerScreen({ navigation, route }: RouteProps<'Photo'>) {
   const { t } = useLocale();
   const edit = useEdit();
   const { photos } = useOpenValuation();
@@ -52,20 +52,20 @@ export function LightboxScreen({ navigation, route }: RouteProps<'Photo'>) {
   return (
     <SafeAreaView role="main" style={styles.dark}>
       <StatusBar style="light" />
-      <KeyboardAvoidingView behavior="padding" style={[arrange.fill, arrange.content]}>
-        <GivesWay style={[arrange.row, styles.top]}>
-          <GlyphButton icon="close" colour="surface" label={t('action.close')} onPress={close} />
-          <Txt kind="cardTitle" colour="surface" style={arrange.fill}>
+      <KeyboardAvoidingView behavior="padding" style={[layouts.fill, layouts.content]}>
+        <GivesWay style={[layouts.row, styles.top]}>
+          <IconButton icon="close" colour="surface" label={t('action.close')} onPress={close} />
+          <AppText kind="cardTitle" colour="surface" style={layouts.fill}>
             {t('photos.count', { number: String(index + 1), limit: String(photos.length) })}
-          </Txt>
-          <GlyphButton
+          </AppText>
+          <IconButton
             icon="chevron-left"
             colour="surface"
             label={t('photos.previous')}
             disabled={isFirst}
             onPress={() => view(index - 1)}
           />
-          <GlyphButton
+          <IconButton
             icon="chevron-right"
             colour="surface"
             label={t('photos.next')}
@@ -74,21 +74,21 @@ export function LightboxScreen({ navigation, route }: RouteProps<'Photo'>) {
           />
         </GivesWay>
         <SaveFailure />
-        <View style={[arrange.fill, isLandscape && styles.sideBySide]}>
+        <View style={[layouts.fill, isLandscape && styles.sideBySide]}>
           <ZoomablePhoto
             key={photo.id}
             uri={photo.localUri}
             onSwipe={(step) => photos[index + step] && view(index + step)}
           />
           <ScrollView keyboardShouldPersistTaps="handled" style={[styles.tray, isLandscape && styles.beside]}>
-            <View style={[arrange.card, styles.tools]}>
+            <View style={[layouts.card, styles.tools]}>
               <TextEntry
                 key={photo.id}
                 label={t('photos.caption')}
                 value={photo.caption}
                 onChange={(caption) => place({ ...photo, caption })}
               />
-              <View style={arrange.spread}>
+              <View style={layouts.spread}>
                 <LinkButton
                   icon="arrow-left"
                   label={t('photos.moveEarlier')}
@@ -113,7 +113,7 @@ export function LightboxScreen({ navigation, route }: RouteProps<'Photo'>) {
         </View>
       </KeyboardAvoidingView>
       {isRemoving && (
-        <Prompt
+        <Dialog
           title={t('photos.removeTitle')}
           text={t('photos.removeWarning')}
           onDismiss={() => setRemoving(false)}

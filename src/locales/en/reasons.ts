@@ -1,4 +1,4 @@
-export const problems = {
+export const reasons = {
   fault: {
     missing: 'Required',
     unreadable: 'This is not a number',

@@ -1,9 +1,9 @@
-import { useLocale } from '../../context/preferences';
+import { useLocale } from '../../context/settings';
 import type { OutgoingFile } from '../../services/outgoing';
 import { useToast } from './toasts';
 
 /** Shares a file, and says what is known to have become of it. An opened share sheet proves nothing, so it gets no word. */
-export function useHandOver() {
+export function useShare() {
   const { t } = useLocale();
   const toast = useToast();
   return async (file: OutgoingFile): Promise<void> => {

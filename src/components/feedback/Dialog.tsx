@@ -17,24 +17,24 @@ import {
 } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { MEASURE, PALETTE, RADIUS, SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/preferences';
-import { arrange } from '../layout/arrange';
-import { Pill, type ButtonSpec } from '../layout/buttons';
+import { useLocale } from '../../context/settings';
+import { layouts } from '../layout/layouts';
+import { ActionButton, type ButtonSpec } from '../layout/buttons';
 import { GivesWay } from '../layout/GivesWay';
-import { Txt } from '../layout/Txt';
+import { AppText } from '../layout/AppText';
 import { useBrowserBack } from '../layout/useBrowserBack';
 
 const OpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 /** Keeps TalkBack off the screens while a dialog is over them. Paper does so only for VoiceOver. */
-export function PromptScope({ children }: { children: ReactNode }) {
+export function DialogScope({ children }: { children: ReactNode }) {
   const [openCount, setOpenCount] = useState(0);
   return (
     <OpenCountContext value={setOpenCount}>
       <View
         collapsable={false}
         importantForAccessibility={openCount > 0 ? 'no-hide-descendants' : 'auto'}
-        style={arrange.fill}
+        style={layouts.fill}
       >
         {children}
       </View>
@@ -42,7 +42,7 @@ export function PromptScope({ children }: { children: ReactNode }) {
   );
 }
 
-interface PromptProps {
+interface DialogProps {
   title: string;
   text?: string;
   children?: ReactNode;
@@ -58,14 +58,14 @@ interface PromptProps {
 /** A layer over the screens, which ends where the keyboard begins. */
 const Overlay = ({ children }: { children: ReactNode }) => (
   <Portal>
-    <KeyboardAvoidingView behavior="padding" style={arrange.fill}>
-      <View style={arrange.fill}>{children}</View>
+    <KeyboardAvoidingView behavior="padding" style={layouts.fill}>
+      <View style={layouts.fill}>{children}</View>
     </KeyboardAvoidingView>
   </Portal>
 );
 
 /** A centred dialog. Back, on Android or in a browser, dismisses it. */
-export function Prompt({
+export function Dialog({
   title,
   text,
   children,
@@ -74,7 +74,7 @@ export function Prompt({
   isSticky,
   isFixed,
   onDismiss,
-}: PromptProps) {
+}: DialogProps) {
   const { t } = useLocale();
   const { width } = useWindowDimensions();
   const setOpenCount = useContext(OpenCountContext)!;
@@ -87,10 +87,10 @@ export function Prompt({
 
   const heading = (
     <>
-      <Txt kind="section" role="heading" aria-level={2} numberOfLines={3}>
+      <AppText kind="section" role="heading" aria-level={2} numberOfLines={3}>
         {title}
-      </Txt>
-      {text ? <Txt colour="subtitle">{text}</Txt> : null}
+      </AppText>
+      {text ? <AppText colour="subtitle">{text}</AppText> : null}
     </>
   );
 
@@ -109,22 +109,22 @@ export function Prompt({
           { width: Math.min(width - 2 * SPACE.lg, MEASURE.dialog) },
         ]}
       >
-        <View role="dialog" aria-modal aria-label={title} style={[styles.body, isFixed && arrange.fill]}>
+        <View role="dialog" aria-modal aria-label={title} style={[styles.body, isFixed && layouts.fill]}>
           {isFixed ? (
-            <View style={[arrange.fill, arrange.stack]}>
-              <GivesWay style={arrange.stack}>{heading}</GivesWay>
+            <View style={[layouts.fill, layouts.stack]}>
+              <GivesWay style={layouts.stack}>{heading}</GivesWay>
               {children}
             </View>
           ) : (
-            <ScrollView contentContainerStyle={arrange.stack} keyboardShouldPersistTaps="handled">
+            <ScrollView contentContainerStyle={layouts.stack} keyboardShouldPersistTaps="handled">
               {heading}
               {children}
             </ScrollView>
           )}
-          <GivesWay style={arrange.wrap}>
-            <Pill label={dismissLabel ?? t('action.cancel')} onPress={onDismiss} />
+          <GivesWay style={layouts.wrap}>
+            <ActionButton label={dismissLabel ?? t('action.cancel')} onPress={onDismiss} />
             {confirm && (
-              <Pill
+              <ActionButton
                 filled
                 {...confirm}
                 onPress={() => {

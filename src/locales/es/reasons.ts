@@ -1,7 +1,7 @@
-import type { problems as english } from '../en/problems';
+import type { reasons as english } from '../en/reasons';
 import type { Translation } from '../translation';
 
-export const problems: Translation<typeof english> = {
+export const reasons: Translation<typeof english> = {
   fault: {
     missing: 'Obligatorio',
     unreadable: 'No es un número',
