@@ -71,7 +71,7 @@ function Screens() {
   );
 }
 
-/** The open valuation lives outside the screens, so it survives their crash and is saved as ever. */
+/** The open record lives outside the screens, so it survives their crash and is saved as ever. */
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useLocale();
   return (

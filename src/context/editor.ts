@@ -1,33 +1,43 @@
-import isEqual from 'fast-deep-equal';
-import { asComplete, canComplete } from '../core/lifecycle';
-import type { Appraiser } from '../core/settings';
-import type { Valuation } from '../core/valuation';
-import { presentMoment } from '../services/device';
 import { takingTurns } from '../services/inTurn';
-import type { Library } from '../services/library';
+import { setAsideOnClosing, takeSetAside } from '../services/unsavedWork';
 
 /** The longest that a change waits to be saved, however steadily the user types. */
 const AUTOSAVE_MS = 400;
 
-export type Change = (valuation: Valuation) => Valuation;
-export type Edit = (change: Change) => void;
+type Identified = { id: string };
 
-/** Holds the one open valuation, and saves it. */
-export function createEditor(library: Pick<Library, 'get' | 'save' | 'delete'>) {
+export interface RecordKind<Item extends Identified> {
+  load(id: string): Promise<Item>;
+  save(record: Item, stored: Item | undefined): Promise<unknown>;
+  delete(id: string): Promise<void>;
+  /** How a closing tab keeps unsaved work, as JSON under a key of this kind's own. */
+  aside: {
+    key: string;
+    write(record: Item): string;
+    read(json: string): Promise<{ unsaved: Item; stored: Item | undefined }>;
+  };
+}
+
+/** Holds the one open record, of any kind, and saves it. */
+export function createEditor() {
   const listeners = new Set<() => void>();
   const inTurn = takingTurns();
-  /** Keeps the open valuation open while a task adds to it, so that late photos cannot land in another. */
+  /** Keeps the open record open while a task adds to it, so that late photos are not lost. */
   const holdOpen = takingTurns();
   const whenFree = <Result>(task: () => Promise<Result>) => holdOpen(() => inTurn(task));
-  let current: Valuation | undefined;
-  /** What the database holds. A new valuation has nothing there. */
-  let stored: Valuation | undefined;
+  let openKind: RecordKind<Identified> | undefined;
+  let current: Identified | undefined;
+  /** What the database holds. A new record has nothing there. */
+  let stored: Identified | undefined;
   /** The version that needs no saving: the stored one, or a new one that was never touched. */
-  let settled: Valuation | undefined;
+  let settled: Identified | undefined;
   let failure: { error: unknown } | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const announce = () => listeners.forEach((listener) => listener());
+  const currentOf = <Item extends Identified>(kind: RecordKind<Item>) =>
+    kind === openKind ? (current as Item) : undefined;
+  const isOpen = (kind: RecordKind<Identified>, id: string) => currentOf(kind)?.id === id;
 
   function setFailure(next: typeof failure) {
     if (failure === next) return;
@@ -41,7 +51,7 @@ export function createEditor(library: Pick<Library, 'get' | 'save' | 'delete'>) 
     const version = current;
     try {
       if (version && version !== settled) {
-        await library.save(version, stored);
+        await openKind!.save(version, stored);
         stored = settled = version;
       }
       setFailure(null);
@@ -54,48 +64,56 @@ export function createEditor(library: Pick<Library, 'get' | 'save' | 'delete'>) 
   /** Saves what is pending, and says whether that worked. After a failure the changes stay here, to be retried. */
   const flush = () => inTurn(saveNow);
 
-  function replace(next: Valuation) {
+  function setCurrent(next: Identified) {
     current = next;
     timer ??= setTimeout(flush, AUTOSAVE_MS);
     announce();
   }
 
-  /** Unsaved work is never dropped for another valuation: this gives false while it cannot be saved. */
-  const switchTo = (load: () => Promise<Valuation>, isStored: boolean) =>
+  /** Unsaved work is never dropped for another record: this gives false while it cannot be saved. */
+  const switchTo = (kind: RecordKind<Identified>, id: string, blank?: Identified) =>
     whenFree(async () => {
       if (!(await saveNow())) return false;
-      const next = await load();
+      const next = blank ?? (await kind.load(id));
       while (current !== settled) if (!(await saveNow())) return false;
-      if (next.id !== current?.id || !stored) {
+      if (!isOpen(kind, id) || !stored) {
+        openKind = kind;
         current = settled = next;
-        stored = isStored ? next : undefined;
+        stored = blank ? undefined : next;
         announce();
       }
       return true;
     });
 
-  /** A change that changes nothing is only looking: it makes no draft and leaves `updatedAt` alone. */
-  const edit: Edit = (change) => {
-    const next = current && change(current);
-    if (next && !isEqual(next, current))
-      replace({ ...next, status: 'draft', signer: null, updatedAt: presentMoment().instant });
-  };
-
   return {
-    edit,
     flush,
     holdOpen,
-    valuation: () => current,
+    current: currentOf,
     failure: () => failure,
-    unsaved: () => (current === settled ? undefined : current),
-    open: (id: string) => switchTo(() => library.get(id), true),
-    start: (blank: Valuation) => switchTo(async () => blank, false),
+    open: (kind: RecordKind<Identified>, id: string) => switchTo(kind, id),
+    start: <Item extends Identified>(kind: RecordKind<Item>, blank: Item) => switchTo(kind, blank.id, blank),
 
-    /** Takes up work that the last run could not save, over the version that is stored. */
-    resume(unsaved: Valuation, before: Valuation | undefined) {
-      stored = settled = before;
-      current = unsaved;
-      return flush();
+    /** Tries to save, and gives the open record if that failed. */
+    unsavable: async <Item extends Identified>(kind: RecordKind<Item>) =>
+      (await flush()) ? undefined : currentOf(kind),
+
+    /** Takes a new version of the open record, and of no other. */
+    replace<Item extends Identified>(kind: RecordKind<Item>, next: Item) {
+      if (isOpen(kind, next.id)) setCurrent(next);
+    },
+
+    /** Takes up the work of this kind that the last run set aside, and sets it aside in turn when this run closes. */
+    async carryOver(kind: RecordKind<Identified>) {
+      const { key, read, write } = kind.aside;
+      const json = takeSetAside(key);
+      if (json) {
+        const work = await read(json);
+        openKind = kind;
+        current = work.unsaved;
+        stored = settled = work.stored;
+        await flush();
+      }
+      setAsideOnClosing(key, () => (kind === openKind && current !== settled ? write(current!) : null));
     },
 
     /** Runs an action, and gives the way back to the very version before it. That lapses at the next change. */
@@ -103,7 +121,7 @@ export function createEditor(library: Pick<Library, 'get' | 'save' | 'delete'>) 
       const before = current!;
       act();
       const after = current;
-      return after === before ? null : () => void (current === after && replace(before));
+      return after === before ? null : () => void (current === after && setCurrent(before));
     },
 
     subscribe(listener: () => void) {
@@ -111,21 +129,11 @@ export function createEditor(library: Pick<Library, 'get' | 'save' | 'delete'>) 
       return () => void listeners.delete(listener);
     },
 
-    /** Marks the valuation complete if it can be, under this device's signer, and saves. */
-    complete(device: Appraiser) {
-      if (current?.status === 'draft' && canComplete(current, presentMoment().today))
-        replace(asComplete(current, device));
-      return flush();
-    },
-
-    /** Names who signs a complete valuation, which stays complete. */
-    sign: (signer: Appraiser) => replace({ ...current!, signer, updatedAt: presentMoment().instant }),
-
-    /** Deletes any valuation. If it is the open one, its pending save goes with it. */
-    delete: (id: string) =>
+    /** Deletes any record. If it is the open one, its pending save goes with it. */
+    delete: (kind: RecordKind<Identified>, id: string) =>
       whenFree(async () => {
-        await library.delete(id);
-        if (current?.id !== id) return;
+        await kind.delete(id);
+        if (!isOpen(kind, id)) return;
         settled = current;
         stored = undefined;
         setFailure(null);

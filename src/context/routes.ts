@@ -6,20 +6,25 @@ import type { TableSheet } from '../documents/tables/table';
 /** The field that a screen is to show, and its comparable or cost line, counted from 1. */
 type SoughtField = { field?: string; row?: number };
 
+/** The record that a screen shows. */
+type OfRecord = { id: string };
+
 export type Routes = {
   Library: undefined;
   /** `recovered` holds the addresses of pictures that arrived while the app was not running. */
-  Asset: ({ recovered?: string[] } & SoughtField) | undefined;
-  Photo: { index: number };
-  Methods: undefined;
-  Method: { method: MethodId } & SoughtField;
-  TablePreview: { sheets: TableSheet[] };
-  Results: SoughtField | undefined;
-  Report: undefined;
+  Asset: OfRecord & { recovered?: string[] } & SoughtField;
+  Photo: OfRecord & { index: number };
+  Methods: OfRecord;
+  Method: OfRecord & { method: MethodId } & SoughtField;
+  TablePreview: OfRecord & { sheets: TableSheet[] };
+  Results: OfRecord & SoughtField;
+  Report: OfRecord;
   Settings: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useRouteId = () => (useRoute().params as OfRecord).id;
 
 export const useSoughtField = (): SoughtField => useRoute().params ?? {};
 

@@ -11,8 +11,8 @@ import {
 import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { MEASURE } from '../../constants/tokens';
-import type { Change } from '../../context/editor';
 import { useLocale } from '../../context/settings';
+import type { Change } from '../../context/valuationEditor';
 import { useEdit, useWorkspace } from '../../context/workspace';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -47,7 +47,7 @@ function useShowToast() {
 /** Gives a function that shows a passing message. */
 export const useToast: () => (text: string) => void = useShowToast;
 
-/** Gives a function that changes the open valuation and says so, with Undo. Where nothing changed, it says nothing. */
+/** Gives a function that changes the open record and says so, with Undo. Where nothing changed, it says nothing. */
 export function useUndoOffer() {
   const { editor } = useWorkspace();
   const show = useShowToast();

@@ -26,7 +26,7 @@ type Shown =
 export function useTransfer() {
   const locale = useLocale();
   const { t } = locale;
-  const { library, editor } = useWorkspace();
+  const { library, editor, valuationKind } = useWorkspace();
   const { settings } = useSettings();
   const toast = useToast();
   const share = useShare();
@@ -59,7 +59,7 @@ export function useTransfer() {
         t('transfer.exporting'),
         t('transfer.exportFailed'),
         async (checkpoint) => {
-          const unsaved = (await editor.flush()) ? undefined : editor.valuation();
+          const unsaved = await editor.unsavable(valuationKind);
           if (unsaved) await library.makeRoomForExport();
           const wanted = ids ?? [...new Set((await library.ids()).concat(unsaved?.id ?? []))];
           const nameOfPart = (number: number) =>

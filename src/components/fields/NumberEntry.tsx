@@ -3,7 +3,7 @@ import { memo, useImperativeHandle, useLayoutEffect, useRef, useState, useSyncEx
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { FIGURE_GROWTH, PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
-import { useWorkspace } from '../../context/workspace';
+import { useValuationEditor, useWorkspace } from '../../context/workspace';
 import { yearOf } from '../../core/age';
 import { FIGURE_RULES, type FigureField, type FigureRule } from '../../core/figures';
 import { LIMITS } from '../../core/limits';
@@ -56,9 +56,8 @@ export const NumberEntry = memo(function NumberEntry({
   const locale = useLocale();
   const { t, print, decimalSep } = locale;
   const { editor } = useWorkspace();
-  const valuationYear = useSyncExternalStore(editor.subscribe, () =>
-    yearOf(editor.valuation()!.valuationDate),
-  );
+  const { current } = useValuationEditor();
+  const valuationYear = useSyncExternalStore(editor.subscribe, () => yearOf(current().valuationDate));
   const { fitsTables } = useScreenWidth();
   const rule = FIGURE_RULES[field];
   const input = useRef<TextInput>(null);

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useStack, type Routes } from '../../context/routes';
+import { useRouteId, useStack, type Routes } from '../../context/routes';
 import type { MethodId } from '../../core/choices';
 import { methodOwning } from '../../core/ownInputs';
 import type { Reason } from '../../core/reasons';
@@ -18,26 +18,28 @@ interface Place {
  */
 export function useGoToField() {
   const stack = useStack();
+  const id = useRouteId();
   const shown = (useRoute().params as Partial<Routes['Method']> | undefined)?.method;
 
   return (field: string, { method: asking, row }: Place = {}): void => {
     const method = methodOwning(field, asking) ?? asking;
     if (field in assetEntrySchema.fields && !(method && field in depreciationSchema.fields))
-      stack.navigate('Asset', { field }, { pop: true });
-    else if (!method) stack.navigate('Results', { field }, { pop: true });
-    else if (shown && shown !== method) stack.push('Method', { method, field, row });
-    else stack.navigate('Method', { method, field, row });
+      stack.navigate('Asset', { id, field }, { pop: true });
+    else if (!method) stack.navigate('Results', { id, field }, { pop: true });
+    else if (shown && shown !== method) stack.push('Method', { id, method, field, row });
+    else stack.navigate('Method', { id, method, field, row });
   };
 }
 
 /** Leads to where a reason is settled: the field that it names, or else its method's screen or the list of them. */
 export function useGoToCause() {
   const stack = useStack();
+  const id = useRouteId();
   const goToField = useGoToField();
 
   return (reason: Reason | null, method?: MethodId): void => {
     if (reason && 'field' in reason) goToField(reason.field, { method, row: reason.row });
-    else if (method) stack.navigate('Method', { method });
-    else stack.popTo('Methods');
+    else if (method) stack.navigate('Method', { id, method });
+    else stack.popTo('Methods', { id });
   };
 }

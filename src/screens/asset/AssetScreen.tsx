@@ -60,7 +60,7 @@ export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset
             filled
             icon="arrow-right"
             label={t('action.next')}
-            onPress={() => whenValid(() => navigation.navigate('Methods'))}
+            onPress={() => whenValid(() => navigation.navigate('Methods', { id: params.id }))}
           />
         </View>
       }
@@ -88,7 +88,7 @@ export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset
         }
         second={
           <>
-            <PhotosPanel photos={valuation.photos} recovered={params?.recovered} />
+            <PhotosPanel photos={valuation.photos} recovered={params.recovered} />
             <Panel icon="map-marker" title={t('asset.locationAndNotes')}>
               <TextEntry {...form.text('location')} label={t('field.location')} />
               <TextEntry {...form.text('notes')} label={t('field.notes')} isLong />

@@ -8,7 +8,7 @@ import { Touchable } from '../../components/layout/Touchable';
 import { AppText } from '../../components/layout/AppText';
 import { MEASURE, PALETTE, RADIUS } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
-import { useStack } from '../../context/routes';
+import { useRouteId, useStack } from '../../context/routes';
 import { LIMITS } from '../../core/limits';
 import type { AssetPhoto } from '../../core/valuation';
 import { IntakeNotice } from './IntakeNotice';
@@ -19,6 +19,7 @@ export function PhotosPanel({ photos, recovered }: { photos: AssetPhoto[]; recov
   const { t } = useLocale();
   const { addFrom, isBusy, failure } = usePhotoIntake(recovered);
   const stack = useStack();
+  const valuationId = useRouteId();
   const limit = String(LIMITS.photos);
   const isClosed = isBusy || photos.length >= LIMITS.photos;
 
@@ -35,7 +36,7 @@ export function PhotosPanel({ photos, recovered }: { photos: AssetPhoto[]; recov
               <Touchable
                 key={id}
                 aria-label={`${t('photos.numbered', { number: String(index + 1) })} ${caption}`.trim()}
-                onPress={() => stack.navigate('Photo', { index })}
+                onPress={() => stack.navigate('Photo', { id: valuationId, index })}
                 style={[layouts.tight, styles.cell]}
               >
                 <View style={styles.thumbnail}>

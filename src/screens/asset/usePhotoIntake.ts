@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTask } from '../../components/feedback/useTask';
-import { useWorkspace } from '../../context/workspace';
+import { useValuationEditor, useWorkspace } from '../../context/workspace';
 import { LIMITS } from '../../core/limits';
 import { Refusal } from '../../core/refusal';
 import { choosePictures, storePicture, type PhotoSource } from '../../services/photos/capture';
@@ -14,14 +14,15 @@ export interface IntakeFailure {
 /** Brings pictures into the open valuation, one at a time and up to the limit. One that fails does not stop the rest. */
 export function usePhotoIntake(recovered: string[] | undefined) {
   const { library, editor } = useWorkspace();
+  const { current, edit } = useValuationEditor();
   const [failure, setFailure] = useState<IntakeFailure | null>(null);
   const { run, isBusy } = useTask((error) => setFailure({ picked: 1, errors: [error] }));
-  const room = () => LIMITS.photos - editor.valuation()!.photos.length;
+  const room = () => LIMITS.photos - current().photos.length;
 
   async function addPicture(address: string) {
     if (room() === 0) throw new Refusal({ id: 'tooManyPhotos' });
     const photo = await storePicture(library, address);
-    editor.edit((open) => ({ ...open, photos: [...open.photos, photo] }));
+    edit((open) => ({ ...open, photos: [...open.photos, photo] }));
     await editor.flush();
   }
 
@@ -45,7 +46,7 @@ export function usePhotoIntake(recovered: string[] | undefined) {
     run(async () => {
       setFailure(null);
       // Android may kill the app behind the picker, so nothing unsaved goes there with it.
-      if (await editor.flush()) await addAll(await choosePictures(source, editor.valuation()!.id, room()));
+      if (await editor.flush()) await addAll(await choosePictures(source, current().id, room()));
     });
 
   return { addFrom, isBusy, failure };

@@ -12,14 +12,14 @@ import type { LibraryList } from './useLibraryList';
 export function useLibraryActions({ refresh, showAdded }: LibraryList) {
   const { t, language } = useLocale();
   const { settings } = useSettings();
-  const { library, editor } = useWorkspace();
+  const { library, editor, valuationKind } = useWorkspace();
   const stack = useStack();
   const toast = useToast();
   const { run } = useTask();
   const recovery = useTask();
 
-  const start = (id: string) => editor.start(blankValuation(id, presentMoment(), settings));
-  async function showSheet(opening: Promise<boolean>, params?: Routes['Asset']) {
+  const start = (id: string) => editor.start(valuationKind, blankValuation(id, presentMoment(), settings));
+  async function showSheet(opening: Promise<boolean>, params: Routes['Asset']) {
     if (await opening) stack.navigate('Asset', params);
   }
 
@@ -30,7 +30,10 @@ export function useLibraryActions({ refresh, showAdded }: LibraryList) {
       const { valuationId, addresses } = found;
       // A valuation that was still untouched when the camera opened was never stored.
       const [stored] = await library.getMany([valuationId]);
-      await showSheet(stored ? editor.open(valuationId) : start(valuationId), { recovered: addresses });
+      await showSheet(stored ? editor.open(valuationKind, valuationId) : start(valuationId), {
+        id: valuationId,
+        recovered: addresses,
+      });
     }),
   );
   useEffect(() => recover(), []);
@@ -38,11 +41,16 @@ export function useLibraryActions({ refresh, showAdded }: LibraryList) {
   return {
     create: () =>
       run(async () => {
-        await showSheet(start(freshId()));
+        const id = freshId();
+        await showSheet(start(id), { id });
         showAdded();
       }),
     // One that cannot be saved is open already, and no other can be opened.
-    open: (id: string) => run(() => showSheet(editor.open(id).then(() => editor.valuation()?.id === id))),
+    open: (id: string) =>
+      run(async () => {
+        await editor.open(valuationKind, id);
+        if (editor.current(valuationKind)?.id === id) stack.navigate('Asset', { id });
+      }),
     duplicate: (id: string) =>
       run(async () => {
         if (!(await editor.flush())) return;
@@ -51,7 +59,7 @@ export function useLibraryActions({ refresh, showAdded }: LibraryList) {
       }),
     remove: (id: string) =>
       run(async () => {
-        await editor.delete(id);
+        await editor.delete(valuationKind, id);
         // This also retries a failed save, for which there may now be room.
         refresh();
         toast(t('library.deleted'));

@@ -18,7 +18,7 @@ interface Listing extends ListFilter {
 
 /** The library a page at a time, read again when the screen comes back to the front or a failed save succeeds. */
 export function useLibraryList() {
-  const { library, editor } = useWorkspace();
+  const { library, editor, valuationKind } = useWorkspace();
   const { listOrder: order, update } = useSettings();
   const [search, setSearch] = useState('');
   const [listing, setListing] = useState<Listing | null>(null);
@@ -31,7 +31,7 @@ export function useLibraryList() {
   const refresh = useCallback(() => {
     const reading = ++lastReading.current;
     async function read() {
-      const unsaved = (await editor.flush()) ? undefined : editor.valuation();
+      const unsaved = await editor.unsavable(valuationKind);
       // As many as were shown, so that the list keeps its place.
       const last = shown.current;
       const count = last?.search === search && last.order === order ? last.entries.length : 0;
@@ -46,7 +46,7 @@ export function useLibraryList() {
       setFailure(null);
     }
     read().catch((error: unknown) => setFailure({ error }));
-  }, [editor, library, search, order]);
+  }, [editor, valuationKind, library, search, order]);
 
   useFocusEffect(
     useCallback(() => {

@@ -55,7 +55,7 @@ function Working(notes: ComponentProps<typeof ReviewNotes> & { method: MethodId 
 
 /** One method's inputs and worked steps, with its live result or what it lacks in the bar. */
 export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
-  const { method } = route.params;
+  const { id, method } = route.params;
   const locale = useLocale();
   const { t } = locale;
   const valuation = useOpenValuation();
@@ -69,7 +69,7 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
 
   function showResults() {
     tickIfMeant();
-    navigation.navigate('Results', undefined, { pop: true });
+    navigation.navigate('Results', { id }, { pop: true });
   }
 
   return (
@@ -94,7 +94,7 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
             <ActionButton
               icon="format-list-checks"
               label={t('methods.title')}
-              onPress={() => navigation.popTo('Methods')}
+              onPress={() => navigation.popTo('Methods', { id })}
             />
             <ActionButton filled icon="arrow-right" label={t('results.title')} onPress={showResults} />
           </View>

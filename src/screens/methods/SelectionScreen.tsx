@@ -63,7 +63,9 @@ export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
               icon="arrow-right"
               label={t('results.title')}
               onPress={() =>
-                selected.length > 0 ? navigation.navigate('Results') : toast(t('reason.noMethodSelected'))
+                selected.length > 0
+                  ? navigation.navigate('Results', { id: valuation.id })
+                  : toast(t('reason.noMethodSelected'))
               }
             />
           </View>

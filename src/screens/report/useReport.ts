@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useLocale, useSettings } from '../../context/settings';
-import { useWorkspace } from '../../context/workspace';
+import { useValuationEditor } from '../../context/workspace';
 import type { Settings } from '../../core/settings';
 import { signerOf } from '../../core/signer';
 import type { Valuation } from '../../core/valuation';
@@ -38,8 +38,8 @@ async function makeReport<Shown>(
 export function useReport<Shown>(finish: Finish<Shown>) {
   const locale = useLocale();
   const { settings } = useSettings();
-  const { editor } = useWorkspace();
-  const [valuation] = useState(() => editor.valuation()!);
+  const { current } = useValuationEditor();
+  const [valuation] = useState(current);
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState<{
     shown?: Shown;

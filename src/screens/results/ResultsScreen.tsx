@@ -28,7 +28,7 @@ export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
   const shell = useRef<ShellHandle>(null);
   const ledger = useRef<View>(null);
   const { adopted } = valuation;
-  const showMethod = (method: MethodId) => navigation.navigate('Method', { method });
+  const showMethod = (method: MethodId) => navigation.navigate('Method', { id: valuation.id, method });
   const saveButton = (
     <ActionButton filled colour="green" icon="check-circle" label={t('action.save')} onPress={save} />
   );

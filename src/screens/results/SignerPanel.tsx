@@ -7,7 +7,7 @@ import { Panel } from '../../components/layout/Panel';
 import { AppText } from '../../components/layout/AppText';
 import { useLocale, useSettings } from '../../context/settings';
 import { useStack } from '../../context/routes';
-import { useWorkspace } from '../../context/workspace';
+import { useValuationEditor } from '../../context/workspace';
 import { NO_APPRAISER, type Appraiser } from '../../core/settings';
 import { namedSigner, signerOf } from '../../core/signer';
 import type { Valuation } from '../../core/valuation';
@@ -26,7 +26,7 @@ function SignerLines({ signer }: { signer: Appraiser }) {
 export function SignerPanel({ valuation }: { valuation: Valuation }) {
   const { t } = useLocale();
   const { settings } = useSettings();
-  const { editor } = useWorkspace();
+  const editor = useValuationEditor();
   const stack = useStack();
   const offerUndo = useUndoOffer();
   const own = namedSigner(settings);
@@ -56,7 +56,7 @@ export function SignerPanel({ valuation }: { valuation: Valuation }) {
 export function SignerQuestion({ onAnswered, onDismiss }: { onAnswered(): void; onDismiss(): void }) {
   const { t } = useLocale();
   const own = namedSigner(useSettings().settings)!;
-  const { editor } = useWorkspace();
+  const editor = useValuationEditor();
   function answer(signer: Appraiser) {
     onDismiss();
     editor.sign(signer);

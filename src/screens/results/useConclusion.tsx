@@ -7,7 +7,7 @@ import { useTask } from '../../components/feedback/useTask';
 import { useGoToCause } from '../../components/fields/useGoToField';
 import { useLocale, useSettings } from '../../context/settings';
 import { useStack } from '../../context/routes';
-import { useWorkspace } from '../../context/workspace';
+import { useValuationEditor } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
 import { namedSigner, signerOf } from '../../core/signer';
 import type { Valuation } from '../../core/valuation';
@@ -28,7 +28,7 @@ export function useConclusion() {
   const locale = useLocale();
   const { t } = locale;
   const { settings } = useSettings();
-  const { editor } = useWorkspace();
+  const editor = useValuationEditor();
   const stack = useStack();
   const goToCause = useGoToCause();
   const toast = useToast();
@@ -37,14 +37,14 @@ export function useConclusion() {
   const [awaitingSigner, setAwaitingSigner] = useState<{ make: Delivery } | null>(null);
 
   const leave = useLatestCallback(() => {
-    if (!editor.valuation()!.wasComplete) void editor.complete(settings);
+    if (!editor.current().wasComplete) void editor.complete(settings);
   });
   useFocusEffect(useCallback(() => leave, [leave]));
 
   const deliver = (make: Delivery) =>
     run(async () => {
       await editor.complete(settings);
-      const valuation = editor.valuation()!;
+      const valuation = editor.current();
       const { reason } = appraise(valuation);
       if (reason && 'field' in reason) goToCause(reason);
       if (reason) return toast(t('results.needsFinalValue', { cause: describeReason(reason, locale) }));
@@ -62,9 +62,9 @@ export function useConclusion() {
     save: () =>
       run(async () => {
         if (await editor.complete(settings))
-          toast(t(editor.valuation()!.status === 'complete' ? 'saving.savedComplete' : 'saving.savedDraft'));
+          toast(t(editor.current().status === 'complete' ? 'saving.savedComplete' : 'saving.savedDraft'));
       }),
-    showReport: () => deliver(() => stack.navigate('Report')),
+    showReport: () => deliver(({ id }) => stack.navigate('Report', { id })),
     shareWorkbook: () =>
       deliver(async (valuation) => {
         const bytes = (await loadWorkbookWriter()).buildWorkbook({

@@ -7,7 +7,7 @@ import { useTask } from '../../../components/feedback/useTask';
 import { layouts } from '../../../components/layout/layouts';
 import { TileButton } from '../../../components/layout/buttons';
 import { useLocale } from '../../../context/settings';
-import { useStack } from '../../../context/routes';
+import { useRouteId, useStack } from '../../../context/routes';
 import { useWorkspace } from '../../../context/workspace';
 import type { TableSheet } from '../../../documents/tables/table';
 import { describeError } from '../../../locales/describeError';
@@ -26,6 +26,7 @@ export function TableSourceDialog({ onDismiss }: { onDismiss(): void }) {
   const locale = useLocale();
   const { t } = locale;
   const stack = useStack();
+  const id = useRouteId();
   const { editor } = useWorkspace();
   const [failure, setFailure] = useState<string | null>(null);
   const { run, isBusy } = useTask((error) => setFailure(describeError(error, locale)));
@@ -37,7 +38,7 @@ export function TableSourceDialog({ onDismiss }: { onDismiss(): void }) {
       const sheets = await read();
       if (!sheets) return;
       onDismiss();
-      stack.navigate('TablePreview', { sheets });
+      stack.navigate('TablePreview', { id, sheets });
     });
 
   return (

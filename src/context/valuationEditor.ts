@@ -1,0 +1,63 @@
+import isEqual from 'fast-deep-equal';
+import { asComplete, canComplete } from '../core/lifecycle';
+import type { Appraiser } from '../core/settings';
+import type { Valuation } from '../core/valuation';
+import { fromRecord, toRecord } from '../documents/exchange/record';
+import { presentMoment } from '../services/device';
+import type { Library } from '../services/library';
+import type { Editor, RecordKind } from './editor';
+
+export type Change = (valuation: Valuation) => Valuation;
+
+export const valuationKindOf = (library: Library): RecordKind<Valuation> => ({
+  load: library.get,
+  save: library.save,
+  delete: library.delete,
+  aside: {
+    key: 'peritia.unsaved',
+    write: (valuation) => JSON.stringify(toRecord(valuation)),
+    async read(json) {
+      const unsaved = fromRecord(JSON.parse(json));
+      return { unsaved, stored: (await library.getMany([unsaved.id]))[0] };
+    },
+  },
+});
+
+/** A view onto one open valuation. Once another record opens, it keeps the last version that it saw, and changes nothing. */
+export function createValuationEditor(editor: Editor, kind: RecordKind<Valuation>, id: string) {
+  let seen: Valuation | undefined;
+  function current(): Valuation {
+    const open = editor.current(kind);
+    if (open?.id === id) seen = open;
+    if (!seen) throw new Error(`Valuation ${id} is not open`);
+    return seen;
+  }
+  current();
+
+  function replace(next: Valuation) {
+    editor.replace(kind, next);
+    current();
+  }
+
+  return {
+    current,
+
+    /** A change that changes nothing is only looking: it makes no draft and leaves `updatedAt` alone. */
+    edit(change: Change) {
+      const next = change(current());
+      if (!isEqual(next, current()))
+        replace({ ...next, status: 'draft', signer: null, updatedAt: presentMoment().instant });
+    },
+
+    /** Marks the valuation complete if it can be, under this device's signer, and saves. */
+    complete(device: Appraiser) {
+      const valuation = current();
+      if (valuation.status === 'draft' && canComplete(valuation, presentMoment().today))
+        replace(asComplete(valuation, device));
+      return editor.flush();
+    },
+
+    /** Names who signs a complete valuation, which stays complete. */
+    sign: (signer: Appraiser) => replace({ ...current(), signer, updatedAt: presentMoment().instant }),
+  };
+}
