@@ -8,9 +8,12 @@ export function calculationOf(valuation) {
   return { ...appraisal, statistics: regression?.statistics };
 }
 
+export const reportPage = (valuation, locale) =>
+  buildReport({ valuation, locale, appraiser: NO_APPRAISER, paperSize: 'letter', photos: new Map() });
+
 /** The report as a reader meets it: a line for each heading, paragraph, fact and row, with | between cells. */
 export const reportLines = (valuation, locale) =>
-  buildReport({ valuation, locale, appraiser: NO_APPRAISER, paperSize: 'letter', photos: new Map() })
+  reportPage(valuation, locale)
     .replace(/^[^]*<body>/, '')
     .replace(/\s+/g, ' ')
     .replace(/<span class="marked">/g, '*')
