@@ -19,9 +19,20 @@ test('the settings count towards a part’s size', async () => {
   expect(Math.max(...sizes)).toBeLessThanOrEqual(35000);
 });
 
-test('a large file with a valuation on its opening line is refused, not read without it', async () => {
-  const text = `{"formatVersion":2,"valuations":[{}],"photos":[\n]}`;
+async function placesInLargeFile(text) {
   const padding = `\n${' '.repeat(1023)}`.repeat(LIMITS.resavedExportBytes / 1024);
   const records = await openRecords(sourceOf(text + padding));
-  await expect(records().next()).rejects.toMatchObject({ details: { cause: 'rewrittenLargeFile' } });
+  const places = [];
+  for await (const { section, index } of records()) places.push(`${section} ${index}`);
+  return places;
+}
+
+test('a large file’s records are counted within their section, so that a refusal names the right one', async () => {
+  const text = '{"formatVersion":2,"settings":{},"valuations":[\n{},\n{}\n],"photos":[\n{}\n]}';
+  expect(await placesInLargeFile(text)).toEqual(['settings 0', 'valuations 0', 'valuations 1', 'photos 0']);
+});
+
+test('a large file with a valuation on its opening line is refused, not read without it', async () => {
+  const text = '{"formatVersion":2,"valuations":[{}],"photos":[\n]}';
+  await expect(placesInLargeFile(text)).rejects.toMatchObject({ details: { cause: 'rewrittenLargeFile' } });
 });
