@@ -1,5 +1,6 @@
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { MEASURE, PALETTE, SPACE } from '../../constants/tokens';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { MEASURE, SPACE } from '../../constants/tokens';
 import { layouts } from '../layout/layouts';
 import { ActionButton, type ButtonSpec } from '../layout/buttons';
 import { Icon, type IconName } from '../layout/Icon';
@@ -36,7 +37,7 @@ export function StateView({ icon, title, hint, action }: StateViewProps) {
 export function WaitingView({ label }: { label: string }) {
   return (
     <View style={styles.state}>
-      <ActivityIndicator size="large" color={PALETTE.blue} aria-label={label} />
+      <ActivityIndicator size={36} aria-label={label} />
       <AppText colour="subtitle" style={styles.text}>
         {label}
       </AppText>

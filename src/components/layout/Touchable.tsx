@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { MEASURE } from '../../constants/tokens';
+import { layouts } from './layouts';
 
 export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
@@ -29,7 +30,7 @@ export function Touchable({ style, ...props }: TouchableProps) {
         styles.target,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
+        props.disabled && layouts.disabled,
       ]}
     />
   );
@@ -38,5 +39,4 @@ export function Touchable({ style, ...props }: TouchableProps) {
 const styles = StyleSheet.create({
   target: { minHeight: MEASURE.touch, minWidth: MEASURE.touch },
   pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.35 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from 'react-native-paper';
+import { Button, IconButton as PaperIconButton } from 'react-native-paper';
 import useLatestCallback from 'use-latest-callback';
 import { MEASURE, PALETTE, RADIUS, SPACE, TYPE_SCALE, type Colour } from '../../constants/tokens';
 import { layouts } from './layouts';
@@ -14,6 +14,8 @@ export interface ButtonSpec {
   disabled?: boolean;
   onPress(): void;
 }
+
+export type IconButtonSpec = ButtonSpec & { icon: IconName };
 
 /** Roughly the room that a label's character and a pill's icon and padding take, in points. Usual labels get equal pills. */
 const PILL_ROOM = { usualLabel: 10, character: 7.5, rest: 54 };
@@ -67,24 +69,27 @@ export function LinkButton({ label, icon, colour = 'blue', disabled, onPress }: 
   );
 }
 
-export function IconButton({
-  label,
-  icon,
-  colour = 'text',
-  disabled,
-  onPress,
-}: ButtonSpec & { icon: IconName }) {
+export function IconButton({ label, icon, colour = 'text', disabled, onPress }: IconButtonSpec) {
+  const press = useLatestCallback(() => onPress());
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.middle}>
-      <Icon name={icon} colour={colour} />
-    </Touchable>
+    <PaperIconButton
+      // Paper's grey for a disabled icon is lost on the dark viewer.
+      icon={() => <Icon name={icon} colour={colour} />}
+      accessibilityLabel={label}
+      iconColor={PALETTE[colour]}
+      disabled={disabled}
+      onPress={press}
+      hitSlop={0}
+      style={[styles.icon, disabled && layouts.disabled]}
+      contentStyle={{ borderRadius: RADIUS.card }}
+    />
   );
 }
 
 /** One of a pair of sources, such as camera and gallery. */
-export function TileButton({ label, icon, disabled, onPress }: ButtonSpec & { icon: IconName }) {
+export function TileButton({ label, icon, disabled, onPress }: IconButtonSpec) {
   return (
-    <Touchable disabled={disabled} onPress={() => onPress()} style={[styles.middle, styles.tile]}>
+    <Touchable disabled={disabled} onPress={() => onPress()} style={styles.tile}>
       <Icon name={icon} size="tile" />
       <AppText kind="strong" colour="blue" style={layouts.centred}>
         {label}
@@ -118,8 +123,11 @@ const styles = StyleSheet.create({
   pillLabel: { fontWeight: TYPE_SCALE.strong.fontWeight },
   pillContent: { minHeight: MEASURE.touch, paddingHorizontal: SPACE.xs },
   link: { alignSelf: 'flex-start', gap: SPACE.xs, maxWidth: '100%' },
-  middle: { alignItems: 'center', justifyContent: 'center' },
+  // Paper would clip the browser's focus ring.
+  icon: { width: MEASURE.touch, height: MEASURE.touch, margin: 0, overflow: 'visible' },
   tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
     flexGrow: 1,
     minWidth: '40%',
     maxWidth: '100%',

@@ -16,6 +16,7 @@ export const layouts = StyleSheet.create({
   },
   stack: { gap: SPACE.md },
   tight: { gap: SPACE.xs },
+  disabled: { opacity: 0.35 },
   centred: { textAlign: 'center' },
   trailing: { marginLeft: 'auto', textAlign: 'right' },
   content: { width: '100%', maxWidth: MEASURE.content, alignSelf: 'center' },

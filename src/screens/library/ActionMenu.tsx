@@ -1,16 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { List } from 'react-native-paper';
 import { Dialog } from '../../components/feedback/Dialog';
 import { layouts } from '../../components/layout/layouts';
-import type { ButtonSpec } from '../../components/layout/buttons';
-import { Icon, type IconName } from '../../components/layout/Icon';
-import { Touchable } from '../../components/layout/Touchable';
-import { AppText } from '../../components/layout/AppText';
-import { SPACE } from '../../constants/tokens';
+import type { IconButtonSpec } from '../../components/layout/buttons';
+import { Icon } from '../../components/layout/Icon';
+import { PALETTE, SPACE } from '../../constants/tokens';
 
 export interface MenuSpec {
   title: string;
   text?: string;
-  items: (ButtonSpec & { icon: IconName })[];
+  items: IconButtonSpec[];
 }
 
 export function ActionMenu({ title, text, items, onDismiss }: MenuSpec & { onDismiss(): void }) {
@@ -18,23 +17,23 @@ export function ActionMenu({ title, text, items, onDismiss }: MenuSpec & { onDis
     <Dialog title={title} text={text} onDismiss={onDismiss}>
       <View>
         {items.map(({ label, icon, colour, onPress }) => (
-          <Touchable
+          <List.Item
             key={label}
-            style={[layouts.row, layouts.ruled, styles.item]}
+            role="button"
+            title={label}
+            titleStyle={colour && { color: PALETTE[colour] }}
+            titleNumberOfLines={0}
+            left={() => <Icon name={icon} colour={colour} />}
+            style={layouts.ruled}
+            containerStyle={{ marginVertical: SPACE.xs }}
+            contentStyle={{ paddingLeft: SPACE.md }}
             onPress={() => {
               onDismiss();
               onPress();
             }}
-          >
-            <Icon name={icon} colour={colour} />
-            <AppText kind="body" colour={colour}>
-              {label}
-            </AppText>
-          </Touchable>
+          />
         ))}
       </View>
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ item: { gap: SPACE.md, paddingVertical: SPACE.md } });
