@@ -9,6 +9,9 @@ interface TickBoxProps extends Pick<TouchableProps, 'aria-label' | 'disabled' | 
   children?: ReactNode;
 }
 
+export const Tick = ({ isTicked }: { isTicked: boolean }) =>
+  isTicked ? <Icon name="checkbox-marked" /> : <Icon name="checkbox-blank-outline" colour="secondary" />;
+
 /** Paper's own checkbox is invisible on iOS when unticked, and its state does not reach screen readers in a browser. */
 export function TickBox({ isTicked, onChange, children, style, ...touch }: TickBoxProps) {
   return (
@@ -19,10 +22,7 @@ export function TickBox({ isTicked, onChange, children, style, ...touch }: TickB
       onPress={() => onChange(!isTicked)}
       style={[layouts.row, style]}
     >
-      <Icon
-        name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        colour={isTicked ? 'blue' : 'secondary'}
-      />
+      <Tick isTicked={isTicked} />
       {children}
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/feedback/Badge';
+import { Tick } from '../../components/fields/TickBox';
 import { layouts } from '../../components/layout/layouts';
 import { IconButton } from '../../components/layout/buttons';
 import { ASSET_ICONS, Icon, type IconName } from '../../components/layout/Icon';
@@ -77,10 +78,7 @@ export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: 
             </View>
             {isChoosing && (
               <View style={[styles.corner, styles.tick]}>
-                <Icon
-                  name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                  colour={isTicked ? 'blue' : 'secondary'}
-                />
+                <Tick isTicked={isTicked} />
               </View>
             )}
           </Touchable>
