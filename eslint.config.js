@@ -35,7 +35,6 @@ module.exports = defineConfig([
   },
   {
     files: ['src/core/**'],
-    ignores: ['src/core/schemas.ts'],
     rules: forbid('^[^.]', 'The calculation uses no library.'),
   },
 ]);

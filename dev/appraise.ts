@@ -13,11 +13,11 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { appraise } from '../src/core/appraise';
 import { reviewNotes } from '../src/core/reviewNotes';
-import { DECIMAL_SEPARATORS, LANGUAGES, NO_APPRAISER } from '../src/core/settings';
-import { signerOf } from '../src/core/signer';
+import { LANGUAGES, NO_APPRAISER, SETTINGS_FIELDS } from '../src/core/settings';
 import type { Valuation } from '../src/core/valuation';
 import { readExport, type ExportReader } from '../src/documents/exchange/readExport';
 import { writeExport } from '../src/documents/exchange/writeExport';
+import { subjectOf } from '../src/documents/facts';
 import { buildReport } from '../src/documents/report/buildReport';
 import { buildWorkbook } from '../src/documents/workbook/buildWorkbook';
 import { describeReason } from '../src/locales/describeReason';
@@ -51,7 +51,7 @@ async function writeDocuments(reader: ExportReader, out: string, photoPath: (id:
   const base64Of = ({ id }: { id: string }) => readFileSync(photoPath(id), 'base64');
   mkdirSync(out, { recursive: true });
   for await (const valuation of reader.valuations()) {
-    const subject = { valuation, locale, appraiser: signerOf(valuation, NO_APPRAISER) };
+    const subject = subjectOf(valuation, NO_APPRAISER, locale);
     const photos = new Map(valuation.photos.map((photo) => [photo.id, base64Of(photo)]));
     writeFileSync(
       join(out, `${valuation.id}.html`),
@@ -86,7 +86,7 @@ async function main() {
     },
   });
   const language = LANGUAGES.find((option) => option === values.language);
-  const decimalSep = DECIMAL_SEPARATORS.find((option) => option === values.decimal);
+  const decimalSep = SETTINGS_FIELDS.decimalSep.options.find((option) => option === values.decimal);
   if (positionals.length !== 1 || !language || !decimalSep) throw new Error(USAGE);
   locale = localeFor(language, decimalSep);
 

@@ -1,8 +1,9 @@
-import { METHODS } from '../../src/core/choices';
 import { withAsset, withParams } from '../../src/core/edits';
+import type { Asset } from '../../src/core/fields/asset';
 import { asComplete, blankValuation, canComplete } from '../../src/core/lifecycle';
+import { METHOD_IDS } from '../../src/core/methods';
 import type { Appraiser } from '../../src/core/settings';
-import type { Asset, Valuation } from '../../src/core/valuation';
+import type { Valuation } from '../../src/core/valuation';
 
 // Every name and figure here is invented.
 
@@ -95,7 +96,7 @@ export function sampleValuation(seed: number, { comparables = 9, photos = 0 } = 
   valuation = {
     ...valuation,
     replacementValue: newValue,
-    selectedMethods: [...METHODS],
+    selectedMethods: [...METHOD_IDS],
     costLines: [
       { id: `${id}-asset`, label: 'List price', amount: Math.round(newValue * 0.95) },
       { id: `${id}-freight`, label: 'Freight', amount: about(newValue * 0.03, 0.2, 500) },

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { MethodId } from '../core/choices';
+import type { MethodId } from '../core/methods';
 import type { TableSheet } from '../documents/tables/table';
 
 /** The field that a screen is to show, and its comparable or cost line, counted from 1. */

@@ -1,31 +1,29 @@
-import { FIGURE_RULES, type FigureRule } from './figures';
-import { isReason, usable, type Reason } from './reasons';
+import { ASSET_FIELDS } from './fields/asset';
+import { SHARED_FIELDS } from './fields/shared';
+import { evaluator } from './formulas/evaluate';
+import { input, step } from './formulas/expression';
+import { minus } from './formulas/operators';
+import { isReason } from './reasons';
 import { toDecimals } from './rounding';
 import type { Valuation } from './valuation';
 
-/** Read from the text, since a `Date` would move 1 January into the year before west of Greenwich. */
-export const yearOf = (date: string): number => Number(date.slice(0, 4));
+const valuationYear = input(SHARED_FIELDS.valuationDate);
+const yearMade = input(ASSET_FIELDS.yearMade, { atMost: valuationYear });
 
-export const yearMadeRule = (valuationDate: string): FigureRule => ({
-  ...FIGURE_RULES.yearMade,
-  max: yearOf(valuationDate),
-});
-
-/** The valuation year less the year made. */
-export function actualAge({ asset, valuationDate }: Valuation): number | Reason {
-  const yearMade = usable(asset.yearMade, 'yearMade', yearMadeRule(valuationDate));
-  return isReason(yearMade) ? yearMade : yearOf(valuationDate) - yearMade;
-}
+export const ACTUAL_AGE = step('actualAge', undefined, 'plain', minus(valuationYear, yearMade));
 
 /** The age that depreciates the asset: the effective age where one was typed, or else the actual age. */
-export function depreciationAge(valuation: Valuation): number | Reason {
-  const { effectiveAgeYears } = valuation;
-  return effectiveAgeYears === null ? actualAge(valuation) : usable(effectiveAgeYears, 'effectiveAgeYears');
-}
+export const AGE = input(SHARED_FIELDS.effectiveAgeYears, { otherwise: ACTUAL_AGE });
+
+export const USEFUL_LIFE = input(ASSET_FIELDS.usefulLifeYears);
+
+export const actualAge = evaluator([ACTUAL_AGE]);
+export const depreciationAge = evaluator([AGE]);
+
+const yearsLeft = evaluator([minus(USEFUL_LIFE, AGE)]);
 
 /** Useful life less age: 0 or below once the asset has outlived it, and null while either is unknown. */
 export function remainingLife(valuation: Valuation): number | null {
-  const age = depreciationAge(valuation);
-  const life = usable(valuation.asset.usefulLifeYears, 'usefulLifeYears');
-  return isReason(age) || isReason(life) ? null : toDecimals(life - age, 9);
+  const years = yearsLeft(valuation);
+  return isReason(years) ? null : toDecimals(years, 9);
 }

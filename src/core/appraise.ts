@@ -1,17 +1,22 @@
 import { averageOf, recommend, type Averaged, type MethodValue, type Recommendation } from './average';
-import { METHODS, type MethodId } from './choices';
-import { directCost } from './methods/directCost';
-import { indexation } from './methods/indexation';
-import { fitComparables, regression, type RegressionModel } from './methods/regression';
-import { depreciatedReplacement } from './methods/replacement';
-import type { MethodResult } from './methods/result';
-import { isReason, usable, type Reason } from './reasons';
+import { usable } from './fields/rules';
+import { workedOut, type WorkedStep } from './formulas/working';
+import { METHOD_IDS, METHODS, type MethodId } from './methods';
+import type { Method } from './methods/method';
+import { fitComparables, type RegressionModel } from './methods/regression';
+import { isReason, reason, type Reason } from './reasons';
+import { remembered } from './remembered';
 import { roundAverage, toCents, type Rounded } from './rounding';
-import type { Valuation } from './valuation';
+import { ADOPTION_FIELDS, type Valuation } from './valuation';
+
+/** A method's value with the steps that led to it, or the reason why it has none. */
+type MethodResult =
+  | { value: number; readonly steps: WorkedStep[]; reason: null }
+  | { value: null; steps: null; reason: Reason };
 
 /** Everything derived from a valuation. Screens, report, workbook and storage all show this one outcome. */
 export interface Appraisal {
-  /** All seven, ticked or not. */
+  /** Of every method, ticked or not. */
   results: Record<MethodId, MethodResult>;
   /** The fit, which stands even when its prediction is negative. */
   regression: RegressionModel | null;
@@ -31,31 +36,37 @@ export interface Appraisal {
   reason: Reason | null;
 }
 
+/** The steps are worked out when read, since saving, importing and exporting need only the value. */
+function resultOf(method: Method, valuation: Valuation): MethodResult {
+  const value = method.valueFor(valuation);
+  if (isReason(value)) return { value: null, steps: null, reason: value };
+  return {
+    value,
+    reason: null,
+    get steps() {
+      return method.stepsFor(valuation).map((step) => workedOut(step, valuation));
+    },
+  };
+}
+
 function conclude(valuation: Valuation, pool: MethodValue[], calculated: Rounded | null): number | Reason {
   const { adopted, selectedMethods } = valuation;
-  if (selectedMethods.length === 0) return { id: 'noMethodSelected' };
-  if (pool.length === 0) return { id: 'noMethodValue' };
-  if (!calculated) return { id: 'emptyOverride' };
+  if (selectedMethods.length === 0) return reason('noMethodSelected');
+  if (pool.length === 0) return reason('noMethodValue');
+  if (!calculated) return reason('emptyOverride');
   if (!adopted) return calculated.value;
-  const value = usable(adopted.value, 'adoptedValue');
+  const value = usable(adopted.value, ADOPTION_FIELDS.value);
   if (isReason(value)) return value;
-  return adopted.reason.trim() ? toCents(value) : { id: 'missing', field: 'adoptedReason' };
+  return adopted.reason.trim() ? toCents(value) : reason('missing', { field: ADOPTION_FIELDS.reason });
 }
 
 function calculate(valuation: Valuation): Appraisal {
   const { selectedMethods, override, roundingMode } = valuation;
   const model = fitComparables(valuation);
-  const results: Appraisal['results'] = {
-    regression: regression(model),
-    mex: depreciatedReplacement(valuation, 'mex'),
-    ross: depreciatedReplacement(valuation, 'ross'),
-    mars: depreciatedReplacement(valuation, 'mars'),
-    helio: depreciatedReplacement(valuation, 'helio'),
-    directCost: directCost(valuation),
-    indexation: indexation(valuation),
-  };
+  const results = {} as Appraisal['results'];
+  for (const id of METHOD_IDS) results[id] = resultOf(METHODS[id], valuation);
 
-  const selected = METHODS.filter((method) => selectedMethods.includes(method));
+  const selected = METHOD_IDS.filter((method) => selectedMethods.includes(method));
   const pool = selected.flatMap((method) => {
     const { value } = results[method];
     return value === null ? [] : [{ method, value }];
@@ -82,14 +93,7 @@ function calculate(valuation: Valuation): Appraisal {
   };
 }
 
-const appraisals = new WeakMap<Valuation, Appraisal>();
-
-/** Valuations are never changed in place, so each is calculated once however many callers ask. */
-export function appraise(valuation: Valuation): Appraisal {
-  let appraisal = appraisals.get(valuation);
-  if (!appraisal) appraisals.set(valuation, (appraisal = calculate(valuation)));
-  return appraisal;
-}
+export const appraise = remembered(calculate);
 
 /** Whether inputs have moved the calculated value since the appraiser adopted their own. */
 export function movedSinceAdoption(valuation: Valuation): boolean {

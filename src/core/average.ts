@@ -1,5 +1,5 @@
-import type { MethodId } from './choices';
 import { COEFFICIENTS } from './coefficients';
+import type { MethodId } from './methods';
 import { toDecimals } from './rounding';
 import { coefficientOfVariation, mean, median, sum } from './statistics/summary';
 

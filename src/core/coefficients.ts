@@ -1,7 +1,3 @@
-import type { Condition, HeideckeState, ObsolescenceFactor } from './choices';
-
-type ByCondition<T = number> = Record<Condition, T>;
-
 /** The one constants table. The calculation, the report's appendix and the workbook all read it. */
 export const COEFFICIENTS = {
   /** The constants that stand in the curves' formulas. */
@@ -21,29 +17,26 @@ export const COEFFICIENTS = {
     wearByMaintenance: 0.041679277,
     wearByBoth: 0.00102286,
   },
-  /** Mex depreciates most at c = 1, so New scores 5 and Poor scores 1. */
-  mexScore: { 1: 5, 2: 4, 3: 3, 4: 2, 5: 1 } satisfies ByCondition,
-  helioShare: { 1: 0, 2: 0.03, 3: 0.19, 4: 0.53, 5: 0.82 } satisfies ByCondition,
-  heideckeShare: {
-    1: 0,
-    1.5: 0.0032,
-    2: 0.0252,
-    2.5: 0.0809,
-    3: 0.181,
-    3.5: 0.332,
-    4: 0.526,
-    4.5: 0.752,
-    5: 1,
-  } satisfies Record<HeideckeState, number>,
-  heideckeStateOfCondition: { 1: 1, 2: 2, 3: 3, 4: 4, 5: 4.5 } satisfies ByCondition<HeideckeState>,
-  conditionFactor: { 1: 0.05, 2: 0.15, 3: 0.35, 4: 0.55, 5: 0.9 } satisfies ByCondition,
-  obsolescenceByAge: [
-    { upToYears: 6, factor: 0.15 },
-    { upToYears: 12, factor: 0.3 },
-    { upToYears: 18, factor: 0.45 },
-    { upToYears: 24, factor: 0.6 },
-    { upToYears: Infinity, factor: 0.75 },
-  ] satisfies { upToYears: number; factor: ObsolescenceFactor }[],
+  tables: {
+    /** Mex depreciates most at c = 1, so New scores 5 and Poor scores 1. */
+    mexScore: { 1: 5, 2: 4, 3: 3, 4: 2, 5: 1 },
+    helioShare: { 1: 0, 2: 0.03, 3: 0.19, 4: 0.53, 5: 0.82 },
+    heideckeShare: {
+      1: 0,
+      1.5: 0.0032,
+      2: 0.0252,
+      2.5: 0.0809,
+      3: 0.181,
+      3.5: 0.332,
+      4: 0.526,
+      4.5: 0.752,
+      5: 1,
+    },
+    heideckeStateOfCondition: { 1: 1, 2: 2, 3: 3, 4: 4, 5: 4.5 },
+    conditionFactor: { 1: 0.05, 2: 0.15, 3: 0.35, 4: 0.55, 5: 0.9 },
+    /** By the age above which each band begins. */
+    obsolescenceByAge: { 0: 0.15, 6: 0.3, 12: 0.45, 18: 0.6, 24: 0.75 },
+  },
   regression: {
     /** A variable is collinear when its 1 − R² against the others is below this. */
     collinearBelow: 1e-9,

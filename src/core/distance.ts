@@ -1,4 +1,4 @@
-import type { UsageUnit } from './choices';
+import type { UsageUnit } from './fields/asset';
 
 const KM_PER_MILE = 1.609344;
 

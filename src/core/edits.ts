@@ -1,12 +1,14 @@
 import { depreciationAge } from './age';
 import { appraise } from './appraise';
-import { METHODS, type AssetType, type MethodId, type UsageUnit } from './choices';
 import { convertedTo } from './distance';
+import type { Asset, AssetType, UsageUnit } from './fields/asset';
+import type { Field, Figure } from './fields/field';
+import { METHOD_IDS, type MethodId, type MethodParams } from './methods';
 import { isReason } from './reasons';
 import { toDecimals } from './rounding';
 import { fitLine } from './text';
 import { splitTitle } from './titleMarks';
-import type { AdoptedValue, Asset, Figure, MethodParams, Valuation } from './valuation';
+import type { AdoptedValue, Valuation } from './valuation';
 
 const USUAL_UNIT: Record<AssetType, UsageUnit> = { vehicle: 'km', machine: 'hours', equipment: 'hours' };
 
@@ -32,13 +34,15 @@ export function withAsset(valuation: Valuation, changes: Partial<Asset>): Valuat
   return { ...valuation, asset, title: follows ? now : valuation.title };
 }
 
-/** For a form that shows the valuation's fields beside its asset's: each change goes where it belongs. */
-export const withFields = (valuation: Valuation, changes: Partial<Valuation & Asset>): Valuation =>
-  Object.entries(changes).reduce(
-    (changed, [name, value]) =>
-      name in changed.asset ? withAsset(changed, { [name]: value }) : { ...changed, [name]: value },
-    valuation,
-  );
+/** Sets a field of the valuation, its asset, its adopted value or a method, with all that follows from that. */
+export function withField(valuation: Valuation, { holder, key }: Field, value: unknown): Valuation {
+  const change = { [key]: value };
+  if (holder === 'valuation') return { ...valuation, ...change };
+  if (holder === 'asset') return withAsset(valuation, change);
+  return holder === 'adopted'
+    ? withAdopted(valuation, change)
+    : withParams(valuation, holder as MethodId, change);
+}
 
 export function withParams<Method extends MethodId>(
   valuation: Valuation,
@@ -70,7 +74,7 @@ export function withDistancesIn(valuation: Valuation, usageUnit: 'km' | 'miles')
 }
 
 const setMembers = (list: readonly MethodId[], methods: readonly MethodId[], isMember: boolean) =>
-  METHODS.filter((method) => (methods.includes(method) ? isMember : list.includes(method)));
+  METHOD_IDS.filter((method) => (methods.includes(method) ? isMember : list.includes(method)));
 
 /** Unticking a method also takes it out of an override. */
 export function withSelected(

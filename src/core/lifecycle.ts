@@ -1,8 +1,14 @@
+import { actualAge } from './age';
 import { appraise } from './appraise';
-import { assetSheetOf, assetSheetSchema, fieldsToCorrect } from './schemas';
+import { ASSET_FIELDS } from './fields/asset';
+import { blankOf, type Field, type Surroundings } from './fields/field';
+import { checkField } from './fields/rules';
+import { valueIn } from './fields/valueIn';
+import { METHOD_IDS, METHODS, type MethodParams } from './methods';
+import { isReason } from './reasons';
 import type { Appraiser, Settings } from './settings';
 import { namedSigner } from './signer';
-import type { MethodParams, Valuation } from './valuation';
+import { ENGAGEMENT_FIELDS, VALUATION_FIELDS, type Valuation } from './valuation';
 
 /** The present, which the device supplies: an ISO instant, and the date on the user's own calendar. */
 export interface Moment {
@@ -10,17 +16,9 @@ export interface Moment {
   today: string;
 }
 
-export const BLANK_PARAMS: MethodParams = {
-  regression: { subjectAgeYears: null, subjectUsage: null, subjectExtraVar: null, extraVarName: '' },
-  mex: { formula: 'standard', obsolescence: null },
-  ross: { formula: 'standard', heideckeState: null },
-  mars: { formula: 'standard', interestPercent: null },
-  helio: { formula: 'standard', maintenance: null, workload: null },
-  directCost: { depreciation: null },
-  indexation: { historicalCost: null, acquisitionIndex: null, currentIndex: null, depreciation: null },
-};
-
-const NEVER_COMPLETED = { status: 'draft', wasComplete: false, signer: null } as const;
+export const BLANK_PARAMS = Object.fromEntries(
+  METHOD_IDS.map((id) => [id, blankOf(METHODS[id].fields)]),
+) as MethodParams;
 
 export function blankValuation(
   id: string,
@@ -28,47 +26,15 @@ export function blankValuation(
   { currency, roundingMode }: Pick<Settings, 'currency' | 'roundingMode'>,
 ): Valuation {
   return {
+    ...blankOf(VALUATION_FIELDS),
     id,
-    title: '',
     createdAt: now.instant,
     updatedAt: now.instant,
-    ...NEVER_COMPLETED,
     currency,
-    disclaimer: null,
     valuationDate: now.today,
     roundingMode,
-    replacementValue: null,
-    salvagePercent: 10,
-    effectiveAgeYears: null,
-    selectedMethods: [],
-    override: null,
-    adopted: null,
-    reportNumber: '',
-    client: '',
-    owner: '',
-    purpose: '',
-    basisOfValue: null,
-    inspectionDate: null,
-    assumptions: '',
-    asset: {
-      type: 'vehicle',
-      brand: '',
-      model: '',
-      serial: '',
-      yearMade: null,
-      acquisitionDate: null,
-      usageValue: null,
-      usageUnit: 'km',
-      usefulLifeYears: null,
-      condition: null,
-      location: '',
-      notes: '',
-      details: [],
-    },
+    asset: blankOf(ASSET_FIELDS),
     params: BLANK_PARAMS,
-    comparables: [],
-    costLines: [],
-    photos: [],
   };
 }
 
@@ -93,7 +59,9 @@ export function duplicateOf(original: Valuation, newId: () => string, now: Momen
     createdAt: now.instant,
     updatedAt: now.instant,
     valuationDate: now.today,
-    ...NEVER_COMPLETED,
+    status: 'draft',
+    wasComplete: false,
+    signer: null,
     override: null,
     adopted: null,
     effectiveAgeYears: null,
@@ -107,9 +75,32 @@ export function duplicateOf(original: Valuation, newId: () => string, now: Momen
   };
 }
 
+export const surroundingsOf = ({ valuationDate, asset }: Valuation, today: string): Surroundings => ({
+  valuationDate,
+  yearMade: asset.yearMade,
+  today,
+});
+
+const { yearMade, usefulLifeYears, usageValue, ...others } = ASSET_FIELDS;
+const CHECKED_FIELDS: Field[] = [
+  VALUATION_FIELDS.title,
+  ...Object.values({ yearMade, usefulLifeYears, usageValue, ...others }),
+  VALUATION_FIELDS.currency,
+  ...Object.values(ENGAGEMENT_FIELDS),
+];
+
+const refusedFields = (valuation: Valuation, around?: Surroundings) =>
+  CHECKED_FIELDS.filter((field) => checkField(field, valueIn(valuation, field), around));
+
+/** The fields to put right before a draft can be completed. */
+export const fieldsToCorrect = (valuation: Valuation, today: string): Field[] =>
+  refusedFields(valuation, surroundingsOf(valuation, today));
+
 /** What every release has asked of a complete valuation, so that a stored one keeps its status. */
 export const canStayComplete = (valuation: Valuation): boolean =>
-  appraise(valuation).finalValue !== null && assetSheetSchema.isValidSync(assetSheetOf(valuation));
+  appraise(valuation).finalValue !== null &&
+  !isReason(actualAge(valuation)) &&
+  refusedFields(valuation).length === 0;
 
 export const canComplete = (valuation: Valuation, today: string): boolean =>
   appraise(valuation).finalValue !== null && fieldsToCorrect(valuation, today).length === 0;

@@ -1,36 +1,47 @@
-import { FIGURE_RULES, faultOf, type FigureFault, type FigureField } from './figures';
-import type { Figure } from './valuation';
+import type { Field } from './fields/field';
 
-type InputField = FigureField | 'condition' | 'depreciation' | 'maintenance' | 'workload' | 'adoptedReason';
+/** Why a field's value is not accepted. */
+export type FieldReasonId =
+  | 'missing'
+  | 'unreadable'
+  | 'outOfRange'
+  | 'tooLarge'
+  | 'notCurrency'
+  | 'beforeMade'
+  | 'afterValuation'
+  | 'afterToday';
 
-interface FieldReason {
-  id: FigureFault;
-  field: InputField;
-  /** The comparable or cost line, counted from 1. */
+export type ReasonId =
+  | FieldReasonId
+  | 'tooFewComparables'
+  | 'collinear'
+  | 'negativePrediction'
+  | 'noCostLines'
+  | 'zeroCost'
+  | 'resultTooLarge'
+  | 'noMethodSelected'
+  | 'noMethodValue'
+  | 'emptyOverride';
+
+interface Particulars {
+  field?: Field;
+  /** The field's row in its list, counted from 1. */
   row?: number;
+  /** How many rows would be enough. */
+  needed?: number;
 }
 
 /** Why there is no value. `describeReason` turns one into a sentence; the database stores its id. */
-export type Reason =
-  | FieldReason
-  | { id: 'tooFewComparables'; needed: number }
-  | {
-      id:
-        | 'collinear'
-        | 'negativePrediction'
-        | 'noCostLines'
-        | 'zeroCost'
-        | 'resultTooLarge'
-        | 'noMethodSelected'
-        | 'noMethodValue'
-        | 'emptyOverride';
-    };
-
-/** The figure as a number within its field's range, or the reason why it is not one. */
-export function usable(figure: Figure, field: FigureField, rule = FIGURE_RULES[field]): number | FieldReason {
-  const fault = faultOf(figure, rule);
-  return fault ? { id: fault, field } : (figure as number);
+export interface Reason extends Particulars {
+  tag: 'reason';
+  id: ReasonId;
 }
 
-export const isReason = <T>(outcome: T | Reason): outcome is Reason =>
-  typeof outcome === 'object' && outcome !== null && 'id' in outcome;
+export const reason = (id: ReasonId, particulars?: Particulars): Reason => ({
+  tag: 'reason',
+  id,
+  ...particulars,
+});
+
+export const isReason = (outcome: unknown): outcome is Reason =>
+  typeof outcome === 'object' && (outcome as Reason | null)?.tag === 'reason';

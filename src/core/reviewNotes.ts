@@ -1,6 +1,7 @@
-import { remainingLife, yearOf } from './age';
+import { remainingLife } from './age';
 import { appraise, type Appraisal } from './appraise';
-import type { MethodId } from './choices';
+import { yearOf } from './days';
+import { METHODS, type MethodId } from './methods';
 import { variablesOf, type RegressionModel } from './methods/regression';
 import type { Valuation } from './valuation';
 
@@ -24,7 +25,7 @@ const isLeftOut = ({ pool, averaged }: Appraisal, method: MethodId) =>
 
 const CHECKS = {
   pastUsefulLife: ({ valuation, valued }) =>
-    (remainingLife(valuation) ?? 1) <= 0 && valued.some((method) => method !== 'regression'),
+    (remainingLife(valuation) ?? 1) <= 0 && valued.some((method) => METHODS[method].depreciationIn),
   methodsDisagree: ({ appraisal }) => appraisal.recommendation?.rule === 'medianPair',
   manyLeftOut: ({ appraisal: { pool, recommendation } }) =>
     pool.length >= 4 && recommendation !== null && recommendation.methods.length <= pool.length / 2,
@@ -61,14 +62,11 @@ export type ReviewNote = keyof typeof CHECKS;
 
 const ALL_NOTES = Object.keys(CHECKS) as ReviewNote[];
 
-const NOTES_OF_METHOD: Record<MethodId, ReviewNote[]> = {
+/** What a method's own screen shows, after the note that any depreciating method can have. */
+const NOTES_OF_METHOD: Partial<Record<MethodId, ReviewNote[]>> = {
   regression: ['marketLeftOut', 'fewComparables', 'wrongSign', 'extrapolation', 'wideInterval'],
-  mex: ['pastUsefulLife'],
-  ross: ['pastUsefulLife'],
-  mars: ['pastUsefulLife'],
-  helio: ['pastUsefulLife', 'conditionLeftOut'],
-  directCost: ['pastUsefulLife'],
-  indexation: ['pastUsefulLife', 'boughtUsed'],
+  helio: ['conditionLeftOut'],
+  indexation: ['boughtUsed'],
 };
 
 /**
@@ -82,5 +80,6 @@ export function reviewNotes(valuation: Valuation, method?: MethodId): ReviewNote
   );
   const model = valued.includes('regression') ? appraisal.regression : null;
   const review = { valuation, appraisal, valued, model };
-  return (method ? NOTES_OF_METHOD[method] : ALL_NOTES).filter((note) => CHECKS[note](review));
+  const notes = method ? ['pastUsefulLife' as const, ...(NOTES_OF_METHOD[method] ?? [])] : ALL_NOTES;
+  return notes.filter((note) => CHECKS[note](review));
 }

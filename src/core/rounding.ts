@@ -1,7 +1,9 @@
-import type { RoundingMode } from './choices';
 import { COEFFICIENTS } from './coefficients';
 
 const { settledDecimals, bands, unroundedStep } = COEFFICIENTS.rounding;
+
+export const ROUNDING_MODES = ['auto', 'none'] as const;
+export type RoundingMode = (typeof ROUNDING_MODES)[number];
 
 export interface Rounded {
   value: number;

@@ -1,34 +1,33 @@
-import type { RoundingMode } from './choices';
+import { blankOf, currency, fieldsOf, line, preset, type Values } from './fields/field';
+import { ROUNDING_MODES } from './rounding';
 
 export const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
-
-export const DECIMAL_SEPARATORS = ['.', ','] as const;
-export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
-
-export const PAPER_SIZES = ['letter', 'a4'] as const;
-export type PaperSize = (typeof PAPER_SIZES)[number];
-
 /** Who signs the report. */
-export interface Appraiser {
-  appraiserName: string;
-  appraiserTitle: string;
-  firm: string;
-  licenceNumber: string;
-}
+export const APPRAISER_FIELDS = fieldsOf('signer', {
+  appraiserName: line(),
+  appraiserTitle: line(),
+  firm: line(),
+  licenceNumber: line(),
+});
 
-export const NO_APPRAISER: Appraiser = { appraiserName: '', appraiserTitle: '', firm: '', licenceNumber: '' };
-
-export interface Settings extends Appraiser {
-  language: (typeof LANGUAGE_SETTINGS)[number];
-  decimalSep: DecimalSeparator;
-  paperSize: PaperSize;
+export const SETTINGS_FIELDS = fieldsOf('settings', {
+  ...APPRAISER_FIELDS,
+  paperSize: preset(['letter', 'a4'], { words: 'settings.paper' }),
+  language: preset(['system', ...LANGUAGES], { words: 'settings.languages' }),
+  decimalSep: preset(['.', ','], { words: 'settings.samples' }),
   /** For new valuations; each keeps its own from then on, as it does its rounding mode. */
-  currency: string;
-  roundingMode: RoundingMode;
-}
+  currency: currency(),
+  roundingMode: preset(ROUNDING_MODES, { words: 'rounding' }),
+});
+
+export type Appraiser = Values<typeof APPRAISER_FIELDS>;
+export type Settings = Values<typeof SETTINGS_FIELDS>;
+export type DecimalSeparator = Settings['decimalSep'];
+export type PaperSize = Settings['paperSize'];
+
+export const NO_APPRAISER = blankOf(APPRAISER_FIELDS);
 
 export const differingSettings = (offered: Settings, own: Settings) =>
   (Object.keys(offered) as (keyof Settings)[]).filter((key) => offered[key] !== own[key]);

@@ -1,115 +1,83 @@
-import { appraise } from '../core/appraise';
-import { CONDITIONS, HEIDECKE_STATES, type MethodId } from '../core/choices';
 import { COEFFICIENTS } from '../core/coefficients';
-import type { CurveId } from '../core/methods/curves/curve';
-import { curveOfMethod } from '../core/methods/depreciate';
-import type { Valuation } from '../core/valuation';
+import { partsOf, type Input, type Lookup, type TableId } from '../core/formulas/expression';
+import { METHODS, type MethodId } from '../core/methods';
+import { fieldText } from '../locales/describeField';
 import type { Locale } from '../locales/locale';
-import { conditionName } from '../locales/names';
+import type { DocumentSubject } from './facts';
 
 const { bands, ...roundingScalars } = COEFFICIENTS.rounding;
 
 const SCALARS = {
   ...COEFFICIENTS.formula,
+  collinearBelow: COEFFICIENTS.regression.collinearBelow,
   ...COEFFICIENTS.average,
   ...roundingScalars,
-  collinearBelow: COEFFICIENTS.regression.collinearBelow,
 };
 
-interface TableRow {
-  label: string;
-  /** What a formula looks the row up by: a grade, a state, or the bound where its band begins. */
-  key: number;
-  value: number;
-}
-
-const byCondition = (table: Record<number, number>) => (locale: Locale) =>
-  CONDITIONS.map((key) => ({ label: conditionName(key, locale), key, value: table[key]! }));
-
-const TABLES = {
-  mexScore: byCondition(COEFFICIENTS.mexScore),
-  helioShare: byCondition(COEFFICIENTS.helioShare),
-  conditionFactor: byCondition(COEFFICIENTS.conditionFactor),
-  heideckeStateOfCondition: byCondition(COEFFICIENTS.heideckeStateOfCondition),
-  heideckeShare: ({ print }) =>
-    HEIDECKE_STATES.map((key) => ({ label: print.asRead(key), key, value: COEFFICIENTS.heideckeShare[key] })),
-  obsolescenceByAge: ({ t }) =>
-    COEFFICIENTS.obsolescenceByAge.map(({ upToYears, factor }, i, all) => {
-      const key = all[i - 1]?.upToYears ?? 0;
-      const bound = `${upToYears === Infinity ? key : upToYears} ${t('unit.years')}`;
-      return {
-        label: t(upToYears === Infinity ? 'constants.over' : 'constants.upTo', { bound }),
-        key,
-        value: factor,
-      };
-    }),
-  bands: ({ t, print }) =>
-    bands.map(({ step }, i) => {
-      const key = bands[i - 1]?.below ?? 0;
-      return { label: t('constants.from', { bound: print.money(key) }), key, value: step };
-    }),
-} satisfies Record<string, (locale: Locale) => TableRow[]>;
-
 type ScalarId = keyof typeof SCALARS;
-type TableId = keyof typeof TABLES;
-export type ConstantId = ScalarId | TableId;
+export type ConstantName = ScalarId | TableId | 'bands';
+
+interface ConstantTable {
+  id: TableId | 'bands';
+  /** A formula looks a row up by its key: a grade, a state, or the bound where its band begins. */
+  rows: { label: string; key: number; value: number }[];
+}
 
 export interface ConstantGroup {
   title: string;
   scalars: { id: ScalarId; label: string; value: number }[];
-  tables: { id: TableId; label: string; rows: TableRow[] }[];
+  tables: (ConstantTable & { label: string })[];
 }
 
-const OF_CURVE: Record<CurveId, ConstantId[]> = {
-  mex: ['mexBestScore', 'mexSurcharge', 'mexScore'],
-  ross: ['rossWeight'],
-  mars: ['marsExponent'],
-  helio: ['rossWeight', 'helioShare'],
-  straightLine: [],
-  mexicano: ['ageWeight', 'conditionWeight', 'obsolescenceWeight', 'conditionFactor', 'obsolescenceByAge'],
-  rossHeidecke: ['rossWeight', 'heideckeShare', 'heideckeStateOfCondition'],
-  marstonAgg: [],
-  caires: [
-    'cairesNumerator',
-    'cairesDenominator',
-    'cairesRate',
-    'wearScale',
-    'wearByWorkload',
-    'wearByMaintenance',
-    'wearByBoth',
-  ],
-};
-
-const isScalar = (id: ConstantId): id is ScalarId => id in SCALARS;
-const isTable = (id: ConstantId): id is TableId => id in TABLES;
+function tableOf({ table: id, key: by, isBanded }: Lookup, locale: Locale): ConstantTable {
+  const { t, print } = locale;
+  const { field } = by as Input;
+  const values: Record<number, number> = COEFFICIENTS.tables[id];
+  const keys = Object.keys(values)
+    .map(Number)
+    .sort((a, b) => a - b);
+  const nameOf = (key: number) => fieldText(field, key, undefined, locale);
+  function labelAt(key: number, next: number | undefined) {
+    if (isBanded) return t(next ? 'constants.upTo' : 'constants.over', { bound: nameOf(next ?? key) });
+    // More names than five would not fit across a page.
+    return keys.length > 5 ? print.asRead(key) : nameOf(key);
+  }
+  return { id, rows: keys.map((key, i) => ({ label: labelAt(key, keys[i + 1]), key, value: values[key]! })) };
+}
 
 /** The rows of the constants table that these methods draw on, each listed once. */
-export function constantsInUse(
-  valuation: Valuation,
-  locale: Locale,
-  methods: MethodId[] = appraise(valuation).selected,
-): ConstantGroup[] {
-  const { t } = locale;
-  const owners = methods.map((method): [string, ConstantId[]] => {
-    if (method === 'regression') return [t('method.regression'), ['collinearBelow']];
-    const curve = curveOfMethod(method, valuation.params);
-    return curve ? [t(`method.${curve}`), OF_CURVE[curve]] : ['', []];
+export function constantsInUse(methods: MethodId[], { valuation, locale }: DocumentSubject): ConstantGroup[] {
+  const { t, print } = locale;
+  const listed = new Set<ConstantName>();
+  const isFresh = (id: ConstantName) => !listed.has(id) && listed.add(id);
+  const groupOf = (title: string, ids: readonly string[], tables: ConstantTable[] = []): ConstantGroup => ({
+    title,
+    scalars: (Object.keys(SCALARS) as ScalarId[])
+      .filter((id) => ids.includes(id) && isFresh(id))
+      .map((id) => ({ id, label: t(`constants.${id}`), value: SCALARS[id] })),
+    tables: tables
+      .filter(({ id }) => isFresh(id))
+      .map((table) => ({ ...table, label: t(`constants.${table.id}`) })),
   });
-  owners.push(
-    [t('constants.average'), ['maxVariation', 'comparedDecimals']],
-    [t('field.roundingMode'), ['settledDecimals', 'unroundedStep', 'bands']],
-  );
+  const steps = bands.map(({ step }, i) => {
+    const key = bands[i - 1]?.below ?? 0;
+    return { label: t('constants.from', { bound: print.money(key) }), key, value: step };
+  });
 
-  const listed = new Set<ConstantId>();
-  return owners.flatMap(([title, ids]) => {
-    const fresh = ids.filter((id) => !listed.has(id) && listed.add(id));
-    if (fresh.length === 0) return [];
-    return {
-      title,
-      scalars: fresh.filter(isScalar).map((id) => ({ id, label: t(`constants.${id}`), value: SCALARS[id] })),
-      tables: fresh
-        .filter(isTable)
-        .map((id) => ({ id, label: t(`constants.${id}`), rows: TABLES[id](locale) })),
-    };
-  });
+  return [
+    ...methods.map((id) => {
+      const { constants = [], depreciationIn } = METHODS[id];
+      const way = depreciationIn?.(valuation);
+      const parts = way?.working.parts ?? [];
+      return groupOf(
+        t(`method.${way?.curve ?? id}`),
+        [...constants, ...partsOf('constant', parts).map((part) => part.id)],
+        partsOf('lookup', parts)
+          .reverse()
+          .map((lookup) => tableOf(lookup, locale)),
+      );
+    }),
+    groupOf(t('constants.average'), Object.keys(COEFFICIENTS.average)),
+    groupOf(t('field.roundingMode'), Object.keys(roundingScalars), [{ id: 'bands', rows: steps }]),
+  ].filter(({ scalars, tables }) => scalars.length + tables.length > 0);
 }

@@ -1,5 +1,5 @@
-import { isYearForAge, type FigureField, FIGURE_RULES } from '../core/figures';
-import type { Figure } from '../core/valuation';
+import type { Figure, FigureRule } from '../core/fields/field';
+import { isYearForAge, kindOf } from '../core/fields/rules';
 import type { Locale } from './locale';
 import { inYears } from './names';
 import { otherCurrencyIn, readingsOf } from './readNumber';
@@ -20,7 +20,7 @@ interface Question {
 /** What to ask beside a figure that was understood but cannot be taken as it stands. */
 export function askAbout(
   figure: Figure,
-  field: FigureField,
+  field: FigureRule,
   { valuationYear, currency, unit = '' }: Setting,
   locale: Locale,
 ): Question | null {
@@ -30,20 +30,19 @@ export function askAbout(
   const isRead = typeof figure === 'number';
 
   const sign = !isRead && otherCurrencyIn(figure.typed, currency);
-  if (sign) return { text: t('fault.otherCurrency', { sign, currency: currency! }), offers: [] };
+  if (sign) return { text: t('beneath.otherCurrency', { sign, currency: currency! }), offers: [] };
 
   // An earlier release may have stored a year as an age.
   const readings = isRead ? [figure].filter(isYear) : readingsOf(figure, field);
   if (readings.length === 0) return null;
 
   const offers = readings.flatMap((value) => {
-    if (!isYear(value))
-      return { label: `${print.editable(value, FIGURE_RULES[field].kind)} ${unit}`.trim(), value };
+    if (!isYear(value)) return { label: `${print.editable(value, kindOf(field))} ${unit}`.trim(), value };
     const years = valuationYear - value;
     if (years < 0 || !Number.isInteger(years)) return [];
     const age = t('unit.yearCount', inYears(years, locale));
     return { label: t('offer.madeIn', { year: String(value), age }), value: years };
   });
-  if (offers.length === 0) return { text: t('fault.notAge', { year: String(valuationYear) }), offers };
-  return { text: t(readings.every(isYear) ? 'fault.yearForAge' : 'form.whichReading'), offers };
+  if (offers.length === 0) return { text: t('beneath.notAge', { year: String(valuationYear) }), offers };
+  return { text: t(readings.every(isYear) ? 'beneath.yearForAge' : 'form.whichReading'), offers };
 }

@@ -1,6 +1,6 @@
-import { appraise } from '../core/appraise';
-import type { MethodId } from '../core/choices';
+import type { Appraisal } from '../core/appraise';
 import { COEFFICIENTS } from '../core/coefficients';
+import type { MethodId } from '../core/methods';
 import { toCents, type Rounded } from '../core/rounding';
 import type { Valuation } from '../core/valuation';
 import type { Locale } from './locale';
@@ -30,8 +30,11 @@ export const calculatedText = ({ value, step }: Rounded, currency: string, local
   finalAmountText({ finalValue: value, roundingStep: step, currency }, locale);
 
 /** "MXN 395,000", or null while there is no final value. */
-export function finalValueText(valuation: Valuation, locale: Locale): string | null {
-  const { finalValue, calculated } = appraise(valuation);
+export function finalValueText(
+  valuation: Valuation,
+  { finalValue, calculated }: Appraisal,
+  locale: Locale,
+): string | null {
   if (finalValue === null || !calculated) return null;
   return finalAmountText({ finalValue, roundingStep: calculated.step, currency: valuation.currency }, locale);
 }
@@ -44,9 +47,12 @@ function listOf(names: string[], { t, language }: Locale): string {
 }
 
 /** Why these methods are recommended, in one sentence. */
-export function describeRecommendation(valuation: Valuation, locale: Locale): string | null {
+export function describeRecommendation(
+  valuation: Valuation,
+  { recommendation, pool }: Appraisal,
+  locale: Locale,
+): string | null {
   const { t, print } = locale;
-  const { recommendation, pool } = appraise(valuation);
   if (!recommendation) return null;
   const { rule, methods, variation } = recommendation;
   const names = (ids: MethodId[]) =>

@@ -1,23 +1,19 @@
-import { FIGURE_RULES } from '../core/figures';
+import type { Figure } from '../core/fields/field';
+import { COMPARABLE_FIELDS } from '../core/fields/shared';
 import { subscripted, type RegressionModel, type RegressionVariable } from '../core/methods/regression';
 import type { Interval } from '../core/statistics/inference';
-import type { Figure, Valuation } from '../core/valuation';
+import type { Valuation } from '../core/valuation';
+import { figureText } from './describeField';
 import type { Fact } from './describeOutcome';
 import type { Locale } from './locale';
 import { variableName } from './names';
-import { DASH, shown } from './printNumber';
+import { DASH } from './printNumber';
 
-export function comparableFigure<Field extends 'price' | RegressionVariable>(
-  row: Record<Field, Figure>,
-  field: Field,
-  { print }: Locale,
-): string {
-  return (
-    shown(row[field], (value) =>
-      field === 'price' ? print.money(value) : print.asRead(value, FIGURE_RULES[field].kind),
-    ) || DASH
-  );
-}
+export const comparableFigure = <Key extends 'price' | RegressionVariable>(
+  row: Record<Key, Figure>,
+  key: Key,
+  locale: Locale,
+): string => figureText(COMPARABLE_FIELDS[key], row[key], locale) || DASH;
 
 export function describeCoefficients(
   { variables, statistics }: RegressionModel,

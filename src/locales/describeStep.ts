@@ -1,5 +1,8 @@
+import { COEFFICIENTS } from '../core/coefficients';
+import type { Expression, Known, Step, Term } from '../core/formulas/expression';
+import { written } from '../core/formulas/operators';
+import type { WorkedStep } from '../core/formulas/working';
 import { toCents } from '../core/rounding';
-import type { Formula, Term, WorkedStep } from '../core/steps';
 import type { Locale } from './locale';
 
 export interface StepText {
@@ -12,7 +15,7 @@ export interface StepText {
 }
 
 /** Factors go into later steps with ten decimals, so that a student's calculator arrives at the same cents. */
-function asOperand({ value, style }: Term, { print }: Locale): string {
+function asOperand({ value, style }: Known, { print }: Locale): string {
   const figure = {
     money: () => print.money(toCents(value)),
     amount: () => print.asRead(value, 'amount'),
@@ -23,23 +26,25 @@ function asOperand({ value, style }: Term, { print }: Locale): string {
   return value < 0 ? `(${figure})` : figure;
 }
 
-function write({ text, terms }: Formula, locale: Locale, show: (term: Term) => string): string {
-  const written = terms.reduce((line, term, i) => line + show(term) + text[i + 1], text[0]!);
-  return locale.decimalSep === '.' ? written.replace(/;/g, ',') : written;
+function termText(term: Term, locale: Locale): string {
+  if (typeof term === 'number') return locale.print.asRead(term);
+  if (term.kind === 'constant') return termText(COEFFICIENTS.formula[term.id], locale);
+  return term.symbol ?? asOperand(term as Known, locale);
 }
 
-const leftSide = ({ symbol }: Term) => (symbol ? `${symbol} = ` : '');
-
-export const inSymbols = ({ result, formula }: WorkedStep, locale: Locale): string =>
-  leftSide(result) +
-  (formula.shorthand ?? write(formula, locale, (term) => term.symbol ?? asOperand(term, locale)));
-
-export function describeStep(step: WorkedStep, locale: Locale): StepText {
-  const { name, result, formula } = step;
-  return {
-    label: locale.t(`step.${name}`),
-    formula: inSymbols(step, locale),
-    worked: leftSide(result) + write(formula, locale, (term) => asOperand(term, locale)),
-    result: result.style === 'money' ? locale.print.cents(result.value) : locale.print.short(result.value, 6),
-  };
+function equation(symbol: string | undefined, formula: Expression, locale: Locale): string {
+  const text = written(formula, 'text', (term) => termText(term, locale));
+  return (symbol ? `${symbol} = ` : '') + (locale.decimalSep === '.' ? text.replace(/;/g, ',') : text);
 }
+
+export const stepName = ({ name }: Step, { word }: Locale): string => word(`step.${name}`);
+
+export const inSymbols = ({ symbol, formula }: Step, locale: Locale): string =>
+  equation(symbol, formula, locale);
+
+export const describeStep = (step: WorkedStep, locale: Locale): StepText => ({
+  label: stepName(step, locale),
+  formula: inSymbols(step, locale),
+  worked: equation(step.symbol, step.figures, locale),
+  result: step.style === 'money' ? locale.print.cents(step.value) : locale.print.short(step.value, 6),
+});

@@ -1,4 +1,4 @@
-import type { AssetType } from '../core/choices';
+import type { AssetType } from '../core/fields/asset';
 import { en } from './en';
 import { es } from './es';
 import type { Locale } from './locale';

@@ -17,6 +17,8 @@ export interface Locale {
   language: Language;
   decimalSep: DecimalSeparator;
   t: TFunction;
+  /** A string whose key is put together from a declaration. Empty where there is none. */
+  word(key: string, values?: object): string;
   print: NumberPrinter;
   shortDate: (day: string) => string;
   longDate: (day: string) => string;
@@ -39,6 +41,7 @@ export function localeFor(language: Language, decimalSep: DecimalSeparator): Loc
     language,
     decimalSep,
     t,
+    word: (key, values) => t(key as never, { ...values, defaultValue: '' }),
     print: numberPrinter(decimalSep),
     shortDate: datePrinter(t, 'short'),
     longDate: datePrinter(t, 'long'),

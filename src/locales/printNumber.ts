@@ -1,7 +1,7 @@
-import type { FigureKind } from '../core/figures';
+import type { Figure } from '../core/fields/field';
+import type { FigureKind } from '../core/fields/rules';
 import { toCents, toDecimals } from '../core/rounding';
 import type { DecimalSeparator } from '../core/settings';
-import type { Figure } from '../core/valuation';
 
 /** Stands where there is no figure. */
 export const DASH = '—';

@@ -1,14 +1,8 @@
 import { isIsoCurrency } from '../core/currencies';
 import { meaningsOf } from '../core/currencySigns';
-import {
-  FIGURE_RULES,
-  isWithinLimit,
-  isYearForAge,
-  type FigureField,
-  type FigureKind,
-} from '../core/figures';
+import type { Figure, FigureRule } from '../core/fields/field';
+import { isWithinLimit, isYearForAge, kindOf, type FigureKind } from '../core/fields/rules';
 import type { DecimalSeparator } from '../core/settings';
-import type { Figure } from '../core/valuation';
 
 export type Reading =
   | { status: 'missing' | 'invalid' }
@@ -98,8 +92,8 @@ export function readNumber(text: string, kind: FigureKind, decimalSep: DecimalSe
 }
 
 /** A percentage of 0.1, typed without its sign, may mean a tenth or a tenth of one percent. */
-const mayBeFraction = (text: string, value: number, field: FigureField) =>
-  FIGURE_RULES[field].measures === 'percent' && value > 0 && value < 1 && !text.includes('%');
+const mayBeFraction = (text: string, value: number, field: FigureRule) =>
+  field.unit === 'percent' && value > 0 && value < 1 && !text.includes('%');
 
 /** The sign in a typed amount that cannot stand for the valuation's currency. */
 export const otherCurrencyIn = (text: string, currency?: string): string | undefined =>
@@ -108,11 +102,11 @@ export const otherCurrencyIn = (text: string, currency?: string): string | undef
 /** What a field stores for its text. A field that holds money gives the valuation's currency. */
 export function readFigure(
   text: string,
-  field: FigureField,
+  field: FigureRule,
   decimalSep: DecimalSeparator,
   currency?: string,
 ): Figure {
-  const reading = readNumber(text, FIGURE_RULES[field].kind, decimalSep);
+  const reading = readNumber(text, kindOf(field), decimalSep);
   if (reading.status === 'missing') return null;
   const isSettled =
     reading.status === 'read' &&
@@ -124,7 +118,7 @@ export function readFigure(
 }
 
 /** The readings to offer for a figure that awaits a choice. A later change of settings settles nothing. */
-export function readingsOf(figure: Figure, field: FigureField): number[] {
+export function readingsOf(figure: Figure, field: FigureRule): number[] {
   if (figure === null || typeof figure === 'number') return [];
   const reading = readAlone(figure.typed);
   if (reading.status === 'ask') return reading.choices.filter(isWithinLimit);

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import { appraise, movedSinceAdoption } from '../../src/core/appraise';
 import { recommend } from '../../src/core/average';
-import { CAIRES_SCORES, DEPRECIATIONS, METHODS } from '../../src/core/choices';
 import { withAdopted } from '../../src/core/edits';
+import { METHOD_IDS, METHODS } from '../../src/core/methods';
+import { DEPRECIATIONS } from '../../src/core/methods/curves';
 import { roundAverage } from '../../src/core/rounding';
 import { describeReason } from '../../src/locales/describeReason';
 import { anyDraft, SEEDED } from '../support/arbitraries';
@@ -48,8 +49,8 @@ test.each([2, 3, 5, 7, 10])(
   'of two pairs that vary alike, one %d times the other, the lower is taken',
   (times) => {
     const values = [20_000 * times, 21_000 * times, 20_000, 21_000];
-    const found = recommend(values.map((value, i) => ({ method: METHODS[i], value })));
-    expect(found).toMatchObject({ methods: METHODS.slice(2, 4), rule: 'agreement', average: 20_500 });
+    const found = recommend(values.map((value, i) => ({ method: METHOD_IDS[i], value })));
+    expect(found).toMatchObject({ methods: METHOD_IDS.slice(2, 4), rule: 'agreement', average: 20_500 });
   },
 );
 
@@ -61,7 +62,7 @@ test.each(readCase('rounding.json'))(
 );
 
 describe('every depreciating method', () => {
-  const DEPRECIATING = METHODS.slice(1);
+  const DEPRECIATING = METHOD_IDS.slice(1);
   const between = (min, max) => fc.double({ min, max, noNaN: true });
   const inputs = fc.record({
     value: between(1, 1e12),
@@ -72,7 +73,7 @@ describe('every depreciating method', () => {
     formula: fc.constantFrom('standard', 'published'),
     depreciation: fc.constantFrom(...DEPRECIATIONS),
     interestPercent: between(0, 100),
-    score: fc.constantFrom(...CAIRES_SCORES),
+    score: fc.constantFrom(...METHODS.helio.fields.workload.options),
   });
   const resultsFor = ({
     value,
@@ -214,7 +215,7 @@ describe('an adopted value', () => {
   const adopted = withAdopted(typed, { reason: 'A firm offer' });
 
   test('needs a reason, and then is final as typed', () => {
-    expect(appraise(typed)).toMatchObject({ finalValue: null, reason: { field: 'adoptedReason' } });
+    expect(appraise(typed)).toMatchObject({ finalValue: null, reason: { field: { name: 'adoptedReason' } } });
     expect(appraise(adopted)).toMatchObject({ finalValue: 401234.5, calculated: { value: 395000 } });
   });
 

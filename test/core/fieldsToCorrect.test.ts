@@ -1,9 +1,8 @@
-import { withFields } from '../../src/core/edits';
-import { canStayComplete } from '../../src/core/lifecycle';
-import { fieldsToCorrect } from '../../src/core/schemas';
-import { pickup } from '../support/cases';
+import { canStayComplete, fieldsToCorrect } from '../../src/core/lifecycle';
+import { pickup, withFields } from '../support/cases';
 
 const TODAY = '2026-11-10';
+const namesToCorrect = (valuation) => fieldsToCorrect(valuation, TODAY).map(({ name }) => name);
 const pickupWith = (changes) =>
   withFields(pickup, { yearMade: 2019, valuationDate: '2026-11-03', ...changes });
 
@@ -14,8 +13,8 @@ test.each([
   ['acquisitionDate', null, '2035-01-01'],
   ['inspectionDate', TODAY, '2026-11-11'],
 ])('%s takes %s and refuses %s, which a stored valuation may keep', (field, taken, refused) => {
-  expect(fieldsToCorrect(pickupWith({ [field]: taken }), TODAY)).toEqual([]);
-  expect(fieldsToCorrect(pickupWith({ [field]: refused }), TODAY)).toEqual([field]);
+  expect(namesToCorrect(pickupWith({ [field]: taken }))).toEqual([]);
+  expect(namesToCorrect(pickupWith({ [field]: refused }))).toEqual([field]);
   expect(canStayComplete(pickupWith({ [field]: refused }))).toBe(true);
 });
 
@@ -30,10 +29,10 @@ test('faults come in the order of the screens', () => {
     currency: '',
     inspectionDate: '2035-01-01',
   };
-  expect(fieldsToCorrect({ ...pickupWith(faults), title: ' ' }, TODAY)).toEqual(Object.keys(faults));
+  expect(namesToCorrect({ ...pickupWith(faults), title: ' ' })).toEqual(Object.keys(faults));
 });
 
 test('a wrong year made is not held against the acquisition', () => {
   const valuation = pickupWith({ yearMade: 20190, acquisitionDate: '2019-05-01' });
-  expect([fieldsToCorrect(valuation, TODAY), canStayComplete(valuation)]).toEqual([['yearMade'], false]);
+  expect([namesToCorrect(valuation), canStayComplete(valuation)]).toEqual([['yearMade'], false]);
 });

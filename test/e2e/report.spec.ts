@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { printToPdf } from '../../dev/driver';
 import { drawPhoto } from '../../dev/samples/drawPhoto';
 import { SAMPLE_APPRAISER, signedValuation } from '../../dev/samples/valuations';
+import { appraise } from '../../src/core/appraise';
 import { buildReport } from '../../src/documents/report/buildReport';
 import { PAGE_MARGIN, PAPER } from '../../src/documents/report/paper';
 import { stampPages, withStampPage } from '../../src/documents/report/stampPages';
@@ -19,6 +20,7 @@ const print = (page, job, printer = printToPdf) =>
     page,
     buildReport({
       locale: english,
+      appraisal: appraise(job.valuation),
       appraiser: SAMPLE_APPRAISER,
       paperSize: 'letter',
       photos: new Map(),

@@ -181,7 +181,7 @@ for (const { name, locale, viewport, isStrained, fontScale } of DEVICES) {
       await app.tap(/^Toyota/, 'checkbox');
       await inspect('library-choosing');
       await app.go(t('action.cancel'), t('settings.title'));
-      await app.type(t('settings.appraiserName'), 'Elena Robles');
+      await app.type(t('field.appraiserName'), 'Elena Robles');
       await inspect('settings');
       await app.tap(starting(`${t('field.currency')}:`));
       await inspect('currencies');

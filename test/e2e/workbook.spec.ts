@@ -1,8 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { sampleValuation, seededRandom } from '../../dev/samples/valuations';
 import { appraise } from '../../src/core/appraise';
-import * as choices from '../../src/core/choices';
+import { ASSET_FIELDS } from '../../src/core/fields/asset';
+import { METHOD_IDS, METHODS } from '../../src/core/methods';
+import { DEPRECIATIONS } from '../../src/core/methods/curves';
+import { ROUNDING_MODES } from '../../src/core/rounding';
 import { NO_APPRAISER } from '../../src/core/settings';
+import { subjectOf } from '../../src/documents/facts';
 import { buildWorkbook, layOutWorkbook } from '../../src/documents/workbook/buildWorkbook';
 import { columnLetter } from '../../src/documents/workbook/grid';
 import { writeXlsx } from '../../src/documents/workbook/writeXlsx';
@@ -15,8 +19,8 @@ function generated(seed) {
   const pick = (options) => options[Math.floor(random() * options.length)];
   const mostly = (usual, ...odd) => (random() < 0.85 ? usual : pick(odd));
   const some = (options, share) => options.filter(() => random() < share);
-  const formula = () => pick(choices.FORMULA_CHOICES);
-  const score = () => mostly(pick(choices.CAIRES_SCORES), null);
+  const formula = () => pick(METHODS.mex.fields.formula.options);
+  const score = () => mostly(pick(METHODS.helio.fields.workload.options), null);
   const base = sampleValuation(seed, { comparables: mostly(pick([5, 9, 30]), 0, 3) });
   const hasExtra = random() < 0.3;
   const spoil = mostly(
@@ -30,9 +34,9 @@ function generated(seed) {
     replacementValue: mostly(base.replacementValue * pick([0.001, 0.01, 0.1, 1, 1, 1, 4000]), null, 0),
     salvagePercent: mostly(pick([0, 10, 12.5, 50]), 51, { typed: '0.1' }),
     effectiveAgeYears: pick([null, null, null, 0, 6, 2.5, 40, 900]),
-    roundingMode: pick(choices.ROUNDING_MODES),
-    selectedMethods: [...new Set([...some(choices.METHODS, 0.8), pick(choices.METHODS)])],
-    override: random() < 0.25 ? some(choices.METHODS, 0.3) : null,
+    roundingMode: pick(ROUNDING_MODES),
+    selectedMethods: [...new Set([...some(METHOD_IDS, 0.8), pick(METHOD_IDS)])],
+    override: random() < 0.25 ? some(METHOD_IDS, 0.3) : null,
     adopted:
       random() < 0.2
         ? { value: mostly(123456.78, null), reason: 'A firm offer', calculatedValue: null }
@@ -40,7 +44,7 @@ function generated(seed) {
     asset: {
       ...base.asset,
       usefulLifeYears: pick([4, 7.5, 15, 30]),
-      condition: mostly(pick(choices.CONDITIONS), null, 1),
+      condition: mostly(pick(ASSET_FIELDS.condition.options), null, 1),
     },
     comparables: base.comparables
       .map((row) => ({ ...row, extraVar: hasExtra ? pick([-20, 90, 120, 150]) : null }))
@@ -53,15 +57,21 @@ function generated(seed) {
         subjectExtraVar: hasExtra ? mostly(100, null) : null,
         extraVarName: '',
       },
-      mex: { formula: formula(), obsolescence: pick([null, null, ...choices.OBSOLESCENCE_FACTORS]) },
-      ross: { formula: formula(), heideckeState: pick([null, null, null, ...choices.HEIDECKE_STATES]) },
+      mex: {
+        formula: formula(),
+        obsolescence: pick([null, null, ...METHODS.mex.fields.obsolescence.options]),
+      },
+      ross: {
+        formula: formula(),
+        heideckeState: pick([null, null, null, ...METHODS.ross.fields.heideckeState.options]),
+      },
       mars: { formula: formula(), interestPercent: mostly(pick([0, 4.5, 8]), null) },
       helio: { formula: formula(), maintenance: score(), workload: score() },
-      directCost: { depreciation: mostly(pick(choices.DEPRECIATIONS), null) },
+      directCost: { depreciation: mostly(pick(DEPRECIATIONS), null) },
       indexation: {
         ...base.params.indexation,
         currentIndex: mostly(141.7, 0, 9e12),
-        depreciation: pick(choices.DEPRECIATIONS),
+        depreciation: pick(DEPRECIATIONS),
       },
     },
   };
@@ -109,7 +119,7 @@ const decoyOf = ({ asset, params, ...valuation }) => ({
 });
 
 const gridsOf = (valuation, i) =>
-  layOutWorkbook({ valuation, locale: i % 2 ? spanish : english, appraiser: NO_APPRAISER });
+  layOutWorkbook(subjectOf(valuation, NO_APPRAISER, i % 2 ? spanish : english));
 const cellsOf = (grids) =>
   grids.flatMap(({ title, rows }) =>
     rows.flatMap((cells, r) =>
@@ -187,8 +197,7 @@ test('awkward text comes out of the workbook as typed, in every text field', () 
   const books = recalculated(
     AWKWARD_TEXTS.map((typed) =>
       buildWorkbook({
-        valuation: withTextEverywhere(pickup, typed),
-        locale: english,
+        ...subjectOf(withTextEverywhere(pickup, typed), NO_APPRAISER, english),
         appraiser: { appraiserName: typed, appraiserTitle: typed, firm: typed, licenceNumber: typed },
       }),
     ),

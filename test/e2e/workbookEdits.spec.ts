@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { appraise } from '../../src/core/appraise';
 import { NO_APPRAISER } from '../../src/core/settings';
+import { subjectOf } from '../../src/documents/facts';
 import { layOutWorkbook } from '../../src/documents/workbook/buildWorkbook';
 import { writeXlsx } from '../../src/documents/workbook/writeXlsx';
 import { english, pickup } from '../support/cases';
@@ -20,7 +21,7 @@ const typed = (sheet, label, below, values) => (grids) => {
 const summariesOf = (cases) =>
   recalculated(
     cases.map(([valuation, ...edits]) => {
-      const grids = layOutWorkbook({ valuation, locale: english, appraiser: NO_APPRAISER });
+      const grids = layOutWorkbook(subjectOf(valuation, NO_APPRAISER, english));
       edits.forEach((edit) => edit(grids));
       return writeXlsx(grids);
     }),

@@ -16,7 +16,7 @@ test.each([
   });
   const { finalValue, calculated } = appraise(valuation);
   expect(finalValue).toBe(final);
-  expect(finalValueText(valuation, english)).toBe(text);
+  expect(finalValueText(valuation, appraise(valuation), english)).toBe(text);
   expect(amountInWords(finalValue, 'MXN', 'en')).toBe(words);
 
   const storedAsTyped = { finalValue: value, roundingStep: calculated.step, currency: 'MXN' };

@@ -4,7 +4,7 @@ import { numberPrinter } from '../../src/locales/printNumber';
 import { readFigure, readingsOf, readNumber } from '../../src/locales/readNumber';
 import { amountInWords } from '../../src/locales/words';
 import { SEEDED } from '../support/arbitraries';
-import { english, readCase, spanish } from '../support/cases';
+import { english, FIELDS, readCase, spanish } from '../support/cases';
 
 const either = (value, options) => (value === 'any' ? options : [value]);
 
@@ -76,17 +76,17 @@ test('only amounts are grouped, and three decimals gain a zero', () => {
 test.each(['salvagePercent', 'interestPercent'])(
   '%s between 0 and 1 is asked about, unless it has its sign',
   (field) => {
-    const figure = readFigure('0,07', field, '.');
-    expect([figure, readingsOf(figure, field)]).toEqual([{ typed: '0,07' }, [0.07, 7]]);
-    expect(['0.07 %', '0', '1'].map((text) => readFigure(text, field, '.'))).toEqual([0.07, 0, 1]);
+    const figure = readFigure('0,07', FIELDS[field], '.');
+    expect([figure, readingsOf(figure, FIELDS[field])]).toEqual([{ typed: '0,07' }, [0.07, 7]]);
+    expect(['0.07 %', '0', '1'].map((text) => readFigure(text, FIELDS[field], '.'))).toEqual([0.07, 0, 1]);
   },
 );
 
 test.each(['ageYears', 'effectiveAgeYears', 'subjectAgeYears'])(
   '%s of 1900 or more is offered as a year',
   (field) => {
-    const ask = (figure) => askAbout(figure, field, { valuationYear: 2026 }, english);
-    const typed = (text) => readFigure(text, field, '.');
+    const ask = (figure) => askAbout(figure, FIELDS[field], { valuationYear: 2026 }, english);
+    const typed = (text) => readFigure(text, FIELDS[field], '.');
     const asYear = { label: 'Made in 2019: 7 years', value: 7 };
     expect(['1899', '1900'].map(typed)).toEqual([1899, { typed: '1900' }]);
     expect(ask(typed('2019'))).toEqual({ text: 'This is a year, not an age.', offers: [asYear] });
@@ -106,21 +106,21 @@ test.each([
   ['NZ$500', 'NZ$', 'NZD'],
   ['₦500', '₦', 'NGN'],
 ])('"%s" is not taken as Mexican pesos', (text, sign, own) => {
-  const figure = readFigure(text, 'price', '.', 'MXN');
-  expect([figure, readFigure(text, 'price', '.', own)]).toEqual([{ typed: text }, 500]);
-  expect(askAbout(figure, 'price', { valuationYear: 2026, currency: 'MXN' }, english)).toEqual({
+  const figure = readFigure(text, FIELDS.price, '.', 'MXN');
+  expect([figure, readFigure(text, FIELDS.price, '.', own)]).toEqual([{ typed: text }, 500]);
+  expect(askAbout(figure, FIELDS.price, { valuationYear: 2026, currency: 'MXN' }, english)).toEqual({
     text: `${sign} is not this valuation’s currency. Enter the amount in MXN.`,
     offers: [],
   });
 });
 
 test.each(['$500', 'MX$500', 'mxn $500'])('"%s" is taken as Mexican pesos', (text) => {
-  expect(readFigure(text, 'price', '.', 'MXN')).toBe(500);
+  expect(readFigure(text, FIELDS.price, '.', 'MXN')).toBe(500);
 });
 
 test('an amount past the limit is kept as typed, with no reading to choose', () => {
-  const figure = readFigure('10000000000000', 'price', '.');
-  expect([figure, readingsOf(figure, 'price')]).toEqual([{ typed: '10000000000000' }, []]);
+  const figure = readFigure('10000000000000', FIELDS.price, '.');
+  expect([figure, readingsOf(figure, FIELDS.price)]).toEqual([{ typed: '10000000000000' }, []]);
 });
 
 test.each([

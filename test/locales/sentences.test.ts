@@ -60,7 +60,7 @@ test('a student who works out each printed step arrives at its result', () => {
     const sum = describeStep(step, spanish)
       .worked.replace(/^\S+ = /, '')
       .replace(/[×÷−²^.,;]|min|exp/g, (sign) => NOTATION[sign]);
-    const { value, style } = step.result;
+    const { value, style } = step;
     expect(Math.abs(new Function(`return ${sum}`)() - value)).toBeLessThan(
       style === 'money' ? 0.02 + value * 1e-8 : 1e-8,
     );
@@ -68,8 +68,9 @@ test('a student who works out each printed step arrives at its result', () => {
 });
 
 test('the recommendation is explained in one sentence', () => {
+  const explained = (valuation, locale) => describeRecommendation(valuation, appraise(valuation), locale);
   const said = (selectedMethods, locale = english) =>
-    describeRecommendation(pickupWith({ selectedMethods }), locale).replace(/\s/g, ' ');
+    explained(pickupWith({ selectedMethods }), locale).replace(/\s/g, ' ');
   expect(said(pickup.selectedMethods)).toBe(
     '6 methods agree, varying by 8.0 % against a limit of 10 %; Mars is left out.',
   );

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
-import { withFields, withParams } from '../../src/core/edits';
-import { pickup } from '../support/cases';
+import { withParams } from '../../src/core/edits';
+import { pickup, withFields } from '../support/cases';
 import { field, go, launch, PICKUP, tap, type } from '../support/phone/app';
 import { sqlite } from '../support/phone/sqlite';
 

@@ -199,7 +199,7 @@ test('a file whose last photo is bad is refused with nothing written', async () 
     photo.id.endsWith('2') ? Buffer.from('GIF89a') : jpegOf(photo),
   );
   await expect(importFile(library, sourceOf(file), 'en', () => undefined)).rejects.toMatchObject({
-    details: { fault: 'notJpeg' },
+    details: { cause: 'notJpeg' },
   });
   expect([await library.count(), filesUnder(Paths.document)]).toEqual([0, []]);
 });

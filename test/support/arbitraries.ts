@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
-import * as choices from '../../src/core/choices';
+import { ASSET_FIELDS } from '../../src/core/fields/asset';
+import { METHODS } from '../../src/core/methods';
+import { VALUATION_FIELDS } from '../../src/core/valuation';
 
 export const SEEDED = { seed: 20261103, numRuns: 200 };
 
@@ -31,75 +33,39 @@ const figure = fc.oneof(
   pick(['1.500', 'abc', '007x', '12'.repeat(9)]).map((typed) => ({ typed })),
 );
 const record = (fields) => fc.record(fields, { noNullPrototype: true });
-const rows = (fields) =>
-  fc.uniqueArray(record({ id: fc.uuid(), ...fields }), { maxLength: 7, selector: ({ id }) => id });
-const methods = fc.subarray([...choices.METHODS]);
-const formula = pick(choices.FORMULA_CHOICES);
-const depreciation = maybe(pick(choices.DEPRECIATIONS));
-const score = maybe(pick(choices.CAIRES_SCORES));
+const ANY_OF_KIND = {
+  id: () => fc.uuid(),
+  instant: () => instant,
+  day: () => day,
+  line: () => text,
+  longText: () => text,
+  flag: () => fc.boolean(),
+  currency: () => pick(['MXN', 'US', '']),
+  figure: () => figure,
+  result: () => number,
+  choice: ({ options }) => pick(options),
+  choices: ({ options }) => fc.subarray([...options]),
+  group: ({ fields }) => record(anyValues(fields)),
+  rows: ({ fields }) =>
+    fc.uniqueArray(record(anyValues(fields)), { maxLength: 7, selector: (row) => Object.values(row)[0] }),
+};
 
-/** Anything that the screens can leave behind: blanks, figures out of range, unreadable text. */
+const mapValues = (object, map) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, map(value)]));
+
+const anyValues = (fields) =>
+  mapValues(fields, (field) => {
+    const any = ANY_OF_KIND[field.kind](field);
+    return field.blank === null && field.kind !== 'figure' ? maybe(any) : any;
+  });
+
+/** Anything that the screens can leave behind in every declared field: blanks, figures out of range, unreadable text. */
 export const anyDraft = record({
-  id: fc.uuid(),
-  title: text,
-  createdAt: instant,
-  updatedAt: instant,
+  ...anyValues(VALUATION_FIELDS),
   status: fc.constant('draft'),
-  wasComplete: fc.boolean(),
   signer: fc.constant(null),
-  currency: pick(['MXN', 'US', '']),
-  disclaimer: maybe(text),
-  valuationDate: day,
-  roundingMode: pick(choices.ROUNDING_MODES),
-  replacementValue: figure,
-  salvagePercent: figure,
-  effectiveAgeYears: figure,
-  selectedMethods: methods,
-  override: maybe(methods),
-  adopted: maybe(record({ value: figure, reason: text, calculatedValue: maybe(number) })),
-  reportNumber: text,
-  client: text,
-  owner: text,
-  purpose: text,
-  basisOfValue: maybe(pick(choices.BASES_OF_VALUE)),
-  inspectionDate: maybe(day),
-  assumptions: text,
-  asset: record({
-    type: pick(choices.ASSET_TYPES),
-    brand: text,
-    model: text,
-    serial: text,
-    yearMade: figure,
-    acquisitionDate: maybe(day),
-    usageValue: figure,
-    usageUnit: pick(choices.USAGE_UNITS),
-    usefulLifeYears: figure,
-    condition: maybe(pick(choices.CONDITIONS)),
-    location: text,
-    notes: text,
-    details: rows({ label: text, value: text }),
-  }),
-  params: record({
-    regression: record({
-      subjectAgeYears: figure,
-      subjectUsage: figure,
-      subjectExtraVar: figure,
-      extraVarName: text,
-    }),
-    mex: record({ formula, obsolescence: maybe(pick(choices.OBSOLESCENCE_FACTORS)) }),
-    ross: record({ formula, heideckeState: maybe(pick(choices.HEIDECKE_STATES)) }),
-    mars: record({ formula, interestPercent: figure }),
-    helio: record({ formula, maintenance: score, workload: score }),
-    directCost: record({ depreciation }),
-    indexation: record({
-      historicalCost: figure,
-      acquisitionIndex: figure,
-      currentIndex: figure,
-      depreciation,
-    }),
-  }),
-  comparables: rows({ price: figure, ageYears: figure, usage: figure, extraVar: figure, description: text }),
-  costLines: rows({ label: text, amount: figure }),
+  asset: record(anyValues(ASSET_FIELDS)),
+  params: record(mapValues(METHODS, ({ fields }) => record(anyValues(fields)))),
   photos: fc.constant([]),
 });
 

@@ -1,8 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parse } from 'valibot';
-import { fromRecord } from '../../src/documents/exchange/record';
-import { valuationRecordSchema } from '../../src/documents/exchange/recordSchema';
+import { withField } from '../../src/core/edits';
+import { ASSET_FIELDS } from '../../src/core/fields/asset';
+import { METHODS } from '../../src/core/methods';
+import { VALUATION_FIELDS } from '../../src/core/valuation';
+import { readValuation } from '../../src/documents/exchange/readRecords';
 import { localeFor } from '../../src/locales/locale';
 
 export const english = localeFor('en', '.');
@@ -11,7 +13,7 @@ export const spanish = localeFor('es', ',');
 export const casePath = (name) => join(__dirname, '../cases', name);
 export const readCase = (name) => JSON.parse(readFileSync(casePath(name), 'utf8'));
 export const valuationsIn = (name) =>
-  readCase(name).valuations.map((record) => fromRecord(parse(valuationRecordSchema, record)));
+  readCase(name).valuations.map((record) => readValuation(record, name, readCase(name).formatVersion));
 
 export const [pickup] = valuationsIn('pickup.json');
 
@@ -23,6 +25,13 @@ export function pickupWith({ asset = {}, params = {}, ...fields } = {}) {
   ]);
   return { ...pickup, ...fields, asset: { ...pickup.asset, ...asset }, params: Object.fromEntries(merged) };
 }
+
+/** Changes fields of the valuation or its asset, by key. */
+export const withFields = (valuation, changes) =>
+  Object.entries(changes).reduce(
+    (changed, [key, value]) => withField(changed, ASSET_FIELDS[key] ?? VALUATION_FIELDS[key], value),
+    valuation,
+  );
 
 export const comparablesOf = (rows) =>
   rows.map(([price, ageYears, usage, extraVar = null], i) => ({
@@ -46,3 +55,13 @@ export const referenceRows = (name) =>
     .map((line) => line.split(',').map(Number));
 
 export { sourceOf } from '../../dev/samples/bytes';
+
+const withInner = (fields) =>
+  Object.values(fields).flatMap((field) => [field, ...withInner(field.fields ?? {})]);
+
+/** Every declared field of a valuation, by name. */
+export const FIELDS = Object.fromEntries(
+  [VALUATION_FIELDS, ASSET_FIELDS, ...Object.values(METHODS).map(({ fields }) => fields)]
+    .flatMap(withInner)
+    .map((field) => [field.name, field]),
+);

@@ -1,5 +1,6 @@
 import { appraise } from '../../src/core/appraise';
 import { NO_APPRAISER } from '../../src/core/settings';
+import { subjectOf } from '../../src/documents/facts';
 import { buildReport } from '../../src/documents/report/buildReport';
 
 /** What the report is checked against. */
@@ -9,7 +10,7 @@ export function calculationOf(valuation) {
 }
 
 export const reportPage = (valuation, locale) =>
-  buildReport({ valuation, locale, appraiser: NO_APPRAISER, paperSize: 'letter', photos: new Map() });
+  buildReport({ ...subjectOf(valuation, NO_APPRAISER, locale), paperSize: 'letter', photos: new Map() });
 
 /** The report as a reader meets it: a line for each heading, paragraph, fact and row, with | between cells. */
 export const reportLines = (valuation, locale) =>

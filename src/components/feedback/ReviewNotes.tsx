@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
-import type { MethodId } from '../../core/choices';
 import { withRemainingLife } from '../../core/edits';
+import { blankOf, fieldsOf, figure } from '../../core/fields/field';
+import type { MethodId } from '../../core/methods';
 import { reviewNotes, saferRowCount, type ReviewNote } from '../../core/reviewNotes';
-import { remainingLifeSchema } from '../../core/schemas';
-import type { Figure, Valuation } from '../../core/valuation';
-import { NumberEntry } from '../fields/NumberEntry';
-import { useFields } from '../fields/useFields';
+import type { Valuation } from '../../core/valuation';
+import { FieldEntry } from '../fields/FieldEntry';
+import { useRecordFields } from '../fields/useFields';
 import { Notice } from './Notice';
 
 const REMEDIES = {
@@ -25,20 +25,17 @@ const REMEDIES = {
   roundsToZero: 'rounding',
 } as const satisfies Record<Exclude<ReviewNote, 'pastUsefulLife'>, string>;
 
-function PastLifeNote() {
+const ASKED = fieldsOf('note', { remainingLifeYears: figure({ unit: 'years', above: 0, isRequired: true }) });
+
+function PastLifeNote({ valuation }: { valuation: Valuation }) {
   const { t } = useLocale();
   const edit = useEdit();
   const [isAsking, setAsking] = useState(false);
-  const [years, setYears] = useState<Figure>(null);
-  const form = useFields({
-    values: { remainingLifeYears: years },
-    schema: remainingLifeSchema,
-    order: ['remainingLifeYears'],
-    write: ({ remainingLifeYears = null }) => setYears(remainingLifeYears),
-  });
+  const [answer, setAnswer] = useState(blankOf(ASKED));
+  const form = useRecordFields(ASKED, answer, (changes) => setAnswer({ ...answer, ...changes }), valuation);
 
   async function apply() {
-    if ((await form.check()).length === 0) edit((open) => withRemainingLife(open, years as number));
+    if (await form.validate()) edit((open) => withRemainingLife(open, answer.remainingLifeYears as number));
   }
 
   return (
@@ -52,12 +49,7 @@ function PastLifeNote() {
     >
       {isAsking && (
         <View style={{ marginTop: SPACE.md }}>
-          <NumberEntry
-            {...form.figure('remainingLifeYears')}
-            unit={t('unit.years')}
-            autoFocus
-            onNext={apply}
-          />
+          <FieldEntry {...form.wire(ASKED.remainingLifeYears)} autoFocus onNext={apply} />
         </View>
       )}
     </Notice>
@@ -85,7 +77,7 @@ export function ReviewNotes({ valuation, method, onShowAverage, onShowMethod }: 
   };
   return reviewNotes(valuation, method).map((note) =>
     note === 'pastUsefulLife' ? (
-      <PastLifeNote key={note} />
+      <PastLifeNote key={note} valuation={valuation} />
     ) : (
       <Notice
         key={note}

@@ -1,26 +1,14 @@
 import { View } from 'react-native';
 import { useLocale, useSettings } from '../../context/settings';
-import { differingSettings, type Settings } from '../../core/settings';
+import { differingSettings, SETTINGS_FIELDS, type Settings } from '../../core/settings';
+import { fieldText, labelOf } from '../../locales/describeField';
 import type { Locale } from '../../locales/locale';
-import { numberPrinter } from '../../locales/printNumber';
-import { layouts } from '../layout/layouts';
 import { AppText } from '../layout/AppText';
+import { layouts } from '../layout/layouts';
 import { Dialog } from './Dialog';
 
-function valueName(key: keyof Settings, settings: Settings, { t }: Locale): string {
-  switch (key) {
-    case 'language':
-      return t(`settings.languages.${settings.language}`);
-    case 'paperSize':
-      return t(`settings.paper.${settings.paperSize}`);
-    case 'roundingMode':
-      return t(`rounding.${settings.roundingMode}`);
-    case 'decimalSep':
-      return numberPrinter(settings.decimalSep).cents(1234.56);
-    default:
-      return settings[key] || t('transfer.blank');
-  }
-}
+const valueName = (key: keyof Settings, settings: Settings, locale: Locale) =>
+  fieldText(SETTINGS_FIELDS[key], settings[key], undefined, locale) || locale.t('transfer.blank');
 
 /** Shows what an imported file's settings would change, and applies them only if asked to. */
 export function SettingsOffer({ offered, onDismiss }: { offered: Settings; onDismiss(): void }) {
@@ -39,7 +27,7 @@ export function SettingsOffer({ offered, onDismiss }: { offered: Settings; onDis
         {differingSettings(offered, settings).map((key) => (
           <View key={key} accessible style={layouts.ruled}>
             <AppText kind="caption" colour="secondary">
-              {t(key === 'currency' || key === 'roundingMode' ? `field.${key}` : `settings.${key}`)}
+              {labelOf(SETTINGS_FIELDS[key], locale)}
             </AppText>
             <AppText kind="strong">{valueName(key, offered, locale)}</AppText>
             <AppText colour="secondary">

@@ -20,7 +20,7 @@ export function DayEntry({ ref, label, error, value, onChange, onClear }: DayEnt
   const clear = value === null ? undefined : onClear;
   return (
     <Labelled label={label} error={error}>
-      <View ref={ref} style={[fieldStyles.box, error !== undefined && fieldStyles.faulty]}>
+      <View ref={ref} style={[fieldStyles.box, error !== undefined && fieldStyles.invalid]}>
         <DayOpener label={label} value={value} onChange={onChange}>
           <AppText kind="body" colour={value ? 'text' : 'secondary'} style={layouts.fill}>
             {value ? shortDate(value) : t('form.choose')}

@@ -60,7 +60,7 @@ export const fieldStyles = StyleSheet.create({
     backgroundColor: PALETTE.surface,
   },
   focused: { borderColor: PALETTE.blue },
-  faulty: { borderColor: PALETTE.red },
+  invalid: { borderColor: PALETTE.red },
   input: {
     ...TYPE_SCALE.body,
     flex: 1,

@@ -1,36 +1,35 @@
 import isEqual from 'fast-deep-equal';
-import { memo, useImperativeHandle, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { memo, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { FIGURE_GROWTH, PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
-import { useValuationEditor, useWorkspace } from '../../context/workspace';
-import { yearOf } from '../../core/age';
-import { FIGURE_RULES, type FigureField, type FigureRule } from '../../core/figures';
+import type { Figure, FigureRule } from '../../core/fields/field';
+import { kindOf } from '../../core/fields/rules';
 import { LIMITS } from '../../core/limits';
-import type { Figure } from '../../core/valuation';
 import { askAbout } from '../../locales/askAbout';
 import { readFigure } from '../../locales/readNumber';
-import { layouts } from '../layout/layouts';
-import { ChipButton } from '../layout/buttons';
 import { AppText } from '../layout/AppText';
+import { ChipButton } from '../layout/buttons';
+import { layouts } from '../layout/layouts';
 import { useScreenWidth } from '../layout/useScreenWidth';
 import type { Labelling } from './Labelled';
 import { selectAll } from './selectAll';
 import { TextEntry, type EntryWiring } from './TextEntry';
 
-interface NumberEntryProps extends Partial<Labelling>, EntryWiring {
-  field: FigureField;
+interface NumberEntryProps extends Labelling, EntryWiring {
+  field: FigureRule;
   value: Figure;
   onChange(figure: Figure): void;
   /** What a blank stands for, shown in its place. */
   fallback?: Figure;
   currency?: string;
   unit?: string;
+  valuationYear?: number;
   autoFocus?: boolean;
 }
 
-function keypadFor({ whole, min, above }: FigureRule) {
-  if (whole) return 'number-pad';
+function keypadFor({ unit, min, above }: FigureRule) {
+  if (unit === 'year') return 'number-pad';
   // iOS's decimal pad has no minus sign.
   return (min ?? above) === undefined
     ? Platform.OS === 'ios'
@@ -47,19 +46,15 @@ export const NumberEntry = memo(function NumberEntry({
   fallback = null,
   currency,
   unit,
-  label,
+  valuationYear = 0,
   error,
   onLeave,
   ref,
   ...entry
 }: NumberEntryProps) {
   const locale = useLocale();
-  const { t, print, decimalSep } = locale;
-  const { editor } = useWorkspace();
-  const { current } = useValuationEditor();
-  const valuationYear = useSyncExternalStore(editor.subscribe, () => yearOf(current().valuationDate));
+  const { print, decimalSep } = locale;
   const { fitsTables } = useScreenWidth();
-  const rule = FIGURE_RULES[field];
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current!);
   /** The text in a focused field, with the figure that it stands for. */
@@ -72,7 +67,7 @@ export const NumberEntry = memo(function NumberEntry({
 
   const shown = value ?? fallback;
   const textOf = (show: typeof print.editable) =>
-    typeof shown === 'number' ? show(shown, rule.kind) : (shown?.typed ?? '');
+    typeof shown === 'number' ? show(shown, kindOf(field)) : (shown?.typed ?? '');
   const question = askAbout(value, field, { valuationYear, currency, unit }, locale);
 
   return (
@@ -80,7 +75,6 @@ export const NumberEntry = memo(function NumberEntry({
       <TextEntry
         {...entry}
         ref={input}
-        label={label ?? t(`field.${field}`)}
         error={question?.text ?? error}
         value={
           editing && isEqual(editing.figure, value)
@@ -89,7 +83,7 @@ export const NumberEntry = memo(function NumberEntry({
         }
         limit={LIMITS.figureLength}
         maxFontSizeMultiplier={FIGURE_GROWTH}
-        keyboardType={keypadFor(rule)}
+        keyboardType={keypadFor(field)}
         style={[styles.figure, unit !== undefined && styles.beforeUnit]}
         before={
           currency && fitsTables ? (

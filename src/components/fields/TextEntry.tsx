@@ -53,8 +53,8 @@ export const TextEntry = memo(function TextEntry(props: TextEntryProps) {
   const { t, print } = useLocale();
   const [isFocused, setFocused] = useState(false);
   const [wasTooLong, setTooLong] = useState(false);
-  const fault = wasTooLong ? t('fault.tooLong', { limit: print.money(limit) }) : error;
-  const edge = fault === undefined ? isFocused && fieldStyles.focused : fieldStyles.faulty;
+  const fault = wasTooLong ? t('beneath.tooLong', { limit: print.money(limit) }) : error;
+  const edge = fault === undefined ? isFocused && fieldStyles.focused : fieldStyles.invalid;
 
   return (
     <Labelled label={label} isRequired={isRequired} hint={hint} error={fault}>

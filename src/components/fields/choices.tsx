@@ -69,7 +69,7 @@ export function RadioRows<Option>({
       ref={ref}
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, error !== undefined && fieldStyles.faulty]}
+      style={[styles.group, error !== undefined && fieldStyles.invalid]}
     >
       {options.map((option) => (
         <RadioRow
@@ -98,7 +98,7 @@ export function PickerField({ ref, label, isRequired, hint, error, chosen, child
   const name = chosen || t('form.choose');
   return (
     <Labelled label={label} isRequired={isRequired} hint={hint} error={error}>
-      <View ref={ref} style={[fieldStyles.box, error !== undefined && fieldStyles.faulty]}>
+      <View ref={ref} style={[fieldStyles.box, error !== undefined && fieldStyles.invalid]}>
         <Touchable
           aria-label={`${label}: ${name}`}
           aria-expanded={isOpen}

@@ -1,132 +1,178 @@
 import isEqual from 'fast-deep-equal';
-import { useFormik, type FormikTouched } from 'formik';
+import { useFormik } from 'formik';
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput, type View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import type { AnyObjectSchema } from 'yup';
+import { mixed, object } from 'yup';
 import { useLocale } from '../../context/settings';
-import type { FigureField } from '../../core/figures';
-import { refusedFields, type FormFault } from '../../core/schemas';
-import { describeFault } from '../../locales/describeReason';
+import { useEdit } from '../../context/workspace';
+import { yearOf } from '../../core/days';
+import { withField } from '../../core/edits';
+import type { Field, Fields } from '../../core/fields/field';
+import { checkField } from '../../core/fields/rules';
+import { valueIn } from '../../core/fields/valueIn';
+import { surroundingsOf } from '../../core/lifecycle';
+import type { FieldReasonId } from '../../core/reasons';
+import type { Valuation } from '../../core/valuation';
+import { labelOf, unitOf } from '../../locales/describeField';
+import { describeBeneath } from '../../locales/describeReason';
+import { presentMoment } from '../../services/device';
 import { useReveal, type Reveal } from '../layout/usePageScroll';
 import { useArrival } from './useArrival';
 
-interface FieldsOptions<Values> {
-  /** From the open valuation, which stays the only copy. */
-  values: Values;
-  schema?: AnyObjectSchema;
+interface FormOptions {
+  /** In the order of the screen, which the return key follows. */
+  fields: readonly Field[];
+  /** From the open record, which stays the only copy. */
+  read(field: Field): unknown;
   /** Writes a change straight through. */
-  write(changes: Partial<Values>): void;
-  /** The fields that the return key moves through. */
-  order: (keyof Values & string)[];
+  write(field: Field, value: unknown): void;
+  /** What units, and rules that depend on other fields, are taken from. */
+  valuation?: Valuation;
+  /** While the whole form is optional and empty, it asks for nothing. */
+  isIdle?: boolean;
   /** Scrolls to a field, for a form that is made above its screen's shell. */
   reveal?: Reveal;
 }
 
-/**
- * Wires fields to their values, errors and return key. Formik validates and remembers what was visited;
- * it follows the values and never leads them, so a screen lower in the stack cannot save stale ones.
- */
-export function useFields<Values extends object>({
-  values,
-  schema,
-  write,
-  order,
-  reveal,
-}: FieldsOptions<Values>) {
-  type Name = keyof Values & string;
-  const locale = useLocale();
-  const [inputs] = useState(() => new Map<Name, TextInput | null>());
-  const [pickers] = useState(() => new Map<Name, View | null>());
-  const revealInPage = useReveal();
-  const touchedWhere = (test: (value: unknown) => boolean) =>
-    Object.fromEntries(
-      Object.entries(values).map(([name, value]) => [name, test(value)]),
-    ) as FormikTouched<Values>;
+const isTyped = ({ kind }: Field) => kind === 'figure' || kind === 'line' || kind === 'longText';
 
+/**
+ * Wires declared fields to their values, errors and return key. Formik validates and remembers what was
+ * visited; it follows the values and never leads them, so a screen lower in the stack cannot save stale ones.
+ */
+function useFields({ fields, read, write, valuation, isIdle, reveal }: FormOptions) {
+  const locale = useLocale();
+  const [views] = useState(() => new Map<Field, TextInput | View | null>());
+  const revealInPage = useReveal();
+  const byName = <Value>(valueOf: (field: Field) => Value) =>
+    Object.fromEntries(fields.map((field) => [field.name, valueOf(field)]));
+  const check = (field: Field) =>
+    isIdle
+      ? null
+      : checkField(field, read(field), valuation && surroundingsOf(valuation, presentMoment().today));
+
+  const values = byName(read);
   const formik = useFormik({
     initialValues: values,
     // A draft's bad figures show their errors on opening; its blanks wait to be visited.
-    initialTouched: touchedWhere((value) => value !== null && value !== ''),
-    validationSchema: schema,
+    initialTouched: byName((field) => read(field) !== null && read(field) !== ''),
+    validationSchema: () =>
+      object(
+        byName((field) =>
+          mixed()
+            .nullable()
+            .test((_, { createError }) => !check(field) || createError({ message: check(field)! })),
+        ),
+      ),
     validateOnMount: true,
     validateOnBlur: false,
     onSubmit: () => undefined,
   });
   const { setValues, values: followed } = formik;
   const isTyping = useRef(false);
-  const showsError = Object.keys(formik.errors).some((name) => formik.touched[name as Name]);
+  const showsError = Object.keys(formik.errors).some((name) => formik.touched[name]);
   useEffect(() => {
     // Validating at each key would redraw the form twice more, for errors that are not shown yet.
     if ((showsError || !isTyping.current) && !isEqual(followed, values)) void setValues(values);
   });
 
-  function errorOf(name: Name, isDue = Boolean(formik.touched[name])): string | undefined {
-    const fault = isDue ? (formik.errors[name] as FormFault | undefined) : undefined;
-    return fault && describeFault(fault, name, locale);
-  }
-
-  const change = useLatestCallback((name: Name, value: unknown, isTyped: boolean) => {
+  const change = useLatestCallback((field: Field, value: unknown) => {
+    isTyping.current = isTyped(field);
     // "20" on the way to "2019" is no error yet.
-    if (isTyped) void formik.setFieldTouched(name, false);
-    isTyping.current = isTyped;
-    write({ [name]: value } as Partial<Values>);
+    if (isTyping.current) void formik.setFieldTouched(field.name, false);
+    write(field, value);
   });
-  const leave = useLatestCallback((name: Name) => {
+  const leave = useLatestCallback((field: Field) => {
     isTyping.current = false;
-    void formik.setFieldTouched(name);
+    void formik.setFieldTouched(field.name);
   });
-  const focusAfter = useLatestCallback((name: Name) => {
-    const next = order.slice(order.indexOf(name) + 1).find((later) => inputs.get(later));
-    if (next) inputs.get(next)!.focus();
+  const typedAfter = (field: Field) => fields.slice(fields.indexOf(field) + 1).filter(isTyped);
+  function focus(field: Field | undefined) {
+    if (field && isTyped(field)) views.get(field)?.focus();
     else Keyboard.dismiss();
-  });
-
-  function show(name: Name) {
-    const input = inputs.get(name);
-    leave(name);
-    if (input) input.focus();
-    else Keyboard.dismiss();
-    (reveal ?? revealInPage)(input ?? pickers.get(name) ?? null);
   }
-  useArrival(Object.keys(values) as Name[], show);
+  const focusAfter = useLatestCallback((field: Field) =>
+    focus(typedAfter(field).find((later) => views.get(later))),
+  );
+
+  function show(field: Field) {
+    leave(field);
+    focus(field);
+    (reveal ?? revealInPage)(views.get(field) ?? null);
+  }
+  useArrival(Object.keys(values), (name) => show(fields.find((field) => field.name === name)!));
 
   // Made once, so that typing in one field redraws no other.
-  const [handlers] = useState(() => {
-    const handlersOf = (name: Name) => ({
-      ref: (input: TextInput | null) => void inputs.set(name, input),
-      onChange: (value: unknown) => change(name, value, true),
-      onLeave: () => leave(name),
-      onNext: order.slice(0, -1).includes(name) ? () => focusAfter(name) : undefined,
-    });
-    return new Map((Object.keys(values) as Name[]).map((name) => [name, handlersOf(name)]));
-  });
-
-  const choice = <Field extends Name>(name: Field) => ({
-    field: name,
-    ref: (picker: View | null) => void pickers.set(name, picker),
-    value: values[name],
-    error: errorOf(name),
-    onChange: (value: Values[Field]) => change(name, value, false),
-  });
-  const text = <Field extends Name>(name: Field) => ({ ...choice(name), ...handlers.get(name)! });
+  const [handlers] = useState(() =>
+    byName((field) => ({
+      ref: (view: TextInput | View | null) => void views.set(field, view),
+      onChange: (value: unknown) => change(field, value),
+      onLeave: () => leave(field),
+      onNext: typedAfter(field).length > 0 ? () => focusAfter(field) : undefined,
+    })),
+  );
 
   return {
-    choice,
-    text,
-    figure: <Field extends Name & FigureField>(name: Field) => text(name),
-    /** A day is picked whole, and another field can make it wrong, so its error waits for no visit. */
-    day: <Field extends Name>(name: Field) => ({ ...choice(name), error: errorOf(name, true) }),
+    /** What a `FieldEntry`, or a control of the screen's own, needs for one of the fields. */
+    wire<Of extends Field>(field: Of) {
+      // A day is picked whole, and another field can make it wrong, so its error waits for no visit.
+      const id =
+        (formik.touched[field.name] || field.kind === 'day') && (formik.errors[field.name] as FieldReasonId);
+      return {
+        ...handlers[field.name]!,
+        ...(field.kind === 'figure' &&
+          valuation && {
+            currency: field.unit === 'money' ? valuation.currency : undefined,
+            unit: unitOf(field, valuation, locale),
+            valuationYear: yearOf(valuation.valuationDate),
+          }),
+        field,
+        label: labelOf(field, locale),
+        value: read(field) as Of['blank'],
+        error: id ? describeBeneath(id, field, locale) : undefined,
+      };
+    },
 
-    /** Shows every error and moves to the first field that has one. Gives the fields at fault. */
-    async check(): Promise<Name[]> {
-      void formik.setTouched(touchedWhere(() => true));
+    /** Shows every error and moves to the first field that has one. Says whether there is none. */
+    async validate(): Promise<boolean> {
+      void formik.setTouched(byName(() => true));
       await formik.validateForm(values);
-      const faulty = (schema ? refusedFields(schema, values) : []) as Name[];
-      if (faulty[0]) show(faulty[0]);
-      return faulty;
+      const refused = fields.find(check);
+      if (refused) show(refused);
+      return !refused;
     },
   };
 }
 
-export type Fields<Values extends object> = ReturnType<typeof useFields<Values>>;
+export type Form = ReturnType<typeof useFields>;
+
+/** A form over fields of the open valuation. */
+export function useValuationFields(
+  valuation: Valuation,
+  fields: readonly Field[],
+  more?: Pick<FormOptions, 'isIdle' | 'reveal'>,
+) {
+  const edit = useEdit();
+  return useFields({
+    ...more,
+    fields,
+    valuation,
+    read: (field) => valueIn(valuation, field),
+    write: (field, value) => edit((open) => withField(open, field, value)),
+  });
+}
+
+/** A form over a flat record, such as a list's row or the settings. */
+export const useRecordFields = <Row extends object>(
+  fields: Fields,
+  row: Row,
+  onChange: (changes: Partial<Row>) => void,
+  valuation?: Valuation,
+) =>
+  useFields({
+    fields: Object.values(fields),
+    valuation,
+    read: ({ key }) => row[key as keyof Row],
+    write: ({ key }, value) => onChange({ [key]: value } as Partial<Row>),
+  });

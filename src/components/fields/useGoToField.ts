@@ -1,9 +1,9 @@
 import { useRoute } from '@react-navigation/native';
 import { useRouteId, useStack, type Routes } from '../../context/routes';
-import type { MethodId } from '../../core/choices';
-import { methodOwning } from '../../core/ownInputs';
+import type { Field } from '../../core/fields/field';
+import { METHODS, type MethodId } from '../../core/methods';
 import type { Reason } from '../../core/reasons';
-import { assetEntrySchema, depreciationSchema } from '../../core/schemas';
+import { ASSET_SHEET, SHARED_INPUTS } from './forms';
 
 interface Place {
   /** The method that needs the field. */
@@ -13,7 +13,7 @@ interface Place {
 }
 
 /**
- * Leads to a field by its name. This only picks the screen and names the field in its route: there the panel or
+ * Leads to a field. This only picks the screen and names the field in its route: there the panel or
  * row that holds it opens, and its form scrolls to it, shows its error and gives it the focus.
  */
 export function useGoToField() {
@@ -21,9 +21,10 @@ export function useGoToField() {
   const id = useRouteId();
   const shown = (useRoute().params as Partial<Routes['Method']> | undefined)?.method;
 
-  return (field: string, { method: asking, row }: Place = {}): void => {
-    const method = methodOwning(field, asking) ?? asking;
-    if (field in assetEntrySchema.fields && !(method && field in depreciationSchema.fields))
+  return ({ name: field, holder }: Field, { method: asking, row }: Place = {}): void => {
+    const method = holder in METHODS ? (holder as MethodId) : asking;
+    const isAmong = (fields: Field[]) => fields.some(({ name }) => name === field);
+    if (isAmong(ASSET_SHEET) && !(method && isAmong(SHARED_INPUTS)))
       stack.navigate('Asset', { id, field }, { pop: true });
     else if (!method) stack.navigate('Results', { id, field }, { pop: true });
     else if (shown && shown !== method) stack.push('Method', { id, method, field, row });
@@ -38,7 +39,7 @@ export function useGoToCause() {
   const goToField = useGoToField();
 
   return (reason: Reason | null, method?: MethodId): void => {
-    if (reason && 'field' in reason) goToField(reason.field, { method, row: reason.row });
+    if (reason?.field) goToField(reason.field, { method, row: reason.row });
     else if (method) stack.navigate('Method', { id, method });
     else stack.popTo('Methods', { id });
   };

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { ICON_SIZE, PALETTE, type Colour } from '../../constants/tokens';
-import type { AssetType } from '../../core/choices';
+import type { AssetType } from '../../core/fields/asset';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 

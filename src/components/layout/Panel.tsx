@@ -2,10 +2,11 @@ import { Children, isValidElement, useState, type ReactNode, type Ref } from 're
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { useSoughtField } from '../../context/routes';
-import { layouts } from './layouts';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import type { Field } from '../../core/fields/field';
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { layouts } from './layouts';
+import { Touchable } from './Touchable';
 
 interface PanelHeading {
   icon: IconName;
@@ -54,12 +55,12 @@ export function Panel({
   );
 }
 
-/** A form gives each of its fields its name, so a panel can tell what it holds without drawing it. */
+/** A form gives each control its field, so a panel can tell what it holds without drawing it. */
 const holds = (children: ReactNode, field: string): boolean =>
   Children.toArray(children).some(
     (child) =>
-      isValidElement<{ field?: string; children?: ReactNode }>(child) &&
-      (child.props.field === field || holds(child.props.children, field)),
+      isValidElement<{ field?: Field; children?: ReactNode }>(child) &&
+      (child.props.field?.name === field || holds(child.props.children, field)),
   );
 
 /** A card that expands in place, for detail that is folded until it, or a field in it, is asked for. */

@@ -1,12 +1,25 @@
-import type { CurveMethod } from '../choices';
-import { isReason, usable } from '../reasons';
-import { term } from '../steps';
-import type { Valuation } from '../valuation';
-import { depreciate } from './depreciate';
-import { incomplete, type MethodResult } from './result';
+import { fieldsOf, preset } from '../fields/field';
+import { SHARED_FIELDS } from '../fields/shared';
+import { input } from '../formulas/expression';
+import { CURVES, NAMESAKES, type CurveId, type Depreciation } from './curves';
+import { depreciating } from './depreciate';
+import type { Method } from './method';
 
-/** Mex, Ross, Mars and Helio: the new replacement value, depreciated along the method's curve. */
-export function depreciatedReplacement(valuation: Valuation, method: CurveMethod): MethodResult {
-  const value = usable(valuation.replacementValue, 'replacementValue');
-  return isReason(value) ? incomplete(value) : depreciate(valuation, method, term('V', value, 'money'));
+const V = input(SHARED_FIELDS.replacementValue);
+
+const versionFields = (method: string) => fieldsOf(method, { formula: preset(['standard', 'published']) });
+
+type FieldsOfCurve<Id extends CurveId> = (typeof CURVES)[Id]['fields'];
+type OwnFields<Id extends Depreciation> = Id extends keyof typeof NAMESAKES
+  ? FieldsOfCurve<Id> & ReturnType<typeof versionFields> & FieldsOfCurve<(typeof NAMESAKES)[Id]>
+  : FieldsOfCurve<Id>;
+
+/** The new replacement value, depreciated along the curve that the method is named for, or its published namesake. */
+export function depreciatedReplacement<Id extends Depreciation>(id: Id): Method<OwnFields<Id>> {
+  const namesake = (NAMESAKES as Partial<Record<CurveId, CurveId>>)[id];
+  const fields = {
+    ...CURVES[id].fields,
+    ...(namesake && { ...versionFields(id), ...CURVES[namesake].fields }),
+  };
+  return depreciating({ group: 'depreciation', fields: fields as OwnFields<Id> }, V, id);
 }

@@ -1,26 +1,43 @@
 import { appraise } from '../../core/appraise';
-import { METHODS, type MethodId } from '../../core/choices';
+import {
+  choices,
+  fieldsOf,
+  flag,
+  group,
+  line,
+  orNull,
+  preset,
+  result,
+  rows,
+  type Values,
+} from '../../core/fields/field';
 import { BLANK_PARAMS } from '../../core/lifecycle';
-import type { MethodParams, Valuation } from '../../core/valuation';
+import { METHOD_IDS, type MethodId, type MethodParams } from '../../core/methods';
+import { VALUATION_FIELDS, type Valuation } from '../../core/valuation';
 
-export interface MethodInput {
-  method: MethodId;
-  /** Only those that are set. */
-  params: object;
-  result: number | null;
+const METHOD_INPUT_FIELDS = fieldsOf('methodInputs', {
+  method: preset(METHOD_IDS),
+  /** Only those that are set. Which they are depends on the method. */
+  params: { ...group({}), blank: {} as object },
+  result: result(),
   /** A reason's id. */
-  resultError: string | null;
-}
+  resultError: orNull(line()),
+});
+
+const { override: _, ...KEPT_FIELDS } = VALUATION_FIELDS;
+
+export const RECORD_FIELDS = fieldsOf('valuation', {
+  ...KEPT_FIELDS,
+  manualOverride: flag(),
+  includedInAverage: choices(METHOD_IDS),
+  recommendedAverage: result(),
+  finalValue: result(),
+  roundingStep: result(),
+  methodInputs: rows(METHOD_INPUT_FIELDS, METHOD_IDS.length),
+});
 
 /** A valuation as the database and the export file hold it: its inputs, with its results written beside them. */
-export interface ValuationRecord extends Omit<Valuation, 'override' | 'params'> {
-  manualOverride: boolean;
-  includedInAverage: MethodId[];
-  methodInputs: MethodInput[];
-  recommendedAverage: number | null;
-  finalValue: number | null;
-  roundingStep: number | null;
-}
+export type ValuationRecord = Values<typeof RECORD_FIELDS> & Pick<Valuation, 'asset'>;
 
 function withoutBlanks(method: MethodId, params: object): object {
   const blank: Record<string, unknown> = BLANK_PARAMS[method];
@@ -36,7 +53,7 @@ export function toRecord(valuation: Valuation): ValuationRecord {
     ...inputs,
     manualOverride: override !== null,
     includedInAverage: override ?? recommendation?.methods ?? [],
-    methodInputs: METHODS.map((method) => ({
+    methodInputs: METHOD_IDS.map((method) => ({
       method,
       params: withoutBlanks(method, params[method]),
       result: results[method].value,
@@ -65,7 +82,6 @@ export function fromRecord(record: ValuationRecord): Valuation {
   }
   return {
     ...inputs,
-    wasComplete: inputs.wasComplete || inputs.status === 'complete',
     override: manualOverride ? includedInAverage : null,
     params: params as MethodParams,
   };

@@ -1,12 +1,9 @@
-import { appraise } from '../../core/appraise';
 import { sum } from '../../core/statistics/summary';
-import { splitTitle } from '../../core/titleMarks';
 import { calculatedText, finalValueText, type Fact } from '../../locales/describeOutcome';
 import { describeReason } from '../../locales/describeReason';
-import { titleOf } from '../../locales/names';
 import { shown } from '../../locales/printNumber';
 import { amountInWords } from '../../locales/words';
-import { appraiserFacts, engagementFacts, stated, type DocumentSubject } from '../facts';
+import { appraiserFacts, engagementFacts, reportTitle, stated, type DocumentSubject } from '../facts';
 import { factStrip, html, jpegImage, type Markup } from './html';
 
 /** In characters: a title that takes one line, and one that is set smaller. */
@@ -31,25 +28,22 @@ function heightOf(facts: Fact[]): number {
   );
 }
 
-export const reportTitle = ({ valuation, locale }: DocumentSubject): string =>
-  titleOf({ title: splitTitle(valuation.title).name }, locale);
-
 /** Where the appraiser departed from the calculation. */
-function departures({ valuation, locale }: DocumentSubject): string[] {
+function departures({ valuation, appraisal, locale }: DocumentSubject): string[] {
   const { t } = locale;
-  const { calculated, isOverridden } = appraise(valuation);
+  const { calculated, isOverridden } = appraisal;
   if (!calculated) return [];
   const adoption = `${t('adopted.flag')} · ${t('adopted.calculated')}: ${calculatedText(calculated, valuation.currency, locale)}`;
   return [...(isOverridden ? [t('results.overridden')] : []), ...(valuation.adopted ? [adoption] : [])];
 }
 
 function conclusion(subject: DocumentSubject): Markup {
-  const { valuation, locale } = subject;
+  const { valuation, appraisal, locale } = subject;
   const { t } = locale;
-  const { finalValue, reason } = appraise(valuation);
+  const { finalValue, reason } = appraisal;
   if (reason) return html`<b>${t('results.noFinalValue')}</b><div>${describeReason(reason, locale)}</div>`;
   return html`<b>${t('results.finalValue')}</b>
-    <div class="amount">${finalValueText(valuation, locale)}</div>
+    <div class="amount">${finalValueText(valuation, appraisal, locale)}</div>
     <div>${amountInWords(finalValue!, valuation.currency, locale.language)}</div>
     ${departures(subject).map((departure) => html`<p><b>${departure}</b></p>`)}`;
 }

@@ -1,6 +1,5 @@
 import { PALETTE } from '../../constants/tokens';
-import type { DocumentSubject } from '../facts';
-import { reportTitle } from './cover';
+import type { Locale } from '../../locales/locale';
 import { cssString, html, Markup } from './html';
 import { FOOTER } from './paper';
 import { FONT } from './stylesheet';
@@ -16,11 +15,16 @@ function shortened(text: string, longest: number): string {
 const LOOK = `font: ${FOOTER.fontSize}pt/${FOOTER.lineHeight}pt ${FONT}; color: ${PALETTE.subtitle}; overflow-wrap: anywhere;`;
 const IN_MARGIN = `${LOOK} vertical-align: top; padding-top: ${FOOTER.gap}pt;`;
 
+export interface ReportHeading {
+  title: string;
+  reportNumber: string;
+}
+
 /** What ties each inner page to its valuation. A browser prints it in the margin, beside the page's number. */
-export function footer(subject: DocumentSubject): { rules: Markup; stamp: Markup } {
-  const number = shortened(subject.valuation.reportNumber, LONGEST.reportNumber);
-  const title = shortened(reportTitle(subject), LONGEST.title);
-  const text = number ? `${subject.locale.t('field.reportNumber')}: ${number} · ${title}` : title;
+export function footer(heading: ReportHeading, { t }: Locale): { rules: Markup; stamp: Markup } {
+  const number = shortened(heading.reportNumber, LONGEST.reportNumber);
+  const title = shortened(heading.title, LONGEST.title);
+  const text = number ? `${t('field.reportNumber')}: ${number} · ${title}` : title;
   const rules = new Markup(`
     @page {
       @bottom-left { content: ${cssString(text)}; ${IN_MARGIN} }

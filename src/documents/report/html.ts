@@ -85,3 +85,6 @@ export function dataTable(columns: Column[], rows: Content[][]): Markup[] {
       html`<div class="data"><table><thead><tr>${header}</tr></thead><tbody>${part.map(line)}</tbody></table></div>`,
   );
 }
+
+/** Kept on one page. */
+export const together = (...contents: Content[]) => html`<div class="whole">${contents}</div>`;

@@ -1,4 +1,3 @@
-import { appraise } from '../../core/appraise';
 import { calculatedText, describeRecommendation, finalValueText } from '../../locales/describeOutcome';
 import { fullMethodName } from '../../locales/names';
 import { DASH } from '../../locales/printNumber';
@@ -6,10 +5,10 @@ import { stated, type DocumentSubject } from '../facts';
 import { dataTable, figureColumn, html, textColumn, type Markup } from './html';
 
 /** The method table, the rule that chose the average, and the way from there to the final value. */
-export function ledger({ valuation, locale }: DocumentSubject): Markup[] {
+export function ledger({ valuation, appraisal, locale }: DocumentSubject): Markup[] {
   const { t, print } = locale;
   const { currency, adopted, params } = valuation;
-  const { pool, recommendation, averaged, isOverridden, calculated } = appraise(valuation);
+  const { pool, recommendation, averaged, isOverridden, calculated } = appraisal;
   const choices = isOverridden ? [recommendation, averaged] : [averaged];
 
   const columns = [
@@ -35,12 +34,12 @@ export function ledger({ valuation, locale }: DocumentSubject): Markup[] {
     [t('adopted.calculated'), adopted && calculated && calculatedText(calculated, currency, locale)],
   ]);
 
-  const why = describeRecommendation(valuation, locale);
+  const why = describeRecommendation(valuation, appraisal, locale);
   return [
     html`${dataTable(columns, rows)}
       <table class="total">
         ${totals.map(({ label, text }) => html`<tr><th scope="row">${label}</th><td class="figure">${text}</td></tr>`)}
-        <tr><th scope="row">${t('results.finalValue')}</th><td class="figure amount">${finalValueText(valuation, locale) ?? DASH}</td></tr>
+        <tr><th scope="row">${t('results.finalValue')}</th><td class="figure amount">${finalValueText(valuation, appraisal, locale) ?? DASH}</td></tr>
       </table>
       ${why && html`<p><b>${t('report.recommendation')}</b> ${why}</p>`}
       ${isOverridden && html`<p class="flag">${t('results.overridden')}</p>`}`,

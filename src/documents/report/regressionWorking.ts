@@ -1,9 +1,9 @@
-import { appraise } from '../../core/appraise';
-import { FIGURE_RULES } from '../../core/figures';
+import { COMPARABLE_FIELDS } from '../../core/fields/shared';
 import { subjectFigure, variablesOf } from '../../core/methods/regression';
 import { worstFitting } from '../../core/statistics/inference';
-import { comparableFigure, describeCoefficients, describeFit } from '../../locales/describeRegression';
+import { figureText } from '../../locales/describeField';
 import type { Fact } from '../../locales/describeOutcome';
+import { comparableFigure, describeCoefficients, describeFit } from '../../locales/describeRegression';
 import { variableName } from '../../locales/names';
 import { stated, type DocumentSubject } from '../facts';
 import {
@@ -23,16 +23,16 @@ export function subjectFacts({ valuation, locale }: DocumentSubject): Fact[] {
       const value = subjectFigure(valuation, variable);
       return [
         `${locale.t('regression.subject')}: ${variableName(variable, valuation, locale)}`,
-        typeof value === 'number' && locale.print.asRead(value, FIGURE_RULES[variable].kind),
+        typeof value === 'number' && figureText(COMPARABLE_FIELDS[variable], value, locale),
       ];
     }),
   );
 }
 
-export function comparablesTables({ valuation, locale }: DocumentSubject): Markup[] {
+export function comparablesTables({ valuation, appraisal, locale }: DocumentSubject): Markup[] {
   const { t, print } = locale;
   const { comparables, currency } = valuation;
-  const statistics = appraise(valuation).regression?.statistics;
+  const statistics = appraisal.regression?.statistics;
   const worst = statistics && worstFitting(statistics);
   const variables = variablesOf(valuation);
   const isDescribed = comparables.some(({ description }) => description.trim());
@@ -55,9 +55,9 @@ export function comparablesTables({ valuation, locale }: DocumentSubject): Marku
   return dataTable(columns, rows);
 }
 
-export function fitTables({ valuation, locale }: DocumentSubject): Content {
+export function fitTables({ valuation, appraisal, locale }: DocumentSubject): Content {
   const { t } = locale;
-  const { regression } = appraise(valuation);
+  const { regression } = appraisal;
   if (!regression) return null;
   const columns = [
     textColumn(t('regression.term')),

@@ -1,22 +1,18 @@
-import { depreciationAge } from '../../core/age';
-import { appraise } from '../../core/appraise';
-import { isCurveMethod, type MethodId } from '../../core/choices';
-import type { CurveId } from '../../core/methods/curves/curve';
-import { obsolescenceOf } from '../../core/methods/curves/mexicano';
-import { heideckeStateOf } from '../../core/methods/curves/rossHeidecke';
-import { curveOfMethod, usesSalvage } from '../../core/methods/depreciate';
+import { AGE, USEFUL_LIFE } from '../../core/age';
+import { ASSET_FIELDS } from '../../core/fields/asset';
+import type { Field, FieldOf } from '../../core/fields/field';
+import { SHARED_FIELDS } from '../../core/fields/shared';
+import { valueIn } from '../../core/fields/valueIn';
+import { evaluate } from '../../core/formulas/evaluate';
+import type { Input } from '../../core/formulas/expression';
+import { inputsInUse } from '../../core/formulas/working';
+import { METHODS, type MethodId } from '../../core/methods';
+import { fieldText, labelOf, optionAsUsed } from '../../locales/describeField';
 import type { Fact } from '../../locales/describeOutcome';
 import { describeStep } from '../../locales/describeStep';
-import {
-  conditionAsUsed,
-  fullMethodName,
-  heideckeName,
-  maintenanceName,
-  obsolescenceName,
-  workloadName,
-} from '../../locales/names';
+import { fullMethodName } from '../../locales/names';
 import { shown } from '../../locales/printNumber';
-import { actualAgeText, stated, yearsText, type DocumentSubject } from '../facts';
+import { stated, type DocumentSubject } from '../facts';
 import {
   dataTable,
   factStrip,
@@ -29,58 +25,32 @@ import {
 } from './html';
 import { comparablesTables, fitTables, subjectFacts } from './regressionWorking';
 
-function curveFacts(curve: CurveId, subject: DocumentSubject): Fact[] {
-  const { valuation, locale } = subject;
-  const { t, print } = locale;
-  const { asset, params, effectiveAgeYears, salvagePercent } = valuation;
-  const { maintenance, workload } = params.helio;
-  const age = depreciationAge(valuation);
-  const state = heideckeStateOf(params, asset.condition);
-  const percent = (value: number) => `${print.asRead(value)} %`;
-  return stated([
-    effectiveAgeYears === null
-      ? [`${t('field.ageYears')} (e)`, actualAgeText(subject)]
-      : [`${t('field.effectiveAgeYears')} (e)`, yearsText(effectiveAgeYears, locale)],
-    [`${t('field.usefulLifeYears')} (T)`, yearsText(asset.usefulLifeYears, locale)],
-    [`${t('field.salvagePercent')} (s)`, usesSalvage(curve) && shown(salvagePercent, percent)],
-    [t('field.condition'), asset.condition && conditionAsUsed(asset.condition, curve, locale)],
-    [t('field.heideckeState'), curve === 'rossHeidecke' && state && heideckeName(state, locale)],
-    [
-      t('field.obsolescence'),
-      curve === 'mexicano' &&
-        typeof age === 'number' &&
-        obsolescenceName(obsolescenceOf(params, age), locale),
-    ],
-    [
-      `${t('field.interestPercent')} (i)`,
-      curve === 'marstonAgg' && shown(params.mars.interestPercent, percent),
-    ],
-    [
-      t('field.maintenance'),
-      curve === 'caires' && maintenance !== null && maintenanceName(maintenance, locale),
-    ],
-    [t('field.workload'), curve === 'caires' && workload !== null && workloadName(workload, locale)],
-  ]);
-}
+const SHARED: Field[] = [AGE.field, USEFUL_LIFE.field, SHARED_FIELDS.salvagePercent, ASSET_FIELDS.condition];
 
+/** Each input that counts, with its symbol. One that only follows another is stated with the figure that it took. */
 function inputFacts(method: MethodId, subject: DocumentSubject): Fact[] {
-  if (method === 'regression') return subjectFacts(subject);
-  const { t, print } = subject.locale;
-  const { params, currency, replacementValue } = subject.valuation;
-  const { historicalCost, acquisitionIndex, currentIndex } = params.indexation;
-  const curve = curveOfMethod(method, params);
-  const money = (value: number) => `${currency} ${print.money(value)}`;
-  const isIndexed = method === 'indexation';
-  return [
-    ...stated([
-      [`${t('field.replacementValue')} (V)`, isCurveMethod(method) && shown(replacementValue, money)],
-      [`${t('field.historicalCost')} (H)`, isIndexed && shown(historicalCost, money)],
-      [`${t('field.acquisitionIndex')} (I₀)`, isIndexed && shown(acquisitionIndex, print.asRead)],
-      [`${t('field.currentIndex')} (I₁)`, isIndexed && shown(currentIndex, print.asRead)],
-      [t('field.depreciation'), !isCurveMethod(method) && curve && t(`method.${curve}`)],
-    ]),
-    ...(curve ? curveFacts(curve, subject) : []),
-  ];
+  const { valuation, locale } = subject;
+  const { t } = locale;
+  const way = METHODS[method].depreciationIn?.(valuation);
+  if (!way) return subjectFacts(subject);
+  function factOf(part: Input): [string, string | null] {
+    const { field, symbol, otherwise } = part;
+    const value = valueIn(valuation, field) ?? evaluate(otherwise!, valuation);
+    const text = symbol ? fieldText(field, value, valuation, locale) : null;
+    const label =
+      part === AGE && valuation.effectiveAgeYears === null ? t('field.ageYears') : labelOf(field, locale);
+    return field.kind === 'choice'
+      ? [label, text ?? optionAsUsed(field as FieldOf<'choice'>, value, way?.working, locale)]
+      : [`${label} (${symbol})`, text];
+  }
+  const ofCurve = inputsInUse(way.working, valuation);
+  const ofNewValue = ofCurve.splice(0, ofCurve.indexOf(AGE));
+  const shared = SHARED.flatMap((field) => ofCurve.filter((part) => part.field === field));
+  return stated([
+    ...ofNewValue.map(factOf),
+    [t('field.depreciation'), 'depreciation' in METHODS[method].fields && t(`method.${way.curve}`)],
+    ...[...new Set([...shared, ...ofCurve])].map(factOf),
+  ]);
 }
 
 function costTables({ valuation, locale: { t, print } }: DocumentSubject): Markup[] {
@@ -94,9 +64,9 @@ function costTables({ valuation, locale: { t, print } }: DocumentSubject): Marku
   );
 }
 
-function stepsTable(method: MethodId, { valuation, locale }: DocumentSubject): Content {
+function stepsTable(method: MethodId, { appraisal, locale }: DocumentSubject): Content {
   const { t } = locale;
-  const steps = appraise(valuation).results[method].steps!;
+  const steps = appraisal.results[method].steps!;
   return dataTable(
     [
       { heading: t('report.step'), kind: 'step' },
@@ -115,13 +85,15 @@ function stepsTable(method: MethodId, { valuation, locale }: DocumentSubject): C
   );
 }
 
+/** The tables of a method that draws on a list. */
+const OWN_TABLES: Partial<Record<MethodId, (subject: DocumentSubject) => Content[]>> = {
+  regression: (subject) => [...comparablesTables(subject), fitTables(subject)],
+  directCost: costTables,
+};
+
 /** The heading, inputs and worked steps of a method that has a value. The first block is kept on one page. */
 export function working(method: MethodId, number: string, subject: DocumentSubject): Content[] {
   const name = fullMethodName(method, subject.valuation.params, subject.locale);
-  const [first, ...rest] = [
-    ...(method === 'regression' ? [...comparablesTables(subject), fitTables(subject)] : []),
-    ...(method === 'directCost' ? costTables(subject) : []),
-    stepsTable(method, subject),
-  ];
+  const [first, ...rest] = [...(OWN_TABLES[method]?.(subject) ?? []), stepsTable(method, subject)];
   return [html`<h3>${number} ${name}</h3>${factStrip(inputFacts(method, subject))}${first}`, ...rest];
 }

@@ -1,4 +1,4 @@
-import type { UsageUnit } from '../../core/choices';
+import type { UsageUnit } from '../../core/fields/asset';
 import { readDigits, withoutCurrency, type Reading } from '../../locales/readNumber';
 import type { TableCell } from './table';
 import { MULTIPLIER, signsIn, unitIn, wordsOf, YEARS } from './vocabulary';

@@ -1,5 +1,6 @@
+import type { Figure } from '../../core/fields/field';
+import type { Comparable } from '../../core/fields/shared';
 import { median } from '../../core/statistics/summary';
-import type { Comparable, Figure } from '../../core/valuation';
 import type { ReadRow } from './table';
 
 export type RowFlag = 'duplicate' | 'usageOfOne' | 'farFromMedian' | 'farFromNewValue';

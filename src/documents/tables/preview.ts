@@ -1,4 +1,4 @@
-import { yearOf } from '../../core/age';
+import { yearOf } from '../../core/days';
 import { isDistance } from '../../core/distance';
 import { withParams } from '../../core/edits';
 import type { DecimalSeparator } from '../../core/settings';

@@ -1,4 +1,5 @@
-import { FIGURE_RULES, faultOf } from '../../core/figures';
+import { checkFigure, kindOf } from '../../core/fields/rules';
+import { COMPARABLE_FIELDS } from '../../core/fields/shared';
 import type { DecimalSeparator } from '../../core/settings';
 import { parseCell, type ParsedCell } from './cells';
 import { otherCurrencyTest } from './currencyMatch';
@@ -46,11 +47,11 @@ function figuresOf(
   field: keyof typeof FAULTS,
   decimalSep: DecimalSeparator,
 ): ColumnFigures {
-  const rule = FIGURE_RULES[field];
+  const rule = COMPARABLE_FIELDS[field];
   const [blank, bad] = FAULTS[field];
-  const isAmount = rule.kind === 'amount';
+  const isAmount = kindOf(rule) === 'amount';
   const decimalMark = decimalMarkOf(column) ?? (isAmount ? undefined : decimalSep);
-  const inRange = (value: number) => (faultOf(value, rule) ? bad : value);
+  const inRange = (value: number) => (checkFigure(value, rule) ? bad : value);
 
   return column.map(({ reading, unit, signs }) => {
     // Beside a price, "miles" is Spanish for thousands.

@@ -1,5 +1,5 @@
-import type { UsageUnit } from '../../core/choices';
 import { isDistance } from '../../core/distance';
+import type { UsageUnit } from '../../core/fields/asset';
 import { Refusal } from '../../core/refusal';
 import { fitLine } from '../../core/text';
 import { hasSurplusCells, hasTotalsLabel, sumsUp } from './lineChecks';

@@ -1,4 +1,4 @@
-import type { UsageUnit } from '../../core/choices';
+import type { UsageUnit } from '../../core/fields/asset';
 import { LIMITS } from '../../core/limits';
 import { checkComparableCount } from '../../core/refusal';
 

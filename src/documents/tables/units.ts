@@ -1,5 +1,5 @@
-import type { UsageUnit } from '../../core/choices';
 import { convertedTo, isDistance } from '../../core/distance';
+import type { UsageUnit } from '../../core/fields/asset';
 import type { ReadRow } from './table';
 
 /** Converts the rows that are in the other unit of distance. A placeholder 1 stays 1. */

@@ -1,4 +1,4 @@
-import type { UsageUnit } from '../../core/choices';
+import type { UsageUnit } from '../../core/fields/asset';
 import { fold } from '../../core/text';
 import { withoutCurrency } from '../../locales/readNumber';
 import type { TableCell } from './table';

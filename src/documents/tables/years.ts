@@ -1,4 +1,4 @@
-import { FIGURE_RULES } from '../../core/figures';
+import { EARLIEST_YEAR } from '../../core/fields/rules';
 import { parseCell, roughValue } from './cells';
 import type { TableCell } from './table';
 
@@ -15,10 +15,7 @@ const SERIALS = { from: 20_000, to: 80_000 };
 const LATEST_LIKELY_YEAR = 2100;
 
 export const isLikelyYear = (value: number | null): boolean =>
-  value !== null &&
-  Number.isInteger(value) &&
-  value >= FIGURE_RULES.yearMade.min! &&
-  value <= LATEST_LIKELY_YEAR;
+  value !== null && Number.isInteger(value) && value >= EARLIEST_YEAR && value <= LATEST_LIKELY_YEAR;
 
 /** Only the year matters, so day and month may come in either order. */
 const isDayAndMonth = (a = '1', b = '1') =>

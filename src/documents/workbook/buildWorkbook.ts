@@ -1,11 +1,12 @@
-import { appraise } from '../../core/appraise';
-import { isCurveMethod } from '../../core/choices';
+import { ASSET_FIELDS } from '../../core/fields/asset';
+import { SHARED_FIELDS } from '../../core/fields/shared';
+import { input } from '../../core/formulas/expression';
+import { METHODS } from '../../core/methods';
 import {
-  ageAndUseFacts,
   appraiserFacts,
+  assetFacts,
   engagementFacts,
-  identityFacts,
-  stated,
+  fieldFacts,
   termsFacts,
   type DocumentSubject,
 } from '../facts';
@@ -19,16 +20,13 @@ import { summarySheet } from './summarySheet';
 import { writeXlsx } from './writeXlsx';
 
 function factsSheet(subject: DocumentSubject): Grid {
-  const { t, longDate } = subject.locale;
-  const { asset, valuationDate } = subject.valuation;
+  const { t } = subject.locale;
   const grid = new Grid(t('report.technicalSheet'), [36, 90]);
   grid.add(spanningCell(grid.title, 'title'));
   grid.add(spanningCell(t('workbook.factsLegend'), 'quiet'));
-  const notes = stated([[t('field.notes'), asset.notes]]);
-  const date = stated([[t('field.valuationDate'), longDate(valuationDate)]]);
   for (const facts of [
-    [...identityFacts(subject), ...ageAndUseFacts(subject), ...notes],
-    [...engagementFacts(subject), ...date],
+    [...assetFacts(subject), ...fieldFacts([ASSET_FIELDS.notes], subject)],
+    [...engagementFacts(subject), ...fieldFacts([SHARED_FIELDS.valuationDate], subject)],
     appraiserFacts(subject),
     termsFacts(subject),
   ]) {
@@ -40,14 +38,16 @@ function factsSheet(subject: DocumentSubject): Grid {
 
 /** The workbook's sheets, in the order of its tabs. Every derived figure is a formula. */
 export function layOutWorkbook(subject: DocumentSubject): Grid[] {
-  const { selected } = appraise(subject.valuation);
-  const constants = constantsSheet(subject);
-  const { grid: inputsGrid, inputs } = inputsSheet(subject, constants.names);
+  const { selected } = subject.appraisal;
+  const names = new Set<string>();
+  const constants = constantsSheet(subject, names);
+  const { grid: inputsGrid, inputs } = inputsSheet(subject, constants.names, names);
   const context = { ...subject, constants: constants.names, inputs };
   // Asked for first, so that the input most often changed heads its sheet.
-  if (selected.some(isCurveMethod)) inputs.replacementValue();
+  if (selected.some((id) => METHODS[id].group === 'depreciation'))
+    inputs.live(input(SHARED_FIELDS.replacementValue));
 
-  const depreciating = selected.filter((method) => method !== 'regression');
+  const depreciating = selected.filter((method) => METHODS[method].depreciationIn);
   const { grid: methodsGrid, valueCells } = methodsSheet(depreciating, context);
   const comparables = selected.includes('regression') ? comparablesSheet(context) : null;
   if (comparables) valueCells.set('regression', comparables.valueCell);

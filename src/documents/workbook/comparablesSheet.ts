@@ -1,6 +1,7 @@
-import { appraise } from '../../core/appraise';
+import { COMPARABLE_FIELDS } from '../../core/fields/shared';
 import { LIMITS } from '../../core/limits';
-import { subscripted, variablesOf } from '../../core/methods/regression';
+import { SUBJECT, subscripted, variablesOf } from '../../core/methods/regression';
+import { isReason } from '../../core/reasons';
 import { mean } from '../../core/statistics/summary';
 import { variableName } from '../../locales/names';
 import { allOf, belowLimit, inRange, onlyIf } from './formulas';
@@ -26,13 +27,13 @@ function leastTolerance([a, b, c]: string[]): string {
  * The fit above its comparables. Prices are in column B, and the variables follow. LINEST refuses
  * empty cells, so it is given the deviations from the means, where an empty row's zeros add nothing.
  */
-export function comparablesSheet({ valuation, locale, inputs, constants }: WorkbookContext) {
+export function comparablesSheet({ valuation, appraisal, locale, inputs, constants }: WorkbookContext) {
   const { t } = locale;
-  const { results, regression } = appraise(valuation);
+  const { results, regression } = appraisal;
   const statistics = regression?.statistics;
   const variables = variablesOf(valuation);
   const names = variables.map((variable) => variableName(variable, valuation, locale));
-  const subject = variables.map((variable) => inputs.subject[variable]());
+  const subject = variables.map((variable) => inputs.live(SUBJECT[variable]));
 
   const fields = ['price', ...variables] as const;
   const headings = [`${t('field.price')} (${valuation.currency})`, ...names];
@@ -89,12 +90,12 @@ export function comparablesSheet({ valuation, locale, inputs, constants }: Workb
     // A row inserted without its formulas has no deviations.
     `COUNT(${allDeviations})=ROWS(${prices})*${fields.length}`,
     `COUNT(${across(SUBJECT_ROW)})=${variables.length}`,
-    ...inRange('price', `MIN(${prices})`, `MAX(${down('B', lastLetter)})`),
+    ...inRange(COMPARABLE_FIELDS.price, `MIN(${prices})`, `MAX(${down('B', lastLetter)})`),
     `MIN(${down('C', 'D')})>=0`,
   );
   const wasComplete =
     statistics ||
-    (results.regression.reason?.id === 'collinear' && subject.every(({ value }) => value !== null));
+    (results.regression.reason?.id === 'collinear' && subject.every(({ value }) => !isReason(value)));
   const isIndependent = allOf(
     `${COMPLETE}=1`,
     ...letters.slice(1).map((letter) => `MAX(${down(letter)})>MIN(${down(letter)})`),

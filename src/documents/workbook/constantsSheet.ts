@@ -1,23 +1,27 @@
-import { constantsInUse, type ConstantId } from '../constantsInUse';
+import { constantsInUse, type ConstantName } from '../constantsInUse';
 import type { DocumentSubject } from '../facts';
 import { Grid, inputCell, spanningCell, textCell, type GridCell } from './grid';
 
 /** The name that formulas know a constant by. A table's name covers its keys and its values. */
-export type ConstantNames = Record<ConstantId, string>;
+export type ConstantNames = Record<ConstantName, string>;
 
 const formatOf = (value: number) => (Number.isInteger(value) ? 'grouped' : 'figure');
 
-export function constantsSheet({ valuation, locale }: DocumentSubject) {
-  const grid = new Grid(locale.t('constants.title'), [38, 16, 18]);
+export function constantsSheet(subject: DocumentSubject, taken: Set<string>) {
+  const grid = new Grid(subject.locale.t('constants.title'), [38, 16, 18]);
   const names = {} as ConstantNames;
   grid.add(spanningCell(grid.title, 'title'));
 
-  for (const { title, scalars, tables } of constantsInUse(valuation, locale)) {
+  for (const { title, scalars, tables } of constantsInUse(subject.appraisal.selected, subject)) {
     grid.add();
     grid.add(spanningCell(title, 'header'));
     for (const { id, label, value } of scalars) {
       const format = id === 'maxVariation' ? 'percent' : formatOf(value);
-      names[id] = grid.name(label, `C${grid.add(textCell(label), textCell(''), inputCell(value, format))}`);
+      names[id] = grid.name(
+        taken,
+        label,
+        `C${grid.add(textCell(label), textCell(''), inputCell(value, format))}`,
+      );
     }
     for (const { id, label, rows } of tables) {
       const first = grid.add(spanningCell(label, 'section')) + 1;
@@ -25,7 +29,7 @@ export function constantsSheet({ valuation, locale }: DocumentSubject) {
         const keyCell: GridCell = { value: key, format: formatOf(key), look: 'quiet' };
         grid.add(textCell(rowLabel), keyCell, inputCell(value, formatOf(value)));
       }
-      names[id] = grid.name(label, `B${first}:C${grid.next - 1}`);
+      names[id] = grid.name(taken, label, `B${first}:C${grid.next - 1}`);
     }
   }
   return { grid, names };

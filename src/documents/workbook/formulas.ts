@@ -1,4 +1,4 @@
-import { FIGURE_RULES, type FigureField } from '../../core/figures';
+import type { FigureRule } from '../../core/fields/field';
 import { LIMITS } from '../../core/limits';
 import { DASH } from '../../locales/printNumber';
 
@@ -12,21 +12,26 @@ export const allOf = (...conditions: string[]): string =>
 export const belowLimit = (expression: string): string => `${expression}<10^${Math.log10(LIMITS.amount)}`;
 
 /** A field's range, as conditions on its lowest and highest figure. */
-export function inRange(field: FigureField, lowest: string, highest = lowest): string[] {
-  const { above, min, max, measures } = FIGURE_RULES[field];
-  const sign = measures === 'percent' ? '%' : '';
+export function inRange({ above, min, max, unit }: FigureRule, lowest: string, highest = lowest): string[] {
+  const sign = unit === 'percent' ? '%' : '';
   return [
     ...(above === undefined ? [] : [`${lowest}>${above}${sign}`]),
     ...(min === undefined ? [] : [`${lowest}>=${min}${sign}`]),
     max === undefined ? belowLimit(highest) : `${highest}<=${max}${sign}`,
+    ...(unit === 'year' ? [`MOD(N(${lowest}),1)=0`] : []),
   ];
 }
 
-export const within = (field: FigureField, cell: string, ...more: string[]): string =>
+export const within = (field: FigureRule, cell: string, ...more: string[]): string =>
   onlyIf(allOf(`ISNUMBER(${cell})`, ...inRange(field, cell), ...more), cell);
 
-export const oneOf = (options: readonly number[], cell: string): string =>
+export const oneOf = (options: readonly unknown[], cell: string): string =>
   onlyIf(`AND(ISNUMBER(${cell}),OR(${options.map((option) => `${cell}=${option}`).join(',')}))`, cell);
 
-export const lookUp = (key: string, table: string): string =>
-  onlyIf(`ISNUMBER(${key})`, `VLOOKUP(${key},${table},2,FALSE)`);
+export const lookedUp = (key: string, table: string, isBanded?: boolean): string =>
+  onlyIf(
+    `ISNUMBER(${key})`,
+    isBanded
+      ? `INDEX(${table},MAX(1,SUMPRODUCT(--(INDEX(${table},0,1)<${key}))),2)`
+      : `VLOOKUP(${key},${table},2,FALSE)`,
+  );

@@ -1,5 +1,6 @@
+import type { Figure } from '../../core/fields/field';
+import type { Reason } from '../../core/reasons';
 import { sum } from '../../core/statistics/summary';
-import type { Figure } from '../../core/valuation';
 import { capitalised } from '../../locales/describeReason';
 import { DASH } from '../../locales/printNumber';
 import { fontSizeOf, type CellFormat, type CellLook } from './styles';
@@ -46,8 +47,9 @@ export const formulaCell = (
   look: CellLook = 'plain',
 ): GridCell => ({ formula, value: typeof found === 'number' ? found : DASH, format, look });
 
-/** No sheet here is wider than 26 columns. */
-export const columnLetter = (index: number): string => String.fromCharCode(65 + index);
+/** 0 is A, and 26 is AA. */
+export const columnLetter = (index: number): string =>
+  (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
 
 const LEAST_ROW_HEIGHT = 18;
 /** Excel allows 409 points. */
@@ -99,12 +101,16 @@ export class Grid {
 
   /** An address as other sheets write it. */
   reference(cells: string): string {
-    return `'${this.title}'!${cells.replace(/([A-Z])(\d+)/g, '$$$1$$$2')}`;
+    return `'${this.title}'!${cells.replace(/([A-Z]+)(\d+)/g, '$$$1$$$2')}`;
   }
 
-  /** Names cells after their label, so that a formula reads "Useful_life". */
-  name(label: string, cells: string): string {
-    const name = capitalised(label.match(/[a-zà-ÿ]+/gi)!.join('_'));
+  /** Names cells after their label, so that a formula reads "Useful_life". `taken` holds the workbook's names. */
+  name(taken: Set<string>, label: string, cells: string): string {
+    const stem = capitalised(label.match(/[a-zà-öø-ÿ]+/gi)!.join('_'));
+    let name = stem;
+    // Spreadsheets take no notice of case.
+    for (let n = 2; taken.has(name.toLowerCase()); n++) name = `${stem}_${n}`;
+    taken.add(name.toLowerCase());
     this.names.set(name, this.reference(cells));
     return name;
   }
@@ -113,5 +119,5 @@ export class Grid {
 /** A cell or an expression, with the figure that the app found for it. */
 export interface Live {
   ref: string;
-  value: number | null;
+  value: number | Reason;
 }

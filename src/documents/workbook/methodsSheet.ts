@@ -1,103 +1,36 @@
-import { appraise } from '../../core/appraise';
-import type { MethodId } from '../../core/choices';
-import { COEFFICIENTS } from '../../core/coefficients';
-import { curveOfMethod } from '../../core/methods/depreciate';
-import type { CurveId } from '../../core/methods/curves/curve';
-import type { Formula, WorkedStep } from '../../core/steps';
-import type { Valuation } from '../../core/valuation';
-import { describeReason } from '../../locales/describeReason';
-import { inSymbols } from '../../locales/describeStep';
+import type { FigureRule } from '../../core/fields/field';
+import { valueIn } from '../../core/fields/valueIn';
+import {
+  termsOf,
+  type Input,
+  type Lookup,
+  type Step,
+  type Term,
+  type Total,
+} from '../../core/formulas/expression';
+import { written } from '../../core/formulas/operators';
+import type { WorkedStep, Working } from '../../core/formulas/working';
+import { METHODS, type MethodId } from '../../core/methods';
+import { labelOf } from '../../locales/describeField';
+import { inSymbols, stepName } from '../../locales/describeStep';
 import { methodName } from '../../locales/names';
 import { DASH } from '../../locales/printNumber';
-import { allOf, belowLimit, inRange, lookUp, onlyIf } from './formulas';
-import { formulaCell, Grid, inputCell, spanningCell, textCell, type Live } from './grid';
-import type { WorkbookContext } from './inputsSheet';
+import { allOf, belowLimit, inRange, onlyIf } from './formulas';
+import { formulaCell, Grid, spanningCell, textCell } from './grid';
+import { enteredCell, formatOfField, type WorkbookContext } from './inputsSheet';
 import { openRow, wholeRows, withSpareRows } from './openRows';
-import type { CellFormat } from './styles';
 
-const SPARE_COST_LINES = 10;
-const OPERATORS: Record<string, string> = { '×': '*', '÷': '/', '−': '-', '²': '^2', ';': ',', ' ': '' };
-const FORMAT_OF_SYMBOL: Record<string, CellFormat> = { V: 'money', H: 'money', s: 'percent', i: 'percent' };
+const SPARE_ROWS = 10;
 
-/** The app's own formula, in a spreadsheet's notation. */
-function inCells({ text, terms }: Formula, cellOf: (term: Formula['terms'][number]) => string): string {
-  const parts = text.map((part) => part.toUpperCase().replace(/[×÷−²; ]/g, (sign) => OPERATORS[sign]!));
-  return terms.reduce((line, term, i) => line + cellOf(term) + parts[i + 1], parts[0]!);
-}
-
-/**
- * The valuation with every input filled in. Its steps give each method's formulas, so that a method
- * that is incomplete in the app comes alive in the workbook once its inputs are entered there.
- */
-function filledIn(valuation: Valuation): Valuation {
-  const { asset, params } = valuation;
-  return {
-    ...valuation,
-    replacementValue: 1,
-    salvagePercent: 0,
-    effectiveAgeYears: 0,
-    asset: { ...asset, usefulLifeYears: 1, condition: 1 },
-    comparables: [],
-    costLines: [{ id: '', label: '', amount: 1 }],
-    params: {
-      ...params,
-      mars: { ...params.mars, interestPercent: 1 },
-      helio: { ...params.helio, maintenance: 0, workload: 0 },
-      indexation: { ...params.indexation, historicalCost: 1, acquisitionIndex: 1, currentIndex: 1 },
-    },
-  };
-}
-
-/** Where each symbol that a method is given comes from. */
-function given(
-  symbol: string,
-  curve: CurveId,
-  { inputs, constants, locale: { t } }: WorkbookContext,
-): [string, Live] {
-  const lookedUp = (
-    key: Live,
-    id: 'mexScore' | 'helioShare' | 'heideckeShare' | 'conditionFactor',
-  ): [string, Live] => {
-    const table: Record<number, number> = COEFFICIENTS[id];
-    return [
-      t(`constants.${id}`),
-      { ref: lookUp(key.ref, constants[id]), value: key.value && table[key.value]! },
-    ];
-  };
-  const sources: Record<string, () => [string, Live]> = {
-    V: () => [t('field.replacementValue'), inputs.replacementValue()],
-    e: () => [t('workbook.depreciationAge'), inputs.age()],
-    T: () => [t('field.usefulLifeYears'), inputs.usefulLifeYears()],
-    s: () => [t('field.salvagePercent'), inputs.salvagePercent()],
-    i: () => [t('field.interestPercent'), inputs.interestPercent()],
-    c: () => lookedUp(inputs.condition(), 'mexScore'),
-    k: () =>
-      curve === 'helio'
-        ? lookedUp(inputs.condition(), 'helioShare')
-        : lookedUp(inputs.heideckeState(), 'heideckeShare'),
-    Fc: () => lookedUp(inputs.condition(), 'conditionFactor'),
-    Fo: () => [t('field.obsolescence'), inputs.obsolescence()],
-    μ: () => [t('field.maintenance'), inputs.maintenance()],
-    τ: () => [t('field.workload'), inputs.workload()],
-    H: () => [t('field.historicalCost'), inputs.historicalCost()],
-    'I₀': () => [t('field.acquisitionIndex'), inputs.acquisitionIndex()],
-    'I₁': () => [t('field.currentIndex'), inputs.currentIndex()],
-  };
-  return sources[symbol]!();
-}
-
-/** The two factors whose plain formula would divide by zero or overflow at an extreme. */
-function guarded(factor: string, curve: CurveId, cells: Map<string, string>): string {
-  if (curve === 'marstonAgg') return `IF(${cells.get('i')}=0,${cells.get('x')},${factor})`;
-  return curve === 'caires' ? `IFERROR(${factor},1)` : factor;
-}
-
-/** Adds the cost lines. Gives their sum, and the conditions for using it. */
-function addCostLines(grid: Grid, { valuation, locale }: WorkbookContext) {
+/** Adds a list's rows. Gives their sum, and the conditions for using it. */
+function addList(grid: Grid, { rows, each }: Total, { valuation, locale }: WorkbookContext) {
+  const { field } = each as Input;
   const first = grid.next;
-  withSpareRows(valuation.costLines, SPARE_COST_LINES).forEach((line, i) => {
-    const [label, amount] = openRow(line?.label, i, [inputCell(line?.amount ?? null, 'money')]);
-    grid.add(label!, textCell('C', 'quiet'), amount!);
+  withSpareRows(valueIn(valuation, rows) as { label: string }[], SPARE_ROWS).forEach((row, i) => {
+    const [label, amount] = openRow(row?.label, i, [
+      enteredCell(field, row ? valueIn(valuation, field, row) : null),
+    ]);
+    grid.add(label!, textCell(field.symbol!, 'quiet'), amount!);
   });
   const last = grid.add(spanningCell(locale.t('workbook.rowsLegend'), 'quiet')) - 1;
   const amounts = `C${first}:C${last}`;
@@ -106,89 +39,86 @@ function addCostLines(grid: Grid, { valuation, locale }: WorkbookContext) {
     total,
     needs: [
       ...wholeRows(['C'], first, last, 1),
-      ...inRange('amount', `MIN(${amounts})`, total),
+      ...inRange(field as FigureRule, `MIN(${amounts})`, total),
       `${total}>0`,
     ],
   };
 }
 
-/** Adds the figures that a method is given. Gives their cells by symbol, and the conditions for using them. */
-function addGivens(grid: Grid, steps: WorkedStep[], curve: CurveId, context: WorkbookContext) {
-  const derived = steps.map(({ result }) => result.symbol);
-  const symbols = steps.flatMap(({ formula }) => formula.terms.flatMap(({ symbol }) => symbol ?? []));
-  const cells = new Map<string, string>();
+/** Adds the figures that a working is given, and then its steps, which show a dash until all of those are there. */
+function addWorking(grid: Grid, { steps }: Working, found: WorkedStep[] | null, context: WorkbookContext) {
+  const { locale, inputs } = context;
+  const { t, word } = locale;
+  const cells = new Map<Term, string>();
+  const formulaOf = ({ formula }: Step) =>
+    written(formula, 'cell', (term) => cells.get(term) ?? inputs.live(term).ref);
   const conditions: string[] = [];
-  if (symbols.includes('C')) {
-    const { total, needs } = addCostLines(grid, context);
-    cells.set('C', total);
-    conditions.push(...needs);
+  let first = grid.next;
+
+  for (const term of new Set(steps.flatMap(({ formula }) => termsOf(formula)))) {
+    if (typeof term === 'number') continue;
+    if (term.kind === 'total') {
+      const { total, needs } = addList(grid, term, context);
+      cells.set(term, total);
+      conditions.push(...needs);
+      first = grid.next;
+    } else if (term.kind === 'input' || term.kind === 'lookup') {
+      const field = term.kind === 'input' ? term.field : undefined;
+      const label = field
+        ? word(`workbook.nameOf.${field.name}`) || labelOf(field, locale)
+        : t(`constants.${(term as Lookup).table}`);
+      const { ref, value } = inputs.live(term);
+      cells.set(
+        term,
+        `C${grid.add(textCell(label), textCell(term.symbol ?? '', 'quiet'), formulaCell(ref, value, field && formatOfField(field)))}`,
+      );
+    }
   }
 
-  const first = grid.next;
-  for (const symbol of symbols) {
-    if (cells.has(symbol) || derived.includes(symbol)) continue;
-    const [label, { ref, value }] = given(symbol, curve, context);
-    const figure = formulaCell(ref, value, FORMAT_OF_SYMBOL[symbol]);
-    cells.set(symbol, `C${grid.add(textCell(label), textCell(symbol, 'quiet'), figure)}`);
-  }
-  if (cells.has('H')) {
-    conditions.push(
-      belowLimit(`IFERROR(${inCells(steps[0]!.formula, ({ symbol }) => cells.get(symbol!)!)},0)`),
+  const limits = steps
+    .filter(({ isLimited }) => isLimited)
+    .map((step) => belowLimit(`IFERROR(${formulaOf(step)},0)`));
+  const isReady = allOf(`COUNT(C${first}:C${grid.next - 1})=${grid.next - first}`, ...conditions, ...limits);
+  const ready = grid.add(
+    textCell(t('workbook.ready'), 'quiet'),
+    textCell(''),
+    formulaCell(`IF(${isReady},1,0)`, found ? 1 : 0, 'figure', 'quiet'),
+  );
+  steps.forEach((step, i) => {
+    const isValue = i === steps.length - 1;
+    const row = grid.add(
+      textCell(stepName(step, locale), isValue ? 'strong' : 'plain'),
+      textCell(inSymbols(step, locale), 'quiet'),
+      formulaCell(
+        onlyIf(`C${ready}=1`, formulaOf(step)),
+        found?.[i]!.value,
+        step.style === 'money' ? 'money' : 'factor',
+        isValue ? 'amount' : 'plain',
+      ),
     );
-  }
-  return { cells, isReady: allOf(`COUNT(C${first}:C${grid.next - 1})=${grid.next - first}`, ...conditions) };
+    cells.set(step, `C${row}`);
+  });
 }
 
 /** Each depreciating method, step by step. Gives the cell that holds each one's value. */
 export function methodsSheet(methods: MethodId[], context: WorkbookContext) {
-  const { valuation, locale, constants } = context;
+  const { valuation, appraisal, locale } = context;
   const { t } = locale;
-  const { results } = appraise(valuation);
-  const patterns = appraise(filledIn(valuation)).results;
   const grid = new Grid(t('methods.title'), [36, 56, 24]);
   const valueCells = new Map<MethodId, string>();
   grid.add(spanningCell(t('methods.steps'), 'title'));
 
   for (const method of methods) {
-    const curve = curveOfMethod(method, valuation.params);
+    const way = METHODS[method].depreciationIn!(valuation);
     const name = methodName(method, valuation.params, locale);
-    const { steps, reason } = patterns[method];
     grid.add();
-    grid.add(spanningCell([...new Set([name, curve ? t(`method.${curve}`) : name])].join(' · '), 'header'));
-
-    if (reason) {
-      grid.add(textCell(describeReason(reason, locale)), textCell(''), {
-        value: DASH,
+    grid.add(spanningCell([...new Set([name, way ? t(`method.${way.curve}`) : name])].join(' · '), 'header'));
+    if (way) addWorking(grid, way.working, appraisal.results[method].steps, context);
+    else
+      grid.add(textCell(t('reason.missing', { field: t('needed.depreciation') })), textCell(''), {
+        ...textCell(DASH),
         format: 'figure',
-        look: 'plain',
       });
-    } else {
-      const { cells, isReady } = addGivens(grid, steps, curve!, context);
-      const found = results[method].steps;
-      const ready = grid.add(
-        textCell(t('workbook.ready'), 'quiet'),
-        textCell(''),
-        formulaCell(`IF(${isReady},1,0)`, found ? 1 : 0, 'figure', 'quiet'),
-      );
-      steps.forEach((step, i) => {
-        const plain = inCells(step.formula, (term) =>
-          term.constant ? constants[term.constant] : cells.get(term.symbol!)!,
-        );
-        const formula = onlyIf(`C${ready}=1`, step.name === 'factor' ? guarded(plain, curve!, cells) : plain);
-        const isValue = i === steps.length - 1;
-        const row = grid.add(
-          textCell(t(`step.${step.name}`), isValue ? 'strong' : 'plain'),
-          textCell(inSymbols(step, locale), 'quiet'),
-          formulaCell(
-            formula,
-            found?.[i]?.result.value,
-            step.result.style === 'money' ? 'money' : 'factor',
-            isValue ? 'amount' : 'plain',
-          ),
-        );
-        if (step.result.symbol) cells.set(step.result.symbol, `C${row}`);
-      });
-    }
     valueCells.set(method, grid.reference(`C${grid.next - 1}`));
   }
   return { grid, valueCells };

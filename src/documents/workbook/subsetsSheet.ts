@@ -1,9 +1,8 @@
-import { appraise } from '../../core/appraise';
+import type { Appraisal } from '../../core/appraise';
 import { averageOf, combinations, distanceFrom, EQUAL_MEANS } from '../../core/average';
-import type { MethodId } from '../../core/choices';
 import { COEFFICIENTS } from '../../core/coefficients';
+import type { MethodId } from '../../core/methods';
 import { median } from '../../core/statistics/summary';
-import type { Valuation } from '../../core/valuation';
 import { methodName } from '../../locales/names';
 import { onlyIf } from './formulas';
 import { columnLetter, formulaCell, Grid, headerCells, spanningCell, textCell, type GridCell } from './grid';
@@ -16,8 +15,8 @@ const [COUNT, MEDIAN, LARGEST, BEST_SCORE, LOWEST_MEAN, WINNER] = [10, 11, 12, 1
 const FIRST_ROW = 18;
 
 /** Every group of the ticked methods, largest first, with the figures that its formulas will give. */
-function foundByApp(valuation: Valuation) {
-  const { selected, pool, recommendation } = appraise(valuation);
+function foundByApp(appraisal: Appraisal) {
+  const { selected, pool, recommendation } = appraisal;
   const middle = pool.length ? median(pool.map(({ value }) => value)) : null;
   const largest = recommendation && recommendation.rule !== 'medianPair' ? recommendation.methods.length : 0;
 
@@ -47,11 +46,11 @@ function foundByApp(valuation: Valuation) {
 /** The search for the recommended methods, with each group as a mask of ones and zeros. */
 export function subsetsSheet(
   valueCells: Map<MethodId, string>,
-  { valuation, locale, constants }: WorkbookContext,
+  { valuation, appraisal, locale, constants }: WorkbookContext,
 ) {
   const { t } = locale;
-  const { selected, results, pool, recommendation } = appraise(valuation);
-  const { groups, middle, largest, winnerIndex, winner } = foundByApp(valuation);
+  const { selected, results, pool, recommendation } = appraisal;
+  const { groups, middle, largest, winnerIndex, winner } = foundByApp(appraisal);
 
   const lastLetter = columnLetter(selected.length);
   const letters = [1, 2, 3, 4, 5, 6, 7].map((offset) => columnLetter(selected.length + offset));

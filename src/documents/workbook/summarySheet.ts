@@ -1,7 +1,9 @@
-import { appraise } from '../../core/appraise';
-import type { MethodId } from '../../core/choices';
+import { input } from '../../core/formulas/expression';
+import type { MethodId } from '../../core/methods';
+import { isReason } from '../../core/reasons';
 import { toCents } from '../../core/rounding';
 import { splitTitle } from '../../core/titleMarks';
+import { ADOPTION_FIELDS } from '../../core/valuation';
 import { describeReason } from '../../locales/describeReason';
 import { fullMethodName, titleOf } from '../../locales/names';
 import { allOf, onlyIf } from './formulas';
@@ -14,11 +16,11 @@ export function summarySheet(
   recommendedCells: string[],
   context: WorkbookContext,
 ): Grid {
-  const { valuation, locale, inputs, constants } = context;
+  const { valuation, appraisal, locale, inputs, constants } = context;
   const { t } = locale;
   const { currency, override, adopted } = valuation;
   const { selected, results, recommendation, averaged, isOverridden, calculated, finalValue, reason } =
-    appraise(valuation);
+    appraisal;
   const grid = new Grid(t('workbook.summary'), [38, 30, 18, 18, 18]);
   grid.add(spanningCell(titleOf({ title: splitTitle(valuation.title).name }, locale), 'title'));
   grid.add(spanningCell(`${t('report.title')} · ${t(`status.${valuation.status}`)}`, 'quiet'));
@@ -28,6 +30,8 @@ export function summarySheet(
     return grid;
   }
 
+  const isByHand = inputs.addSwitch(t('workbook.useManualChoice'), valuation.override !== null);
+  const isRounded = inputs.addSwitch(t('workbook.autoRounding'), valuation.roundingMode === 'auto');
   const first =
     1 +
     grid.add(
@@ -47,10 +51,7 @@ export function summarySheet(
       formulaCell(valueCells.get(method)!, results[method].value, 'money', 'amount'),
       formulaCell(recommendedCells[j]!, isAmong(recommendation?.methods)),
       inputCell(isAmong(override ?? recommendation?.methods)),
-      formulaCell(
-        `IF(${inputs.isByHand().ref}=1,IF(D${row}=1,COUNT(B${row}),0),C${row})`,
-        isAmong(averaged?.methods),
-      ),
+      formulaCell(`IF(${isByHand}=1,IF(D${row}=1,COUNT(B${row}),0),C${row})`, isAmong(averaged?.methods)),
     );
   });
   const down = (letter: string) => `${letter}${first}:${letter}${first + selected.length - 1}`;
@@ -68,7 +69,7 @@ export function summarySheet(
   const average = addFigure(t('workbook.averageUsed'), averageWhere('E'), averaged?.average);
   const settled = `ROUND(${average},${constants.settledDecimals})`;
   const byMode = (auto: string, none: string) =>
-    onlyIf(`ISNUMBER(${average})`, `IF(${inputs.isRounded().ref}=1,${auto},${none})`);
+    onlyIf(`ISNUMBER(${average})`, `IF(${isRounded}=1,${auto},${none})`);
   const step = addFigure(
     t('results.roundingStep'),
     byMode(`VLOOKUP(${settled},${constants.bands},2,TRUE)`, constants.unroundedStep),
@@ -81,11 +82,11 @@ export function summarySheet(
 
   if (adopted) {
     const calculatedCell = addFigure(t('adopted.calculated'), conclusion, calculated?.value);
-    const { ref, value } = inputs.adoptedValue();
+    const { ref, value } = inputs.live(input(ADOPTION_FIELDS.value));
     const adoptedCell = addFigure(
       t('adopted.flag'),
       onlyIf(`ISNUMBER(${ref})`, `ROUND(ROUND(${ref},${constants.settledDecimals}),2)`),
-      value && toCents(value),
+      isReason(value) ? null : toCents(value),
     );
     const reasonRow = grid.add(textCell(t('field.adoptedReason')), spanningCell(adopted.reason, 'input'));
     conclusion = onlyIf(allOf(`ISNUMBER(${calculatedCell})`, `TRIM(CLEAN(B${reasonRow}))<>""`), adoptedCell);

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import type { CellObject, Range, WorkSheet } from 'xlsx';
-import { write } from 'xlsx/dist/xlsx.mini.min.js';
+import { utils, write } from 'xlsx/dist/xlsx.mini.min.js';
 import { columnLetter, type Grid, type GridCell } from './grid';
 import { styleIndex, stylesPart } from './styles';
 
@@ -40,10 +40,10 @@ function dress(xml: string, { rows, frozenRows }: Grid): string {
   const pane = frozenRows
     ? `<pane ySplit="${frozenRows}" topLeftCell="A${frozenRows + 1}" activePane="bottomLeft" state="frozen"/>`
     : '';
-  const cellTag = /<c r="([A-Z])(\d+)"(?: t="(\w+)")?>(<f>[^<]*<\/f>)?<v>([^<]*)<\/v><\/c>/g;
+  const cellTag = /<c r="([A-Z]+)(\d+)"(?: t="(\w+)")?>(<f>[^<]*<\/f>)?<v>([^<]*)<\/v><\/c>/g;
   return xml
     .replace(cellTag, (_, letter: string, row: string, type = 'n', formula = '', stored: string) => {
-      const { look, format, value } = rows[Number(row) - 1]![letter.charCodeAt(0) - 65]!;
+      const { look, format, value } = rows[Number(row) - 1]![utils.decode_col(letter)]!;
       const opening = `<c r="${letter}${row}" s="${styleIndex(look, format)}"`;
       if (type === 'b') return `${opening}/>`;
       // A formula's text result belongs in the cell, not in the table of shared strings.

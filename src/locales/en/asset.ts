@@ -69,10 +69,24 @@ export const asset = {
     subjectExtraVar: 'Subject’s extra variable',
     adoptedValue: 'Adopted value',
     adoptedReason: 'Reason',
+    appraiserName: 'Appraiser name',
+    appraiserTitle: 'Professional title',
+    firm: 'Firm',
+    licenceNumber: 'Licence number',
+    paperSize: 'Paper size',
+    language: 'Language',
+    decimalSep: 'Decimal separator',
+    detailLabel: 'Detail',
+    detailValue: 'Value',
   },
   currency: {
     search: 'Search by code or name',
     noMatch: 'No currency matches. Try its three-letter code, such as USD.',
+  },
+  whenBlank: {
+    heideckeState: 'Follow the condition',
+    obsolescence: 'Follow the age',
+    basisOfValue: 'Not stated',
   },
   assetType: {
     vehicle: 'Vehicle',
@@ -104,8 +118,6 @@ export const asset = {
   },
   details: {
     title: 'Technical details',
-    label: 'Detail',
-    value: 'Value',
     other: 'Other',
     plate: 'Plate',
     engineNumber: 'Engine number',

@@ -1,5 +1,5 @@
 export const reasons = {
-  fault: {
+  beneath: {
     missing: 'Required',
     unreadable: 'This is not a number',
     notCurrency: 'Choose a currency from the list',
@@ -26,8 +26,7 @@ export const reasons = {
     missing: 'Needs {{field}}',
     unreadable: 'Check how {{field}} is typed',
     outOfRange: '{{field}} must be {{range}}',
-    ofComparable: '{{field}} of comparable {{row}}',
-    ofCostLine: '{{field}} of cost line {{row}}',
+    in: { comparables: '{{field}} of comparable {{row}}', costLines: '{{field}} of cost line {{row}}' },
     tooFewComparables: 'Need at least {{needed}} comparables.',
     collinear: 'Variables are collinear.',
     negativePrediction: 'The predicted price is negative.',

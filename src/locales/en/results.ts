@@ -25,7 +25,6 @@ export const results = {
     notReported: '{{name}} is ticked but has no value, so the report leaves it out.',
     check: 'Check: {{name}}',
     reportDetails: 'Report details',
-    noBasis: 'Not stated',
     standardDisclaimer:
       'These results are technical support. Qualified professionals must interpret them under the applicable standards.',
     restoreDisclaimer: 'Restore the standard text',

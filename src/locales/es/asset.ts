@@ -72,10 +72,24 @@ export const asset: Translation<typeof english> = {
     subjectExtraVar: 'Variable adicional del bien',
     adoptedValue: 'Valor adoptado',
     adoptedReason: 'Motivo',
+    appraiserName: 'Nombre del perito valuador',
+    appraiserTitle: 'Título profesional',
+    firm: 'Empresa',
+    licenceNumber: 'Registro profesional',
+    paperSize: 'Tamaño de papel',
+    language: 'Idioma',
+    decimalSep: 'Separador decimal',
+    detailLabel: 'Dato',
+    detailValue: 'Valor',
   },
   currency: {
     search: 'Buscar por código o nombre',
     noMatch: 'Ninguna moneda coincide. Pruebe con su código de tres letras, como MXN.',
+  },
+  whenBlank: {
+    heideckeState: 'Según el estado de conservación',
+    obsolescence: 'Según la edad',
+    basisOfValue: 'Sin indicar',
   },
   assetType: {
     vehicle: 'Vehículo',
@@ -107,8 +121,6 @@ export const asset: Translation<typeof english> = {
   },
   details: {
     title: 'Datos técnicos',
-    label: 'Dato',
-    value: 'Valor',
     other: 'Otro',
     plate: 'Placa',
     engineNumber: 'Número de motor',

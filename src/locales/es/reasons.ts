@@ -2,7 +2,7 @@ import type { reasons as english } from '../en/reasons';
 import type { Translation } from '../translation';
 
 export const reasons: Translation<typeof english> = {
-  fault: {
+  beneath: {
     missing: 'Obligatorio',
     unreadable: 'No es un número',
     notCurrency: 'Elija una moneda de la lista',
@@ -29,8 +29,7 @@ export const reasons: Translation<typeof english> = {
     missing: 'Falta {{field}}',
     unreadable: 'Revise cómo escribió {{field}}',
     outOfRange: '{{field}} debe ser {{range}}',
-    ofComparable: '{{field}} del comparable {{row}}',
-    ofCostLine: '{{field}} de la partida {{row}}',
+    in: { comparables: '{{field}} del comparable {{row}}', costLines: '{{field}} de la partida {{row}}' },
     tooFewComparables: 'Se necesitan al menos {{needed}} comparables.',
     collinear: 'Las variables son colineales.',
     negativePrediction: 'El precio estimado es negativo.',

@@ -28,7 +28,6 @@ export const results: Translation<typeof english> = {
     notReported: 'El método {{name}} está marcado pero no tiene valor, así que el informe lo omite.',
     check: 'Revisar: {{name}}',
     reportDetails: 'Datos del informe',
-    noBasis: 'Sin indicar',
     standardDisclaimer:
       'Estos resultados son un apoyo técnico. Deben ser interpretados por profesionales calificados conforme a las normas aplicables.',
     restoreDisclaimer: 'Restaurar el texto estándar',

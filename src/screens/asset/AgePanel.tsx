@@ -1,15 +1,15 @@
-import { DayEntry } from '../../components/fields/DayEntry';
-import { NumberEntry } from '../../components/fields/NumberEntry';
+import { FieldEntry } from '../../components/fields/FieldEntry';
+import type { Form } from '../../components/fields/useFields';
 import { Pair } from '../../components/layout/Columns';
 import { Panel } from '../../components/layout/Panel';
 import { useLocale } from '../../context/settings';
 import { actualAge, remainingLife } from '../../core/age';
+import { ASSET_FIELDS } from '../../core/fields/asset';
 import type { Valuation } from '../../core/valuation';
 import { inYears } from '../../locales/names';
 import { UnitChoice } from './UnitChoice';
-import type { AssetForm } from './useAssetForm';
 
-export function AgePanel({ form, valuation }: { form: AssetForm; valuation: Valuation }) {
+export function AgePanel({ form, valuation }: { form: Form; valuation: Valuation }) {
   const locale = useLocale();
   const { t } = locale;
   const age = actualAge(valuation);
@@ -20,22 +20,20 @@ export function AgePanel({ form, valuation }: { form: AssetForm; valuation: Valu
   const { effectiveAgeYears } = valuation;
   const effectiveHint =
     typeof effectiveAgeYears === 'number' && t('asset.effectiveAge', inYears(effectiveAgeYears, locale));
-  const acquired = form.day('acquisitionDate');
   return (
     <Panel icon="timer-sand" title={t('asset.ageAndUse')}>
       <Pair>
-        <NumberEntry
-          {...form.figure('yearMade')}
-          isRequired
+        <FieldEntry
+          {...form.wire(ASSET_FIELDS.yearMade)}
           hint={[ageHint, effectiveHint].filter(Boolean).join('; ')}
         />
-        <NumberEntry {...form.figure('usefulLifeYears')} isRequired unit={t('unit.years')} hint={lifeHint} />
+        <FieldEntry {...form.wire(ASSET_FIELDS.usefulLifeYears)} hint={lifeHint} />
       </Pair>
       <Pair>
-        <NumberEntry {...form.figure('usageValue')} />
+        <FieldEntry {...form.wire(ASSET_FIELDS.usageValue)} unit={undefined} />
         <UnitChoice unit={valuation.asset.usageUnit} hasComparables={valuation.comparables.length > 0} />
       </Pair>
-      <DayEntry {...acquired} label={t('field.acquisitionDate')} onClear={() => acquired.onChange(null)} />
+      <FieldEntry {...form.wire(ASSET_FIELDS.acquisitionDate)} />
     </Panel>
   );
 }

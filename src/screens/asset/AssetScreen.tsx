@@ -3,43 +3,42 @@ import { View } from 'react-native';
 import { useToast } from '../../components/feedback/toasts';
 import { useTask } from '../../components/feedback/useTask';
 import { RadioRows } from '../../components/fields/choices';
+import { FieldEntry } from '../../components/fields/FieldEntry';
+import { ASSET_SHEET } from '../../components/fields/forms';
 import { FieldRemark } from '../../components/fields/Labelled';
-import { TextEntry } from '../../components/fields/TextEntry';
-import { layouts } from '../../components/layout/layouts';
+import { useValuationFields } from '../../components/fields/useFields';
 import { ActionButton } from '../../components/layout/buttons';
 import { Columns } from '../../components/layout/Columns';
+import { layouts } from '../../components/layout/layouts';
 import { Panel } from '../../components/layout/Panel';
 import { Shell, type ShellHandle } from '../../components/layout/Shell';
 import { HomeButton } from '../../components/layout/TopBar';
-import { useLocale } from '../../context/settings';
 import type { RouteProps } from '../../context/routes';
+import { useLocale } from '../../context/settings';
 import { useOpenValuation, useWorkspace } from '../../context/workspace';
-import { CONDITIONS } from '../../core/choices';
-import { conditionName } from '../../locales/names';
+import { ASSET_FIELDS } from '../../core/fields/asset';
 import { AgePanel } from './AgePanel';
 import { DateAndCurrencyPanel } from './DateAndCurrencyPanel';
 import { IdentificationPanel } from './IdentificationPanel';
 import { PhotosPanel } from './PhotosPanel';
 import { TechnicalPanel } from './TechnicalPanel';
-import { useAssetForm } from './useAssetForm';
 
 export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset'>) {
-  const locale = useLocale();
-  const { t } = locale;
+  const { t } = useLocale();
   const { editor } = useWorkspace();
   const valuation = useOpenValuation();
   const shell = useRef<ShellHandle>(null);
-  const form = useAssetForm(valuation, (view) => shell.current?.reveal(view));
+  const form = useValuationFields(valuation, ASSET_SHEET, { reveal: (view) => shell.current?.reveal(view) });
   const toast = useToast();
   const { run } = useTask();
-  const condition = form.choice('condition');
+  const condition = form.wire(ASSET_FIELDS.condition);
 
   /** The draft is saved whatever the check finds. */
   const whenValid = (proceed?: (wasSaved: boolean) => void) =>
     run(async () => {
-      const [faulty, wasSaved] = await Promise.all([form.check(), editor.flush()]);
+      const [isValid, wasSaved] = await Promise.all([form.validate(), editor.flush()]);
       // An earlier release completed valuations on fewer checks, and they can be read without an edit.
-      if (faulty.length === 0 || valuation.status === 'complete') return proceed?.(wasSaved);
+      if (isValid || valuation.status === 'complete') return proceed?.(wasSaved);
       toast(t('form.checkFields'));
     });
 
@@ -73,15 +72,9 @@ export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset
             <Panel
               icon="wrench-outline"
               title={t('field.condition')}
-              aside={condition.value ? undefined : t('fault.missing')}
+              aside={condition.value ? undefined : t('beneath.missing')}
             >
-              <RadioRows
-                {...condition}
-                label={t('field.condition')}
-                options={CONDITIONS}
-                nameOf={(grade) => conditionName(grade, locale)}
-                hintOf={(grade) => t(`conditionHint.${grade}`)}
-              />
+              <FieldEntry {...condition} as={RadioRows} />
               <FieldRemark error={condition.error} />
             </Panel>
           </>
@@ -90,8 +83,8 @@ export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset
           <>
             <PhotosPanel photos={valuation.photos} recovered={params.recovered} />
             <Panel icon="map-marker" title={t('asset.locationAndNotes')}>
-              <TextEntry {...form.text('location')} label={t('field.location')} />
-              <TextEntry {...form.text('notes')} label={t('field.notes')} isLong />
+              <FieldEntry {...form.wire(ASSET_FIELDS.location)} />
+              <FieldEntry {...form.wire(ASSET_FIELDS.notes)} />
             </Panel>
             <DateAndCurrencyPanel form={form} />
             <TechnicalPanel details={valuation.asset.details} type={valuation.asset.type} />

@@ -1,17 +1,17 @@
-import { CurrencyEntry } from '../../components/fields/CurrencyEntry';
-import { DayEntry } from '../../components/fields/DayEntry';
+import { FieldEntry } from '../../components/fields/FieldEntry';
+import type { Form } from '../../components/fields/useFields';
 import { Pair } from '../../components/layout/Columns';
 import { Panel } from '../../components/layout/Panel';
 import { useLocale } from '../../context/settings';
-import type { AssetForm } from './useAssetForm';
+import { VALUATION_FIELDS } from '../../core/valuation';
 
-export function DateAndCurrencyPanel({ form }: { form: AssetForm }) {
+export function DateAndCurrencyPanel({ form }: { form: Form }) {
   const { t } = useLocale();
   return (
     <Panel icon="calendar-check-outline" title={t('asset.valuation')}>
       <Pair>
-        <DayEntry {...form.day('valuationDate')} label={t('field.valuationDate')} />
-        <CurrencyEntry {...form.choice('currency')} isRequired hint={t('asset.currencyHint')} />
+        <FieldEntry {...form.wire(VALUATION_FIELDS.valuationDate)} />
+        <FieldEntry {...form.wire(VALUATION_FIELDS.currency)} hint={t('asset.currencyHint')} />
       </Pair>
     </Panel>
   );

@@ -1,21 +1,22 @@
 import { StyleSheet, View } from 'react-native';
-import { TextEntry } from '../../components/fields/TextEntry';
-import { layouts } from '../../components/layout/layouts';
+import { FieldEntry } from '../../components/fields/FieldEntry';
+import type { Form } from '../../components/fields/useFields';
+import { AppText } from '../../components/layout/AppText';
 import { Pair } from '../../components/layout/Columns';
 import { ASSET_ICONS, Icon } from '../../components/layout/Icon';
+import { layouts } from '../../components/layout/layouts';
 import { Panel } from '../../components/layout/Panel';
 import { Touchable } from '../../components/layout/Touchable';
-import { AppText } from '../../components/layout/AppText';
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
-import { ASSET_TYPES, type AssetType } from '../../core/choices';
-import type { AssetForm } from './useAssetForm';
+import { ASSET_FIELDS, type AssetType } from '../../core/fields/asset';
+import { VALUATION_FIELDS } from '../../core/valuation';
 
 function TypeTiles({ value, onChange }: { value: AssetType; onChange(type: AssetType): void }) {
   const { t } = useLocale();
   return (
     <View role="radiogroup" aria-label={t('field.type')} style={layouts.wrap}>
-      {ASSET_TYPES.map((type) => {
+      {ASSET_FIELDS.type.options.map((type) => {
         const colour = type === value ? 'surface' : 'blue';
         return (
           <Touchable
@@ -36,22 +37,21 @@ function TypeTiles({ value, onChange }: { value: AssetType; onChange(type: Asset
   );
 }
 
-export function IdentificationPanel({ form }: { form: AssetForm }) {
+export function IdentificationPanel({ form }: { form: Form }) {
   const { t } = useLocale();
   return (
     <Panel icon="clipboard-text-outline" title={t('asset.identification')}>
-      <TypeTiles {...form.choice('type')} />
+      <TypeTiles {...form.wire(ASSET_FIELDS.type)} />
       <Pair>
-        <TextEntry {...form.text('brand')} label={t('field.brand')} autoCapitalize="words" />
-        <TextEntry
-          {...form.text('model')}
-          label={t('field.model')}
+        <FieldEntry {...form.wire(ASSET_FIELDS.brand)} autoCapitalize="words" />
+        <FieldEntry
+          {...form.wire(ASSET_FIELDS.model)}
           autoCapitalize="words"
           placeholder={t('asset.modelExample')}
         />
       </Pair>
-      <TextEntry {...form.text('serial')} label={t('field.serial')} autoCapitalize="characters" />
-      <TextEntry {...form.text('title')} label={t('field.title')} isRequired />
+      <FieldEntry {...form.wire(ASSET_FIELDS.serial)} autoCapitalize="characters" />
+      <FieldEntry {...form.wire(VALUATION_FIELDS.title)} />
     </Panel>
   );
 }

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { TextEntry } from '../../components/fields/TextEntry';
-import { useFields } from '../../components/fields/useFields';
+import { FieldEntry } from '../../components/fields/FieldEntry';
+import { useRecordFields } from '../../components/fields/useFields';
 import { useRowList } from '../../components/fields/useRowList';
-import { layouts } from '../../components/layout/layouts';
 import { ChipButton, IconButton } from '../../components/layout/buttons';
 import { Pair } from '../../components/layout/Columns';
+import { layouts } from '../../components/layout/layouts';
 import { FoldedPanel } from '../../components/layout/Panel';
 import { useLocale } from '../../context/settings';
-import type { AssetType } from '../../core/choices';
-import { DETAIL_ROWS } from '../../core/rowLists';
-import type { TechnicalDetail } from '../../core/valuation';
+import { ASSET_FIELDS, DETAIL_FIELDS, type AssetType, type TechnicalDetail } from '../../core/fields/asset';
 import { detailLabel, oneTapLabels } from '../../locales/detailLabels';
 import { counted } from '../../locales/names';
 
@@ -27,34 +25,22 @@ function TechnicalRow({ detail, isNew, onChange, onDelete }: TechnicalRowProps) 
   // "Color" on the way to "Color code" must not turn into "Colour" under the caret.
   const [typed, setTyped] = useState<string>();
   const label = detail.label === typed ? typed : detailLabel(detail.label, locale);
-  const form = useFields({
-    values: { ...detail, label },
-    order: ['label', 'value'],
-    write(changes) {
-      setTyped(changes.label);
-      onChange(changes);
-    },
+  const form = useRecordFields(DETAIL_FIELDS, { ...detail, label }, (changes) => {
+    setTyped(changes.label);
+    onChange(changes);
   });
   return (
     <View style={{ flexDirection: 'row', alignItems: 'flex-end' }}>
       <View style={layouts.fill}>
         <Pair least={120}>
-          <TextEntry
-            {...form.text('label')}
-            label={t('details.label')}
-            autoFocus={isNew && detail.label === ''}
-          />
-          <TextEntry
-            {...form.text('value')}
-            label={t('details.value')}
-            autoFocus={isNew && detail.label !== ''}
-          />
+          <FieldEntry {...form.wire(DETAIL_FIELDS.label)} autoFocus={isNew && detail.label === ''} />
+          <FieldEntry {...form.wire(DETAIL_FIELDS.value)} autoFocus={isNew && detail.label !== ''} />
         </Pair>
       </View>
       <IconButton
         icon="delete-outline"
         colour="red"
-        label={`${t('action.delete')}: ${label || t('details.label')}`}
+        label={`${t('action.delete')}: ${label || t('field.detailLabel')}`}
         onPress={onDelete}
       />
     </View>
@@ -65,7 +51,7 @@ function TechnicalRow({ detail, isNew, onChange, onDelete }: TechnicalRowProps) 
 export function TechnicalPanel({ details, type }: { details: TechnicalDetail[]; type: AssetType }) {
   const locale = useLocale();
   const { t } = locale;
-  const list = useRowList(DETAIL_ROWS);
+  const list = useRowList(ASSET_FIELDS.details);
   const [newest, setNewest] = useState<string>();
   const used = details.map(({ label }) => detailLabel(label, locale));
   const unused = oneTapLabels(type, locale).filter((label) => !used.includes(label));

@@ -4,9 +4,9 @@ import { PickList } from '../../components/fields/choices';
 import { LinkButton } from '../../components/layout/buttons';
 import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
-import { USAGE_UNITS, type UsageUnit } from '../../core/choices';
 import { isDistance } from '../../core/distance';
 import { withAsset, withDistancesIn } from '../../core/edits';
+import { ASSET_FIELDS, type UsageUnit } from '../../core/fields/asset';
 
 /** The comparables share the asset's unit, so a change between miles and kilometres asks what it means for them. */
 export function UnitChoice({ unit, hasComparables }: { unit: UsageUnit; hasComparables: boolean }) {
@@ -28,7 +28,7 @@ export function UnitChoice({ unit, hasComparables }: { unit: UsageUnit; hasCompa
     <>
       <PickList
         label={t('field.usageUnit')}
-        options={USAGE_UNITS}
+        options={ASSET_FIELDS.usageUnit.options}
         value={unit}
         nameOf={(option) => t(`unit.${option}`)}
         onChange={choose}

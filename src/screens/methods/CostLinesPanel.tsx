@@ -1,40 +1,26 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { NumberEntry } from '../../components/fields/NumberEntry';
-import { TextEntry } from '../../components/fields/TextEntry';
-import { useFields } from '../../components/fields/useFields';
-import { layouts } from '../../components/layout/layouts';
-import { ActionButton } from '../../components/layout/buttons';
-import { Panel } from '../../components/layout/Panel';
+import { FieldEntry } from '../../components/fields/FieldEntry';
+import { useRecordFields } from '../../components/fields/useFields';
 import { AppText } from '../../components/layout/AppText';
+import { ActionButton } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
+import { Panel } from '../../components/layout/Panel';
 import { useLocale } from '../../context/settings';
 import { appraise } from '../../core/appraise';
-import { COST_ROWS } from '../../core/rowLists';
-import { costLineSchema } from '../../core/schemas';
-import type { CostLine, Valuation } from '../../core/valuation';
+import { COST_LINE_FIELDS, SHARED_FIELDS, type CostLine } from '../../core/fields/shared';
+import type { Valuation } from '../../core/valuation';
 import { counted } from '../../locales/names';
 import { DASH, shown } from '../../locales/printNumber';
 import { ExpandingRow, RowEditor, type RowEditing } from './ExpandingRow';
 import { useExpandingRows } from './useExpandingRows';
 
-function CostLineEditor({
-  row,
-  isNew,
-  onChange,
-  currency,
-  ...buttons
-}: RowEditing<CostLine> & { currency: string }) {
-  const { t } = useLocale();
-  const form = useFields({
-    values: row,
-    schema: costLineSchema,
-    order: ['label', 'amount'],
-    write: onChange,
-  });
+function CostLineEditor({ row, isNew, onChange, valuation, ...buttons }: RowEditing<CostLine>) {
+  const form = useRecordFields(COST_LINE_FIELDS, row, onChange, valuation);
   return (
     <RowEditor {...buttons}>
-      <TextEntry {...form.text('label')} label={t('field.costLabel')} autoFocus={isNew} />
-      <NumberEntry {...form.figure('amount')} isRequired currency={currency} />
+      <FieldEntry {...form.wire(COST_LINE_FIELDS.label)} autoFocus={isNew} />
+      <FieldEntry {...form.wire(COST_LINE_FIELDS.amount)} />
     </RowEditor>
   );
 }
@@ -42,8 +28,12 @@ function CostLineEditor({
 export function CostLinesPanel({ valuation }: { valuation: Valuation }) {
   const locale = useLocale();
   const { t, print } = locale;
-  const { costLines, currency } = valuation;
-  const rows = useExpandingRows(COST_ROWS, costLines, appraise(valuation).results.directCost.reason);
+  const { costLines } = valuation;
+  const rows = useExpandingRows(
+    SHARED_FIELDS.costLines,
+    valuation,
+    appraise(valuation).results.directCost.reason,
+  );
 
   return (
     <Panel
@@ -71,7 +61,7 @@ export function CostLinesPanel({ valuation }: { valuation: Valuation }) {
                   </AppText>
                 </View>
               </ExpandingRow>
-              {row.id === rows.openId && <CostLineEditor {...rows.editingOf(row)} currency={currency} />}
+              {row.id === rows.openId && <CostLineEditor {...rows.editingOf(row)} />}
             </Fragment>
           );
         })}

@@ -1,33 +1,18 @@
 import { View } from 'react-native';
 import { FieldRemark } from '../../components/fields/Labelled';
-import { useFields } from '../../components/fields/useFields';
-import { layouts } from '../../components/layout/layouts';
+import { useValuationFields } from '../../components/fields/useFields';
 import { ChipButton } from '../../components/layout/buttons';
+import { layouts } from '../../components/layout/layouts';
 import { Panel } from '../../components/layout/Panel';
 import { useLocale } from '../../context/settings';
-import { useEdit } from '../../context/workspace';
-import { DEPRECIATIONS } from '../../core/choices';
-import { withParams } from '../../core/edits';
-import { curveFor } from '../../core/methods/depreciate';
-import { depreciationChoiceSchema } from '../../core/schemas';
-import type { MethodParams } from '../../core/valuation';
+import type { Field } from '../../core/fields/field';
+import { curveFor, DEPRECIATIONS } from '../../core/methods/curves';
+import type { Valuation } from '../../core/valuation';
 
-/** What Direct Cost or Indexation depreciates by. There is no default. */
-export function DepreciationPanel({
-  method,
-  params,
-}: {
-  method: 'directCost' | 'indexation';
-  params: MethodParams;
-}) {
+/** What a method depreciates by. */
+export function DepreciationPanel({ field, valuation }: { field: Field; valuation: Valuation }) {
   const { t } = useLocale();
-  const edit = useEdit();
-  const { ref, value, error, onChange } = useFields({
-    values: { depreciation: params[method].depreciation },
-    schema: depreciationChoiceSchema,
-    order: [],
-    write: (changes) => edit((open) => withParams(open, method, changes)),
-  }).choice('depreciation');
+  const { ref, value, error, onChange } = useValuationFields(valuation, [field]).wire(field);
   return (
     <Panel icon="trending-down" title={t('field.depreciation')}>
       <View
@@ -40,7 +25,7 @@ export function DepreciationPanel({
         {DEPRECIATIONS.map((depreciation) => (
           <ChipButton
             key={depreciation}
-            label={t(`method.${curveFor(depreciation, params)}`)}
+            label={t(`method.${curveFor(depreciation, valuation.params)}`)}
             isOn={depreciation === value}
             onPress={() => onChange(depreciation)}
           />

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layouts } from '../../components/layout/layouts';
+import { AppText } from '../../components/layout/AppText';
 import { LinkButton } from '../../components/layout/buttons';
 import { Icon } from '../../components/layout/Icon';
+import { layouts } from '../../components/layout/layouts';
 import { Touchable } from '../../components/layout/Touchable';
-import { AppText } from '../../components/layout/AppText';
 import { ICON_SIZE, PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
+import type { Valuation } from '../../core/valuation';
 
 interface ExpandingRowProps {
   /** Counted from 1. */
@@ -48,6 +49,7 @@ export const RowHeadings = ({ children }: { children: ReactNode }) => (
 
 export interface RowEditing<Row> {
   row: Row;
+  valuation: Valuation;
   /** A row that was just added takes the focus. */
   isNew: boolean;
   onChange(changes: Partial<Row>): void;

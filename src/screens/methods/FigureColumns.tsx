@@ -3,7 +3,7 @@ import { AppText } from '../../components/layout/AppText';
 import { useScreenWidth } from '../../components/layout/useScreenWidth';
 import { SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
-import type { Comparable } from '../../core/valuation';
+import type { Comparable } from '../../core/fields/shared';
 import { comparableFigure } from '../../locales/describeRegression';
 import type { Locale } from '../../locales/locale';
 

@@ -1,40 +1,27 @@
-import { NumberEntry } from '../../components/fields/NumberEntry';
-import { useFields } from '../../components/fields/useFields';
+import { FieldEntry } from '../../components/fields/FieldEntry';
+import { useValuationFields } from '../../components/fields/useFields';
 import { Pair } from '../../components/layout/Columns';
 import { Panel } from '../../components/layout/Panel';
 import { useLocale } from '../../context/settings';
-import { useEdit } from '../../context/workspace';
-import { withParams } from '../../core/edits';
-import { indexationSchema } from '../../core/schemas';
-import type { MethodParams } from '../../core/valuation';
+import { METHODS } from '../../core/methods';
+import type { Valuation } from '../../core/valuation';
 
-export function IndexationPanel({
-  params,
-  currency,
-}: {
-  params: MethodParams['indexation'];
-  currency: string;
-}) {
+const { fields } = METHODS.indexation;
+const FIGURES = [fields.historicalCost, fields.acquisitionIndex, fields.currentIndex];
+
+export function IndexationPanel({ valuation }: { valuation: Valuation }) {
   const { t } = useLocale();
-  const edit = useEdit();
-  const form = useFields({
-    values: params,
-    schema: indexationSchema,
-    order: ['historicalCost', 'acquisitionIndex', 'currentIndex'],
-    write: (changes) => edit((open) => withParams(open, 'indexation', changes)),
-  });
+  const form = useValuationFields(valuation, FIGURES);
   return (
     <Panel icon="chart-line" title={t('methods.indices')}>
-      <NumberEntry
-        {...form.figure('historicalCost')}
-        isRequired
-        currency={currency}
+      <FieldEntry
+        {...form.wire(fields.historicalCost)}
         hint={t('methods.historicalCostHint')}
-        autoFocus={params.historicalCost === null}
+        autoFocus={valuation.params.indexation.historicalCost === null}
       />
       <Pair least={170}>
-        <NumberEntry {...form.figure('acquisitionIndex')} isRequired />
-        <NumberEntry {...form.figure('currentIndex')} isRequired />
+        <FieldEntry {...form.wire(fields.acquisitionIndex)} />
+        <FieldEntry {...form.wire(fields.currentIndex)} />
       </Pair>
     </Panel>
   );

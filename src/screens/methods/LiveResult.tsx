@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { ReasonLink } from '../../components/fields/ReasonLink';
 import { useGoToCause } from '../../components/fields/useGoToField';
-import { layouts } from '../../components/layout/layouts';
 import { AppText } from '../../components/layout/AppText';
+import { layouts } from '../../components/layout/layouts';
 import { useLocale } from '../../context/settings';
 import { appraise } from '../../core/appraise';
-import type { MethodId } from '../../core/choices';
+import type { MethodId } from '../../core/methods';
 import type { Valuation } from '../../core/valuation';
 import { methodName } from '../../locales/names';
 
@@ -27,7 +27,7 @@ export function LiveResult({ method, valuation, onShowInputs }: LiveResultProps)
       {reason ? (
         <ReasonLink
           reason={reason}
-          onPress={() => ('field' in reason ? goToCause(reason, method) : onShowInputs())}
+          onPress={() => (reason.field ? goToCause(reason, method) : onShowInputs())}
         />
       ) : (
         <>

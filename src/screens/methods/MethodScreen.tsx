@@ -1,18 +1,19 @@
-import { useDeferredValue, useRef, type ComponentProps } from 'react';
+import { useDeferredValue, useRef, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
 import { TickBox } from '../../components/fields/TickBox';
-import { layouts } from '../../components/layout/layouts';
+import { AppText } from '../../components/layout/AppText';
 import { ActionButton } from '../../components/layout/buttons';
 import { Columns } from '../../components/layout/Columns';
+import { layouts } from '../../components/layout/layouts';
 import { Shell, type ShellHandle } from '../../components/layout/Shell';
-import { AppText } from '../../components/layout/AppText';
 import { SPACE } from '../../constants/tokens';
-import { useLocale } from '../../context/settings';
 import type { RouteProps } from '../../context/routes';
+import { useLocale } from '../../context/settings';
 import { useOpenValuation } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
-import { isCurveMethod, type MethodId } from '../../core/choices';
+import { METHODS, type MethodId } from '../../core/methods';
+import type { Method } from '../../core/methods/method';
 import type { Valuation } from '../../core/valuation';
 import { methodName } from '../../locales/names';
 import { CostLinesPanel } from './CostLinesPanel';
@@ -26,29 +27,38 @@ import { SharedInputsPanel } from './SharedInputsPanel';
 import { StepsPanel } from './StepsPanel';
 import { useOwnTick } from './useOwnTick';
 
+type Panels = (props: { valuation: Valuation }) => ReactNode;
+
+/** What a method shows beyond the panels that follow from its declaration: above its inputs, and above its steps. */
+const OWN_PANELS: Partial<Record<MethodId, { Inputs: Panels; Findings?: Panels }>> = {
+  regression: { Inputs: RegressionInputs, Findings: FitPanels },
+  directCost: { Inputs: CostLinesPanel },
+  indexation: { Inputs: IndexationPanel },
+};
+
 function MethodInputs({ method, valuation }: { method: MethodId; valuation: Valuation }) {
-  if (method === 'regression') return <RegressionInputs valuation={valuation} />;
+  const { group, fields, depreciationIn }: Method = METHODS[method];
+  const Inputs = OWN_PANELS[method]?.Inputs;
   return (
     <>
-      {method === 'directCost' && <CostLinesPanel valuation={valuation} />}
-      {method === 'indexation' && (
-        <IndexationPanel params={valuation.params.indexation} currency={valuation.currency} />
+      {Inputs && <Inputs valuation={valuation} />}
+      {fields.depreciation && <DepreciationPanel field={fields.depreciation} valuation={valuation} />}
+      {depreciationIn && <SharedInputsPanel method={method} valuation={valuation} />}
+      {group === 'depreciation' && Object.keys(fields).length > 0 && (
+        <FormulaPanel method={method} valuation={valuation} />
       )}
-      {!isCurveMethod(method) && <DepreciationPanel method={method} params={valuation.params} />}
-      <SharedInputsPanel method={method} valuation={valuation} />
-      {isCurveMethod(method) && <FormulaPanel method={method} valuation={valuation} />}
     </>
   );
 }
 
 function Working(notes: ComponentProps<typeof ReviewNotes> & { method: MethodId }) {
   const { method, valuation } = notes;
-  const { results, regression } = appraise(valuation);
+  const Findings = OWN_PANELS[method]?.Findings;
   return (
     <>
       <ReviewNotes {...notes} />
-      {method === 'regression' && regression && <FitPanels model={regression} valuation={valuation} />}
-      <StepsPanel steps={results[method].steps} />
+      {Findings && <Findings valuation={valuation} />}
+      <StepsPanel steps={appraise(valuation).results[method].steps} />
     </>
   );
 }
@@ -104,7 +114,7 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
       <Columns
         first={
           <View ref={inputs} collapsable={false} style={layouts.stack}>
-            <MethodInputs method={method} valuation={valuation} />
+            <MethodInputs key={method} method={method} valuation={valuation} />
           </View>
         }
         second={

@@ -1,24 +1,19 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { useToast } from '../../components/feedback/toasts';
-import { layouts } from '../../components/layout/layouts';
-import { LinkButton, ActionButton } from '../../components/layout/buttons';
-import { Columns } from '../../components/layout/Columns';
-import { Shell } from '../../components/layout/Shell';
 import { AppText } from '../../components/layout/AppText';
-import { useLocale } from '../../context/settings';
+import { ActionButton, LinkButton } from '../../components/layout/buttons';
+import { Columns } from '../../components/layout/Columns';
+import { layouts } from '../../components/layout/layouts';
+import { Shell } from '../../components/layout/Shell';
 import type { RouteProps } from '../../context/routes';
+import { useLocale } from '../../context/settings';
 import { useEdit, useOpenValuation } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
-import { CURVE_METHODS, METHODS } from '../../core/choices';
 import { withSelected } from '../../core/edits';
+import { METHOD_IDS, METHODS } from '../../core/methods';
+import type { Method } from '../../core/methods/method';
 import { MethodRow } from './MethodRow';
-
-const GROUPS = {
-  market: ['regression'],
-  depreciation: CURVE_METHODS,
-  cost: ['directCost', 'indexation'],
-} as const;
 
 export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
   const { t } = useLocale();
@@ -26,14 +21,14 @@ export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
   const edit = useEdit();
   const toast = useToast();
   const { results, selected } = appraise(valuation);
-  const waiting = METHODS.filter((method) => results[method].value !== null && !selected.includes(method));
+  const waiting = METHOD_IDS.filter((method) => results[method].value !== null && !selected.includes(method));
 
-  const group = (name: keyof typeof GROUPS) => (
+  const group = (name: Method['group']) => (
     <Fragment key={name}>
       <AppText kind="section" role="heading" aria-level={2}>
         {t(`methods.group.${name}`)}
       </AppText>
-      {GROUPS[name].map((method) => (
+      {METHOD_IDS.filter((id) => METHODS[id].group === name).map((method) => (
         <MethodRow key={method} method={method} valuation={valuation} />
       ))}
     </Fragment>
@@ -47,7 +42,7 @@ export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
         <>
           <View style={layouts.spread}>
             <AppText kind="cardTitle" role="status">
-              {t('methods.selected', { number: String(selected.length), total: String(METHODS.length) })}
+              {t('methods.selected', { number: String(selected.length), total: String(METHOD_IDS.length) })}
             </AppText>
             {waiting.length > 0 && (
               <LinkButton

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { FieldRemark } from '../../components/fields/Labelled';
+import { AppText } from '../../components/layout/AppText';
 import { FigureLine } from '../../components/layout/FigureLine';
 import { Panel } from '../../components/layout/Panel';
-import { AppText } from '../../components/layout/AppText';
 import { useLocale } from '../../context/settings';
-import type { WorkedStep } from '../../core/steps';
+import type { WorkedStep } from '../../core/formulas/working';
 import { describeStep } from '../../locales/describeStep';
 
 export function StepsPanel({ steps }: { steps: WorkedStep[] | null }) {

@@ -1,21 +1,23 @@
 import { useState } from 'react';
-import { useRowList } from '../../components/fields/useRowList';
+import { useRowList, type RowList } from '../../components/fields/useRowList';
 import { usePaging } from '../../components/layout/Pager';
 import { useSoughtField } from '../../context/routes';
+import { valueIn } from '../../core/fields/valueIn';
 import type { Reason } from '../../core/reasons';
-import type { RowList } from '../../core/rowLists';
+import type { Valuation } from '../../core/valuation';
 import type { RowEditing } from './ExpandingRow';
 
 /** A paged list with one row open at a time. It starts at the row that the method's reason names. */
 export function useExpandingRows<Row extends { id: string }>(
   kind: RowList<Row>,
-  rows: Row[],
+  valuation: Valuation,
   reason: Reason | null,
 ) {
   const list = useRowList(kind);
-  const faulty = reason && 'field' in reason && reason.row ? reason.row - 1 : -1;
-  const { shown, show, pager } = usePaging(rows, faulty);
-  const [open, setOpen] = useState({ id: rows[faulty]?.id, isNew: false });
+  const rows: Row[] = valueIn(valuation, kind);
+  const named = (reason?.row ?? 0) - 1;
+  const { shown, show, pager } = usePaging(rows, named);
+  const [open, setOpen] = useState({ id: rows[named]?.id, isNew: false });
 
   const sought = (useSoughtField().row ?? 0) - 1;
   const soughtId = rows[sought]?.id;
@@ -37,6 +39,7 @@ export function useExpandingRows<Row extends { id: string }>(
     toggle: (id: string) => setOpen((last) => ({ id: last.id === id ? undefined : id, isNew: false })),
     editingOf: (row: Row): RowEditing<Row> => ({
       row,
+      valuation,
       isNew: open.isNew,
       onChange: (changes) => list.change(row.id, changes),
       onDelete: () => list.remove(row),

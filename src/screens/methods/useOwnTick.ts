@@ -2,15 +2,16 @@ import isEqual from 'fast-deep-equal';
 import { useRef } from 'react';
 import { useEdit } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
-import type { MethodId } from '../../core/choices';
 import { withSelected } from '../../core/edits';
-import { ownInputsOf } from '../../core/ownInputs';
+import { valueIn } from '../../core/fields/valueIn';
+import { METHODS, type MethodId } from '../../core/methods';
 import type { Valuation } from '../../core/valuation';
 
 /** A method's tick on its own screen. Reading a method must never bring it into the final value. */
 export function useOwnTick(method: MethodId, valuation: Valuation) {
   const edit = useEdit();
-  const inputs = ownInputsOf(valuation, method);
+  const { rows } = METHODS[method];
+  const inputs = [valuation.params[method], rows && valueIn(valuation, rows)];
   const visit = useRef({ inputs, isSetByHand: false });
   const tick = (isTicked: boolean) => edit((open) => withSelected(open, [method], isTicked));
 

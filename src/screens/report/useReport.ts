@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 import { useLocale, useSettings } from '../../context/settings';
 import { useValuationEditor } from '../../context/workspace';
 import type { Settings } from '../../core/settings';
-import { signerOf } from '../../core/signer';
 import type { Valuation } from '../../core/valuation';
+import { subjectOf } from '../../documents/facts';
 import type { Locale } from '../../locales/locale';
 import { reportPhotos } from '../../services/pdf/reportPhotos';
 
@@ -22,10 +22,8 @@ async function makeReport<Shown>(
     reportPhotos(valuation.photos),
   ]);
   const html = buildReport({
-    valuation,
-    locale,
+    ...subjectOf(valuation, settings, locale),
     photos,
-    appraiser: signerOf(valuation, settings),
     paperSize: settings.paperSize,
     printerSetsPage: Platform.OS === 'ios',
   });

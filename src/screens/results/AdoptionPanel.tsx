@@ -1,28 +1,18 @@
 import { useUndoableEdit } from '../../components/feedback/toasts';
+import { FieldEntry } from '../../components/fields/FieldEntry';
 import { FieldRemark } from '../../components/fields/Labelled';
-import { NumberEntry } from '../../components/fields/NumberEntry';
-import { TextEntry } from '../../components/fields/TextEntry';
-import { useFields } from '../../components/fields/useFields';
+import { useValuationFields } from '../../components/fields/useFields';
 import { LinkButton } from '../../components/layout/buttons';
 import { FoldedPanel } from '../../components/layout/Panel';
 import { useLocale } from '../../context/settings';
-import { useEdit } from '../../context/workspace';
-import { withAdopted } from '../../core/edits';
-import { adoptionSchema } from '../../core/schemas';
-import type { AdoptedValue } from '../../core/valuation';
+import { ADOPTION_FIELDS, type Valuation } from '../../core/valuation';
 
 /** The appraiser's own conclusion, with its required reason. */
-export function AdoptionPanel({ adopted, currency }: { adopted: AdoptedValue | null; currency: string }) {
+export function AdoptionPanel({ valuation }: { valuation: Valuation }) {
   const { t } = useLocale();
-  const edit = useEdit();
   const editUndoably = useUndoableEdit();
-  const form = useFields({
-    values: { adoptedValue: adopted?.value ?? null, adoptedReason: adopted?.reason ?? '' },
-    schema: adopted ? adoptionSchema : undefined,
-    order: ['adoptedValue', 'adoptedReason'],
-    write: ({ adoptedValue: value, adoptedReason: reason }) =>
-      edit((open) => withAdopted(open, value === undefined ? { reason } : { value })),
-  });
+  const { adopted } = valuation;
+  const form = useValuationFields(valuation, Object.values(ADOPTION_FIELDS), { isIdle: !adopted });
 
   const remove = () => editUndoably(t('adopted.removed'), (open) => ({ ...open, adopted: null }));
 
@@ -34,8 +24,8 @@ export function AdoptionPanel({ adopted, currency }: { adopted: AdoptedValue | n
       startsOpen={adopted !== null}
     >
       <FieldRemark hint={t('adopted.hint')} />
-      <NumberEntry {...form.figure('adoptedValue')} isRequired currency={currency} />
-      <TextEntry {...form.text('adoptedReason')} label={t('field.adoptedReason')} isRequired isLong />
+      <FieldEntry {...form.wire(ADOPTION_FIELDS.value)} />
+      <FieldEntry {...form.wire(ADOPTION_FIELDS.reason)} />
       {adopted && <LinkButton icon="restore" label={t('adopted.remove')} onPress={remove} />}
     </FoldedPanel>
   );

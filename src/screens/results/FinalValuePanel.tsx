@@ -34,7 +34,7 @@ export function FinalValuePanel({ valuation }: { valuation: Valuation }) {
   const locale = useLocale();
   const { t, print } = locale;
   const { calculated, reason } = appraise(valuation);
-  const text = finalValueText(valuation, locale);
+  const text = finalValueText(valuation, appraise(valuation), locale);
   return (
     <PlainCard>
       <View role="status" aria-live="polite" accessible={!reason} style={styles.middle}>

@@ -5,17 +5,18 @@ import { Segments } from '../../components/fields/choices';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { TickBox } from '../../components/fields/TickBox';
 import { useGoToCause } from '../../components/fields/useGoToField';
-import { layouts } from '../../components/layout/layouts';
+import { AppText } from '../../components/layout/AppText';
 import { Icon } from '../../components/layout/Icon';
+import { layouts } from '../../components/layout/layouts';
 import { Panel } from '../../components/layout/Panel';
 import { Touchable } from '../../components/layout/Touchable';
-import { AppText } from '../../components/layout/AppText';
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
-import { ROUNDING_MODES, type MethodId } from '../../core/choices';
 import { withAveraged } from '../../core/edits';
+import type { MethodId } from '../../core/methods';
+import { ROUNDING_MODES } from '../../core/rounding';
 import type { Valuation } from '../../core/valuation';
 import { describeRecommendation } from '../../locales/describeOutcome';
 import { describeReason } from '../../locales/describeReason';
@@ -120,7 +121,7 @@ export function LedgerPanel({ ref, valuation }: { ref: Ref<View>; valuation: Val
             amount={recommendation.average}
             isUsed={!isOverridden}
           />
-          <FieldRemark hint={describeRecommendation(valuation, locale)!} />
+          <FieldRemark hint={describeRecommendation(valuation, appraise(valuation), locale)!} />
           {isOverridden && averaged && (
             <TotalLine label={t('results.manualAverage')} amount={averaged.average} isUsed />
           )}

@@ -4,8 +4,9 @@ import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { appraise, movedSinceAdoption } from '../../core/appraise';
 import { withAdopted } from '../../core/edits';
-import { fieldsToCorrect } from '../../core/schemas';
+import { fieldsToCorrect } from '../../core/lifecycle';
 import type { Valuation } from '../../core/valuation';
+import { labelOf } from '../../locales/describeField';
 import { methodName } from '../../locales/names';
 import { DASH, shown } from '../../locales/printNumber';
 import { presentMoment } from '../../services/device';
@@ -40,7 +41,7 @@ export function ResultNotices({ valuation }: { valuation: Valuation }) {
         <Notice
           text={t('results.staysDraft')}
           action={{
-            label: t('results.check', { name: t(`field.${refused as 'title'}`) }),
+            label: t('results.check', { name: labelOf(refused, locale) }),
             onPress: () => goToField(refused),
           }}
         />

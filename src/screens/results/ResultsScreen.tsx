@@ -1,16 +1,16 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
-import { layouts } from '../../components/layout/layouts';
 import { ActionButton } from '../../components/layout/buttons';
 import { Columns } from '../../components/layout/Columns';
+import { layouts } from '../../components/layout/layouts';
 import { Shell, type ShellHandle } from '../../components/layout/Shell';
 import { HomeButton } from '../../components/layout/TopBar';
 import { useScreenWidth } from '../../components/layout/useScreenWidth';
-import { useLocale } from '../../context/settings';
 import type { RouteProps } from '../../context/routes';
+import { useLocale } from '../../context/settings';
 import { useOpenValuation } from '../../context/workspace';
-import type { MethodId } from '../../core/choices';
+import type { MethodId } from '../../core/methods';
 import { AdoptionPanel } from './AdoptionPanel';
 import { DisclaimerPanel } from './DisclaimerPanel';
 import { EngagementPanel } from './EngagementPanel';
@@ -27,7 +27,6 @@ export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
   const { save, showReport, shareWorkbook, dialog } = useConclusion();
   const shell = useRef<ShellHandle>(null);
   const ledger = useRef<View>(null);
-  const { adopted } = valuation;
   const showMethod = (method: MethodId) => navigation.navigate('Method', { id: valuation.id, method });
   const saveButton = (
     <ActionButton filled colour="green" icon="check-circle" label={t('action.save')} onPress={save} />
@@ -65,7 +64,7 @@ export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
               onShowAverage={() => shell.current?.reveal(ledger.current)}
               onShowMethod={showMethod}
             />
-            <AdoptionPanel adopted={adopted} currency={valuation.currency} />
+            <AdoptionPanel valuation={valuation} />
             <EngagementPanel valuation={valuation} />
             <SignerPanel valuation={valuation} />
             <DisclaimerPanel disclaimer={valuation.disclaimer} />

@@ -5,12 +5,13 @@ import { useToast } from '../../components/feedback/toasts';
 import { useShare } from '../../components/feedback/useShare';
 import { useTask } from '../../components/feedback/useTask';
 import { useGoToCause } from '../../components/fields/useGoToField';
-import { useLocale, useSettings } from '../../context/settings';
 import { useStack } from '../../context/routes';
+import { useLocale, useSettings } from '../../context/settings';
 import { useValuationEditor } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
-import { namedSigner, signerOf } from '../../core/signer';
+import { namedSigner } from '../../core/signer';
 import type { Valuation } from '../../core/valuation';
+import { subjectOf } from '../../documents/facts';
 import { fileNameFor } from '../../documents/fileName';
 import { describeReason } from '../../locales/describeReason';
 import { outgoingFileOf } from '../../services/outgoingFileOf';
@@ -46,7 +47,7 @@ export function useConclusion() {
       await editor.complete(settings);
       const valuation = editor.current();
       const { reason } = appraise(valuation);
-      if (reason && 'field' in reason) goToCause(reason);
+      if (reason?.field) goToCause(reason);
       if (reason) return toast(t('results.needsFinalValue', { cause: describeReason(reason, locale) }));
       const asksWhoSigns = valuation.status === 'complete' && !valuation.signer && namedSigner(settings);
       return asksWhoSigns ? setAwaitingSigner({ make }) : make(valuation);
@@ -67,11 +68,7 @@ export function useConclusion() {
     showReport: () => deliver(({ id }) => stack.navigate('Report', { id })),
     shareWorkbook: () =>
       deliver(async (valuation) => {
-        const bytes = (await loadWorkbookWriter()).buildWorkbook({
-          valuation,
-          locale,
-          appraiser: signerOf(valuation, settings),
-        });
+        const bytes = (await loadWorkbookWriter()).buildWorkbook(subjectOf(valuation, settings, locale));
         await share(
           await outgoingFileOf(bytes, fileNameFor(valuation.title, valuation.valuationDate, 'xlsx'), 'xlsx'),
         );

@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Segments } from '../../components/fields/choices';
-import { TextEntry } from '../../components/fields/TextEntry';
-import type { Fields } from '../../components/fields/useFields';
-import { layouts } from '../../components/layout/layouts';
-import { Icon } from '../../components/layout/Icon';
-import { Panel, PlainCard } from '../../components/layout/Panel';
+import { FieldEntry } from '../../components/fields/FieldEntry';
+import type { Form } from '../../components/fields/useFields';
 import { AppText } from '../../components/layout/AppText';
+import { Icon } from '../../components/layout/Icon';
+import { layouts } from '../../components/layout/layouts';
+import { Panel, PlainCard } from '../../components/layout/Panel';
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
-import { PAPER_SIZES, type Settings } from '../../core/settings';
-
-export const APPRAISER_FIELDS = ['appraiserName', 'appraiserTitle', 'firm', 'licenceNumber'] as const;
+import { APPRAISER_FIELDS, SETTINGS_FIELDS } from '../../core/settings';
 
 const initialsOf = (name: string) =>
   name
@@ -21,10 +19,10 @@ const initialsOf = (name: string) =>
     .toUpperCase();
 
 /** Who signs the reports, and on what paper. */
-export function AppraiserPanels({ form }: { form: Fields<Settings> }) {
+export function AppraiserPanels({ form }: { form: Form }) {
   const { t } = useLocale();
-  const name = form.choice('appraiserName').value.trim();
-  const title = form.choice('appraiserTitle').value;
+  const name = form.wire(SETTINGS_FIELDS.appraiserName).value.trim();
+  const title = form.wire(SETTINGS_FIELDS.appraiserTitle).value;
   return (
     <>
       <PlainCard>
@@ -49,20 +47,10 @@ export function AppraiserPanels({ form }: { form: Fields<Settings> }) {
         </View>
       </PlainCard>
       <Panel icon="account-outline" title={t('settings.printed')}>
-        {APPRAISER_FIELDS.map((field) => (
-          <TextEntry
-            key={field}
-            {...form.text(field)}
-            label={t(`settings.${field}`)}
-            autoCapitalize="words"
-          />
+        {Object.values(APPRAISER_FIELDS).map(({ key }) => (
+          <FieldEntry key={key} {...form.wire(SETTINGS_FIELDS[key])} autoCapitalize="words" />
         ))}
-        <Segments
-          {...form.choice('paperSize')}
-          label={t('settings.paperSize')}
-          options={PAPER_SIZES}
-          nameOf={(size) => t(`settings.paper.${size}`)}
-        />
+        <FieldEntry {...form.wire(SETTINGS_FIELDS.paperSize)} as={Segments} />
       </Panel>
     </>
   );

@@ -2,35 +2,25 @@ import { View } from 'react-native';
 import { version } from '../../../package.json';
 import { useTransfer } from '../../components/feedback/useTransfer';
 import { Segments } from '../../components/fields/choices';
-import { CurrencyEntry } from '../../components/fields/CurrencyEntry';
+import { FieldEntry } from '../../components/fields/FieldEntry';
 import { FieldRemark } from '../../components/fields/Labelled';
-import { useFields } from '../../components/fields/useFields';
-import { layouts } from '../../components/layout/layouts';
+import { useRecordFields } from '../../components/fields/useFields';
+import { AppText } from '../../components/layout/AppText';
 import { ActionButton } from '../../components/layout/buttons';
 import { Columns } from '../../components/layout/Columns';
+import { layouts } from '../../components/layout/layouts';
 import { Panel } from '../../components/layout/Panel';
 import { Shell } from '../../components/layout/Shell';
-import { AppText } from '../../components/layout/AppText';
 import { useLocale, useSettings } from '../../context/settings';
-import { ROUNDING_MODES } from '../../core/choices';
-import { settingsSchema } from '../../core/schemas';
-import { DECIMAL_SEPARATORS, LANGUAGE_SETTINGS } from '../../core/settings';
-import { numberPrinter } from '../../locales/printNumber';
-import { APPRAISER_FIELDS, AppraiserPanels } from './AppraiserPanels';
-
-const SAMPLE_AMOUNT = 1234.56;
+import { SETTINGS_FIELDS } from '../../core/settings';
+import { AppraiserPanels } from './AppraiserPanels';
 
 /** Settings. Each applies and is stored as it changes. */
 export function SettingsScreen() {
   const { t } = useLocale();
   const { settings, update } = useSettings();
   const { exportValuations, dialog } = useTransfer();
-  const form = useFields({
-    values: settings,
-    schema: settingsSchema,
-    order: [...APPRAISER_FIELDS],
-    write: update,
-  });
+  const form = useRecordFields(SETTINGS_FIELDS, settings, update);
 
   return (
     <Shell title={t('settings.title')}>
@@ -39,27 +29,12 @@ export function SettingsScreen() {
         second={
           <>
             <Panel icon="translate" title={t('settings.languageAndNumbers')}>
-              <Segments
-                {...form.choice('language')}
-                label={t('settings.language')}
-                options={LANGUAGE_SETTINGS}
-                nameOf={(language) => t(`settings.languages.${language}`)}
-              />
-              <Segments
-                {...form.choice('decimalSep')}
-                label={t('settings.decimalSep')}
-                options={DECIMAL_SEPARATORS}
-                nameOf={(mark) => numberPrinter(mark).cents(SAMPLE_AMOUNT)}
-              />
+              <FieldEntry {...form.wire(SETTINGS_FIELDS.language)} as={Segments} />
+              <FieldEntry {...form.wire(SETTINGS_FIELDS.decimalSep)} as={Segments} />
             </Panel>
             <Panel icon="cash-multiple" title={t('settings.newValuations')}>
-              <CurrencyEntry {...form.choice('currency')} />
-              <Segments
-                {...form.choice('roundingMode')}
-                label={t('field.roundingMode')}
-                options={ROUNDING_MODES}
-                nameOf={(mode) => t(`rounding.${mode}`)}
-              />
+              <FieldEntry {...form.wire(SETTINGS_FIELDS.currency)} />
+              <FieldEntry {...form.wire(SETTINGS_FIELDS.roundingMode)} as={Segments} />
               <FieldRemark hint={t('settings.newValuationsHint')} />
             </Panel>
             <Panel icon="shield-lock-outline" title={t('settings.yourData')}>

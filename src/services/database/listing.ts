@@ -1,4 +1,4 @@
-import type { AssetType } from '../../core/choices';
+import type { AssetType } from '../../core/fields/asset';
 import type { ListOrder } from '../../core/settings';
 import { fold } from '../../core/text';
 import type { Valuation } from '../../core/valuation';
@@ -64,8 +64,6 @@ export function listingKeysOf({
     searchText: fold([...texts].join('\n')),
   };
 }
-
-export type ListingKeys = ReturnType<typeof listingKeysOf>;
 
 /** Each word of a search in its two spellings: as typed, and without punctuation. Either may match. */
 const wordsOf = (search: string) =>

@@ -1,6 +1,7 @@
 /**
  * Numbered by their place here, from 1; `user_version` holds the last one applied. A released migration
  * is never edited. A figure's column is ANY: a number, or text kept exactly as it was typed.
+ * A newly declared field needs no SQL: it gets its column when any migration runs.
  */
 export const MIGRATIONS: readonly string[] = [
   `
@@ -96,8 +97,5 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE strayFiles (localUri TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
   `,
-  `
-  ALTER TABLE valuations ADD COLUMN wasComplete INTEGER NOT NULL DEFAULT 0;
-  ALTER TABLE valuations ADD COLUMN signer TEXT;
-  `,
+  '/* Only new fields. */',
 ];

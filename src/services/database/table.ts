@@ -1,5 +1,5 @@
-import type { Figure } from '../../core/valuation';
-import { BOUND_LIST, type Connection } from './connection';
+import type { Field, Fields, Figure, Values } from '../../core/fields/field';
+import { BOUND_LIST, columnOf, type Connection } from './connection';
 
 type SqlValue = string | number | null;
 
@@ -24,13 +24,22 @@ const CODECS = {
   flag: { write: Number, read: Boolean },
 };
 
-/** Lists, saves and deletes a table's rows. The first key column holds the id of the row's valuation. */
-export function sqlTable<Row extends object>(
+function codecOf({ kind }: Field) {
+  if (kind === 'figure' || kind === 'flag') return CODECS[kind];
+  return kind === 'choices' || kind === 'group' || kind === 'rows' ? CODECS.json : CODECS.plain;
+}
+
+/** Lists, saves and deletes a table's rows, with a column for each field. The first key column holds the id of the row's valuation. */
+export function sqlTable<Of extends Fields>(
   name: string,
-  key: [owner: keyof Row & string, within?: keyof Row & string],
-  kinds: Record<keyof Row, keyof typeof CODECS>,
+  key: [owner: keyof Of & string, within?: keyof Of & string],
+  fields: Of,
 ) {
-  const columns = Object.keys(kinds) as (keyof Row & string)[];
+  type Row = Values<Of>;
+  const columns = Object.keys(fields);
+  const codecs = Object.values(fields).map(codecOf);
+  /** What a column gives in a row that is older than the column. */
+  const blanks = Object.values(fields).map(({ kind, blank }) => (kind === 'figure' ? null : blank));
   const quoted = (names: unknown[]) => names.map((column) => `"${column}"`).join(', ');
   const tuple = `(${columns.map(() => '?').join(', ')})`;
   const updates = columns
@@ -39,13 +48,23 @@ export function sqlTable<Row extends object>(
   const rowsPerStatement = Math.floor(MOST_PARAMETERS / columns.length);
 
   return {
+    /** Gives each field that is newer than the table its column. */
+    async addMissingColumns(db: Connection): Promise<void> {
+      const present = await columnOf(db, 'SELECT name FROM pragma_table_info(?)', [name]);
+      const missing = columns.filter((column) => !present.includes(column));
+      for (const column of missing) await db.execAsync(`ALTER TABLE ${name} ADD COLUMN "${column}" ANY`);
+    },
+
     async list(db: Connection, valuationIds: string[]): Promise<Row[]> {
       const rows = await db.getAllAsync<Record<string, unknown>>(
         `SELECT ${quoted(columns)} FROM ${name} WHERE ${key[0]} IN ${BOUND_LIST} ORDER BY ${quoted(key)}`,
         [JSON.stringify(valuationIds)],
       );
       for (const row of rows)
-        for (const column of columns) row[column] = CODECS[kinds[column]].read(row[column] as SqlValue);
+        columns.forEach(
+          (column, j) =>
+            (row[column] = row[column] === null ? blanks[j] : codecs[j]!.read(row[column] as SqlValue)),
+        );
       return rows as Row[];
     },
 
@@ -55,7 +74,7 @@ export function sqlTable<Row extends object>(
         await db.runAsync(
           `INSERT INTO ${name} (${quoted(columns)}) VALUES ${batch.map(() => tuple).join(', ')}
            ON CONFLICT (${quoted(key)}) DO UPDATE SET ${updates.join(', ')}`,
-          batch.flatMap((row) => columns.map((column) => CODECS[kinds[column]].write(row[column]))),
+          batch.flatMap((row) => columns.map((column, j) => codecs[j]!.write(row[column]))),
         );
       }
     },
@@ -69,5 +88,3 @@ export function sqlTable<Row extends object>(
     },
   };
 }
-
-export type SqlTable<Row extends object> = ReturnType<typeof sqlTable<Row>>;

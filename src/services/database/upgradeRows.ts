@@ -1,11 +1,17 @@
 import { asComplete } from '../../core/lifecycle';
 import type { Appraiser } from '../../core/settings';
+import { upgradedFromFirst } from '../../documents/exchange/upgrade';
 import { BATCH_SIZE } from '../transfer/pacing';
 import { columnOf, type Connection } from './connection';
+import { TABLES } from './tables';
 import { readValuations, writeValuations } from './valuationRows';
 
-/** Writes schema 1's valuations again, with today's search keys, and this device's signer in the complete ones. */
+/**
+ * Adds the newer fields' columns, and writes schema 1's valuations again: upgraded, with today's search
+ * keys, and with this device's signer in the complete ones.
+ */
 export async function upgradeRows(db: Connection, deviceSigner: Appraiser): Promise<void> {
+  for (const table of Object.values(TABLES)) await table.addMissingColumns(db);
   const ids = await columnOf(db, 'SELECT id FROM valuations');
   for (let from = 0; from < ids.length; from += BATCH_SIZE) {
     const batch = await readValuations(db, ids.slice(from, from + BATCH_SIZE));
@@ -13,7 +19,9 @@ export async function upgradeRows(db: Connection, deviceSigner: Appraiser): Prom
       db,
       batch.map((stored) => ({
         stored,
-        valuation: stored.status === 'complete' ? asComplete(stored, deviceSigner) : stored,
+        valuation: upgradedFromFirst(
+          stored.status === 'complete' ? asComplete(stored, deviceSigner) : stored,
+        ),
       })),
     );
   }

@@ -2,11 +2,12 @@ import type { Valuation } from '../../core/valuation';
 import { fromRecord, toRecord } from '../../documents/exchange/record';
 import type { Connection } from './connection';
 import { listingKeysOf } from './listing';
-import type { SqlTable } from './table';
-import { TABLES, type Ordered, type Owned } from './tables';
+import { TABLES } from './tables';
+
+type Ordered<Row> = Row & { valuationId: string; order: number };
 
 /** Gives each valuation's rows, without the columns that only place them. */
-function byValuation<Row extends Owned<{ order?: number }>>(rows: Row[]) {
+function byValuation<Row extends { valuationId: string; order?: number }>(rows: Row[]) {
   const groups = new Map<string, Omit<Row, 'valuationId' | 'order'>[]>();
   for (const { valuationId, order, ...row } of rows) {
     if (!groups.has(valuationId)) groups.set(valuationId, []);
@@ -43,7 +44,9 @@ export interface Revision {
 
 async function writeOrdered<Row extends object>(
   db: Connection,
-  table: SqlTable<Ordered<Row>>,
+  table: Pick<typeof TABLES.photos, 'delete'> & {
+    save(db: Connection, rows: Ordered<NoInfer<Row>>[]): Promise<void>;
+  },
   revisions: Revision[],
   rowsOf: (valuation: Valuation) => Row[],
 ) {

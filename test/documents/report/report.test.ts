@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { appraise } from '../../../src/core/appraise';
 import { NO_APPRAISER } from '../../../src/core/settings';
+import { subjectOf } from '../../../src/documents/facts';
 import { fileNameFor } from '../../../src/documents/fileName';
 import { buildReport } from '../../../src/documents/report/buildReport';
 import { anyDraft, jpegLike, SEEDED, withTextEverywhere } from '../../support/arbitraries';
@@ -8,9 +9,7 @@ import { comparablesOf, english, pickup, pickupWith, spanish } from '../../suppo
 
 const reportOf = (valuation, job = {}) =>
   buildReport({
-    valuation,
-    locale: english,
-    appraiser: NO_APPRAISER,
+    ...subjectOf(valuation, NO_APPRAISER, english),
     paperSize: 'letter',
     photos: new Map(),
     ...job,

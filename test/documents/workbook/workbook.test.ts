@@ -1,14 +1,17 @@
 import * as fc from 'fast-check';
 import { read, utils } from 'xlsx';
 import { NO_APPRAISER } from '../../../src/core/settings';
+import { subjectOf } from '../../../src/documents/facts';
 import { buildWorkbook } from '../../../src/documents/workbook/buildWorkbook';
+import { Grid, inputCell } from '../../../src/documents/workbook/grid';
+import { writeXlsx } from '../../../src/documents/workbook/writeXlsx';
 import { anyDraft, SEEDED } from '../../support/arbitraries';
 import { english, pickup, pickupWith, spanish } from '../../support/cases';
 
 // Recalculation needs LibreOffice, and is in e2e/workbook.spec.ts.
 
 const bookOf = (valuation, locale = english) =>
-  read(buildWorkbook({ valuation, locale, appraiser: NO_APPRAISER }), { type: 'array' });
+  read(buildWorkbook(subjectOf(valuation, NO_APPRAISER, locale)), { type: 'array' });
 const cellsOf = (book) =>
   Object.values(book.Sheets).flatMap((sheet) => Object.values(sheet).filter((cell) => cell.t));
 
@@ -94,4 +97,18 @@ test('the title leaves out the marks of a copy', () => {
   expect(bookOf({ ...pickup, title: 'Lathe (CNC) (copia 2) (imported)' }).Sheets.Summary.A1.v).toBe(
     'Lathe (CNC)',
   );
+});
+
+test('a sheet takes any number of columns, and like labels get names of their own', () => {
+  const grid = new Grid('Wide', Array(703).fill(10));
+  grid.add(...grid.widths.map((_, j) => inputCell(j, 'money')));
+  const taken = new Set();
+  expect([grid.name(taken, 'Rate 1', 'AA1'), grid.name(taken, 'RATE 2', 'AAA1')]).toEqual(['Rate', 'RATE_2']);
+  const { Sheets, Workbook } = read(writeXlsx([grid]), { type: 'array' });
+  expect(['Z1', 'AA1', 'AAA1'].map((address) => Sheets.Wide[address].w)).toEqual([
+    '25.00',
+    '26.00',
+    '702.00',
+  ]);
+  expect(Workbook.Names.map(({ Ref }) => Ref)).toEqual(["'Wide'!$AA$1", "'Wide'!$AAA$1"]);
 });

@@ -1,38 +1,31 @@
-import { constant, formula, step, term } from '../../steps';
-import { factorStep, type Curve } from './curve';
+import { choice, fieldsOf } from '../../fields/field';
+import { constant, input, step } from '../../formulas/expression';
+import { exp, minus, over, plus, times } from '../../formulas/operators';
+import { curve, e, T } from './curve';
 
-const numerator = constant('cairesNumerator');
-const denominator = constant('cairesDenominator');
-const rate = constant('cairesRate');
-const wearScale = constant('wearScale');
-const workload = constant('wearByWorkload');
-const maintenance = constant('wearByMaintenance');
-const interaction = constant('wearByBoth');
+const SCORES = [0, 5, 10, 15, 20] as const;
+
+const fields = fieldsOf('helio', {
+  maintenance: choice(SCORES, { symbol: 'μ', isRequired: true }),
+  workload: choice(SCORES, { symbol: 'τ', isRequired: true }),
+});
+
+const μ = input(fields.maintenance);
+const τ = input(fields.workload);
+const wear = minus(
+  times(constant('wearByWorkload'), τ),
+  times(constant('wearByMaintenance'), μ),
+  times(constant('wearByBoth'), μ, τ),
+);
+const φ = step('wearCoefficient', 'φ', 'factor', times(constant('wearScale'), exp(wear)));
+const ageing = exp(over(times(constant('cairesRate'), φ, e), T));
 
 /**
  * Hélio de Caires: a logistic curve in e ÷ T, uncapped, hastened by a wear coefficient φ of
  * maintenance μ and workload τ. With both normal, an asset at 14 of 30 years has lost 0.524640.
  * Its source is in docs/methods.md.
  */
-export const caires: Curve = ({ e, T, params: { helio } }) => {
-  if (helio.maintenance === null) return { id: 'missing', field: 'maintenance' };
-  if (helio.workload === null) return { id: 'missing', field: 'workload' };
-  const mu = term('μ', helio.maintenance);
-  const tau = term('τ', helio.workload);
-  const exponent =
-    workload.value * tau.value - maintenance.value * mu.value - interaction.value * mu.value * tau.value;
-  const phi = term('φ', wearScale.value * Math.exp(exponent), 'factor');
-  const remaining =
-    numerator.value / (1 + denominator.value * Math.exp((rate.value * phi.value * e.value) / T.value));
-  return [
-    step(
-      'wearCoefficient',
-      phi,
-      formula`${wearScale} × exp(${workload} × ${tau} − ${maintenance} × ${mu} − ${interaction} × ${mu} × ${tau})`,
-    ),
-    factorStep(
-      1 - remaining,
-      formula`1 − ${numerator} ÷ (1 + ${denominator} × exp(${rate} × ${phi} × ${e} ÷ ${T}))`,
-    ),
-  ];
-};
+export const caires = curve(
+  minus(1, over(constant('cairesNumerator'), plus(1, times(constant('cairesDenominator'), ageing)))),
+  { fields },
+);

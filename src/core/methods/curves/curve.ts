@@ -1,23 +1,25 @@
-import type { Condition, Depreciation } from '../../choices';
-import type { Reason } from '../../reasons';
-import { step, term, type Formula, type Term, type WorkedStep } from '../../steps';
-import type { MethodParams } from '../../valuation';
+import { AGE, USEFUL_LIFE } from '../../age';
+import { ASSET_FIELDS } from '../../fields/asset';
+import type { Fields } from '../../fields/field';
+import { input, step, type Expression } from '../../formulas/expression';
+import { min, over } from '../../formulas/operators';
 
-export type CurveId = Depreciation | 'rossHeidecke' | 'mexicano' | 'marstonAgg' | 'caires';
-
-interface CurveInputs {
-  /** Age, useful life, and their ratio capped at 1. */
-  e: Term;
-  T: Term;
-  x: Term;
-  condition: Condition | null;
-  params: MethodParams;
+export interface Curve<Own extends Fields = Fields> {
+  /** Its own inputs, kept in its method's params. */
+  fields: Own;
+  /** The depreciation factor f: the share of the depreciable value that is lost. */
+  factor: Expression;
+  /** It takes f off the whole new value. */
+  leavesNoSalvage?: boolean;
 }
 
-/** The steps that lead to the depreciation factor, which is the last one's result. */
-export type Curve = (inputs: CurveInputs) => WorkedStep[] | Reason;
+export const curve = <Own extends Fields = Record<never, never>>(
+  factor: Expression,
+  more?: Partial<Curve<Own>>,
+): Curve<Own> => ({ fields: {} as Own, factor, ...more });
 
-export const factorStep = (f: number, from: Formula): WorkedStep =>
-  step('factor', term('f', f, 'factor'), from);
-
-export const NEEDS_CONDITION: Reason = { id: 'missing', field: 'condition' };
+export const e = AGE;
+export const T = USEFUL_LIFE;
+/** The relative age. */
+export const x = step('relativeAge', 'x', 'factor', min(over(e, T), 1));
+export const condition = input(ASSET_FIELDS.condition);

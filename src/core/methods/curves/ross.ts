@@ -1,20 +1,11 @@
-import { constant, formula, step, term, type Term, type WorkedStep } from '../../steps';
-import { factorStep, type Curve } from './curve';
-
-const weight = constant('rossWeight');
-
-const rossStep = (x: Term) =>
-  factorStep(weight.value * (x.value + x.value ** 2), formula`${weight} × (${x} + ${x}²)`);
+import { constant, step, type Expression } from '../../formulas/expression';
+import { minus, plus, squared, times } from '../../formulas/operators';
+import { curve, x } from './curve';
 
 /** Ross: f = ½(x + x²). At half its life an asset has lost 0.375. */
-export const ross: Curve = ({ x }) => [rossStep(x)];
+export const ross = curve(times(constant('rossWeight'), plus(x, squared(x))));
+
+const a = step('rossFactor', 'a', 'factor', ross.factor);
 
 /** Ross's factor a, and then a share k of what is left, for the asset's condition. */
-export function rossWithCondition(x: Term, k: number): WorkedStep[] {
-  const byAge = rossStep(x);
-  const a = { ...byAge.result, symbol: 'a' };
-  return [
-    step('rossFactor', a, byAge.formula),
-    factorStep(a.value + (1 - a.value) * k, formula`${a} + (1 − ${a}) × ${term('k', k)}`),
-  ];
-}
+export const rossWithCondition = (k: Expression) => plus(a, times(minus(1, a), k));

@@ -1,5 +1,4 @@
-import { formula } from '../../steps';
-import { factorStep, type Curve } from './curve';
+import { curve, x } from './curve';
 
 /** Straight line: f = x. */
-export const straightLine: Curve = ({ x }) => [factorStep(x.value, formula`${x}`)];
+export const straightLine = curve(x);

@@ -1,15 +1,10 @@
-import { NumberEntry } from '../../../components/fields/NumberEntry';
-import { TextEntry } from '../../../components/fields/TextEntry';
-import { useFields } from '../../../components/fields/useFields';
+import { FieldEntry } from '../../../components/fields/FieldEntry';
+import { useRecordFields } from '../../../components/fields/useFields';
 import { Pair } from '../../../components/layout/Columns';
-import { useLocale } from '../../../context/settings';
-import { comparableSchema } from '../../../core/schemas';
-import type { Comparable } from '../../../core/valuation';
+import { COMPARABLE_FIELDS, type Comparable } from '../../../core/fields/shared';
 import { RowEditor, type RowEditing } from '../ExpandingRow';
 
 interface ComparableEditorProps extends RowEditing<Comparable> {
-  currency: string;
-  unit: string;
   /** The extra variable's name, while there is one. */
   extraName?: string;
 }
@@ -18,27 +13,20 @@ export function ComparableEditor({
   row,
   isNew,
   onChange,
-  currency,
-  unit,
+  valuation,
   extraName,
   ...buttons
 }: ComparableEditorProps) {
-  const { t } = useLocale();
-  const form = useFields({
-    values: row,
-    schema: comparableSchema,
-    order: ['price', 'ageYears', 'usage', 'extraVar', 'description'],
-    write: onChange,
-  });
+  const form = useRecordFields(COMPARABLE_FIELDS, row, onChange, valuation);
   return (
     <RowEditor {...buttons}>
-      <NumberEntry {...form.figure('price')} isRequired currency={currency} autoFocus={isNew} />
+      <FieldEntry {...form.wire(COMPARABLE_FIELDS.price)} autoFocus={isNew} />
       <Pair least={130}>
-        <NumberEntry {...form.figure('ageYears')} isRequired unit={t('unit.years')} />
-        <NumberEntry {...form.figure('usage')} isRequired unit={unit} />
+        <FieldEntry {...form.wire(COMPARABLE_FIELDS.ageYears)} />
+        <FieldEntry {...form.wire(COMPARABLE_FIELDS.usage)} />
       </Pair>
-      {extraName !== undefined && <NumberEntry {...form.figure('extraVar')} label={extraName} />}
-      <TextEntry {...form.text('description')} label={t('field.description')} />
+      {extraName !== undefined && <FieldEntry {...form.wire(COMPARABLE_FIELDS.extraVar)} label={extraName} />}
+      <FieldEntry {...form.wire(COMPARABLE_FIELDS.description)} />
     </RowEditor>
   );
 }

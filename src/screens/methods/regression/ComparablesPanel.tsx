@@ -1,15 +1,15 @@
 import { Fragment, memo, useState } from 'react';
 import { View } from 'react-native';
 import { FieldRemark } from '../../../components/fields/Labelled';
-import { layouts } from '../../../components/layout/layouts';
-import { ActionButton } from '../../../components/layout/buttons';
-import { Panel } from '../../../components/layout/Panel';
 import { AppText } from '../../../components/layout/AppText';
+import { ActionButton } from '../../../components/layout/buttons';
+import { layouts } from '../../../components/layout/layouts';
+import { Panel } from '../../../components/layout/Panel';
 import { useLocale } from '../../../context/settings';
 import { appraise } from '../../../core/appraise';
-import { COMPARABLE_ROWS } from '../../../core/rowLists';
+import { SHARED_FIELDS, type Comparable } from '../../../core/fields/shared';
 import { worstFitting } from '../../../core/statistics/inference';
-import type { Comparable, Valuation } from '../../../core/valuation';
+import type { Valuation } from '../../../core/valuation';
 import { counted } from '../../../locales/names';
 import { ExpandingRow, RowHeadings } from '../ExpandingRow';
 import { FigureColumns, figuresOf, type ColumnNames } from '../FigureColumns';
@@ -58,9 +58,9 @@ const ComparableLine = memo(function ComparableLine({
 export function ComparablesPanel({ valuation, extraName }: { valuation: Valuation; extraName?: string }) {
   const locale = useLocale();
   const { t } = locale;
-  const { comparables, currency, asset } = valuation;
+  const { comparables, asset } = valuation;
   const { results, regression } = appraise(valuation);
-  const rows = useExpandingRows(COMPARABLE_ROWS, comparables, results.regression.reason);
+  const rows = useExpandingRows(SHARED_FIELDS.comparables, valuation, results.regression.reason);
   const [isBringingIn, setBringingIn] = useState(false);
   const worst = regression ? worstFitting(regression.statistics) : new Set();
   const unit = t(`unit.${asset.usageUnit}`);
@@ -90,14 +90,7 @@ export function ComparablesPanel({ valuation, extraName }: { valuation: Valuatio
               unit={unit}
               extraName={extraName}
             />
-            {row.id === rows.openId && (
-              <ComparableEditor
-                {...rows.editingOf(row)}
-                currency={currency}
-                unit={unit}
-                extraName={extraName}
-              />
-            )}
+            {row.id === rows.openId && <ComparableEditor {...rows.editingOf(row)} extraName={extraName} />}
           </Fragment>
         ))}
         {rows.pager}

@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { FieldRemark } from '../../../components/fields/Labelled';
-import { layouts } from '../../../components/layout/layouts';
+import { AppText } from '../../../components/layout/AppText';
 import { FigureLine } from '../../../components/layout/FigureLine';
+import { layouts } from '../../../components/layout/layouts';
 import { usePaging } from '../../../components/layout/Pager';
 import { FoldedPanel, Panel } from '../../../components/layout/Panel';
-import { AppText } from '../../../components/layout/AppText';
 import { SPACE } from '../../../constants/tokens';
 import { useLocale } from '../../../context/settings';
-import type { RegressionModel } from '../../../core/methods/regression';
+import { appraise } from '../../../core/appraise';
 import { worstFirst, worstFitting, type RegressionStatistics } from '../../../core/statistics/inference';
 import type { Valuation } from '../../../core/valuation';
-import { describeCoefficients, describeFit } from '../../../locales/describeRegression';
 import type { Fact } from '../../../locales/describeOutcome';
+import { describeCoefficients, describeFit } from '../../../locales/describeRegression';
 
 function FigureTile({ label, text }: Fact) {
   return (
@@ -50,9 +50,11 @@ function Residuals({ statistics }: { statistics: RegressionStatistics }) {
 }
 
 /** The coefficients and R², with the rest of the statistics folded beneath. */
-export function FitPanels({ model, valuation }: { model: RegressionModel; valuation: Valuation }) {
+export function FitPanels({ valuation }: { valuation: Valuation }) {
   const locale = useLocale();
   const { t } = locale;
+  const model = appraise(valuation).regression;
+  if (!model) return null;
   const { r2, confidence80, ...more } = describeFit(model, locale);
   const terms = describeCoefficients(model, valuation, locale);
   return (

@@ -1,7 +1,6 @@
 import { useUndoableEdit } from '../../../components/feedback/toasts';
-import { NumberEntry } from '../../../components/fields/NumberEntry';
-import { TextEntry } from '../../../components/fields/TextEntry';
-import { useFields } from '../../../components/fields/useFields';
+import { FieldEntry } from '../../../components/fields/FieldEntry';
+import { useValuationFields } from '../../../components/fields/useFields';
 import { LinkButton } from '../../../components/layout/buttons';
 import { Pair } from '../../../components/layout/Columns';
 import { Panel } from '../../../components/layout/Panel';
@@ -9,8 +8,8 @@ import { useLocale } from '../../../context/settings';
 import { useEdit } from '../../../context/workspace';
 import { actualAge } from '../../../core/age';
 import { withoutExtraVariable, withParams } from '../../../core/edits';
-import { subjectSchema } from '../../../core/schemas';
-import type { MethodParams, Valuation } from '../../../core/valuation';
+import { REGRESSION_FIELDS } from '../../../core/methods/regression';
+import type { Valuation } from '../../../core/valuation';
 
 interface SubjectPanelProps {
   valuation: Valuation;
@@ -25,14 +24,7 @@ export function SubjectPanel({ valuation, hasExtra, onWantExtra }: SubjectPanelP
   const editUndoably = useUndoableEdit();
   const { asset } = valuation;
   const own = valuation.params.regression;
-  const write = (changes: Partial<MethodParams['regression']>) =>
-    edit((open) => withParams(open, 'regression', changes));
-  const form = useFields({
-    values: own,
-    schema: subjectSchema,
-    order: ['subjectAgeYears', 'subjectUsage', 'extraVarName', 'subjectExtraVar'],
-    write,
-  });
+  const form = useValuationFields(valuation, Object.values(REGRESSION_FIELDS));
   const age = actualAge(valuation);
   const hintFor = (isOwn: boolean) => t(isOwn ? 'regression.typedHere' : 'regression.fromAssetSheet');
 
@@ -44,16 +36,14 @@ export function SubjectPanel({ valuation, hasExtra, onWantExtra }: SubjectPanelP
   return (
     <Panel icon="crosshairs-gps" title={t('regression.subject')}>
       <Pair least={130}>
-        <NumberEntry
-          {...form.figure('subjectAgeYears')}
+        <FieldEntry
+          {...form.wire(REGRESSION_FIELDS.subjectAgeYears)}
           fallback={typeof age === 'number' ? age : null}
-          unit={t('unit.years')}
           hint={hintFor(own.subjectAgeYears !== null)}
         />
-        <NumberEntry
-          {...form.figure('subjectUsage')}
+        <FieldEntry
+          {...form.wire(REGRESSION_FIELDS.subjectUsage)}
           fallback={asset.usageValue}
-          unit={t(`unit.${asset.usageUnit}`)}
           hint={hintFor(own.subjectUsage !== null)}
         />
       </Pair>
@@ -61,17 +51,18 @@ export function SubjectPanel({ valuation, hasExtra, onWantExtra }: SubjectPanelP
         <LinkButton
           icon="restore"
           label={t('regression.followAsset')}
-          onPress={() => write({ subjectAgeYears: null, subjectUsage: null })}
+          onPress={() =>
+            edit((open) => withParams(open, 'regression', { subjectAgeYears: null, subjectUsage: null }))
+          }
         />
       )}
       {hasExtra ? (
         <>
-          <TextEntry
-            {...form.text('extraVarName')}
-            label={t('field.extraVarName')}
+          <FieldEntry
+            {...form.wire(REGRESSION_FIELDS.extraVarName)}
             placeholder={t('regression.extraExample')}
           />
-          <NumberEntry {...form.figure('subjectExtraVar')} hint={t('regression.extraHint')} />
+          <FieldEntry {...form.wire(REGRESSION_FIELDS.subjectExtraVar)} hint={t('regression.extraHint')} />
           <LinkButton icon="minus" colour="red" label={t('regression.removeExtra')} onPress={removeExtra} />
         </>
       ) : (

@@ -2,7 +2,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { TickBox } from '../../../components/fields/TickBox';
 import { AppText } from '../../../components/layout/AppText';
 import { useLocale } from '../../../context/settings';
-import type { UsageUnit } from '../../../core/choices';
+import type { UsageUnit } from '../../../core/fields/asset';
 import { describeError } from '../../../locales/describeError';
 import type { TablePreviewState } from './useTablePreview';
 

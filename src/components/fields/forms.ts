@@ -1,0 +1,32 @@
+import { ASSET_FIELDS } from '../../core/fields/asset';
+import type { Field } from '../../core/fields/field';
+import { VALUATION_FIELDS } from '../../core/valuation';
+
+// The two forms whose fields can be asked for from another screen.
+
+const { title, valuationDate, currency, replacementValue, effectiveAgeYears, salvagePercent } =
+  VALUATION_FIELDS;
+const { type, brand, model, serial, yearMade, usefulLifeYears, usageValue, ...others } = ASSET_FIELDS;
+
+export const ASSET_SHEET: Field[] = [
+  type,
+  brand,
+  model,
+  serial,
+  title,
+  yearMade,
+  usefulLifeYears,
+  usageValue,
+  ...Object.values(others),
+  valuationDate,
+  currency,
+];
+
+/** Typed once, and shared by every depreciating method. */
+export const SHARED_INPUTS: Field[] = [
+  replacementValue,
+  effectiveAgeYears,
+  usefulLifeYears,
+  others.condition,
+  salvagePercent,
+];

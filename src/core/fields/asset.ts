@@ -1,0 +1,59 @@
+import { yearOf } from '../days';
+import { LIMITS } from '../limits';
+import {
+  choice,
+  day,
+  fieldsOf,
+  figure,
+  id,
+  line,
+  longText,
+  orNull,
+  preset,
+  rows,
+  type Values,
+} from './field';
+import { EARLIEST_YEAR } from './rules';
+
+export const DETAIL_FIELDS = fieldsOf('details', {
+  id: id(),
+  label: line({ name: 'detailLabel' }),
+  value: line({ name: 'detailValue' }),
+});
+
+/** In the order of the documents' technical sheet. */
+export const ASSET_FIELDS = fieldsOf('asset', {
+  type: preset(['vehicle', 'machine', 'equipment'], { words: 'assetType' }),
+  brand: line(),
+  model: line(),
+  serial: line(),
+  details: rows(DETAIL_FIELDS, LIMITS.technicalDetails),
+  location: line(),
+  acquisitionDate: orNull(
+    day({
+      check(acquired: string, { valuationDate, yearMade }) {
+        if (acquired > valuationDate) return 'afterValuation';
+        const isYearKnown = typeof yearMade === 'number' && yearMade <= yearOf(valuationDate);
+        // A model is on sale from the year before the one that it is named for.
+        return isYearKnown && yearOf(acquired) < yearMade - 1 ? 'beforeMade' : null;
+      },
+    }),
+  ),
+  yearMade: figure({
+    unit: 'year',
+    min: EARLIEST_YEAR,
+    isRequired: true,
+    check: (year: number, { valuationDate }) => (year > yearOf(valuationDate) ? 'outOfRange' : null),
+  }),
+  usefulLifeYears: figure({ unit: 'years', above: 0, symbol: 'T', isRequired: true }),
+  usageValue: figure({ unit: 'usage', min: 0 }),
+  usageUnit: preset(['km', 'miles', 'hours', 'cycles'], { words: 'unit' }),
+  /** 1 New, 2 Good, 3 Fair, 4 Worn, 5 Poor. */
+  condition: choice([1, 2, 3, 4, 5], { isNumbered: true, isRequired: true }),
+  notes: longText(),
+});
+
+export type Asset = Values<typeof ASSET_FIELDS>;
+export type AssetType = Asset['type'];
+export type UsageUnit = Asset['usageUnit'];
+export type TechnicalDetail = Values<typeof DETAIL_FIELDS>;

@@ -1,0 +1,14 @@
+import type { Valuation } from '../valuation';
+import type { Field } from './field';
+
+type Holder = Record<string, unknown>;
+
+/** What a valuation holds in a field. A list's field is read from the row given. */
+export function valueIn<Of extends Field>(valuation: Valuation, field: Of, row?: object): Of['blank'] {
+  const { holder, key } = field;
+  const whole = valuation as unknown as Record<string, Holder | null | undefined>;
+  if (holder === 'valuation') return whole[key];
+  const part = whole[holder] ?? (whole.params![holder] as Holder | undefined);
+  if (!part) return field.blank;
+  return (Array.isArray(part) ? (row as Holder) : part)[key];
+}
