@@ -35,13 +35,22 @@ void translations.init({
   interpolation: { escapeValue: false },
 });
 
+/** i18next takes tens of microseconds a string without JIT, so one that has nothing to fill in is looked up once. */
+function onceEach(translate: (key: string, values?: object) => string) {
+  const plain: Record<string, string> = {};
+  return (key: string, values?: object) =>
+    values ? translate(key, values) : (plain[key] ??= translate(key));
+}
+
 export function localeFor(language: Language, decimalSep: DecimalSeparator): Locale {
-  const t = translations.getFixedT(language);
+  const fixed = translations.getFixedT(language);
+  const word = onceEach((key, values) => fixed(key, { ...values, defaultValue: '' }));
+  const t = word as TFunction;
   return {
     language,
     decimalSep,
     t,
-    word: (key, values) => t(key as never, { ...values, defaultValue: '' }),
+    word,
     print: numberPrinter(decimalSep),
     shortDate: datePrinter(t, 'short'),
     longDate: datePrinter(t, 'long'),

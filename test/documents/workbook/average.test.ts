@@ -1,5 +1,6 @@
 import { read, utils } from 'xlsx';
 import { NO_APPRAISER } from '../../../src/core/settings';
+import { subjectOf } from '../../../src/documents/facts';
 import { buildWorkbook } from '../../../src/documents/workbook/buildWorkbook';
 import { english, pickupWith } from '../../support/cases';
 
@@ -13,8 +14,7 @@ function sheetsFor(ross, directCost, indexation) {
     costLines: [{ id: 'line', label: '', amount: directCost }],
     params: { indexation: { historicalCost: indexation, acquisitionIndex: 1, currentIndex: 1 } },
   });
-  return read(buildWorkbook({ valuation, locale: english, appraiser: NO_APPRAISER }), { type: 'array' })
-    .Sheets;
+  return read(buildWorkbook(subjectOf(valuation, NO_APPRAISER, english)), { type: 'array' }).Sheets;
 }
 
 const rowsOf = (sheet, range) => utils.sheet_to_json(sheet, { header: 1, range }).map((row) => row.join(' '));
