@@ -1,7 +1,6 @@
 import { FieldEntry } from '../../components/fields/FieldEntry';
 import type { Form } from '../../components/fields/useFields';
-import { Pair } from '../../components/layout/Columns';
-import { Panel } from '../../components/layout/Panel';
+import { Pair, Panel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { actualAge, remainingLife } from '../../core/age';
 import { ASSET_FIELDS } from '../../core/fields/asset';

@@ -7,12 +7,15 @@ import { FieldEntry } from '../../components/fields/FieldEntry';
 import { ASSET_SHEET } from '../../components/fields/forms';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { useValuationFields } from '../../components/fields/useFields';
-import { ActionButton } from '../../components/layout/buttons';
-import { Columns } from '../../components/layout/Columns';
-import { layouts } from '../../components/layout/layouts';
-import { Panel } from '../../components/layout/Panel';
-import { Shell, type ShellHandle } from '../../components/layout/Shell';
-import { HomeButton } from '../../components/layout/TopBar';
+import {
+  ActionButton,
+  Columns,
+  HomeButton,
+  layouts,
+  Panel,
+  Shell,
+  type ShellHandle,
+} from '../../components/layout';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
 import { useOpenValuation, useWorkspace } from '../../context/workspace';

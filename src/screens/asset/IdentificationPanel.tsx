@@ -1,12 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { FieldEntry } from '../../components/fields/FieldEntry';
 import type { Form } from '../../components/fields/useFields';
-import { AppText } from '../../components/layout/AppText';
-import { Pair } from '../../components/layout/Columns';
-import { ASSET_ICONS, Icon } from '../../components/layout/Icon';
-import { layouts } from '../../components/layout/layouts';
-import { Panel } from '../../components/layout/Panel';
-import { Touchable } from '../../components/layout/Touchable';
+import { AppText, ASSET_ICONS, Icon, layouts, Pair, Panel, Touchable } from '../../components/layout';
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { ASSET_FIELDS, type AssetType } from '../../core/fields/asset';

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { layouts } from '../../components/layout/layouts';
-import { Icon } from '../../components/layout/Icon';
-import { AppText } from '../../components/layout/AppText';
+import { AppText, Icon, layouts } from '../../components/layout';
 import { SPACE, type Colour } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 

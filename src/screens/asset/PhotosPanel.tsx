@@ -1,14 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { FieldRemark } from '../../components/fields/Labelled';
-import { layouts } from '../../components/layout/layouts';
-import { TileButton } from '../../components/layout/buttons';
-import { Panel } from '../../components/layout/Panel';
-import { PhotoImage } from '../../components/layout/PhotoImage';
-import { Touchable } from '../../components/layout/Touchable';
-import { AppText } from '../../components/layout/AppText';
+import { AppText, layouts, Panel, PhotoImage, TileButton, Touchable } from '../../components/layout';
 import { MEASURE, PALETTE, RADIUS } from '../../constants/tokens';
-import { useLocale } from '../../context/settings';
 import { useRouteId, useStack } from '../../context/routes';
+import { useLocale } from '../../context/settings';
 import { LIMITS } from '../../core/limits';
 import type { AssetPhoto } from '../../core/valuation';
 import { IntakeNotice } from './IntakeNotice';

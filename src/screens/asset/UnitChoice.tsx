@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Dialog } from '../../components/feedback/Dialog';
 import { PickList } from '../../components/fields/choices';
-import { LinkButton } from '../../components/layout/buttons';
+import { LinkButton } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { isDistance } from '../../core/distance';

@@ -1,9 +1,7 @@
 import { View } from 'react-native';
 import { List } from 'react-native-paper';
 import { Dialog } from '../../components/feedback/Dialog';
-import { layouts } from '../../components/layout/layouts';
-import type { IconButtonSpec } from '../../components/layout/buttons';
-import { Icon } from '../../components/layout/Icon';
+import { Icon, layouts, type IconButtonSpec } from '../../components/layout';
 import { PALETTE, SPACE } from '../../constants/tokens';
 
 export interface MenuSpec {

@@ -2,12 +2,16 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/feedback/Badge';
 import { Tick } from '../../components/fields/TickBox';
-import { layouts } from '../../components/layout/layouts';
-import { IconButton } from '../../components/layout/buttons';
-import { ASSET_ICONS, Icon, type IconName } from '../../components/layout/Icon';
-import { PhotoImage } from '../../components/layout/PhotoImage';
-import { Touchable } from '../../components/layout/Touchable';
-import { AppText } from '../../components/layout/AppText';
+import {
+  AppText,
+  ASSET_ICONS,
+  Icon,
+  IconButton,
+  layouts,
+  PhotoImage,
+  Touchable,
+  type IconName,
+} from '../../components/layout';
 import { MEASURE, PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { finalAmountText } from '../../locales/describeOutcome';

@@ -1,10 +1,7 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
 import { fieldStyles } from '../../components/fields/Labelled';
-import { layouts } from '../../components/layout/layouts';
-import { ChipButton, IconButton } from '../../components/layout/buttons';
-import { Icon } from '../../components/layout/Icon';
-import { AppText } from '../../components/layout/AppText';
+import { AppText, ChipButton, Icon, IconButton, layouts } from '../../components/layout';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { LIST_ORDERS, type ListOrder } from '../../core/settings';

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
-import { Icon, type IconName } from '../../components/layout/Icon';
+import { Icon, type IconName } from '../../components/layout';
 import { PALETTE, RADIUS, type Tone } from '../../constants/tokens';
 
 const SWIPE_LENGTH = 96;

@@ -1,9 +1,7 @@
 import { View } from 'react-native';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { useValuationFields } from '../../components/fields/useFields';
-import { ChipButton } from '../../components/layout/buttons';
-import { layouts } from '../../components/layout/layouts';
-import { Panel } from '../../components/layout/Panel';
+import { ChipButton, layouts, Panel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import type { Field } from '../../core/fields/field';
 import { curveFor, DEPRECIATIONS } from '../../core/methods/curves';

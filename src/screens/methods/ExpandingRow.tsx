@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/layout/AppText';
-import { LinkButton } from '../../components/layout/buttons';
-import { Icon } from '../../components/layout/Icon';
-import { layouts } from '../../components/layout/layouts';
-import { Touchable } from '../../components/layout/Touchable';
+import { AppText, Icon, layouts, LinkButton, Touchable } from '../../components/layout';
 import { ICON_SIZE, PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import type { Valuation } from '../../core/valuation';

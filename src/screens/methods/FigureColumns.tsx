@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/layout/AppText';
-import { useScreenWidth } from '../../components/layout/useScreenWidth';
+import { AppText, useScreenWidth } from '../../components/layout';
 import { SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import type { Comparable } from '../../core/fields/shared';

@@ -1,7 +1,7 @@
 import { Segments } from '../../components/fields/choices';
 import { FieldEntry } from '../../components/fields/FieldEntry';
 import { useValuationFields } from '../../components/fields/useFields';
-import { FoldedPanel } from '../../components/layout/Panel';
+import { FoldedPanel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import type { Field, FieldOf } from '../../core/fields/field';
 import { valueIn } from '../../core/fields/valueIn';

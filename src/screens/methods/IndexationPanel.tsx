@@ -1,7 +1,6 @@
 import { FieldEntry } from '../../components/fields/FieldEntry';
 import { useValuationFields } from '../../components/fields/useFields';
-import { Pair } from '../../components/layout/Columns';
-import { Panel } from '../../components/layout/Panel';
+import { Pair, Panel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { METHODS } from '../../core/methods';
 import type { Valuation } from '../../core/valuation';

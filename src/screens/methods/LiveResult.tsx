@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { ReasonLink } from '../../components/fields/ReasonLink';
 import { useGoToCause } from '../../components/fields/useGoToField';
-import { AppText } from '../../components/layout/AppText';
-import { layouts } from '../../components/layout/layouts';
+import { AppText, layouts } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { appraise } from '../../core/appraise';
 import type { MethodId } from '../../core/methods';

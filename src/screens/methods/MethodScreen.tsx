@@ -2,11 +2,7 @@ import { useDeferredValue, useRef, type ComponentProps, type ReactNode } from 'r
 import { View } from 'react-native';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
 import { TickBox } from '../../components/fields/TickBox';
-import { AppText } from '../../components/layout/AppText';
-import { ActionButton } from '../../components/layout/buttons';
-import { Columns } from '../../components/layout/Columns';
-import { layouts } from '../../components/layout/layouts';
-import { Shell, type ShellHandle } from '../../components/layout/Shell';
+import { ActionButton, AppText, Columns, layouts, Shell, type ShellHandle } from '../../components/layout';
 import { SPACE } from '../../constants/tokens';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';

@@ -1,11 +1,7 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { useToast } from '../../components/feedback/toasts';
-import { AppText } from '../../components/layout/AppText';
-import { ActionButton, LinkButton } from '../../components/layout/buttons';
-import { Columns } from '../../components/layout/Columns';
-import { layouts } from '../../components/layout/layouts';
-import { Shell } from '../../components/layout/Shell';
+import { ActionButton, AppText, Columns, layouts, LinkButton, Shell } from '../../components/layout';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
 import { useEdit, useOpenValuation } from '../../context/workspace';

@@ -1,9 +1,7 @@
 import { FieldEntry } from '../../components/fields/FieldEntry';
 import { SHARED_INPUTS } from '../../components/fields/forms';
 import { useValuationFields } from '../../components/fields/useFields';
-import { LinkButton } from '../../components/layout/buttons';
-import { Pair } from '../../components/layout/Columns';
-import { Panel } from '../../components/layout/Panel';
+import { LinkButton, Pair, Panel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { actualAge } from '../../core/age';
 import { ASSET_FIELDS } from '../../core/fields/asset';

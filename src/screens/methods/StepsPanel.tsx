@@ -1,8 +1,6 @@
 import { View } from 'react-native';
 import { FieldRemark } from '../../components/fields/Labelled';
-import { AppText } from '../../components/layout/AppText';
-import { FigureLine } from '../../components/layout/FigureLine';
-import { Panel } from '../../components/layout/Panel';
+import { AppText, FigureLine, Panel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import type { WorkedStep } from '../../core/formulas/working';
 import { describeStep } from '../../locales/describeStep';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useRowList, type RowList } from '../../components/fields/useRowList';
-import { usePaging } from '../../components/layout/Pager';
+import { usePaging } from '../../components/layout';
 import { useSoughtField } from '../../context/routes';
 import { valueIn } from '../../core/fields/valueIn';
 import type { Reason } from '../../core/reasons';

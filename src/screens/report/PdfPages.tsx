@@ -2,8 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { StateView, WaitingView } from '../../components/feedback/StateView';
-import { layouts } from '../../components/layout/layouts';
-import { IconButton } from '../../components/layout/buttons';
+import { IconButton, layouts } from '../../components/layout';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 

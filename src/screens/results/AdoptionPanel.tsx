@@ -2,8 +2,7 @@ import { useUndoableEdit } from '../../components/feedback/toasts';
 import { FieldEntry } from '../../components/fields/FieldEntry';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { useValuationFields } from '../../components/fields/useFields';
-import { LinkButton } from '../../components/layout/buttons';
-import { FoldedPanel } from '../../components/layout/Panel';
+import { FoldedPanel, LinkButton } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { ADOPTION_FIELDS, type Valuation } from '../../core/valuation';
 

@@ -1,7 +1,6 @@
 import { useUndoableEdit } from '../../components/feedback/toasts';
 import { TextEntry } from '../../components/fields/TextEntry';
-import { LinkButton } from '../../components/layout/buttons';
-import { PlainCard } from '../../components/layout/Panel';
+import { LinkButton, PlainCard } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 

@@ -1,6 +1,6 @@
 import { FieldEntry } from '../../components/fields/FieldEntry';
 import { useValuationFields } from '../../components/fields/useFields';
-import { FoldedPanel } from '../../components/layout/Panel';
+import { FoldedPanel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { ENGAGEMENT_FIELDS, type Valuation } from '../../core/valuation';
 

@@ -1,12 +1,15 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
-import { ActionButton } from '../../components/layout/buttons';
-import { Columns } from '../../components/layout/Columns';
-import { layouts } from '../../components/layout/layouts';
-import { Shell, type ShellHandle } from '../../components/layout/Shell';
-import { HomeButton } from '../../components/layout/TopBar';
-import { useScreenWidth } from '../../components/layout/useScreenWidth';
+import {
+  ActionButton,
+  Columns,
+  HomeButton,
+  layouts,
+  Shell,
+  useScreenWidth,
+  type ShellHandle,
+} from '../../components/layout';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
 import { useOpenValuation } from '../../context/workspace';

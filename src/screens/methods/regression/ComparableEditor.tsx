@@ -1,6 +1,6 @@
 import { FieldEntry } from '../../../components/fields/FieldEntry';
 import { useRecordFields } from '../../../components/fields/useFields';
-import { Pair } from '../../../components/layout/Columns';
+import { Pair } from '../../../components/layout';
 import { COMPARABLE_FIELDS, type Comparable } from '../../../core/fields/shared';
 import { RowEditor, type RowEditing } from '../ExpandingRow';
 

@@ -1,10 +1,7 @@
 import { Fragment, memo, useState } from 'react';
 import { View } from 'react-native';
 import { FieldRemark } from '../../../components/fields/Labelled';
-import { AppText } from '../../../components/layout/AppText';
-import { ActionButton } from '../../../components/layout/buttons';
-import { layouts } from '../../../components/layout/layouts';
-import { Panel } from '../../../components/layout/Panel';
+import { ActionButton, AppText, layouts, Panel } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import { appraise } from '../../../core/appraise';
 import { SHARED_FIELDS, type Comparable } from '../../../core/fields/shared';

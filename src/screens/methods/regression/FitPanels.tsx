@@ -1,10 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { FieldRemark } from '../../../components/fields/Labelled';
-import { AppText } from '../../../components/layout/AppText';
-import { FigureLine } from '../../../components/layout/FigureLine';
-import { layouts } from '../../../components/layout/layouts';
-import { usePaging } from '../../../components/layout/Pager';
-import { FoldedPanel, Panel } from '../../../components/layout/Panel';
+import { AppText, FigureLine, FoldedPanel, layouts, Panel, usePaging } from '../../../components/layout';
 import { SPACE } from '../../../constants/tokens';
 import { useLocale } from '../../../context/settings';
 import { appraise } from '../../../core/appraise';

@@ -1,9 +1,7 @@
 import { useUndoableEdit } from '../../../components/feedback/toasts';
 import { FieldEntry } from '../../../components/fields/FieldEntry';
 import { useValuationFields } from '../../../components/fields/useFields';
-import { LinkButton } from '../../../components/layout/buttons';
-import { Pair } from '../../../components/layout/Columns';
-import { Panel } from '../../../components/layout/Panel';
+import { LinkButton, Pair, Panel } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import { useEdit } from '../../../context/workspace';
 import { actualAge } from '../../../core/age';

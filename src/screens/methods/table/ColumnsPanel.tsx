@@ -1,6 +1,5 @@
 import { PickList } from '../../../components/fields/choices';
-import { Pair } from '../../../components/layout/Columns';
-import { Panel } from '../../../components/layout/Panel';
+import { Pair, Panel } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import { fitLine } from '../../../core/text';
 import { SAMPLE } from '../../../documents/tables/frame';

@@ -1,9 +1,6 @@
 import { View } from 'react-native';
 import { FieldRemark } from '../../../components/fields/Labelled';
-import { layouts } from '../../../components/layout/layouts';
-import { usePaging } from '../../../components/layout/Pager';
-import { Panel } from '../../../components/layout/Panel';
-import { AppText } from '../../../components/layout/AppText';
+import { AppText, layouts, Panel, usePaging } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import type { TablePreview } from '../../../documents/tables/preview';
 import { counted } from '../../../locales/names';

@@ -1,6 +1,6 @@
 import { Notice } from '../../../components/feedback/Notice';
 import { TickBox } from '../../../components/fields/TickBox';
-import { AppText } from '../../../components/layout/AppText';
+import { AppText } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import type { UsageUnit } from '../../../core/fields/asset';
 import { describeError } from '../../../locales/describeError';

@@ -1,13 +1,12 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Notice } from '../../../components/feedback/Notice';
 import { Dialog } from '../../../components/feedback/Dialog';
+import { Notice } from '../../../components/feedback/Notice';
 import { useTask } from '../../../components/feedback/useTask';
-import { layouts } from '../../../components/layout/layouts';
-import { TileButton } from '../../../components/layout/buttons';
-import { useLocale } from '../../../context/settings';
+import { layouts, TileButton } from '../../../components/layout';
 import { useRouteId, useStack } from '../../../context/routes';
+import { useLocale } from '../../../context/settings';
 import { useWorkspace } from '../../../context/workspace';
 import type { TableSheet } from '../../../documents/tables/table';
 import { describeError } from '../../../locales/describeError';
