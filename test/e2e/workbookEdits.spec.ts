@@ -141,3 +141,21 @@ test('a manual choice is flagged only while it differs from the recommendation',
   const summaries = summariesOf([[same], [same, tickMars], [same, tickMars, input('Use manual choice', 0)]]);
   expect(summaries.map((sheet) => besideLabel(sheet, 'Manual override'))).toEqual([0, 1, 0]);
 });
+
+test('Marston-Agg and Caires keep their accuracy at extremes', () => {
+  const published = (method, own, effectiveAgeYears, usefulLifeYears) =>
+    by(method, {
+      replacementValue: 1e9,
+      effectiveAgeYears,
+      asset: { ...pickup.asset, usefulLifeYears },
+      params: { ...pickup.params, [method]: { formula: 'published', ...own } },
+    });
+  expect(
+    finalValuesOf(
+      [published('mars', { interestPercent: 100 }, 9999, 10000)],
+      [published('mars', { interestPercent: 1e-11 }, 5, 20)],
+      [published('mars', { interestPercent: 0 }, 5, 20)],
+      [published('helio', { maintenance: 0, workload: 20 }, 1000, 0.001)],
+    ),
+  ).toEqual([550e6, 775e6, 775e6, 100e6]);
+});
