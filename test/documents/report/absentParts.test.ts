@@ -15,3 +15,8 @@ test('comparables described by blanks have no column for it', () => {
     '#|Price (MXN)|Age (years)|Usage (km)|Residual|',
   );
 });
+
+test('of a method’s steps, only its value is set as an amount', () => {
+  const page = reportPage(pickupWith({ selectedMethods: ['ross'] }), english);
+  expect(page.match(/(?<=<b class="amount">)[^<]+/g)).toEqual(['429,040.00']);
+});
