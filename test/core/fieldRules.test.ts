@@ -3,6 +3,7 @@ import { ASSET_FIELDS } from '../../src/core/fields/asset';
 import { checkField } from '../../src/core/fields/rules';
 import { COMPARABLE_FIELDS, COST_LINE_FIELDS, SHARED_FIELDS } from '../../src/core/fields/shared';
 import { blankValuation } from '../../src/core/lifecycle';
+import { METHODS } from '../../src/core/methods';
 import { VALUATION_FIELDS } from '../../src/core/valuation';
 import { pickupWith } from '../support/cases';
 
@@ -11,6 +12,7 @@ test.each([
   [SHARED_FIELDS, ['replacementValue', 'salvagePercent']],
   [COMPARABLE_FIELDS, ['price', 'ageYears', 'usage']],
   [COST_LINE_FIELDS, ['amount']],
+  [METHODS.mars.fields, ['interestPercent']],
 ])('a form asks for the figures that its calculation needs (%#)', (fields, needed) => {
   expect(Object.keys(fields).filter((key) => checkField(fields[key], null) === 'missing')).toEqual(needed);
 });
@@ -30,4 +32,14 @@ test('this year’s model can have been bought last year, but no earlier', () =>
 test('a new and unused subject is worth the intercept', () => {
   const unused = pickupWith({ params: { regression: { subjectAgeYears: 0, subjectUsage: 0 } } });
   expect(appraise(unused).results.regression.value).toBeCloseTo(562793.76, 2);
+});
+
+test('price indices may be on any scale', () => {
+  const scaled = pickupWith({ params: { indexation: { acquisitionIndex: 0.1033, currentIndex: 0.1417 } } });
+  expect(appraise(scaled).results.indexation.value).toBeCloseTo(399546.92, 2);
+});
+
+test('cost lines that add up past the limit on amounts give no value', () => {
+  const costLines = ['a', 'b'].map((id) => ({ id, label: '', amount: 5e12 }));
+  expect(appraise(pickupWith({ costLines })).results.directCost.reason?.id).toBe('resultTooLarge');
 });

@@ -189,7 +189,7 @@ function regressionWorking(valuation, { statistics: fit }) {
     line('confidence interval', 80, fit.confidence80.map(cents)),
     line('prediction interval', 80, fit.prediction80.map(cents)),
     line(
-      'Predicted price',
+      `Predicted price|b₀ + b₁ × x₁ + b₂ × x₂${slopes.length > 2 ? ' + b₃ × x₃' : ''}|`,
       digits(intercept, 10),
       slopes.flatMap((b, j) => [digits(b, 10), subject[j]]),
       cents(fit.prediction),
