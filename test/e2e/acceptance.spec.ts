@@ -3,7 +3,7 @@ import { upload } from '../../dev/driver';
 import { drawPhoto } from '../../dev/samples/drawPhoto';
 import { signedValuation } from '../../dev/samples/valuations';
 import { pickup } from '../support/cases';
-import { addComparables, expect, importValuations, startValuation, test } from './fixtures';
+import { addComparables, expect, importValuations, reload, startValuation, test } from './fixtures';
 import { besideLabel, pdfImages, pdfText, recalculated } from './outsideTools';
 
 const PICKUP = /^Toyota Hilux SR 2019/;
@@ -108,7 +108,7 @@ test('7. Photos in library', async ({ app, page }) => {
     [800, 400],
   ]);
   await app.tap('Save');
-  await page.reload();
+  await reload(page);
   await expect(app.control(PICKUP).locator('img')).toHaveCount(1);
   await app.tap(PICKUP);
   const thumbnails = page.getByRole('button', { name: /^Photo \d/ }).locator('img');
@@ -202,7 +202,7 @@ test('11. Language', async ({ app, page }) => {
   await app.tap('Español', 'radio');
   await app.tap('1.234,56', 'radio');
   await expect(title).toHaveText('Configuración');
-  await page.reload();
+  await reload(page);
   for (const [button, heading] of [
     [PICKUP, 'Ficha técnica'],
     ['Siguiente', 'Métodos'],

@@ -1,4 +1,4 @@
-import { expect, startValuation, test } from './fixtures';
+import { expect, reload, startValuation, test } from './fixtures';
 
 /** The screen in front, and as many entries behind it as there are things to close. */
 async function expectAt(page, title, depth) {
@@ -48,7 +48,7 @@ test('a jump back closes several screens, and Forward opens none', async ({ app,
 
 test('a reload starts again from the library', async ({ app, page }) => {
   await expectAt(page, 'Methods', 2);
-  await page.reload();
+  await reload(page);
   await expectAt(page, 'Peritia', 0);
   await app.tap('Settings');
   await expectAt(page, 'Settings', 1);

@@ -1,6 +1,6 @@
 import { Driver } from '../../dev/driver';
 import { pickup } from '../support/cases';
-import { expect, importValuations, test } from './fixtures';
+import { expect, importValuations, reload, test } from './fixtures';
 
 test('closing the tab at once after a keystroke keeps it', async ({ app, page, context }) => {
   await app.tap('New');
@@ -21,6 +21,6 @@ test('leaving for another page keeps the last keystroke, once', async ({ app, pa
   await page.goto('/');
   await app.go(/^Actions for Toyota Tacoma/, 'Delete', 'Delete');
   await expect(app.text('No valuations yet')).toBeVisible();
-  await page.reload();
+  await reload(page);
   await expect(app.text('No valuations yet')).toBeVisible();
 });

@@ -67,3 +67,6 @@ export async function pasteCells(app, text, buttons = ['Paste or file', 'Paste c
   await app.page.evaluate((cells) => navigator.clipboard.writeText(cells), text);
   await app.go(...buttons);
 }
+
+/** A browser drops a reload that overlaps the step back in history by which a screen or dialog closes. */
+export const reload = (page) => expect(() => page.reload()).toPass({ timeout: 15_000 });

@@ -5,7 +5,15 @@ import { drawPhoto } from '../../dev/samples/drawPhoto';
 import { exportOf } from '../../dev/samples/exportOf';
 import { sampleValuation } from '../../dev/samples/valuations';
 import { hasReferenceData, pickup, pickupWith, readReference, referenceRows } from '../support/cases';
-import { addComparables, expect, importValuations, pasteCells, startValuation, test } from './fixtures';
+import {
+  addComparables,
+  expect,
+  importValuations,
+  pasteCells,
+  reload,
+  startValuation,
+  test,
+} from './fixtures';
 
 const PICKUP = /^Toyota Hilux SR 2019/;
 const REGRESSION = /^Multiple Linear Regression/;
@@ -65,7 +73,7 @@ test.describe('in Mexico', () => {
     await app.go('Methods', 'Tick all ready', 'Results', 'Save');
     await expect(app.text('Saved as complete')).toBeVisible();
 
-    await page.reload();
+    await reload(page);
     await expect(app.control(PICKUP)).toContainText('3 Nov 2026CompleteMXN 395,000');
     await app.go(PICKUP, 'Next', 'Results', 'PDF');
     await expect(app.report).toContainText(
@@ -112,7 +120,7 @@ test('a useful life changed on Ross survives going back through the asset sheet'
   await app.type('Location', 'León');
   await app.tap('Library');
   await expect(app.control(PICKUP)).toContainText('Draft');
-  await page.reload();
+  await reload(page);
   await app.go(PICKUP, 'Next', /^Ross/);
   await expect(app.field('Useful life')).toHaveValue('20');
 });
@@ -123,7 +131,7 @@ test('a reload one second after typing keeps what was typed, readable or not', a
   await app.type('Usage', '12345678901.5');
   await app.type('Year made', 'about 2010');
   await page.waitForTimeout(1000);
-  await page.reload();
+  await reload(page);
   await app.tap(/^Komatsu/);
   await expect(app.field('Usage')).toHaveValue('12,345,678,901.5');
   await expect(app.field('Year made')).toHaveValue('about 2010');
@@ -325,7 +333,7 @@ test('a bad file and a cancelled import write nothing', async ({ app, page }) =>
   );
   await app.tap('Cancel');
   await expect(app.text('Cancelled. Nothing was changed.')).toBeVisible();
-  await page.reload();
+  await reload(page);
   await expect(app.text('No valuations yet')).toBeVisible();
 });
 

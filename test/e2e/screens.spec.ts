@@ -6,7 +6,7 @@ import { sampleValuation, signedValuation } from '../../dev/samples/valuations';
 import { en } from '../../src/locales/en';
 import { es } from '../../src/locales/es';
 import { english, spanish } from '../support/cases';
-import { expect, importValuations, pasteCells, test } from './fixtures';
+import { expect, importValuations, pasteCells, reload, test } from './fixtures';
 
 // Walks through every screen and state on each kind of device, and leaves a picture of each in test-results/.
 
@@ -170,7 +170,7 @@ for (const { name, locale, viewport, isStrained, fontScale } of DEVICES) {
         sampleValuation(3),
       ];
       await importValuations(app, isStrained ? valuations.map(strained) : valuations, () => jpeg);
-      await page.reload();
+      await reload(page);
       await expect(app.control(/^Toyota/).locator('img')).toHaveCount(1);
       await inspect('library');
       await app.tap(starting(t('library.actionsFor', { title: 'Toyota' })));
