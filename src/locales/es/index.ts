@@ -8,6 +8,7 @@ import { reasons } from './reasons';
 import { refusals } from './refusals';
 import { results } from './results';
 import { settings } from './settings';
+import { skips } from './skips';
 import { tables } from './tables';
 import { workbook } from './workbook';
 
@@ -20,6 +21,7 @@ export const es = {
   ...photos,
   ...methods,
   ...tables,
+  ...skips,
   ...results,
   ...documents,
   ...workbook,

@@ -1,0 +1,28 @@
+export const skips = {
+  rowFlag: {
+    duplicate: 'Repeats another row',
+    usageOfOne: 'Usage of 1',
+    farFromMedian: 'Price tenfold from the median',
+    farFromNewValue: 'Price a hundredfold from the new value',
+  },
+  skip: {
+    total: 'A total or an average',
+    otherTable: 'Part of another table: bring it in by itself',
+    surplusCells: 'More cells than the table has columns',
+    multiplier: 'A multiplier such as “k” or “mil”: write the figure in full',
+    ambiguous: 'A figure can be read two ways',
+    noPrice: 'No price',
+    badPrice: 'The price is not a usable figure',
+    otherCurrency: 'The price is in another currency',
+    noAge: 'No year or age',
+    badAge: 'The age is not a usable figure',
+    impossibleYear: 'An impossible year',
+    futureYear: 'A year in the future',
+    badSaleDate: 'The sale date cannot be read',
+    noUsage: 'No usage',
+    badUsage: 'The usage is not a usable figure',
+    zeroUsage: 'Zero usage on an asset over a year old',
+    otherUnit: 'The usage is in another kind of unit',
+    badExtraVar: 'The extra variable is blank or not a number',
+  },
+} as const;
