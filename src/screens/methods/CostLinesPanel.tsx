@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
+import { ExpandingRow, RowEditor, type RowEditing } from '../../components/fields/ExpandingRow';
 import { FieldEntry } from '../../components/fields/FieldEntry';
 import { useRecordFields } from '../../components/fields/useFields';
 import { ActionButton, AppText, layouts, Panel } from '../../components/layout';
@@ -9,7 +10,6 @@ import { COST_LINE_FIELDS, SHARED_FIELDS, type CostLine } from '../../core/field
 import type { Valuation } from '../../core/valuation';
 import { counted } from '../../locales/names';
 import { DASH, shown } from '../../locales/printNumber';
-import { ExpandingRow, RowEditor, type RowEditing } from './ExpandingRow';
 import { useExpandingRows } from './useExpandingRows';
 
 function CostLineEditor({ row, isNew, onChange, valuation, ...buttons }: RowEditing<CostLine>) {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import type { RowEditing } from '../../components/fields/ExpandingRow';
 import { useRowList, type RowList } from '../../components/fields/useRowList';
 import { usePaging } from '../../components/layout';
 import { useSoughtField } from '../../context/routes';
 import { valueIn } from '../../core/fields/valueIn';
 import type { Reason } from '../../core/reasons';
 import type { Valuation } from '../../core/valuation';
-import type { RowEditing } from './ExpandingRow';
 
 /** A paged list with one row open at a time. It starts at the row that the method's reason names. */
 export function useExpandingRows<Row extends { id: string }>(

@@ -1,8 +1,8 @@
+import { RowEditor, type RowEditing } from '../../../components/fields/ExpandingRow';
 import { FieldEntry } from '../../../components/fields/FieldEntry';
 import { useRecordFields } from '../../../components/fields/useFields';
 import { Pair } from '../../../components/layout';
 import { COMPARABLE_FIELDS, type Comparable } from '../../../core/fields/shared';
-import { RowEditor, type RowEditing } from '../ExpandingRow';
 
 interface ComparableEditorProps extends RowEditing<Comparable> {
   /** The extra variable's name, while there is one. */

@@ -1,5 +1,6 @@
 import { Fragment, memo, useState } from 'react';
 import { View } from 'react-native';
+import { ExpandingRow, RowHeadings } from '../../../components/fields/ExpandingRow';
 import { FieldRemark } from '../../../components/fields/Labelled';
 import { ActionButton, AppText, layouts, Panel } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
@@ -8,7 +9,6 @@ import { SHARED_FIELDS, type Comparable } from '../../../core/fields/shared';
 import { worstFitting } from '../../../core/statistics/inference';
 import type { Valuation } from '../../../core/valuation';
 import { counted } from '../../../locales/names';
-import { ExpandingRow, RowHeadings } from '../ExpandingRow';
 import { FigureColumns, figuresOf, type ColumnNames } from '../FigureColumns';
 import { TableSourceDialog } from '../table/TableSourceDialog';
 import { useExpandingRows } from '../useExpandingRows';

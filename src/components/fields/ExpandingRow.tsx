@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, layouts, LinkButton, Touchable } from '../../components/layout';
+import { AppText, Icon, layouts, LinkButton, Touchable } from '../layout';
 import { ICON_SIZE, PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import type { Valuation } from '../../core/valuation';
