@@ -1,0 +1,86 @@
+import type { UsageUnit } from '../../../core/fields/asset';
+import type { Valuation } from '../../../core/valuation';
+import type { TableChoices, TableQuestion } from '../choices';
+import type { AsideReason } from '../frame/types';
+import type { ShownLine, TableOutline } from '../roles/outline';
+
+/** The columns that the user can set. `age` holds ages or years. */
+export const COLUMN_ROLES = [
+  'price',
+  'age',
+  'usage',
+  'saleDate',
+  'description',
+  'currency',
+  'unit',
+  'extraVar',
+] as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+export interface ComparableChoices extends TableChoices<ColumnRole> {
+  /** Until the user chooses, a stated unit is converted, and one that is only suggested is not. */
+  converts?: boolean;
+  leavesOutFlagged?: boolean;
+  replaces?: boolean;
+}
+
+export type RowFlag = 'duplicate' | 'usageOfOne' | 'farFromMedian' | 'farFromNewValue';
+
+export type SkipReason =
+  | AsideReason
+  | 'noColumn'
+  | 'unanswered'
+  | 'surplusCells'
+  | 'ambiguous'
+  | 'noPrice'
+  | 'badPrice'
+  | 'otherCurrency'
+  | 'noAge'
+  | 'badAge'
+  | 'impossibleYear'
+  | 'futureYear'
+  | 'badSaleDate'
+  | 'noUsage'
+  | 'badUsage'
+  | 'zeroUsage'
+  | 'otherUnit'
+  | 'badExtraVar';
+
+export interface ReadRow extends ShownLine {
+  price: number;
+  ageYears: number;
+  usage: number;
+  /** Null when the table does not say. */
+  unit: UsageUnit | null;
+  extraVar: number | null;
+  description: string;
+}
+
+export interface ListedLine extends ShownLine {
+  reason: SkipReason;
+  /** Whether it was set aside by a judgement that `takenBack` overrules. Otherwise it needs a correction or an answer. */
+  canTakeBack: boolean;
+  /** The `index` of the column whose cell is at fault. */
+  column?: number;
+  /** The code of its price's currency, where the table leaves no doubt. */
+  currency?: string;
+}
+
+/** What a table would do to a valuation, for the user to see before anything changes. */
+export interface ComparablesPreview extends TableOutline<ColumnRole> {
+  questions: TableQuestion[];
+  rows: (ReadRow & { flags: RowFlag[] })[];
+  /** Every filled line of the sheet is in just one of `rows`, `skipped` and `heads`. */
+  skipped: ListedLine[];
+  /** The titles and the header, which are no loss. */
+  heads: ListedLine[];
+  hasYears: boolean;
+  extraName: string | undefined;
+  /** The unit of the usage as shown. */
+  unit: UsageUnit;
+  mismatch: { unit: UsageUnit; isCertain: boolean; canConvert: boolean; converts: boolean } | null;
+  flaggedCount: number;
+  takenCount: number;
+  resultingCount: number;
+  applyTo(open: Valuation, newId: () => string): Valuation;
+}
