@@ -8,6 +8,8 @@ const UNCOMPILED_PACKAGES = [
   'n2words',
   'country-to-currency',
   'react-error-boundary',
+  'ensure-string',
+  '@exodus/bytes',
 ];
 
 const transformIgnorePatterns = [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`];

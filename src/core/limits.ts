@@ -18,7 +18,9 @@ export const LIMITS = {
   /** An export file up to this size imports however it was re-saved. */
   resavedExportBytes: 25 * MEGABYTE,
   exportLineBytes: 8 * MEGABYTE,
-  tableLines: 10_000,
+  /** Only lines and columns that hold something count. */
+  tableLines: 25_000,
+  tableColumns: 200,
   tableBytes: 10 * MEGABYTE,
   tableUnpackedBytes: 50 * MEGABYTE,
 } as const;

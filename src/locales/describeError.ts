@@ -30,6 +30,10 @@ function describeRefusal(details: RefusalDetails, { t, print }: Locale): string 
       return t('refusal.missingColumn', { column: t(`table.role.${details.column}`) });
     case 'tooManyComparables':
       return t('refusal.tooManyComparables', { limit: print.money(LIMITS.comparables) });
+    case 'tableTooLong':
+      return t('refusal.tableTooLong', { limit: print.money(LIMITS.tableLines) });
+    case 'tableTooWide':
+      return t('refusal.tableTooWide', { limit: String(LIMITS.tableColumns) });
     case 'tooManyPhotos':
       return t('refusal.tooManyPhotos', { limit: String(LIMITS.photos) });
     case 'tooManyPixels':

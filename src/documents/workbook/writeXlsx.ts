@@ -1,6 +1,5 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import type { CellObject, Range, WorkSheet } from 'xlsx';
-import { utils, write } from 'xlsx/dist/xlsx.mini.min.js';
+import { utils, write, type CellObject, type Range, type WorkSheet } from 'xlsx';
 import { columnLetter, type Grid, type GridCell } from './grid';
 import { styleIndex, stylesPart } from './styles';
 

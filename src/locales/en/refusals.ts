@@ -11,7 +11,12 @@ export const refusals = {
     unclosedQuote: 'A quotation mark on line {{line}} is not closed properly. Correct it and try again.',
     missingColumn: 'No column is set for “{{column}}”.',
     emptyTable: 'There are no rows to read. Copy the cells or choose another file.',
-    notATable: 'This is neither UTF-8 text nor an XLSX workbook. Save it as “CSV UTF-8” or XLSX.',
+    notATable: 'This file is not a table that Peritia can read. Save it as XLSX, XLS or CSV.',
+    workbookPassword: 'This workbook has a password. Save a copy without one and try again.',
+    workbookDamaged:
+      'This workbook is damaged or incomplete. Open it in a spreadsheet program and save a new copy.',
+    tableTooLong: 'A table may have at most {{limit}} filled lines. Copy the ones you need to a new file.',
+    tableTooWide: 'A table may have at most {{limit}} filled columns. Copy the ones you need to a new file.',
     oldSpreadsheet: 'This workbook is an old XLS or has a password. Save it as XLSX without one.',
     tooManyComparables: 'A valuation holds at most {{limit}} comparables.',
     photoPermission: 'Peritia is not allowed to use the camera or your photos. Everything else still works.',

@@ -16,7 +16,14 @@ export const refusals: Translation<typeof english> = {
       'Unas comillas de la línea {{line}} no están bien cerradas. Corríjalas e inténtelo de nuevo.',
     missingColumn: 'No hay una columna asignada a «{{column}}».',
     emptyTable: 'No hay filas que leer. Copie las celdas o elija otro archivo.',
-    notATable: 'No es texto UTF-8 ni un libro XLSX. Guárdelo como «CSV UTF-8» o XLSX.',
+    notATable: 'El archivo no es una tabla que Peritia pueda leer. Guárdelo como XLSX, XLS o CSV.',
+    workbookPassword: 'Este libro tiene contraseña. Guarde una copia sin contraseña e inténtelo de nuevo.',
+    workbookDamaged:
+      'Este libro está dañado o incompleto. Ábralo en un programa de hojas de cálculo y guarde una copia nueva.',
+    tableTooLong:
+      'Una tabla puede tener como máximo {{limit}} líneas con datos. Copie las que necesite a un archivo nuevo.',
+    tableTooWide:
+      'Una tabla puede tener como máximo {{limit}} columnas con datos. Copie las que necesite a un archivo nuevo.',
     oldSpreadsheet: 'Este libro es un XLS antiguo o tiene contraseña. Guárdelo como XLSX sin contraseña.',
     tooManyComparables: 'Un avalúo admite como máximo {{limit}} comparables.',
     photoPermission:

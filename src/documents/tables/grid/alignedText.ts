@@ -1,0 +1,76 @@
+import { checkTableSize } from './buildGrid';
+import { usualWidth } from './delimiter';
+
+interface Span {
+  start: number;
+  end: number;
+}
+
+interface Piece extends Span {
+  text: string;
+}
+
+/** Runs to the next gap of two spaces, or to the end of the line. */
+const PIECE = /\S[^\n]*?(?=\s\s|[\t\n]|$)|\n/g;
+
+/** Each filled line's pieces, by its number. */
+function piecesOf(text: string): Map<number, Piece[]> {
+  const rows = new Map<number, Piece[]>();
+  let line = 1;
+  let lineStart = 0;
+  for (const { 0: found, index } of text.matchAll(PIECE)) {
+    if (found === '\n') {
+      line++;
+      lineStart = index + 1;
+      continue;
+    }
+    const row = rows.get(line) ?? [];
+    row.push({ text: found, start: index - lineStart, end: index - lineStart + found.length });
+    checkTableSize(rows.set(line, row).size, row.length);
+  }
+  return rows;
+}
+
+/** What each column covers in the rows that have this many pieces. */
+function spansOf(rows: Piece[][], width: number): Span[] {
+  const alike = rows.filter(({ length }) => length === width);
+  return Array.from({ length: width }, (_, i) => ({
+    start: alike.reduce((least, row) => Math.min(least, row[i]!.start), Infinity),
+    end: alike.reduce((most, row) => Math.max(most, row[i]!.end), 0),
+  }));
+}
+
+/** The columns of the fullest rows, or none where the gaps part cells without lining them up. */
+function columnsOf(rows: Piece[][]): Span[] {
+  const widths = rows.map(({ length }) => length).filter((width) => width > 1);
+  const { width } = usualWidth(widths);
+  // A header is often typed without care for the columns under it.
+  const usual = spansOf(rows.filter(({ length }) => length === width).slice(1), width);
+  const isLinedUp = usual.every(({ start }, i) => i === 0 || start >= usual[i - 1]!.end);
+  return isLinedUp ? spansOf(rows, Math.max(0, ...new Set(widths))) : [];
+}
+
+/** Negative for the distance between spans that do not meet. */
+const overlap = (a: Span, b: Span) => Math.min(a.end, b.end) - Math.max(a.start, b.start);
+
+/** Puts each piece of a row that has blanks under its nearest column, keeping their order. */
+function placed(row: Piece[], columns: Span[]): string[] {
+  if (row.length >= columns.length) return row.map(({ text }) => text);
+  const cells: string[] = [];
+  row.forEach((piece, i) => {
+    let best = cells.length;
+    for (let place = best + 1; place <= columns.length - row.length + i; place++) {
+      if (overlap(piece, columns[place]!) > overlap(piece, columns[best]!)) best = place;
+      if (columns[place]!.start >= piece.end) break;
+    }
+    cells[best] = piece.text;
+  });
+  return cells;
+}
+
+/** Visits each row of a text copied from a page or a PDF, whose columns are lined up with spaces. */
+export function eachAlignedRow(text: string, visit: (cells: string[], line: number) => void): void {
+  const rows = piecesOf(text);
+  const columns = columnsOf([...rows.values()]);
+  rows.forEach((row, line) => visit(placed(row, columns), line));
+}

@@ -1,0 +1,78 @@
+import Papa from 'papaparse';
+import { Refusal } from '../../../core/refusal';
+
+/** Without chunks, papaparse takes quadratic time on quoted text. */
+const CHUNK_LENGTH = 64 * 1024;
+
+const quoted = (cell: string) => `"${cell.replace(/"/g, '""')}"`;
+
+/**
+ * Rewrites as strict CSV the cells that start with a quotation mark: a quoted cell padded with spaces, a
+ * ditto mark, and a cell whose first word is in quotes.
+ */
+function strictlyQuoted(text: string, delimiter: string, widest: number): string {
+  const edges = `\\u${delimiter.charCodeAt(0).toString(16).padStart(4, '0')}\\n`;
+  const padding = delimiter === ' ' ? '' : ' *';
+  const cellEnd = `${padding}(?![^${edges}])`;
+  const opening = new RegExp(`(^|[${edges}])${padding}"`, 'g');
+  const quotedCell = new RegExp(`"[^"]*(?:""[^"]*){0,9999}"${cellEnd}`, 'y');
+  const plainCell = new RegExp(`[^${edges}]*`, 'y');
+  const endsInMark = new RegExp(`[${edges}]${padding}"$`);
+  const matchAt = (pattern: RegExp, at: number) => {
+    pattern.lastIndex = at;
+    return pattern.exec(text)?.[0];
+  };
+
+  let line = { end: -1, hasRoom: false };
+  /** Whether the line would fit the table if every delimiter in it parted two cells. */
+  const hasRoomAt = (at: number) => {
+    if (at > line.end) {
+      const start = text.lastIndexOf('\n', at) + 1;
+      const content = matchAt(/[^\n]*/y, start)!;
+      line = { end: start + content.length, hasRoom: content.split(delimiter, widest + 1).length <= widest };
+    }
+    return line.hasRoom;
+  };
+
+  /** The cell as it is written, and as it should be. */
+  const cellAt = (at: number): [string, string] => {
+    const plain = matchAt(plainCell, at)!;
+    const whole = matchAt(quotedCell, at);
+    const isMark = plain.trim() === '"';
+    if (!whole) return [plain, isMark || plain.includes('"', 1) ? quoted(plain) : plain];
+    const isTwoMarks = isMark && endsInMark.test(whole.trim()) && (whole.includes('\n') || hasRoomAt(at));
+    return isTwoMarks ? [plain, quoted(plain)] : [whole, whole.trim()];
+  };
+
+  const pieces: string[] = [];
+  let copied = 0;
+  for (let match = opening.exec(text); match; match = opening.exec(text)) {
+    const start = match.index + match[1]!.length;
+    const at = opening.lastIndex - 1;
+    const [written, strict] = cellAt(at);
+    opening.lastIndex = at + written.length;
+    if (start === at && strict === written) continue;
+    pieces.push(text.slice(copied, start), strict);
+    copied = opening.lastIndex;
+  }
+  return pieces.join('') + text.slice(copied);
+}
+
+/** Visits each row with the number of the line on which it starts. */
+export function eachDelimitedRow(
+  text: string,
+  { delimiter, widest }: { delimiter: string; widest: number },
+  visit: (cells: string[], line: number) => void,
+): void {
+  let line = 1;
+  Papa.parse<string[]>(strictlyQuoted(text, delimiter, widest), {
+    delimiter,
+    newline: '\n',
+    chunkSize: CHUNK_LENGTH,
+    step: ({ data, errors }: Papa.ParseStepResult<string[]>) => {
+      if (errors.length > 0) throw new Refusal({ id: 'unclosedQuote', line });
+      visit(data, line);
+      line += data.join('').split('\n').length;
+    },
+  } as Papa.ParseConfig<string[]>);
+}

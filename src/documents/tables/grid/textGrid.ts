@@ -1,0 +1,28 @@
+import { Refusal } from '../../../core/refusal';
+import { eachAlignedRow } from './alignedText';
+import { buildGrid } from './buildGrid';
+import { eachDelimitedRow } from './delimitedText';
+import { partingOf } from './delimiter';
+import type { CellGrid } from './grid';
+
+const DECLARED_DELIMITER = /^"?sep=([^\n"\uFEFF])[^\n]*/i;
+const OTHER_FORMAT = /^\s*(?:%PDF-|\{\\rtf|<(?:\?xml|!doctype|html|table)\b)/i;
+
+export function textGrid(written: string): CellGrid {
+  if (written.includes('\0') || OTHER_FORMAT.test(written)) throw new Refusal({ id: 'notATable' });
+  const whole = written.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
+  const declared = DECLARED_DELIMITER.exec(whole);
+  const text = whole.slice(declared?.[0].length);
+  const { delimiter, widest } = partingOf(text, declared?.[1]);
+
+  const grid = buildGrid((add) => {
+    const addRow = (cells: string[], line: number) =>
+      cells.forEach((cell, index) => {
+        const trimmed = cell.trim();
+        if (trimmed) add(line, index, { text: trimmed });
+      });
+    if (delimiter) eachDelimitedRow(text, { delimiter, widest }, addRow);
+    else eachAlignedRow(text, addRow);
+  });
+  return { name: '', ...grid, delimiter };
+}
