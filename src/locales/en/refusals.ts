@@ -15,8 +15,10 @@ export const refusals = {
     workbookPassword: 'This workbook has a password. Save a copy without one and try again.',
     workbookDamaged:
       'This workbook is damaged or incomplete. Open it in a spreadsheet program and save a new copy.',
-    tableTooLong: 'A table may have at most {{limit}} filled lines. Copy the ones you need to a new file.',
-    tableTooWide: 'A table may have at most {{limit}} filled columns. Copy the ones you need to a new file.',
+    tableTooLong:
+      'A table may have at most {{limit}} filled lines in each sheet. Copy the ones you need to a new file.',
+    tableTooWide:
+      'A table may have at most {{limit}} filled columns in each sheet. Copy the ones you need to a new file.',
     oldSpreadsheet: 'This workbook is an old XLS or has a password. Save it as XLSX without one.',
     tooManyComparables: 'A valuation holds at most {{limit}} comparables.',
     photoPermission: 'Peritia is not allowed to use the camera or your photos. Everything else still works.',

@@ -21,9 +21,9 @@ export const refusals: Translation<typeof english> = {
     workbookDamaged:
       'Este libro está dañado o incompleto. Ábralo en un programa de hojas de cálculo y guarde una copia nueva.',
     tableTooLong:
-      'Una tabla puede tener como máximo {{limit}} líneas con datos. Copie las que necesite a un archivo nuevo.',
+      'Una tabla puede tener como máximo {{limit}} líneas con datos por hoja. Copie las que necesite a un archivo nuevo.',
     tableTooWide:
-      'Una tabla puede tener como máximo {{limit}} columnas con datos. Copie las que necesite a un archivo nuevo.',
+      'Una tabla puede tener como máximo {{limit}} columnas con datos por hoja. Copie las que necesite a un archivo nuevo.',
     oldSpreadsheet: 'Este libro es un XLS antiguo o tiene contraseña. Guárdelo como XLSX sin contraseña.',
     tooManyComparables: 'Un avalúo admite como máximo {{limit}} comparables.',
     photoPermission:

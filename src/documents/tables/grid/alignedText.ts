@@ -40,18 +40,26 @@ function spansOf(rows: Piece[][], width: number): Span[] {
   }));
 }
 
-/** The columns of the fullest rows, or none where the gaps part cells without lining them up. */
-function columnsOf(rows: Piece[][]): Span[] {
-  const widths = rows.map(({ length }) => length).filter((width) => width > 1);
-  const { width } = usualWidth(widths);
-  // A header is often typed without care for the columns under it.
-  const usual = spansOf(rows.filter(({ length }) => length === width).slice(1), width);
-  const isLinedUp = usual.every(({ start }, i) => i === 0 || start >= usual[i - 1]!.end);
-  return isLinedUp ? spansOf(rows, Math.max(0, ...new Set(widths))) : [];
-}
-
 /** Negative for the distance between spans that do not meet. */
 const overlap = (a: Span, b: Span) => Math.min(a.end, b.end) - Math.max(a.start, b.start);
+
+const areApart = (spans: Span[]) => spans.every(({ start }, i) => i === 0 || start >= spans[i - 1]!.end);
+
+/** Joins the pieces that lie over one column: the gap between them is a double space inside a cell. */
+function joinedWithin(row: Piece[], columns: Span[]): Piece[] {
+  const pieces: Piece[] = [];
+  let place = 0;
+  for (const piece of row) {
+    while (columns[place] && columns[place]!.end <= piece.start) place++;
+    const column = columns[place];
+    const last = pieces[pieces.length - 1];
+    if (last && column && overlap(last, column) > 0) {
+      last.text = last.text.padEnd(piece.start - last.start) + piece.text;
+      last.end = piece.end;
+    } else pieces.push(piece);
+  }
+  return pieces;
+}
 
 /** Puts each piece of a row that has blanks under its nearest column, keeping their order. */
 function placed(row: Piece[], columns: Span[]): string[] {
@@ -71,6 +79,18 @@ function placed(row: Piece[], columns: Span[]): string[] {
 /** Visits each row of a text copied from a page or a PDF, whose columns are lined up with spaces. */
 export function eachAlignedRow(text: string, visit: (cells: string[], line: number) => void): void {
   const rows = piecesOf(text);
-  const columns = columnsOf([...rows.values()]);
+  const widths = () => [...rows.values()].map(({ length }) => length);
+  const { width } = usualWidth(widths().filter((count) => count > 1));
+  const usualRows = [...rows.values()].filter(({ length }) => length === width);
+  const usual = spansOf(usualRows, width);
+  if (usualRows.length > 1 && areApart(usual)) {
+    rows.forEach((row, line) => rows.set(line, joinedWithin(row, usual)));
+    // Rows that agree on their columns are placed alike, however short a cell is.
+    for (const row of usualRows) row.forEach((piece, i) => Object.assign(piece, usual[i]));
+  }
+
+  // Gaps may part cells without lining them up. The first row is not judged, since a header is often typed freely.
+  const isLinedUp = areApart(spansOf(usualRows.slice(1), width));
+  const columns = isLinedUp ? spansOf([...rows.values()], Math.max(0, ...new Set(widths()))) : [];
   rows.forEach((row, line) => visit(placed(row, columns), line));
 }

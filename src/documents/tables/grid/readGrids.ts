@@ -5,6 +5,7 @@ import { decodeText } from './decodeText';
 import type { CellGrid } from './grid';
 import { textGrid } from './textGrid';
 import { workbookGrids } from './workbookGrids';
+import { xlsRecords } from './xlsRecords';
 import { repackedXlsx } from './xlsxPackage';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
@@ -40,7 +41,7 @@ export async function readGrids(source: ByteSource): Promise<CellGrid[]> {
   const startsWith = (signature: number[]) => signature.every((byte, i) => bytes[i] === byte);
   if (!startsWith(ZIP) && !startsWith(COMPOUND_FILE)) return gridsOfText(decodeText(bytes));
   try {
-    return filled(workbookGrids(startsWith(ZIP) ? repackedXlsx(bytes) : bytes));
+    return filled(workbookGrids(startsWith(ZIP) ? repackedXlsx(bytes) : xlsRecords(bytes)));
   } catch (error) {
     throw refusalOf(error);
   }

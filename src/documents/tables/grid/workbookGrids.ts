@@ -39,6 +39,7 @@ const hiddenMark = (isHidden: unknown) => (isHidden ? { isHidden: true } : undef
 /** Every sheet of an XLSX or XLS workbook. */
 export function workbookGrids(bytes: Uint8Array): CellGrid[] {
   const book = read(bytes, {
+    type: 'buffer',
     // On a phone, one object cannot hold as many properties as a long sheet has cells.
     dense: true,
     cellNF: true,

@@ -2,6 +2,7 @@ import { strFromU8, strToU8, Unzip, UnzipInflate, unzipSync, zipSync, type Unzip
 import { LIMITS } from '../../../core/limits';
 import { Refusal } from '../../../core/refusal';
 import { checkTableSize } from './buildGrid';
+import { viewOf } from './compoundFile';
 
 const WORKBOOK_PART = /(?:^|[\\/])workbook[^\\/]*\.xml$/i;
 const SHEET_PART = /sheet[^.]*\.xml$/i;
@@ -12,6 +13,8 @@ const DIRECTORY_ENTRY = { signature: 0x02014b50, length: 46, checksumAt: 16 };
 
 /** SheetJS makes an object for each empty cell that has a style, and for each cell under a link. */
 const EMPTY_CELL_OR_LINK = /<(?:\w+:)?(?:c r="\w+"[^<>]*\/|hyperlink\s[^<>]*)>/g;
+const COLUMN_RANGE = /<(?:\w+:)?col\b[^<>]*>/g;
+const SHEET_COLUMNS = 16_384;
 const ROW_OR_VALUE = /<(?:\w+:)?(?:(row)[\s>]|[vt](?: [^<>]*[^<>/])?>\s*[^<\s])/g;
 
 function listParts(zip: Uint8Array): UnzipFileInfo[] {
@@ -46,7 +49,7 @@ function measureUnpacked(zip: Uint8Array): void {
 
 /** The checksums in a zip's directory. Neither fflate nor SheetJS compares them with what it unpacks. */
 function checksumsOf(zip: Uint8Array, partCount: number): number[] {
-  const view = new DataView(zip.buffer, zip.byteOffset, zip.length);
+  const view = viewOf(zip);
   const { signature, length, checksumAt } = DIRECTORY_ENTRY;
   const checksums: number[] = [];
   for (let at = zip.length - length; at >= 0 && checksums.length < partCount; at--) {
@@ -66,9 +69,23 @@ function checkSheetSize(xml: string): void {
   }
 }
 
+/** SheetJS makes an object for each column of each range that has a width or a style. */
+function checkColumnRanges(xml: string): void {
+  let count = 0;
+  for (const [tag] of xml.matchAll(COLUMN_RANGE)) {
+    const [min, max] = [/\smin=["']([^"']*)/i, /\smax=["']([^"']*)/i].map((bound) =>
+      parseInt(bound.exec(tag)?.[1] ?? '', 10),
+    );
+    count += Math.max(0, max! - min!) || 0;
+  }
+  // Some programs write ranges that overlap.
+  if (count > 4 * SHEET_COLUMNS) throw new Refusal({ id: 'workbookDamaged' });
+}
+
 function leanSheet(part: Uint8Array): Uint8Array {
   const xml = strFromU8(part, true);
   checkSheetSize(xml);
+  checkColumnRanges(xml);
   const lean = xml.replace(EMPTY_CELL_OR_LINK, '');
   return lean.length === xml.length ? part : strToU8(lean, true);
 }
