@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MethodId } from '../core/methods';
-import type { TableSheet } from '../documents/tables/table';
+import type { CellGrid } from '../documents/tables/grid/grid';
 
 /** The field that a screen is to show, and its comparable or cost line, counted from 1. */
 type SoughtField = { field?: string; row?: number };
@@ -16,7 +16,7 @@ export type Routes = {
   Photo: OfRecord & { index: number };
   Methods: OfRecord;
   Method: OfRecord & { method: MethodId } & SoughtField;
-  TablePreview: OfRecord & { sheets: TableSheet[] };
+  TablePreview: OfRecord & { grids: CellGrid[] };
   Results: OfRecord & SoughtField;
   Report: OfRecord;
   Settings: undefined;

@@ -250,11 +250,11 @@ test('a change to miles converts the comparables too, so the value stands', asyn
 test('a messy file is previewed before anything changes', async ({ app }) => {
   await openPickup(app, {}, 'Next', REGRESSION, 'Paste or file');
   await app.giveFiles('Choose a file', upload('list.csv', readFileSync('dev/samples/comparables.csv')));
-  await expect(app.text('Line 11: The price is in another currency')).toBeVisible();
+  await expect(app.control(/^Line 11: The price is in another currency/)).toBeVisible();
   await app.tap('Replace', 'radio');
-  await expect(app.control('Use 8 rows')).toBeVisible();
+  await expect(app.control('Use 9 rows')).toBeVisible();
   await app.tap('Leave the flagged rows out', 'checkbox');
-  await app.tap('Use 6 rows');
+  await app.go(/^Line 10: 390,000/, 'Leave this line out', 'Use 6 rows');
   await expect(app.result).toContainText('368,220.90');
   await expect(app.text('Hilux SR, único dueño')).toBeVisible();
 });
@@ -276,7 +276,7 @@ test('a workbook in miles converts, and can give an extra variable', async ({ ap
     upload('sales.xlsx', write(book, { type: 'buffer', compression: true })),
   );
   await expect(app.control('Convert miles to km', 'checkbox')).toBeChecked();
-  await app.pick('Extra variable', /^Power/);
+  await app.pick('Extra variable', /^D · Power/);
   await app.tap('Use 1 row');
   await expect(app.control('Comparable 1: 400,000; 6; 1,609; 150')).toBeVisible();
   await expect(app.field('Variable name')).toHaveValue('Power');

@@ -10,7 +10,7 @@ import { worstFitting } from '../../../core/statistics/inference';
 import type { Valuation } from '../../../core/valuation';
 import { counted } from '../../../locales/names';
 import { FigureColumns, figuresOf, type ColumnNames } from '../FigureColumns';
-import { TableSourceDialog } from '../table/TableSourceDialog';
+import { ComparablesSourceDialog } from '../table/ComparablesSourceDialog';
 import { useExpandingRows } from '../useExpandingRows';
 import { ComparableEditor } from './ComparableEditor';
 
@@ -97,7 +97,7 @@ export function ComparablesPanel({ valuation, extraName }: { valuation: Valuatio
         <ActionButton icon="plus" label={t('action.add')} onPress={rows.add} />
         <ActionButton icon="content-paste" label={t('table.open')} onPress={() => setBringingIn(true)} />
       </View>
-      {isBringingIn && <TableSourceDialog onDismiss={() => setBringingIn(false)} />}
+      {isBringingIn && <ComparablesSourceDialog onDismiss={() => setBringingIn(false)} />}
     </Panel>
   );
 }

@@ -10,8 +10,8 @@ import type { TablePreviewState } from './useTablePreview';
 export function TableNotices({ state, assetUnit }: { state: TablePreviewState; assetUnit: UsageUnit }) {
   const locale = useLocale();
   const { t } = locale;
-  const { preview, refusal, choices, choose } = state;
-  const mismatch = preview?.mismatch;
+  const { reading: preview, refusal, choices, choose } = state;
+  const { mismatch } = preview;
   const units = { from: t(`unit.${mismatch?.unit ?? assetUnit}`), to: t(`unit.${assetUnit}`) };
   return (
     <>
@@ -25,17 +25,16 @@ export function TableNotices({ state, assetUnit }: { state: TablePreviewState; a
           )}
         </Notice>
       )}
-      {preview && preview.flaggedCount > 0 && (
+      {preview.flaggedCount > 0 && (
         <Notice text={t('table.flagged', { count: preview.flaggedCount })}>
           <TickBox
-            isTicked={choices.leavesOutFlagged}
+            isTicked={choices.leavesOutFlagged ?? false}
             onChange={(leavesOutFlagged) => choose({ leavesOutFlagged })}
           >
             <AppText kind="strong">{t('table.leaveOut')}</AppText>
           </TickBox>
         </Notice>
       )}
-      {preview?.isGarbled && <Notice text={t('table.garbled')} />}
     </>
   );
 }

@@ -1,95 +1,98 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { Fragment, useRef, useState } from 'react';
+import type { View } from 'react-native';
 import { useUndoableEdit } from '../../../components/feedback/toasts';
 import { Segments } from '../../../components/fields/choices';
-import { ActionButton, AppText, Columns, layouts, PlainCard, Shell } from '../../../components/layout';
+import { Columns, PlainCard, Shell, type ShellHandle } from '../../../components/layout';
+import { ColumnsPanel } from '../../../components/tables/ColumnsPanel';
+import { LineCounts } from '../../../components/tables/LineCounts';
+import { PreviewBar } from '../../../components/tables/PreviewBar';
+import { SkippedPanels } from '../../../components/tables/SkippedPanels';
+import { TableQuestions } from '../../../components/tables/TableQuestions';
+import { useLeaveGuard } from '../../../components/tables/useLeaveGuard';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useValuationEditor } from '../../../context/workspace';
 import { yearOf } from '../../../core/days';
+import { COLUMN_ROLES, type ColumnRole } from '../../../documents/tables/comparables/types';
 import { counted } from '../../../locales/names';
 import { freshId } from '../../../services/device';
-import { ColumnsPanel } from './ColumnsPanel';
-import { ReadLinesPanel, SkippedLinesPanel } from './LinePanels';
+import { ReadLinesPanel } from './ReadLinesPanel';
 import { TableNotices } from './TableNotices';
 import { useTablePreview } from './useTablePreview';
 
-/** Shows a pasted or picked table as it was read. Nothing changes until its rows are used. */
+const RARE_ROLES: ColumnRole[] = ['currency', 'unit'];
+
+/** Shows a pasted or picked table as it was read, to be put right. Nothing changes until its rows are used. */
 export function TablePreviewScreen({ navigation, route }: RouteProps<'TablePreview'>) {
-  const { sheets } = route.params;
   const locale = useLocale();
   const { t } = locale;
   const { current } = useValuationEditor();
   const editUndoably = useUndoableEdit();
   const [before] = useState(current);
-  const state = useTablePreview(sheets, before);
-  const { preview, refusal, choices, layout } = state;
-  const taken = counted(preview?.takenCount ?? 0, locale);
-  const agesRemark =
-    layout.columns.saleDate === undefined
-      ? t('table.agesAtValuation', { year: String(yearOf(before.valuationDate)) })
-      : t('table.agesAtSale');
+  const state = useTablePreview(route.params.grids, before);
+  const { leave, question } = useLeaveGuard(state.hasWork);
+  const shell = useRef<ShellHandle>(null);
+  const readPanel = useRef<View>(null);
+  const skippedPanel = useRef<View>(null);
+  const { reading, refusal, choices } = state;
+  const taken = counted(reading.takenCount, locale);
+  const nameOf = (role: ColumnRole) => t(`table.role.${role}`);
 
   function takeRows() {
-    if (!preview || !navigation.isFocused()) return;
-    editUndoably(t('table.added', taken), (open) => preview.applyTo(open, freshId));
-    navigation.goBack();
+    if (!navigation.isFocused()) return;
+    editUndoably(t('table.added', taken), (open) => reading.applyTo(open, freshId));
+    leave();
   }
 
   return (
     <Shell
+      ref={shell}
       title={t('table.preview')}
       subtitle={before.title}
       bar={
-        <>
-          {preview && preview.skipped.length > 0 && (
-            <AppText kind="strong" colour="amber" role="status">
-              {t('table.skippedCount', counted(preview.skipped.length, locale))}
-            </AppText>
-          )}
-          <View style={layouts.wrap}>
-            <ActionButton
-              filled
-              icon="check"
-              label={t('table.use', taken)}
-              disabled={taken.count === 0 || refusal !== undefined}
-              onPress={takeRows}
-            />
-          </View>
-        </>
+        <PreviewBar
+          state={state}
+          nameOf={nameOf}
+          action={{
+            label: t('table.use', taken),
+            disabled: taken.count === 0 || refusal !== undefined,
+            onPress: takeRows,
+          }}
+        />
       }
     >
       <Columns
         first={
           <>
+            <LineCounts
+              reading={reading}
+              onShow={(list) => shell.current?.reveal((list === 'rows' ? readPanel : skippedPanel).current)}
+            />
+            <TableQuestions state={state} />
             <TableNotices state={state} assetUnit={before.asset.usageUnit} />
             {before.comparables.length > 0 && (
               <PlainCard>
                 <Segments
                   label={t('table.existing')}
                   options={[false, true]}
-                  value={choices.replaces}
+                  value={choices.replaces ?? false}
                   nameOf={(replaces) => t(replaces ? 'table.mode.replace' : 'table.mode.add')}
                   onChange={(replaces) => state.choose({ replaces })}
                 />
               </PlainCard>
             )}
-            <ColumnsPanel sheets={sheets} state={state} />
+            <ColumnsPanel state={state} roles={COLUMN_ROLES} rareRoles={RARE_ROLES} nameOf={nameOf} />
           </>
         }
         second={
-          preview && (
-            <>
-              <ReadLinesPanel
-                preview={preview}
-                remark={preview.hasYears ? agesRemark : undefined}
-                leavesOutFlagged={choices.leavesOutFlagged}
-              />
-              {preview.skipped.length > 0 && <SkippedLinesPanel skipped={preview.skipped} />}
-            </>
-          )
+          // Another table starts at its first page.
+          <Fragment key={`${reading.sheet} ${reading.block}`}>
+            <ReadLinesPanel ref={readPanel} state={state} valuationYear={yearOf(before.valuationDate)} />
+            <SkippedPanels ref={skippedPanel} state={state} />
+          </Fragment>
         }
       />
+      {question}
     </Shell>
   );
 }

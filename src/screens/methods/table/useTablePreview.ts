@@ -1,50 +1,52 @@
-import { useMemo, useState } from 'react';
+import type { PreviewChoices } from '../../../components/tables/reading';
+import { useTableChoices } from '../../../components/tables/useTableChoices';
 import { useLocale } from '../../../context/settings';
 import { checkComparableCount } from '../../../core/refusal';
 import type { Valuation } from '../../../core/valuation';
-import type { ColumnRole } from '../../../documents/tables/headings';
-import { previewTable, type PreviewChoices, type TablePreview } from '../../../documents/tables/preview';
-import { proposeLayout, proposeSheet } from '../../../documents/tables/proposeLayout';
-import type { TableSheet } from '../../../documents/tables/table';
+import { previewComparables } from '../../../documents/tables/comparables/previewComparables';
+import type { ComparableChoices, ComparablesPreview } from '../../../documents/tables/comparables/types';
+import type { CellGrid } from '../../../documents/tables/grid/grid';
+
+type Choices = ComparableChoices & PreviewChoices;
+
+/** Narrows a preview that takes every row to the rows that the user wants. */
+function leavingOut(whole: ComparablesPreview, { leftOut, leavesOutFlagged = false }: Choices) {
+  const rows = whole.rows.map((row) => ({
+    ...row,
+    isLeftOut: leftOut?.[row.line] ?? (leavesOutFlagged && row.flags.length > 0),
+  }));
+  const keptCount = whole.resultingCount - rows.length;
+  const takenCount = rows.filter(({ isLeftOut }) => !isLeftOut).length;
+  return {
+    ...whole,
+    rows,
+    takenCount,
+    resultingCount: keptCount + takenCount,
+    applyTo(open: Valuation, newId: () => string): Valuation {
+      const filled = whole.applyTo(open, newId);
+      return { ...filled, comparables: filled.comparables.filter((_, i) => !rows[i - keptCount]?.isLeftOut) };
+    },
+  };
+}
 
 /** A refusal stands beside the preview, so that the user can settle it by changing a choice. */
-function attempt(...inputs: Parameters<typeof previewTable>): { preview?: TablePreview; refusal?: unknown } {
-  let preview: TablePreview | undefined;
+function refusalOf(resultingCount: number): unknown {
   try {
-    preview = previewTable(...inputs);
-    checkComparableCount(preview.resultingCount);
-    return { preview };
+    return checkComparableCount(resultingCount);
   } catch (refusal) {
-    return { preview, refusal };
+    return refusal;
   }
 }
 
-export function useTablePreview(sheets: TableSheet[], valuation: Valuation) {
+export function useTablePreview(grids: CellGrid[], valuation: Valuation) {
   const { decimalSep } = useLocale();
-  const [sheet, setSheet] = useState(() => proposeSheet(sheets));
-  const [layout, setLayout] = useState(() => proposeLayout(sheets[sheet]!, valuation.currency));
-  const [choices, setChoices] = useState<PreviewChoices>({
-    converts: null,
-    leavesOutFlagged: false,
-    replaces: false,
-  });
-
-  return {
-    ...useMemo(
-      () => attempt(layout, valuation, choices, decimalSep),
-      [layout, valuation, choices, decimalSep],
+  const state = useTableChoices((choices: Partial<Choices>) =>
+    leavingOut(
+      previewComparables(grids, valuation, { ...choices, leavesOutFlagged: false }, decimalSep),
+      choices,
     ),
-    sheet,
-    layout,
-    choices,
-    choose: (changes: Partial<PreviewChoices>) => setChoices({ ...choices, ...changes }),
-    chooseColumn: (role: ColumnRole, index?: number) =>
-      setLayout({ ...layout, columns: { ...layout.columns, [role]: index } }),
-    chooseSheet(index: number) {
-      setSheet(index);
-      setLayout(proposeLayout(sheets[index]!, valuation.currency));
-    },
-  };
+  );
+  return { ...state, refusal: refusalOf(state.reading.resultingCount) };
 }
 
 export type TablePreviewState = ReturnType<typeof useTablePreview>;

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
+import { useLocale } from '../../context/settings';
+import { AppText, layouts, PlainCard, Touchable } from '../layout';
+import type { TableReading } from './reading';
+
+interface LineCountsProps {
+  reading: TableReading;
+  /** Brings a count's lines into view. */
+  onShow(list: 'rows' | 'skipped'): void;
+}
+
+/** How many lines were read, left out and skipped, over a bar of the share that is ready to use. */
+export function LineCounts({ reading: { rows, skipped, takenCount }, onShow }: LineCountsProps) {
+  const { t, print } = useLocale();
+  const total = rows.length + skipped.length;
+  const share = takenCount / Math.max(total, 1);
+  const progress = t('table.progress', { taken: print.money(takenCount), total: print.money(total) });
+
+  const tile = (name: 'read' | 'leftOut' | 'skipped', count: number, tone: 'green' | 'amber') => (
+    <Touchable
+      aria-label={`${t(`table.count.${name}`)}: ${print.money(count)}`}
+      onPress={() => onShow(name === 'skipped' && count > 0 ? 'skipped' : 'rows')}
+      style={styles.tile}
+    >
+      <AppText kind="screenTitle" colour={count > 0 ? tone : 'secondary'} isFigure>
+        {print.money(count)}
+      </AppText>
+      <AppText kind="caption" colour="secondary">
+        {t(`table.count.${name}`)}
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    <PlainCard>
+      <View style={layouts.wrap}>
+        {tile('read', rows.length, 'green')}
+        {takenCount < rows.length && tile('leftOut', rows.length - takenCount, 'amber')}
+        {tile('skipped', skipped.length, 'amber')}
+      </View>
+      <View style={layouts.tight}>
+        {/* In a browser, Paper's bar takes its parent's whole height and does not tell its value. */}
+        <View style={styles.bar}>
+          <ProgressBar
+            progress={share}
+            color={PALETTE.green}
+            aria-label={progress}
+            aria-valuenow={Math.round(share * 100)}
+            style={styles.bar}
+          />
+        </View>
+        <AppText kind="caption" colour="secondary" aria-hidden>
+          {progress}
+        </AppText>
+      </View>
+    </PlainCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    padding: SPACE.sm,
+    borderRadius: RADIUS.tile,
+    backgroundColor: PALETTE.inset,
+  },
+  bar: { height: SPACE.sm, borderRadius: RADIUS.pill },
+});

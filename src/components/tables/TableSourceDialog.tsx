@@ -1,0 +1,70 @@
+import { getStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { Dialog } from '../feedback/Dialog';
+import { Notice } from '../feedback/Notice';
+import { useTask } from '../feedback/useTask';
+import { layouts, TileButton } from '../layout';
+import { useLocale } from '../../context/settings';
+import { useWorkspace } from '../../context/workspace';
+import type { CellGrid } from '../../documents/tables/grid/grid';
+import { describeError } from '../../locales/describeError';
+import { withPickedFile } from '../../services/pickFile';
+
+const loadReader = () => import('../../documents/tables/grid/readGrids');
+
+async function pastedGrids() {
+  const text = await getStringAsync();
+  return (await loadReader()).gridsOfText(text);
+}
+
+const pickedGrids = () => withPickedFile(async (source) => (await loadReader()).readGrids(source));
+
+interface TableSourceDialogProps {
+  title: string;
+  /** What the table should hold. */
+  text: string;
+  onRead(grids: CellGrid[]): void;
+  onDismiss(): void;
+}
+
+/** Takes a table from the clipboard or from a file. */
+export function TableSourceDialog({ title, text, onRead, onDismiss }: TableSourceDialogProps) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { editor } = useWorkspace();
+  const [failure, setFailure] = useState<string | null>(null);
+  const { run, isBusy } = useTask((error) => setFailure(describeError(error, locale)));
+
+  const preview = (read: () => Promise<CellGrid[] | null>) =>
+    run(async () => {
+      setFailure(null);
+      await editor.flush();
+      const grids = await read();
+      if (!grids) return;
+      onDismiss();
+      onRead(grids);
+    });
+
+  return (
+    <Dialog title={title} text={text} onDismiss={onDismiss}>
+      <View style={layouts.wrap}>
+        <TileButton
+          icon="content-paste"
+          label={t('table.paste')}
+          disabled={isBusy}
+          onPress={() => preview(pastedGrids)}
+        />
+        <TileButton
+          icon="file-table-outline"
+          label={t('table.file')}
+          disabled={isBusy}
+          onPress={() => preview(pickedGrids)}
+        />
+      </View>
+      {isBusy && <ActivityIndicator aria-label={t('table.reading')} />}
+      {failure ? <Notice tone="red" text={failure} /> : null}
+    </Dialog>
+  );
+}

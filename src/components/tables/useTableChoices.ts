@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { useLocale } from '../../context/settings';
+import type { Answer } from '../../documents/tables/choices';
+import { describeError } from '../../locales/describeError';
+import { useToast } from '../feedback/toasts';
+import type { PreviewChoices, TableReading } from './reading';
+
+/** The choices that mean something in one block only, and then in one sheet only. */
+const OF_BLOCK = ['headerLine', 'columns', 'answers', 'takenBack', 'leftOut'] as const;
+const OF_SHEET = [...OF_BLOCK, 'corrections'] as const;
+
+const picked = (keys: readonly (keyof PreviewChoices)[], choices: PreviewChoices = {}): PreviewChoices =>
+  Object.fromEntries(keys.map((key) => [key, choices[key]]));
+
+const holdsWork = (choices: PreviewChoices) =>
+  OF_SHEET.map((key) => choices[key]).some((choice) =>
+    choice instanceof Object ? Object.keys(choice).length > 0 : choice !== undefined,
+  );
+
+/**
+ * A table as read under the user's choices. Typed cells wait in a draft, so that a keystroke never reads
+ * the table again. Any other choice applies the draft too.
+ */
+export function useTableChoices<Choices extends PreviewChoices, Reading extends TableReading>(
+  read: (choices: Partial<Choices>) => Reading,
+) {
+  const locale = useLocale();
+  const { t } = locale;
+  const toast = useToast();
+  const readUnder = (choices: Partial<Choices>) => ({ choices, reading: read(choices) });
+  const [{ choices, reading }, setTable] = useState(() => readUnder({}));
+  /** The choices under which other sheets and blocks were left, the latest first. */
+  const [visited, setVisited] = useState<PreviewChoices[]>([]);
+  const [openLine, setOpenLine] = useState<number | null>(null);
+  const [draft, setDraft] = useState<{ line: number; cells: Record<number, string> } | null>(null);
+
+  // A change to one table must not make another the proposed one.
+  const here = { sheet: reading.sheet, block: reading.block };
+  const drafted = draft && {
+    ...here,
+    corrections: {
+      ...choices.corrections,
+      [draft.line]: { ...choices.corrections?.[draft.line], ...draft.cells },
+    },
+  };
+
+  /** Says what became of a line, which may have moved to another list. */
+  function tellOf(line: number, { skipped, heads }: Reading) {
+    const listed = [...skipped, ...heads].find((other) => other.line === line);
+    toast(
+      listed
+        ? t('table.nowListed', { line: String(line), reason: t(`skip.${listed.reason}`) })
+        : t('table.nowRead', { line: String(line) }),
+    );
+  }
+
+  function change(changes: PreviewChoices, changedLine?: number) {
+    const line = changedLine ?? draft?.line;
+    try {
+      const table = readUnder({ ...choices, ...drafted, ...changes });
+      setTable(table);
+      setDraft(null);
+      if (line !== undefined) tellOf(line, table.reading);
+    } catch (refusal) {
+      toast(describeError(refusal, locale));
+    }
+  }
+
+  function settle(line: number, changes: PreviewChoices) {
+    change({ ...here, ...changes }, line);
+    setOpenLine(null);
+  }
+
+  function moveTo(sheet: number, block?: number) {
+    const all = [{ ...choices, ...drafted, ...here }, ...visited];
+    const inSheet = all.filter((visit) => visit.sheet === sheet);
+    const place = { sheet, block: block ?? inSheet[0]?.block };
+    const earlier = inSheet.find((visit) => visit.block === place.block);
+    setVisited(all.filter((visit) => visit !== earlier));
+    setTable(
+      readUnder({ ...choices, ...picked(OF_SHEET, inSheet[0]), ...picked(OF_BLOCK, earlier), ...place }),
+    );
+    setDraft(null);
+    setOpenLine(null);
+  }
+
+  return {
+    reading,
+    choices,
+    openLine,
+    draft,
+    hasWork: draft !== null || [choices, ...visited].some(holdsWork),
+
+    choose: (changes: Partial<Choices>) => change(changes),
+    takeHidden: (takesHidden: boolean) => change({ takesHidden }),
+    chooseSheet: (sheet: number) => moveTo(sheet),
+    chooseBlock: (block: number) => moveTo(here.sheet, block),
+    chooseHeader: (headerLine: number | null) => change({ ...here, headerLine }),
+    chooseColumn: (role: string, index: number | null) =>
+      change({ ...here, columns: { ...choices.columns, [role]: index } }),
+    answer: (id: string, answer: Answer) =>
+      change({ ...here, answers: { ...choices.answers, [id]: answer } }),
+
+    toggleLine(line: number) {
+      if (draft) change({});
+      setOpenLine(line === openLine ? null : line);
+    },
+    typeCell: (line: number, column: number, text: string) =>
+      setDraft((last) => ({ line, cells: { ...last?.cells, [column]: text } })),
+    applyDraft: () => draft && settle(draft.line, {}),
+    dropDraft: () => setDraft(null),
+    restoreLine(line: number) {
+      const corrections: PreviewChoices['corrections'] = { ...choices.corrections };
+      delete corrections[line];
+      settle(line, { corrections });
+    },
+    takeBack: (line: number) => settle(line, { takenBack: [...(choices.takenBack ?? []), line] }),
+    leaveOut(line: number, isLeftOut: boolean) {
+      change({ ...here, leftOut: { ...choices.leftOut, [line]: isLeftOut } });
+      setOpenLine(null);
+    },
+  };
+}
+
+/** What the shared parts of a preview work with, whatever the table holds. */
+export type TableState<Role extends string = string> = Omit<
+  ReturnType<typeof useTableChoices<PreviewChoices, TableReading<Role>>>,
+  'choose'
+>;

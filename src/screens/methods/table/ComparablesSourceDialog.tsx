@@ -1,0 +1,17 @@
+import { TableSourceDialog } from '../../../components/tables/TableSourceDialog';
+import { useRouteId, useStack } from '../../../context/routes';
+import { useLocale } from '../../../context/settings';
+
+export function ComparablesSourceDialog({ onDismiss }: { onDismiss(): void }) {
+  const { t } = useLocale();
+  const stack = useStack();
+  const id = useRouteId();
+  return (
+    <TableSourceDialog
+      title={t('table.title')}
+      text={t('table.hint')}
+      onRead={(grids) => stack.navigate('TablePreview', { id, grids })}
+      onDismiss={onDismiss}
+    />
+  );
+}
