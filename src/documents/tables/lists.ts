@@ -1,0 +1,24 @@
+/** The item of greatest merit, the earliest among equals. */
+export function best<T>(items: readonly T[], meritOf: (item: T) => number): T | undefined {
+  if (items.length < 2) return items[0];
+  const merits = items.map(meritOf);
+  return items[merits.indexOf(merits.reduce((most, merit) => Math.max(most, merit)))];
+}
+
+/** The item that occurs most often, the earliest among equals. */
+export function commonest<T>(items: readonly T[]): T | undefined {
+  const counts = new Map<T, number>();
+  for (const item of items) counts.set(item, (counts.get(item) ?? 0) + 1);
+  return best([...counts], ([, count]) => count)?.[0];
+}
+
+export const distinct = <T>(items: readonly T[]): T[] => [...new Set(items)];
+
+/** Works out each text once, since a table says the same things line after line. */
+export function remembering<T>(work: (text: string) => T): (text: string) => T {
+  const known = new Map<string, T>();
+  return (text) => {
+    if (!known.has(text)) known.set(text, work(text));
+    return known.get(text)!;
+  };
+}
