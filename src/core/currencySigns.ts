@@ -7,23 +7,29 @@ const US_DOLLAR = ['USD', 'PAB'];
 const MEANINGS: [sign: RegExp, currencies: string[]][] = [
   [/^[$＄]$/, [...DOLLARS, ...PESOS, 'BRL', 'NIO']],
   [/^(USD|PAB|US\$|U\$[SD]|B\/\.?|BALBOAS)$/, US_DOLLAR],
-  [/^(D.LL?AR|DL)/, DOLLARS],
-  [/^PESO/, PESOS],
-  [/^(R\$|REAIS)$/, ['BRL']],
+  [/^(D.LL?AR|DL|MDD$)/, DOLLARS],
+  [/^(PESO|MDP$)/, PESOS],
+  // Moneda nacional.
+  [/^MN$/, [...PESOS, 'PEN', 'BOB']],
+  [/^(R\$|REAL|REAIS)$/, ['BRL']],
   [/^MX\$$/, ['MXN']],
   [/^RD\$$/, ['DOP']],
   [/^CA?\$$/, ['CAD', 'NIO']],
   [/^AU?\$$/, ['AUD']],
   [/^(€|EUROS?)$/, ['EUR']],
-  [/^£$/, ['GBP']],
+  [/^(£|POUNDS|STERLING|ESTERLINAS)$/, ['GBP']],
   [/^[¥￥]$/, ['JPY', 'CNY']],
-  [/^(S\/\.?|SOLES)$/, ['PEN']],
+  [/^YEN(ES)?$/, ['JPY']],
+  [/^LEMPIRAS$/, ['HNL']],
+  [/^CORDOBAS$/, ['NIO']],
+  [/^BOLIVARES$/, ['VES', 'VED']],
+  [/^(S\/\.?|SOL|SOLES)$/, ['PEN']],
   [/^(Q\.?|QUETZALES)$/, ['GTQ']],
   [/^([₡¢]|COLONES)$/, ['CRC']],
-  [/^(₲|GS\.?)$/, ['PYG']],
+  [/^(₲|GS\.?|GUARANIES)$/, ['PYG']],
   [/^₱$/, ['PHP']],
   [/^BS\.?$/, ['BOB', 'VES', 'VED']],
-  [/^([₹₨]|RS\.?)$/, ['INR', 'PKR', 'LKR', 'NPR']],
+  [/^([₹₨]|RS\.?|RUPEES)$/, ['INR', 'PKR', 'LKR', 'NPR']],
   [/^₩$/, ['KRW', 'KPW']],
   [/^ƒ$/i, ['ANG', 'AWG', 'XCG']],
   [/^﷼$/, ['IRR', 'OMR', 'QAR', 'SAR', 'YER']],
@@ -39,3 +45,11 @@ export function meaningsOf(sign: string): string[] {
   const byCountry = [...DOLLARS, ...PESOS].find((code) => sign === `${code.slice(0, 2)}$`);
   return listed ?? [bySymbol ?? byCountry ?? sign];
 }
+
+const FAMILIAR = new Set([
+  ...MEANINGS.flatMap(([, codes]) => codes),
+  ...'CHF SEK NOK DKK PLN CZK HUF ZAR AED RUB'.split(' '),
+]);
+
+/** Whether a code is met often enough to be taken for a currency among other words. SLE is a trim too. */
+export const isFamiliarCurrency = (code: string): boolean => FAMILIAR.has(code);

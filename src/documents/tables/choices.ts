@@ -1,12 +1,21 @@
 import type { UsageUnit } from '../../core/fields/asset';
 
-export type Answer = UsageUnit | 'grouping' | 'decimal' | 'multiplied' | 'asWritten' | 'years' | 'ages';
+export type Answer =
+  | UsageUnit
+  | 'grouping'
+  | 'decimal'
+  | 'thousands'
+  | 'millions'
+  | 'multiplied'
+  | 'asWritten'
+  | 'years'
+  | 'ages';
 
 /** Something about a column that its cells do not tell. The lines that depend on it are listed until it is answered. */
 export interface TableQuestion {
   /** Its key in `answers`. */
   id: string;
-  kind: 'mark' | 'unit' | 'multiplier' | 'yearOrAge';
+  kind: 'mark' | 'unit' | 'scale' | 'multiplier' | 'yearOrAge';
   /** The column's heading, or its letter. */
   column: string;
   /** A cell that raises it. */
