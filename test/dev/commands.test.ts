@@ -61,12 +61,33 @@ test('appraise refuses a bad file with the app’s message, and writes nothing',
 test('comparables prints rows and skipped lines', () => {
   const { stdout } = run(
     'comparables',
-    fileWith('cars.csv', 'precio;año;km\n14.000;2020;9.500\n45 mil;2020;1'),
+    fileWith('cars.csv', 'precio;año;km\n14.000;2020;9.500\nUS$ 900;2020;1'),
     '--year',
     '2026',
+    '--currency',
+    'MXN',
   );
   expect(JSON.parse(stdout)).toEqual({
     rows: [{ price: 14000, ageYears: 6, usage: 9500 }],
-    skipped: [{ line: 3, reason: expect.stringContaining('multiplier') }],
+    skipped: [{ line: 3, reason: expect.stringContaining('another currency') }],
   });
+});
+
+test('comparables takes the table’s own currency unless it is given one', () => {
+  const rowsIn = (...options) =>
+    JSON.parse(
+      run('comparables', fileWith('usd.csv', 'Price (USD),Year,Km\n900,2020,1'), '--year', '2026', ...options)
+        .stdout,
+    ).rows;
+  expect([rowsIn().length, rowsIn('--currency', 'MXN').length]).toEqual([1, 0]);
+});
+
+test('comparables refuses a table that lacks a column', () => {
+  const { status, stdout, stderr } = run(
+    'comparables',
+    fileWith('doors.csv', 'price,year,doors\n100,2020,4'),
+    '--year',
+    '2026',
+  );
+  expect([status, stdout, stderr]).toEqual([1, '', expect.stringContaining('No column is set for “Usage”')]);
 });

@@ -17,6 +17,8 @@ export const COLUMN_ROLES = [
 ] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
+export const REQUIRED_ROLES = ['price', 'age', 'usage'] as const;
+
 export interface ComparableChoices extends TableChoices<ColumnRole> {
   /** Until the user chooses, a stated unit is converted, and one that is only suggested is not. */
   converts?: boolean;

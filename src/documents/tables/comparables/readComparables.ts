@@ -1,0 +1,126 @@
+import { checkFigure } from '../../../core/fields/rules';
+import { COMPARABLE_FIELDS } from '../../../core/fields/shared';
+import type { TableChoices } from '../choices';
+import type { CellGrid } from '../grid/grid';
+import { currencyOf } from '../roles/currencies';
+import { openTable } from '../roles/openTable';
+import { outlineOf, shownLine } from '../roles/outline';
+import type { YearOrAge } from '../roles/readAges';
+import type { CellFault } from '../roles/readFigures';
+import { readRoles } from '../roles/readRoles';
+import { surplusTest } from '../roles/surplus';
+import type { TableContext } from '../roles/types';
+import { isLikelyYear } from '../roles/years';
+import { COMPARABLES } from './roles';
+import type { ColumnRole, ListedLine, ReadRow, SkipReason } from './types';
+
+const FAULTS = {
+  price: { blank: 'noPrice', unreadable: 'badPrice' },
+  ageYears: { blank: 'noAge', unreadable: 'badAge' },
+  usage: { blank: 'noUsage', unreadable: 'badUsage' },
+  extraVar: { blank: 'badExtraVar', unreadable: 'badExtraVar' },
+} as const;
+
+/** The reasons that are the reader's judgement, which the user can overrule. */
+const JUDGEMENTS: SkipReason[] = [
+  'title',
+  'groupHeading',
+  'total',
+  'note',
+  'otherTable',
+  'hidden',
+  'surplusCells',
+  'zeroUsage',
+];
+
+function checked(read: number | CellFault | SkipReason, field: keyof typeof FAULTS): number | SkipReason {
+  if (typeof read === 'number')
+    return checkFigure(read, COMPARABLE_FIELDS[field]) ? FAULTS[field].unreadable : read;
+  return read === 'blank' || read === 'unreadable' ? FAULTS[field][read] : read;
+}
+
+/** A year becomes an age at the sale. */
+function ageOf(read: YearOrAge, sold: number | null, valuationYear: number): number | SkipReason {
+  if (typeof read === 'string') return checked(read, 'ageYears');
+  if ('age' in read)
+    return isLikelyYear(Math.floor(valuationYear - read.age)) ? checked(read.age, 'ageYears') : 'badAge';
+  if (!isLikelyYear(sold)) return 'badSaleDate';
+  return read.year > sold || sold > valuationYear ? 'futureYear' : sold - read.year;
+}
+
+/** Reads each filled line of a file's table of comparables, or lists it with a reason. Nothing is guessed. */
+export function readComparables(
+  grids: CellGrid[],
+  context: TableContext,
+  choices: TableChoices<ColumnRole> = {},
+) {
+  const { valuationYear } = context;
+  const table = openTable<ColumnRole>(grids, COMPARABLES, context, choices);
+  const { frame, places } = table;
+  const outline = outlineOf(grids, table);
+  const { readings, questions } = readRoles(table, COMPARABLES.roles, context, choices.answers);
+  const placesOf = (...roles: ColumnRole[]) => roles.flatMap((role) => places[role] ?? []);
+  const hasSurplus = surplusTest(
+    frame,
+    grids[table.sheet]!.delimiter,
+    placesOf('price', 'usage'),
+    placesOf('age', 'saleDate', 'extraVar'),
+  );
+  const takenBack = new Set(choices.takenBack);
+
+  function readLine(i: number): Omit<ReadRow, 'line' | 'cells' | 'text'> | [SkipReason, ColumnRole?] {
+    if (!readings.price || !readings.age || !readings.usage) return ['noColumn'];
+    const isTakenBack = takenBack.has(frame.body[i]!.line);
+    if (!isTakenBack && hasSurplus(frame.body[i]!)) return ['surplusCells'];
+    const price = checked(readings.price[i]!.amount, 'price');
+    if (typeof price === 'string') return [price, 'price'];
+    if (readings.price[i]!.isOtherCurrency) return ['otherCurrency', 'price'];
+    const ageYears = ageOf(
+      readings.age[i]!,
+      readings.saleDate ? readings.saleDate[i]! : valuationYear,
+      valuationYear,
+    );
+    if (typeof ageYears === 'string') return [ageYears, ageYears === 'badSaleDate' ? 'saleDate' : 'age'];
+    const usage = checked(readings.usage.usages[i]!, 'usage');
+    if (typeof usage === 'string') return [usage, 'usage'];
+    if (usage === 0 && ageYears > 1 && !isTakenBack) return ['zeroUsage', 'usage'];
+    const extraVar = readings.extraVar ? checked(readings.extraVar[i]!, 'extraVar') : null;
+    if (typeof extraVar === 'string') return [extraVar, 'extraVar'];
+    const unit = readings.usage.units[i]!;
+    return { price, ageYears, usage, unit, extraVar, description: readings.description?.[i] ?? '' };
+  }
+
+  const width = frame.columns.length;
+  const rows: ReadRow[] = [];
+  const why = (reason: SkipReason) => ({ reason, canTakeBack: JUDGEMENTS.includes(reason) });
+  const listed: ListedLine[] = frame.aside.map((line) => ({
+    ...shownLine(line, width, line.text),
+    ...why(line.reason),
+  }));
+  frame.body.forEach((line, i) => {
+    const read = readLine(i);
+    if (Array.isArray(read)) {
+      const [reason, role] = read;
+      const currency = currencyOf(readings.price?.[i]!.signs ?? []);
+      listed.push({
+        ...shownLine(line, width),
+        ...why(reason),
+        column: role && outline.roles[role],
+        currency,
+      });
+    } else rows.push(Object.assign(shownLine(line, width), read));
+  });
+  listed.sort((a, b) => a.line - b.line);
+  const isHead = ({ reason }: ListedLine) => reason === 'title' || reason === 'header';
+
+  return {
+    ...outline,
+    questions,
+    rows,
+    skipped: listed.filter((line) => !isHead(line)),
+    heads: listed.filter(isHead),
+    /** The unit of most rows, where the table says. */
+    unit: readings.usage?.usualUnit ?? null,
+    hasYears: readings.age?.some((read) => typeof read === 'object' && 'year' in read) ?? false,
+  };
+}

@@ -1,0 +1,64 @@
+import { fitLine } from '../../../core/text';
+import { parseFigure } from '../roles/figures';
+import { readAges } from '../roles/readAges';
+import { readFigures } from '../roles/readFigures';
+import { readMoney } from '../roles/readMoney';
+import { readUsage } from '../roles/readUsage';
+import type { RoleColumn, TableKind } from '../roles/types';
+import { yearOfDate } from '../roles/years';
+import { anyOf, wordsOf } from '../words';
+import { castByCells, isUnit } from './castByCells';
+import { DATE, WORDS } from './headings';
+import { REQUIRED_ROLES, type ColumnRole } from './types';
+
+const A_DATE = anyOf(`${DATE} year a.o`);
+
+/** An extra variable may be in any unit, so "150 hp" is 150 and "12 m" is 12. */
+function readExtra(column: RoleColumn) {
+  const figures = column.cells.map((cell) =>
+    parseFigure(
+      cell && cell.value === undefined
+        ? { ...cell, text: cell.text.replace(/(?<=\d) ?(?!k$|mil$)[a-z]{1,4}\.?$/i, '') }
+        : cell,
+    ),
+  );
+  return readFigures(column, figures, 'other');
+}
+
+export const COMPARABLES = {
+  roles: {
+    saleDate: {
+      words: WORDS.saleDate,
+      // Dates that cannot be read still claim their column, so that their rows are listed and not aged wrongly.
+      fits: ({ isDates, isYears, isEmpty, heading }) =>
+        isDates || isYears || (A_DATE.test(wordsOf(heading)) && !isEmpty),
+      read: ({ cells, valuationYear }) => cells.map((cell) => yearOfDate(cell, valuationYear)),
+    },
+    price: {
+      words: WORDS.price,
+      fits: (column, isSure) =>
+        !column.isDates && (isSure ? column.hasFigures : column.isFigures && !column.isYears),
+      qualifiedBy: 'currency',
+      read: readMoney,
+    },
+    age: {
+      words: WORDS.age,
+      fits: (column, isSure) =>
+        column.isYears || column.isDates || (isSure && (column.hasFigures || column.holdsYears)),
+      read: readAges,
+    },
+    usage: { words: WORDS.usage, fits: ({ hasFigures }) => hasFigures, qualifiedBy: 'unit', read: readUsage },
+    currency: { words: WORDS.currency, fits: ({ isEmpty, isFigures }) => !isEmpty && !isFigures },
+    unit: { words: WORDS.unit, fits: (column) => column.mostly(isUnit) },
+    description: {
+      words: WORDS.description,
+      fits: ({ isEmpty, isFigures }, isSure) => !isEmpty && (isSure || !isFigures),
+      read: ({ cells }) => cells.map((cell) => fitLine(cell?.text.replace(/\s+/g, ' ') ?? '')),
+    },
+    extraVar: { read: readExtra },
+  },
+  telltales: REQUIRED_ROLES,
+  required: REQUIRED_ROLES,
+  sheetName: /compar|mercado|market/i,
+  castByCells,
+} satisfies TableKind<ColumnRole>;
