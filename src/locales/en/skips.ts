@@ -38,7 +38,6 @@ export const skips = {
     total: 'A total or an average',
     otherTable: 'Part of another table',
     surplusCells: 'More cells than the table has columns',
-    multiplier: 'A multiplier such as “k” or “mil”: write the figure in full',
     ambiguous: 'A figure can be read two ways',
     noPrice: 'No price',
     badPrice: 'The price is not a usable figure',

@@ -41,7 +41,6 @@ export const skips: Translation<typeof english> = {
     total: 'Es un total o un promedio',
     otherTable: 'Es parte de otra tabla',
     surplusCells: 'Tiene más celdas que columnas la tabla',
-    multiplier: 'Un multiplicador como «k» o «mil»: escriba la cifra completa',
     ambiguous: 'Una cifra puede leerse de dos maneras',
     noPrice: 'Sin precio',
     badPrice: 'El precio no es una cifra utilizable',
