@@ -21,6 +21,8 @@ export const LIMITS = {
   /** Only lines and columns that hold something count. */
   tableLines: 25_000,
   tableColumns: 200,
+  /** Characters in one line of a table written as text. */
+  tableLineLength: 250_000,
   tableBytes: 10 * MEGABYTE,
   tableUnpackedBytes: 50 * MEGABYTE,
 } as const;

@@ -16,7 +16,7 @@ export type ExportCause =
 export type RefusalDetails =
   | { id: 'notAnExport'; cause: ExportCause; place?: string; limit?: number }
   | { id: 'fileTooLarge' | 'unpacksTooLarge'; limitBytes: number }
-  | { id: 'unclosedQuote'; line: number }
+  | { id: 'unclosedQuote' | 'lineTooLong'; line: number }
   | { id: 'missingColumn'; column: 'price' | 'age' | 'usage' }
   | {
       id:
@@ -31,6 +31,7 @@ export type RefusalDetails =
         | 'workbookDamaged'
         | 'tableTooLong'
         | 'tableTooWide'
+        | 'tableTooSpread'
         | 'tooManyComparables'
         | 'photoNotDelivered'
         | 'tooManyPhotos'

@@ -30,6 +30,11 @@ function describeRefusal(details: RefusalDetails, { t, print }: Locale): string 
       return t('refusal.missingColumn', { column: t(`table.role.${details.column}`) });
     case 'tooManyComparables':
       return t('refusal.tooManyComparables', { limit: print.money(LIMITS.comparables) });
+    case 'lineTooLong':
+      return t('refusal.lineTooLong', {
+        line: String(details.line),
+        limit: print.money(LIMITS.tableLineLength),
+      });
     case 'tableTooLong':
       return t('refusal.tableTooLong', { limit: print.money(LIMITS.tableLines) });
     case 'tableTooWide':

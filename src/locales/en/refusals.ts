@@ -20,6 +20,9 @@ export const refusals = {
     tableTooWide:
       'A table may have at most {{limit}} filled columns in each sheet. Copy the ones you need to a new file.',
     oldSpreadsheet: 'This workbook is an old XLS or has a password. Save it as XLSX without one.',
+    tableTooSpread:
+      'This table has too many empty columns between its filled ones. Delete them and try again.',
+    lineTooLong: 'Line {{line}} is longer than the limit of {{limit}} characters.',
     tooManyComparables: 'A valuation holds at most {{limit}} comparables.',
     photoPermission: 'Peritia is not allowed to use the camera or your photos. Everything else still works.',
     printTimedOut: 'Making the PDF took too long.',

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { LIMITS } from '../../../src/core/limits';
 import { gridsOfText, readGrids } from '../../../src/documents/tables/grid/readGrids';
@@ -120,6 +120,11 @@ test.each([
   { message: /at most 25,000 filled lines/, content: '1,2\n'.repeat(LIMITS.tableLines + 1) },
   { message: /at most 25,000 filled lines/, content: '1  2\n'.repeat(LIMITS.tableLines + 1) },
   { message: /at most 200 filled columns/, content: 'a;'.repeat(LIMITS.tableColumns + 1) },
+  {
+    message: /Line 2 is longer than the limit of 250,000/,
+    content: `a\n${','.repeat(LIMITS.tableLineLength + 1)}`,
+  },
+  { message: /line 2 is not closed/, content: `a,b\n${'"a\nb",'.repeat(100_000)}` },
   { message: /limit of 10 MB/, content: ' '.repeat(LIMITS.tableBytes + 1) },
 ])('a text is refused: $message', async ({ message, content }) => {
   expect(await readGrids(sourceOf(content)).catch((error) => describeError(error, english))).toMatch(message);

@@ -116,6 +116,9 @@ test('styled empty rows and a link over the whole sheet change nothing', async (
 
 test('an embedded workbook is not taken for the one that holds it', async () => {
   const file = compoundFile({ 'A/Workbook': recordsOf([['inner']]), Workbook: recordsOf([['outer']]) });
+  const entryAt = (name) => file.lastIndexOf(name, undefined, 'utf16le');
+  const root = entryAt('Root Entry');
+  file.writeInt32LE((entryAt('Workbook') - root) / 128, root + 76);
   expect(textsOf(await read(file))).toEqual([['outer']]);
 });
 
@@ -141,6 +144,14 @@ function withCircularSectors() {
   return file;
 }
 
+function withFarColumn() {
+  const rows = Array.from(
+    { length: 2000 },
+    (_, i) => `<row r="${i + 2}"><c r="XFD${i + 2}"><v>1</v></c></row>`,
+  );
+  return editedXlsx('</sheetData>', `${rows.join('')}$&`);
+}
+
 function withXlsPassword() {
   const records = recordsOf([[1]]);
   records.writeUInt16LE(0x2f, 4 + records.readUInt16LE(2));
@@ -163,6 +174,7 @@ test.each([
     'workbookPassword',
     () => compoundFile({ EncryptionInfo: [4], EncryptedPackage: [1] }),
   ],
+  ['a long column at the far edge', 'tableTooSpread', withFarColumn],
   ['an XLS password', 'workbookPassword', withXlsPassword],
   ['a DOCX document', 'notATable', () => zipSync({ 'word/document.xml': new Uint8Array(9) })],
   ['a DOC document', 'notATable', () => compoundFile({ WordDocument: [1] })],

@@ -68,6 +68,8 @@ function placed(row: Piece[], columns: Span[]): string[] {
   row.forEach((piece, i) => {
     let best = cells.length;
     for (let place = best + 1; place <= columns.length - row.length + i; place++) {
+      // A title runs over several columns, and belongs to the first.
+      if (row.length === 1 && overlap(piece, columns[best]!) > 0) break;
       if (overlap(piece, columns[place]!) > overlap(piece, columns[best]!)) best = place;
       if (columns[place]!.start >= piece.end) break;
     }

@@ -70,15 +70,17 @@ export function streamsOf(file: Uint8Array): Map<string, () => Uint8Array> {
       readLong(intAt(file, HEADER.miniTable)),
     )(start);
 
+  // Of two streams with one name, that in the root's own tree wins: the other is an embedded document's.
+  const own = new Set([entries[intAt(entries[0]!, ENTRY.child)]]);
+  for (const entry of own) {
+    if (entry) own.add(entries[intAt(entry, ENTRY.left)]).add(entries[intAt(entry, ENTRY.right)]);
+  }
+
   const streams = new Map<string, () => Uint8Array>();
-  // The root's own children form a tree. Streams further down belong to embedded documents.
-  const children = new Set([intAt(entries[0]!, ENTRY.child)]);
-  for (const child of children) {
-    const entry = entries[child];
-    if (!entry) continue;
-    children.add(intAt(entry, ENTRY.left)).add(intAt(entry, ENTRY.right));
+  for (const entry of entries) {
     const letters = entry.subarray(0, entry[ENTRY.nameLength]).filter(Boolean);
     const name = String.fromCharCode(...letters).toLowerCase();
+    if (streams.has(name) && !own.has(entry)) continue;
     const size = intAt(entry, ENTRY.size);
     const read = size < SHORT_STREAM_BYTES ? readShort : readLong;
     streams.set(name, () => read(intAt(entry, ENTRY.start)).subarray(0, size));

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { LIMITS } from '../../../core/limits';
 import { Refusal } from '../../../core/refusal';
 
 /** Without chunks, papaparse takes quadratic time on quoted text. */
@@ -45,6 +46,7 @@ function strictlyQuoted(text: string, delimiter: string, widest: number): string
   };
 
   const pieces: string[] = [];
+  let rewritten = '';
   let copied = 0;
   for (let match = opening.exec(text); match; match = opening.exec(text)) {
     const start = match.index + match[1]!.length;
@@ -54,8 +56,10 @@ function strictlyQuoted(text: string, delimiter: string, widest: number): string
     if (start === at && strict === written) continue;
     pieces.push(text.slice(copied, start), strict);
     copied = opening.lastIndex;
+    // Millions of short strings would take far more memory than the text that they make.
+    if (pieces.length > CHUNK_LENGTH) rewritten += pieces.splice(0).join('');
   }
-  return pieces.join('') + text.slice(copied);
+  return rewritten + pieces.join('') + text.slice(copied);
 }
 
 /** Visits each row with the number of the line on which it starts. */
@@ -65,14 +69,20 @@ export function eachDelimitedRow(
   visit: (cells: string[], line: number) => void,
 ): void {
   let line = 1;
+  let unfinishedLength = 0;
   Papa.parse<string[]>(strictlyQuoted(text, delimiter, widest), {
     delimiter,
     newline: '\n',
     chunkSize: CHUNK_LENGTH,
-    step: ({ data, errors }: Papa.ParseStepResult<string[]>) => {
-      if (errors.length > 0) throw new Refusal({ id: 'unclosedQuote', line });
-      visit(data, line);
-      line += data.join('').split('\n').length;
+    chunk: ({ data, errors }: Papa.ParseResult<string[]>) => {
+      // A row that never ends is parsed again with each chunk. Only a quotation mark carries one over lines.
+      unfinishedLength = data.length > 0 ? 0 : unfinishedLength + CHUNK_LENGTH;
+      if (unfinishedLength > LIMITS.tableLineLength) throw new Refusal({ id: 'unclosedQuote', line });
+      data.forEach((cells, row) => {
+        if (errors[0]?.row === row) throw new Refusal({ id: 'unclosedQuote', line });
+        visit(cells, line);
+        line += cells.join('').split('\n').length;
+      });
     },
   } as Papa.ParseConfig<string[]>);
 }

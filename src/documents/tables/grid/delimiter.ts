@@ -2,7 +2,7 @@
 export interface Parting {
   /** Undefined where columns are lined up with spaces. */
   delimiter?: string;
-  /** The number of cells in its widest line. */
+  /** The number of cells in its widest line, of those that no stray quotation mark puts in doubt. */
   widest: number;
 }
 
@@ -35,10 +35,12 @@ export function usualWidth(widths: number[]): { width: number; count: number } {
 export function partingOf(text: string, declared?: string): Parting {
   const lines = text.trimStart().slice(0, SAMPLE_LENGTH).replace(QUOTED_CELL, '$1_').split('\n');
   const trials = (declared ? [declared] : DELIMITERS).map((delimiter) => {
-    const widths = lines
-      .map((line) => (delimiter ? line.split(delimiter).length : alignedWidth(line)))
-      .filter((width) => width > 1);
-    const widest = widths.reduce((a, b) => Math.max(a, b), 1);
+    const all = lines.map((line) => (delimiter ? line.split(delimiter).length : alignedWidth(line)));
+    const widest = all.reduce(
+      (most, width, i) => (lines[i]!.includes('"') ? most : Math.max(most, width)),
+      1,
+    );
+    const widths = all.filter((width) => width > 1);
     return { delimiter, widest, split: widths.length, usual: usualWidth(widths) };
   });
   const most = Math.max(1, ...trials.map(({ split }) => split));

@@ -1,4 +1,5 @@
 import { strFromU8, strToU8, Unzip, UnzipInflate, unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
+import { utils } from 'xlsx';
 import { LIMITS } from '../../../core/limits';
 import { Refusal } from '../../../core/refusal';
 import { checkTableSize } from './buildGrid';
@@ -15,7 +16,13 @@ const DIRECTORY_ENTRY = { signature: 0x02014b50, length: 46, checksumAt: 16 };
 const EMPTY_CELL_OR_LINK = /<(?:\w+:)?(?:c r="\w+"[^<>]*\/|hyperlink\s[^<>]*)>/g;
 const COLUMN_RANGE = /<(?:\w+:)?col\b[^<>]*>/g;
 const SHEET_COLUMNS = 16_384;
-const ROW_OR_VALUE = /<(?:\w+:)?(?:(row)[\s>]|[vt](?: [^<>]*[^<>/])?>\s*[^<\s])/g;
+const ROW = /<(?:\w+:)?row[\s>]/;
+const VALUE = /<(?:\w+:)?[vt](?: [^<>]*[^<>/])?>\s*[^<\s]/g;
+const SHORTEST_CELL = '<c><v>1</v></c>';
+/** From column AAA on. */
+const FAR_CELL = / r=["']([A-Z]{3,})(\d+)/g;
+/** SheetJS keeps a place for every column up to each row's last cell. This many take about 150 MB. */
+const FAR_PLACES = 15_000_000;
 
 function listParts(zip: Uint8Array): UnzipFileInfo[] {
   const parts: UnzipFileInfo[] = [];
@@ -61,12 +68,18 @@ function checksumsOf(zip: Uint8Array, partCount: number): number[] {
 /** Counts filled rows and their cells in a fraction of the time that parsing them takes. */
 function checkSheetSize(xml: string): void {
   let lineCount = 0;
-  let cellCount = 0;
-  for (const match of xml.matchAll(ROW_OR_VALUE)) {
-    cellCount = match[1] ? 0 : cellCount + 1;
-    if (cellCount === 1) lineCount++;
-    checkTableSize(lineCount, cellCount);
+  for (const row of xml.split(ROW)) {
+    if (row.search(VALUE) < 0) continue;
+    const mayBeTooWide = row.length > LIMITS.tableColumns * SHORTEST_CELL.length;
+    checkTableSize(++lineCount, mayBeTooWide ? row.match(VALUE)!.length : 0);
   }
+}
+
+function checkFarCells(xml: string): void {
+  const lastColumns = new Map<string, number>();
+  for (const [, column, row] of xml.matchAll(FAR_CELL)) lastColumns.set(row!, utils.decode_col(column!));
+  const places = [...lastColumns.values()].reduce((sum, column) => sum + column, 0);
+  if (places > FAR_PLACES) throw new Refusal({ id: 'tableTooSpread' });
 }
 
 /** SheetJS makes an object for each column of each range that has a width or a style. */
@@ -87,6 +100,7 @@ function leanSheet(part: Uint8Array): Uint8Array {
   checkSheetSize(xml);
   checkColumnRanges(xml);
   const lean = xml.replace(EMPTY_CELL_OR_LINK, '');
+  checkFarCells(lean);
   return lean.length === xml.length ? part : strToU8(lean, true);
 }
 
