@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { flagRows } from '../../../src/documents/tables/comparables/flags';
 import { inUnit } from '../../../src/documents/tables/comparables/inUnit';
-import { comparablesOf, hasReferenceData, readReference, referencePath } from '../../support/cases';
+import { casePath, comparablesOf, hasReferenceData, readReference, referencePath } from '../../support/cases';
 import { CLEAN, figures, read, reasons, workbook } from './reading';
 
 test.each([
@@ -112,6 +111,7 @@ test.each([
   ['Km/año', 15500],
   ['Rendimiento km/l', 12],
   ['Distance (mi)', 30],
+  ['Mileage', 19.7],
   ['Vida útil (horas)', 12000],
   ['List price', 620000],
   ['Preço 0km', 620000],
@@ -268,7 +268,7 @@ test('repeats and placeholders are flagged', async () => {
   ]);
 });
 
-const caseFile = (name) => readFileSync(join(__dirname, '../../cases/tables', name));
+const caseFile = (name) => readFileSync(casePath(`tables/${name}`));
 
 test.each(Object.entries(JSON.parse(caseFile('expected.json'))))(
   '%s gives its expected rows',

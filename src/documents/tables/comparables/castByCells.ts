@@ -18,7 +18,7 @@ const NO_YEAR_MADE = anyOf(
 const NO_USAGE = anyOf('range autonomia speed velocidad\\S* location ubicacion away service servicio');
 const PRICED_IN = /^(?:pre[cç]i?o|priced?|valor)? ?(?:in|en|em) \S+$/i;
 
-const isSmall = ({ middle }: ColumnProfile) => middle !== null && middle <= OLDEST_LIKELY_AGE;
+export const isSmall = ({ middle }: ColumnProfile) => middle !== null && middle <= OLDEST_LIKELY_AGE;
 
 const saysNoneOf = ({ heading }: ColumnProfile, ...vetoes: RegExp[]) =>
   !vetoes.some((words) => words.test(wordsOf(heading)));

@@ -53,7 +53,7 @@ export const WORDS = {
     vague: anyOf(`listed posted publicado ${SALE}`),
     telling: anyOf(SALE),
     harmless: anyOf(
-      'listed posted publicado on year a.o month mes listing publicaci.n an.ncio oferta consulta cotizaci.n',
+      'listed posted posting publicado on year a.o month mes listing publicaci.n an.ncio oferta consulta cotizaci.n',
     ),
     never: anyOf(PRICE),
     // A wrong sale date would shift every age, and the table reads well without one.

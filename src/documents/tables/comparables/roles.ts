@@ -1,13 +1,14 @@
 import { fitLine } from '../../../core/text';
 import { parseFigure } from '../roles/figures';
+import { factorOfHeading } from '../roles/multipliers';
 import { readAges } from '../roles/readAges';
 import { readFigures } from '../roles/readFigures';
 import { readMoney } from '../roles/readMoney';
-import { readUsage } from '../roles/readUsage';
+import { readUsage, suggestsMiles } from '../roles/readUsage';
 import type { RoleColumn, TableKind } from '../roles/types';
 import { yearOfDate } from '../roles/years';
 import { anyOf, wordsOf } from '../words';
-import { castByCells, isUnit } from './castByCells';
+import { castByCells, isSmall, isUnit } from './castByCells';
 import { DATE, WORDS } from './headings';
 import { REQUIRED_ROLES, type ColumnRole } from './types';
 
@@ -47,7 +48,15 @@ export const COMPARABLES = {
         column.isYears || column.isDates || (isSure && (column.hasFigures || column.holdsYears)),
       read: readAges,
     },
-    usage: { words: WORDS.usage, fits: ({ hasFigures }) => hasFigures, qualifiedBy: 'unit', read: readUsage },
+    usage: {
+      words: WORDS.usage,
+      // A "mileage" of 19.7 is how far it goes on a litre, if another column has the distance.
+      fits: (column) =>
+        column.hasFigures &&
+        !(suggestsMiles(column.heading) && isSmall(column) && factorOfHeading(column.heading) === 1),
+      qualifiedBy: 'unit',
+      read: readUsage,
+    },
     currency: { words: WORDS.currency, fits: ({ isEmpty, isFigures }) => !isEmpty && !isFigures },
     unit: { words: WORDS.unit, fits: (column) => column.mostly(isUnit) },
     description: {

@@ -8,12 +8,16 @@ import { corrected, type SheetView } from './view';
 
 /** Means without a label are looked for among this many of a table's last lines of figures. */
 const CLOSING_LINES = 6;
+/** A lone cell with a long word is a heading or a note, though it opens with a number. */
+const PHRASE = /[a-zà-ÿ]{5}/i;
 
 /** For each line under a header, why it is no record, or null. */
 function reasonsFor(lines: GridLine[], { header, headings }: Block): (AsideReason | null)[] {
   const headerWordings = header.map(wordingOf);
-  const hasFigures = lines.map((line) => figureCount(line, 1) > 0);
   const fills = lines.map((line) => ownCells(line).length);
+  const hasFigures = lines.map(
+    (line, i) => figureCount(line, 1) > 0 && !(fills[i] === 1 && PHRASE.test(textOf(line))),
+  );
   const usualFill = commonest(fills.filter((_, i) => hasFigures[i])) ?? 0;
   const lastRecord = fills.map((fill, i) => hasFigures[i] && fill > usualFill / 2).lastIndexOf(true);
   const totals = totalsTest(headings);
@@ -29,18 +33,20 @@ function reasonsFor(lines: GridLine[], { header, headings }: Block): (AsideReaso
     };
     if (totals.isTotal(line, standing)) return 'total';
     if (hasFigures[i]) return null;
-    if (hasEnded || (fills[i] === 1 && i > lastRecord && lastRecord >= 0)) return 'note';
+    const isAfterLast = lastRecord >= 0 && i > lastRecord;
+    if (hasEnded || (isAfterLast && (fills[i] === 1 || textOf(line).includes(':')))) return 'note';
     if (fills[i] !== 1 || usualFill < 2) return null;
     totals.startGroup();
     return 'groupHeading';
   });
 }
 
+export const columnsOf = (view: SheetView, { from, to, headings }: Block): Frame['columns'] =>
+  view.columns.slice(from, to).map((column, place) => ({ ...column, heading: headings[place] ?? '' }));
+
 /** Accounts for every filled line of a sheet, as seen from one of its blocks. */
 export function frameOf(view: SheetView, blocks: Block[], block: Block, choices: TableChoices): Frame {
-  const columns = view.columns
-    .slice(block.from, block.to)
-    .map(({ index }, place) => ({ index, heading: block.headings[place] ?? '' }));
+  const columns = columnsOf(view, block);
   const isBelowFirst = (block.titles[0] ?? block.header[0])?.line !== blocks[0]!.titles[0]?.line;
   const distantCaptions = isBelowFirst ? blocks[0]!.titles.map(textOf) : [];
   const frame: Frame = { columns, captions: [], distantCaptions, body: [], aside: [] };

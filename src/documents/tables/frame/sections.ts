@@ -63,6 +63,12 @@ export function sectionsOf(lines: GridLine[], judge: HeadingJudge, chosenHeader?
     return sure >= 2 || (isAfterBreak && (named >= 3 || standsOverFigures(line, next)));
   }
 
+  /** What stands right under a table is its own, if an empty line comes before the next header. */
+  function endOfNotes(nextHeader: number): number {
+    for (let i = record + 1; i <= nextHeader; i++) if (lines[i]!.line > lines[i - 1]!.line + 1) return i;
+    return record + 1;
+  }
+
   function close(end: number) {
     sections.push(
       header < 0
@@ -78,7 +84,7 @@ export function sectionsOf(lines: GridLine[], judge: HeadingJudge, chosenHeader?
         header < 0
           ? lines.slice(0, i).filter((above) => figureCount(above) >= 3).length >= FEWEST_HEADLESS_LINES
           : record > header;
-      if (hasTable) close(record + 1);
+      if (hasTable) close(endOfNotes(i));
       header = i;
       headerWordings = [wordingOf(line)];
     } else if (isRecord(line)) {

@@ -42,7 +42,7 @@ export interface AsideLine extends GridLine {
 
 /** A sheet as seen from one of its tables. Each filled line is in either `body` or `aside`. */
 export interface Frame {
-  columns: { index: number; heading: string }[];
+  columns: { index: number; isHidden?: boolean; heading: string }[];
   /** What its titles and notes say. */
   captions: string[];
   /** The titles at the top of the sheet, where they stand over another table. */

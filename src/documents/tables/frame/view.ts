@@ -4,7 +4,7 @@ import { isFilled, textOf } from './lines';
 
 /** A sheet without what its owner hid. */
 export interface SheetView {
-  columns: { index: number; isAfterGap: boolean }[];
+  columns: { index: number; isHidden?: boolean; isAfterGap: boolean }[];
   lines: GridLine[];
   /** Hidden lines, and those that are filled only in hidden columns. */
   hidden: (GridLine & { text: string })[];
@@ -13,9 +13,9 @@ export interface SheetView {
 export function viewOf(grid: CellGrid, takesHidden = false): SheetView {
   const places = grid.columns.flatMap(({ isHidden }, place) => (takesHidden || !isHidden ? [place] : []));
   const columns = places.map((place, i) => {
-    const { index } = grid.columns[place]!;
+    const { index, isHidden } = grid.columns[place]!;
     const before = places[i - 1] ?? place;
-    return { index, isAfterGap: index - grid.columns[before]!.index > place - before };
+    return { index, isHidden, isAfterGap: index - grid.columns[before]!.index > place - before };
   });
   const view: SheetView = { columns, lines: [], hidden: [] };
   for (const whole of grid.lines) {

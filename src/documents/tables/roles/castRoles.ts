@@ -9,7 +9,7 @@ import type { Casting, TableContext, TableKind } from './types';
 
 /**
  * Each role's column, by place: as the user chose, then by the headings, and then by the cells. Of two
- * headings that are as good, the one in the wanted currency wins.
+ * headings that are as good, the one in the wanted currency wins, and then the visible one.
  */
 export function castRoles<Role extends string>(
   kind: TableKind<Role>,
@@ -41,7 +41,8 @@ export function castRoles<Role extends string>(
       all.filter(({ place }) => columns[place]!.index === chosen[role]),
     );
   for (const role of roles) {
-    const rank = (column: ColumnProfile) => scoreOf(role, column) + (isInCurrency(column) ? 0.5 : 0);
+    const rank = (column: ColumnProfile) =>
+      scoreOf(role, column) + (isInCurrency(column) ? 0.5 : 0) - (columns[column.place]!.isHidden ? 0.25 : 0);
     const named = free((column) => {
       const score = scoreOf(role, column);
       return score > 0 && kind.roles[role].fits?.(column, score >= SURE);

@@ -11,7 +11,7 @@ const CURRENCY_NAME =
 /** Signs that are everyday words or trims too. */
 const SIGN_OR_WORD = anyOf('all top try cup pen mad gel bob mop sos q rs gs bs mn cad pounds sterling');
 const EXCHANGE_RATE =
-  /(?:tipo|tasa|taxa) de c[aâ]mbio|c[aâ]mbio\s*[:·]|exchange|\brate\b|\bT\.?C\b|\bTRM\b|\bFX\b|cotação|=/i;
+  /(?:tipo|tasa|taxa) de c[aâ]mbio|c[aâ]mbio\s*[:·]|exchange|\brate\b|\bT\.?C\b|\bTRM\b|\bFX\b|cotação|\S+ ?=/i;
 
 const tokensOf = (phrase: string) =>
   phrase
@@ -27,7 +27,7 @@ function signsOfToken(token: string): string[] {
   if (word === 'usd' || (word === 'us' && token !== 'us')) return ['USD'];
   const isLowerWord = /^[a-z]+$/i.test(token) && token !== token.toUpperCase();
   if (isLowerWord && (SIGN_OR_WORD.test(word) || !isFamiliarCurrency(word.toUpperCase()))) return [];
-  const { figure, signs } = withoutCurrency(token.replace(/(?<=^[a-z]{3})\.$/i, ''));
+  const { figure, signs } = withoutCurrency(token.replace(/(?<=^[a-z]{3}|[^a-z/])\.$/i, ''));
   return figure === '' ? signs : [];
 }
 
@@ -40,6 +40,8 @@ export function signsStatedIn(text: string): string[] {
   const isAmount = (token = '') => /^\$?\d/.test(token) && !/^(?:(?:19|20)\d\d|000s?)$|\d[/-]\d/.test(token);
   return tokens.flatMap((token, i) => {
     if (SIGN_OR_WORD.test(token.toLowerCase()) && !/^(?:CAD|PEN|BOB)$/.test(token)) return [];
+    // "Euro VI" is a standard for engines.
+    if (/^euro$/i.test(token) && /^[IV]+$/.test(tokens[i + 1] ?? '')) return [];
     if (/^U\.?S\.?$/i.test(token) && !/^d/i.test(tokens[i + 1] ?? '')) return [];
     if (isAmount(tokens[i - 1]) && /^\$?[\d.,]{4,}$/.test(tokens[i - 1]!)) return [];
     return isAmount(tokens[i + 1])

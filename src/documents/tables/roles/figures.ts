@@ -36,13 +36,13 @@ const HARMLESS =
   aprox\\S* approx\\S* about around circa ca c cerca unos est estimated estimad[ao]s? only solo apenas just
   original originales originais real reales actual genuine verified certificados rodados recorridos driven uso used
   plus mas mais inc incl inclu\\S* ex exc excl\\S* sin sem con com vat iva igv itbms gst tax taxes impuestos net neto
-  price precio preco final now ahora each a o de en in em of`);
+  price precio preco final now ahora each a o n u de en in em of`);
 /** Words that make it a part of the amount, a rate, or a multiple that differs by country. */
 const CHANGES_IT =
   anyOf(`per por monthly weekly mensual\\S* mensa\\S* semanal\\S* quincenal\\S* diarios? pcm pm pw week
   day dia (?:a|al|ao)_(?:month|mes) down deposit enganche anticipo inicial entrada pie sinal cuotas? parcelas? rent renta
   rental alquiler aluguel lease off discount descuento desconto rebate lucas? palos? melones contos? billon\\S* since
-  remaining restantes warranty_to`);
+  remaining restantes or_(?:less|more) ou?_(?:menos|mas|mais) and_up en_adelante`);
 /** Words before a figure that make it a bound, or another figure than the one now asked. */
 const OPENS_A_BOUND =
   anyOf(`from desde partir starting to hasta ate over under above below than mas_de mais_de menos
@@ -96,7 +96,7 @@ function parseWorded(text: string): ParsedFigure {
   const around = `${before} ${after}`;
   const isChanged =
     /[<>≤≥#]/.test(around) ||
-    /^k?\+(?!\s*(?:iva|vat|tax|igv|gst))|^\s*\w{0,4}\s*\/\s*(?!o?neg|obo)\w/i.test(after) ||
+    /^k?\+(?!\s*(?:iva|vat|tax|igv|gst))|^\s*\w{0,4}\s*\/\s*(?!o?neg|obo|u\b)\w/i.test(after) ||
     OPENS_A_BOUND.test(wordsOf(before)) ||
     CHANGES_IT.test(wordsOf(`${around} ${remarks.join(' ')}`));
   if (isChanged) return INVALID;
@@ -141,11 +141,8 @@ export function parseFigure(cell: ShownCell | undefined): ParsedFigure {
   if (!marks) return exactly(value);
 
   const words = plainWordsOf(marks);
-  const factor = factorIn(words);
-  // A format may show 45,000 as "45k", or 45 as "45 mil".
-  const isStoredShort = factor > 1 && (roughValue(parseText(text)) ?? 0) > value * Math.sqrt(factor);
-  const signs = withoutCurrency(marks).figure === '' ? withoutCurrency(marks).signs : signsIn(marks);
-  return { ...exactly(value), signs, unit: measureIn(words), factor: isStoredShort ? factor : 1 };
+
+  return { ...exactly(value), signs: signsIn(marks), unit: measureIn(words), factor: factorIn(words) };
 }
 
 const isYear = (figure = '') => /^(?:19|20)\d\d$/.test(figure);

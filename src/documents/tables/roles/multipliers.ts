@@ -1,4 +1,4 @@
-import { anyOf, wordsOf } from '../words';
+import { anyOf, LONGEST_PHRASE, wordsOf } from '../words';
 import { signsIn } from './currencies';
 import { unitIn } from './units';
 
@@ -38,8 +38,9 @@ const STATEMENT = new RegExp(
   `\\b(?:in|en|em) (?:\\S{1,4} )?(?:${PLURAL})\\b|\\ben miles\\b|\\((?:\\S{1,4} )?(?:${PLURAL})\\)|[x×] ?1[.,]?000\\b|(?:^|[\\s(])['’$€£]000|\\b000['’]?s\\b`,
   'i',
 );
-/** A statement only beside a currency or a unit: "miles de pesos", "R$ mil". */
-const LOOSE_STATEMENT = new RegExp(`\\b(?:${PLURAL}|miles de|mil)\\b`, 'i');
+/** These state one only beside a currency or a unit, and not as part of an amount: "miles de pesos", "R$ mil". */
+const BEFORE_ITS_MEASURE = new RegExp(`(?<!\\d ?)\\b(?:${PLURAL}|miles) (?:de|of) (\\S+)`, 'i');
+const AFTER_ITS_MEASURE = new RegExp(`(\\S+) (?:${PLURAL}|mil)\\b`, 'i');
 const OF_MONEY = anyOf(
   'prices? precios? precos? values? valor(?:es)? importes? montos? amounts? costs? c[ou]stos?',
 );
@@ -47,28 +48,41 @@ const OF_USAGE = anyOf('mileage usage uso h?odomet\\S* recorridos?');
 
 export type Quantity = 'money' | 'usage';
 
+function factorStatedIn(statement: string): number {
+  const measured = [BEFORE_ITS_MEASURE, AFTER_ITS_MEASURE]
+    .map((pattern) => pattern.exec(statement))
+    .find((match) => match && (signsIn(match[1]).length > 0 || unitIn(wordsOf(match[1]))));
+  const said = STATEMENT.exec(statement) ?? measured;
+  return said ? factorOfHeading((/miles de millones/i.exec(statement) ?? said)[0]) : 1;
+}
+
+/** In "prices in dollars and km in thousands", each half has its own say. */
+function statementsIn(caption: string): string[] {
+  return caption
+    .slice(0, LONGEST_PHRASE)
+    .split(/;|[.,] /)
+    .flatMap((clause) => {
+      const halves = clause.split(/ (?:y|and|e|[·–-]) /);
+      return halves.filter((half) => /\b(?:in|en|em) /i.test(half)).length > 1 ? halves : clause;
+    });
+}
+
 /** The multiplier that titles state for a quantity, and whether they name that quantity or speak of figures at large. */
 export function factorOfCaptions(
   captions: string[],
   quantity: Quantity,
 ): { factor: number; isNamed: boolean } | null {
-  for (const clause of captions.flatMap((caption) => caption.split(/;|[.,] /))) {
-    if (!STATEMENT.test(clause) && (!LOOSE_STATEMENT.test(clause) || /\d ?mil/i.test(clause))) continue;
-    const statements = clause.split(/ (?:y|and|e|[·–-]) /);
-    // In "prices in dollars and km in thousands", each half has its own say.
-    const hasTwoSays = statements.filter((part) => /\b(?:in|en|em) /i.test(part)).length > 1;
-    for (const statement of hasTwoSays ? statements : [clause]) {
-      const words = plainWordsOf(statement);
-      const names = {
-        money: OF_MONEY.test(words) || signsIn(statement).length > 0,
-        usage: OF_USAGE.test(words) || unitIn(words) !== null,
-      };
-      const said = STATEMENT.exec(statement) ?? (names[quantity] ? LOOSE_STATEMENT.exec(statement) : null);
-      if (said && (names[quantity] || !(names.money || names.usage))) {
-        const phrase = /miles de millones/i.exec(statement) ?? said;
-        return { factor: factorOfHeading(phrase[0]), isNamed: names[quantity] };
-      }
-    }
+  for (const statement of captions.flatMap(statementsIn)) {
+    const factor = factorStatedIn(statement);
+    if (factor === 1) continue;
+    const words = plainWordsOf(statement);
+    const names = {
+      money: OF_MONEY.test(words) || signsIn(statement).length > 0,
+      usage: OF_USAGE.test(words) || unitIn(words) !== null,
+    };
+    // "Precios y kilometraje, en miles de pesos" counts only pesos in thousands.
+    if (quantity === 'usage' && signsIn(BEFORE_ITS_MEASURE.exec(statement)?.[1]).length > 0) continue;
+    if (names[quantity] || !(names.money || names.usage)) return { factor, isNamed: names[quantity] };
   }
   return null;
 }

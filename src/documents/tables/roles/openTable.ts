@@ -1,6 +1,6 @@
 import type { TableChoices } from '../choices';
 import { blocksOf } from '../frame/blocks';
-import { frameOf } from '../frame/frameOf';
+import { columnsOf, frameOf } from '../frame/frameOf';
 import { rate } from '../frame/header';
 import type { Block, Frame, HeadingJudge } from '../frame/types';
 import { viewOf, type SheetView } from '../frame/view';
@@ -42,11 +42,9 @@ export function openTable<Role extends string>(
     kind.required.filter((role) => places[role] === undefined);
 
   /** Below 1 without every required column. Beyond that, by how many are named, and then by length. */
-  function meritOf({ from, to, headings, lines }: Block, view: SheetView): number {
-    const columns = view.columns
-      .slice(from, to)
-      .map(({ index }, place) => ({ index, heading: headings[place] ?? '' }));
-    const missing = missingFrom(castRoles(kind, columns, lines, context)).length;
+  function meritOf(block: Block, view: SheetView): number {
+    const { headings, lines } = block;
+    const missing = missingFrom(castRoles(kind, columnsOf(view, block), lines, context)).length;
     const length = 1 - 1 / (lines.length + 1);
     return missing > 0 || lines.length === 0 ? length - missing : 1 + rate(headings, judge).named + length;
   }

@@ -67,12 +67,14 @@ export function readAmounts(
   quantity: Quantity,
 ): (number | CellFault)[] {
   const isShort = areShort(figures);
+  const ofTitles = factorOfCaptions(column.captions, quantity);
+  const ofDistantTitles = factorOfCaptions(column.distantCaptions, quantity);
   const factorUnder = remembering((group) => {
     const ofHeading = headingFactor(column);
     if (ofHeading !== 1) return ofHeading;
-    const near = factorOfCaptions([group, ...column.captions], quantity);
+    const near = factorOfCaptions([group], quantity) ?? ofTitles;
     if (near && (near.isNamed || quantity === 'money')) return near.factor;
-    const doubtful = near ?? factorOfCaptions(column.distantCaptions, quantity);
+    const doubtful = near ?? ofDistantTitles;
     if (!doubtful || !isShort) return 1;
     const answer = column.ask('multiplier', exampleOf(column), ['multiplied', 'asWritten']);
     return answer && (answer === 'multiplied' ? doubtful.factor : 1);

@@ -21,7 +21,7 @@ const SERIALS = { from: 20_000, to: 80_000 };
 
 /** Four digits that stand alone, and are no amount, measure or well-known model. "2018/2019" counts as its first. */
 const YEAR_IN_TEXT =
-  /(?<![\w$€£#]|[$€£] |\d[.,]|peugeot (?=2008))(?:19|20)\d\d(?:\/(?:19|20)?\d\d)?(?!\w|[.,]\d{3}| ?(?:c\.?c|cm3|kms?|mi|miles|millas|h|hrs?|hours|horas|kg|lbs?|rpm|hp|cv|kw|kva|w|psi|mm|litros)\b(?!:? ?\d{2}))/gi;
+  /(?<![\w$€£#]|[$€£] |\d[.,]|peugeot (?=2008))(?:19|20)\d\d(?:\/(?:19|20)?\d\d)?(?!\w|[.,]\d{3}| ?(?:c\.?c|cm3|kg|lbs?|rpm|hp|cv|kw|kva|psi|mm|litros)\b| ?(?:kms?|mi|miles|millas|hrs?|hours|horas)\b(?!:? ?\d{2}[\d.,]{3}))/gi;
 const SHORT_YEAR_IN_TEXT = /(?:(?:^|\s)['’]|\b(?:mod(?:elo)?\.?|a[ñn]o|year|MY) ?)(\d\d|\d{4})(?![\w.,])/i;
 
 const LATEST_LIKELY_YEAR = 2100;
