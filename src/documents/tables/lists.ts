@@ -14,11 +14,16 @@ export function commonest<T>(items: readonly T[]): T | undefined {
 
 export const distinct = <T>(items: readonly T[]): T[] => [...new Set(items)];
 
+const MOST_REMEMBERED = 2000;
+
 /** Works out each text once, since a table says the same things line after line. */
 export function remembering<T>(work: (text: string) => T): (text: string) => T {
   const known = new Map<string, T>();
   return (text) => {
-    if (!known.has(text)) known.set(text, work(text));
+    if (!known.has(text)) {
+      if (known.size === MOST_REMEMBERED) known.clear();
+      known.set(text, work(text));
+    }
     return known.get(text)!;
   };
 }

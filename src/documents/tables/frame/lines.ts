@@ -1,12 +1,16 @@
+import { isIsoCurrency } from '../../../core/currencies';
 import type { GridLine, ShownCell } from '../grid/grid';
 import { wordsOf } from '../words';
 import type { Span } from './types';
 
-const OPENS_WITH_FIGURE = /^(?:[A-Z]{3} ?)?(?:[A-Za-z]{0,3}[^\w\sÀ-ÿ]{1,3} ?|Q ?)?\d/;
+const OPENS_WITH_FIGURE = /^(?:([A-Z]{3}) ?)?(?:[A-Za-z]{0,3}[^\w\sÀ-ÿ]{1,3} ?|Q ?)?\d/;
 
-export const isFigure = (cell: ShownCell | undefined): boolean =>
-  cell !== undefined &&
-  (cell.value !== undefined || cell.day !== undefined || OPENS_WITH_FIGURE.test(cell.text));
+export function isFigure(cell: ShownCell | undefined): boolean {
+  if (!cell) return false;
+  if (cell.value !== undefined || cell.day !== undefined) return true;
+  const opening = OPENS_WITH_FIGURE.exec(cell.text);
+  return opening !== null && (opening[1] === undefined || isIsoCurrency(opening[1]));
+}
 
 /** A dash or "n/a", where a figure is missing. */
 export const saysNothing = ({ text }: ShownCell): boolean =>

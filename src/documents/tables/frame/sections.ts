@@ -11,7 +11,7 @@ export interface Section {
   lines: GridLine[];
 }
 
-/** A header may hold a stray figure only this near the top, so that long tables are not scored line by line. */
+/** Further down, a header has no figure and stands close over some, so that long tables are not scored line by line. */
 const TOP_LINES = 40;
 /** Fewer lines of figures than this above the first header are part of its titles. */
 const FEWEST_HEADLESS_LINES = 3;
@@ -48,6 +48,7 @@ export function sectionsOf(lines: GridLine[], judge: HeadingJudge, chosenHeader?
     if (line.line === chosenHeader) return true;
     const figures = figureCount(line, i < TOP_LINES ? Infinity : 1);
     if (figures > 0 && (i >= TOP_LINES || figures * 3 > ownCells(line).length)) return false;
+    if (i >= TOP_LINES && !lines.slice(i + 1, i + 4).some(isRecord)) return false;
     if (ownCells(line).length < 2 || headerWordings.includes(wordingOf(line))) return false;
 
     const { named, sure, merit } = rate(textsOf(line), judge);

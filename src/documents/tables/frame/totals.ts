@@ -33,7 +33,11 @@ function amountIn(cell: ShownCell | undefined): number | null {
   return reading.status === 'read' ? reading.value : reading.status === 'ask' ? reading.choices[0] : null;
 }
 
-const isWords = (cell: ShownCell | undefined) => cell !== undefined && !isFigure(cell) && !saysNothing(cell);
+/** "2019 Ford" is a name, though it opens with a number. */
+const NAME = /^(?:19|20)\d\d +[a-z]{3}|[a-z]{3} +[a-z]{3}/i;
+
+const isWords = (cell: ShownCell | undefined) =>
+  cell !== undefined && (isFigure(cell) ? NAME.test(cell.text) : !saysNothing(cell));
 
 const isBareLabel = (words: string) => words.split(' ').every((word) => OF_A_LABEL.test(word));
 

@@ -2,6 +2,7 @@ import { isDistance } from '../../../core/distance';
 import type { UsageUnit } from '../../../core/fields/asset';
 import { readDigits, withoutCurrency, type Reading } from '../../../locales/readNumber';
 import type { ShownCell } from '../grid/grid';
+import { remembering } from '../lists';
 import { anyOf, LONGEST_PHRASE, wordsOf } from '../words';
 import { signsIn } from './currencies';
 import { factorIn, plainWordsOf } from './multipliers';
@@ -78,6 +79,31 @@ export function isQualifier(text: string): boolean {
   return isUnderstood(text) && (measureIn(words) !== null || factorIn(words) > 1 || signsIn(text).length > 0);
 }
 
+/** What the words before a figure, those after it and its remarks say, parted by zeros. Null if they change it. */
+const meaningAround = remembering((phrases): Omit<ParsedFigure, 'reading'> | null => {
+  const [before = '', after = '', ...remarks] = phrases.split('0');
+  if (after.trim() === '%') return { signs: NO_SIGNS, unit: 'percent', factor: 1, isLoose: false };
+  const around = `${before} ${after}`;
+  const isChanged =
+    /[<>≤≥#]/.test(around) ||
+    /^k?\+(?!\s*(?:iva|vat|tax|igv|gst))|^\s*\w{0,4}\s*\/\s*(?!o?neg|obo|u\b)\w/i.test(after) ||
+    OPENS_A_BOUND.test(wordsOf(before)) ||
+    CHANGES_IT.test(wordsOf(`${around} ${remarks.join(' ')}`));
+  if (isChanged) return null;
+
+  // A multiplier or a unit counts only next to the figure, or in a remark that says nothing else.
+  const stated = remarks.filter(isUnderstood).join(' ');
+  const words = plainWordsOf(after).split(' ');
+  const end = words.findIndex((word) => !isUnderstood(word));
+  const near = `${words.slice(0, end < 0 ? undefined : end).join(' ')} ${plainWordsOf(stated)}`.trim();
+  const signs = signsIn(`${around} ${remarks.join(' ')}`);
+  const unit = measureIn(near) ?? (isUnderstood(before) ? measureIn(wordsOf(before)) : null);
+  const isLoose = !isUnderstood(around);
+  const isGlued = end === 0 && /^[a-z]/i.test(after) && isLoose;
+  if (isGlued) return null;
+  return { signs, unit, factor: factorIn(near), isLoose };
+});
+
 function parseWorded(text: string): ParsedFigure {
   const remarks = (text.match(REMARK) ?? []).filter((remark) => !/\d/.test(remark));
   const { figure, signs: ownSigns } = withoutCurrency(
@@ -89,29 +115,18 @@ function parseWorded(text: string): ParsedFigure {
   );
   const [, before = '', digits, after = ''] = AROUND_DIGITS.exec(figure) ?? [];
   if (digits === undefined) return INVALID;
-  const reading = readDigits(/^[-−]\s*$/.test(before) ? `-${digits}` : digits);
-  if (before + after === '' && remarks.length === 0) return { ...bare(reading), signs: ownSigns };
-  if (after.trim() === '%') return { ...bare(reading), unit: 'percent' };
-
-  const around = `${before} ${after}`;
-  const isChanged =
-    /[<>≤≥#]/.test(around) ||
-    /^k?\+(?!\s*(?:iva|vat|tax|igv|gst))|^\s*\w{0,4}\s*\/\s*(?!o?neg|obo|u\b)\w/i.test(after) ||
-    OPENS_A_BOUND.test(wordsOf(before)) ||
-    CHANGES_IT.test(wordsOf(`${around} ${remarks.join(' ')}`));
-  if (isChanged) return INVALID;
-
-  // A multiplier or a unit counts only next to the figure, or in a remark that says nothing else.
-  const stated = remarks.filter(isUnderstood).join(' ');
-  const words = plainWordsOf(after).split(' ');
-  const end = words.findIndex((word) => !isUnderstood(word));
-  const near = `${words.slice(0, end < 0 ? undefined : end).join(' ')} ${plainWordsOf(stated)}`.trim();
-  const signs = [...ownSigns, ...signsIn(`${around} ${remarks.join(' ')}`)];
-  const unit = measureIn(near) ?? (isUnderstood(before) ? measureIn(wordsOf(before)) : null);
-  const isLoose = !isUnderstood(around);
-  const isGlued = end === 0 && /^[a-z]/i.test(after) && isLoose;
-  if (isGlued || (isLoose && signs.length === 0 && unit === null)) return INVALID;
-  return { reading, signs, unit, factor: factorIn(near), isLoose };
+  const meaning = meaningAround([before, after, ...remarks].join('0'));
+  if (!meaning) return INVALID;
+  const { unit, factor, isLoose } = meaning;
+  const signs = ownSigns.concat(meaning.signs);
+  if (isLoose && signs.length === 0 && unit === null) return INVALID;
+  return {
+    reading: readDigits(/^[-−]\s*$/.test(before) ? `-${digits}` : digits),
+    signs,
+    unit,
+    factor,
+    isLoose,
+  };
 }
 
 function parseText(text: string): ParsedFigure {
