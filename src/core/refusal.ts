@@ -49,6 +49,6 @@ export class Refusal extends Error {
   }
 }
 
-export function checkComparableCount(count: number, limit: number = LIMITS.comparables): void {
-  if (count > limit) throw new Refusal({ id: 'tooManyComparables' });
+export function checkComparableCount(count: number): void {
+  if (count > LIMITS.comparables) throw new Refusal({ id: 'tooManyComparables' });
 }

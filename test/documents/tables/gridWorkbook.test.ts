@@ -41,7 +41,8 @@ describe.each(['xlsx', 'xls'])('an %s workbook', (type) => {
     ['0\\ \\k\\m', 12, { text: '12 km', value: 12, marks: 'km' }],
     ['[$US$-409]0;[Red]-0', 12, { text: 'US$12', value: 12, marks: 'US$' }],
     ['_("$"* #,##0_)', 12, { text: '$12', value: 12, marks: '$' }],
-    ['"€"0,"k"', 45000, { text: '€45k', value: 45000, marks: '€' }],
+    ['"€"0,"k"', 45000, { text: '€45k', value: 45000, marks: '€', isScaled: true }],
+    ['#,##0,', 455000, { text: '455', value: 455000, isScaled: true }],
     ['dd/mm/yyyy hh:mm', 44588.75, { text: '27/01/2022 18:00', day: '2022-01-27' }],
     ['dd/mm/yyyy', -3, { text: '-3', value: -3 }],
   ])('shows a number in the format %s', async (z, v, cell) => {

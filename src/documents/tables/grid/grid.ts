@@ -8,6 +8,8 @@ export interface ShownCell {
   shownAs?: 'percent' | 'duration';
   /** The words and signs that the number's format puts around it: "US$", "km". */
   marks?: string;
+  /** Its format shows thousands or millions. `value` is in full, so a heading's multiplier does not apply. */
+  isScaled?: boolean;
   /** A workbook's date as YYYY-MM-DD, whatever its date system. Such a cell has no `value`. */
   day?: string;
   /** It repeats another cell: the rest of a merged range, or a ditto mark. */

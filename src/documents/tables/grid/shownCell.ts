@@ -4,7 +4,7 @@ import type { ShownCell } from './grid';
 /** What a number format makes of a number. */
 interface Format {
   kind: ShownCell['shownAs'] | 'date' | 'general';
-  marks?: string;
+  traits?: Pick<ShownCell, 'marks' | 'isScaled'>;
 }
 
 /** In turn: quoted text, an escaped character, a currency with its locale, padding, a colour or condition, a bare sign. */
@@ -21,21 +21,23 @@ function readFormat(code: string): Format {
   const pattern = section.replace(LITERAL, '');
   if (/^(?:general|@)?$/i.test(section)) return { kind: 'general' };
   if (SSF.is_date(pattern)) return { kind: /^[^dy]*[hs][^dy]*$/i.test(pattern) ? 'duration' : 'date' };
+  const isScaled = SCALED.test(pattern);
   const words = section
     .replace(
       new RegExp(`${LITERAL.source}|.`, 'gi'),
       (_, ...literals) => literals.slice(0, 4).join('') || ' ',
     )
-    .replace(SCALE_WORD, (word) => (SCALED.test(pattern) ? '' : word))
+    .replace(SCALE_WORD, (word) => (isScaled ? '' : word))
     .split(/\s+/)
     .filter((word) => /[^-+().,'’]/.test(word));
-  return { kind: pattern.includes('%') ? 'percent' : undefined, marks: words.join(' ') };
+  const traits = { ...(words.length > 0 && { marks: words.join(' ') }), ...(isScaled && { isScaled }) };
+  return { kind: pattern.includes('%') ? 'percent' : undefined, traits };
 }
 
 /** Drops binary noise: a spreadsheet holds fifteen digits. */
 const tidy = (value: number) => (Number.isInteger(value) ? value : Number(value.toPrecision(15)));
 
-function shownNumber(value: number, text: string, { kind, marks }: Format, date1904: boolean): ShownCell {
+function shownNumber(value: number, text: string, { kind, traits }: Format, date1904: boolean): ShownCell {
   switch (kind) {
     case 'general':
       return { text: String(tidy(value)), value };
@@ -49,7 +51,7 @@ function shownNumber(value: number, text: string, { kind, marks }: Format, date1
       return day ? { text, day } : { text: String(value), value };
     }
     default:
-      return marks ? { text, value, marks } : { text, value };
+      return { text, value, ...traits };
   }
 }
 
