@@ -31,6 +31,7 @@ test.each([
   ['1.5 mdp', 1500000],
   ['4.35 Lakh', 435000],
   ['21,500 OBO', 21500],
+  ['21500 o cambio por moto', 21500],
   ['21500 o.n.o.', 21500],
   ['Asking $21,500, firm', 21500],
   ['$21,500 or trade', 21500],
@@ -44,6 +45,7 @@ test.each([
   ['$21,500 (like new)', 21500],
   ['$21,500 MN', 21500],
   ['2.15E+04', 21500],
+  ['２１５００', 21500],
 ])('the price "%s" is %d', async (cell, price) => {
   expect(await amongOthers(`${cell};2020;100`)).toEqual([price, 6, 100]);
 });
@@ -149,6 +151,9 @@ test.each([
   'Año / Km;Precio\n2022 / 62.000;455000',
   'Datos;Precio\n62.000 km · 2022;455000',
   'Price;Age;Km\n455000;2022;62000',
+  'Precio;Fecha;Km\n455000;2022;62000',
+  'Precio;Modelo;Km\n455000;22;62000',
+  'Precio;Año;Fecha;Km\n455000;2020;2024;62000',
   'Price;Vintage;Km\n455000;2022;62000',
   'Precio;Fecha de matriculación;Km\n455000;15/03/2022;62000',
   'Price;Date of first registration;Km\n455000;2022-03-15;62000',
@@ -242,6 +247,12 @@ test('of mixed units, those like the asset’s are read', async () => {
   const content = 'Price;Age;Usage;Type\n100;1;10;km\n200;2;25;km\n400;7;90;hours';
   expect(reasons(await read(content, { unit: 'miles' }))).toEqual([[4, 'otherUnit']]);
   expect(figures(await read(content, { unit: 'hours' }))).toEqual([[400, 7, 90]]);
+});
+
+test('of two usages, the one in the asset’s kind of unit is proposed', async () => {
+  const content = 'Price;Age;Mileage;Hours\n100;1;62000;900';
+  expect(await outcome(content, { unit: 'hours' })).toEqual([100, 1, 900]);
+  expect(await outcome(content, { unit: 'km' })).toEqual([100, 1, 62000]);
 });
 
 test('a column of states is no unit', async () => {

@@ -24,6 +24,10 @@ test.each([
   expect([figures(table), table.skipped]).toEqual([[CLEAN[0]], []]);
 });
 
+test('short figures side by side are not taken for one that was split', async () => {
+  expect(figures(await read('Price,Year,Hours,Hp\n45500,2022,620,150'))).toEqual([[45500, 4, 620]]);
+});
+
 test('a first row without figures is no part of the header', async () => {
   const table = await read(text([HEADER, ['Ranger', 'on request', 'new', 'n/a'], ...ROWS]));
   expect([figures(table), reasons(table)]).toEqual([CLEAN, [[2, 'badPrice']]]);
@@ -62,6 +66,14 @@ test.each(['STD', 'Max Cab', 'Camioneta mediana', 'Total loss', 'Estación total
   },
 );
 
+test('a subtotal that does not add up hides no later one', async () => {
+  const table = await read(text([HEADER, ...ROWS, ['Pickups', 999], ...ROWS, ['Vans', 1272000]]));
+  expect(reasons(table)).toEqual([
+    [5, 'noAge'],
+    [9, 'total'],
+  ]);
+});
+
 test('a trim or a brand that is a total’s word is a row', async () => {
   const table = await read('Make;Trim;Price;Age;Km\nFord;Max;100;1;10\nTotal;Drill;250;4;70\n;Max;420;2;30');
   expect(table.rows).toHaveLength(3);
@@ -72,6 +84,8 @@ test.each([
   ['Mediana Hilux', 418000, 5, 85000],
   ['Total de la flota', 1272000, 16, 245000],
   ['Max', 455000, 7, 98000],
+  ['Mínimo Hilux', 399000, 4, 62000],
+  ['STD', 28478, 1.5, 18230],
 ])('"%s" is a total by its label or its figures', async (...line) => {
   expect(reasons(await read(text([HEADER, ...ROWS, line])))).toEqual([[5, 'total']]);
 });

@@ -16,6 +16,8 @@ const NO_YEAR_MADE = anyOf(
   'cc engine motor cilindra\\S* id lot lote ref stock weight peso kg url link inspec\\S* itv mot',
 );
 const NO_USAGE = anyOf('range autonomia speed velocidad\\S* location ubicacion away service servicio');
+/** In Spanish, "modelo 98" is a year. */
+const MODEL_YEAR = /^(?:modelo|mod|my)$/;
 const PRICED_IN = /^(?:pre[cç]i?o|priced?|valor)? ?(?:in|en|em) \S+$/i;
 
 export const isSmall = ({ middle }: ColumnProfile) => middle !== null && middle <= OLDEST_LIKELY_AGE;
@@ -91,8 +93,18 @@ export function castByCells({ all, columnOf, free, assign }: Casting<ColumnRole>
     free(({ isDates, heading }) => isDates && !heading),
   );
 
+  assign(
+    'age',
+    free(
+      (column) =>
+        column.mostly(({ text }) => /^\d\d$/.test(text)) && MODEL_YEAR.test(wordsOf(column.heading)),
+    ),
+  );
+
   const open = (['price', 'usage'] as const).filter((role) => !columnOf(role));
-  const [first, second] = likeliestFirst(unnamed(({ isFigures, isCounter }) => isFigures && !isCounter))
+  const [first, second] = likeliestFirst(
+    unnamed((column) => column.isFigures && !column.isCounter && saysNoneOf(column, WORDS.price.never)),
+  )
     .sort((a, b) => Number(isSmall(a)) - Number(isSmall(b)))
     .slice(0, open.length)
     .sort((a, b) => a.place - b.place);
@@ -103,7 +115,9 @@ export function castByCells({ all, columnOf, free, assign }: Casting<ColumnRole>
 
   assign(
     'saleDate',
-    free(({ isDates, heading }) => isDates && !heading),
+    free(({ isDates, isYears, heading }) =>
+      heading ? isYears && headingScore(heading, WORDS.saleDate) > 0 : isDates,
+    ),
   );
   assign(
     'currency',

@@ -3,8 +3,8 @@ import { parseFigure } from '../roles/figures';
 import { factorOfHeading } from '../roles/multipliers';
 import { readAges } from '../roles/readAges';
 import { readFigures } from '../roles/readFigures';
-import { readMoney } from '../roles/readMoney';
-import { readUsage, suggestsMiles } from '../roles/readUsage';
+import { isInCurrency, readMoney } from '../roles/readMoney';
+import { isInLikeUnit, readUsage, suggestsMiles } from '../roles/readUsage';
 import type { RoleColumn, TableKind } from '../roles/types';
 import { yearOfDate } from '../roles/years';
 import { anyOf, wordsOf } from '../words';
@@ -32,13 +32,16 @@ export const COMPARABLES = {
       words: WORDS.saleDate,
       // Dates that cannot be read still claim their column, so that their rows are listed and not aged wrongly.
       fits: ({ isDates, isYears, isEmpty, heading }) =>
-        isDates || isYears || (A_DATE.test(wordsOf(heading)) && !isEmpty),
+        isYears
+          ? WORDS.age.never.test(wordsOf(heading))
+          : isDates || (A_DATE.test(wordsOf(heading)) && !isEmpty),
       read: ({ cells, valuationYear }) => cells.map((cell) => yearOfDate(cell, valuationYear)),
     },
     price: {
       words: WORDS.price,
       fits: (column, isSure) =>
         !column.isDates && (isSure ? column.hasFigures : column.isFigures && !column.isYears),
+      isWanted: isInCurrency,
       qualifiedBy: 'currency',
       read: readMoney,
     },
@@ -54,6 +57,7 @@ export const COMPARABLES = {
       fits: (column) =>
         column.hasFigures &&
         !(suggestsMiles(column.heading) && isSmall(column) && factorOfHeading(column.heading) === 1),
+      isWanted: isInLikeUnit,
       qualifiedBy: 'unit',
       read: readUsage,
     },

@@ -1,4 +1,4 @@
-import { median } from '../../../core/statistics/summary';
+import { coefficientOfVariation, mean, median } from '../../../core/statistics/summary';
 import { readDigits } from '../../../locales/readNumber';
 import type { GridLine, ShownCell } from '../grid/grid';
 import { anyOf, wordsOf } from '../words';
@@ -21,6 +21,14 @@ const OF_A_LABEL =
 const OF_GRADES =
   anyOf(`condition condicion condicao estado conservacion conservacao band grade gama trim version
   versao variant acabado size tamano tamanho porte segment segmento`);
+
+/** The statistics that running sums do not give, by the word that opens their label. */
+const OF_ALL_AMOUNTS: [RegExp, (amounts: number[]) => number][] = [
+  [/^median/, median],
+  [/^min/, (amounts) => amounts.reduce((a, b) => Math.min(a, b))],
+  [/^max/, (amounts) => amounts.reduce((a, b) => Math.max(a, b))],
+  [/^(?:std|sd|desv)/, (amounts) => coefficientOfVariation(amounts) * mean(amounts)],
+];
 
 /** A total may have been rounded to the unit. */
 const TOLERANCE = 0.5;
@@ -54,7 +62,10 @@ interface Standing {
 export function totalsTest(headings: string[]) {
   const records: GridLine[] = [];
   let groupStart = 0;
+  // A sparse line may be a subtotal that does not add up, which must not hide the next one.
+  let afterSparse = 0;
   let wasTotal = false;
+  let hasSubtotals = false;
   const tallies: { amounts: number[]; sums: number[]; counts: number[] }[] = [];
 
   /** A column's running sums, brought up to date only when a line calls for them. */
@@ -69,34 +80,39 @@ export function totalsTest(headings: string[]) {
     return tally;
   }
 
+  /** Whether a line's two largest figures are a statistic of its group, or of all the records above it. */
   function isBorneOut({ cells }: GridLine, label: string, { isSparse, isClosing }: Standing): boolean {
+    const namesSum = NAMES_A_SUM.test(label);
     const largest = cells
       .flatMap((cell, place) => ({ place, amount: amountIn(cell) ?? 0 }))
       .filter(({ amount }) => amount > 0)
       .sort((a, b) => b.amount - a.amount)
-      .slice(0, NAMES_A_SUM.test(label) && isSparse ? 1 : 2);
-    const isHinted = NAMES_A_TOTAL.test(label) || (isSparse && label === '');
-    if (largest.length < (isHinted ? 1 : 2)) return false;
+      .slice(0, namesSum && isSparse ? 1 : 2);
+    const isLabelled = NAMES_A_TOTAL.test(label);
+    if (largest.length < (isLabelled || isSparse ? 1 : 2)) return false;
+    // The more that speaks for a total, the fewer records it takes to rule out chance.
+    const fewest =
+      isSparse && (namesSum || hasSubtotals) ? 1 : isLabelled || (isSparse && label === '') ? 2 : 3;
+    const named = isClosing ? OF_ALL_AMOUNTS.find(([words]) => words.test(label))?.[1] : undefined;
 
-    return [groupStart, 0].some((start) => {
+    return [groupStart, afterSparse, 0].some((start) => {
+      const enough = start === groupStart ? fewest : Math.max(fewest, 2);
       const columns = largest.map(({ place, amount }) => {
         const { amounts, sums, counts } = tallyOf(place);
         const [sum, count] = [sums[records.length]! - sums[start]!, amounts.length - counts[start]!];
         return { amount, sum, count, above: () => amounts.slice(counts[start]) };
       });
       const allAre = (statistic: (column: (typeof columns)[number]) => number) =>
-        columns.every((column) => Math.abs(column.amount - statistic(column)) <= TOLERANCE);
-      if (columns.some(({ count }) => count < (isHinted ? 2 : 3)))
-        return NAMES_A_SUM.test(label) && isSparse && allAre(({ sum }) => sum);
-      if (allAre(({ sum }) => sum)) return true;
-      const isMean = allAre(({ sum, count }) => sum / count);
-      if (NAMES_A_TOTAL.test(label))
-        return (
-          (isMean && NAMES_A_MEAN.test(label)) ||
-          (isClosing && /^median/.test(label) && allAre(({ above }) => median(above())))
+        columns.every(
+          (column) => column.count >= enough && Math.abs(column.amount - statistic(column)) <= TOLERANCE,
         );
+      if (allAre(({ sum }) => sum)) return true;
+      if (named) return allAre(({ above }) => named(above()));
+      if (!allAre(({ sum, count }) => sum / count)) return false;
+      if (isLabelled) return NAMES_A_MEAN.test(label);
       // A record that repeats those above it is their mean too.
-      return isMean && isClosing && !columns.every(({ amount, above }) => above().includes(amount));
+      const mayBeMean = isClosing && (largest.length > 1 || label === '');
+      return mayBeMean && !columns.every(({ amount, above }) => above().includes(amount));
     });
   }
 
@@ -122,8 +138,12 @@ export function totalsTest(headings: string[]) {
       const followsTotal = wasTotal;
       wasTotal = isTotal(line, standing);
       if (wasTotal) return true;
-      if (followsTotal) groupStart = records.length;
+      if (followsTotal) {
+        groupStart = records.length;
+        hasSubtotals = groupStart > 0;
+      }
       records.push(line);
+      if (standing.isSparse) afterSparse = records.length;
       return false;
     },
   };

@@ -1,25 +1,23 @@
 import type { TableChoices } from '../choices';
 import { SURE, type Frame } from '../frame/types';
 import type { GridLine } from '../grid/grid';
-import { meaningsOf } from '../../../core/currencySigns';
-import { signsIn } from './currencies';
 import { headingScore } from './headings';
 import { profileOf, sampleOf, type ColumnProfile } from './profile';
 import type { Casting, TableContext, TableKind } from './types';
 
 /**
  * Each role's column, by place: as the user chose, then by the headings, and then by the cells. Of two
- * headings that are as good, the one in the wanted currency wins, and then the visible one.
+ * headings that are about as good, the one in the wanted currency or unit wins, and then the visible one.
  */
 export function castRoles<Role extends string>(
   kind: TableKind<Role>,
   columns: Frame['columns'],
   lines: GridLine[],
-  { valuationYear, currency = '' }: TableContext,
+  context: TableContext,
   chosen: TableChoices<Role>['columns'] = {},
 ): Partial<Record<Role, number>> {
   const sample = sampleOf(lines);
-  const all = columns.map(({ heading }, place) => profileOf(place, heading, sample, valuationYear));
+  const all = columns.map(({ heading }, place) => profileOf(place, heading, sample, context.valuationYear));
   const places: Partial<Record<Role, number>> = {};
   const casting: Casting<Role> = {
     all,
@@ -32,8 +30,6 @@ export function castRoles<Role extends string>(
   const { free, assign } = casting;
   const roles = Object.keys(kind.roles) as Role[];
   const scoreOf = (role: Role, { heading }: ColumnProfile) => headingScore(heading, kind.roles[role].words);
-  const isInCurrency = ({ heading }: ColumnProfile) =>
-    signsIn(heading).some((sign) => sign !== '$' && meaningsOf(sign).includes(currency));
 
   for (const role of roles)
     assign(
@@ -41,8 +37,11 @@ export function castRoles<Role extends string>(
       all.filter(({ place }) => columns[place]!.index === chosen[role]),
     );
   for (const role of roles) {
-    const rank = (column: ColumnProfile) =>
-      scoreOf(role, column) + (isInCurrency(column) ? 0.5 : 0) - (columns[column.place]!.isHidden ? 0.25 : 0);
+    const rank = (column: ColumnProfile) => {
+      const isWanted = kind.roles[role].isWanted?.(column.heading, context) ?? null;
+      const fit = isWanted === null ? 0 : isWanted ? 0.5 : -1.25;
+      return scoreOf(role, column) + fit - (columns[column.place]!.isHidden ? 0.1 : 0);
+    };
     const named = free((column) => {
       const score = scoreOf(role, column);
       return score > 0 && kind.roles[role].fits?.(column, score >= SURE);

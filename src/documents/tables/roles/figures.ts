@@ -16,12 +16,13 @@ export interface ParsedFigure {
   unit: UsageUnit | 'years' | 'months' | 'percent' | null;
   /** What the cell itself multiplies its figure by. */
   factor: number;
-  /** Words that are not known here were passed over, on the strength of a currency or a unit. */
+  /** Words that are not known here were passed over, on the strength of a currency, a unit or the figure's size. */
   isLoose: boolean;
 }
 
 const PLAIN_INTEGER = /^\d{1,15}$/;
 const PLAIN_FIGURE = /^(\$?) ?(\d[\d.,]{0,30})$/;
+const FULL_WIDTH_DIGIT = /[０-９]/;
 const SCIENTIFIC = /^\d(?:[.,]\d+)?e[+-]\d\d?$/i;
 const DURATION = /^(\d+):([0-5]\d)(?::[0-5]\d)?(?: ?h\w*)?$/i;
 const REMARK = /\([^()]*\)|\[[^[\]]*\]/g;
@@ -33,14 +34,14 @@ const FIGURE = /\d{1,3}(?:\s\d{3})+(?!\d)(?:[.,]\d+)?|\d+(?:[.,'’]\d+)*/g;
 /** Words that leave a figure as it is. */
 const HARMLESS =
   anyOf(`obo ono ovno neg nego negotiable negociables? negociavel conversables? charlable tratar tratable
-  combinar firm firme fixed fijo fixo or best near offer oferta asking sold vendido cash contado efectivo vista
+  combinar firm firme fixed fijo fixo or best mejor melhor near offer oferta asking sold vendido cash contado efectivo vista
   aprox\\S* approx\\S* about around circa ca c cerca unos est estimated estimad[ao]s? only solo apenas just
   original originales originais real reales actual genuine verified certificados rodados recorridos driven uso used
   plus mas mais inc incl inclu\\S* ex exc excl\\S* sin sem con com vat iva igv itbms gst tax taxes impuestos net neto
   price precio preco final now ahora each a o n u de en in em of`);
 /** Words that make it a part of the amount, a rate, or a multiple that differs by country. */
-const CHANGES_IT =
-  anyOf(`per por monthly weekly mensual\\S* mensa\\S* semanal\\S* quincenal\\S* diarios? pcm pm pw week
+const CHANGES_IT = anyOf(`per por_(?:mes|semana|quincena|hora|km|ano)
+  monthly weekly mensual\\S* mensa\\S* semanal\\S* quincenal\\S* diarios? pcm pm pw week
   day dia (?:a|al|ao)_(?:month|mes) down deposit enganche anticipo inicial entrada pie sinal cuotas? parcelas? rent renta
   rental alquiler aluguel lease off discount descuento desconto rebate lucas? palos? melones contos? billon\\S* since
   remaining restantes or_(?:less|more) ou?_(?:menos|mas|mais) and_up en_adelante`);
@@ -119,7 +120,8 @@ function parseWorded(text: string): ParsedFigure {
   if (!meaning) return INVALID;
   const { unit, factor, isLoose } = meaning;
   const signs = ownSigns.concat(meaning.signs);
-  if (isLoose && signs.length === 0 && unit === null) return INVALID;
+  const isInFull = before === '' && /\d\D?\d{3}/.test(digits);
+  if (isLoose && signs.length === 0 && unit === null && !isInFull) return INVALID;
   return {
     reading: readDigits(/^[-−]\s*$/.test(before) ? `-${digits}` : digits),
     signs,
@@ -133,6 +135,7 @@ function parseText(text: string): ParsedFigure {
   if (PLAIN_INTEGER.test(text)) return exactly(Number(text));
   const plain = PLAIN_FIGURE.exec(text);
   if (plain) return { ...bare(readDigits(plain[2]!)), signs: plain[1] ? ['$'] : NO_SIGNS };
+  if (FULL_WIDTH_DIGIT.test(text)) return parseText(text.normalize('NFKC'));
   if (text.length > LONGEST_PHRASE || !/\d/.test(text)) return INVALID;
   if (SCIENTIFIC.test(text)) return exactly(Number(text.replace(',', '.')));
   const duration = DURATION.exec(text);

@@ -3,7 +3,7 @@ import { signsIn } from './currencies';
 import { factorIn } from './multipliers';
 import { unitIn } from './units';
 
-/** The words of a role's headings. A dot in them stands for a letter whose accent a file may have lost. */
+/** The words of a role's headings. A dot in them stands for an accented letter, which some files garble. */
 export interface RoleWords {
   /** Name the role by themselves. */
   plain: RegExp;

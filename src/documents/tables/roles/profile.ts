@@ -7,6 +7,11 @@ import { isLikelyYear, yearOfDate, yearsOf } from './years';
 /** A table is judged by this many of its first lines, and as many again from the rest. */
 const SAMPLE_LINES = 40;
 
+/** A year with little else: "2021 reg", but not "2021 Toyota Hilux". */
+const HARDLY_WORDED = /^\d[\d\s/–-]*\D{0,6}$/;
+/** Three words in a row make a description, though it holds a date. */
+const isProse = (text = '') => /[a-z]{2} [a-z]+ [a-z]{3}/i.test(text.replace(/ de /g, ' '));
+
 export function sampleOf<Line>(lines: Line[]): Line[] {
   const step = Math.ceil(lines.length / SAMPLE_LINES);
   return lines.filter((_, i) => i < SAMPLE_LINES || i % step === 0);
@@ -19,9 +24,8 @@ export function profileOf(place: number, heading: string, sample: GridLine[], la
   const parsed = all.map(parseFigure);
   const figures = parsed.map((figure) => (figure.isLoose ? null : roughValue(figure)));
   const years = yearsOf(all, latestYear).map(([year]) => year ?? null);
-  // A year among words is a value only where there is little else: "2021 reg", but not "Hilux SR 2021".
   const values = figures.map(
-    (figure, i) => figure ?? (/^\d[\d\s/–-]*\D{0,6}$/.test(all[i]?.text ?? '') ? years[i]! : null),
+    (figure, i) => figure ?? (HARDLY_WORDED.test(all[i]?.text ?? '') ? years[i]! : null),
   );
   const numbers = values.filter((value) => value !== null);
   const telling = cells.filter((cell) => !saysNothing(cell)).length;
@@ -29,10 +33,7 @@ export function profileOf(place: number, heading: string, sample: GridLine[], la
     items.filter(test).length > telling / 2;
   const isDates = most(
     all,
-    (cell, i) =>
-      figures[i] === null &&
-      !/[a-z]{2} [a-z]+ [a-z]{3}/i.test(cell?.text.replace(/ de /g, ' ') ?? '') &&
-      yearOfDate(cell, latestYear) !== null,
+    (cell, i) => figures[i] === null && !isProse(cell?.text) && yearOfDate(cell, latestYear) !== null,
   );
   return {
     place,

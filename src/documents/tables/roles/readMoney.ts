@@ -1,9 +1,10 @@
+import { meaningsOf } from '../../../core/currencySigns';
 import { remembering } from '../lists';
 import { anyOf, wordsOf } from '../words';
 import { otherCurrencyTest, signsIn, signsStatedIn } from './currencies';
 import { parseFigure, type ParsedFigure } from './figures';
 import { readAmounts, type CellFault } from './readFigures';
-import type { RoleColumn } from './types';
+import type { RoleColumn, TableContext } from './types';
 
 export const CURRENCY_HEADING = anyOf('currency curr ccy monedas? moedas? divisas?');
 
@@ -21,6 +22,11 @@ const asMoney = (figure: ParsedFigure, text = ''): ParsedFigure =>
     : figure;
 
 const isTelling = (signs: string[]) => signs.some((sign) => sign !== '$');
+
+export function isInCurrency(heading: string, { currency }: TableContext): boolean | null {
+  const signs = signsIn(heading);
+  return currency && isTelling(signs) ? signs.every((sign) => meaningsOf(sign).includes(currency)) : null;
+}
 
 /** An amount's currency is in its own cell or a column beside it, or else in the heading, the group or the titles. */
 export function readMoney(column: RoleColumn): Money[] {

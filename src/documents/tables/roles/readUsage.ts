@@ -5,7 +5,7 @@ import { anyOf, wordsOf } from '../words';
 import { parseUsage, type ParsedFigure } from './figures';
 import { plainWordsOf } from './multipliers';
 import { areShort, readAmounts, type CellFault } from './readFigures';
-import type { RoleColumn } from './types';
+import type { RoleColumn, TableContext } from './types';
 import { unitIn, unitsIn } from './units';
 
 const MILEAGE = anyOf('mileage millaje');
@@ -19,6 +19,11 @@ const SPANISH_BEFORE_MILES =
 export const suggestsMiles = (heading: string): boolean => MILEAGE.test(wordsOf(heading));
 
 const areAlike = (a: UsageUnit, b: UsageUnit) => a === b || (isDistance(a) && isDistance(b));
+
+export function isInLikeUnit(heading: string, { unit }: TableContext): boolean | null {
+  const named = suggestsMiles(heading) ? ['miles' as const] : unitsIn(plainWordsOf(heading));
+  return unit && named.length > 0 ? named.some((own) => areAlike(own, unit)) : null;
+}
 
 const isOfUsage = (unit: ParsedFigure['unit']): unit is UsageUnit | null =>
   unit !== 'years' && unit !== 'months' && unit !== 'percent';

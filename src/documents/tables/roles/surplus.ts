@@ -2,7 +2,10 @@ import { isFigure } from '../frame/lines';
 import type { Frame } from '../frame/types';
 import type { GridLine } from '../grid/grid';
 import { commonest } from '../lists';
+import { anyOf, wordsOf } from '../words';
 import { sampleOf } from './profile';
+
+const REMARKS = anyOf('not[ae]s? remarks? comm?ent\\S* observa\\S* descri\\S*');
 
 const widthOf = (things: unknown[]) => things.map(Boolean).lastIndexOf(true) + 1;
 
@@ -28,8 +31,10 @@ export function surplusTest(
     amounts
       .map((place) => (/^\D*\d{1,3}$/.test(cells[place]?.text ?? '') ? (cells[place + 1]?.text ?? '') : ''))
       .find((tail) => delimiter === ',' && /^\d{3}(\D|$)/.test(tail));
+  const whole = sample.filter((line) => !tailOfSplit(line));
   const endsInRemarks =
-    !endsInFigures && !sample.some((line) => !tailOfSplit(line) && isFigure(line.cells[width - 1]));
+    REMARKS.test(wordsOf(columns[width - 1]?.heading)) ||
+    (!endsInFigures && whole.length > 0 && !whole.some(({ cells }) => isFigure(cells[width - 1])));
 
   return (line) => {
     const surplus = line.cells[width];

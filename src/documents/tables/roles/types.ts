@@ -30,6 +30,8 @@ export interface RoleDeclaration<Role extends string> {
   words?: RoleWords;
   /** Whether the cells beneath a heading bear it out. A sure heading needs less than a vague one. */
   fits?(column: ColumnProfile, isSure: boolean): boolean;
+  /** Whether a heading's currency or unit is the wanted one, or null if it names none. */
+  isWanted?(heading: string, context: TableContext): boolean | null;
   qualifiedBy?: Role;
   read?(column: RoleColumn): unknown;
 }

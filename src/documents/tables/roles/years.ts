@@ -86,7 +86,9 @@ export function yearsOf(cells: (ShownCell | undefined)[], latest: number): numbe
     if (/^\d\d?$/.test(text) || (hasPairs && isShortPair(text))) return [fullYear(text.slice(0, 2), latest)];
     const figure = parseFigure(cell);
     const value =
-      figure.signs.length === 0 && (figure.unit ?? 'years') === 'years' ? roughValue(figure) : null;
+      !figure.isLoose && figure.signs.length === 0 && (figure.unit ?? 'years') === 'years'
+        ? roughValue(figure)
+        : null;
     if (isLikelyYear(value) || /^\d{1,7}$/.test(text)) return [value ?? Number(text)];
     const inText = yearsInText(text, latest);
     const dated = inText.length > 0 ? null : yearOfDate(cell, latest);
