@@ -29,12 +29,12 @@ export interface Block extends Span {
   lines: GridLine[];
 }
 
-export interface BodyLine extends GridLine {
+interface BodyLine extends GridLine {
   /** The group heading that it stands under, if any. */
   group: string;
 }
 
-export interface AsideLine extends GridLine {
+interface AsideLine extends GridLine {
   reason: AsideReason;
   /** All that it holds, outside the table's columns too. */
   text: string;

@@ -58,7 +58,7 @@ export function yearOfDate(cell: ShownCell | undefined, latest: number): number 
 }
 
 /** The years that a description or a shared cell may be giving. */
-export function yearsInText(whole: string, latest: number): number[] {
+function yearsInText(whole: string, latest: number): number[] {
   const text = whole.slice(0, LONGEST_PHRASE);
   const years = distinct((text.match(YEAR_IN_TEXT) ?? []).map((year) => Number(year.slice(0, 4))));
   if (years.length > 1) return years.filter((year) => year <= latest + 1);
