@@ -26,7 +26,6 @@ export type RefusalDetails =
         | 'valuationGone'
         | 'emptyTable'
         | 'notATable'
-        | 'oldSpreadsheet'
         | 'workbookPassword'
         | 'workbookDamaged'
         | 'tableTooLong'

@@ -19,7 +19,6 @@ export const refusals = {
       'A table may have at most {{limit}} filled lines in each sheet. Copy the ones you need to a new file.',
     tableTooWide:
       'A table may have at most {{limit}} filled columns in each sheet. Copy the ones you need to a new file.',
-    oldSpreadsheet: 'This workbook is an old XLS or has a password. Save it as XLSX without one.',
     tableTooSpread:
       'This table has too many empty columns between its filled ones. Delete them and try again.',
     lineTooLong: 'Line {{line}} is longer than the limit of {{limit}} characters.',

@@ -24,7 +24,6 @@ export const refusals: Translation<typeof english> = {
       'Una tabla puede tener como máximo {{limit}} líneas con datos por hoja. Copie las que necesite a un archivo nuevo.',
     tableTooWide:
       'Una tabla puede tener como máximo {{limit}} columnas con datos por hoja. Copie las que necesite a un archivo nuevo.',
-    oldSpreadsheet: 'Este libro es un XLS antiguo o tiene contraseña. Guárdelo como XLSX sin contraseña.',
     tableTooSpread:
       'Esta tabla tiene demasiadas columnas vacías entre las que tienen datos. Elimínelas e inténtelo de nuevo.',
     lineTooLong: 'La línea {{line}} supera el límite de {{limit}} caracteres.',

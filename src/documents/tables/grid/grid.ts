@@ -12,6 +12,8 @@ export interface ShownCell {
   isScaled?: boolean;
   /** A workbook's date as YYYY-MM-DD, whatever its date system. Such a cell has no `value`. */
   day?: string;
+  /** In a workbook that counts days from 1904: the usual day number, should this be a date without its format. */
+  serial?: number;
   /** It repeats another cell: the rest of a merged range, or a ditto mark. */
   isRepeat?: boolean;
 }

@@ -37,10 +37,16 @@ function readFormat(code: string): Format {
 /** Drops binary noise: a spreadsheet holds fifteen digits. */
 const tidy = (value: number) => (Number.isInteger(value) ? value : Number(value.toPrecision(15)));
 
+const DAYS_FROM_1900_TO_1904 = 1462;
+
 function shownNumber(value: number, text: string, { kind, traits }: Format, date1904: boolean): ShownCell {
   switch (kind) {
     case 'general':
-      return { text: String(tidy(value)), value };
+      return {
+        text: String(tidy(value)),
+        value,
+        ...(date1904 && { serial: value + DAYS_FROM_1900_TO_1904 }),
+      };
     case 'percent':
       return { text, value: tidy(value * 100), shownAs: kind };
     case 'duration':

@@ -82,7 +82,7 @@ export function readAmounts(
   const factorBeside = remembering((text) => (isQualifier(text) ? factorOfHeading(text) : 1));
 
   return readFigures(column, figures, 'amount').map((amount, i) => {
-    if (typeof amount !== 'number' || figures[i]!.factor > 1) return amount;
+    if (typeof amount !== 'number' || figures[i]!.factor > 1 || column.cells[i]?.isScaled) return amount;
     const beside = factorBeside(column.qualifier?.cells[i]?.text ?? '');
     const factor = beside > 1 ? beside : factorUnder(column.groups[i]!);
     return factor === null ? 'unanswered' : scaled(amount, factor);

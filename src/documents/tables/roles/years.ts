@@ -43,7 +43,7 @@ const isDayAndMonth = (a: string | undefined, b = '1') =>
 export function yearOfDate(cell: ShownCell | undefined, latest: number): number | null {
   if (!cell) return null;
   const text = cell.day ?? cell.text.slice(0, 60);
-  const serial = cell.value ?? Number(text);
+  const serial = cell.serial ?? cell.value ?? Number(text);
   if (serial >= SERIALS.from && serial <= SERIALS.to)
     return new Date(Date.UTC(1899, 11, 30 + serial)).getUTCFullYear();
   if (isLikelyYear(serial)) return serial;
