@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useLocale } from '../../context/settings';
 import type { Answer } from '../../documents/tables/choices';
-import { describeError } from '../../locales/describeError';
 import { useToast } from '../feedback/toasts';
 import type { PreviewChoices, TableReading } from './reading';
 
@@ -24,8 +23,7 @@ const holdsWork = (choices: PreviewChoices) =>
 export function useTableChoices<Choices extends PreviewChoices, Reading extends TableReading>(
   read: (choices: Partial<Choices>) => Reading,
 ) {
-  const locale = useLocale();
-  const { t } = locale;
+  const { t } = useLocale();
   const toast = useToast();
   const readUnder = (choices: Partial<Choices>) => ({ choices, reading: read(choices) });
   const [{ choices, reading }, setTable] = useState(() => readUnder({}));
@@ -56,14 +54,10 @@ export function useTableChoices<Choices extends PreviewChoices, Reading extends 
 
   function change(changes: PreviewChoices, changedLine?: number) {
     const line = changedLine ?? draft?.line;
-    try {
-      const table = readUnder({ ...choices, ...drafted, ...changes });
-      setTable(table);
-      setDraft(null);
-      if (line !== undefined) tellOf(line, table.reading);
-    } catch (refusal) {
-      toast(describeError(refusal, locale));
-    }
+    const table = readUnder({ ...choices, ...drafted, ...changes });
+    setTable(table);
+    setDraft(null);
+    if (line !== undefined) tellOf(line, table.reading);
   }
 
   function settle(line: number, changes: PreviewChoices) {
@@ -71,10 +65,10 @@ export function useTableChoices<Choices extends PreviewChoices, Reading extends 
     setOpenLine(null);
   }
 
-  function moveTo(sheet: number, block?: number) {
+  function moveTo(sheet: number, changes: PreviewChoices = {}) {
     const all = [{ ...choices, ...drafted, ...here }, ...visited];
     const inSheet = all.filter((visit) => visit.sheet === sheet);
-    const place = { sheet, block: block ?? inSheet[0]?.block };
+    const place = { sheet, block: inSheet[0]?.block, ...changes };
     const earlier = inSheet.find((visit) => visit.block === place.block);
     setVisited(all.filter((visit) => visit !== earlier));
     setTable(
@@ -92,9 +86,17 @@ export function useTableChoices<Choices extends PreviewChoices, Reading extends 
     hasWork: draft !== null || [choices, ...visited].some(holdsWork),
 
     choose: (changes: Partial<Choices>) => change(changes),
-    takeHidden: (takesHidden: boolean) => change({ takesHidden }),
+    takeHidden(takesHidden: boolean) {
+      const { sheets } = reading;
+      const visible = [...visited.map(({ sheet }) => sheet!), ...sheets.keys()].find(
+        (sheet) => !sheets[sheet]!.isHidden,
+      );
+      const leavesSheet = !takesHidden && choices.sheet !== undefined && sheets[here.sheet]!.isHidden;
+      if (leavesSheet && visible !== undefined) moveTo(visible, { takesHidden });
+      else change({ takesHidden });
+    },
     chooseSheet: (sheet: number) => moveTo(sheet),
-    chooseBlock: (block: number) => moveTo(here.sheet, block),
+    chooseBlock: (block: number) => moveTo(here.sheet, { block }),
     chooseHeader: (headerLine: number | null) => change({ ...here, headerLine }),
     chooseColumn: (role: string, index: number | null) =>
       change({ ...here, columns: { ...choices.columns, [role]: index } }),
