@@ -46,7 +46,7 @@ export function SkippedPanels({ state, ref }: { state: TableState; ref: Ref<View
         </Panel>
       )}
       {heads.length > 0 && (
-        <FoldedPanel icon="page-layout-header" title={t('table.heads')} aside={print.money(heads.length)}>
+        <FoldedPanel icon="format-title" title={t('table.heads')} aside={print.money(heads.length)}>
           <SkippedLines state={state} lines={heads} />
         </FoldedPanel>
       )}
