@@ -7,7 +7,6 @@ import { Platform } from 'react-native';
 import { read } from 'xlsx';
 import { pickup } from '../support/cases';
 import { go, launch, PICKUP, settle, sharedFile, tap } from '../support/phone/app';
-import '../support/phone/textDecoder';
 import { cachedFile, CANCELLED, filesUnder, injectJavaScript } from '../support/phone/modules';
 
 const willPick = (content) =>

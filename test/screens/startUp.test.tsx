@@ -6,7 +6,7 @@ function mockWatched(name) {
   return jest.requireActual(name);
 }
 
-jest.mock('xlsx/dist/xlsx.mini.min.js', () => mockWatched('xlsx/dist/xlsx.mini.min.js'));
+jest.mock('xlsx', () => mockWatched('xlsx/dist/xlsx.mini.min.js'));
 jest.mock('../../src/documents/report/pdfjs.generated.json', () =>
   mockWatched('../../src/documents/report/pdfjs.generated.json'),
 );

@@ -5,7 +5,6 @@ import * as reader from '../../src/documents/tables/comparables/previewComparabl
 import { awkwardWorkbook } from '../support/awkwardWorkbook';
 import { pickupWith } from '../support/cases';
 import { field, go, launch, PICKUP, tap, type } from '../support/phone/app';
-import '../support/phone/textDecoder';
 import { cachedFile } from '../support/phone/modules';
 
 const LISTING = [

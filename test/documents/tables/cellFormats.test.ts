@@ -1,5 +1,7 @@
 import { utils, write } from 'xlsx';
-import { figures } from './reading';
+import { figures as figuresOf, read } from './reading';
+
+const figures = async (content) => figuresOf(await read(content));
 
 function bookOf(rows, WBProps = {}) {
   const book = { ...utils.book_new(utils.aoa_to_sheet(rows)), Workbook: { WBProps } };

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { TextInput } from 'react-native';
+import './textDecoder';
 import './modules';
 import { sqlite } from './sqlite';
 
