@@ -29,7 +29,17 @@ const USAGE = 'Usage: npm run -s appraise -- FILE [--out DIR] [--language en|es]
 let locale = localeFor('en', '.');
 
 function outcomeOf(valuation: Valuation) {
-  const { selected, results, recommendation, finalValue, calculated, regression } = appraise(valuation);
+  const {
+    selected,
+    results,
+    recommendation,
+    finalValue,
+    calculated,
+    regression,
+    questions,
+    orderlyValue,
+    forcedValue,
+  } = appraise(valuation);
   return {
     id: valuation.id,
     results: Object.fromEntries(
@@ -42,6 +52,9 @@ function outcomeOf(valuation: Valuation) {
     recommendedAverage: recommendation?.average ?? null,
     finalValue,
     roundingStep: calculated?.step ?? null,
+    orderlyValue,
+    forcedValue,
+    questions: questions.map(({ id }) => id),
     notes: reviewNotes(valuation),
     regression: (selected.includes('regression') && regression?.statistics) || null,
   };

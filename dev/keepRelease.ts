@@ -37,8 +37,14 @@ function keptValuations(): Valuation[] {
     })),
     params: {
       ...machine.params,
-      regression: { subjectAgeYears: 7, subjectUsage: 6000, subjectExtraVar: 93, extraVarName: 'Potencia' },
-      mex: { formula: 'published', obsolescence: 0.3 },
+      regression: {
+        form: 'log',
+        subjectAgeYears: 7,
+        subjectUsage: 6000,
+        subjectExtraVar: 93,
+        extraVarName: 'Potencia',
+      },
+      mex: { formula: 'published', obsolescence: 0.3, conditionFactor: 0.15 },
       ross: { formula: 'published', heideckeState: 2.5 },
       mars: { formula: 'published', interestPercent: 8 },
       helio: { formula: 'published', maintenance: 0, workload: 15 },

@@ -1,5 +1,8 @@
+import { appraise } from '../../src/core/appraise';
 import { withAsset, withParams } from '../../src/core/edits';
 import type { Asset } from '../../src/core/fields/asset';
+import { blankOf } from '../../src/core/fields/field';
+import { COMPARABLE_FIELDS, COST_LINE_FIELDS } from '../../src/core/fields/shared';
 import { asComplete, blankValuation, canComplete } from '../../src/core/lifecycle';
 import { METHOD_IDS } from '../../src/core/methods';
 import type { Appraiser } from '../../src/core/settings';
@@ -63,7 +66,7 @@ const FLEET: (Partial<Asset> & { newValue: number; yearlyUse: number })[] = [
   },
 ];
 
-/** A valuation by all seven methods, different for each seed. */
+/** A valuation by seven methods, different for each seed. */
 export function sampleValuation(seed: number, { comparables = 9, photos = 0 } = {}): Valuation {
   const random = seededRandom(seed);
   const id = `sample-${seed}`;
@@ -96,16 +99,26 @@ export function sampleValuation(seed: number, { comparables = 9, photos = 0 } = 
   valuation = {
     ...valuation,
     replacementValue: newValue,
-    selectedMethods: [...METHOD_IDS],
+    selectedMethods: METHOD_IDS.filter((method) => method !== 'comparison'),
     costLines: [
-      { id: `${id}-asset`, label: 'List price', amount: Math.round(newValue * 0.95) },
-      { id: `${id}-freight`, label: 'Freight', amount: about(newValue * 0.03, 0.2, 500) },
+      {
+        ...blankOf(COST_LINE_FIELDS),
+        id: `${id}-asset`,
+        label: 'List price',
+        amount: Math.round(newValue * 0.95),
+      },
+      {
+        ...blankOf(COST_LINE_FIELDS),
+        id: `${id}-freight`,
+        label: 'Freight',
+        amount: about(newValue * 0.03, 0.2, 500),
+      },
     ],
     comparables: Array.from({ length: comparables }, (_, i) => {
       const ageYears = 3 + (i % 8);
       const usage = about(ageYears * yearlyUse, 0.35, 10);
       const price = about(newValue * (0.92 - 0.03 * ageYears - (0.012 * usage) / yearlyUse), 0.03, 500);
-      return { id: `${id}-${i}`, price, ageYears, usage, extraVar: null, description: '' };
+      return { ...blankOf(COMPARABLE_FIELDS), id: `${id}-${i}`, price, ageYears, usage };
     }),
     photos: Array.from({ length: photos }, (_, i) => ({
       id: `${id}-photo-${i}`,
@@ -113,6 +126,7 @@ export function sampleValuation(seed: number, { comparables = 9, photos = 0 } = 
       caption: '',
     })),
   };
+  valuation = { ...valuation, keptValue: appraise(valuation).finalValue };
   return canComplete(valuation, today) ? asComplete(valuation, SAMPLE_APPRAISER) : valuation;
 }
 

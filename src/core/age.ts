@@ -7,10 +7,10 @@ import { isReason } from './reasons';
 import { toDecimals } from './rounding';
 import type { Valuation } from './valuation';
 
-const valuationYear = input(SHARED_FIELDS.valuationDate);
-const yearMade = input(ASSET_FIELDS.yearMade, { atMost: valuationYear });
+export const VALUATION_YEAR = input(SHARED_FIELDS.valuationDate);
+const yearMade = input(ASSET_FIELDS.yearMade, { atMost: VALUATION_YEAR });
 
-export const ACTUAL_AGE = step('actualAge', undefined, 'plain', minus(valuationYear, yearMade));
+export const ACTUAL_AGE = step('actualAge', undefined, 'plain', minus(VALUATION_YEAR, yearMade));
 
 /** The age that depreciates the asset: the effective age where one was typed, or else the actual age. */
 export const AGE = input(SHARED_FIELDS.effectiveAgeYears, { otherwise: ACTUAL_AGE });

@@ -16,6 +16,8 @@ export interface MethodValue {
 export interface Averaged {
   methods: MethodId[];
   average: number;
+  /** Each method's, where they are not all the same. */
+  weights?: number[];
   /** The coefficient of variation, as a fraction. */
   variation: number;
 }

@@ -33,7 +33,7 @@ export const COEFFICIENTS = {
       5: 1,
     },
     heideckeStateOfCondition: { 1: 1, 2: 2, 3: 3, 4: 4, 5: 4.5 },
-    conditionFactor: { 1: 0.05, 2: 0.15, 3: 0.35, 4: 0.55, 5: 0.9 },
+    conditionFactor: { 1: 0.05, 2: 0.35, 3: 0.55, 4: 0.9, 5: 0.9 },
     /** By the age above which each band begins. */
     obsolescenceByAge: { 0: 0.15, 6: 0.3, 12: 0.45, 18: 0.6, 24: 0.75 },
   },
@@ -42,6 +42,8 @@ export const COEFFICIENTS = {
     collinearBelow: 1e-9,
     confidence: 0.8,
   },
+  /** A comparable is too unlike the subject when their ratio of percent good lies outside these. */
+  comparison: { leastRatio: 0.4, mostRatio: 2.5 },
   average: {
     maxVariation: 0.1,
     /** Variations and distances are compared at this many decimals, so that exactly 10 % qualifies. */

@@ -2,13 +2,13 @@ import { depreciationAge } from './age';
 import { appraise } from './appraise';
 import { convertedTo } from './distance';
 import type { Asset, AssetType, UsageUnit } from './fields/asset';
-import type { Field, Figure } from './fields/field';
+import { blankOf, type Field, type Figure } from './fields/field';
 import { METHOD_IDS, type MethodId, type MethodParams } from './methods';
 import { isReason } from './reasons';
 import { toDecimals } from './rounding';
 import { fitLine } from './text';
 import { splitTitle } from './titleMarks';
-import type { AdoptedValue, Valuation } from './valuation';
+import { WEIGHT_FIELDS, type AdoptedValue, type Valuation } from './valuation';
 
 const USUAL_UNIT: Record<AssetType, UsageUnit> = { vehicle: 'km', machine: 'hours', equipment: 'hours' };
 
@@ -28,16 +28,23 @@ export function withAsset(valuation: Valuation, changes: Partial<Asset>): Valuat
   if (asset.type !== before.type && isUnitUnused && asset.usageUnit === USUAL_UNIT[before.type]) {
     asset.usageUnit = USUAL_UNIT[asset.type];
   }
+  // A citation belongs to the life that it gave.
+  if (asset.usefulLifeYears !== before.usefulLifeYears)
+    asset.usefulLifeSource = changes.usefulLifeSource ?? '';
   const { name, marks } = splitTitle(valuation.title);
   const [was, now] = [titleFor(before, marks), titleFor(asset, marks)];
   const follows = now !== was && (valuation.title === was || name.trim() === '');
   return { ...valuation, asset, title: follows ? now : valuation.title };
 }
 
-/** Sets a field of the valuation, its asset, its adopted value or a method, with all that follows from that. */
-export function withField(valuation: Valuation, { holder, key }: Field, value: unknown): Valuation {
+/** Sets a field of the valuation, its asset, its conclusion or a method, with all that follows from that. */
+export function withField(before: Valuation, { holder, key }: Field, value: unknown): Valuation {
+  // Whatever the appraiser sets is their own answer, even if an upgrade gave the same.
+  const valuation = { ...before, unconfirmed: before.unconfirmed.filter((answer) => answer !== key) };
   const change = { [key]: value };
   if (holder === 'valuation') return { ...valuation, ...change };
+  if (holder === 'weights')
+    return { ...valuation, weights: { ...(valuation.weights ?? blankOf(WEIGHT_FIELDS)), ...change } };
   if (holder === 'asset') return withAsset(valuation, change);
   return holder === 'adopted'
     ? withAdopted(valuation, change)
@@ -95,7 +102,10 @@ export function withSelected(
 export function withAveraged(valuation: Valuation, method: MethodId, isAveraged: boolean): Valuation {
   const recommended = appraise(valuation).recommendation?.methods ?? [];
   const override = setMembers(valuation.override ?? recommended, [method], isAveraged);
-  return { ...valuation, override: String(override) === String(recommended) ? null : override };
+  return {
+    ...valuation,
+    override: String(override) === String(recommended) && !valuation.weights ? null : override,
+  };
 }
 
 /** Notes the calculated value whenever the figure itself is set. With both fields blank nothing is adopted. */

@@ -4,10 +4,12 @@ import { ASSET_FIELDS } from './fields/asset';
 import { blankOf, type Field, type Surroundings } from './fields/field';
 import { checkField } from './fields/rules';
 import { valueIn } from './fields/valueIn';
+import { shareFieldOf } from './liquidation';
 import { METHOD_IDS, METHODS, type MethodParams } from './methods';
 import { isReason } from './reasons';
 import type { Appraiser, Settings } from './settings';
 import { namedSigner } from './signer';
+import { answersToConfirm, withoutPresumedAnswers } from './unconfirmed';
 import { ENGAGEMENT_FIELDS, VALUATION_FIELDS, type Valuation } from './valuation';
 
 /** The present, which the device supplies: an ISO instant, and the date on the user's own calendar. */
@@ -51,7 +53,8 @@ export function withNewIds(valuation: Valuation, newId: () => string): Valuation
 }
 
 /** A draft dated today, without the judgements that belonged to the original's date and report. */
-export function duplicateOf(original: Valuation, newId: () => string, now: Moment): Valuation {
+export function duplicateOf(valuation: Valuation, newId: () => string, now: Moment): Valuation {
+  const original = withoutPresumedAnswers(valuation);
   const { params } = original;
   const isSameMonth = original.valuationDate.slice(0, 7) === now.today.slice(0, 7);
   return {
@@ -63,6 +66,9 @@ export function duplicateOf(original: Valuation, newId: () => string, now: Momen
     wasComplete: false,
     signer: null,
     override: null,
+    weights: null,
+    overrideReason: '',
+    keptValue: null,
     adopted: null,
     effectiveAgeYears: null,
     reportNumber: '',
@@ -86,24 +92,36 @@ const CHECKED_FIELDS: Field[] = [
   VALUATION_FIELDS.title,
   ...Object.values({ yearMade, usefulLifeYears, usageValue, ...others }),
   VALUATION_FIELDS.currency,
+  VALUATION_FIELDS.orderlyPercent,
+  VALUATION_FIELDS.forcedPercent,
   ...Object.values(ENGAGEMENT_FIELDS),
 ];
 
 const refusedFields = (valuation: Valuation, around?: Surroundings) =>
-  CHECKED_FIELDS.filter((field) => checkField(field, valueIn(valuation, field), around));
+  CHECKED_FIELDS.filter((field) =>
+    checkField(
+      field === shareFieldOf(valuation) ? { ...field, isRequired: true } : field,
+      valueIn(valuation, field),
+      around,
+    ),
+  );
 
 /** The fields to put right before a draft can be completed. */
 export const fieldsToCorrect = (valuation: Valuation, today: string): Field[] =>
   refusedFields(valuation, surroundingsOf(valuation, today));
 
+function isConcluded(valuation: Valuation): boolean {
+  const { headline, questions } = appraise(valuation);
+  return headline !== null && questions.length === 0;
+}
+
 /** What every release has asked of a complete valuation, so that a stored one keeps its status. */
 export const canStayComplete = (valuation: Valuation): boolean =>
-  appraise(valuation).finalValue !== null &&
-  !isReason(actualAge(valuation)) &&
-  refusedFields(valuation).length === 0;
+  isConcluded(valuation) && !isReason(actualAge(valuation)) && refusedFields(valuation).length === 0;
 
 export const canComplete = (valuation: Valuation, today: string): boolean =>
-  appraise(valuation).finalValue !== null && fieldsToCorrect(valuation, today).length === 0;
+  isConcluded(valuation) &&
+  fieldsToCorrect(valuation, today).length + answersToConfirm(valuation).length === 0;
 
 export const asComplete = (valuation: Valuation, device: Appraiser): Valuation => ({
   ...valuation,

@@ -6,6 +6,8 @@ export const LIMITS = {
   amount: 1e13,
   comparables: 2000,
   costLines: 200,
+  /** More than there are currencies. */
+  exchangeRates: 200,
   technicalDetails: 50,
   photos: 10,
   figureLength: 40,

@@ -18,6 +18,9 @@ export type ReasonId =
   | 'negativePrediction'
   | 'noCostLines'
   | 'zeroCost'
+  | 'noComparables'
+  | 'noLikeComparable'
+  | 'boughtSpent'
   | 'resultTooLarge'
   | 'noMethodSelected'
   | 'noMethodValue'
@@ -27,6 +30,8 @@ interface Particulars {
   field?: Field;
   /** The field's row in its list, counted from 1. */
   row?: number;
+  /** The currency whose rate it is about. */
+  currency?: string;
   /** How many rows would be enough. */
   needed?: number;
 }
@@ -45,3 +50,7 @@ export const reason = (id: ReasonId, particulars?: Particulars): Reason => ({
 
 export const isReason = (outcome: unknown): outcome is Reason =>
   typeof outcome === 'object' && (outcome as Reason | null)?.tag === 'reason';
+
+/** A reason met in a list's row names that row, unless it is about something that all rows share. */
+export const inRow = (found: Reason, list: Field, index: number): Reason =>
+  found.field?.holder === list.key ? { ...found, row: index + 1 } : found;

@@ -1,6 +1,5 @@
 import { remainingLife } from './age';
 import { appraise, type Appraisal } from './appraise';
-import { yearOf } from './days';
 import { METHODS, type MethodId } from './methods';
 import { variablesOf, type RegressionModel } from './methods/regression';
 import type { Valuation } from './valuation';
@@ -20,18 +19,10 @@ export const saferRowCount = (valuation: Valuation): number => 3 * (variablesOf(
 /** A slope that moves the price by less than this share of it is rounding error. */
 const NOISE = 1e-9;
 
-const isLeftOut = ({ pool, averaged }: Appraisal, method: MethodId) =>
-  pool.some((entry) => entry.method === method) && !averaged?.methods.includes(method);
-
 const CHECKS = {
   pastUsefulLife: ({ valuation, valued }) =>
     (remainingLife(valuation) ?? 1) <= 0 && valued.some((method) => METHODS[method].depreciationIn),
   methodsDisagree: ({ appraisal }) => appraisal.recommendation?.rule === 'medianPair',
-  manyLeftOut: ({ appraisal: { pool, recommendation } }) =>
-    pool.length >= 4 && recommendation !== null && recommendation.methods.length <= pool.length / 2,
-  marketLeftOut: ({ appraisal }) => isLeftOut(appraisal, 'regression'),
-  conditionLeftOut: ({ valuation: { asset, params }, appraisal }) =>
-    (asset.condition ?? 0) >= 4 && params.helio.formula === 'standard' && isLeftOut(appraisal, 'helio'),
   fewComparables: ({ valuation, model }) =>
     model !== null && valuation.comparables.length < saferRowCount(valuation),
   wrongSign: ({ model }) =>
@@ -49,11 +40,6 @@ const CHECKS = {
     const { confidence80, prediction } = model.statistics;
     return confidence80[1] - confidence80[0] > prediction / 2;
   },
-  boughtUsed: ({ valuation: { asset }, valued }) =>
-    valued.includes('indexation') &&
-    asset.acquisitionDate !== null &&
-    typeof asset.yearMade === 'number' &&
-    yearOf(asset.acquisitionDate) - asset.yearMade >= 2,
   roundsToZero: ({ appraisal: { averaged, calculated } }) =>
     averaged !== null && averaged.average > 0 && calculated?.value === 0,
 } satisfies Record<string, (review: Review) => boolean>;
@@ -64,9 +50,7 @@ const ALL_NOTES = Object.keys(CHECKS) as ReviewNote[];
 
 /** What a method's own screen shows, after the note that any depreciating method can have. */
 const NOTES_OF_METHOD: Partial<Record<MethodId, ReviewNote[]>> = {
-  regression: ['marketLeftOut', 'fewComparables', 'wrongSign', 'extrapolation', 'wideInterval'],
-  helio: ['conditionLeftOut'],
-  indexation: ['boughtUsed'],
+  regression: ['fewComparables', 'wrongSign', 'extrapolation', 'wideInterval'],
 };
 
 /**

@@ -19,7 +19,7 @@ export function splitTitle(title: string): { name: string; marks: string } {
 }
 
 /** The title with this mark in place of any of its kind, and its name shortened so that the marks fit. */
-function markedTitle(title: string, mark: TitleMark, language: Language, number = 1): string {
+function markedTitle(title: string, mark: TitleMark, language: Language, number: number): string {
   const { name, marks } = splitTitle(title);
   const ownWords = Object.values(MARK_WORDS[mark]);
   const other = marks

@@ -20,7 +20,7 @@ import {
 } from './fields/field';
 import { SHARED_FIELDS } from './fields/shared';
 import { LIMITS } from './limits';
-import { METHOD_IDS, type MethodParams } from './methods';
+import { METHOD_IDS, type MethodId, type MethodParams } from './methods';
 import { APPRAISER_FIELDS, SETTINGS_FIELDS } from './settings';
 
 /** What a signed report needs, and a class exercise does not. */
@@ -46,6 +46,17 @@ export const ADOPTION_FIELDS = fieldsOf('adopted', {
   /** The calculated final value when the figure was adopted, to tell when inputs have moved it since. */
   calculatedValue: result(),
 });
+
+const weight = (method: string) => figure({ name: `${method}Weight`, label: 'weight', above: 0 });
+
+/** A method without one weighs 1. */
+export const WEIGHT_FIELDS = fieldsOf(
+  'weights',
+  Object.fromEntries(METHOD_IDS.map((method) => [method, weight(method)])) as Record<
+    MethodId,
+    ReturnType<typeof weight>
+  >,
+);
 
 /** A photo's order is its place in the valuation's list. */
 const PHOTO_FIELDS = fieldsOf('photos', {
@@ -73,7 +84,22 @@ export const VALUATION_FIELDS = {
     selectedMethods: choices(METHOD_IDS),
     /** The methods averaged by hand, or null to follow the recommendation. */
     override: orNull(choices(METHOD_IDS)),
+    /** They count only in an override. */
+    weights: group(WEIGHT_FIELDS),
+    overrideReason: longText({ label: 'reason' }),
+    /** The final value at which the appraiser was shown the other figure and kept the recommendation. */
+    keptValue: result(),
     adopted: group(ADOPTION_FIELDS),
+    orderlyPercent: figure({ unit: 'percent', above: 0, max: 100 }),
+    forcedPercent: figure({ unit: 'percent', above: 0, max: 100 }),
+    /** The answers that an upgrade gave on the appraiser's behalf, by their fields' keys. */
+    unconfirmed: choices([
+      'boughtUsed',
+      'conditionFactor',
+      'orderlyPercent',
+      'forcedPercent',
+      'keptValue',
+    ] as const),
     photos: rows(PHOTO_FIELDS, LIMITS.photos),
   }),
   ...SHARED_FIELDS,

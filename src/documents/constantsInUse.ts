@@ -10,6 +10,7 @@ const { bands, ...roundingScalars } = COEFFICIENTS.rounding;
 const SCALARS = {
   ...COEFFICIENTS.formula,
   collinearBelow: COEFFICIENTS.regression.collinearBelow,
+  ...COEFFICIENTS.comparison,
   ...COEFFICIENTS.average,
   ...roundingScalars,
 };

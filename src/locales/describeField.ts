@@ -11,7 +11,7 @@ import { shown } from './printNumber';
 /** What a valuation's figures are counted in. */
 type Units = Pick<Valuation, 'currency'> & { asset: Pick<Valuation['asset'], 'usageUnit'> };
 
-export const labelOf = ({ name }: Field, { word }: Locale): string => word(`field.${name}`);
+export const labelOf = ({ name, label }: Field, { word }: Locale): string => word(`field.${label ?? name}`);
 
 const optionKey = (option: unknown) => String(option).replace('.', '_');
 
@@ -77,5 +77,6 @@ export function fieldText(field: Field, value: unknown, units: Units | undefined
   if (field.kind === 'figure')
     return shown(value as Figure, (number) => withUnit(field, number, units, locale));
   if (field.kind === 'choice') return optionName(field as FieldOf<'choice'>, value, locale);
+  if (field.kind === 'flag') return locale.t(value ? 'report.yes' : 'report.no');
   return field.kind === 'day' ? locale.longDate(value as string) : String(value);
 }

@@ -35,8 +35,11 @@ export function finalValueText(
   { finalValue, calculated }: Appraisal,
   locale: Locale,
 ): string | null {
-  if (finalValue === null || !calculated) return null;
-  return finalAmountText({ finalValue, roundingStep: calculated.step, currency: valuation.currency }, locale);
+  if (finalValue === null) return null;
+  return finalAmountText(
+    { finalValue, roundingStep: calculated?.step ?? null, currency: valuation.currency },
+    locale,
+  );
 }
 
 function listOf(names: string[], { t, language }: Locale): string {

@@ -7,14 +7,16 @@ export const capitalised = (text: string): string => text.charAt(0).toUpperCase(
 
 /** What a field accepts, to follow "must be": "from 0 to 50". */
 export function describeRange(
-  { above, min, max, unit }: FigureRule,
+  { above, min, max, below, unit }: FigureRule,
   { t, print }: Locale,
   isTooLarge = false,
 ): string {
   if (isTooLarge || (above ?? min) === undefined) {
     return t('range.below', { bound: print.money(LIMITS.amount) });
   }
-  if (above !== undefined) return t('range.above', { bound: String(above) });
+  if (above !== undefined)
+    return t(max ? 'range.aboveUpTo' : 'range.above', { bound: String(above), max: String(max) });
+  if (below !== undefined) return t('range.fromBelow', { min: String(min), bound: String(below) });
   if (unit === 'year') return t('range.year', { min: String(min) });
   if (max === undefined) return t('range.from', { min: String(min) });
   return t('range.between', { min: String(min), max: String(max) });
@@ -27,10 +29,10 @@ export function describeBeneath(id: FieldReasonId, field: Field, locale: Locale)
 }
 
 /** Why a method or a valuation has no value, naming the field that would settle it. */
-export function describeReason({ id, field, row, needed }: Reason, locale: Locale): string {
+export function describeReason({ id, field, row, needed, currency }: Reason, locale: Locale): string {
   const { word, print } = locale;
   if (!field) return word(`reason.${id}`, { needed, limit: print.money(LIMITS.amount) });
-  const name = word(`needed.${field.name}`);
+  const name = word(`needed.${field.label ?? field.name}`, currency === undefined ? undefined : { currency });
   return capitalised(
     word(`reason.${id === 'tooLarge' ? 'outOfRange' : id}`, {
       field: row ? word(`reason.in.${field.holder}`, { field: name, row }) : name,

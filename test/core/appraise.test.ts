@@ -62,7 +62,7 @@ test.each(readCase('rounding.json'))(
 );
 
 describe('every depreciating method', () => {
-  const DEPRECIATING = METHOD_IDS.slice(1);
+  const DEPRECIATING = METHOD_IDS.filter((id) => METHODS[id].group !== 'market');
   const between = (min, max) => fc.double({ min, max, noNaN: true });
   const inputs = fc.record({
     value: between(1, 1e12),

@@ -4,7 +4,7 @@ import { evaluate } from '../../src/core/formulas/evaluate';
 import { partsOf } from '../../src/core/formulas/expression';
 import { minus, over, plus, power, times, written } from '../../src/core/formulas/operators';
 import { usesField } from '../../src/core/formulas/working';
-import { BLANK_PARAMS } from '../../src/core/lifecycle';
+import { blankValuation } from '../../src/core/lifecycle';
 import { METHODS } from '../../src/core/methods';
 import { CURVES } from '../../src/core/methods/curves';
 import { isReason, reason } from '../../src/core/reasons';
@@ -28,7 +28,7 @@ test('one expression is evaluated, printed and put in cells, with brackets only 
 });
 
 test('a whole method fits one cell over a row of inputs, without any figure', () => {
-  const { working } = METHODS.ross.depreciationIn({ params: BLANK_PARAMS });
+  const { working } = METHODS.ross.depreciationIn(blankValuation('', {}, {}));
   const columns = { V: 'A2', s: 'B2', e: 'C2', T: 'D2' };
   const cellOf = (term) => term.formula ?? columns[term.symbol] ?? term.id ?? String(term);
   expect(written(working.steps.at(-1), 'cell', cellOf)).toBe(
@@ -66,7 +66,9 @@ test.each([english, spanish])('every figure, option and step has its words in $l
     Object.values(CURVES).map(({ factor }) => factor),
   );
   expect([
-    ...needable.filter((field) => !labelOf(field, locale) || !locale.word(`needed.${field.name}`)),
+    ...needable.filter(
+      (field) => !labelOf(field, locale) || !locale.word(`needed.${field.label ?? field.name}`),
+    ),
     ...fields.filter(
       (field) =>
         field.kind === 'choice' && field.options.some((option) => !optionWord(field, option, locale)),

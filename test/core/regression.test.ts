@@ -1,4 +1,5 @@
 import { appraise } from '../../src/core/appraise';
+import { typicalErrors } from '../../src/core/methods/regression';
 import { tCritical } from '../../src/core/statistics/distributions';
 import { inferFrom, worstFitting } from '../../src/core/statistics/inference';
 import { fitLeastSquares } from '../../src/core/statistics/leastSquares';
@@ -77,12 +78,29 @@ test('critical values of t match their closed forms and the normal limit', () =>
     const sets = Object.values(readReference('sales/expected.json').sets);
     expect(sets).toHaveLength(6);
     for (const set of sets) {
-      const { residuals, ...found } = statisticsOf(
+      const { residuals, typicalError, ...found } = statisticsOf(
         referenceRows(`sales/${set.file}`),
         Object.values(set.subject),
       );
       expect(set).toMatchObject(near(found, set));
       expect(residuals).toHaveLength(set.n);
+    }
+  });
+
+  test('their log fits and typical errors match R to 1e-9', () => {
+    const { sets } = readReference('sales/expected.json');
+    const logs = Object.entries(readReference('sales/expected-log.json'));
+    expect(logs.length).toBeGreaterThan(4);
+    for (const [name, expected] of logs) {
+      const [subjectAgeYears, subjectUsage, subjectExtraVar = null] = Object.values(sets[name].subject);
+      const { regression } = appraise(
+        pickupWith({
+          comparables: comparablesOf(referenceRows(`sales/${sets[name].file}`)),
+          params: { regression: { form: 'log', subjectAgeYears, subjectUsage, subjectExtraVar } },
+        }),
+      );
+      const found = { ...regression.statistics, linearTypicalError: typicalErrors(regression).linear };
+      expect(near(found, expected)).toMatchObject(expected);
     }
   });
 

@@ -20,7 +20,7 @@ async function printed(...buttons) {
 beforeEach(() => AsyncStorage.setItem('peritia.settings', JSON.stringify({ appraiserName: 'Luis Paz' })));
 
 test('leaving Results completes a valuation only the first time, and records who signs', async () => {
-  await launch(pickupWith({ status: 'draft', wasComplete: false }));
+  await launch(pickupWith({ status: 'draft', wasComplete: false, selectedMethods: ['ross'] }));
   await go(PICKUP, 'Next', 'Results', 'Library');
   expect(stored(`status, ${SIGNER}`)).toEqual(['complete', 'Luis Paz']);
   await tap(PICKUP);

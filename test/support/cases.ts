@@ -2,6 +2,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { withField } from '../../src/core/edits';
 import { ASSET_FIELDS } from '../../src/core/fields/asset';
+import { blankOf } from '../../src/core/fields/field';
+import { COMPARABLE_FIELDS } from '../../src/core/fields/shared';
 import { METHODS } from '../../src/core/methods';
 import { VALUATION_FIELDS } from '../../src/core/valuation';
 import { readValuation } from '../../src/documents/exchange/readRecords';
@@ -23,6 +25,9 @@ export function pickupWith({ asset = {}, params = {}, ...fields } = {}) {
     method,
     { ...own, ...params[method] },
   ]);
+  for (const list of ['comparables', 'costLines'])
+    if (fields[list])
+      fields[list] = fields[list].map((row) => ({ ...blankOf(VALUATION_FIELDS[list].fields), ...row }));
   return { ...pickup, ...fields, asset: { ...pickup.asset, ...asset }, params: Object.fromEntries(merged) };
 }
 
@@ -35,12 +40,12 @@ export const withFields = (valuation, changes) =>
 
 export const comparablesOf = (rows) =>
   rows.map(([price, ageYears, usage, extraVar = null], i) => ({
+    ...blankOf(COMPARABLE_FIELDS),
     id: `row-${i}`,
     price,
     ageYears,
     usage,
     extraVar,
-    description: '',
   }));
 
 /** Other people's data, kept outside the project. Tests that need it are skipped without it. */

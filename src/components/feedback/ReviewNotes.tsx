@@ -14,14 +14,10 @@ import { Notice } from './Notice';
 
 const REMEDIES = {
   methodsDisagree: 'average',
-  manyLeftOut: 'average',
-  marketLeftOut: 'average',
-  conditionLeftOut: 'average',
   fewComparables: 'comparables',
   wrongSign: 'comparables',
   extrapolation: 'comparables',
   wideInterval: 'comparables',
-  boughtUsed: 'historicalCost',
   roundsToZero: 'rounding',
 } as const satisfies Record<Exclude<ReviewNote, 'pastUsefulLife'>, string>;
 
@@ -72,7 +68,6 @@ export function ReviewNotes({ valuation, method, onShowAverage, onShowMethod }: 
   const settle = {
     average: onShowAverage,
     comparables: () => onShowMethod('regression'),
-    historicalCost: () => onShowMethod('indexation'),
     rounding: () => edit((open) => ({ ...open, roundingMode: 'none' })),
   };
   return reviewNotes(valuation, method).map((note) =>

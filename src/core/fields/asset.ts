@@ -15,6 +15,10 @@ import {
 } from './field';
 import { EARLIEST_YEAR } from './rules';
 
+/** 1 New, 2 Good, 3 Fair, 4 Worn, 5 Poor. */
+export const grade = (traits: { name?: string; label?: string; isRequired?: boolean }) =>
+  choice([1, 2, 3, 4, 5], { ...traits, words: 'condition', isNumbered: true });
+
 export const DETAIL_FIELDS = fieldsOf('details', {
   id: id(),
   label: line({ name: 'detailLabel' }),
@@ -31,6 +35,7 @@ export const ASSET_FIELDS = fieldsOf('asset', {
   location: line(),
   acquisitionDate: orNull(
     day({
+      symbol: 'Y₀',
       check(acquired: string, { valuationDate, yearMade }) {
         if (acquired > valuationDate) return 'afterValuation';
         const isYearKnown = typeof yearMade === 'number' && yearMade <= yearOf(valuationDate);
@@ -46,10 +51,10 @@ export const ASSET_FIELDS = fieldsOf('asset', {
     check: (year: number, { valuationDate }) => (year > yearOf(valuationDate) ? 'outOfRange' : null),
   }),
   usefulLifeYears: figure({ unit: 'years', above: 0, symbol: 'T', isRequired: true }),
+  usefulLifeSource: line(),
   usageValue: figure({ unit: 'usage', min: 0 }),
   usageUnit: preset(['km', 'miles', 'hours', 'cycles'], { words: 'unit' }),
-  /** 1 New, 2 Good, 3 Fair, 4 Worn, 5 Poor. */
-  condition: choice([1, 2, 3, 4, 5], { isNumbered: true, isRequired: true }),
+  condition: grade({ isRequired: true }),
   notes: longText(),
 });
 

@@ -16,6 +16,8 @@ export interface Surroundings {
 interface Traits {
   /** What strings and routes call it, where its key alone would not tell it from another field. */
   name?: string;
+  /** The key of its label, where several fields share one. */
+  label?: string;
   symbol?: string;
   /** The group of strings that names its options, where that is not its own name. */
   words?: string;
@@ -31,6 +33,9 @@ export interface FigureRule {
   above?: number;
   min?: number;
   max?: number;
+  below?: number;
+  /** For an amount that may be in another currency: the key of the field beside it that says which. */
+  currencyKey?: string;
 }
 
 type Option = string | number;
@@ -128,3 +133,10 @@ export const rows = <Of extends Fields>(fields: Of, limit: number) => ({
   limit,
   blank: [] as Values<Of>[],
 });
+
+/** The currency of one amount. Null is the valuation's own. */
+export const ownCurrency = (name: string) => orNull(currency({ name, label: 'currency' }));
+
+/** Where a figure came from, and when. They are printed, and a blank one never blocks a value. */
+export const source = (name: string) => line({ name, label: 'source' });
+export const sourceDate = (name: string) => orNull(day({ name, label: 'sourceDate' }));

@@ -22,8 +22,14 @@ export function checkFigure(figure: Figure, rule: FigureRule): FieldReasonId | n
   if (typeof figure !== 'number') {
     return isWithinLimit(Number(figure.typed.replace(/\D/g, ''))) ? 'unreadable' : 'tooLarge';
   }
-  const { above = -Infinity, min = -Infinity, max = Infinity, unit } = rule;
-  if (figure <= above || figure < min || figure > max || (unit === 'year' && figure % 1 !== 0))
+  const { above = -Infinity, min = -Infinity, max = Infinity, below = Infinity, unit } = rule;
+  if (
+    figure <= above ||
+    figure < min ||
+    figure > max ||
+    figure >= below ||
+    (unit === 'year' && figure % 1 !== 0)
+  )
     return 'outOfRange';
   return isWithinLimit(figure) ? null : 'tooLarge';
 }

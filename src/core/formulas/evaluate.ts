@@ -1,9 +1,10 @@
 import { COEFFICIENTS } from '../coefficients';
 import { yearOf } from '../days';
+import { rateOf } from '../exchangeRates';
 import type { Figure } from '../fields/field';
 import { checkFigure, isWithinLimit } from '../fields/rules';
 import { valueIn } from '../fields/valueIn';
-import { reason, type Reason } from '../reasons';
+import { inRow, reason, type Reason } from '../reasons';
 import type { Valuation } from '../valuation';
 import type { Expression, Input, Lookup, Step, Total } from './expression';
 import type { Operation } from './operators';
@@ -28,7 +29,8 @@ function inputRun({ field, otherwise, atMost }: Input): Run {
   const rule = field.kind === 'figure' ? field : null;
   const scale = rule?.unit === 'percent' ? 100 : 1;
   return (evaluation) => {
-    const value = valueIn(evaluation.valuation, field, evaluation.row) as Figure | string;
+    const value = valueIn(evaluation.valuation, field, evaluation.row) as Figure | string | boolean;
+    if (typeof value === 'boolean') return Number(value);
     if (typeof value === 'string') return yearOf(value);
     if (value === null) return follow ? follow(evaluation) : fail(evaluation, 'missing', { field });
     const id = rule && checkFigure(value, rule);
@@ -55,16 +57,17 @@ function totalRun({ rows, each, whenEmpty, whenZero }: Total): Run {
     const list = valueIn(evaluation.valuation, rows) as object[];
     let total = 0;
     for (let i = 0; i < list.length; i++) {
-      const inRow: Evaluation = { valuation: evaluation.valuation, row: list[i], reason: null };
-      total += ofRow(inRow);
-      if (inRow.reason) return fail(evaluation, inRow.reason.id, { ...inRow.reason, row: i + 1 });
+      const own: Evaluation = { valuation: evaluation.valuation, row: list[i], reason: null };
+      total += ofRow(own);
+      if (own.reason) return fail(evaluation, own.reason.id, inRow(own.reason, rows, i));
     }
     return total || fail(evaluation, list.length > 0 ? whenZero : whenEmpty);
   };
 }
 
 /** A step is worked out once in an evaluation, however many formulas use it. */
-function stepRun({ formula, isLimited }: Step): Run {
+function stepRun({ formula, isLimited, requires }: Step): Run {
+  const [above, below] = [runOf(requires?.above ?? -Infinity), runOf(requires?.below ?? Infinity)];
   const run = runOf(formula);
   let last: Evaluation | undefined;
   let value = 0;
@@ -72,6 +75,8 @@ function stepRun({ formula, isLimited }: Step): Run {
     if (evaluation === last) return value;
     value = run(evaluation);
     last = evaluation;
+    if (requires && !(value > above(evaluation) && value < below(evaluation)))
+      return fail(evaluation, requires.otherwise);
     return isLimited && !isWithinLimit(value) ? fail(evaluation, 'resultTooLarge') : value;
   };
 }
@@ -93,6 +98,12 @@ function compile(part: Exclude<Expression, number>): Run {
       return inputRun(part);
     case 'lookup':
       return lookupRun(part);
+    case 'rate':
+      return (evaluation) => {
+        const { valuation, row } = evaluation;
+        const rate = rateOf(valuation, valueIn(valuation, part.of, row) as string | null);
+        return typeof rate === 'number' ? rate : fail(evaluation, rate.id, rate);
+      };
     case 'total':
       return totalRun(part);
     case 'step':

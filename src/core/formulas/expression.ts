@@ -23,7 +23,7 @@ export interface Known {
   style: FigureStyle;
 }
 
-/** A field's figure. A percentage gives its fraction, and a date its year. */
+/** A field's figure. A percentage gives its fraction, a date its year, and a flag 1 or 0. */
 export interface Input {
   kind: 'input';
   field: Field;
@@ -41,6 +41,13 @@ export interface Lookup {
   key: Expression;
   symbol?: string;
   isBanded?: boolean;
+}
+
+/** The exchange rate of the currency that a field names: 1 for the valuation's own. */
+export interface Rate {
+  kind: 'rate';
+  of: Field;
+  symbol: string;
 }
 
 /** One figure from each row of a list, added up. No rows, or a total of 0, give no value. */
@@ -62,10 +69,12 @@ export interface Step {
   formula: Expression;
   /** It may pass the limit on amounts though its inputs do not. */
   isLimited?: boolean;
+  /** Bounds outside which the method has no value, and the reason then given. */
+  requires?: { above?: Expression; below?: Expression; otherwise: ReasonId };
 }
 
 /** What stands between a formula's operators. */
-export type Term = number | Constant | Known | Input | Lookup | Total | Step;
+export type Term = number | Constant | Known | Input | Lookup | Rate | Total | Step;
 
 /** A formula without figures. The same one gives the value, the worked step and the cell formula. */
 export type Expression = Term | Operation;
@@ -85,6 +94,8 @@ export const input = (field: Field, more?: Pick<Input, 'otherwise' | 'atMost'>):
   symbol: field.symbol,
   ...more,
 });
+
+export const rateFor = (of: Field): Rate => ({ kind: 'rate', of, symbol: 'r' });
 
 export const lookUp = (
   table: TableId,
@@ -148,3 +159,40 @@ export function partsOf<Kind extends Part['kind']>(
 /** The terms that stand in a formula, from left to right. */
 export const termsOf = (formula: Expression): Term[] =>
   typeof formula === 'object' && formula.kind === 'operation' ? formula.operands.flatMap(termsOf) : [formula];
+
+/**
+ * The same formula about something else, such as a comparable. `swap` gives what stands in an input's place,
+ * if anything does, and each step or lookup that this changes gets the mark after its symbol.
+ */
+export function recast(
+  expression: Expression,
+  mark: string,
+  swap: (part: Input) => Expression | undefined,
+): Expression {
+  const done = new Map<Expression, Expression>();
+  function changed(part: Part): Expression {
+    const symbol = 'symbol' in part && part.symbol ? part.symbol + mark : undefined;
+    switch (part.kind) {
+      case 'operation':
+        return { ...part, operands: part.operands.map(visit) };
+      case 'step':
+        return { ...part, symbol, formula: visit(part.formula) };
+      case 'lookup':
+        return { ...part, symbol, key: visit(part.key) };
+      case 'input': {
+        const other = swap(part);
+        if (other === undefined)
+          return part.otherwise ? { ...part, symbol, otherwise: visit(part.otherwise) } : part;
+        // What stands in for a chosen state keeps that state's symbol.
+        return other === part.otherwise ? { ...(visit(other) as Lookup), symbol } : other;
+      }
+      default:
+        return part;
+    }
+  }
+  function visit(part: Expression): Expression {
+    if (!done.has(part)) done.set(part, typeof part === 'number' ? part : changed(part));
+    return done.get(part)!;
+  }
+  return visit(expression);
+}

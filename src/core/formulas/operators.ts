@@ -59,6 +59,12 @@ export const min = operation({
   cell: (a, b) => `MIN(${a},${b})`,
 });
 
+export const max = operation({
+  apply: Math.max,
+  text: (a, b) => `max(${a}; ${b})`,
+  cell: (a, b) => `MAX(${a},${b})`,
+});
+
 export const exp = operation({
   apply: Math.exp,
   text: (a) => `exp(${a})`,

@@ -1,4 +1,5 @@
 import type { Values } from '../fields/field';
+import { comparison } from './comparison';
 import { directCost } from './directCost';
 import { indexation } from './indexation';
 import { regression } from './regression';
@@ -13,6 +14,7 @@ export const METHODS = {
   helio: depreciatedReplacement('helio'),
   directCost,
   indexation,
+  comparison,
 };
 
 export type MethodId = keyof typeof METHODS;

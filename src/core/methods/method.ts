@@ -5,6 +5,13 @@ import type { Reason } from '../reasons';
 import type { Valuation } from '../valuation';
 import type { CurveId } from './curves';
 
+/** Which optional steps a working has. It has only those that the valuation calls for, unless more are asked for. */
+export interface Shape {
+  isConverted: boolean;
+  isBoughtUsed: boolean;
+  isObsolete: boolean;
+}
+
 export interface Method<Own extends Fields = Fields> {
   /** The heading that it stands under. */
   group: 'market' | 'depreciation' | 'cost';
@@ -14,8 +21,8 @@ export interface Method<Own extends Fields = Fields> {
   rows?: FieldOf<'rows'>;
   /** The constants that it uses outside its formulas. */
   constants?: readonly string[];
-  /** How it depreciates, as it is set: by which curve, and in which steps. Null while no curve is chosen. */
-  depreciationIn?(valuation: Valuation): { curve: CurveId; working: Working } | null;
+  /** How it depreciates, as it is set: by which curve, and in which steps. Null while a choice is open. */
+  depreciationIn?(valuation: Valuation, always?: Partial<Shape>): { curve: CurveId; working: Working } | null;
   /** Its value alone, which costs a few microseconds where no fit is needed. */
   valueFor(valuation: Valuation): number | Reason;
   /** For a valuation in which it has a value. The last step gives that value. */

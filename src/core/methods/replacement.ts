@@ -1,11 +1,19 @@
+import { isForeign } from '../exchangeRates';
 import { fieldsOf, preset } from '../fields/field';
 import { SHARED_FIELDS } from '../fields/shared';
-import { input } from '../formulas/expression';
+import { input, rateFor, step } from '../formulas/expression';
+import { times } from '../formulas/operators';
 import { CURVES, NAMESAKES, type CurveId, type Depreciation } from './curves';
 import { depreciating } from './depreciate';
 import type { Method } from './method';
 
 const V = input(SHARED_FIELDS.replacementValue);
+const converted = step(
+  'converted',
+  'V',
+  'money',
+  times({ ...V, symbol: 'N' }, rateFor(SHARED_FIELDS.replacementCurrency)),
+);
 
 const versionFields = (method: string) => fieldsOf(method, { formula: preset(['standard', 'published']) });
 
@@ -21,5 +29,11 @@ export function depreciatedReplacement<Id extends Depreciation>(id: Id): Method<
     ...CURVES[id].fields,
     ...(namesake && { ...versionFields(id), ...CURVES[namesake].fields }),
   };
-  return depreciating({ group: 'depreciation', fields: fields as OwnFields<Id> }, V, id);
+  return depreciating({
+    group: 'depreciation',
+    fields: fields as OwnFields<Id>,
+    by: id,
+    shapeIn: (valuation) => ({ isConverted: isForeign(valuation, valuation.replacementCurrency) }),
+    newValue: ({ isConverted }) => (isConverted ? { ...converted, isLimited: true } : V),
+  });
 }

@@ -14,6 +14,8 @@ export interface Fit {
   /** Null when every response is the same, so that there is nothing to explain. */
   r2: number | null;
   means: number[];
+  /** Each variable less its mean. */
+  centred: number[][];
   /** The inverse of X′X, for the centred variables. */
   inverse: number[][];
 }
@@ -105,6 +107,7 @@ export function fitLeastSquares(variables: Matrix, responses: Vector): Fit | nul
     totalSquares,
     r2: totalSquares === 0 ? null : Math.max(0, 1 - residualSquares / totalSquares),
     means,
+    centred,
     inverse,
   };
 }

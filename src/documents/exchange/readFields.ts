@@ -16,6 +16,7 @@ const ALWAYS_THERE: Record<string, string> = {
   costLines: 'id label amount',
   photos: 'id caption order',
   methodInputs: 'method',
+  exchangeRates: 'currency',
   settings:
     'appraiserName appraiserTitle firm licenceNumber paperSize language decimalSep currency roundingMode',
 };

@@ -33,6 +33,7 @@ export const RECORD_FIELDS = fieldsOf('valuation', {
   recommendedAverage: result(),
   finalValue: result(),
   roundingStep: result(),
+  headlineValue: result(),
   methodInputs: rows(METHOD_INPUT_FIELDS, METHOD_IDS.length),
 });
 
@@ -48,7 +49,7 @@ function withoutBlanks(method: MethodId, params: object): object {
 
 export function toRecord(valuation: Valuation): ValuationRecord {
   const { override, params, ...inputs } = valuation;
-  const { results, recommendation, calculated, finalValue } = appraise(valuation);
+  const { results, recommendation, calculated, finalValue, headline } = appraise(valuation);
   return {
     ...inputs,
     manualOverride: override !== null,
@@ -61,6 +62,7 @@ export function toRecord(valuation: Valuation): ValuationRecord {
     })),
     recommendedAverage: recommendation?.average ?? null,
     finalValue,
+    headlineValue: headline,
     roundingStep: calculated?.step ?? null,
   };
 }
@@ -74,6 +76,7 @@ export function fromRecord(record: ValuationRecord): Valuation {
     recommendedAverage,
     finalValue,
     roundingStep,
+    headlineValue,
     ...inputs
   } = record;
   const params: Record<MethodId, object> = { ...BLANK_PARAMS };

@@ -1,3 +1,4 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { LIMITS } from '../../core/limits';
 import { Refusal } from '../../core/refusal';
 import { checkSize, type ByteSource } from '../byteSource';

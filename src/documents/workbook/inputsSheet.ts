@@ -87,7 +87,9 @@ export function inputsSheet(
 
   function addInput(part: Input): string {
     const { field, otherwise, atMost } = part;
-    const [bound, followed] = [atMost, otherwise].map((other) => other && formulaOf(other));
+    const [bound, followed] = [atMost, otherwise].map((other) =>
+      other === undefined ? '' : formulaOf(other),
+    );
     const label = labelOf(field, locale);
     const name = word(`workbook.nameOf.${field.name}`) || label;
     const unit =

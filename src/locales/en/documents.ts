@@ -59,5 +59,7 @@ export const documents = {
     upTo: 'Up to {{bound}}',
     over: 'Over {{bound}}',
     from: 'From {{bound}}',
+    leastRatio: 'Least ratio',
+    mostRatio: 'Greatest ratio',
   },
 } as const;

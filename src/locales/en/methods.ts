@@ -13,6 +13,7 @@ export const methods = {
     mexicano: 'Método Mexicano',
     marstonAgg: 'Marston-Agg',
     caires: 'Hélio de Caires',
+    comparison: 'Sales Comparison',
   },
   methods: {
     title: 'Methods',
@@ -54,6 +55,14 @@ export const methods = {
     depreciableValue: 'Depreciable value',
     value: 'Value',
     prediction: 'Predicted price',
+    converted: 'In the valuation’s currency',
+    indexedCost: 'Indexed cost',
+    ageWhenBought: 'Age when bought',
+    percentGood: 'Percent good',
+    percentGoodWhenBought: 'Percent good when bought',
+    depreciatedValue: 'Value before obsolescence',
+    marketPrice: 'Price used',
+    meanAdjustedPrice: 'Mean adjusted price',
   },
   heideckeState: {
     '1': 'New',
@@ -108,5 +117,16 @@ export const methods = {
     extraExample: 'e.g. Horsepower',
     worstMark: 'fits poorly',
     residualHint: 'A residual is the price less the fitted price. The largest are marked in amber.',
+  },
+  conditionFactor: {
+    '0_05': 'New',
+    '0_15': 'Very good',
+    '0_35': 'Good',
+    '0_55': 'Fair',
+    '0_9': 'Bad',
+  },
+  fitForm: {
+    linear: 'Linear',
+    log: 'Logarithmic',
   },
 } as const;

@@ -21,6 +21,8 @@ export const reasons = {
     from: '{{min}} or more',
     between: 'from {{min}} to {{max}}',
     year: 'a year from {{min}} to the valuation year',
+    aboveUpTo: 'above {{bound}} and up to {{max}}',
+    fromBelow: 'from {{min}} to below {{bound}}',
   },
   reason: {
     missing: 'Needs {{field}}',
@@ -36,6 +38,10 @@ export const reasons = {
     noMethodSelected: 'Tick at least one method.',
     noMethodValue: 'No ticked method has a value yet.',
     emptyOverride: 'The override has no method with a value.',
+    noComparables: 'Needs a comparable',
+    noLikeComparable: 'Every comparable is too unlike the subject in age or condition.',
+    boughtSpent:
+      'By this curve it had no life left when bought. Enter a remaining life, or value it from a new value.',
   },
   needed: {
     yearMade: 'the year made',
@@ -63,5 +69,15 @@ export const reasons = {
     depreciation: 'the depreciation method',
     maintenance: 'the maintenance',
     workload: 'the workload',
+    adjustmentPercent: 'the adjustment',
+    rate: 'the exchange rate for {{currency}}',
+    functionalPercent: 'the functional obsolescence',
+    economicPercent: 'the economic obsolescence',
+    askingDiscountPercent: 'the asking discount',
+    weight: 'each weight',
+    orderlyPercent: 'the orderly liquidation percentage',
+    forcedPercent: 'the forced liquidation percentage',
+    boughtUsed: 'to know whether it was bought used',
+    acquisitionDate: 'the acquisition date',
   },
 } as const;

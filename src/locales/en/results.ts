@@ -70,18 +70,11 @@ export const results = {
       'The asset has reached its useful life, so depreciation leaves little more than salvage. If it still works, say how long it has left.',
     methodsDisagree:
       'No two methods agree, so the recommendation is weak. Check their inputs, or choose which to average.',
-    manyLeftOut:
-      'The recommendation leaves out half the methods or more. A small change of age or condition could move it the wrong way.',
-    marketLeftOut: 'Regression, the only market evidence, is not in the average. Consider including it.',
-    conditionLeftOut:
-      'The asset is in bad condition, yet Helio, which weighs condition most, is not in the average. Consider including it.',
     fewComparables: 'Only {{rows}} comparables; {{safer}} or more are safer.',
     wrongSign: 'In these comparables, price rises with age or with usage. Look for a mistyped or unlike row.',
     extrapolation: 'The subject lies outside the range of the comparables. Add some that are closer to it.',
     wideInterval:
       'The 80 % confidence interval is wider than half the value. Add comparables, or remove those that fit worst.',
-    boughtUsed:
-      'The asset was acquired two or more years after it was made. Indexation needs the price when new, not a second-hand price.',
     roundsToZero: 'The average is above 0 but rounds to 0.',
   },
   remedy: {
@@ -89,7 +82,6 @@ export const results = {
     applyLife: 'Update the useful life',
     average: 'Choose what to average',
     comparables: 'Review the comparables',
-    historicalCost: 'Check the historical cost',
     rounding: 'Turn rounding off',
   },
 } as const;

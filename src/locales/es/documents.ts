@@ -62,5 +62,7 @@ export const documents: Translation<typeof english> = {
     upTo: 'Hasta {{bound}}',
     over: 'Más de {{bound}}',
     from: 'Desde {{bound}}',
+    leastRatio: 'Razón mínima',
+    mostRatio: 'Razón máxima',
   },
 };

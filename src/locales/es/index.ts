@@ -1,14 +1,20 @@
 import { asset } from './asset';
+import { charts } from './charts';
 import { common } from './common';
+import { costs } from './costs';
 import { documents } from './documents';
+import { evidence } from './evidence';
 import { library } from './library';
+import { market } from './market';
 import { methods } from './methods';
 import { photos } from './photos';
+import { rates } from './rates';
 import { reasons } from './reasons';
 import { refusals } from './refusals';
 import { results } from './results';
 import { settings } from './settings';
 import { skips } from './skips';
+import { statements } from './statements';
 import { tables } from './tables';
 import { workbook } from './workbook';
 
@@ -26,4 +32,10 @@ export const es = {
   ...documents,
   ...workbook,
   ...settings,
+  ...charts,
+  ...costs,
+  ...evidence,
+  ...market,
+  ...rates,
+  ...statements,
 };

@@ -16,6 +16,7 @@ export const methods: Translation<typeof english> = {
     mexicano: 'Método Mexicano',
     marstonAgg: 'Marston-Agg',
     caires: 'Hélio de Caires',
+    comparison: 'Comparación de mercado',
   },
   methods: {
     title: 'Métodos',
@@ -57,6 +58,14 @@ export const methods: Translation<typeof english> = {
     depreciableValue: 'Valor depreciable',
     value: 'Valor',
     prediction: 'Precio estimado',
+    converted: 'En la moneda del avalúo',
+    indexedCost: 'Costo indexado',
+    ageWhenBought: 'Edad al adquirirlo',
+    percentGood: 'Factor de valor remanente',
+    percentGoodWhenBought: 'Factor de valor remanente al adquirirlo',
+    depreciatedValue: 'Valor antes de obsolescencia',
+    marketPrice: 'Precio considerado',
+    meanAdjustedPrice: 'Promedio de precios homologados',
   },
   heideckeState: {
     '1': 'Nuevo',
@@ -111,5 +120,16 @@ export const methods: Translation<typeof english> = {
     extraExample: 'p. ej., Potencia',
     worstMark: 'ajusta mal',
     residualHint: 'El residuo es el precio menos el precio ajustado. Los mayores se marcan en ámbar.',
+  },
+  conditionFactor: {
+    '0_05': 'Nuevo',
+    '0_15': 'Muy bueno',
+    '0_35': 'Bueno',
+    '0_55': 'Regular',
+    '0_9': 'Malo',
+  },
+  fitForm: {
+    linear: 'Lineal',
+    log: 'Logarítmica',
   },
 };

@@ -24,6 +24,8 @@ export const reasons: Translation<typeof english> = {
     from: '{{min}} o más',
     between: 'de {{min}} a {{max}}',
     year: 'un año entre {{min}} y el del avalúo',
+    aboveUpTo: 'mayor que {{bound}} y hasta {{max}}',
+    fromBelow: 'de {{min}} a menos de {{bound}}',
   },
   reason: {
     missing: 'Falta {{field}}',
@@ -39,6 +41,10 @@ export const reasons: Translation<typeof english> = {
     noMethodSelected: 'Marque al menos un método.',
     noMethodValue: 'Ningún método marcado tiene valor aún.',
     emptyOverride: 'La selección manual no tiene ningún método con valor.',
+    noComparables: 'Falta un comparable',
+    noLikeComparable: 'Todos los comparables difieren demasiado del bien en edad o estado.',
+    boughtSpent:
+      'Según esta curva, no le quedaba vida al adquirirlo. Indique una vida útil remanente o valúelo desde un valor nuevo.',
   },
   needed: {
     yearMade: 'el año de fabricación',
@@ -66,5 +72,15 @@ export const reasons: Translation<typeof english> = {
     depreciation: 'el método de depreciación',
     maintenance: 'el mantenimiento',
     workload: 'el régimen de trabajo',
+    adjustmentPercent: 'el ajuste',
+    rate: 'el tipo de cambio de {{currency}}',
+    functionalPercent: 'la obsolescencia funcional',
+    economicPercent: 'la obsolescencia económica',
+    askingDiscountPercent: 'el descuento por negociación',
+    weight: 'cada ponderación',
+    orderlyPercent: 'el porcentaje de liquidación ordenada',
+    forcedPercent: 'el porcentaje de liquidación forzosa',
+    boughtUsed: 'indicar si se adquirió usado',
+    acquisitionDate: 'la fecha de adquisición',
   },
 };

@@ -73,19 +73,12 @@ export const results: Translation<typeof english> = {
       'El bien alcanzó su vida útil, por lo que la depreciación deja poco más que el valor residual. Si aún funciona, indique cuánta vida le queda.',
     methodsDisagree:
       'Ningún par de métodos concuerda, por lo que la recomendación es débil. Revise sus datos o elija cuáles promediar.',
-    manyLeftOut:
-      'La recomendación excluye la mitad de los métodos o más. Un pequeño cambio de edad o de estado podría moverla en sentido contrario.',
-    marketLeftOut: 'La regresión, única evidencia de mercado, no está en el promedio. Considere incluirla.',
-    conditionLeftOut:
-      'El bien está en mal estado, pero Helio, que más pondera el estado, no está en el promedio. Considere incluirlo.',
     fewComparables: 'Solo hay {{rows}} comparables; es más seguro usar {{safer}} o más.',
     wrongSign:
       'En estos comparables, el precio sube con la edad o con el uso. Busque una fila mal escrita o poco comparable.',
     extrapolation: 'El bien valuado queda fuera del rango de los comparables. Agregue algunos más parecidos.',
     wideInterval:
       'El intervalo de confianza del 80 % es más amplio que la mitad del valor. Agregue comparables o quite los de peor ajuste.',
-    boughtUsed:
-      'El bien se adquirió dos o más años después de su fabricación. La indexación requiere el precio de nuevo, no el de segunda mano.',
     roundsToZero: 'El promedio es mayor que 0, pero se redondea a 0.',
   },
   remedy: {
@@ -93,7 +86,6 @@ export const results: Translation<typeof english> = {
     applyLife: 'Actualizar la vida útil',
     average: 'Elegir qué promediar',
     comparables: 'Revisar los comparables',
-    historicalCost: 'Revisar el costo histórico',
     rounding: 'Desactivar el redondeo',
   },
 };

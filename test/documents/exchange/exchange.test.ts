@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { LIMITS } from '../../../src/core/limits';
+import { withoutPresumedAnswers } from '../../../src/core/unconfirmed';
 import { readExport } from '../../../src/documents/exchange/readExport';
 import { openRecords } from '../../../src/documents/exchange/sections';
 import { writeExport } from '../../../src/documents/exchange/writeExport';
@@ -61,7 +62,7 @@ test('any draft survives export and import', async () => {
 });
 
 test('an export is one JSON document in format 2, with a record on each line', async () => {
-  const { text } = await exported([pickup]);
+  const { text } = await exported([withoutPresumedAnswers(pickup)]);
   expect(near(JSON.parse(text), readCase('pickup.json'))).toMatchObject({
     ...readCase('pickup.json'),
     formatVersion: 2,

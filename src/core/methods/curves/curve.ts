@@ -11,6 +11,8 @@ export interface Curve<Own extends Fields = Fields> {
   factor: Expression;
   /** It takes f off the whole new value. */
   leavesNoSalvage?: boolean;
+  /** Condition weighs enough in it to tell a wreck from a sound asset. */
+  weighsCondition?: boolean;
 }
 
 export const curve = <Own extends Fields = Record<never, never>>(

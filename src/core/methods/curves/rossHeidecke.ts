@@ -15,4 +15,5 @@ const state = input(fields.heideckeState, { otherwise: lookUp('heideckeStateOfCo
  */
 export const rossHeidecke = curve(rossWithCondition(lookUp('heideckeShare', state, { symbol: 'k' })), {
   fields,
+  weighsCondition: true,
 });

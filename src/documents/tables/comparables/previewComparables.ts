@@ -1,6 +1,8 @@
 import { yearOf } from '../../../core/days';
 import { isDistance } from '../../../core/distance';
 import { withParams } from '../../../core/edits';
+import { blankOf } from '../../../core/fields/field';
+import { COMPARABLE_FIELDS } from '../../../core/fields/shared';
 import type { DecimalSeparator } from '../../../core/settings';
 import type { Valuation } from '../../../core/valuation';
 import type { CellGrid } from '../grid/grid';
@@ -49,6 +51,7 @@ export function previewComparables(
 
     applyTo(open, newId) {
       const added = taken.map(({ price, ageYears, usage, extraVar, description }) => ({
+        ...blankOf(COMPARABLE_FIELDS),
         id: newId(),
         price,
         ageYears,
