@@ -165,3 +165,8 @@ export function movedSinceAdoption(valuation: Valuation): boolean {
   const { adopted } = valuation;
   return adopted !== null && adopted.calculatedValue !== (appraise(valuation).calculated?.value ?? null);
 }
+
+/** Each averaged method with its weight and its share of the average. */
+export function sharesIn({ methods, weights = methods.map(() => 1) }: Averaged) {
+  return methods.map((method, at) => ({ method, weight: weights[at]!, share: weights[at]! / sum(weights) }));
+}

@@ -1,5 +1,6 @@
-import type { Appraisal } from '../core/appraise';
+import { sharesIn, type Appraisal } from '../core/appraise';
 import { COEFFICIENTS } from '../core/coefficients';
+import { shareFieldOf } from '../core/liquidation';
 import type { MethodId } from '../core/methods';
 import { toCents, type Rounded } from '../core/rounding';
 import type { Valuation } from '../core/valuation';
@@ -74,4 +75,70 @@ export function describeRecommendation(
     limit,
     leftOut: others.length ? t('results.leftOut', { count: others.length, methods: names(others) }) : '',
   });
+}
+
+interface StatedValue extends Fact {
+  id: 'final' | 'orderlyLiquidation' | 'forcedLiquidation';
+  value: number;
+  /** "75 % of the final value", for a liquidation value. */
+  share: string | null;
+}
+
+/** The final value, and each liquidation value that has its percentage. */
+export function statedValuesOf(valuation: Valuation, appraisal: Appraisal, locale: Locale): StatedValue[] {
+  const { t, print } = locale;
+  const state = (id: StatedValue['id'], value: number | null, percent?: unknown): StatedValue[] =>
+    value === null
+      ? []
+      : [
+          {
+            id,
+            value,
+            label: t(id === 'final' ? 'results.finalValue' : `basis.${id}`),
+            text: finalValueText(valuation, { ...appraisal, finalValue: value }, locale)!,
+            share:
+              typeof percent === 'number' ? t('liquidation.share', { percent: print.asRead(percent) }) : null,
+          },
+        ];
+  return [
+    ...state('final', appraisal.finalValue),
+    ...state('orderlyLiquidation', appraisal.orderlyValue, valuation.orderlyPercent),
+    ...state('forcedLiquidation', appraisal.forcedValue, valuation.forcedPercent),
+  ];
+}
+
+function describeWeights(valuation: Valuation, { averaged }: Appraisal, locale: Locale): string | null {
+  if (!averaged?.weights) return null;
+  const shares = sharesIn(averaged).map(
+    ({ method, share }) =>
+      `${methodName(method, valuation.params, locale)} ${locale.print.percent(share, 1)}`,
+  );
+  return locale.t('weighing.sentence', { shares: listOf(shares, locale) });
+}
+
+/**
+ * What a valuation concludes, as every screen and document words it. The value and its text are null without
+ * a final value, and while a liquidation basis lacks its percentage.
+ */
+export function headlineOf(valuation: Valuation, appraisal: Appraisal, locale: Locale) {
+  const { t, print } = locale;
+  const basis = shareFieldOf(valuation) && valuation.basisOfValue;
+  const stated = statedValuesOf(valuation, appraisal, locale);
+  const headline = stated.find(({ id }) => id === (basis ?? 'final'));
+  return {
+    label: t(basis ? `basis.${basis}` : 'results.finalValue'),
+    value: appraisal.headline,
+    text: headline?.text ?? null,
+    share: headline?.share ?? null,
+    others: stated.filter((value) => value !== headline),
+    /** Each method's share, where they weigh unequally. The appraiser's reason is not part of it. */
+    weights: describeWeights(valuation, appraisal, locale),
+    /** For each question that the appraiser, and not an upgrade, answered by keeping the recommendation, the other figure beside it. */
+    kept: (valuation.unconfirmed.includes('keptValue') ? [] : appraisal.kept).map(({ id, value }) =>
+      t(`question.${id}.kept`, {
+        value: print.cents(value),
+        recommended: print.cents(appraisal.recommendation!.average),
+      }),
+    ),
+  };
 }

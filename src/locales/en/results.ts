@@ -33,6 +33,20 @@ export const results = {
     excel: 'Excel',
     needsFinalValue: 'There is no final value to report. {{cause}}',
   },
+  question: {
+    market: {
+      kept: 'The market methods give {{value}}. The appraiser saw that figure and kept the recommended average of {{recommended}}.',
+    },
+    condition: {
+      kept: 'The methods that weigh condition give {{value}}. The appraiser saw that figure and kept the recommended average of {{recommended}}.',
+    },
+  },
+  weighing: {
+    sentence: 'The appraiser weighed the methods: {{shares}}.',
+  },
+  liquidation: {
+    share: '{{percent}} % of the final value',
+  },
   adopted: {
     title: 'Adopt your own value',
     hint: 'Your figure becomes the final value to the cent. The report shows it with your reason, beside the calculated value.',

@@ -36,6 +36,20 @@ export const results: Translation<typeof english> = {
     excel: 'Excel',
     needsFinalValue: 'No hay valor concluido para el informe. {{cause}}',
   },
+  question: {
+    market: {
+      kept: 'Los métodos de mercado dan {{value}}. El perito vio esa cifra y mantuvo el promedio recomendado de {{recommended}}.',
+    },
+    condition: {
+      kept: 'Los métodos que consideran el estado de conservación dan {{value}}. El perito vio esa cifra y mantuvo el promedio recomendado de {{recommended}}.',
+    },
+  },
+  weighing: {
+    sentence: 'El perito ponderó los métodos: {{shares}}.',
+  },
+  liquidation: {
+    share: '{{percent}} % del valor concluido',
+  },
   adopted: {
     title: 'Adoptar un valor propio',
     hint: 'Su cifra será el valor concluido al centavo. El informe la muestra con su motivo, junto al valor calculado.',
