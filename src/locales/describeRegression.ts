@@ -1,6 +1,12 @@
 import type { Figure } from '../core/fields/field';
 import { COMPARABLE_FIELDS } from '../core/fields/shared';
-import { subscripted, type RegressionModel, type RegressionVariable } from '../core/methods/regression';
+import {
+  REGRESSION_FIELDS,
+  subscripted,
+  typicalErrors,
+  type RegressionModel,
+  type RegressionVariable,
+} from '../core/methods/regression';
 import type { Interval } from '../core/statistics/inference';
 import type { Valuation } from '../core/valuation';
 import { figureText } from './describeField';
@@ -33,7 +39,7 @@ export function describeCoefficients(
   }));
 }
 
-export function describeFit({ variables, statistics }: RegressionModel, { t, print }: Locale) {
+export function describeFit({ variables, statistics, isLog }: RegressionModel, { t, print }: Locale) {
   const { r2, adjustedR2, f, fP, residualDf, residualStandardError, confidence80, prediction80 } = statistics;
   const interval = ([low, high]: Interval) => `${print.cents(low)} – ${print.cents(high)}`;
   const degrees = { numerator: String(variables.length), denominator: String(residualDf) };
@@ -42,11 +48,19 @@ export function describeFit({ variables, statistics }: RegressionModel, { t, pri
     adjustedR2: { label: t('regression.adjustedR2'), text: print.fixed(adjustedR2, 4) },
     f: { label: t('regression.f', degrees), text: print.fixed(f, 2) },
     fP: { label: t('regression.fP'), text: print.probability(fP) },
-    residualStandardError: {
-      label: t('regression.residualStandardError'),
-      text: print.cents(residualStandardError),
-    },
+    residualStandardError: isLog
+      ? { label: t('fit.logResidualError'), text: print.fixed(residualStandardError, 4) }
+      : { label: t('regression.residualStandardError'), text: print.cents(residualStandardError) },
     confidence80: { label: t('regression.confidence80'), text: interval(confidence80) },
     prediction80: { label: t('regression.prediction80'), text: interval(prediction80) },
   } satisfies Record<string, Fact>;
+}
+
+/** Each form by name, with its typical error. */
+export function describeTypicalErrors(model: RegressionModel | null, { t, print }: Locale) {
+  const errors = model && typicalErrors(model);
+  return REGRESSION_FIELDS.form.options.map((form) => {
+    const error = errors?.[form] ?? null;
+    return { form, label: t(`fitForm.${form}`), text: error === null ? DASH : print.percent(error, 1) };
+  });
 }
