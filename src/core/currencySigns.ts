@@ -1,3 +1,5 @@
+import { isIsoCurrency } from './currencies';
+
 export const PESOS = ['MXN', 'COP', 'ARS', 'CLP', 'UYU', 'DOP', 'CUP', 'PHP'];
 const DOLLARS = `USD PAB CAD AUD NZD SGD HKD TWD BZD BSD BBD JMD TTD GYD XCD BMD BND FJD KYD LRD NAD SBD
   SRD`.split(/\s+/);
@@ -44,6 +46,14 @@ export function meaningsOf(sign: string): string[] {
   const bySymbol = SYMBOLS.find((entry) => entry[0] === sign)?.slice(1);
   const byCountry = [...DOLLARS, ...PESOS].find((code) => sign === `${code.slice(0, 2)}$`);
   return listed ?? [bySymbol ?? byCountry ?? sign];
+}
+
+/** The one currency that a sign in capitals names. A bare $ names none. */
+export function currencyNamedBy(sign: string): string | undefined {
+  if (isIsoCurrency(sign)) return sign;
+  const meanings = meaningsOf(sign);
+  if (meanings === US_DOLLAR) return sign.startsWith('B') ? 'PAB' : 'USD';
+  return meanings.length === 1 ? meanings.find(isIsoCurrency) : undefined;
 }
 
 const FAMILIAR = new Set([

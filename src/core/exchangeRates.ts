@@ -19,3 +19,15 @@ export const rateEntry = (
   currency: string,
 ): ExchangeRate =>
   exchangeRates.find((entry) => entry.currency === currency) ?? { ...blankOf(RATE_FIELDS), currency };
+
+/** Changes one currency's entry, adding it if it has none. */
+export function withRate(
+  exchangeRates: ExchangeRate[],
+  currency: string,
+  changes: Partial<ExchangeRate>,
+): ExchangeRate[] {
+  const entry = rateEntry({ exchangeRates }, currency);
+  return [...new Set([...exchangeRates, entry])].map((each) =>
+    each === entry ? { ...entry, ...changes } : each,
+  );
+}

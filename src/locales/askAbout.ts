@@ -6,8 +6,9 @@ import { otherCurrencyIn, readingsOf } from './readNumber';
 
 interface Setting {
   valuationYear: number;
-  /** The valuation's, for a field that holds money. */
+  /** For a field that holds money. */
   currency?: string;
+  canChangeCurrency?: boolean;
   unit?: string;
 }
 
@@ -21,7 +22,7 @@ interface Question {
 export function askAbout(
   figure: Figure,
   field: FigureRule,
-  { valuationYear, currency, unit = '' }: Setting,
+  { valuationYear, currency, canChangeCurrency, unit = '' }: Setting,
   locale: Locale,
 ): Question | null {
   if (figure === null) return null;
@@ -30,7 +31,10 @@ export function askAbout(
   const isRead = typeof figure === 'number';
 
   const sign = !isRead && otherCurrencyIn(figure.typed, currency);
-  if (sign) return { text: t('beneath.otherCurrency', { sign, currency: currency! }), offers: [] };
+  if (sign) {
+    const message = canChangeCurrency ? 'beneath.whichCurrency' : 'beneath.otherCurrency';
+    return { text: t(message, { sign, currency: currency! }), offers: [] };
+  }
 
   // An earlier release may have stored a year as an age.
   const readings = isRead ? [figure].filter(isYear) : readingsOf(figure, field);

@@ -1,5 +1,5 @@
 import { isIsoCurrency } from '../core/currencies';
-import { meaningsOf } from '../core/currencySigns';
+import { currencyNamedBy, meaningsOf } from '../core/currencySigns';
 import type { Figure, FigureRule } from '../core/fields/field';
 import { isWithinLimit, isYearForAge, kindOf, type FigureKind } from '../core/fields/rules';
 import type { DecimalSeparator } from '../core/settings';
@@ -95,11 +95,17 @@ export function readNumber(text: string, kind: FigureKind, decimalSep: DecimalSe
 const mayBeFraction = (text: string, value: number, field: FigureRule) =>
   field.unit === 'percent' && value > 0 && value < 1 && !text.includes('%');
 
-/** The sign in a typed amount that cannot stand for the valuation's currency. */
+/** The sign in a typed amount that cannot stand for this currency. */
 export const otherCurrencyIn = (text: string, currency?: string): string | undefined =>
   currency ? withoutCurrency(text).signs.find((sign) => !meaningsOf(sign).includes(currency)) : undefined;
 
-/** What a field stores for its text. A field that holds money gives the valuation's currency. */
+/** The currency of a typed amount: the one that it had, unless its signs agree on another. */
+export function currencyTyped(text: string, had: string): string {
+  const named = withoutCurrency(text).signs.flatMap((sign) => currencyNamedBy(sign) ?? []);
+  return [had, ...named].find((currency) => !otherCurrencyIn(text, currency)) ?? had;
+}
+
+/** What a field stores for its text. A field that holds money gives its currency. */
 export function readFigure(
   text: string,
   field: FigureRule,

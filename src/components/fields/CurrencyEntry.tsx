@@ -13,12 +13,19 @@ interface CurrencyChoice {
   onChange(code: string): void;
 }
 
-function CurrencySearch({ currencies, value, onChange }: CurrencyChoice & { currencies: Currency[] }) {
-  const { t } = useLocale();
+interface CurrencySearchProps extends CurrencyChoice {
+  /** Listed first, after the chosen one. */
+  likely?: string[];
+}
+
+function CurrencySearch({ value, likely = [], onChange }: CurrencySearchProps) {
+  const { t, language } = useLocale();
+  const currencies = currenciesIn(language);
+  const first = [value, ...likely].flatMap((wanted) => currencies.filter(({ code }) => code === wanted));
   const [search, setSearch] = useState('');
   const found = search.trim()
     ? matchingCurrencies(currencies, search)
-    : [...new Set([...currencies.filter(({ code }) => code === value), ...currencies])];
+    : [...new Set([...first, ...currencies])];
   return (
     <>
       <TextEntry label={t('currency.search')} value={search} onChange={setSearch} autoCapitalize="none" />
@@ -45,6 +52,21 @@ function CurrencySearch({ currencies, value, onChange }: CurrencyChoice & { curr
   );
 }
 
+export function CurrencyDialog({ onChange, onClose, ...search }: CurrencySearchProps & { onClose(): void }) {
+  const { t } = useLocale();
+  return (
+    <Dialog title={t('field.currency')} onDismiss={onClose} isFixed>
+      <CurrencySearch
+        {...search}
+        onChange={(code) => {
+          onClose();
+          onChange(code);
+        }}
+      />
+    </Dialog>
+  );
+}
+
 /** One of the ISO 4217 currencies, from a list that is searched by code or name. */
 export function CurrencyEntry({
   value,
@@ -52,23 +74,10 @@ export function CurrencyEntry({
   ...labelling
 }: CurrencyChoice & Omit<PickerLabelling, 'label'>) {
   const { t, language } = useLocale();
-  const label = t('field.currency');
-  const currencies = currenciesIn(language);
-  const name = currencies.find(({ code }) => code === value)?.name;
+  const name = currenciesIn(language).find(({ code }) => code === value)?.name;
   return (
-    <PickerField {...labelling} label={label} chosen={name ? `${value} · ${name}` : value}>
-      {(close) => (
-        <Dialog title={label} onDismiss={close} isFixed>
-          <CurrencySearch
-            currencies={currencies}
-            value={value}
-            onChange={(code) => {
-              close();
-              onChange(code);
-            }}
-          />
-        </Dialog>
-      )}
+    <PickerField {...labelling} label={t('field.currency')} chosen={name ? `${value} · ${name}` : value}>
+      {(close) => <CurrencyDialog value={value} onChange={onChange} onClose={close} />}
     </PickerField>
   );
 }

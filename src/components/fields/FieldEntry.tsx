@@ -5,6 +5,7 @@ import { optionHint, optionName } from '../../locales/describeField';
 import { PickList } from './choices';
 import { CurrencyEntry } from './CurrencyEntry';
 import { DayEntry } from './DayEntry';
+import { FlagEntry } from './FlagEntry';
 import type { Labelling } from './Labelled';
 import { NumberEntry } from './NumberEntry';
 import { TextEntry, type TextEntryProps } from './TextEntry';
@@ -35,6 +36,8 @@ export function FieldEntry({ field, value, as: Choice = PickList, nameOf, ...pro
           onClear={canBeBlank ? () => entry.onChange(null) : undefined}
         />
       );
+    case 'flag':
+      return <FlagEntry {...entry} value={value as boolean | null} isQuestion={field.blank === null} />;
     case 'currency':
       return <CurrencyEntry {...entry} value={value as string} />;
     case 'choice':

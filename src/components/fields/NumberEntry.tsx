@@ -1,17 +1,18 @@
 import isEqual from 'fast-deep-equal';
 import { memo, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
-import { FIGURE_GROWTH, PALETTE, SPACE } from '../../constants/tokens';
+import { FIGURE_GROWTH, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import type { Figure, FigureRule } from '../../core/fields/field';
 import { kindOf } from '../../core/fields/rules';
 import { LIMITS } from '../../core/limits';
 import { askAbout } from '../../locales/askAbout';
-import { readFigure } from '../../locales/readNumber';
+import { currencyTyped, otherCurrencyIn, readFigure } from '../../locales/readNumber';
 import { AppText } from '../layout/AppText';
 import { ChipButton } from '../layout/buttons';
 import { layouts } from '../layout/layouts';
 import { useScreenWidth } from '../layout/useScreenWidth';
+import { CurrencyCell, FixedCurrencyCell } from './CurrencyCell';
 import type { Labelling } from './Labelled';
 import { selectAll } from './selectAll';
 import { TextEntry, type EntryWiring } from './TextEntry';
@@ -23,9 +24,21 @@ interface NumberEntryProps extends Labelling, EntryWiring {
   /** What a blank stands for, shown in its place. */
   fallback?: Figure;
   currency?: string;
+  ownCurrency?: string;
+  /** Given for an amount that may be in any currency. */
+  onChangeAmount?(figure: Figure, currency: string): void;
   unit?: string;
   valuationYear?: number;
   autoFocus?: boolean;
+}
+
+/** The text in a focused field, with the figure that it stands for. */
+interface Editing {
+  text: string;
+  figure: Figure;
+  /** It returns when a sign is deleted, or was only the start of something longer. */
+  currencyOnEntry?: string;
+  isFresh?: boolean;
 }
 
 function keypadFor({ unit, min, above }: FigureRule) {
@@ -45,6 +58,8 @@ export const NumberEntry = memo(function NumberEntry({
   onChange,
   fallback = null,
   currency,
+  ownCurrency,
+  onChangeAmount,
   unit,
   valuationYear = 0,
   error,
@@ -57,8 +72,7 @@ export const NumberEntry = memo(function NumberEntry({
   const { fitsTables } = useScreenWidth();
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current!);
-  /** The text in a focused field, with the figure that it stands for. */
-  const [editing, setEditing] = useState<{ text: string; figure: Figure; isFresh?: boolean } | null>(null);
+  const [editing, setEditing] = useState<Editing | null>(null);
 
   // Dropping the grouping moves the caret, so a field is entered with its figure selected.
   useLayoutEffect(() => {
@@ -68,7 +82,32 @@ export const NumberEntry = memo(function NumberEntry({
   const shown = value ?? fallback;
   const textOf = (show: typeof print.editable) =>
     typeof shown === 'number' ? show(shown, kindOf(field)) : (shown?.typed ?? '');
-  const question = askAbout(value, field, { valuationYear, currency, unit }, locale);
+  const canChangeCurrency = currency !== undefined && onChangeAmount !== undefined;
+  const question = askAbout(value, field, { valuationYear, currency, canChangeCurrency, unit }, locale);
+
+  function take(text: string) {
+    const currencyOnEntry = editing?.currencyOnEntry ?? currency;
+    const typedIn = canChangeCurrency && currencyTyped(text, currencyOnEntry!);
+    const figure = readFigure(text, field, decimalSep, typedIn || currency);
+    setEditing({ text, figure, currencyOnEntry });
+    if (typedIn) onChangeAmount(figure, typedIn);
+    else onChange(figure);
+  }
+
+  const picker = canChangeCurrency && (
+    <CurrencyCell
+      label={entry.label}
+      currency={currency}
+      ownCurrency={ownCurrency}
+      isApart={!fitsTables}
+      onChange={(chosen) => {
+        // "¥500" waits as text until it is known whose sign that is.
+        const waits = typeof value === 'object' && value && otherCurrencyIn(value.typed, currency);
+        setEditing(null);
+        onChangeAmount(waits ? readFigure(value.typed, field, decimalSep, chosen) : value, chosen);
+      }}
+    />
+  );
 
   return (
     <View style={layouts.tight}>
@@ -85,15 +124,7 @@ export const NumberEntry = memo(function NumberEntry({
         maxFontSizeMultiplier={FIGURE_GROWTH}
         keyboardType={keypadFor(field)}
         style={[styles.figure, unit !== undefined && styles.beforeUnit]}
-        before={
-          currency && fitsTables ? (
-            <View style={styles.currency}>
-              <AppText kind="strong" colour="secondary">
-                {currency}
-              </AppText>
-            </View>
-          ) : null
-        }
+        before={fitsTables && (picker || (currency && <FixedCurrencyCell currency={currency} />))}
         after={
           unit ? (
             <AppText colour="secondary" style={styles.unit}>
@@ -105,19 +136,18 @@ export const NumberEntry = memo(function NumberEntry({
         onChange={(typed) => {
           // A key can land before the field has dropped its grouping, and "620,00" would then read as 620.
           const isEarly = typeof shown === 'number' && (!editing || editing.isFresh);
-          const text =
+          take(
             isEarly && typed === textOf(print.asRead).slice(0, -1)
               ? textOf(print.editable).slice(0, -1)
-              : typed;
-          const figure = readFigure(text, field, decimalSep, currency);
-          setEditing({ text, figure });
-          onChange(figure);
+              : typed,
+          );
         }}
         onLeave={() => {
           setEditing(null);
           onLeave?.();
         }}
       />
+      {!fitsTables && picker}
       {question && question.offers.length > 0 && (
         <View style={layouts.wrap}>
           {question.offers.map((offer) => (
@@ -133,12 +163,4 @@ const styles = StyleSheet.create({
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   beforeUnit: { paddingRight: SPACE.xs },
   unit: { flexShrink: 0, paddingRight: SPACE.md },
-  currency: {
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.md,
-    borderRightWidth: 1,
-    borderRightColor: PALETTE.barLine,
-    backgroundColor: PALETTE.inset,
-  },
 });

@@ -137,10 +137,24 @@ export function PickList<Option>(props: ChoiceProps<Option>) {
 }
 
 /** Two or three short options side by side. */
-export function Segments<Option>({ label, hint, options, value, nameOf, onChange }: ChoiceProps<Option>) {
+export function Segments<Option>({
+  ref,
+  label,
+  hint,
+  error,
+  options,
+  value,
+  nameOf,
+  onChange,
+}: ChoiceProps<Option>) {
   return (
-    <Labelled label={label} hint={hint}>
-      <View role="radiogroup" aria-label={label} style={[styles.group, styles.segments]}>
+    <Labelled label={label} hint={hint} error={error}>
+      <View
+        ref={ref}
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.group, styles.segments, error !== undefined && fieldStyles.invalid]}
+      >
         {options.map((option) => {
           const isOn = option === value;
           return (

@@ -1,8 +1,9 @@
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import type { Field } from '../../core/fields/field';
+import { RATE_FIELDS } from '../../core/fields/shared';
 import { VALUATION_FIELDS } from '../../core/valuation';
 
-// The two forms whose fields can be asked for from another screen.
+// The forms whose fields can be asked for from another screen.
 
 const { title, valuationDate, currency, replacementValue, effectiveAgeYears, salvagePercent } =
   VALUATION_FIELDS;
@@ -30,3 +31,10 @@ export const SHARED_INPUTS: Field[] = [
   others.condition,
   salvagePercent,
 ];
+
+/** Each currency's rate has a name of its own, so that a route can seek it. */
+export const rateFormOf = (currency: string) => ({
+  rate: { ...RATE_FIELDS.rate, name: `rateOf${currency}` },
+  source: RATE_FIELDS.source,
+  date: RATE_FIELDS.date,
+});

@@ -8,7 +8,7 @@ import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { yearOf } from '../../core/days';
 import { withField } from '../../core/edits';
-import type { Field, Fields } from '../../core/fields/field';
+import { ownCurrency, type Field, type Fields, type Figure } from '../../core/fields/field';
 import { checkField } from '../../core/fields/rules';
 import { valueIn } from '../../core/fields/valueIn';
 import { surroundingsOf } from '../../core/lifecycle';
@@ -20,13 +20,15 @@ import { presentMoment } from '../../services/device';
 import { useReveal, type Reveal } from '../layout/usePageScroll';
 import { useArrival } from './useArrival';
 
+type Entry = [field: Field, value: unknown];
+
 interface FormOptions {
   /** In the order of the screen, which the return key follows. */
   fields: readonly Field[];
   /** From the open record, which stays the only copy. */
   read(field: Field): unknown;
-  /** Writes a change straight through. */
-  write(field: Field, value: unknown): void;
+  /** Writes straight through, as one change. */
+  write(entries: Entry[]): void;
   /** What units, and rules that depend on other fields, are taken from. */
   valuation?: Valuation;
   /** While the whole form is optional and empty, it asks for nothing. */
@@ -36,6 +38,12 @@ interface FormOptions {
 }
 
 const isTyped = ({ kind }: Field) => kind === 'figure' || kind === 'line' || kind === 'longText';
+
+/** The field beside an amount that says which currency it is in. */
+const currencyBeside = (field: Field): Field | undefined =>
+  field.kind === 'figure' && field.currencyKey
+    ? { ...ownCurrency(field.name), name: field.name, holder: field.holder, key: field.currencyKey }
+    : undefined;
 
 /**
  * Wires declared fields to their values, errors and return key. Formik validates and remembers what was
@@ -77,12 +85,19 @@ function useFields({ fields, read, write, valuation, isIdle, reveal }: FormOptio
     if ((showsError || !isTyping.current) && !isEqual(followed, values)) void setValues(values);
   });
 
-  const change = useLatestCallback((field: Field, value: unknown) => {
+  const change = useLatestCallback((field: Field, value: unknown, ...others: Entry[]) => {
     isTyping.current = isTyped(field);
     // "20" on the way to "2019" is no error yet.
     if (isTyping.current) void formik.setFieldTouched(field.name, false);
-    write(field, value);
+    write([[field, value], ...others]);
   });
+  const changeAmount = useLatestCallback((field: Field, figure: Figure, currency: string) =>
+    change(field, figure, [currencyBeside(field)!, currency === valuation?.currency ? null : currency]),
+  );
+  function currencyOf(amount: Field) {
+    const beside = currencyBeside(amount);
+    return (beside && (read(beside) as string | null)) ?? valuation?.currency;
+  }
   const leave = useLatestCallback((field: Field) => {
     isTyping.current = false;
     void formik.setFieldTouched(field.name);
@@ -108,6 +123,9 @@ function useFields({ fields, read, write, valuation, isIdle, reveal }: FormOptio
     byName((field) => ({
       ref: (view: TextInput | View | null) => void views.set(field, view),
       onChange: (value: unknown) => change(field, value),
+      onChangeAmount:
+        currencyBeside(field) &&
+        ((figure: Figure, currency: string) => changeAmount(field, figure, currency)),
       onLeave: () => leave(field),
       onNext: typedAfter(field).length > 0 ? () => focusAfter(field) : undefined,
     })),
@@ -119,11 +137,14 @@ function useFields({ fields, read, write, valuation, isIdle, reveal }: FormOptio
       // A day is picked whole, and another field can make it wrong, so its error waits for no visit.
       const id =
         (formik.touched[field.name] || field.kind === 'day') && (formik.errors[field.name] as FieldReasonId);
+      const { onChangeAmount, ...wiring } = handlers[field.name]!;
       return {
-        ...handlers[field.name]!,
+        ...wiring,
         ...(field.kind === 'figure' &&
           valuation && {
-            currency: field.unit === 'money' ? valuation.currency : undefined,
+            currency: field.unit === 'money' ? currencyOf(field) : undefined,
+            ownCurrency: valuation.currency,
+            onChangeAmount,
             unit: unitOf(field, valuation, locale),
             valuationYear: yearOf(valuation.valuationDate),
           }),
@@ -159,7 +180,7 @@ export function useValuationFields(
     fields,
     valuation,
     read: (field) => valueIn(valuation, field),
-    write: (field, value) => edit((open) => withField(open, field, value)),
+    write: (entries) => edit((open) => entries.reduce((edited, entry) => withField(edited, ...entry), open)),
   });
 }
 
@@ -174,5 +195,6 @@ export const useRecordFields = <Row extends object>(
     fields: Object.values(fields),
     valuation,
     read: ({ key }) => row[key as keyof Row],
-    write: ({ key }, value) => onChange({ [key]: value } as Partial<Row>),
+    write: (entries) =>
+      onChange(Object.fromEntries(entries.map(([{ key }, value]) => [key, value])) as Partial<Row>),
   });

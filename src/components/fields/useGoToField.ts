@@ -3,7 +3,7 @@ import { useRouteId, useStack, type Routes } from '../../context/routes';
 import type { Field } from '../../core/fields/field';
 import { METHODS, type MethodId } from '../../core/methods';
 import type { Reason } from '../../core/reasons';
-import { ASSET_SHEET, SHARED_INPUTS } from './forms';
+import { ASSET_SHEET, rateFormOf, SHARED_INPUTS } from './forms';
 
 interface Place {
   /** The method that needs the field. */
@@ -39,7 +39,8 @@ export function useGoToCause() {
   const goToField = useGoToField();
 
   return (reason: Reason | null, method?: MethodId): void => {
-    if (reason?.field) goToField(reason.field, { method, row: reason.row });
+    const field = reason?.currency ? rateFormOf(reason.currency).rate : reason?.field;
+    if (field) goToField(field, { method, row: reason?.row });
     else if (method) stack.navigate('Method', { id, method });
     else stack.popTo('Methods', { id });
   };

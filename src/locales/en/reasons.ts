@@ -7,6 +7,7 @@ export const reasons = {
     afterValuation: 'Cannot be after the valuation date',
     afterToday: 'Cannot be after today',
     otherCurrency: '{{sign}} is not this valuation’s currency. Enter the amount in {{currency}}.',
+    whichCurrency: '{{sign}} does not stand for {{currency}}. Tap {{currency}} to choose the currency.',
     yearForAge: 'This is a year, not an age.',
     notAge: 'This is neither an age nor a year up to {{year}}.',
     tooLong: 'That would pass the limit of {{limit}} characters, so it was not entered.',

@@ -10,6 +10,7 @@ export const reasons: Translation<typeof english> = {
     afterValuation: 'No puede ser posterior a la fecha del avalúo',
     afterToday: 'No puede ser posterior a hoy',
     otherCurrency: '{{sign}} no es la moneda de este avalúo. Escriba el importe en {{currency}}.',
+    whichCurrency: '{{sign}} no corresponde a {{currency}}. Toque {{currency}} para elegir la moneda.',
     yearForAge: 'Es un año, no una edad.',
     notAge: 'No es una edad ni un año hasta {{year}}.',
     tooLong: 'Eso superaría el límite de {{limit}} caracteres, por lo que no se ingresó.',

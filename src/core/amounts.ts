@@ -1,0 +1,57 @@
+import { withAdopted, withParams } from './edits';
+import { isForeign } from './exchangeRates';
+import type { Figure } from './fields/field';
+import type { Valuation } from './valuation';
+
+type Amount = [figure: Figure, currency: string | null];
+
+/** Gives each amount that can have a currency of its own the one chosen for it. */
+function withCurrencies(valuation: Valuation, choose: (...amount: Amount) => string | null): Valuation {
+  const { replacementValue, replacementCurrency, comparables, costLines } = valuation;
+  const { historicalCost, currency } = valuation.params.indexation;
+  return withParams(
+    {
+      ...valuation,
+      replacementCurrency: choose(replacementValue, replacementCurrency),
+      comparables: comparables.map((row) => ({ ...row, currency: choose(row.price, row.currency) })),
+      costLines: costLines.map((row) => ({ ...row, currency: choose(row.amount, row.currency) })),
+    },
+    'indexation',
+    { currency: choose(historicalCost, currency) },
+  );
+}
+
+const amountsIn = ({
+  replacementValue,
+  replacementCurrency,
+  comparables,
+  costLines,
+  params,
+}: Valuation): Amount[] => [
+  [replacementValue, replacementCurrency],
+  ...comparables.map((row): Amount => [row.price, row.currency]),
+  ...costLines.map((row): Amount => [row.amount, row.currency]),
+  [params.indexation.historicalCost, params.indexation.currency],
+];
+
+/** The currencies that need a rate, by code. */
+export const foreignCurrenciesIn = (valuation: Valuation): string[] =>
+  [...new Set(amountsIn(valuation).map(([, currency]) => currency))]
+    .filter((currency) => isForeign(valuation, currency))
+    .sort();
+
+export const hasAmounts = (valuation: Valuation): boolean =>
+  (valuation.adopted?.value ?? null) !== null || amountsIn(valuation).some(([figure]) => figure !== null);
+
+/**
+ * Changes the valuation's own currency, given which of the two its amounts are in. The rates led to the old one,
+ * so they go. An adopted value has no currency of its own, so one in the old currency must be entered again.
+ */
+export function withOwnCurrency(valuation: Valuation, own: string, amountsAreIn: 'old' | 'new'): Valuation {
+  const marked = withCurrencies(valuation, (figure, currency) => {
+    if (isForeign(valuation, currency)) return currency === own ? null : currency;
+    return amountsAreIn === 'old' && figure !== null ? valuation.currency : null;
+  });
+  const changed = { ...marked, currency: own, exchangeRates: [] };
+  return amountsAreIn === 'old' ? withAdopted(changed, { value: null }) : changed;
+}

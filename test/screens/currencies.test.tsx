@@ -1,0 +1,44 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { pickup } from '../support/cases';
+import { field, go, launch, PICKUP, tap, type } from '../support/phone/app';
+
+const NEW_VALUE = 'New replacement value';
+const cell = (currency) => screen.queryByRole('button', { name: `Currency of ${NEW_VALUE}: ${currency}` });
+
+test('a typed code sets the currency, and the reason leads to that currency’s rate', async () => {
+  await launch({ ...pickup, costLines: pickup.costLines.map((row) => ({ ...row, currency: 'EUR' })) });
+  await go(PICKUP, 'Next', /^Ross/);
+  await type(NEW_VALUE, 'USD 31,000');
+  expect(cell('USD')).toBeOnTheScreen();
+  await tap(/^Needs the exchange rate for USD/);
+  await waitFor(() =>
+    expect(TextInput.prototype.focus.mock.contexts.at(-1)?.props['aria-label']).toMatch(
+      /^Exchange rate for USD/,
+    ),
+  );
+  await type('Exchange rate for USD', 20);
+  expect(screen.getByText('1 USD = 20 MXN')).toBeOnTheScreen();
+});
+
+test('a letter typed by mistake leaves the currency as it was', async () => {
+  await launch(pickup);
+  await go(PICKUP, 'Next', /^Ross/);
+  await fireEvent(field(NEW_VALUE), 'focus');
+  await fireEvent.changeText(field(NEW_VALUE), '500q');
+  expect(cell('GTQ')).toBeOnTheScreen();
+  await fireEvent.changeText(field(NEW_VALUE), '500');
+  expect(cell('MXN')).toBeOnTheScreen();
+});
+
+test('a sign of several currencies waits for one to be picked', async () => {
+  await launch(pickup);
+  await go(PICKUP, 'Next', /^Ross/);
+  await type(NEW_VALUE, '¥5000');
+  expect(screen.getByText(/^¥ does not stand for MXN/)).toBeOnTheScreen();
+  await tap(/^Currency of New/);
+  await type('Search by code or name', 'jpy');
+  await tap(/JPY/, 'radio');
+  expect(cell('JPY')).toBeOnTheScreen();
+  expect(field(NEW_VALUE)).toHaveDisplayValue('5,000');
+});
