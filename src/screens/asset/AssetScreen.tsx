@@ -89,7 +89,7 @@ export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset
               <FieldEntry {...form.wire(ASSET_FIELDS.location)} />
               <FieldEntry {...form.wire(ASSET_FIELDS.notes)} />
             </Panel>
-            <DateAndCurrencyPanel form={form} />
+            <DateAndCurrencyPanel form={form} valuation={valuation} />
             <TechnicalPanel details={valuation.asset.details} type={valuation.asset.type} />
           </>
         }
