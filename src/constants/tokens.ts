@@ -12,6 +12,9 @@ export const PALETTE = {
   green: '#1d7f46',
   amber: '#9d6308',
   red: '#d32b1a',
+  /** For a chart's further curves, which must not look like money or a caution. */
+  plum: '#8e3b8a',
+  teal: '#0b7a83',
   blueTint: '#e3f2fd',
   greenTint: '#e8f6ef',
   amberTint: '#fff3e0',
@@ -54,3 +57,6 @@ export const TYPE_SCALE = {
 export const FIGURE_GROWTH = 1.5;
 
 export const MEASURE = { touch: 44, thumbnail: 100, tabletFrom: 600, dialog: 440, content: 1100 } as const;
+
+/** A chart's labels have fixed places, so they grow little with the user's text size. */
+export const CHART_LABEL = { growth: 1.2, lineHeight: 16, digitWidth: 8 } as const;

@@ -1,1 +1,38 @@
-export const charts = {} as const;
+export const charts = {
+  chart: {
+    age: 'Age (years)',
+    years_one: '{{years}} year',
+    years_other: '{{years}} years',
+    price: {
+      title: 'Price against age',
+      measure: 'Price ({{currency}})',
+      inMillions: 'Price (millions of {{currency}})',
+      used_one: '{{total}} comparable used',
+      used_other: '{{total}} comparables used',
+      unlike_one: '{{total}} left out as too unlike',
+      unlike_other: '{{total}} left out as too unlike',
+      subject: 'Subject: {{value}}',
+      subjectAge: 'Subject’s age: {{age}}',
+      spread_one: 'One price, {{dearest}}, at an age of {{oldest}}',
+      spread_other: 'Prices from {{cheapest}} to {{dearest}}, at ages from {{youngest}} to {{oldest}}',
+      discounted: 'Asking prices are shown after the discount.',
+      gathered: 'Comparables that lie close together share one larger mark.',
+    },
+    curve: {
+      title: 'Value over the useful life',
+      measure: 'Share of the new value (%)',
+      span: 'Share of the new value that is left over a useful life of {{life}}',
+      today: '{{curve}}: {{percent}} today',
+      age: 'Age today: {{age}}',
+      effectiveAge: 'Effective age today: {{age}}',
+      beforeObsolescence: 'Shown before functional and economic obsolescence.',
+    },
+    values: {
+      title: 'Methods against the final value',
+      measure: 'Lower to the left, higher to the right',
+      final: 'Final value: {{value}}',
+      averaged: 'In the average',
+      leftOut: 'Left out of the average',
+    },
+  },
+} as const;
