@@ -50,6 +50,8 @@ export interface WorkedStep extends Step {
 
 function styleOf(term: Term): FigureStyle {
   if (typeof term === 'number') return 'plain';
+  // A rate keeps every digit, since it may multiply billions.
+  if (term.kind === 'rate') return 'amount';
   if (term.kind !== 'input') return 'style' in term ? term.style : 'plain';
   if (term.field.kind !== 'figure' || kindOf(term.field) !== 'amount') return 'plain';
   return term.field.unit === 'money' ? 'money' : 'amount';

@@ -5,6 +5,7 @@ import { together } from './html';
 import { ledger } from './ledger';
 import { numberedSections, reportPage, section, type PageSetup } from './page';
 import { appendixBlocks, photoBlocks, technicalSheet, termsBlocks } from './sections';
+import { sourceTables } from './sources';
 import { working } from './workings';
 
 export interface ReportJob extends DocumentSubject, PageSetup {
@@ -33,6 +34,7 @@ export function buildReport(job: ReportJob): string {
       [t('report.technicalSheet'), () => technicalSheet(job)],
       [t('report.conclusion'), () => ledger(job)],
       [t('report.workings'), workings],
+      [t('evidence.sources'), () => sourceTables(job)],
       [t('photos.title'), () => photoBlocks(printed, job)],
       [t('report.terms'), () => termsBlocks(job)],
     ]),

@@ -1,10 +1,10 @@
 import { sum } from '../../core/statistics/summary';
-import { calculatedText, finalValueText, type Fact } from '../../locales/describeOutcome';
+import { calculatedText, headlineOf, type Fact } from '../../locales/describeOutcome';
 import { describeReason } from '../../locales/describeReason';
-import { shown } from '../../locales/printNumber';
+import { DASH, shown } from '../../locales/printNumber';
 import { amountInWords } from '../../locales/words';
 import { appraiserFacts, engagementFacts, reportTitle, stated, type DocumentSubject } from '../facts';
-import { factStrip, html, jpegImage, type Markup } from './html';
+import { factStrip, hint, html, jpegImage, type Markup } from './html';
 
 /** In characters: a title that takes one line, and one that is set smaller. */
 const TITLE = { oneLine: 30, long: 60 };
@@ -14,6 +14,7 @@ const ROOM = {
   shared: 385,
   moreTitle: 36,
   departure: 20,
+  otherValues: 56,
   line: 13.5,
   row: 19,
   leastPhoto: 70,
@@ -31,20 +32,30 @@ function heightOf(facts: Fact[]): number {
 /** Where the appraiser departed from the calculation. */
 function departures({ valuation, appraisal, locale }: DocumentSubject): string[] {
   const { t } = locale;
-  const { calculated, isOverridden } = appraisal;
-  if (!calculated) return [];
-  const adoption = `${t('adopted.flag')} · ${t('adopted.calculated')}: ${calculatedText(calculated, valuation.currency, locale)}`;
-  return [...(isOverridden ? [t('results.overridden')] : []), ...(valuation.adopted ? [adoption] : [])];
+  const { calculated, isOverridden, finalValue } = appraisal;
+  if (finalValue === null) return [];
+  const beside = calculated
+    ? ` · ${t('adopted.calculated')}: ${calculatedText(calculated, valuation.currency, locale)}`
+    : '';
+  return [
+    ...(calculated && isOverridden
+      ? [t(appraisal.averaged?.weights ? 'evidence.weighted' : 'results.overridden')]
+      : []),
+    ...(valuation.adopted ? [t('adopted.flag') + beside] : []),
+  ];
 }
 
+/** The figure that the basis of value states, in figures and in words, over the other values stated. */
 function conclusion(subject: DocumentSubject): Markup {
   const { valuation, appraisal, locale } = subject;
   const { t } = locale;
-  const { finalValue, reason } = appraisal;
+  const { reason } = appraisal;
   if (reason) return html`<b>${t('results.noFinalValue')}</b><div>${describeReason(reason, locale)}</div>`;
-  return html`<b>${t('results.finalValue')}</b>
-    <div class="amount">${finalValueText(valuation, appraisal, locale)}</div>
-    <div>${amountInWords(finalValue!, valuation.currency, locale.language)}</div>
+  const { label, value, text, share, others } = headlineOf(valuation, appraisal, locale);
+  return html`<b>${label}</b>
+    <div class="amount">${text ?? DASH}</div>
+    <div>${value === null ? t('evidence.noShare') : amountInWords(value, valuation.currency, locale.language)}</div>
+    ${share && hint(share)} ${factStrip(others)}
     ${departures(subject).map((departure) => html`<p><b>${departure}</b></p>`)}`;
 }
 
@@ -71,6 +82,7 @@ export function cover(subject: DocumentSubject, leadPhoto: string | undefined): 
     heightOf(facts) -
     heightOf(signer) -
     (title.length > TITLE.oneLine ? ROOM.moreTitle : 0) -
+    (headlineOf(valuation, subject.appraisal, locale).others.length > 0 ? ROOM.otherValues : 0) -
     departures(subject).length * ROOM.departure;
   const photoHeight = Math.min(Math.max(room, ROOM.leastPhoto), ROOM.mostPhoto);
 

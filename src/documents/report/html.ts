@@ -44,10 +44,10 @@ export const factStrip = (facts: Fact[]): Content =>
   facts.length > 0 &&
   html`<dl class="strip">${facts.map(({ label, text }) => html`<div><dt class="typed">${label}</dt><dd class="typed">${text}</dd></div>`)}</dl>`;
 
-interface Column {
+export interface Column {
   heading: string;
   /** The class of its cells: figures are right-aligned and never wrap. */
-  kind: 'figure' | 'typed' | 'typed source' | 'index' | 'step';
+  kind: 'figure' | 'typed' | 'typed source' | 'typed step' | 'index' | 'step';
 }
 
 export const figureColumn = (heading: string): Column => ({ heading, kind: 'figure' });
@@ -85,6 +85,9 @@ export function dataTable(columns: Column[], rows: Content[][]): Markup[] {
       html`<div class="data"><table><thead><tr>${header}</tr></thead><tbody>${part.map(line)}</tbody></table></div>`,
   );
 }
+
+/** How to read what stands above it. */
+export const hint = (text: string): Markup => html`<p class="quiet">${text}</p>`;
 
 /** Kept on one page. */
 export const together = (...contents: Content[]) => html`<div class="whole">${contents}</div>`;

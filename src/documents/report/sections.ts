@@ -1,15 +1,42 @@
+import { SHARED_FIELDS } from '../../core/fields/shared';
 import type { AssetPhoto } from '../../core/valuation';
 import type { Locale } from '../../locales/locale';
 import type { ConstantGroup } from '../constantsInUse';
-import { assetFacts, termsFacts, type DocumentSubject } from '../facts';
-import { factStrip, factTable, html, jpegImage, type Content } from './html';
+import { assetFacts, fieldFacts, termsFacts, type DocumentSubject } from '../facts';
+import { factStrip, factTable, hint, html, jpegImage, together, type Content } from './html';
 
 const passage = (label: string, text: string) =>
   text.trim() && html`<h3>${label}</h3><p class="typed">${text}</p>`;
 
+const OBSOLESCENCE = [
+  [SHARED_FIELDS.functionalPercent, SHARED_FIELDS.functionalReason],
+  [SHARED_FIELDS.economicPercent, SHARED_FIELDS.economicReason],
+] as const;
+
+function obsolescence(subject: DocumentSubject): Content {
+  const { t } = subject.locale;
+  const facts = OBSOLESCENCE.flatMap(([share, reason]) =>
+    fieldFacts([share], subject).map(({ label }) => ({
+      label,
+      text: fieldFacts([share, reason], subject)
+        .map(({ text }) => text)
+        .join(' · '),
+    })),
+  );
+  return (
+    facts.length > 0 &&
+    together(
+      html`<h3>${t('evidence.obsolescence')}</h3>`,
+      factTable(facts),
+      hint(t('evidence.obsolescenceHint')),
+    )
+  );
+}
+
 export const technicalSheet = (subject: DocumentSubject): Content[] => [
   null,
   factTable(assetFacts(subject)),
+  obsolescence(subject),
   passage(subject.locale.t('field.notes'), subject.valuation.asset.notes),
 ];
 
@@ -27,9 +54,7 @@ export function photoBlocks(
     i % 2 ? [] : html`<div class="photos whole">${figure}${figures[i + 1]}</div>`,
   );
   const leftOut = valuation.photos.length - printed.length;
-  return leftOut
-    ? [...pairs, html`<p class="quiet">${t('transfer.photosLeftOut', { count: leftOut })}</p>`]
-    : pairs;
+  return leftOut ? [...pairs, hint(t('transfer.photosLeftOut', { count: leftOut }))] : pairs;
 }
 
 /** A text up to this long stays on the signature's page, so that nobody signs a page with nothing on it. */

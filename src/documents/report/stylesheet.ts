@@ -42,7 +42,18 @@ td.figure { white-space: nowrap; }
 .marked { color: ${amber}; font-weight: 700; }
 .total { margin-top: 7pt; border-top: 1.5pt solid ${green}; }
 .total th { font-weight: 400; }
-.total tr:last-child > * { font-size: 13pt; font-weight: 700; border: 0; }
+.total tr:last-child > * { border: 0; }
+.total .headline { font-size: 13pt; }
+.total small { margin-left: 4pt; font-size: 9pt; }
+.grid table { font-size: 8.5pt; }
+.grid th, .grid td { padding-inline: 4pt; text-align: right; }
+.grid th:first-child { text-align: left; }
+.grid thead th:nth-child(n + 3) { width: var(--column); }
+.grid tbody th { background: none; color: ${subtitle}; font-weight: 400; vertical-align: top; }
+.data.grid th { overflow-wrap: normal; }
+.grid .words td { font-size: 7.5pt; }
+.grid .subtotal > * { border-top: 0.75pt solid ${subtitle}; color: ${text}; font-weight: 700; }
+.grid .marked { display: block; font-size: 7.5pt; }
 .cover { break-after: page; }
 .cover + section h2 { margin-top: 0; }
 .masthead { display: flex; justify-content: space-between; gap: 12pt; margin-bottom: 14pt; padding-bottom: 6pt;
@@ -51,10 +62,12 @@ td.figure { white-space: nowrap; }
 .lead img { max-width: 100%; max-height: var(--room); border-radius: 4pt; vertical-align: top; }
 .conclusion { margin: 14pt 0; padding: 12pt 16pt; background: ${greenTint}; border-bottom: 2pt solid ${green}; text-align: center; }
 .conclusion .amount { font-size: 26pt; line-height: 1.25; }
-.cover .strip { gap: 7pt 20pt; }
-.cover .strip div { width: calc(50% - 11pt); }
+.conclusion .strip { justify-content: center; column-gap: 32pt; margin-bottom: 0; }
+.conclusion dd { font-size: 12pt; }
+.cover > .strip { gap: 7pt 20pt; }
+.cover > .strip div { width: calc(50% - 11pt); }
 .cover .strip + .strip { margin-top: 10pt; padding-top: 10pt; border-top: 0.75pt solid ${rule}; }
-.crowded .strip dd { font-size: 7.5pt; font-weight: 400; line-height: 1.2; }
+.crowded > .strip dd { font-size: 7.5pt; font-weight: 400; line-height: 1.2; }
 .photos { display: flex; gap: 14pt; margin-top: 10pt; }
 .photos figure { width: calc(50% - 7pt); text-align: center; }
 .photos img { max-width: 100%; max-height: 172pt; border-radius: 3pt; }

@@ -1,18 +1,12 @@
-import { AGE, USEFUL_LIFE } from '../../core/age';
-import { ASSET_FIELDS } from '../../core/fields/asset';
-import type { Field, FieldOf } from '../../core/fields/field';
-import { SHARED_FIELDS } from '../../core/fields/shared';
-import { valueIn } from '../../core/fields/valueIn';
-import { evaluate } from '../../core/formulas/evaluate';
-import type { Input } from '../../core/formulas/expression';
-import { inputsInUse } from '../../core/formulas/working';
+import { isForeign } from '../../core/exchangeRates';
+import { COST_LINE_FIELDS, SHARED_FIELDS } from '../../core/fields/shared';
 import { METHODS, type MethodId } from '../../core/methods';
-import { fieldText, labelOf, optionAsUsed } from '../../locales/describeField';
 import type { Fact } from '../../locales/describeOutcome';
 import { describeStep } from '../../locales/describeStep';
 import { fullMethodName } from '../../locales/names';
-import { shown } from '../../locales/printNumber';
-import { stated, type DocumentSubject } from '../facts';
+import { DASH, shown } from '../../locales/printNumber';
+import { fieldFacts, type DocumentSubject } from '../facts';
+import { gridBlocks } from './comparisonWorking';
 import {
   dataTable,
   factStrip,
@@ -23,44 +17,26 @@ import {
   type Content,
   type Markup,
 } from './html';
-import { comparablesTables, fitTables, subjectFacts } from './regressionWorking';
+import { inputFacts, rateText, statedValue } from './inputs';
+import { regressionBlocks, subjectFacts } from './regressionWorking';
 
-const SHARED: Field[] = [AGE.field, USEFUL_LIFE.field, SHARED_FIELDS.salvagePercent, ASSET_FIELDS.condition];
-
-/** Each input that counts, with its symbol. One that only follows another is stated with the figure that it took. */
-function inputFacts(method: MethodId, subject: DocumentSubject): Fact[] {
-  const { valuation, locale } = subject;
-  const { t } = locale;
-  const way = METHODS[method].depreciationIn?.(valuation);
-  if (!way) return subjectFacts(subject);
-  function factOf(part: Input): [string, string | null] {
-    const { field, symbol, otherwise } = part;
-    const value = valueIn(valuation, field) ?? evaluate(otherwise!, valuation);
-    const text = symbol ? fieldText(field, value, valuation, locale) : null;
-    const label =
-      part === AGE && valuation.effectiveAgeYears === null ? t('field.ageYears') : labelOf(field, locale);
-    return field.kind === 'choice'
-      ? [label, text ?? optionAsUsed(field as FieldOf<'choice'>, value, way?.working, locale)]
-      : [`${label} (${symbol})`, text];
-  }
-  const ofCurve = inputsInUse(way.working, valuation);
-  const ofNewValue = ofCurve.splice(0, ofCurve.indexOf(AGE));
-  const shared = SHARED.flatMap((field) => ofCurve.filter((part) => part.field === field));
-  return stated([
-    ...ofNewValue.map(factOf),
-    [t('field.depreciation'), 'depreciation' in METHODS[method].fields && t(`method.${way.curve}`)],
-    ...[...new Set([...shared, ...ofCurve])].map(factOf),
-  ]);
-}
-
-function costTables({ valuation, locale: { t, print } }: DocumentSubject): Markup[] {
+function costTables({ valuation, locale }: DocumentSubject): Markup[] {
+  const { t, print } = locale;
+  const { costLines, currency } = valuation;
+  const named = [INDEX_COLUMN, textColumn(t('field.costLabel'))];
+  if (!costLines.some((row) => isForeign(valuation, row.currency)))
+    return dataTable(
+      [...named, figureColumn(`${t('field.amount')} (C, ${currency})`)],
+      costLines.map(({ label, amount }, i) => [i + 1, label, shown(amount, print.money)]),
+    );
   return dataTable(
-    [
-      INDEX_COLUMN,
-      textColumn(t('field.costLabel')),
-      figureColumn(`${t('field.amount')} (C, ${valuation.currency})`),
-    ],
-    valuation.costLines.map(({ label, amount }, i) => [i + 1, label, shown(amount, print.money)]),
+    [...named, figureColumn(`${t('field.amount')} (C)`), figureColumn(`${t('field.rate')} (r)`)],
+    costLines.map((row, i) => [
+      i + 1,
+      row.label,
+      statedValue(COST_LINE_FIELDS.amount, { valuation, locale }, row),
+      isForeign(valuation, row.currency) ? rateText(row.currency, { valuation, locale }) : DASH,
+    ]),
   );
 }
 
@@ -87,13 +63,22 @@ function stepsTable(method: MethodId, { appraisal, locale }: DocumentSubject): C
 
 /** The tables of a method that draws on a list. */
 const OWN_TABLES: Partial<Record<MethodId, (subject: DocumentSubject) => Content[]>> = {
-  regression: (subject) => [...comparablesTables(subject), fitTables(subject)],
+  regression: regressionBlocks,
   directCost: costTables,
+  comparison: gridBlocks,
 };
+
+function factsOf(method: MethodId, subject: DocumentSubject): Fact[] {
+  const { group, depreciationIn } = METHODS[method];
+  return [
+    ...(depreciationIn ? inputFacts(method, subject) : subjectFacts(subject)),
+    ...(group === 'market' ? fieldFacts([SHARED_FIELDS.askingDiscountPercent], subject) : []),
+  ];
+}
 
 /** The heading, inputs and worked steps of a method that has a value. The first block is kept on one page. */
 export function working(method: MethodId, number: string, subject: DocumentSubject): Content[] {
   const name = fullMethodName(method, subject.valuation.params, subject.locale);
   const [first, ...rest] = [...(OWN_TABLES[method]?.(subject) ?? []), stepsTable(method, subject)];
-  return [html`<h3>${number} ${name}</h3>${factStrip(inputFacts(method, subject))}${first}`, ...rest];
+  return [html`<h3>${number} ${name}</h3>${factStrip(factsOf(method, subject))}${first}`, ...rest];
 }

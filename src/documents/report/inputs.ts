@@ -1,0 +1,77 @@
+import { AGE, USEFUL_LIFE } from '../../core/age';
+import { rateEntry } from '../../core/exchangeRates';
+import { ASSET_FIELDS } from '../../core/fields/asset';
+import type { Field, FieldOf } from '../../core/fields/field';
+import { RATE_FIELDS, SHARED_FIELDS } from '../../core/fields/shared';
+import { valueIn } from '../../core/fields/valueIn';
+import { evaluate } from '../../core/formulas/evaluate';
+import { termsOf, type Input } from '../../core/formulas/expression';
+import { inputsInUse, type Working } from '../../core/formulas/working';
+import { METHODS, type MethodId } from '../../core/methods';
+import { fieldText, figureText, labelOf, optionAsUsed, optionWord } from '../../locales/describeField';
+import type { Fact } from '../../locales/describeOutcome';
+import { stated, type DocumentSubject } from '../facts';
+
+type Stating = Pick<DocumentSubject, 'valuation' | 'locale'>;
+type Entry = [label: string, text: string | null | false];
+
+/** What a field holds. An amount stands under its own currency, which may not be the valuation's. */
+export function statedValue(field: Field, { valuation, locale }: Stating, row?: object): string {
+  const key = field.kind === 'figure' && field.currencyKey;
+  const own = key ? (valueIn(valuation, { ...field, key }, row) as string | null) : null;
+  const units = { asset: valuation.asset, currency: own ?? valuation.currency };
+  return fieldText(field, valueIn(valuation, field, row), units, locale);
+}
+
+/** "17.65 MXN per USD". */
+export const rateText = (currency: string, { valuation, locale }: Stating): string =>
+  locale.t('evidence.rate', {
+    rate: figureText(RATE_FIELDS.rate, rateEntry(valuation, currency).rate, locale),
+    own: valuation.currency,
+    currency,
+  });
+
+const { historicalCost, acquisitionIndex, currentIndex, conditionWhenBought } = METHODS.indexation.fields;
+const OF_NEW_VALUE = [SHARED_FIELDS.replacementValue, historicalCost, acquisitionIndex, currentIndex];
+const OF_PURCHASE = [ASSET_FIELDS.acquisitionDate, SHARED_FIELDS.valuationDate, conditionWhenBought];
+const OF_EVERY_CURVE = [AGE.field, USEFUL_LIFE.field, SHARED_FIELDS.salvagePercent, ASSET_FIELDS.condition];
+const PLACED: Field[] = [...OF_NEW_VALUE, ...OF_PURCHASE, ...OF_EVERY_CURVE];
+
+/** An input with its symbol. One that only follows another is stated with the figure that it took. */
+function entryOf(part: Input, working: Working, subject: Stating): Entry {
+  const { valuation, locale } = subject;
+  const { field, symbol, otherwise } = part;
+  const value = valueIn(valuation, field);
+  const taken = value ?? evaluate(otherwise!, valuation);
+  const text = value === null ? fieldText(field, taken, valuation, locale) : statedValue(field, subject);
+  const label = part === AGE && value === null ? locale.t('field.ageYears') : labelOf(field, locale);
+  if (field.kind !== 'choice') return [`${label} (${symbol})`, symbol !== undefined && text];
+  if (symbol) return [label, text];
+  const asUsed = optionAsUsed(field as FieldOf<'choice'>, taken, working, locale);
+  return [label, asUsed ?? (field === conditionWhenBought && optionWord(field, taken, locale))];
+}
+
+/** The inputs that count in a method that depreciates: those of its new value, and then those of its curve. */
+export function inputFacts(method: MethodId, subject: Stating): Fact[] {
+  const { valuation, locale } = subject;
+  const { t } = locale;
+  const { curve, working } = METHODS[method].depreciationIn!(valuation)!;
+  const inputs = new Map(inputsInUse(working, valuation).map((part) => [part.field, part]));
+  const entriesOf = (fields: Field[]) =>
+    fields.filter((field) => inputs.has(field)).map((field) => entryOf(inputs.get(field)!, working, subject));
+  const rates = working.steps
+    .flatMap(({ formula }) => termsOf(formula))
+    .filter((term) => typeof term === 'object' && term.kind === 'rate');
+  const purchase: Entry[] = [[t('field.boughtUsed'), t('report.yes')], ...entriesOf(OF_PURCHASE)];
+
+  return stated([
+    ...entriesOf(OF_NEW_VALUE),
+    ...rates.map(({ of, symbol }): Entry => [
+      `${t('field.rate')} (${symbol})`,
+      rateText(valueIn(valuation, of) as string, subject),
+    ]),
+    ...(inputs.has(ASSET_FIELDS.acquisitionDate) ? purchase : []),
+    [t('field.depreciation'), 'depreciation' in METHODS[method].fields && t(`method.${curve}`)],
+    ...entriesOf([...OF_EVERY_CURVE, ...[...inputs.keys()].filter((field) => !PLACED.includes(field))]),
+  ]);
+}
