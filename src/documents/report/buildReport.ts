@@ -1,5 +1,6 @@
 import { constantsInUse } from '../constantsInUse';
 import { reportTitle, type DocumentSubject } from '../facts';
+import { curveFigure, valuesFigure } from './charts';
 import { cover } from './cover';
 import { together } from './html';
 import { ledger } from './ledger';
@@ -32,7 +33,7 @@ export function buildReport(job: ReportJob): string {
     cover(job, printed[0]?.base64),
     numberedSections([
       [t('report.technicalSheet'), () => technicalSheet(job)],
-      [t('report.conclusion'), () => ledger(job)],
+      [t('report.conclusion'), () => [...ledger(job), valuesFigure(job), curveFigure(job)]],
       [t('report.workings'), workings],
       [t('evidence.sources'), () => sourceTables(job)],
       [t('photos.title'), () => photoBlocks(printed, job)],

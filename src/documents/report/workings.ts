@@ -6,6 +6,7 @@ import { describeStep } from '../../locales/describeStep';
 import { fullMethodName } from '../../locales/names';
 import { DASH, shown } from '../../locales/printNumber';
 import { fieldFacts, type DocumentSubject } from '../facts';
+import { priceFigure } from './charts';
 import { gridBlocks } from './comparisonWorking';
 import {
   dataTable,
@@ -80,5 +81,9 @@ function factsOf(method: MethodId, subject: DocumentSubject): Fact[] {
 export function working(method: MethodId, number: string, subject: DocumentSubject): Content[] {
   const name = fullMethodName(method, subject.valuation.params, subject.locale);
   const [first, ...rest] = [...(OWN_TABLES[method]?.(subject) ?? []), stepsTable(method, subject)];
-  return [html`<h3>${number} ${name}</h3>${factStrip(factsOf(method, subject))}${first}`, ...rest];
+  return [
+    html`<h3>${number} ${name}</h3>${factStrip(factsOf(method, subject))}${first}`,
+    ...rest,
+    METHODS[method].group === 'market' && priceFigure(subject, method),
+  ];
 }
