@@ -15,6 +15,11 @@ export const SAMPLE_APPRAISER: Appraiser = {
   appraiserTitle: 'Mechanical engineer',
   firm: 'Robles Valuaciones',
   licenceNumber: '0048213',
+  address: 'Av. del Ejemplo 120, Querétaro',
+  phone: '442 555 0142',
+  email: 'elena@robles.example',
+  website: '',
+  logo: null,
 };
 
 /** Numbers from 0 to 1, the same for the same seed. */
@@ -127,7 +132,7 @@ export function sampleValuation(seed: number, { comparables = 9, photos = 0 } = 
     })),
   };
   valuation = { ...valuation, keptValue: appraise(valuation).finalValue };
-  return canComplete(valuation, today) ? asComplete(valuation, SAMPLE_APPRAISER) : valuation;
+  return canComplete(valuation, today) ? asComplete(valuation, SAMPLE_APPRAISER, today) : valuation;
 }
 
 /** The pickup with everything that a signed report can carry. */
@@ -148,7 +153,10 @@ export function signedValuation(size: { comparables: number; photos: number }): 
     owner: 'Transportes La Cañada',
     purpose: 'Loan collateral',
     basisOfValue: 'market',
+    inspection: 'inspected',
     inspectionDate: '2026-11-02',
+    inspectedBy: SAMPLE_APPRAISER.appraiserName,
+    validity: 'P6M',
     assumptions: 'The vehicle was inspected at rest and on a short drive. Its title is taken to be clear.',
     photos: valuation.photos.map((photo, i) => ({ ...photo, caption: captions[i % captions.length]! })),
   };

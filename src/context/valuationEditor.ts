@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { asComplete, canComplete } from '../core/lifecycle';
+import { asComplete, canComplete, UNSIGNED } from '../core/lifecycle';
 import type { Appraiser } from '../core/settings';
 import type { Valuation } from '../core/valuation';
 import { fromRecord, toRecord } from '../documents/exchange/record';
@@ -45,15 +45,15 @@ export function createValuationEditor(editor: Editor, kind: RecordKind<Valuation
     /** A change that changes nothing is only looking: it makes no draft and leaves `updatedAt` alone. */
     edit(change: Change) {
       const next = change(current());
-      if (!isEqual(next, current()))
-        replace({ ...next, status: 'draft', signer: null, updatedAt: presentMoment().instant });
+      if (!isEqual(next, current())) replace({ ...next, ...UNSIGNED, updatedAt: presentMoment().instant });
     },
 
     /** Marks the valuation complete if it can be, under this device's signer, and saves. */
     complete(device: Appraiser) {
       const valuation = current();
-      if (valuation.status === 'draft' && canComplete(valuation, presentMoment().today))
-        replace(asComplete(valuation, device));
+      const { today } = presentMoment();
+      if (valuation.status === 'draft' && canComplete(valuation, today))
+        replace(asComplete(valuation, device, today));
       return editor.flush();
     },
 

@@ -4,13 +4,14 @@ import { ASSET_FIELDS } from './fields/asset';
 import { blankOf, type Field, type Surroundings } from './fields/field';
 import { checkField } from './fields/rules';
 import { valueIn } from './fields/valueIn';
+import { wordingOf, type Wording } from './fields/wording';
 import { shareFieldOf } from './liquidation';
 import { METHOD_IDS, METHODS, type MethodParams } from './methods';
 import { isReason } from './reasons';
 import type { Appraiser, Settings } from './settings';
 import { namedSigner } from './signer';
 import { answersToConfirm, withoutPresumedAnswers } from './unconfirmed';
-import { ENGAGEMENT_FIELDS, VALUATION_FIELDS, type Valuation } from './valuation';
+import { ENGAGEMENT_FIELDS, VALUATION_FIELDS, type Report, type Valuation } from './valuation';
 
 /** The present, which the device supplies: an ISO instant, and the date on the user's own calendar. */
 export interface Moment {
@@ -25,10 +26,11 @@ export const BLANK_PARAMS = Object.fromEntries(
 export function blankValuation(
   id: string,
   now: Moment,
-  { currency, roundingMode }: Pick<Settings, 'currency' | 'roundingMode'>,
+  { currency, roundingMode, ...own }: Pick<Settings, 'currency' | 'roundingMode'> & Partial<Wording>,
 ): Valuation {
   return {
     ...blankOf(VALUATION_FIELDS),
+    ...wordingOf(own),
     id,
     createdAt: now.instant,
     updatedAt: now.instant,
@@ -52,6 +54,20 @@ export function withNewIds(valuation: Valuation, newId: () => string): Valuation
   };
 }
 
+/** What any edit does to a report. */
+export const UNSIGNED = { status: 'draft', signer: null, completedOn: null } satisfies Partial<Report>;
+
+/** What a duplicate drops, because it was true of the old report alone. */
+const NEW_REPORT = {
+  ...UNSIGNED,
+  wasComplete: false,
+  reportNumber: '',
+  reportDate: null,
+  inspection: null,
+  inspectionDate: null,
+  inspectedBy: '',
+} satisfies Partial<Report>;
+
 /** A draft dated today, without the judgements that belonged to the original's date and report. */
 export function duplicateOf(valuation: Valuation, newId: () => string, now: Moment): Valuation {
   const original = withoutPresumedAnswers(valuation);
@@ -62,17 +78,13 @@ export function duplicateOf(valuation: Valuation, newId: () => string, now: Mome
     createdAt: now.instant,
     updatedAt: now.instant,
     valuationDate: now.today,
-    status: 'draft',
-    wasComplete: false,
-    signer: null,
+    ...NEW_REPORT,
     override: null,
     weights: null,
     overrideReason: '',
     keptValue: null,
     adopted: null,
     effectiveAgeYears: null,
-    reportNumber: '',
-    inspectionDate: null,
     params: {
       ...params,
       regression: { ...params.regression, subjectAgeYears: null },
@@ -123,8 +135,14 @@ export const canComplete = (valuation: Valuation, today: string): boolean =>
   isConcluded(valuation) &&
   fieldsToCorrect(valuation, today).length + answersToConfirm(valuation).length === 0;
 
-export const asComplete = (valuation: Valuation, device: Appraiser): Valuation => ({
-  ...valuation,
+/** Without a day, as for what an earlier release completed, the report makes no statements and has no date. */
+export const asComplete = <Of extends Report>(
+  report: Of,
+  device: Appraiser,
+  completedOn: string | null = null,
+): Of => ({
+  ...report,
+  completedOn,
   status: 'complete',
   wasComplete: true,
   signer: namedSigner(device),

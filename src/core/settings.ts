@@ -1,15 +1,21 @@
-import { blankOf, currency, fieldsOf, line, preset, type Values } from './fields/field';
+import { blankOf, currency, fieldsOf, line, picture, preset, type Values } from './fields/field';
+import { WORDING_FIELDS, type Wording } from './fields/wording';
 import { ROUNDING_MODES } from './rounding';
 
 export const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-/** Who signs the report. */
+/** Who signs the report, and for which firm. */
 export const APPRAISER_FIELDS = fieldsOf('signer', {
   appraiserName: line(),
   appraiserTitle: line(),
   firm: line(),
   licenceNumber: line(),
+  address: line(),
+  phone: line(),
+  email: line(),
+  website: line(),
+  logo: picture(),
 });
 
 export const SETTINGS_FIELDS = fieldsOf('settings', {
@@ -20,10 +26,12 @@ export const SETTINGS_FIELDS = fieldsOf('settings', {
   /** For new valuations; each keeps its own from then on, as it does its rounding mode. */
   currency: currency(),
   roundingMode: preset(ROUNDING_MODES, { words: 'rounding' }),
+  ...WORDING_FIELDS,
 });
 
 export type Appraiser = Values<typeof APPRAISER_FIELDS>;
-export type Settings = Values<typeof SETTINGS_FIELDS>;
+/** Those of a file from 1.0.0 have no wording, so applying them leaves the device's own alone. */
+export type Settings = Omit<Values<typeof SETTINGS_FIELDS>, keyof Wording> & Partial<Wording>;
 export type DecimalSeparator = Settings['decimalSep'];
 export type PaperSize = Settings['paperSize'];
 

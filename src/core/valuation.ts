@@ -19,6 +19,7 @@ import {
   type Values,
 } from './fields/field';
 import { SHARED_FIELDS } from './fields/shared';
+import { TEXT_FIELDS, WORDING_FIELDS } from './fields/wording';
 import { LIMITS } from './limits';
 import { METHOD_IDS, type MethodId, type MethodParams } from './methods';
 import { APPRAISER_FIELDS, SETTINGS_FIELDS } from './settings';
@@ -37,7 +38,30 @@ export const ENGAGEMENT_FIELDS = fieldsOf('valuation', {
     day({ check: (inspected: string, { today }) => (inspected > today ? 'afterToday' : null) }),
   ),
   assumptions: longText(),
+  inspection: choice(['inspected', 'notInspected']),
+  /** A name, so that it stays true whoever comes to sign. */
+  inspectedBy: line(),
+  /** Null for the day of completion. */
+  reportDate: orNull(day()),
+  validity: WORDING_FIELDS.validity,
 });
+
+/** All that a signed report holds besides its figures. Any record that is reported on spreads these in. */
+export const REPORT_FIELDS = {
+  ...fieldsOf('valuation', {
+    status: preset(['draft', 'complete']),
+    /** Once it has been complete, only Save, PDF or Excel completes it again. */
+    wasComplete: flag(),
+    /** Who signs a complete report. Null in a draft, and until somebody is named. */
+    signer: group(APPRAISER_FIELDS),
+    /** The day it was completed with its statements in view. Null in a draft, and in what 1.0.0 completed. */
+    completedOn: orNull(day()),
+  }),
+  ...ENGAGEMENT_FIELDS,
+  ...TEXT_FIELDS,
+};
+
+export type Report = Values<typeof REPORT_FIELDS>;
 
 /** The appraiser's own conclusion, in place of the calculated one. */
 export const ADOPTION_FIELDS = fieldsOf('adopted', {
@@ -72,14 +96,7 @@ export const VALUATION_FIELDS = {
     title: line({ isRequired: true }),
     createdAt: instant(),
     updatedAt: instant(),
-    status: preset(['draft', 'complete']),
-    /** Once it has been complete, only Save, PDF or Excel completes it again. */
-    wasComplete: flag(),
-    /** Who signs a complete valuation. Null in a draft, and until somebody is named. */
-    signer: group(APPRAISER_FIELDS),
     currency: currency({ isRequired: true }),
-    /** Null until edited, so that the standard text follows the language. */
-    disclaimer: orNull(longText()),
     roundingMode: SETTINGS_FIELDS.roundingMode,
     selectedMethods: choices(METHOD_IDS),
     /** The methods averaged by hand, or null to follow the recommendation. */
@@ -103,7 +120,7 @@ export const VALUATION_FIELDS = {
     photos: rows(PHOTO_FIELDS, LIMITS.photos),
   }),
   ...SHARED_FIELDS,
-  ...ENGAGEMENT_FIELDS,
+  ...REPORT_FIELDS,
 };
 
 /** Everything the appraiser entered. Results are never kept here: `appraise` derives them. */

@@ -4,21 +4,25 @@ import { ASSET_FIELDS } from '../core/fields/asset';
 import type { Field } from '../core/fields/field';
 import { valueIn } from '../core/fields/valueIn';
 import { isReason } from '../core/reasons';
-import { APPRAISER_FIELDS, type Appraiser } from '../core/settings';
+import type { Appraiser } from '../core/settings';
 import { signerOf } from '../core/signer';
+import { findingsOf, inspectionOf } from '../core/statements';
 import { splitTitle } from '../core/titleMarks';
-import { ENGAGEMENT_FIELDS, type Valuation } from '../core/valuation';
+import type { Report, Valuation } from '../core/valuation';
 import { fieldText, labelOf, optionHint } from '../locales/describeField';
 import type { Fact } from '../locales/describeOutcome';
+import { reportDateText, validityText } from '../locales/describeStatements';
 import { detailLabel } from '../locales/detailLabels';
 import type { Locale } from '../locales/locale';
 import { inYears, titleOf } from '../locales/names';
+import { statementFacts, type Statements } from './statementFacts';
 
 /** What the report and the workbook are made from. */
 export interface DocumentSubject {
   valuation: Valuation;
   appraisal: Appraisal;
   appraiser: Appraiser;
+  statements: Statements;
   locale: Locale;
 }
 
@@ -27,6 +31,7 @@ export const subjectOf = (valuation: Valuation, device: Appraiser, locale: Local
   valuation,
   appraisal: appraise(valuation),
   appraiser: signerOf(valuation, device),
+  statements: statementFacts(valuation, findingsOf(appraise(valuation)), locale),
   locale,
 });
 
@@ -35,9 +40,11 @@ export const reportTitle = ({ valuation, locale }: DocumentSubject): string =>
 
 type Entry = [label: string, text: string | null | false];
 
+const isStated = (text: Entry[1]): text is string => Boolean(text && text.trim());
+
 /** Empty fields leave no gaps. */
 export const stated = (entries: Entry[]): Fact[] =>
-  entries.flatMap(([label, text]) => (text && text.trim() ? [{ label, text }] : []));
+  entries.flatMap(([label, text]) => (isStated(text) ? [{ label, text }] : []));
 
 export const fieldFacts = (fields: readonly Field[], { valuation, locale }: DocumentSubject): Fact[] =>
   stated(
@@ -50,8 +57,27 @@ export const fieldFacts = (fields: readonly Field[], { valuation, locale }: Docu
 /** Long texts are passages of their own. */
 const isShort = ({ kind }: Field) => kind !== 'longText';
 
-export const engagementFacts = (subject: DocumentSubject): Fact[] =>
-  fieldFacts(Object.values(ENGAGEMENT_FIELDS).filter(isShort), subject);
+export function engagementFacts({
+  valuation: report,
+  locale,
+}: {
+  valuation: Report;
+  locale: Locale;
+}): Fact[] {
+  const { t } = locale;
+  const inspected = inspectionOf(report)?.date ?? null;
+  return stated([
+    [t('field.reportNumber'), report.reportNumber],
+    [t('field.client'), report.client],
+    [t('field.owner'), report.owner],
+    [t('field.purpose'), report.purpose],
+    [t('field.basisOfValue'), report.basisOfValue && t(`basis.${report.basisOfValue}`)],
+    [t('field.inspectionDate'), inspected && locale.longDate(inspected)],
+    [t('field.inspection'), report.inspection === 'notInspected' && t('inspection.notInspected')],
+    [t('field.reportDate'), reportDateText(report, locale)],
+    [t('field.validity'), validityText(report, locale)],
+  ]);
+}
 
 /** The technical sheet: a line for each of the asset's fields, but for these few that say more or less. */
 export function assetFacts(subject: DocumentSubject): Fact[] {
@@ -78,20 +104,36 @@ export function assetFacts(subject: DocumentSubject): Fact[] {
     });
 }
 
-export const appraiserFacts = ({ appraiser, locale }: DocumentSubject): Fact[] =>
-  stated(
-    Object.values(APPRAISER_FIELDS).map((field, i) => [
-      i ? labelOf(field, locale) : locale.t('report.appraiser'),
-      appraiser[field.key],
-    ]),
-  );
+export const contactLines = ({ address, phone, email, website }: Appraiser): string[] =>
+  [address, phone, email, website].filter(isStated);
 
-export function termsFacts({ valuation, locale: { t } }: DocumentSubject): Fact[] {
-  return stated([
-    [t('field.assumptions'), valuation.assumptions],
-    [
-      t('field.disclaimer'),
-      valuation.disclaimer?.trim() ? valuation.disclaimer : t('results.standardDisclaimer'),
-    ],
+export const appraiserFacts = ({
+  appraiser,
+  locale: { t },
+}: Pick<DocumentSubject, 'appraiser' | 'locale'>): Fact[] =>
+  stated([
+    [t('report.appraiser'), appraiser.appraiserName],
+    [t('field.appraiserTitle'), appraiser.appraiserTitle],
+    [t('field.firm'), appraiser.firm],
+    [t('field.licenceNumber'), appraiser.licenceNumber],
+    [t('statements.contact'), contactLines(appraiser).join(' · ')],
   ]);
+
+/** Every statement in one list, labelled to be understood without the report's headings. */
+export function termsFacts({
+  statements,
+  locale: { t },
+}: Pick<DocumentSubject, 'statements' | 'locale'>): Fact[] {
+  const { scope, inspection, definitions, notUsed, terms, certification } = statements;
+  return [
+    ...scope,
+    ...inspection,
+    ...definitions.map(({ label, text }) => ({
+      label: t('statements.definitionLabel', { value: label }),
+      text,
+    })),
+    ...notUsed.map(({ label, text }) => ({ label: t('statements.notUsedLabel', { approach: label }), text })),
+    ...terms,
+    ...certification,
+  ];
 }

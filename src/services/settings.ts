@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { NO_APPRAISER, type DeviceSettings } from '../core/settings';
+import { blankOf } from '../core/fields/field';
+import { SETTINGS_FIELDS, type DeviceSettings } from '../core/settings';
 import { needingRoom } from './fullDisk';
 import { regionalDefaults } from './region';
 
@@ -14,11 +15,6 @@ export async function readSettings(): Promise<DeviceSettings> {
   const stored = await AsyncStorage.getItem(SETTINGS_KEY)
     .then((json): Partial<DeviceSettings> => JSON.parse(json ?? '{}'))
     .catch(() => ({}));
-  const first: DeviceSettings = {
-    language: 'system',
-    roundingMode: 'auto',
-    ...NO_APPRAISER,
-    ...regionalDefaults(),
-  };
+  const first: DeviceSettings = { ...blankOf(SETTINGS_FIELDS), ...regionalDefaults() };
   return { ...first, ...stored };
 }

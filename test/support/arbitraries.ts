@@ -16,6 +16,10 @@ export const AWKWARD_TEXTS = [
   '_x0041_',
 ];
 
+/** A PNG of one pixel. */
+export const LOGO =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
+
 const pick = (options) => fc.constantFrom(...options);
 const maybe = (arbitrary) => fc.option(arbitrary, { freq: 4 });
 const text = fc.oneof(pick(['', ...AWKWARD_TEXTS]), fc.string({ unit: 'grapheme', maxLength: 12 }));
@@ -41,6 +45,7 @@ const ANY_OF_KIND = {
   longText: () => text,
   flag: () => fc.boolean(),
   currency: () => pick(['MXN', 'US', '']),
+  picture: () => fc.constant(LOGO),
   figure: () => figure,
   result: () => number,
   choice: ({ options }) => pick(options),

@@ -41,7 +41,7 @@ export interface FigureRule {
 type Option = string | number;
 
 type Kind =
-  | { kind: 'id' | 'instant' | 'line' | 'longText' | 'day' | 'currency' | 'flag' | 'result' }
+  | { kind: 'id' | 'instant' | 'line' | 'longText' | 'day' | 'currency' | 'flag' | 'result' | 'picture' }
   | ({ kind: 'figure' } & FigureRule)
   | { kind: 'choice' | 'choices'; options: readonly Option[]; isNumbered?: boolean }
   | { kind: 'group'; fields: Fields }
@@ -85,6 +85,8 @@ export const day = simple('day', '');
 export const flag = simple('flag', false);
 /** A number that the app worked out, and nobody types. */
 export const result = simple('result', null as number | null);
+/** A small PNG, in base64. */
+export const picture = simple('picture', null as string | null);
 
 /** A field that is null until it is given. */
 export const orNull = <Of extends Declaration>(field: Of) =>

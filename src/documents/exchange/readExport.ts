@@ -3,7 +3,7 @@ import type { Settings } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
 import type { ByteSource } from '../byteSource';
 import { FORMAT_VERSION, notAnExport, type Checkpoint } from './format';
-import { isJpeg } from './jpeg';
+import { isJpeg } from './pictures';
 import { readPhoto, readSettingsRecord, readValuation } from './readRecords';
 import { openRecords, type RawRecord } from './sections';
 

@@ -1,5 +1,6 @@
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import { fieldsOf, id, line, result, rows } from '../../core/fields/field';
+import { WORDING_FIELDS } from '../../core/fields/wording';
 import { LIMITS } from '../../core/limits';
 import { METHODS } from '../../core/methods';
 import { SETTINGS_FIELDS, type Settings } from '../../core/settings';
@@ -39,7 +40,8 @@ export const readPhoto = (data: unknown, place: string) => ({
 });
 
 export function readSettingsRecord(data: unknown): Settings {
-  const settings = readFields(SETTINGS_FIELDS, data, 'settings');
+  const settings: Settings = readFields(SETTINGS_FIELDS, data, 'settings');
   demand(settings.currency.length === 3, 'settings.currency');
+  for (const { key } of Object.values(WORDING_FIELDS)) if (!(key in (data as object))) delete settings[key];
   return settings;
 }

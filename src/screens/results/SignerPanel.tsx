@@ -10,8 +10,8 @@ import { NO_APPRAISER, type Appraiser } from '../../core/settings';
 import { namedSigner, signerOf } from '../../core/signer';
 import type { Valuation } from '../../core/valuation';
 
-function SignerLines({ signer }: { signer: Appraiser }) {
-  const [first, ...rest] = Object.values<string>({ ...signer }).filter((text) => text.trim());
+function SignerLines({ signer: { logo, ...lines } }: { signer: Appraiser }) {
+  const [first, ...rest] = Object.values(lines).filter((text) => text.trim());
   return (
     <View accessible>
       <AppText kind="strong">{first}</AppText>

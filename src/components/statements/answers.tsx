@@ -1,0 +1,61 @@
+import { useLocale, useSettings } from '../../context/settings';
+import { inspectionOf } from '../../core/statements';
+import { REPORT_FIELDS, type Report } from '../../core/valuation';
+import { inspectionText, reportDateText, validityText } from '../../locales/describeStatements';
+import { FieldEntry } from '../fields/FieldEntry';
+import type { Form } from '../fields/useFields';
+import { LinkButton } from '../layout';
+import { StatementRow } from './StatementRow';
+
+const { inspection, inspectedBy, reportDate, validity } = REPORT_FIELDS;
+
+export interface ReportEditing {
+  report: Report;
+  /** Over the record's `ENGAGEMENT_FIELDS`. */
+  form: Form;
+  onChange(changes: Partial<Report>): void;
+}
+
+export function InspectionRow({ report, form, onChange }: ReportEditing) {
+  const locale = useLocale();
+  const { t } = locale;
+  const ownName = useSettings().settings.appraiserName.trim();
+  const text = inspectionText(report, locale);
+  return (
+    <StatementRow
+      title={t('field.inspection')}
+      text={text || t('statements.inspectionUnsaid')}
+      isUnsaid={!text}
+    >
+      <FieldEntry
+        {...form.wire(inspection)}
+        value={inspectionOf(report)?.wasMade ? 'inspected' : report.inspection}
+      />
+      {report.inspection !== 'notInspected' && (
+        <>
+          <FieldEntry {...form.wire(inspectedBy)} autoCapitalize="words" />
+          {ownName !== '' && report.inspectedBy.trim() === '' && (
+            <LinkButton
+              icon="account-check-outline"
+              label={t('statements.inspectedMyself')}
+              onPress={() => onChange({ inspection: 'inspected', inspectedBy: ownName })}
+            />
+          )}
+        </>
+      )}
+    </StatementRow>
+  );
+}
+
+export function ReportDateRow({ report, form }: ReportEditing) {
+  const locale = useLocale();
+  const { t } = locale;
+  const date = reportDateText(report, locale) || t('statements.dateOnCompletion');
+  const period = validityText(report, locale) || t('whenBlank.validity');
+  return (
+    <StatementRow title={t('statements.dateAndValidity')} text={`${date}\n${t('field.validity')}: ${period}`}>
+      <FieldEntry {...form.wire(reportDate)} hint={t('statements.dateHint')} />
+      <FieldEntry {...form.wire(validity)} />
+    </StatementRow>
+  );
+}
