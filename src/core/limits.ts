@@ -14,6 +14,7 @@ export const LIMITS = {
   lineLength: 200,
   longTextLength: 10_000,
   photoEdgePixels: 1600,
+  logoEdgePixels: 600,
   /** In base64. Every complete valuation keeps a copy of the logo that it was signed under. */
   logoLength: 100_000,
   /** A picture is decoded whole before it is made smaller, at four bytes a pixel. */

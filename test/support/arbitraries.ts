@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { ASSET_FIELDS } from '../../src/core/fields/asset';
+import { TEXT_FIELDS } from '../../src/core/fields/wording';
 import { METHODS } from '../../src/core/methods';
 import { VALUATION_FIELDS } from '../../src/core/valuation';
 
@@ -78,10 +79,16 @@ export const anyDraft = record({
 export const withTextEverywhere = (valuation, typed) => ({
   ...valuation,
   ...Object.fromEntries(
-    ['title', 'disclaimer', 'reportNumber', 'client', 'owner', 'purpose', 'assumptions'].map((name) => [
-      name,
-      typed,
-    ]),
+    [
+      'title',
+      'reportNumber',
+      'client',
+      'owner',
+      'purpose',
+      'assumptions',
+      'inspectedBy',
+      ...Object.keys(TEXT_FIELDS),
+    ].map((name) => [name, typed]),
   ),
   adopted: { value: 400000, reason: typed, calculatedValue: null },
   asset: {

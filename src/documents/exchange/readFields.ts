@@ -2,7 +2,7 @@ import type { Field, Fields, Values } from '../../core/fields/field';
 import { isWithinLimit } from '../../core/fields/rules';
 import { LIMITS } from '../../core/limits';
 import { notAnExport } from './format';
-import { isPng } from './pictures';
+import { isLogo } from './pictures';
 
 /** What every file has had since format 1, by holder. Any other field may be absent, and is then blank. */
 const ALWAYS_THERE: Record<string, string> = {
@@ -61,7 +61,7 @@ function readValue(field: Field, value: unknown, place: string): unknown {
     case 'longText':
       return readText(value, place, LIMITS.longTextLength);
     case 'picture':
-      demand(isPng(readText(value, place, LIMITS.logoLength)), place);
+      demand(isLogo(readText(value, place, LIMITS.logoLength)), place);
       return value;
     case 'figure':
       if (typeof value !== 'number')

@@ -8,6 +8,17 @@ export const settings = {
       letter: 'Letter',
       a4: 'A4',
     },
+    firm: 'Logo and contact details',
+    firmHint: 'A complete valuation keeps the logo and details that it was completed with, on any device.',
+    chooseLogo: 'Choose a logo',
+    changeLogo: 'Change the logo',
+    removeLogo: 'Remove the logo',
+    wording: 'Your standard texts',
+    wordingHint:
+      'New valuations start with these, and saved ones keep their own. A text that you have not edited follows the language.',
+    restoreQuestion: 'Restore the standard text?',
+    restoreHint: 'Your own text is deleted from Settings. Saved valuations keep theirs.',
+    restore: 'Restore',
     languageAndNumbers: 'Language and numbers',
     languages: {
       system: 'System',

@@ -11,6 +11,18 @@ export const settings: Translation<typeof english> = {
       letter: 'Carta',
       a4: 'A4',
     },
+    firm: 'Logotipo y datos de contacto',
+    firmHint:
+      'Un avalúo concluido conserva el logotipo y los datos con que se concluyó, en cualquier dispositivo.',
+    chooseLogo: 'Elegir un logotipo',
+    changeLogo: 'Cambiar el logotipo',
+    removeLogo: 'Quitar el logotipo',
+    wording: 'Sus textos habituales',
+    wordingHint:
+      'Los avalúos nuevos empiezan con estos textos; los guardados conservan los suyos. Un texto sin editar cambia con el idioma.',
+    restoreQuestion: '¿Restaurar el texto estándar?',
+    restoreHint: 'Su texto se elimina de Configuración. Los avalúos guardados conservan el suyo.',
+    restore: 'Restaurar',
     languageAndNumbers: 'Idioma y números',
     languages: {
       system: 'Sistema',

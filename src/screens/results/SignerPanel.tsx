@@ -2,7 +2,8 @@ import isEqual from 'fast-deep-equal';
 import { View } from 'react-native';
 import { Dialog } from '../../components/feedback/Dialog';
 import { useUndoOffer } from '../../components/feedback/toasts';
-import { AppText, LinkButton, Panel } from '../../components/layout';
+import { AppText, layouts, LinkButton, Panel } from '../../components/layout';
+import { Logo } from '../../components/statements/Logo';
 import { useStack } from '../../context/routes';
 import { useLocale, useSettings } from '../../context/settings';
 import { useValuationEditor } from '../../context/workspace';
@@ -13,7 +14,8 @@ import type { Valuation } from '../../core/valuation';
 function SignerLines({ signer: { logo, ...lines } }: { signer: Appraiser }) {
   const [first, ...rest] = Object.values(lines).filter((text) => text.trim());
   return (
-    <View accessible>
+    <View accessible style={layouts.tight}>
+      {logo ? <Logo base64={logo} /> : null}
       <AppText kind="strong">{first}</AppText>
       {rest.length > 0 && <AppText colour="secondary">{rest.join(' · ')}</AppText>}
     </View>

@@ -5,7 +5,11 @@ import type { Form } from '../../components/fields/useFields';
 import { AppText, Icon, layouts, Panel, PlainCard } from '../../components/layout';
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
-import { APPRAISER_FIELDS, SETTINGS_FIELDS } from '../../core/settings';
+import { SETTINGS_FIELDS } from '../../core/settings';
+import { FirmPanel } from './FirmPanel';
+import { WordingPanel } from './WordingPanel';
+
+const { appraiserName, appraiserTitle, firm, licenceNumber } = SETTINGS_FIELDS;
 
 const initialsOf = (name: string) =>
   name
@@ -15,11 +19,11 @@ const initialsOf = (name: string) =>
     .join('')
     .toUpperCase();
 
-/** Who signs the reports, and on what paper. */
+/** Who signs the reports, for which firm, in what words and on what paper. */
 export function AppraiserPanels({ form }: { form: Form }) {
   const { t } = useLocale();
-  const name = form.wire(SETTINGS_FIELDS.appraiserName).value.trim();
-  const title = form.wire(SETTINGS_FIELDS.appraiserTitle).value;
+  const name = form.wire(appraiserName).value.trim();
+  const title = form.wire(appraiserTitle).value;
   return (
     <>
       <PlainCard>
@@ -44,11 +48,13 @@ export function AppraiserPanels({ form }: { form: Form }) {
         </View>
       </PlainCard>
       <Panel icon="account-outline" title={t('settings.printed')}>
-        {Object.values(APPRAISER_FIELDS).map(({ key }) => (
-          <FieldEntry key={key} {...form.wire(SETTINGS_FIELDS[key])} autoCapitalize="words" />
+        {[appraiserName, appraiserTitle, firm, licenceNumber].map((field) => (
+          <FieldEntry key={field.key} {...form.wire(field)} autoCapitalize="words" />
         ))}
         <FieldEntry {...form.wire(SETTINGS_FIELDS.paperSize)} as={Segments} />
       </Panel>
+      <FirmPanel form={form} />
+      <WordingPanel form={form} />
     </>
   );
 }

@@ -12,27 +12,32 @@ const inTurn = takingTurns();
 
 const unreadable = () => Promise.reject(new Refusal({ id: 'notAPicture' }));
 
-/** Any picture as an upright JPEG without metadata, in base64, no longer than `longEdge` on either side. */
-export const encodeJpeg = (address: string, longEdge: number): Promise<string> =>
-  inTurn(async () => {
-    // The manipulator can only decode a picture whole, while getSize reads its header.
-    checkPixels(await Image.getSize(address).catch(unreadable));
-    const context = ImageManipulator.manipulate(address);
-    const held: { release(): void }[] = [context];
-    try {
-      // Measured after loading, which turns the picture upright; a picker's own figures may be sideways.
-      let image = await context.renderAsync().catch(unreadable);
-      held.push(image);
-      if (Math.max(image.width, image.height) > longEdge) {
-        held.push((image = await context.resize(sizeWithin(image, longEdge)).renderAsync()));
+/** Any picture, upright and without metadata, in base64, no longer than `longEdge` on either side. */
+const encoderOf =
+  (format: SaveFormat) =>
+  (address: string, longEdge: number): Promise<string> =>
+    inTurn(async () => {
+      // The manipulator can only decode a picture whole, while getSize reads its header.
+      checkPixels(await Image.getSize(address).catch(unreadable));
+      const context = ImageManipulator.manipulate(address);
+      const held: { release(): void }[] = [context];
+      try {
+        // Measured after loading, which turns the picture upright; a picker's own figures may be sideways.
+        let image = await context.renderAsync().catch(unreadable);
+        held.push(image);
+        if (Math.max(image.width, image.height) > longEdge) {
+          held.push((image = await context.resize(sizeWithin(image, longEdge)).renderAsync()));
+        }
+        // The base64 is used, not the saved file, which Android leaves cut short without an error on a full disk.
+        const { uri, base64 } = await needingRoom(() =>
+          image.saveAsync({ format, compress: JPEG_QUALITY, base64: true }),
+        );
+        await discardTemporary(uri);
+        return base64!;
+      } finally {
+        for (const object of held) object.release();
       }
-      // The base64 is used, not the saved file, which Android leaves cut short without an error on a full disk.
-      const { uri, base64 } = await needingRoom(() =>
-        image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true }),
-      );
-      await discardTemporary(uri);
-      return base64!;
-    } finally {
-      for (const object of held) object.release();
-    }
-  });
+    });
+
+export const encodeJpeg = encoderOf(SaveFormat.JPEG);
+export const encodePng = encoderOf(SaveFormat.PNG);
