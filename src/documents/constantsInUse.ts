@@ -66,17 +66,20 @@ export function constantsInUse(methods: MethodId[], { valuation, locale }: Docum
   });
 
   return [
-    ...methods.map((id) => {
+    ...methods.flatMap((id) => {
       const { constants = [], depreciationIn } = METHODS[id];
       const way = depreciationIn?.(valuation);
-      const parts = way?.working.parts ?? [];
-      return groupOf(
-        t(`method.${way?.curve ?? id}`),
-        [...constants, ...partsOf('constant', parts).map((part) => part.id)],
+      const own = groupOf(t(`method.${id}`), constants);
+      if (!way) return own;
+      const { parts } = way.working;
+      const ofCurve = groupOf(
+        t(`method.${way.curve}`),
+        partsOf('constant', parts).map((part) => part.id),
         partsOf('lookup', parts)
           .reverse()
           .map((lookup) => tableOf(lookup, locale)),
       );
+      return [ofCurve, own];
     }),
     groupOf(t('constants.average'), Object.keys(COEFFICIENTS.average)),
     groupOf(t('field.roundingMode'), Object.keys(roundingScalars), [{ id: 'bands', rows: steps }]),

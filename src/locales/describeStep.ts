@@ -37,7 +37,11 @@ function equation(symbol: string | undefined, formula: Expression, locale: Local
   return (symbol ? `${symbol} = ` : '') + (locale.decimalSep === '.' ? text.replace(/;/g, ',') : text);
 }
 
-export const stepName = ({ name }: Step, { word }: Locale): string => word(`step.${name}`);
+/** A curve's steps come twice for an asset that was bought used, and those marked ₀ say that they are not today's. */
+export function stepName({ name, symbol }: Step, { t, word }: Locale): string {
+  const step = word(`step.${name}`);
+  return symbol?.endsWith('₀') && !name.endsWith('WhenBought') ? t('evidence.whenBought', { step }) : step;
+}
 
 export const inSymbols = ({ symbol, formula }: Step, locale: Locale): string =>
   equation(symbol, formula, locale);

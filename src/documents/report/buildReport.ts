@@ -5,8 +5,9 @@ import { cover } from './cover';
 import { together } from './html';
 import { ledger } from './ledger';
 import { numberedSections, reportPage, section, type PageSetup } from './page';
-import { appendixBlocks, photoBlocks, technicalSheet, termsBlocks } from './sections';
+import { appendixBlocks, photoBlocks, technicalSheet } from './sections';
 import { sourceTables } from './sources';
+import { approachesNotUsed, scopeBlocks, termsBlocks } from './statements';
 import { working } from './workings';
 
 export interface ReportJob extends DocumentSubject, PageSetup {
@@ -33,7 +34,11 @@ export function buildReport(job: ReportJob): string {
     cover(job, printed[0]?.base64),
     numberedSections([
       [t('report.technicalSheet'), () => technicalSheet(job)],
-      [t('report.conclusion'), () => [...ledger(job), valuesFigure(job), curveFigure(job)]],
+      [t('field.scopeOfWork'), () => scopeBlocks(job)],
+      [
+        t('report.conclusion'),
+        () => [...ledger(job), valuesFigure(job), ...approachesNotUsed(job), curveFigure(job)],
+      ],
       [t('report.workings'), workings],
       [t('evidence.sources'), () => sourceTables(job)],
       [t('photos.title'), () => photoBlocks(printed, job)],

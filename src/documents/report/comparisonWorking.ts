@@ -6,19 +6,12 @@ import { describeGridRow, gridCautions } from '../../locales/describeComparison'
 import { fieldText, optionWord } from '../../locales/describeField';
 import { DASH } from '../../locales/printNumber';
 import type { DocumentSubject } from '../facts';
-import { hint, html, together, type Content } from './html';
+import { hint, html, inEvenParts, together, type Content } from './html';
 
 /** More comparables than this would not fit across a page beside the subject. */
 const MOST_ABREAST = 4;
 /** In percent of the page: what the comparables share, and the most that one takes. */
 const WIDTH = { all: 60, one: 40 };
-
-/** In parts as equal as can be, so that five make three and two. */
-function inEvenParts<Item>(items: Item[]): Item[][] {
-  const count = Math.ceil(items.length / MOST_ABREAST);
-  const startOf = (part: number) => Math.ceil((part * items.length) / count);
-  return Array.from({ length: count }, (_, part) => items.slice(startOf(part), startOf(part + 1)));
-}
 
 const offersIn = (grid: AdjustmentGrid, { valuation, locale }: DocumentSubject) =>
   valuation.comparables.map((row, i) => ({
@@ -111,7 +104,7 @@ export function gridBlocks(subject: DocumentSubject): Content[] {
     )}</tbody>
   </table></div>`;
   return [
-    ...inEvenParts(offers).map(tableOf),
+    ...inEvenParts(offers, MOST_ABREAST).map(tableOf),
     together(
       gridCautions(valuation, grid, locale).map((caution) => html`<p class="flag">${caution}</p>`),
       hint(t('evidence.gridHint')),

@@ -5,6 +5,7 @@ import { DASH, shown } from '../../locales/printNumber';
 import { amountInWords } from '../../locales/words';
 import { appraiserFacts, engagementFacts, reportTitle, stated, type DocumentSubject } from '../facts';
 import { factStrip, hint, html, jpegImage, type Markup } from './html';
+import { letterhead } from './statements';
 
 /** In characters: a title that takes one line, and one that is set smaller. */
 const TITLE = { oneLine: 30, long: 60 };
@@ -12,6 +13,7 @@ const CHARACTERS_PER_LINE = 42;
 /** In points: what the photo and the facts share on a Letter page, what takes from it, and the photo's least and most. */
 const ROOM = {
   shared: 385,
+  letterhead: 50,
   moreTitle: 36,
   departure: 20,
   otherValues: 56,
@@ -76,17 +78,20 @@ export function cover(subject: DocumentSubject, leadPhoto: string | undefined): 
     { label: t('field.valuationDate'), text: locale.longDate(valuation.valuationDate) },
   ];
   const signer = appraiserFacts(subject);
+  const firm = letterhead(subject);
   // The photo gives way to the facts, so that page one stays one page even as WebKit prints it, 7 % larger.
   const room =
     ROOM.shared -
     heightOf(facts) -
     heightOf(signer) -
+    (firm ? ROOM.letterhead : 0) -
     (title.length > TITLE.oneLine ? ROOM.moreTitle : 0) -
     (headlineOf(valuation, subject.appraisal, locale).others.length > 0 ? ROOM.otherValues : 0) -
     departures(subject).length * ROOM.departure;
   const photoHeight = Math.min(Math.max(room, ROOM.leastPhoto), ROOM.mostPhoto);
 
   return html`<header class="cover ${room < (leadPhoto ? ROOM.leastPhoto : 0) && 'crowded'}">
+    ${firm}
     <div class="masthead">
       <span>${t('report.title')}</span>
       ${valuation.status === 'draft' && html`<span class="marked">${t('status.draft')}</span>`}

@@ -76,6 +76,13 @@ function inParts(columns: Column[], rows: Content[][]): Content[][][] {
   return parts;
 }
 
+/** In parts as equal as can be, so that five with at most four to a part make three and two. */
+export function inEvenParts<Item>(items: Item[], most: number): Item[][] {
+  const count = Math.ceil(items.length / most);
+  const startOf = (part: number) => Math.ceil((part * items.length) / count);
+  return Array.from({ length: count }, (_, part) => items.slice(startOf(part), startOf(part + 1)));
+}
+
 export function dataTable(columns: Column[], rows: Content[][]): Markup[] {
   const header = columns.map(({ heading, kind }) => html`<th scope="col" class="${kind}">${heading}</th>`);
   const line = (cells: Content[]) =>

@@ -1,12 +1,12 @@
+import { remainingLife } from '../../core/age';
 import { SHARED_FIELDS } from '../../core/fields/shared';
 import type { AssetPhoto } from '../../core/valuation';
+import type { Fact } from '../../locales/describeOutcome';
 import type { Locale } from '../../locales/locale';
+import { inYears } from '../../locales/names';
 import type { ConstantGroup } from '../constantsInUse';
-import { assetFacts, fieldFacts, termsFacts, type DocumentSubject } from '../facts';
+import { assetFacts, fieldFacts, stated, type DocumentSubject } from '../facts';
 import { factStrip, factTable, hint, html, jpegImage, together, type Content } from './html';
-
-const passage = (label: string, text: string) =>
-  text.trim() && html`<h3>${label}</h3><p class="typed">${text}</p>`;
 
 const OBSOLESCENCE = [
   [SHARED_FIELDS.functionalPercent, SHARED_FIELDS.functionalReason],
@@ -33,12 +33,38 @@ function obsolescence(subject: DocumentSubject): Content {
   );
 }
 
-export const technicalSheet = (subject: DocumentSubject): Content[] => [
-  null,
-  factTable(assetFacts(subject)),
-  obsolescence(subject),
-  passage(subject.locale.t('field.notes'), subject.valuation.asset.notes),
-];
+/** The useful life is followed by what is left of it, and by the effective age where that is what it counts from. */
+function sheetFacts(subject: DocumentSubject): Fact[] {
+  const { valuation, locale } = subject;
+  const { t } = locale;
+  const left = remainingLife(valuation);
+  const ofLife = [
+    ...fieldFacts([SHARED_FIELDS.effectiveAgeYears], subject),
+    ...stated([
+      [
+        t('field.remainingLifeYears'),
+        left !== null && t('unit.yearCount', inYears(Math.max(left, 0), locale)),
+      ],
+    ]),
+  ];
+  const facts = assetFacts(subject);
+  const labels = facts.map(({ label }) => label);
+  const after = Math.max(
+    labels.lastIndexOf(t('field.usefulLifeYears')),
+    labels.lastIndexOf(t('field.usefulLifeSource')),
+  );
+  return facts.flatMap((fact, i) => (i === after ? [fact, ...ofLife] : fact));
+}
+
+export function technicalSheet(subject: DocumentSubject): Content[] {
+  const { notes } = subject.valuation.asset;
+  return [
+    null,
+    factTable(sheetFacts(subject)),
+    obsolescence(subject),
+    notes.trim() && html`<h3>${subject.locale.t('field.notes')}</h3><p class="typed">${notes}</p>`,
+  ];
+}
 
 type PrintedPhoto = AssetPhoto & { base64: string };
 
@@ -55,23 +81,6 @@ export function photoBlocks(
   );
   const leftOut = valuation.photos.length - printed.length;
   return leftOut ? [...pairs, hint(t('transfer.photosLeftOut', { count: leftOut }))] : pairs;
-}
-
-/** A text up to this long stays on the signature's page, so that nobody signs a page with nothing on it. */
-const KEPT_WITH_SIGNATURE = 1500;
-
-export function termsBlocks(subject: DocumentSubject): Content[] {
-  const { t } = subject.locale;
-  const { appraiserName, appraiserTitle, firm, licenceNumber } = subject.appraiser;
-  const licence = licenceNumber.trim() && `${t('field.licenceNumber')}: ${licenceNumber}`;
-  const signature = html`<div class="signature whole">
-    <div class="quiet">${t('report.signature')}</div>
-    <b class="typed">${appraiserName}</b>
-    ${[appraiserTitle, firm, licence].map((line) => html`<div class="typed">${line}</div>`)}
-  </div>`;
-  const terms = termsFacts(subject);
-  const blocks = [terms.map(({ label, text }) => passage(label, text)), signature];
-  return terms.every(({ text }) => text.length <= KEPT_WITH_SIGNATURE) ? [blocks] : [null, blocks];
 }
 
 const constantGroup = (title: string, ...contents: Content[]) =>

@@ -1,5 +1,7 @@
 import { isForeign } from '../../core/exchangeRates';
 import { COST_LINE_FIELDS, SHARED_FIELDS } from '../../core/fields/shared';
+import { evaluate } from '../../core/formulas/evaluate';
+import { partsOf } from '../../core/formulas/expression';
 import { METHODS, type MethodId } from '../../core/methods';
 import type { Fact } from '../../locales/describeOutcome';
 import { describeStep } from '../../locales/describeStep';
@@ -14,7 +16,9 @@ import {
   figureColumn,
   html,
   INDEX_COLUMN,
+  inEvenParts,
   textColumn,
+  type Column,
   type Content,
   type Markup,
 } from './html';
@@ -30,36 +34,47 @@ function costTables({ valuation, locale }: DocumentSubject): Markup[] {
       [...named, figureColumn(`${t('field.amount')} (C, ${currency})`)],
       costLines.map(({ label, amount }, i) => [i + 1, label, shown(amount, print.money)]),
     );
+  const { each } = partsOf('total', METHODS.directCost.depreciationIn!(valuation)!.working.parts)[0]!;
   return dataTable(
-    [...named, figureColumn(`${t('field.amount')} (C)`), figureColumn(`${t('field.rate')} (r)`)],
+    [
+      ...named,
+      figureColumn(`${t('field.amount')} (C)`),
+      figureColumn(`${t('field.rate')} (r)`),
+      figureColumn(`${t('field.amount')} (${currency})`),
+    ],
     costLines.map((row, i) => [
       i + 1,
       row.label,
       statedValue(COST_LINE_FIELDS.amount, { valuation, locale }, row),
       isForeign(valuation, row.currency) ? rateText(row.currency, { valuation, locale }) : DASH,
+      print.cents(evaluate(each, valuation, row) as number),
     ]),
   );
 }
 
-function stepsTable(method: MethodId, { appraisal, locale }: DocumentSubject): Content {
+/** A step takes two lines, so this many fill a part of a table. */
+const MOST_STEPS = 8;
+
+function stepsTables(method: MethodId, { valuation, appraisal, locale }: DocumentSubject): Markup[] {
   const { t } = locale;
   const steps = appraisal.results[method].steps!;
-  return dataTable(
-    [
-      { heading: t('report.step'), kind: 'step' },
-      textColumn(t('field.formula')),
-      figureColumn(t('report.result')),
-    ],
-    steps.map((step, i) => {
-      const { label, formula, worked, result } = describeStep(step, locale);
-      const isValue = i === steps.length - 1;
-      return [
-        label,
-        html`${formula}<div class="quiet">${worked}</div>`,
-        html`<b class="${isValue && 'amount'}">${result}</b>`,
-      ];
-    }),
-  );
+  const columns: Column[] = [
+    { heading: t('report.step'), kind: 'step' },
+    textColumn(t('field.formula')),
+    figureColumn(t('report.result')),
+  ];
+  const rows = steps.map((step, i) => {
+    const { label, formula, worked, result } = describeStep(step, locale);
+    const isValue = i === steps.length - 1;
+    // A cost is indexed in its own currency. Every other sum is in the valuation's.
+    const currency = step.name === 'indexedCost' && valuation.params.indexation.currency;
+    return [
+      currency ? `${label} (${currency})` : label,
+      html`${formula}<div class="quiet">${worked}</div>`,
+      html`<b class="${isValue && 'amount'}">${result}</b>`,
+    ];
+  });
+  return inEvenParts(rows, MOST_STEPS).flatMap((part) => dataTable(columns, part));
 }
 
 /** The tables of a method that draws on a list. */
@@ -80,7 +95,7 @@ function factsOf(method: MethodId, subject: DocumentSubject): Fact[] {
 /** The heading, inputs and worked steps of a method that has a value. The first block is kept on one page. */
 export function working(method: MethodId, number: string, subject: DocumentSubject): Content[] {
   const name = fullMethodName(method, subject.valuation.params, subject.locale);
-  const [first, ...rest] = [...(OWN_TABLES[method]?.(subject) ?? []), stepsTable(method, subject)];
+  const [first, ...rest] = [...(OWN_TABLES[method]?.(subject) ?? []), ...stepsTables(method, subject)];
   return [
     html`<h3>${number} ${name}</h3>${factStrip(factsOf(method, subject))}${first}`,
     ...rest,

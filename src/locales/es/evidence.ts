@@ -13,6 +13,7 @@ export const evidence: Translation<typeof english> = {
       'El factor de valor remanente es la parte del valor nuevo que conserva un bien. El de cada comparable se calcula como la g del bien valuado, con igual vida útil y valor residual. Su precio homologado A es el precio considerado por los factores que le siguen, y n es cuántos entran en el promedio.',
     logResidualHint:
       'El residuo es el precio menos el precio ajustado. Los mayores en proporción al precio se marcan en ámbar.',
+    whenBought: '{{step}} al adquirirlo',
     obsolescence: 'Obsolescencia',
     obsolescenceHint:
       'Cada porcentaje se descuenta sucesivamente del valor depreciado de los métodos de costo. No se descuenta de los precios de mercado, que ya lo reflejan.',
