@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { askAbout } from '../../src/locales/askAbout';
 import { numberPrinter } from '../../src/locales/printNumber';
-import { readFigure, readingsOf, readNumber } from '../../src/locales/readNumber';
+import { currencyTyped, readFigure, readingsOf, readNumber } from '../../src/locales/readNumber';
 import { amountInWords } from '../../src/locales/words';
 import { SEEDED } from '../support/arbitraries';
 import { english, FIELDS, readCase, spanish } from '../support/cases';
@@ -148,4 +148,24 @@ test('dates follow the language and no time zone', () => {
     '1 Jan 2026',
     '31 de diciembre de 2026',
   ]);
+});
+
+test.each([
+  ['USD 78,000', 'MXN', 'USD'],
+  ['78000usd', 'MXN', 'USD'],
+  ['US$ 500', 'MXN', 'USD'],
+  ['USD $500', 'EUR', 'USD'],
+  ['500 €', 'MXN', 'EUR'],
+  ['R$ 500', 'MXN', 'BRL'],
+  ['B/. 500', 'MXN', 'PAB'],
+  ['MXN 500', 'USD', 'MXN'],
+  ['$500', 'MXN', 'MXN'],
+  ['$500', 'EUR', 'EUR'],
+  ['¥500', 'MXN', 'MXN'],
+  ['C$ 500', 'MXN', 'MXN'],
+  ['XY$ 500', 'MXN', 'MXN'],
+  ['500 US', 'MXN', 'MXN'],
+  ['USD 500 EUR', 'MXN', 'MXN'],
+])('%s typed over an amount in %s is in %s', (text, had, currency) => {
+  expect(currencyTyped(text, had)).toBe(currency);
 });

@@ -1,15 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { withParams } from '../../src/core/edits';
 import { pickup, withFields } from '../support/cases';
 import { field, go, launch, PICKUP, tap, type } from '../support/phone/app';
+import { expectFocusOn } from '../support/phone/focus';
 import { sqlite } from '../support/phone/sqlite';
 
 const byRoss = { ...pickup, selectedMethods: ['ross'] };
 const stored = (columns) => sqlite.rows(`SELECT ${columns} FROM valuations`)[0];
 const inLedger = (name) => screen.queryByRole('checkbox', { name }) !== null;
-const expectFocusOn = (label) =>
-  waitFor(() => expect(TextInput.prototype.focus.mock.contexts.at(-1)?.props['aria-label']).toMatch(label));
 
 describe('going to Results from a method', () => {
   test('changes nothing when it was only read', async () => {
