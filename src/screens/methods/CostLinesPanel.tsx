@@ -2,10 +2,12 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 import { ExpandingRow, RowEditor, type RowEditing } from '../../components/fields/ExpandingRow';
 import { FieldEntry } from '../../components/fields/FieldEntry';
+import { FoldedSources } from '../../components/fields/FoldedSources';
 import { useRecordFields } from '../../components/fields/useFields';
 import { ActionButton, AppText, layouts, Panel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { appraise } from '../../core/appraise';
+import { isForeign } from '../../core/exchangeRates';
 import { COST_LINE_FIELDS, SHARED_FIELDS, type CostLine } from '../../core/fields/shared';
 import type { Valuation } from '../../core/valuation';
 import { counted } from '../../locales/names';
@@ -13,11 +15,15 @@ import { DASH, shown } from '../../locales/printNumber';
 import { useExpandingRows } from './useExpandingRows';
 
 function CostLineEditor({ row, isNew, onChange, valuation, ...buttons }: RowEditing<CostLine>) {
-  const form = useRecordFields(COST_LINE_FIELDS, row, onChange, valuation);
+  const { t } = useLocale();
+  const { label, amount, source, date } = COST_LINE_FIELDS;
+  const form = useRecordFields({ label, amount }, row, onChange, valuation);
+  const sources = useRecordFields({ source, date }, row, onChange);
   return (
     <RowEditor {...buttons}>
-      <FieldEntry {...form.wire(COST_LINE_FIELDS.label)} autoFocus={isNew} />
-      <FieldEntry {...form.wire(COST_LINE_FIELDS.amount)} />
+      <FieldEntry {...form.wire(label)} autoFocus={isNew} />
+      <FieldEntry {...form.wire(amount)} />
+      <FoldedSources title={t('sourcesOf.amount')} form={sources} fields={[source, date]} />
     </RowEditor>
   );
 }
@@ -42,7 +48,8 @@ export function CostLinesPanel({ valuation }: { valuation: Valuation }) {
         {costLines.length === 0 && <AppText colour="secondary">{t('costLines.empty')}</AppText>}
         {rows.shown.map(({ row, index }) => {
           const name = row.label || t('costLines.row', { row: String(index + 1) });
-          const amount = shown(row.amount, print.money) || DASH;
+          const figure = shown(row.amount, print.money) || DASH;
+          const amount = isForeign(valuation, row.currency) ? `${row.currency} ${figure}` : figure;
           return (
             <Fragment key={row.id}>
               <ExpandingRow

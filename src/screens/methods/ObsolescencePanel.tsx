@@ -1,3 +1,4 @@
+import { Notice } from '../../components/feedback/Notice';
 import { FieldEntry } from '../../components/fields/FieldEntry';
 import { useValuationFields } from '../../components/fields/useFields';
 import { AppText, FoldedPanel } from '../../components/layout';
@@ -21,6 +22,7 @@ export function ObsolescencePanel({ valuation }: { valuation: Valuation }) {
   return (
     <FoldedPanel icon="history" title={t('obsolete.title')} aside={entered.join(' · ') || t('form.optional')}>
       <AppText colour="secondary">{t('obsolete.scope')}</AppText>
+      {valuation.params.mex.formula === 'published' && <Notice text={t('obsolete.inMexicano')} />}
       <FieldEntry {...form.wire(functionalPercent)} hint={t('obsolete.functionalHint')} />
       <FieldEntry {...form.wire(functionalReason)} label={t('obsolete.functionalReason')} />
       <FieldEntry {...form.wire(economicPercent)} hint={t('obsolete.economicHint')} />
