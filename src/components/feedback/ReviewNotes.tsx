@@ -4,12 +4,14 @@ import { SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { withRemainingLife } from '../../core/edits';
-import { blankOf, fieldsOf, figure } from '../../core/fields/field';
+import { blankOf } from '../../core/fields/field';
+import { REMAINING_LIFE_FIELDS } from '../../core/fields/remainingLife';
 import type { MethodId } from '../../core/methods';
 import { reviewNotes, saferRowCount, type ReviewNote } from '../../core/reviewNotes';
 import type { Valuation } from '../../core/valuation';
 import { FieldEntry } from '../fields/FieldEntry';
 import { useRecordFields } from '../fields/useFields';
+import { useGoToField } from '../fields/useGoToField';
 import { Notice } from './Notice';
 
 const REMEDIES = {
@@ -21,14 +23,17 @@ const REMEDIES = {
   roundsToZero: 'rounding',
 } as const satisfies Record<Exclude<ReviewNote, 'pastUsefulLife'>, string>;
 
-const ASKED = fieldsOf('note', { remainingLifeYears: figure({ unit: 'years', above: 0, isRequired: true }) });
+const ASKED = { remainingLifeYears: { ...REMAINING_LIFE_FIELDS.remainingLifeYears, isRequired: true } };
 
-function PastLifeNote({ valuation }: { valuation: Valuation }) {
+/** A method's screen has a field for the remaining life. Elsewhere the note asks for it. */
+function PastLifeNote({ valuation, method }: Pick<ReviewNotesProps, 'valuation' | 'method'>) {
   const { t } = useLocale();
   const edit = useEdit();
   const [isAsking, setAsking] = useState(false);
   const [answer, setAnswer] = useState(blankOf(ASKED));
   const form = useRecordFields(ASKED, answer, (changes) => setAnswer({ ...answer, ...changes }), valuation);
+  const goToField = useGoToField();
+  const ask = () => (method ? goToField(ASKED.remainingLifeYears, { method }) : setAsking(true));
 
   async function apply() {
     if (await form.validate()) edit((open) => withRemainingLife(open, answer.remainingLifeYears as number));
@@ -40,7 +45,7 @@ function PastLifeNote({ valuation }: { valuation: Valuation }) {
       action={
         isAsking
           ? { label: t('remedy.applyLife'), onPress: apply }
-          : { label: t('remedy.remainingLife'), onPress: () => setAsking(true) }
+          : { label: t('remedy.remainingLife'), onPress: ask }
       }
     >
       {isAsking && (
@@ -72,7 +77,7 @@ export function ReviewNotes({ valuation, method, onShowAverage, onShowMethod }: 
   };
   return reviewNotes(valuation, method).map((note) =>
     note === 'pastUsefulLife' ? (
-      <PastLifeNote key={note} valuation={valuation} />
+      <PastLifeNote key={note} valuation={valuation} method={method} />
     ) : (
       <Notice
         key={note}

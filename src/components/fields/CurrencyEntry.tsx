@@ -1,67 +1,44 @@
-import { useState } from 'react';
-import { FlatList, View } from 'react-native';
 import { useLocale } from '../../context/settings';
-import { currenciesIn, matchingCurrencies, type Currency } from '../../locales/currencyList';
+import { currenciesIn, matchingCurrencies } from '../../locales/currencyList';
 import { Dialog } from '../feedback/Dialog';
-import { layouts } from '../layout/layouts';
-import { AppText } from '../layout/AppText';
-import { PickerField, RadioRow, type PickerLabelling } from './choices';
-import { TextEntry } from './TextEntry';
+import { PickerField, type PickerLabelling } from './choices';
+import { SearchedChoices } from './SearchedChoices';
 
 interface CurrencyChoice {
   value: string;
   onChange(code: string): void;
 }
 
-interface CurrencySearchProps extends CurrencyChoice {
+interface CurrencyDialogProps extends CurrencyChoice {
   /** Listed first, after the chosen one. */
   likely?: string[];
+  onClose(): void;
 }
 
-function CurrencySearch({ value, likely = [], onChange }: CurrencySearchProps) {
+export function CurrencyDialog({ value, likely = [], onChange, onClose }: CurrencyDialogProps) {
   const { t, language } = useLocale();
   const currencies = currenciesIn(language);
   const first = [value, ...likely].flatMap((wanted) => currencies.filter(({ code }) => code === wanted));
-  const [search, setSearch] = useState('');
-  const found = search.trim()
-    ? matchingCurrencies(currencies, search)
-    : [...new Set([...first, ...currencies])];
-  return (
-    <>
-      <TextEntry label={t('currency.search')} value={search} onChange={setSearch} autoCapitalize="none" />
-      <View style={layouts.fill}>
-        {found.length === 0 ? (
-          <AppText colour="secondary" role="status">
-            {t('currency.noMatch')}
-          </AppText>
-        ) : (
-          <FlatList
-            key={search}
-            role="radiogroup"
-            aria-label={t('field.currency')}
-            data={found}
-            keyExtractor={({ code }) => code}
-            keyboardShouldPersistTaps="handled"
-            renderItem={({ item: { code, name } }) => (
-              <RadioRow name={code} hint={name} isOn={code === value} onPress={() => onChange(code)} />
-            )}
-          />
-        )}
-      </View>
-    </>
-  );
-}
-
-export function CurrencyDialog({ onChange, onClose, ...search }: CurrencySearchProps & { onClose(): void }) {
-  const { t } = useLocale();
+  const found = (search: string) =>
+    search.trim() ? matchingCurrencies(currencies, search) : [...new Set([...first, ...currencies])];
   return (
     <Dialog title={t('field.currency')} onDismiss={onClose} isFixed>
-      <CurrencySearch
-        {...search}
-        onChange={(code) => {
-          onClose();
-          onChange(code);
-        }}
+      <SearchedChoices
+        label={t('field.currency')}
+        searchLabel={t('currency.search')}
+        noMatch={t('currency.noMatch')}
+        rowsFor={(search) =>
+          found(search).map(({ code, name }) => ({
+            id: code,
+            name: code,
+            hint: name,
+            isOn: code === value,
+            onPress() {
+              onClose();
+              onChange(code);
+            },
+          }))
+        }
       />
     </Dialog>
   );

@@ -7,7 +7,8 @@ import { VALUATION_FIELDS } from '../../core/valuation';
 
 const { title, valuationDate, currency, replacementValue, effectiveAgeYears, salvagePercent } =
   VALUATION_FIELDS;
-const { type, brand, model, serial, yearMade, usefulLifeYears, usageValue, ...others } = ASSET_FIELDS;
+const { type, brand, model, serial, yearMade, usefulLifeYears, usefulLifeSource, usageValue, ...others } =
+  ASSET_FIELDS;
 
 export const ASSET_SHEET: Field[] = [
   type,
@@ -17,17 +18,25 @@ export const ASSET_SHEET: Field[] = [
   title,
   yearMade,
   usefulLifeYears,
+  usefulLifeSource,
   usageValue,
   ...Object.values(others),
   valuationDate,
   currency,
 ];
 
+export const NEW_VALUE_SOURCES: Field[] = [
+  VALUATION_FIELDS.replacementSource,
+  VALUATION_FIELDS.replacementDate,
+];
+
 /** Typed once, and shared by every depreciating method. */
 export const SHARED_INPUTS: Field[] = [
   replacementValue,
+  ...NEW_VALUE_SOURCES,
   effectiveAgeYears,
   usefulLifeYears,
+  usefulLifeSource,
   others.condition,
   salvagePercent,
 ];

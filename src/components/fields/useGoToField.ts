@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useRouteId, useStack, type Routes } from '../../context/routes';
 import type { Field } from '../../core/fields/field';
+import { REMAINING_LIFE_FIELDS } from '../../core/fields/remainingLife';
 import { METHODS, type MethodId } from '../../core/methods';
 import type { Reason } from '../../core/reasons';
 import { ASSET_SHEET, rateFormOf, SHARED_INPUTS } from './forms';
@@ -32,6 +33,11 @@ export function useGoToField() {
   };
 }
 
+export function fieldThatSettles({ id, field, currency }: Reason): Field | undefined {
+  if (id === 'boughtSpent') return REMAINING_LIFE_FIELDS.remainingLifeYears;
+  return currency ? rateFormOf(currency).rate : field;
+}
+
 /** Leads to where a reason is settled: the field that it names, or else its method's screen or the list of them. */
 export function useGoToCause() {
   const stack = useStack();
@@ -39,7 +45,7 @@ export function useGoToCause() {
   const goToField = useGoToField();
 
   return (reason: Reason | null, method?: MethodId): void => {
-    const field = reason?.currency ? rateFormOf(reason.currency).rate : reason?.field;
+    const field = reason && fieldThatSettles(reason);
     if (field) goToField(field, { method, row: reason?.row });
     else if (method) stack.navigate('Method', { id, method });
     else stack.popTo('Methods', { id });

@@ -1,8 +1,9 @@
 import { FieldEntry } from '../../components/fields/FieldEntry';
+import { LifeEntries } from '../../components/fields/LifeEntries';
 import type { Form } from '../../components/fields/useFields';
 import { Pair, Panel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
-import { actualAge, remainingLife } from '../../core/age';
+import { actualAge } from '../../core/age';
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import type { Valuation } from '../../core/valuation';
 import { inYears } from '../../locales/names';
@@ -12,10 +13,7 @@ export function AgePanel({ form, valuation }: { form: Form; valuation: Valuation
   const locale = useLocale();
   const { t } = locale;
   const age = actualAge(valuation);
-  const left = remainingLife(valuation);
   const ageHint = typeof age === 'number' ? t('asset.yearsOld', inYears(age, locale)) : undefined;
-  const lifeHint =
-    left === null ? undefined : t(left > 0 ? 'asset.yearsLeft' : 'asset.noYearsLeft', inYears(left, locale));
   const { effectiveAgeYears } = valuation;
   const effectiveHint =
     typeof effectiveAgeYears === 'number' && t('asset.effectiveAge', inYears(effectiveAgeYears, locale));
@@ -26,13 +24,13 @@ export function AgePanel({ form, valuation }: { form: Form; valuation: Valuation
           {...form.wire(ASSET_FIELDS.yearMade)}
           hint={[ageHint, effectiveHint].filter(Boolean).join('; ')}
         />
-        <FieldEntry {...form.wire(ASSET_FIELDS.usefulLifeYears)} hint={lifeHint} />
+        <FieldEntry {...form.wire(ASSET_FIELDS.acquisitionDate)} />
       </Pair>
+      <LifeEntries form={form} valuation={valuation} />
       <Pair>
         <FieldEntry {...form.wire(ASSET_FIELDS.usageValue)} unit={undefined} />
         <UnitChoice unit={valuation.asset.usageUnit} hasComparables={valuation.comparables.length > 0} />
       </Pair>
-      <FieldEntry {...form.wire(ASSET_FIELDS.acquisitionDate)} />
     </Panel>
   );
 }

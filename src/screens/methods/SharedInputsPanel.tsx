@@ -1,5 +1,7 @@
 import { FieldEntry } from '../../components/fields/FieldEntry';
-import { SHARED_INPUTS } from '../../components/fields/forms';
+import { FoldedSources } from '../../components/fields/FoldedSources';
+import { NEW_VALUE_SOURCES, SHARED_INPUTS } from '../../components/fields/forms';
+import { LifeEntries } from '../../components/fields/LifeEntries';
 import { useValuationFields } from '../../components/fields/useFields';
 import { LinkButton, Pair, Panel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
@@ -33,21 +35,22 @@ export function SharedInputsPanel({ method, valuation }: { method: MethodId; val
   return (
     <Panel icon="link-variant" title={t('methods.inputs')} aside={t('methods.shared')}>
       {METHODS[method].group === 'depreciation' && (
-        <FieldEntry {...form.wire(VALUATION_FIELDS.replacementValue)} autoFocus={replacementValue === null} />
+        <>
+          <FieldEntry
+            {...form.wire(VALUATION_FIELDS.replacementValue)}
+            autoFocus={replacementValue === null}
+          />
+          <FoldedSources title={t('sourcesOf.amount')} form={form} fields={NEW_VALUE_SOURCES} />
+        </>
       )}
-      <Pair least={120}>
-        <FieldEntry
-          {...form.wire(VALUATION_FIELDS.effectiveAgeYears)}
-          label={t(isEffective ? 'field.effectiveAgeYears' : 'field.ageYears')}
-          fallback={realAge}
-          hint={
-            isEffective && realAge !== null
-              ? t('methods.actualAge', { age: print.asRead(realAge) })
-              : undefined
-          }
-        />
-        <FieldEntry {...form.wire(ASSET_FIELDS.usefulLifeYears)} />
-      </Pair>
+      <FieldEntry
+        {...form.wire(VALUATION_FIELDS.effectiveAgeYears)}
+        label={t(isEffective ? 'field.effectiveAgeYears' : 'field.ageYears')}
+        fallback={realAge}
+        hint={
+          isEffective && realAge !== null ? t('methods.actualAge', { age: print.asRead(realAge) }) : undefined
+        }
+      />
       {isEffective && (
         <LinkButton
           icon="restore"
@@ -55,6 +58,7 @@ export function SharedInputsPanel({ method, valuation }: { method: MethodId; val
           onPress={() => form.wire(VALUATION_FIELDS.effectiveAgeYears).onChange(null)}
         />
       )}
+      <LifeEntries form={form} valuation={valuation} />
       <Pair>
         <FieldEntry
           {...form.wire(condition)}

@@ -1,0 +1,40 @@
+import { useState, type ComponentProps } from 'react';
+import { FlatList, View } from 'react-native';
+import { AppText } from '../layout/AppText';
+import { layouts } from '../layout/layouts';
+import { RadioRow } from './choices';
+import { TextEntry } from './TextEntry';
+
+interface SearchedChoicesProps {
+  label: string;
+  searchLabel: string;
+  noMatch: string;
+  rowsFor(search: string): (ComponentProps<typeof RadioRow> & { id: string })[];
+}
+
+/** A long list of choices under a search field, to fill a fixed dialog. */
+export function SearchedChoices({ label, searchLabel, noMatch, rowsFor }: SearchedChoicesProps) {
+  const [search, setSearch] = useState('');
+  const rows = rowsFor(search);
+  return (
+    <>
+      <TextEntry label={searchLabel} value={search} onChange={setSearch} autoCapitalize="none" />
+      <View style={layouts.fill}>
+        {rows.length === 0 ? (
+          <AppText colour="secondary" role="status">
+            {noMatch}
+          </AppText>
+        ) : (
+          <FlatList
+            key={search}
+            role="radiogroup"
+            aria-label={label}
+            data={rows}
+            keyboardShouldPersistTaps="handled"
+            renderItem={({ item }) => <RadioRow {...item} />}
+          />
+        )}
+      </View>
+    </>
+  );
+}

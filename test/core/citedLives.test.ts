@@ -1,0 +1,23 @@
+import { citedLives } from '../../src/core/citedLives';
+import { LIMITS } from '../../src/core/limits';
+
+test('every life has a citation of its own that fits its field, the same in both languages', () => {
+  const [english, spanish] = ['en', 'es'].map((language) =>
+    citedLives('', language).map(({ source }) => source),
+  );
+  expect(spanish).toEqual(english);
+  expect(new Set(english).size).toBe(75);
+  expect(english.filter(({ length }) => length > LIMITS.lineLength)).toEqual([]);
+});
+
+test('a class is found by either name, without accents, and shown in the reader’s language', () => {
+  expect(citedLives(' AUTOMOVILES ', 'en')).toEqual([
+    {
+      table: 'clSii',
+      name: 'Cars',
+      years: 7,
+      source: 'Servicio de Impuestos Internos (Chile), Res. 43/2002: “Automóviles”',
+    },
+  ]);
+  expect(citedLives('tractors farm', 'es')).toMatchObject([{ name: 'Tractores agrícolas', years: 9 }]);
+});
