@@ -1,6 +1,7 @@
 import { COEFFICIENTS } from '../core/coefficients';
 import { partsOf, type Input, type Lookup, type TableId } from '../core/formulas/expression';
 import { METHODS, type MethodId } from '../core/methods';
+import { CURVES } from '../core/methods/curves';
 import { fieldText } from '../locales/describeField';
 import type { Locale } from '../locales/locale';
 import type { DocumentSubject } from './facts';
@@ -14,6 +15,8 @@ const SCALARS = {
   ...COEFFICIENTS.average,
   ...roundingScalars,
 };
+
+const TABLE_IDS = Object.keys(COEFFICIENTS.tables);
 
 type ScalarId = keyof typeof SCALARS;
 export type ConstantName = ScalarId | TableId | 'bands';
@@ -71,12 +74,12 @@ export function constantsInUse(methods: MethodId[], { valuation, locale }: Docum
       const way = depreciationIn?.(valuation);
       const own = groupOf(t(`method.${id}`), constants);
       if (!way) return own;
-      const { parts } = way.working;
+      const parts = [CURVES[way.curve].factor];
       const ofCurve = groupOf(
         t(`method.${way.curve}`),
         partsOf('constant', parts).map((part) => part.id),
         partsOf('lookup', parts)
-          .reverse()
+          .sort((a, b) => TABLE_IDS.indexOf(a.table) - TABLE_IDS.indexOf(b.table))
           .map((lookup) => tableOf(lookup, locale)),
       );
       return [ofCurve, own];
