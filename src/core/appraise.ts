@@ -170,3 +170,7 @@ export function movedSinceAdoption(valuation: Valuation): boolean {
 export function sharesIn({ methods, weights = methods.map(() => 1) }: Averaged) {
   return methods.map((method, at) => ({ method, weight: weights[at]!, share: weights[at]! / sum(weights) }));
 }
+
+/** The methods ticked for the average, which stay so while a refused weight leaves no average. */
+export const methodsToAverage = (valuation: Valuation): MethodId[] =>
+  valuation.override ?? appraise(valuation).recommendation?.methods ?? [];

@@ -1,8 +1,9 @@
 import { depreciationAge } from './age';
-import { appraise } from './appraise';
+import { appraise, methodsToAverage } from './appraise';
 import { convertedTo } from './distance';
 import type { Asset, AssetType, UsageUnit } from './fields/asset';
 import { blankOf, type Field, type Figure } from './fields/field';
+import { valueIn } from './fields/valueIn';
 import { METHOD_IDS, type MethodId, type MethodParams } from './methods';
 import { isReason } from './reasons';
 import { toDecimals } from './rounding';
@@ -38,13 +39,15 @@ export function withAsset(valuation: Valuation, changes: Partial<Asset>): Valuat
 }
 
 /** Sets a field of the valuation, its asset, its conclusion or a method, with all that follows from that. */
-export function withField(before: Valuation, { holder, key }: Field, value: unknown): Valuation {
+export function withField(before: Valuation, field: Field, value: unknown): Valuation {
+  const { holder, key } = field;
+  // Picking again what a complete valuation holds is only looking.
+  if (before.status === 'complete' && valueIn(before, field) === value) return before;
   // Whatever the appraiser sets is their own answer, even if an upgrade gave the same.
   const valuation = { ...before, unconfirmed: before.unconfirmed.filter((answer) => answer !== key) };
   const change = { [key]: value };
   if (holder === 'valuation') return { ...valuation, ...change };
-  if (holder === 'weights')
-    return { ...valuation, weights: { ...(valuation.weights ?? blankOf(WEIGHT_FIELDS)), ...change } };
+  if (holder === 'weights') return withWeights(valuation, change);
   if (holder === 'asset') return withAsset(valuation, change);
   return holder === 'adopted'
     ? withAdopted(valuation, change)
@@ -98,15 +101,29 @@ export function withSelected(
   };
 }
 
-/** Puts a method into the average or takes it out, by hand. Arriving back at the recommendation ends the override. */
-export function withAveraged(valuation: Valuation, method: MethodId, isAveraged: boolean): Valuation {
-  const recommended = appraise(valuation).recommendation?.methods ?? [];
-  const override = setMembers(valuation.override ?? recommended, [method], isAveraged);
-  return {
-    ...valuation,
-    override: String(override) === String(recommended) && !valuation.weights ? null : override,
-  };
+/** Arriving back at the recommended methods, with no weights, ends the override. */
+function withOverride(valuation: Valuation, override: MethodId[], weights: Valuation['weights']): Valuation {
+  const isRecommended = String(override) === String(appraise(valuation).recommendation?.methods ?? []);
+  return { ...valuation, weights, override: isRecommended && !weights ? null : override };
 }
+
+/** Puts a method into the average or takes it out, by hand. */
+export const withAveraged = (valuation: Valuation, method: MethodId, isAveraged: boolean): Valuation =>
+  withOverride(valuation, setMembers(methodsToAverage(valuation), [method], isAveraged), valuation.weights);
+
+/** A first weight makes an override of the recommended methods. */
+function withWeights(valuation: Valuation, changes: Partial<Valuation['weights']>): Valuation {
+  const weights = { ...blankOf(WEIGHT_FIELDS), ...valuation.weights, ...changes };
+  const hasAny = Object.values(weights).some((weight) => weight !== null);
+  return withOverride(valuation, methodsToAverage(valuation), hasAny ? weights : null);
+}
+
+export const withRecommendation = (valuation: Valuation): Valuation => ({
+  ...valuation,
+  override: null,
+  weights: null,
+  overrideReason: '',
+});
 
 /** Notes the calculated value whenever the figure itself is set. With both fields blank nothing is adopted. */
 export function withAdopted(

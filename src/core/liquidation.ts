@@ -3,11 +3,15 @@ import { checkFigure } from './fields/rules';
 import { roundAverage, type RoundingMode } from './rounding';
 import { VALUATION_FIELDS, type Valuation } from './valuation';
 
-/** The field whose share of the final value a basis of value states, if it is a liquidation. */
-export function shareFieldOf({ basisOfValue }: Pick<Valuation, 'basisOfValue'>) {
-  if (basisOfValue === 'orderlyLiquidation') return VALUATION_FIELDS.orderlyPercent;
-  return basisOfValue === 'forcedLiquidation' ? VALUATION_FIELDS.forcedPercent : null;
-}
+/** The share of the final value that each liquidation basis states. */
+export const SHARE_FIELDS = {
+  orderlyLiquidation: VALUATION_FIELDS.orderlyPercent,
+  forcedLiquidation: VALUATION_FIELDS.forcedPercent,
+};
+
+/** Null unless the basis of value is a liquidation. */
+export const shareFieldOf = ({ basisOfValue }: Pick<Valuation, 'basisOfValue'>) =>
+  Object.entries(SHARE_FIELDS).find(([basis]) => basis === basisOfValue)?.[1] ?? null;
 
 /** A share of the final value, rounded by the same rule but never above it: 75 % of 66,300 is 49,700. */
 export function liquidationValue(

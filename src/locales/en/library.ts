@@ -18,6 +18,7 @@ export const library = {
       'Search looks in title, brand, model, serial, technical details, location, client, owner and report number.',
     cannotList: 'The library could not be read',
     untitled: 'Untitled valuation',
+    noShare: 'Needs its percentage',
     noValue: 'No value yet',
     new: 'New',
     open: 'Open',

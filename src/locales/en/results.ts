@@ -12,6 +12,7 @@ export const results = {
     manualAverage: 'Manual average',
     overridden: 'Manual override: the appraiser chose which methods enter the average.',
     useRecommendation: 'Use the recommendation',
+    recommendationUsed: 'Back to the recommendation',
     rule: {
       single: 'Only {{method}} has a value, so it is the average.',
       agreement:
@@ -34,21 +35,62 @@ export const results = {
     needsFinalValue: 'There is no final value to report. {{cause}}',
   },
   question: {
+    recommended: 'The recommended average is {{value}}. Which should count?',
+    weigh: 'Weigh',
+    keep: 'Keep',
+    answered: {
+      use: 'Only those methods are averaged',
+      weigh: 'The methods are now weighed',
+      keep: 'Recommendation kept',
+    },
+    first: 'Answer the question first, since it decides the value.',
+    reopen: 'Answer again',
+    reopened: 'The question is open again',
     market: {
+      title: 'The market gives {{value}}',
+      use: 'Use market',
       kept: 'The market methods give {{value}}. The appraiser saw that figure and kept the recommended average of {{recommended}}.',
     },
     condition: {
+      title: 'The methods that weigh condition give {{value}}',
+      use: 'Use those',
       kept: 'The methods that weigh condition give {{value}}. The appraiser saw that figure and kept the recommended average of {{recommended}}.',
     },
   },
   weighing: {
+    title: 'Weights and reason',
+    hint: 'A method with a weight of 2 counts twice as much as one with 1. A blank weighs 1.',
+    weightOf: '{{method}} weight',
+    share: '{{share}} of the average',
+    average: 'Weighted average',
+    reason: 'Why these methods and weights',
     sentence: 'The appraiser weighed the methods: {{shares}}.',
   },
   liquidation: {
+    title: 'Liquidation values',
+    hint: 'The share of the final value that a sale would bring: an orderly one with time to find a buyer, or a forced one at short notice.',
+    required: 'The basis of value needs this percentage.',
+    first: 'There is no liquidation value to report. {{cause}}',
     share: '{{percent}} % of the final value',
+  },
+  presumed: {
+    meaning: {
+      boughtUsed:
+        'Indexation takes the historical cost as the price when new. If it was a used price, the value is too low.',
+      conditionFactor:
+        'Método Mexicano uses this factor, though the asset’s condition now calls for another.',
+      orderlyPercent: 'The orderly liquidation value equals the final value, with no discount.',
+      forcedPercent: 'The forced liquidation value equals the final value, with no discount.',
+    },
+    why: 'An earlier version of Peritia assumed this without asking.',
+    confirm: 'Confirm',
+    change: 'Change',
+    confirmed: 'Answer confirmed',
+    first: 'First confirm or change what was assumed for you.',
   },
   adopted: {
     title: 'Adopt your own value',
+    instead: 'Or adopt a value without one',
     hint: 'Your figure becomes the final value to the cent. The report shows it with your reason, beside the calculated value.',
     flag: 'Adopted by the appraiser',
     calculated: 'Calculated value',

@@ -22,6 +22,7 @@ export const library: Translation<typeof english> = {
       'Se busca en título, marca, modelo, serie, datos técnicos, ubicación, solicitante, propietario y número de informe.',
     cannotList: 'No se pudo leer la biblioteca',
     untitled: 'Avalúo sin título',
+    noShare: 'Falta el porcentaje',
     noValue: 'Aún sin valor',
     new: 'Nuevo',
     open: 'Abrir',

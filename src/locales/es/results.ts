@@ -15,6 +15,7 @@ export const results: Translation<typeof english> = {
     manualAverage: 'Promedio manual',
     overridden: 'Selección manual: el perito eligió qué métodos entran en el promedio.',
     useRecommendation: 'Usar la recomendación',
+    recommendationUsed: 'Se volvió a la recomendación',
     rule: {
       single: 'Solo {{method}} tiene valor, por lo que es el promedio.',
       agreement:
@@ -37,21 +38,62 @@ export const results: Translation<typeof english> = {
     needsFinalValue: 'No hay valor concluido para el informe. {{cause}}',
   },
   question: {
+    recommended: 'El promedio recomendado es {{value}}. ¿Cuál debe contar?',
+    weigh: 'Ponderar',
+    keep: 'Mantener',
+    answered: {
+      use: 'Solo se promedian esos métodos',
+      weigh: 'Se ponderaron los métodos',
+      keep: 'Se mantuvo la recomendación',
+    },
+    first: 'Responda primero la pregunta, pues de ella depende el valor.',
+    reopen: 'Responder de nuevo',
+    reopened: 'La pregunta vuelve a estar pendiente',
     market: {
+      title: 'El mercado da {{value}}',
+      use: 'Usar el mercado',
       kept: 'Los métodos de mercado dan {{value}}. El perito vio esa cifra y mantuvo el promedio recomendado de {{recommended}}.',
     },
     condition: {
+      title: 'Los métodos que consideran el estado dan {{value}}',
+      use: 'Usar esos métodos',
       kept: 'Los métodos que consideran el estado de conservación dan {{value}}. El perito vio esa cifra y mantuvo el promedio recomendado de {{recommended}}.',
     },
   },
   weighing: {
+    title: 'Ponderación y motivo',
+    hint: 'Un método con peso 2 cuenta el doble que uno con 1. En blanco, el peso es 1.',
+    weightOf: 'Peso de {{method}}',
+    share: '{{share}} del promedio',
+    average: 'Promedio ponderado',
+    reason: 'Motivo de estos métodos y pesos',
     sentence: 'El perito ponderó los métodos: {{shares}}.',
   },
   liquidation: {
+    title: 'Valores de liquidación',
+    hint: 'La parte del valor concluido que se obtendría en una venta: ordenada, con tiempo para hallar comprador, o forzosa, en un plazo corto.',
+    required: 'La base de valor requiere este porcentaje.',
+    first: 'No hay valor de liquidación para el informe. {{cause}}',
     share: '{{percent}} % del valor concluido',
+  },
+  presumed: {
+    meaning: {
+      boughtUsed:
+        'La indexación toma el costo histórico como precio de nuevo. Si fue un precio de usado, el valor queda demasiado bajo.',
+      conditionFactor:
+        'El Método Mexicano usa este factor, aunque al estado del bien ahora le corresponde otro.',
+      orderlyPercent: 'El valor de liquidación ordenada es igual al valor concluido, sin descuento.',
+      forcedPercent: 'El valor de liquidación forzosa es igual al valor concluido, sin descuento.',
+    },
+    why: 'Una versión anterior de Peritia lo supuso sin preguntar.',
+    confirm: 'Confirmar',
+    change: 'Cambiar',
+    confirmed: 'Se confirmó la respuesta',
+    first: 'Primero confirme o cambie lo que se supuso por usted.',
   },
   adopted: {
     title: 'Adoptar un valor propio',
+    instead: 'O adoptar un valor sin método',
     hint: 'Su cifra será el valor concluido al centavo. El informe la muestra con su motivo, junto al valor calculado.',
     flag: 'Adoptado por el perito',
     calculated: 'Valor calculado',

@@ -14,6 +14,7 @@ import {
 } from '../../components/layout';
 import { MEASURE, PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
+import { shareFieldOf } from '../../core/liquidation';
 import { finalAmountText } from '../../locales/describeOutcome';
 import type { LibraryEntry } from '../../services/database/listing';
 import { shownTitle } from './shownTitle';
@@ -38,7 +39,7 @@ const Detail = ({ icon, text }: { icon: IconName; text: string }) => (
 export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: EntryCardProps) {
   const locale = useLocale();
   const { t } = locale;
-  const { type, status, finalValue, leadPhotoUri } = entry;
+  const { type, status, finalValue, headlineValue, basisOfValue, leadPhotoUri } = entry;
   const title = shownTitle(entry, locale);
   const isChoosing = isTicked !== undefined;
   const typeIcon = <Icon name={ASSET_ICONS[type]} size="tile" />;
@@ -66,16 +67,19 @@ export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: 
               <View style={styles.details}>
                 <Detail icon="tag-outline" text={t(`assetType.${type}`)} />
                 <Detail icon="calendar-outline" text={locale.shortDate(entry.valuationDate)} />
+                {basisOfValue && shareFieldOf(entry) && (
+                  <Detail icon="sale-outline" text={t(`basis.${basisOfValue}`)} />
+                )}
               </View>
               <View style={layouts.spread}>
                 <Badge label={t(`status.${status}`)} tone={status === 'complete' ? 'green' : 'amber'} />
-                {finalValue === null ? (
+                {headlineValue === null ? (
                   <AppText kind="caption" colour="secondary">
-                    {t('library.noValue')}
+                    {t(finalValue === null ? 'library.noValue' : 'library.noShare')}
                   </AppText>
                 ) : (
                   <AppText kind="cardTitle" colour="green" isFigure>
-                    {finalAmountText({ ...entry, finalValue }, locale)}
+                    {finalAmountText({ ...entry, finalValue: headlineValue }, locale)}
                   </AppText>
                 )}
               </View>

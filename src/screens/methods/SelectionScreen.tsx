@@ -1,6 +1,5 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { useToast } from '../../components/feedback/toasts';
 import { ActionButton, AppText, Columns, layouts, LinkButton, Shell } from '../../components/layout';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
@@ -15,7 +14,6 @@ export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
   const { t } = useLocale();
   const valuation = useOpenValuation();
   const edit = useEdit();
-  const toast = useToast();
   const { results, selected } = appraise(valuation);
   const waiting = METHOD_IDS.filter((method) => results[method].value !== null && !selected.includes(method));
 
@@ -53,11 +51,7 @@ export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
               filled
               icon="arrow-right"
               label={t('results.title')}
-              onPress={() =>
-                selected.length > 0
-                  ? navigation.navigate('Results', { id: valuation.id })
-                  : toast(t('reason.noMethodSelected'))
-              }
+              onPress={() => navigation.navigate('Results', { id: valuation.id })}
             />
           </View>
         </>

@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/feedback/Badge';
 import { ReasonLink } from '../../components/fields/ReasonLink';
-import { useGoToCause } from '../../components/fields/useGoToField';
-import { AppText, layouts, PlainCard } from '../../components/layout';
+import { useGoToCause, useGoToField } from '../../components/fields/useGoToField';
+import { AppText, layouts, LinkButton, Pair, PlainCard } from '../../components/layout';
 import { SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { appraise } from '../../core/appraise';
+import { headlineReason } from '../../core/conclusion';
 import type { Reason } from '../../core/reasons';
-import type { Valuation } from '../../core/valuation';
-import { calculatedText, finalValueText } from '../../locales/describeOutcome';
+import { ADOPTION_FIELDS, type Valuation } from '../../core/valuation';
+import { calculatedText, headlineOf } from '../../locales/describeOutcome';
 import { describeReason } from '../../locales/describeReason';
 
 const LONGEST_HEADLINE = 14;
@@ -31,13 +32,16 @@ function Obstacle({ reason, valuation }: { reason: Reason; valuation: Valuation 
 export function FinalValuePanel({ valuation }: { valuation: Valuation }) {
   const locale = useLocale();
   const { t, print } = locale;
-  const { calculated, reason } = appraise(valuation);
-  const text = finalValueText(valuation, appraise(valuation), locale);
+  const goToField = useGoToField();
+  const appraisal = appraise(valuation);
+  const { calculated, finalValue } = appraisal;
+  const { label, text, share, others } = headlineOf(valuation, appraisal, locale);
+  const reason = headlineReason(valuation);
   return (
     <PlainCard>
       <View role="status" aria-live="polite" accessible={!reason} style={styles.middle}>
         <AppText kind="label" colour="secondary" style={layouts.centred}>
-          {t(text ? 'results.finalValue' : 'results.noFinalValue')}
+          {finalValue === null ? t('results.noFinalValue') : label}
         </AppText>
         {text ? (
           <AppText
@@ -50,13 +54,17 @@ export function FinalValuePanel({ valuation }: { valuation: Valuation }) {
           </AppText>
         ) : null}
         {reason && <Obstacle reason={reason} valuation={valuation} />}
+        {reason?.id === 'noMethodSelected' && (
+          <View>
+            <LinkButton label={t('adopted.instead')} onPress={() => goToField(ADOPTION_FIELDS.value)} />
+          </View>
+        )}
+        {share ? <AppText style={layouts.centred}>{share}</AppText> : null}
+        {valuation.adopted && finalValue !== null && <Badge tone="amber" label={t('adopted.flag')} />}
         {valuation.adopted && calculated && (
-          <>
-            {!reason && <Badge tone="amber" label={t('adopted.flag')} />}
-            <AppText
-              style={layouts.centred}
-            >{`${t('adopted.calculated')}: ${calculatedText(calculated, valuation.currency, locale)}`}</AppText>
-          </>
+          <AppText
+            style={layouts.centred}
+          >{`${t('adopted.calculated')}: ${calculatedText(calculated, valuation.currency, locale)}`}</AppText>
         )}
         {calculated && (
           <AppText kind="caption" colour="secondary" style={layouts.centred}>
@@ -64,8 +72,25 @@ export function FinalValuePanel({ valuation }: { valuation: Valuation }) {
           </AppText>
         )}
       </View>
+      {others.length > 0 && (
+        <Pair least={120}>
+          {others.map((other) => (
+            <View key={other.id} accessible style={[layouts.inset, styles.other]}>
+              <AppText kind="label" colour="secondary" style={layouts.centred}>
+                {other.label}
+              </AppText>
+              <AppText kind="cardTitle" isFigure style={layouts.centred}>
+                {other.text}
+              </AppText>
+            </View>
+          ))}
+        </Pair>
+      )}
     </PlainCard>
   );
 }
 
-const styles = StyleSheet.create({ middle: { alignItems: 'center', gap: SPACE.xs } });
+const styles = StyleSheet.create({
+  middle: { alignItems: 'center', gap: SPACE.xs },
+  other: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.xs, padding: SPACE.sm },
+});

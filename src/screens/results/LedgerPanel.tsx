@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/feedback/Notice';
-import { Segments } from '../../components/fields/choices';
+import { useUndoableEdit } from '../../components/feedback/toasts';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { TickBox } from '../../components/fields/TickBox';
 import { useGoToCause } from '../../components/fields/useGoToField';
@@ -9,20 +9,20 @@ import { AppText, Icon, layouts, Panel, Touchable } from '../../components/layou
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
-import { appraise } from '../../core/appraise';
-import { withAveraged } from '../../core/edits';
+import { appraise, methodsToAverage } from '../../core/appraise';
+import { withAveraged, withRecommendation } from '../../core/edits';
 import type { MethodId } from '../../core/methods';
-import { ROUNDING_MODES } from '../../core/rounding';
 import type { Valuation } from '../../core/valuation';
 import { describeRecommendation } from '../../locales/describeOutcome';
 import { describeReason } from '../../locales/describeReason';
 import { methodName } from '../../locales/names';
+import { RoundingChoice } from './RoundingChoice';
 
 function LedgerLine({ valuation, method }: { valuation: Valuation; method: MethodId }) {
   const goToCause = useGoToCause();
   const locale = useLocale();
   const edit = useEdit();
-  const { results, pool, averaged } = appraise(valuation);
+  const { results, pool } = appraise(valuation);
   const { value, reason } = results[method];
   const name = methodName(method, valuation.params, locale);
 
@@ -41,7 +41,7 @@ function LedgerLine({ valuation, method }: { valuation: Valuation; method: Metho
     );
   }
 
-  const isAveraged = averaged?.methods.includes(method) ?? false;
+  const isAveraged = methodsToAverage(valuation).includes(method);
   const highest = Math.max(...pool.map((entry) => entry.value)) || 1;
   return (
     <TickBox isTicked={isAveraged} onChange={(isOn) => edit((open) => withAveraged(open, method, isOn))}>
@@ -78,13 +78,7 @@ function TotalLine({ label, amount, isUsed }: { label: string; amount: number; i
   return (
     <View accessible style={layouts.spread}>
       <AppText kind="cardTitle">{label}</AppText>
-      <AppText
-        kind="section"
-        colour={isUsed ? 'green' : 'secondary'}
-
-        isFigure
-        style={layouts.trailing}
-      >
+      <AppText kind="section" colour={isUsed ? 'green' : 'secondary'} isFigure style={layouts.trailing}>
         {print.cents(amount)}
       </AppText>
     </View>
@@ -95,8 +89,12 @@ function TotalLine({ label, amount, isUsed }: { label: string; amount: number; i
 export function LedgerPanel({ ref, valuation }: { ref: Ref<View>; valuation: Valuation }) {
   const locale = useLocale();
   const { t } = locale;
-  const edit = useEdit();
-  const { selected, recommendation, averaged, isOverridden } = appraise(valuation);
+  const editUndoably = useUndoableEdit();
+  const appraisal = appraise(valuation);
+  const { selected, recommendation, averaged } = appraisal;
+  // Equal or refused weights change no average, but need the same way back.
+  const isOverridden = appraisal.isOverridden || (valuation.override !== null && valuation.weights !== null);
+  if (selected.length === 0) return null;
 
   return (
     <Panel
@@ -117,9 +115,13 @@ export function LedgerPanel({ ref, valuation }: { ref: Ref<View>; valuation: Val
             amount={recommendation.average}
             isUsed={!isOverridden}
           />
-          <FieldRemark hint={describeRecommendation(valuation, appraise(valuation), locale)!} />
+          <FieldRemark hint={describeRecommendation(valuation, appraisal, locale)!} />
           {isOverridden && averaged && (
-            <TotalLine label={t('results.manualAverage')} amount={averaged.average} isUsed />
+            <TotalLine
+              label={t(averaged.weights ? 'weighing.average' : 'results.manualAverage')}
+              amount={averaged.average}
+              isUsed
+            />
           )}
         </View>
       )}
@@ -129,17 +131,11 @@ export function LedgerPanel({ ref, valuation }: { ref: Ref<View>; valuation: Val
           action={{
             icon: 'restore',
             label: t('results.useRecommendation'),
-            onPress: () => edit((open) => ({ ...open, override: null })),
+            onPress: () => editUndoably(t('results.recommendationUsed'), withRecommendation),
           }}
         />
       )}
-      <Segments
-        label={t('field.roundingMode')}
-        options={ROUNDING_MODES}
-        value={valuation.roundingMode}
-        nameOf={(mode) => t(`rounding.${mode}`)}
-        onChange={(mode) => edit((open) => ({ ...open, roundingMode: mode }))}
-      />
+      <RoundingChoice value={valuation.roundingMode} />
     </Panel>
   );
 }

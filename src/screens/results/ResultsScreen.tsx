@@ -15,21 +15,27 @@ import { useLocale } from '../../context/settings';
 import { useOpenValuation } from '../../context/workspace';
 import type { MethodId } from '../../core/methods';
 import { AdoptionPanel } from './AdoptionPanel';
+import { AwaitedAnswers } from './AwaitedAnswers';
 import { DisclaimerPanel } from './DisclaimerPanel';
 import { EngagementPanel } from './EngagementPanel';
 import { FinalValuePanel } from './FinalValuePanel';
 import { LedgerPanel } from './LedgerPanel';
+import { LiquidationPanel } from './LiquidationPanel';
 import { ResultNotices } from './ResultNotices';
 import { SignerPanel } from './SignerPanel';
 import { useConclusion } from './useConclusion';
+import { WeightsPanel } from './WeightsPanel';
 
 export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
   const { t } = useLocale();
   const { isWide } = useScreenWidth();
   const valuation = useOpenValuation();
-  const { save, showReport, shareWorkbook, dialog } = useConclusion();
   const shell = useRef<ShellHandle>(null);
   const ledger = useRef<View>(null);
+  const awaited = useRef<View>(null);
+  const { save, showReport, shareWorkbook, dialog } = useConclusion(() =>
+    shell.current?.reveal(awaited.current),
+  );
   const showMethod = (method: MethodId) => navigation.navigate('Method', { id: valuation.id, method });
   const saveButton = (
     <ActionButton filled colour="green" icon="check-circle" label={t('action.save')} onPress={save} />
@@ -56,8 +62,10 @@ export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
         first={
           <>
             <FinalValuePanel valuation={valuation} />
+            <AwaitedAnswers ref={awaited} valuation={valuation} />
             <ResultNotices valuation={valuation} />
             <LedgerPanel ref={ledger} valuation={valuation} />
+            <WeightsPanel valuation={valuation} />
           </>
         }
         second={
@@ -68,6 +76,7 @@ export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
               onShowMethod={showMethod}
             />
             <AdoptionPanel valuation={valuation} />
+            <LiquidationPanel valuation={valuation} />
             <EngagementPanel valuation={valuation} />
             <SignerPanel valuation={valuation} />
             <DisclaimerPanel disclaimer={valuation.disclaimer} />

@@ -9,6 +9,7 @@ import { useStack } from '../../context/routes';
 import { useLocale, useSettings } from '../../context/settings';
 import { useValuationEditor } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
+import { awaitedOf, headlineReason } from '../../core/conclusion';
 import { namedSigner } from '../../core/signer';
 import type { Valuation } from '../../core/valuation';
 import { subjectOf } from '../../documents/facts';
@@ -25,7 +26,7 @@ type Delivery = (valuation: Valuation) => unknown;
  * Save, PDF and Excel. Each of them completes the valuation if it can be. Leaving the screen does so only
  * the first time, so that a signed figure is never replaced unasked.
  */
-export function useConclusion() {
+export function useConclusion(showAwaited: () => void) {
   const locale = useLocale();
   const { t } = locale;
   const { settings } = useSettings();
@@ -46,9 +47,19 @@ export function useConclusion() {
     run(async () => {
       await editor.complete(settings);
       const valuation = editor.current();
-      const { reason } = appraise(valuation);
+      const reason = headlineReason(valuation);
       if (reason?.field) goToCause(reason);
-      if (reason) return toast(t('results.needsFinalValue', { cause: describeReason(reason, locale) }));
+      if (reason) {
+        const cause = describeReason(reason, locale);
+        return toast(
+          t(appraise(valuation).reason ? 'results.needsFinalValue' : 'liquidation.first', { cause }),
+        );
+      }
+      const { questions, confirmations } = awaitedOf(valuation);
+      if (questions.length + confirmations.length > 0) {
+        showAwaited();
+        return toast(t(confirmations.length > 0 ? 'presumed.first' : 'question.first'));
+      }
       const asksWhoSigns = valuation.status === 'complete' && !valuation.signer && namedSigner(settings);
       return asksWhoSigns ? setAwaitingSigner({ make }) : make(valuation);
     });

@@ -8,10 +8,11 @@ import { columnOf, type Connection } from './connection';
 /** All that a card in the library shows. */
 export interface LibraryEntry extends Pick<
   Valuation,
-  'id' | 'title' | 'status' | 'currency' | 'valuationDate'
+  'id' | 'title' | 'status' | 'currency' | 'valuationDate' | 'basisOfValue'
 > {
   type: AssetType;
   finalValue: number | null;
+  headlineValue: number | null;
   roundingStep: number | null;
   leadPhotoUri: string | null;
   /** Pass it as `after` for the entries that follow. */
@@ -109,7 +110,8 @@ export async function listEntries(
   const [key, beyond, direction] = order === 'date' ? ['dateKey', '<', 'DESC'] : ['nameKey', '>', 'ASC'];
   const { where, params } = storedMatches(filter);
   const stored = await db.getAllAsync<LibraryEntry>(
-    `SELECT id, title, status, currency, valuationDate, finalValue, roundingStep, ${key} AS cursor,
+    `SELECT id, title, status, currency, valuationDate, basisOfValue,
+       finalValue, headlineValue, roundingStep, ${key} AS cursor,
        (SELECT type FROM assets WHERE valuationId = valuations.id) AS type,
        (SELECT localUri FROM photos WHERE valuationId = valuations.id AND "order" = 0) AS leadPhotoUri
      FROM valuations WHERE ${where} ${after ? `AND ${key} ${beyond} ?` : ''}
