@@ -6,7 +6,7 @@ import { FieldRemark } from '../../components/fields/Labelled';
 import { TickBox } from '../../components/fields/TickBox';
 import { useGoToCause } from '../../components/fields/useGoToField';
 import { AppText, Icon, layouts, Panel, Touchable } from '../../components/layout';
-import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
+import { PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
 import { appraise, methodsToAverage } from '../../core/appraise';
@@ -22,7 +22,7 @@ function LedgerLine({ valuation, method }: { valuation: Valuation; method: Metho
   const goToCause = useGoToCause();
   const locale = useLocale();
   const edit = useEdit();
-  const { results, pool } = appraise(valuation);
+  const { results } = appraise(valuation);
   const { value, reason } = results[method];
   const name = methodName(method, valuation.params, locale);
 
@@ -42,32 +42,13 @@ function LedgerLine({ valuation, method }: { valuation: Valuation; method: Metho
   }
 
   const isAveraged = methodsToAverage(valuation).includes(method);
-  const highest = Math.max(...pool.map((entry) => entry.value)) || 1;
   return (
     <TickBox isTicked={isAveraged} onChange={(isOn) => edit((open) => withAveraged(open, method, isOn))}>
-      <View style={[layouts.fill, layouts.tight, styles.line]}>
-        <View style={layouts.spread}>
-          <AppText kind="strong">{name}</AppText>
-          <AppText
-            kind="strong"
-            colour={isAveraged ? 'green' : 'secondary'}
-            isFigure
-            style={layouts.trailing}
-          >
-            {locale.print.cents(value)}
-          </AppText>
-        </View>
-        <View style={styles.track}>
-          <View
-            style={[
-              styles.track,
-              {
-                width: `${(100 * value) / highest}%`,
-                backgroundColor: isAveraged ? PALETTE.green : PALETTE.rule,
-              },
-            ]}
-          />
-        </View>
+      <View style={[layouts.fill, layouts.spread]}>
+        <AppText kind="strong">{name}</AppText>
+        <AppText kind="strong" colour={isAveraged ? 'green' : 'secondary'} isFigure style={layouts.trailing}>
+          {locale.print.cents(value)}
+        </AppText>
       </View>
     </TickBox>
   );
@@ -141,7 +122,5 @@ export function LedgerPanel({ ref, valuation }: { ref: Ref<View>; valuation: Val
 }
 
 const styles = StyleSheet.create({
-  line: { paddingVertical: SPACE.xs },
-  track: { height: SPACE.xs, borderRadius: RADIUS.pill, backgroundColor: PALETTE.rowLine },
   totals: { paddingTop: SPACE.md, borderTopWidth: 2, borderTopColor: PALETTE.green },
 });

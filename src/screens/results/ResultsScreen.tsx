@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { ValuesChart } from '../../components/charts/ValuesChart';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
 import {
   ActionButton,
@@ -16,13 +17,12 @@ import { useOpenValuation } from '../../context/workspace';
 import type { MethodId } from '../../core/methods';
 import { AdoptionPanel } from './AdoptionPanel';
 import { AwaitedAnswers } from './AwaitedAnswers';
-import { DisclaimerPanel } from './DisclaimerPanel';
-import { EngagementPanel } from './EngagementPanel';
 import { FinalValuePanel } from './FinalValuePanel';
 import { LedgerPanel } from './LedgerPanel';
 import { LiquidationPanel } from './LiquidationPanel';
 import { ResultNotices } from './ResultNotices';
 import { SignerPanel } from './SignerPanel';
+import { StatementsPanel } from './statements/StatementsPanel';
 import { useConclusion } from './useConclusion';
 import { WeightsPanel } from './WeightsPanel';
 
@@ -66,6 +66,7 @@ export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
             <ResultNotices valuation={valuation} />
             <LedgerPanel ref={ledger} valuation={valuation} />
             <WeightsPanel valuation={valuation} />
+            <ValuesChart valuation={valuation} />
           </>
         }
         second={
@@ -77,9 +78,8 @@ export function ResultsScreen({ navigation }: RouteProps<'Results'>) {
             />
             <AdoptionPanel valuation={valuation} />
             <LiquidationPanel valuation={valuation} />
-            <EngagementPanel valuation={valuation} />
+            <StatementsPanel valuation={valuation} />
             <SignerPanel valuation={valuation} />
-            <DisclaimerPanel disclaimer={valuation.disclaimer} />
           </>
         }
       />
