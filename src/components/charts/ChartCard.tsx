@@ -41,7 +41,7 @@ function ChartPanel({ icon, chart }: { icon: IconName; chart: Chart }) {
 export const ChartCard = memo(ChartPanel, (before, now) => JSON.stringify(before) === JSON.stringify(now));
 
 const styles = StyleSheet.create({
-  key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, rowGap: SPACE.xs },
+  key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg },
   entry: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
   sign: { width: KEY_CELL, height: KEY_CELL },
 });

@@ -66,7 +66,7 @@ export interface Chart {
 }
 
 /** The side of the square that a sign stands in, in a chart's key. */
-export const KEY_CELL = 16;
+export const KEY_CELL = 22;
 
 export function boxOf({ form, size, colour, isHollow }: Sign) {
   const { width, radius, degrees } = FORMS[form];
@@ -77,7 +77,7 @@ export function boxOf({ form, size, colour, isHollow }: Sign) {
     radius: radius * size,
     degrees,
     fill,
-    border: isHollow ? 1.5 : 0,
+    border: isHollow ? Math.round(size / 5) : 0,
   };
 }
 

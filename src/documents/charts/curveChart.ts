@@ -1,9 +1,12 @@
 import { depreciationAge, USEFUL_LIFE } from '../../core/age';
+import { COEFFICIENTS } from '../../core/coefficients';
 import { evaluate } from '../../core/formulas/evaluate';
+import { partsOf, type Step } from '../../core/formulas/expression';
 import { METHODS, type MethodId } from '../../core/methods';
 import { CURVES, type CurveId } from '../../core/methods/curves';
 import { stepsOfCurve } from '../../core/methods/percentGood';
 import { isReason } from '../../core/reasons';
+import { toDecimals } from '../../core/rounding';
 import type { Valuation } from '../../core/valuation';
 import type { Locale } from '../../locales/locale';
 import { AGE_SIGN, ageAxes, ageText } from './ageAxes';
@@ -18,7 +21,17 @@ const SIGNS: Sign[] = [
   { form: 'diamond', size: 8, colour: 'blue', isHollow: true },
 ];
 
+/** In shares of the useful life. */
+const SIGNS_AT = { starts: [0.1, 0.4, 0.7], stagger: 0.3, clearOfToday: 0.04 };
+
 const SEGMENTS = 24;
+const INSTANT = 1e-9;
+
+/** The ages on each side of a drop, where a curve takes a factor from bands of age. */
+const dropsOf = (g: Step): number[] =>
+  partsOf('lookup', [g])
+    .flatMap(({ table, isBanded }) => (isBanded ? Object.keys(COEFFICIENTS.tables[table]).map(Number) : []))
+    .flatMap((age) => [age, age + INSTANT]);
 
 /** The curves that these methods depreciate by, each once, with today's percent good where it can be told. */
 function curvesOf(valuation: Valuation, methods: readonly MethodId[]) {
@@ -27,7 +40,7 @@ function curvesOf(valuation: Valuation, methods: readonly MethodId[]) {
     const { g } = stepsOfCurve(CURVES[id]);
     const today = evaluate(g, valuation);
     const at = (age: number) => evaluate(g, { ...valuation, effectiveAgeYears: age }) as number;
-    return isReason(today) ? [] : { id, today, at };
+    return isReason(today) ? [] : { id, today, at, drops: dropsOf(g) };
   });
 }
 
@@ -41,20 +54,22 @@ export function curveChart(valuation: Valuation, methods: readonly MethodId[], l
   const oldest = Math.max(life, subjectAge);
   const { axes, placeOf } = ageAxes({ oldest, highest: 100, subjectAge }, locale);
   const evenAges = Array.from({ length: SEGMENTS }, (_, i) => (oldest * i) / SEGMENTS);
-  const ages = [...new Set([...evenAges, life, subjectAge])].sort((a, b) => a - b);
+  // Curves run close together, so each carries its sign at ages of its own, where none can be taken for today's.
+  const signAges = (curve: number) =>
+    curves.length === 1
+      ? [subjectAge]
+      : SIGNS_AT.starts
+          .map((start) => life * (start + (SIGNS_AT.stagger * curve) / curves.length))
+          .filter((age) => Math.abs(age - subjectAge) > SIGNS_AT.clearOfToday * life);
 
-  const drawn = curves.map(({ id, today, at }, i) => {
+  const drawn = curves.map(({ id, today, at, drops }, i) => {
     const sign = SIGNS[i % SIGNS.length]!;
     const placeAt = (age: number) => placeOf(age, 100 * at(age));
-    const places = ages.map(placeAt);
-    // Curves run close together, so each carries its sign at ages of its own.
-    const signAges =
-      curves.length > 1
-        ? [0, 1, 2].map((third) => (life * (third + (i + 0.5) / curves.length)) / 3.3)
-        : [subjectAge];
+    const ages = new Set([...evenAges, life, subjectAge, ...drops.filter((age) => age < oldest)]);
+    const places = [...ages].sort((a, b) => a - b).map(placeAt);
     return {
       lines: places.slice(1).map((to, j): Line => ({ from: places[j]!, to, colour: sign.colour, weight: 2 })),
-      marks: signAges.map((age) => ({ ...placeAt(age), sign })),
+      marks: signAges(i).map((age) => ({ ...placeAt(age), sign })),
       entry: {
         sign,
         text: t('chart.curve.today', { curve: t(`method.${id}`), percent: print.percent(today, 1) }),
@@ -66,7 +81,10 @@ export function curveChart(valuation: Valuation, methods: readonly MethodId[], l
     ...drawn.map(({ entry }) => entry),
     { sign: AGE_SIGN, text: t(`chart.curve.${ageName}`, { age: ageText(subjectAge, locale) }) },
   ];
-  const isObsolete = valuation.functionalPercent || valuation.economicPercent;
+  const notes = [
+    curves.some(({ at }) => toDecimals(at(0), 3) < 1) && t('chart.curve.sameCondition'),
+    (valuation.functionalPercent || valuation.economicPercent) && t('chart.curve.beforeObsolescence'),
+  ];
 
   return {
     title: t('chart.curve.title'),
@@ -81,6 +99,6 @@ export function curveChart(valuation: Valuation, methods: readonly MethodId[], l
       marks: drawn.flatMap(({ marks }) => marks),
     },
     key,
-    note: isObsolete ? t('chart.curve.beforeObsolescence') : null,
+    note: notes.filter(Boolean).join(' ') || null,
   };
 }

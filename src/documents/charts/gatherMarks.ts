@@ -5,7 +5,7 @@ const MOST_MARKS = 150;
 
 /** In points, on a plot as wide as a phone's. */
 const CELL = { first: 4, growth: 1.3, plotWidth: 260 };
-const SIZE = { least: 5, most: 10 };
+const SIZE = { least: 6, most: 10 };
 
 function gatheredIn(cell: number, marks: Mark[]): { first: Mark; count: number }[] {
   const cells = new Map<string, { first: Mark; count: number }>();

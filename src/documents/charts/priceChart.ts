@@ -12,11 +12,12 @@ import { AGE_SIGN, ageAxes, ageText } from './ageAxes';
 import type { Chart, Mark, Sign } from './chart';
 import { gatherMarks } from './gatherMarks';
 
-const ALIKE: Sign = { form: 'disc', size: 8, colour: 'blue' };
+const ALIKE: Sign = { form: 'disc', size: 7, colour: 'blue' };
 const UNLIKE: Sign = { form: 'disc', size: 9, colour: 'amber', isHollow: true };
-const SUBJECT: Sign = { form: 'diamond', size: 11, colour: 'green' };
-/** Clears the comparables around the subject's mark. */
-const HALO: Sign = { form: 'diamond', size: 14, colour: 'surface' };
+const SUBJECT: Sign = { form: 'diamond', size: 15, colour: 'green', isHollow: true };
+
+/** Up to this many rows are drawn over the subject, which then hides none. More would bury it. */
+const FEW_ROWS = 20;
 
 const MILLION = 1e6;
 
@@ -67,7 +68,7 @@ export function priceChart(valuation: Valuation, method: MethodId, locale: Local
     return { x, y, sign };
   };
   const rows = gatherMarks(prices.map((price, i) => markAt(ages[i]!, price, unlike[i] ? UNLIKE : ALIKE)));
-  const subject = value === null ? [] : [HALO, SUBJECT].map((sign) => markAt(subjectAge, value, sign));
+  const subject = value === null ? [] : [markAt(subjectAge, value, SUBJECT)];
 
   const money = (amount: number) => `${currency}\u00a0${print.cents(amount)}`;
   const leftOut = unlike.filter(Boolean).length;
@@ -94,7 +95,7 @@ export function priceChart(valuation: Valuation, method: MethodId, locale: Local
     title: t('chart.price.title'),
     measure: t(unit === MILLION ? 'chart.price.inMillions' : 'chart.price.measure', { currency }),
     alternative: [spread, ...key.map(({ text }) => text)].join('. '),
-    plot: { ...axes, marks: [...rows, ...subject] },
+    plot: { ...axes, marks: prices.length <= FEW_ROWS ? [...subject, ...rows] : [...rows, ...subject] },
     key,
     note: notes.filter(Boolean).join(' ') || null,
   };

@@ -1,17 +1,18 @@
 import { appraise } from '../../core/appraise';
 import { toDecimals } from '../../core/rounding';
 import type { Valuation } from '../../core/valuation';
+import { finalValueText } from '../../locales/describeOutcome';
 import type { Locale } from '../../locales/locale';
 import { methodName } from '../../locales/names';
 import { DASH } from '../../locales/printNumber';
-import { level, upright, type Chart, type Label, type Line, type Sign } from './chart';
+import { level, type Chart, type Label, type Line, type Sign } from './chart';
 
 const AVERAGED: Sign = { form: 'disc', size: 11, colour: 'green' };
 const LEFT_OUT: Sign = { form: 'disc', size: 11, colour: 'secondary', isHollow: true };
 const FINAL: Sign = { form: 'upright', size: 16, colour: 'text' };
 
 /** In points. A row has its name above its track. */
-const ROW = { height: 42, name: 10, track: 29 };
+const ROW = { height: 42, name: 14, track: 33 };
 const CENTRE = 0.5;
 /** How far from the centre the farthest mark lies, as a share of the width. */
 const SWING = 0.47;
@@ -28,14 +29,15 @@ function differenceText(value: number, finalValue: number, { print }: Locale): s
 
 /** How far each method's value lies from the final one. Null where a lone method would only meet its own rounding. */
 export function valuesChart(valuation: Valuation, locale: Locale): Chart | null {
-  const { pool, averaged, finalValue } = appraise(valuation);
+  const appraisal = appraise(valuation);
+  const { pool, averaged, finalValue } = appraisal;
   if (finalValue === null || pool.length < (valuation.adopted ? 1 : 2)) return null;
   const { t, print } = locale;
   const reach =
     Math.max(finalValue * LEAST_REACH, ...pool.map(({ value }) => Math.abs(value - finalValue))) || 1;
   const final = {
     sign: FINAL,
-    text: t('chart.values.final', { value: `${valuation.currency}\u00a0${print.money(finalValue)}` }),
+    text: t('chart.values.final', { value: finalValueText(valuation, appraisal, locale)! }),
   };
   const inAverage = { sign: AVERAGED, text: t('chart.values.averaged') };
   const leftOut = { sign: LEFT_OUT, text: t('chart.values.leftOut') };

@@ -37,7 +37,7 @@ function figure(chart: Chart | null): Markup | null {
     <div style="padding: 0 ${plot.margin.right}px 0 ${plot.margin.left}px">
       <svg role="img" aria-label="${alternative}" width="100%" height="${plot.height}" stroke-linecap="round" style="display: block; overflow: visible">${plot.lines.map(line)}${plot.marks.map(mark)}${plot.labels.map(label)}</svg>
     </div>
-    <div style="display: flex; flex-wrap: wrap; gap: 2pt 12pt; margin-top: 3pt">${key.map(keyEntry)}</div>
+    <div style="display: flex; flex-wrap: wrap; column-gap: 12pt; margin-top: 3pt">${key.map(keyEntry)}</div>
     ${note && html`<p style="color: ${PALETTE.subtitle}">${note}</p>`}
   </figure>`;
 }

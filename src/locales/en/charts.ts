@@ -20,11 +20,12 @@ export const charts = {
     },
     curve: {
       title: 'Value over the useful life',
-      measure: 'Share of the new value (%)',
+      measure: 'Share of the new value\u00a0(%)',
       span: 'Share of the new value that is left over a useful life of {{life}}',
       today: '{{curve}}: {{percent}} today',
       age: 'Age today: {{age}}',
       effectiveAge: 'Effective age today: {{age}}',
+      sameCondition: 'Today’s condition is assumed at every age.',
       beforeObsolescence: 'Shown before functional and economic obsolescence.',
     },
     values: {

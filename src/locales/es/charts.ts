@@ -23,11 +23,12 @@ export const charts: Translation<typeof english> = {
     },
     curve: {
       title: 'Valor durante la vida útil',
-      measure: 'Proporción del valor nuevo (%)',
+      measure: 'Proporción del valor nuevo\u00a0(%)',
       span: 'Proporción del valor nuevo que queda durante una vida útil de {{life}}',
       today: '{{curve}}: {{percent}} hoy',
       age: 'Edad actual: {{age}}',
       effectiveAge: 'Edad efectiva actual: {{age}}',
+      sameCondition: 'Se mantiene el estado de conservación actual en todas las edades.',
       beforeObsolescence: 'Se muestra antes de la obsolescencia funcional y económica.',
     },
     values: {
