@@ -16,7 +16,7 @@ export type Routes = {
   Photo: OfRecord & { index: number };
   Methods: OfRecord;
   Method: OfRecord & { method: MethodId } & SoughtField;
-  TablePreview: OfRecord & { grids: CellGrid[] };
+  TablePreview: OfRecord & { grids: CellGrid[]; needsUsage: boolean };
   Results: OfRecord & SoughtField;
   Report: OfRecord;
   Settings: undefined;

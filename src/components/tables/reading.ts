@@ -1,4 +1,4 @@
-import type { TableChoices, TableQuestion } from '../../documents/tables/choices';
+import type { TableQuestion } from '../../documents/tables/choices';
 import type { ShownLine, TableOutline } from '../../documents/tables/roles/outline';
 import type { skips } from '../../locales/en/skips';
 
@@ -17,9 +17,4 @@ export interface TableReading<Role extends string = string> extends TableOutline
   heads: SkippedLine[];
   /** The rows that are not left out. */
   takenCount: number;
-}
-
-export interface PreviewChoices extends TableChoices {
-  /** By line, whether the user left a row out or took it back. It overrules any choice made for many rows. */
-  leftOut?: Record<number, boolean>;
 }

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useLocale } from '../../context/settings';
-import type { Answer } from '../../documents/tables/choices';
+import type { Answer, TableChoices } from '../../documents/tables/choices';
 import { useToast } from '../feedback/toasts';
-import type { PreviewChoices, TableReading } from './reading';
+import type { TableReading } from './reading';
 
 /** The choices that mean something in one block only, and then in one sheet only. */
 const OF_BLOCK = ['headerLine', 'columns', 'answers', 'takenBack', 'leftOut'] as const;
 const OF_SHEET = [...OF_BLOCK, 'corrections'] as const;
 
-const picked = (keys: readonly (keyof PreviewChoices)[], choices: PreviewChoices = {}): PreviewChoices =>
+const picked = (keys: readonly (keyof TableChoices)[], choices: TableChoices = {}): TableChoices =>
   Object.fromEntries(keys.map((key) => [key, choices[key]]));
 
-const holdsWork = (choices: PreviewChoices) =>
+const holdsWork = (choices: TableChoices) =>
   OF_SHEET.map((key) => choices[key]).some((choice) =>
     choice instanceof Object ? Object.keys(choice).length > 0 : choice !== undefined,
   );
@@ -20,7 +20,7 @@ const holdsWork = (choices: PreviewChoices) =>
  * A table as read under the user's choices. Typed cells wait in a draft, so that a keystroke never reads
  * the table again. Any other choice applies the draft too.
  */
-export function useTableChoices<Choices extends PreviewChoices, Reading extends TableReading>(
+export function useTableChoices<Choices extends TableChoices, Reading extends TableReading>(
   read: (choices: Partial<Choices>) => Reading,
 ) {
   const { t } = useLocale();
@@ -28,7 +28,7 @@ export function useTableChoices<Choices extends PreviewChoices, Reading extends 
   const readUnder = (choices: Partial<Choices>) => ({ choices, reading: read(choices) });
   const [{ choices, reading }, setTable] = useState(() => readUnder({}));
   /** The choices under which other sheets and blocks were left, the latest first. */
-  const [visited, setVisited] = useState<PreviewChoices[]>([]);
+  const [visited, setVisited] = useState<TableChoices[]>([]);
   const [openLine, setOpenLine] = useState<number | null>(null);
   const [draft, setDraft] = useState<{ line: number; cells: Record<number, string> } | null>(null);
 
@@ -52,7 +52,7 @@ export function useTableChoices<Choices extends PreviewChoices, Reading extends 
     );
   }
 
-  function change(changes: PreviewChoices, changedLine?: number) {
+  function change(changes: TableChoices, changedLine?: number) {
     const line = changedLine ?? draft?.line;
     const table = readUnder({ ...choices, ...drafted, ...changes });
     setTable(table);
@@ -60,12 +60,12 @@ export function useTableChoices<Choices extends PreviewChoices, Reading extends 
     if (line !== undefined) tellOf(line, table.reading);
   }
 
-  function settle(line: number, changes: PreviewChoices) {
+  function settle(line: number, changes: TableChoices) {
     change({ ...here, ...changes }, line);
     setOpenLine(null);
   }
 
-  function moveTo(sheet: number, changes: PreviewChoices = {}) {
+  function moveTo(sheet: number, changes: TableChoices = {}) {
     const all = [{ ...choices, ...drafted, ...here }, ...visited];
     const inSheet = all.filter((visit) => visit.sheet === sheet);
     const place = { sheet, block: inSheet[0]?.block, ...changes };
@@ -112,7 +112,7 @@ export function useTableChoices<Choices extends PreviewChoices, Reading extends 
     applyDraft: () => draft && settle(draft.line, {}),
     dropDraft: () => setDraft(null),
     restoreLine(line: number) {
-      const corrections: PreviewChoices['corrections'] = { ...choices.corrections };
+      const corrections: TableChoices['corrections'] = { ...choices.corrections };
       delete corrections[line];
       settle(line, { corrections });
     },
@@ -126,6 +126,6 @@ export function useTableChoices<Choices extends PreviewChoices, Reading extends 
 
 /** What the shared parts of a preview work with, whatever the table holds. */
 export type TableState<Role extends string = string> = Omit<
-  ReturnType<typeof useTableChoices<PreviewChoices, TableReading<Role>>>,
+  ReturnType<typeof useTableChoices<TableChoices, TableReading<Role>>>,
   'choose'
 >;

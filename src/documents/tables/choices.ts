@@ -9,13 +9,15 @@ export type Answer =
   | 'multiplied'
   | 'asWritten'
   | 'years'
-  | 'ages';
+  | 'ages'
+  | 'dayFirst'
+  | 'monthFirst';
 
-/** Something about a column that its cells do not tell. The lines that depend on it are listed until it is answered. */
+/** Something about a column that its cells do not tell. The lines whose figures depend on it are listed until it is answered. */
 export interface TableQuestion {
   /** Its key in `answers`. */
   id: string;
-  kind: 'mark' | 'unit' | 'scale' | 'multiplier' | 'yearOrAge';
+  kind: 'mark' | 'unit' | 'scale' | 'multiplier' | 'yearOrAge' | 'dayOrder';
   /** The column's heading, or its letter. */
   column: string;
   /** A cell that raises it. */
@@ -39,6 +41,8 @@ export interface TableChoices<Role extends string = string> {
   /** Null leaves a role without a column. */
   columns?: Partial<Record<Role, number | null>>;
   takenBack?: number[];
+  /** By line, whether the user left a row out or took it back. It overrules any choice made for many rows. */
+  leftOut?: Record<number, boolean>;
   /** Typed text by line and then by column. */
   corrections?: Record<number, Record<number, string>>;
   answers?: Record<string, Answer>;

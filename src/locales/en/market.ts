@@ -14,13 +14,18 @@ export const market = {
     ignoresCondition: '{{method}} ignores condition, so prices are adjusted for age alone.',
     adjustmentHint: 'Negative if the subject is worth less',
     reasonExample: 'e.g. Freight to site',
-    origin: 'Source and date',
-    discountHint: 'Taken off asking prices, and not off sold ones',
+    origin: 'Description, source and date',
+    sourceExample: 'e.g. A dealer or a web address',
+    askingPrices: 'Asking prices',
+    discounted: 'Less {{percent}}',
+    noDiscount: 'No discount',
+    discountHint: 'Both market methods take it off every price that is not marked as sold',
     legend:
       'e is the subject’s age, T its useful life, s the salvage and g the share of value that it keeps. Each A is an adjusted price, and n is how many are used.',
   },
   fit: {
     typicalError: 'Typical error',
+    error: '{{error}} error',
     typicalErrorHint:
       'The typical error is how far off a price usually is when predicted from the other rows. Lower is better.',
     logHint:

@@ -11,6 +11,7 @@ export const skips = {
     scale: 'In “{{column}}”, what is {{example}} counted in?',
     multiplier: 'The table speaks of thousands or millions. Does that apply to {{example}} in “{{column}}”?',
     yearOrAge: 'Does “{{column}}” hold years or ages, as in {{example}}?',
+    dayOrder: 'In “{{column}}”, what comes first in {{example}}?',
   },
   tableAnswer: {
     grouping: 'Thousands',
@@ -25,6 +26,8 @@ export const skips = {
     asWritten: 'As written',
     years: 'Years made',
     ages: 'Ages',
+    dayFirst: 'The day',
+    monthFirst: 'The month',
   },
   skip: {
     title: 'A title above the table',
@@ -42,6 +45,7 @@ export const skips = {
     noPrice: 'No price',
     badPrice: 'The price is not a usable figure',
     otherCurrency: 'The price is in another currency',
+    noRate: 'The price is in another currency, and needs its rate',
     noAge: 'No year or age',
     badAge: 'The age is not a usable figure',
     impossibleYear: 'An impossible year',

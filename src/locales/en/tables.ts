@@ -3,6 +3,12 @@ export const tables = {
     open: 'Paste or file',
     title: 'Bring in comparables',
     hint: 'Copy cells with price, year or age, and usage from a spreadsheet, or choose a CSV, TSV, XLSX or XLS file.',
+    hintWithoutUsage:
+      'Copy cells with price and year or age from a spreadsheet, or choose a CSV, TSV, XLSX or XLS file.',
+    pricesIn: 'Prices in {{from}}',
+    rate: '{{to}} per {{from}}',
+    rateHint:
+      'With a rate, these rows come in as {{from}}. The valuation keeps it for all its amounts in {{from}}.',
     paste: 'Paste cells',
     file: 'Choose a file',
     preview: 'Preview',
@@ -14,8 +20,9 @@ export const tables = {
       price: 'Price',
       age: 'Year or age',
       usage: 'Usage',
-      saleDate: 'Sale date',
+      saleDate: 'Sale or listing date',
       description: 'Description',
+      source: 'Source',
       currency: 'Currency',
       unit: 'Unit',
       extraVar: 'Extra variable',

@@ -17,13 +17,18 @@ export const market: Translation<typeof english> = {
     ignoresCondition: '{{method}} no considera el estado, así que los precios se homologan solo por edad.',
     adjustmentHint: 'Negativo si el bien valuado vale menos',
     reasonExample: 'p. ej., Flete al sitio',
-    origin: 'Fuente y fecha',
-    discountHint: 'Se resta a los precios de oferta, no a los de venta',
+    origin: 'Descripción, fuente y fecha',
+    sourceExample: 'p. ej., Agencia o sitio web',
+    askingPrices: 'Precios de oferta',
+    discounted: 'Menos {{percent}}',
+    noDiscount: 'Sin descuento',
+    discountHint: 'Ambos métodos de mercado lo restan a todo precio no marcado como vendido',
     legend:
       'e es la edad del bien valuado; T, su vida útil; s, el valor residual; g, la parte del valor que conserva. Cada A es un precio homologado y n, cuántos se usan.',
   },
   fit: {
     typicalError: 'Error típico',
+    error: 'Error de {{error}}',
     typicalErrorHint:
       'El error típico es cuánto suele desviarse un precio al estimarlo con las demás filas. Cuanto menor, mejor.',
     logHint:

@@ -14,6 +14,7 @@ export const skips: Translation<typeof english> = {
     scale: 'En «{{column}}», ¿en qué se expresa {{example}}?',
     multiplier: 'La tabla habla de miles o millones. ¿Se aplica a {{example}} en «{{column}}»?',
     yearOrAge: '¿«{{column}}» contiene años o edades, como en {{example}}?',
+    dayOrder: 'En «{{column}}», ¿qué va primero en {{example}}?',
   },
   tableAnswer: {
     grouping: 'Miles',
@@ -28,6 +29,8 @@ export const skips: Translation<typeof english> = {
     asWritten: 'Tal como está',
     years: 'Años de fabricación',
     ages: 'Edades',
+    dayFirst: 'El día',
+    monthFirst: 'El mes',
   },
   skip: {
     title: 'Es un título de la tabla',
@@ -45,6 +48,7 @@ export const skips: Translation<typeof english> = {
     noPrice: 'Sin precio',
     badPrice: 'El precio no es una cifra utilizable',
     otherCurrency: 'El precio está en otra moneda',
+    noRate: 'El precio está en otra moneda y falta su tipo de cambio',
     noAge: 'Sin año ni edad',
     badAge: 'La edad no es una cifra utilizable',
     impossibleYear: 'Año imposible',

@@ -6,6 +6,12 @@ export const tables: Translation<typeof english> = {
     open: 'Pegar o abrir',
     title: 'Traer comparables',
     hint: 'Copie de una hoja de cálculo las celdas con precio, año o edad y uso, o elija un archivo CSV, TSV, XLSX o XLS.',
+    hintWithoutUsage:
+      'Copie de una hoja de cálculo las celdas con precio y año o edad, o elija un archivo CSV, TSV, XLSX o XLS.',
+    pricesIn: 'Precios en {{from}}',
+    rate: '{{to}} por {{from}}',
+    rateHint:
+      'Con un tipo de cambio, estas filas entran en {{from}}. El avalúo lo guarda para todos sus importes en {{from}}.',
     paste: 'Pegar celdas',
     file: 'Elegir archivo',
     preview: 'Vista previa',
@@ -17,8 +23,9 @@ export const tables: Translation<typeof english> = {
       price: 'Precio',
       age: 'Año o edad',
       usage: 'Uso',
-      saleDate: 'Fecha de venta',
+      saleDate: 'Fecha de venta u oferta',
       description: 'Descripción',
+      source: 'Fuente',
       currency: 'Moneda',
       unit: 'Unidad',
       extraVar: 'Variable adicional',

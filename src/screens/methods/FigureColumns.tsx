@@ -10,7 +10,7 @@ const FIELDS = ['price', 'ageYears', 'usage', 'extraVar'] as const;
 /** Of price, age and usage. A fourth column would leave no room for a long price. */
 const WIDTH_SHARES = [11, 4, 7];
 
-type Figures = Pick<Comparable, (typeof FIELDS)[number]>;
+type Figures = Pick<Comparable, (typeof FIELDS)[number] | 'currency'>;
 
 export interface ColumnNames {
   unit: string;
@@ -19,8 +19,9 @@ export interface ColumnNames {
 }
 
 export const figuresOf = (row: Figures, extraName: string | undefined, locale: Locale): string[] =>
-  FIELDS.slice(0, extraName === undefined ? -1 : undefined).map((field) =>
-    comparableFigure(row, field, locale),
+  FIELDS.slice(0, extraName === undefined ? -1 : undefined).map(
+    (field) =>
+      (field === 'price' && row.currency ? `${row.currency} ` : '') + comparableFigure(row, field, locale),
   );
 
 /** A comparable's figures in columns or, without a row, their headings. A figure with no column gets a line. */

@@ -12,6 +12,7 @@ import { METHODS, type MethodId } from '../../core/methods';
 import type { Method } from '../../core/methods/method';
 import type { Valuation } from '../../core/valuation';
 import { methodName } from '../../locales/names';
+import { ComparisonInputs } from './comparison/ComparisonInputs';
 import { CostLinesPanel } from './CostLinesPanel';
 import { DepreciationPanel } from './DepreciationPanel';
 import { FormulaPanel } from './FormulaPanel';
@@ -30,6 +31,7 @@ const OWN_PANELS: Partial<Record<MethodId, { Inputs: Panels; Findings?: Panels }
   regression: { Inputs: RegressionInputs, Findings: FitPanels },
   directCost: { Inputs: CostLinesPanel },
   indexation: { Inputs: IndexationPanel },
+  comparison: { Inputs: ComparisonInputs },
 };
 
 function MethodInputs({ method, valuation }: { method: MethodId; valuation: Valuation }) {
@@ -54,7 +56,7 @@ function Working(notes: ComponentProps<typeof ReviewNotes> & { method: MethodId 
     <>
       <ReviewNotes {...notes} />
       {Findings && <Findings valuation={valuation} />}
-      <StepsPanel steps={appraise(valuation).results[method].steps} />
+      <StepsPanel method={method} steps={appraise(valuation).results[method].steps} />
     </>
   );
 }

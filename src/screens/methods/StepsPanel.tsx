@@ -3,9 +3,10 @@ import { FieldRemark } from '../../components/fields/Labelled';
 import { AppText, FigureLine, Panel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import type { WorkedStep } from '../../core/formulas/working';
+import type { MethodId } from '../../core/methods';
 import { describeStep } from '../../locales/describeStep';
 
-export function StepsPanel({ steps }: { steps: WorkedStep[] | null }) {
+export function StepsPanel({ method, steps }: { method: MethodId; steps: WorkedStep[] | null }) {
   const locale = useLocale();
   return (
     <Panel icon="function-variant" title={locale.t('methods.steps')}>
@@ -18,11 +19,7 @@ export function StepsPanel({ steps }: { steps: WorkedStep[] | null }) {
           );
         })}
       </View>
-      {steps && (
-        <FieldRemark
-          hint={locale.t(steps[0]!.name === 'prediction' ? 'regression.legend' : 'methods.legend')}
-        />
-      )}
+      {steps && <FieldRemark hint={locale.word(`${method}.legend`) || locale.t('methods.legend')} />}
     </Panel>
   );
 }

@@ -181,9 +181,11 @@ test.each([
   ['Moneda:;USD\nPrecio ($);Año;Km\n25000;2022;62000', 'USD'],
   ['Precios en USD, tipo de cambio 18.5 MXN\nPrecio;Año;Km\n25000;2022;62000', 'USD'],
   ['Precio;Año;Km\n25000;2022;62000\n\nNota: precios en €.', 'EUR'],
-])('a row in another currency is listed with its code: %j', async (content, currency) => {
+])('a row in another currency is listed, or read with its code: %j', async (content, currency) => {
   const { rows, skipped } = await read(content, IN_PESOS);
-  expect([rows, skipped[0].reason, skipped[0].currency]).toEqual([[], 'otherCurrency', currency]);
+  expect([rows, skipped[0].reason]).toEqual([[], 'otherCurrency']);
+  const taken = await read(content, IN_PESOS, { takesOtherCurrencies: true });
+  expect(taken.rows[0]?.currency).toBe(currency);
 });
 
 test.each([

@@ -61,6 +61,11 @@ export const WORDS = {
   },
   currency: { plain: CURRENCY_HEADING, harmless: /./ },
   unit: { plain: anyOf('units? unidad(?:es|e)? uom um medida measure meter'), harmless: /./ },
+  source: {
+    plain: anyOf('source fuente fonte url link enlace liga web website portal'),
+    harmless: anyOf('listing an.ncio aviso sitio site p.gina page consulta informaci.n'),
+    isStrict: true,
+  },
   description: {
     plain: anyOf('desc descri\\S* title t.tulo name nombre nome source fuente fonte listing an.ncio aviso'),
     vague:

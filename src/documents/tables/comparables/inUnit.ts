@@ -11,7 +11,8 @@ export function inUnit(
   if (!isDistance(target)) return rows;
   return rows.map((row) => {
     const unit = row.unit ?? assumed;
-    const isKept = unit === target || !isDistance(unit) || row.usage === 1;
-    return isKept ? row : { ...row, unit: target, usage: convertedTo(target, row.usage) };
+    const { usage } = row;
+    const isKept = unit === target || !isDistance(unit) || usage === null || usage === 1;
+    return isKept ? row : { ...row, unit: target, usage: convertedTo(target, usage) };
   });
 }

@@ -1,6 +1,5 @@
 import { checkFigure } from '../../../core/fields/rules';
 import { COMPARABLE_FIELDS } from '../../../core/fields/shared';
-import type { TableChoices } from '../choices';
 import type { CellGrid } from '../grid/grid';
 import { currencyOf } from '../roles/currencies';
 import { openTable } from '../roles/openTable';
@@ -11,8 +10,8 @@ import { readRoles } from '../roles/readRoles';
 import { surplusTest } from '../roles/surplus';
 import type { TableContext } from '../roles/types';
 import { isLikelyYear } from '../roles/years';
-import { COMPARABLES } from './roles';
-import type { ColumnRole, ListedLine, ReadRow, SkipReason } from './types';
+import { COMPARABLES, OFFERS } from './roles';
+import type { ColumnRole, ListedLine, ReaderChoices, ReadRow, SkipReason } from './types';
 
 const FAULTS = {
   price: { blank: 'noPrice', unreadable: 'badPrice' },
@@ -49,13 +48,10 @@ function ageOf(read: YearOrAge, sold: number | null, valuationYear: number): num
 }
 
 /** Reads each filled line of a file's table of comparables, or lists it with a reason. Nothing is guessed. */
-export function readComparables(
-  grids: CellGrid[],
-  context: TableContext,
-  choices: TableChoices<ColumnRole> = {},
-) {
+export function readComparables(grids: CellGrid[], context: TableContext, choices: ReaderChoices = {}) {
   const { valuationYear } = context;
-  const table = openTable<ColumnRole>(grids, COMPARABLES, context, choices);
+  const { needsUsage = true, takesOtherCurrencies } = choices;
+  const table = openTable<ColumnRole>(grids, needsUsage ? COMPARABLES : OFFERS, context, choices);
   const { frame, places } = table;
   const outline = outlineOf(grids, table);
   const { readings, questions } = readRoles(table, COMPARABLES.roles, context, choices.answers);
@@ -68,26 +64,39 @@ export function readComparables(
   );
   const takenBack = new Set(choices.takenBack);
 
+  function usageOf(i: number, mayBeZero: boolean): number | SkipReason {
+    const usage = checked(readings.usage?.usages[i] ?? 'blank', 'usage');
+    return usage === 0 && !mayBeZero ? 'zeroUsage' : usage;
+  }
+
   function readLine(i: number): Omit<ReadRow, 'line' | 'cells' | 'text'> | [SkipReason, ColumnRole?] {
-    if (!readings.price || !readings.age || !readings.usage) return ['noColumn'];
+    if (!readings.price || !readings.age || table.missing.length > 0) return ['noColumn'];
     const isTakenBack = takenBack.has(frame.body[i]!.line);
     if (!isTakenBack && hasSurplus(frame.body[i]!)) return ['surplusCells'];
     const price = checked(readings.price[i]!.amount, 'price');
     if (typeof price === 'string') return [price, 'price'];
-    if (readings.price[i]!.isOtherCurrency) return ['otherCurrency', 'price'];
-    const ageYears = ageOf(
-      readings.age[i]!,
-      readings.saleDate ? readings.saleDate[i]! : valuationYear,
-      valuationYear,
-    );
+    const { signs, isOtherCurrency } = readings.price[i]!;
+    const currency = (isOtherCurrency && takesOtherCurrencies && currencyOf(signs)) || null;
+    if (isOtherCurrency && !currency) return ['otherCurrency', 'price'];
+    const sale = readings.saleDate?.[i] ?? { year: valuationYear, day: null };
+    const ageYears = ageOf(readings.age[i]!, sale.year, valuationYear);
     if (typeof ageYears === 'string') return [ageYears, ageYears === 'badSaleDate' ? 'saleDate' : 'age'];
-    const usage = checked(readings.usage.usages[i]!, 'usage');
-    if (typeof usage === 'string') return [usage, 'usage'];
-    if (usage === 0 && ageYears > 1 && !isTakenBack) return ['zeroUsage', 'usage'];
+    const usage = usageOf(i, ageYears <= 1 || isTakenBack);
+    if (typeof usage === 'string' && needsUsage) return [usage, 'usage'];
     const extraVar = readings.extraVar ? checked(readings.extraVar[i]!, 'extraVar') : null;
     if (typeof extraVar === 'string') return [extraVar, 'extraVar'];
-    const unit = readings.usage.units[i]!;
-    return { price, ageYears, usage, unit, extraVar, description: readings.description?.[i] ?? '' };
+    const hasUsage = typeof usage === 'number';
+    return {
+      price,
+      currency,
+      ageYears,
+      usage: hasUsage ? usage : null,
+      unit: hasUsage ? readings.usage!.units[i]! : null,
+      extraVar,
+      description: readings.description?.[i] ?? '',
+      source: readings.source?.[i] ?? '',
+      date: sale.day,
+    };
   }
 
   const width = frame.columns.length;
@@ -101,12 +110,10 @@ export function readComparables(
     const read = readLine(i);
     if (Array.isArray(read)) {
       const [reason, role] = read;
-      const currency = currencyOf(readings.price?.[i]!.signs ?? []);
       listed.push({
         ...shownLine(line, width),
         ...why(reason),
         column: role && outline.roles[role],
-        currency,
       });
     } else rows.push(Object.assign(shownLine(line, width), read));
   });

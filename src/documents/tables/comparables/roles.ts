@@ -2,11 +2,11 @@ import { fitLine } from '../../../core/text';
 import { parseFigure } from '../roles/figures';
 import { factorOfHeading } from '../roles/multipliers';
 import { readAges } from '../roles/readAges';
+import { readDays } from '../roles/readDays';
 import { readFigures } from '../roles/readFigures';
 import { isInCurrency, readMoney } from '../roles/readMoney';
 import { isInLikeUnit, readUsage, suggestsMiles } from '../roles/readUsage';
 import type { RoleColumn, TableKind } from '../roles/types';
-import { yearOfDate } from '../roles/years';
 import { anyOf, wordsOf } from '../words';
 import { castByCells, isSmall, isUnit } from './castByCells';
 import { DATE, WORDS } from './headings';
@@ -26,6 +26,9 @@ function readExtra(column: RoleColumn) {
   return readFigures(column, figures, 'other');
 }
 
+const readTexts = ({ cells }: RoleColumn) =>
+  cells.map((cell) => fitLine(cell?.text.replace(/\s+/g, ' ') ?? ''));
+
 export const COMPARABLES = {
   roles: {
     saleDate: {
@@ -35,7 +38,7 @@ export const COMPARABLES = {
         isYears
           ? WORDS.age.never.test(wordsOf(heading))
           : isDates || (A_DATE.test(wordsOf(heading)) && !isEmpty),
-      read: ({ cells, valuationYear }) => cells.map((cell) => yearOfDate(cell, valuationYear)),
+      read: readDays,
     },
     price: {
       words: WORDS.price,
@@ -63,10 +66,15 @@ export const COMPARABLES = {
     },
     currency: { words: WORDS.currency, fits: ({ isEmpty, isFigures }) => !isEmpty && !isFigures },
     unit: { words: WORDS.unit, fits: (column) => column.mostly(isUnit) },
+    source: {
+      words: WORDS.source,
+      fits: ({ isEmpty, isFigures }) => !isEmpty && !isFigures,
+      read: readTexts,
+    },
     description: {
       words: WORDS.description,
       fits: ({ isEmpty, isFigures }, isSure) => !isEmpty && (isSure || !isFigures),
-      read: ({ cells }) => cells.map((cell) => fitLine(cell?.text.replace(/\s+/g, ' ') ?? '')),
+      read: readTexts,
     },
     extraVar: { read: readExtra },
   },
@@ -75,3 +83,6 @@ export const COMPARABLES = {
   sheetName: /compar|mercado|market/i,
   castByCells,
 } satisfies TableKind<ColumnRole>;
+
+/** The same table, for a method that has no need of usage. */
+export const OFFERS: TableKind<ColumnRole> = { ...COMPARABLES, required: ['price', 'age'] };

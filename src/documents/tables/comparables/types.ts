@@ -1,4 +1,5 @@
 import type { UsageUnit } from '../../../core/fields/asset';
+import type { ExchangeRate } from '../../../core/fields/shared';
 import type { Valuation } from '../../../core/valuation';
 import type { TableChoices, TableQuestion } from '../choices';
 import type { AsideReason } from '../frame/types';
@@ -11,6 +12,7 @@ export const COLUMN_ROLES = [
   'usage',
   'saleDate',
   'description',
+  'source',
   'currency',
   'unit',
   'extraVar',
@@ -19,7 +21,18 @@ export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
 export const REQUIRED_ROLES = ['price', 'age', 'usage'] as const;
 
-export interface ComparableChoices extends TableChoices<ColumnRole> {
+export interface ReaderChoices extends TableChoices<ColumnRole> {
+  /** With false, a row whose usage is absent or unusable is read without one. */
+  needsUsage?: boolean;
+  /** Reads a row whose price is plainly in one other currency, and names that currency. */
+  takesOtherCurrencies?: boolean;
+}
+
+export interface ComparableChoices extends Omit<ReaderChoices, 'takesOtherCurrencies'> {
+  /** Those given in the preview, by currency. They go before the valuation's own. */
+  rates?: Record<string, ExchangeRate>;
+  /** Otherwise the prices are asking prices. */
+  areSold?: boolean;
   /** Until the user chooses, a stated unit is converted, and one that is only suggested is not. */
   converts?: boolean;
   leavesOutFlagged?: boolean;
@@ -37,6 +50,7 @@ export type SkipReason =
   | 'noPrice'
   | 'badPrice'
   | 'otherCurrency'
+  | 'noRate'
   | 'noAge'
   | 'badAge'
   | 'impossibleYear'
@@ -50,12 +64,16 @@ export type SkipReason =
 
 export interface ReadRow extends ShownLine {
   price: number;
+  /** Null is the valuation's own. */
+  currency: string | null;
   ageYears: number;
-  usage: number;
+  usage: number | null;
   /** Null when the table does not say. */
   unit: UsageUnit | null;
   extraVar: number | null;
   description: string;
+  source: string;
+  date: string | null;
 }
 
 export interface ListedLine extends ShownLine {
@@ -64,14 +82,12 @@ export interface ListedLine extends ShownLine {
   canTakeBack: boolean;
   /** The `index` of the column whose cell is at fault. */
   column?: number;
-  /** The code of its price's currency, where the table leaves no doubt. */
-  currency?: string;
 }
 
 /** What a table would do to a valuation, for the user to see before anything changes. */
 export interface ComparablesPreview extends TableOutline<ColumnRole> {
   questions: TableQuestion[];
-  rows: (ReadRow & { flags: RowFlag[] })[];
+  rows: (ReadRow & { flags: RowFlag[]; isLeftOut: boolean })[];
   /** Every filled line of the sheet is in just one of `rows`, `skipped` and `heads`. */
   skipped: ListedLine[];
   /** The titles and the header, which are no loss. */
@@ -84,5 +100,9 @@ export interface ComparablesPreview extends TableOutline<ColumnRole> {
   flaggedCount: number;
   takenCount: number;
   resultingCount: number;
+  /** One for each other currency in the table. A row is skipped while its rate cannot be used. */
+  rates: ExchangeRate[];
+  /** The same preview under other rates, without reading the table again. */
+  atRates(rates: ComparableChoices['rates']): ComparablesPreview;
   applyTo(open: Valuation, newId: () => string): Valuation;
 }

@@ -52,6 +52,7 @@ export function signsStatedIn(text: string): string[] {
 
 /** The one currency that all of some signs can stand for. The balboa goes by the dollar unless it is named. */
 export function currencyOf(signs: string[]): string | undefined {
+  if (signs.includes('R$') && signs.includes('$')) return undefined;
   const shared = meaningsOf(signs[0] ?? '').filter((code) =>
     signs.every((sign) => meaningsOf(sign).includes(code)),
   );

@@ -6,11 +6,13 @@ import { parseFigure, roughValue } from './figures';
 
 const TWO_YEARS = /^(\d{4})\s*[/–-]\s*(\d{4}|\d{2})\s*(?:[([].*)?$/;
 const SHORT_PAIR = /^(\d\d) ?[/-] ?(\d\d)$/;
-const YEAR_FIRST = /^(\d{4})(?:[-/.](\d\d?)(?:[-/.](\d\d?))?|(\d\d)(\d\d))(?:[T\s].*)?$/;
-const YEAR_LAST = /^(?:(\d\d?)[-/.](?=\d\d?[-/.]))?(\d\d?)[-/.](\d{4})(?:,?\s.*)?$/;
-const SHORT_YEAR_LAST = /^(?:(\d\d?)[-/.](?=\d\d?[-/.])|(?=\d\d?\/))(\d\d?)[-/.](\d\d)(?:,?\s.*)?$/;
-const MONTH =
-  '(?:jan|ene|feb|fev|mar|apr|abr|may|mai|jun|jul|aug|ago|sep|set|oct|out|nov|dec|dic|dez)[a-zç]*\\.?';
+export const YEAR_FIRST = /^(\d{4})(?:[-/.](\d\d?)(?:[-/.](\d\d?))?|(\d\d)(\d\d))(?:[T\s].*)?$/;
+export const YEAR_LAST = /^(?:(\d\d?)[-/.](?=\d\d?[-/.]))?(\d\d?)[-/.](\d{4})(?:,?\s.*)?$/;
+export const SHORT_YEAR_LAST = /^(?:(\d\d?)[-/.](?=\d\d?[-/.])|(?=\d\d?\/))(\d\d?)[-/.](\d\d)(?:,?\s.*)?$/;
+/** How each month's name begins, in English, Spanish and Portuguese. */
+export const MONTH_NAMES =
+  'jan|ene feb|fev mar apr|abr may|mai jun jul aug|ago sep|set oct|out nov dec|dic|dez'.split(' ');
+const MONTH = `(?:${MONTH_NAMES.join('|')})[a-zç]*\\.?`;
 const NAMED_MONTH = new RegExp(`\\b${MONTH}.*\\b(\\d{4})\\b|^(\\d{4})[-/ ]${MONTH}`, 'i');
 const NAMED_MONTH_SHORT_YEAR = new RegExp(
   `^(?:\\d\\d?[-/ ]${MONTH}[-/ ]|${MONTH}(?:[-/]| ['’]| \\d\\d?, ))(\\d\\d)$`,
@@ -39,15 +41,24 @@ const isDayAndMonth = (a: string | undefined, b = '1') =>
     ? +b >= 1 && +b <= 12
     : Math.min(+a, +b) >= 1 && Math.min(+a, +b) <= 12 && Math.max(+a, +b) <= 31;
 
+const serialOf = ({ serial, value, text }: ShownCell) => serial ?? value ?? Number(text);
+
+/** The day that a bare number stands for in a spreadsheet, or null. */
+export function dayOfSerial(cell: ShownCell): string | null {
+  const serial = serialOf(cell);
+  return serial >= SERIALS.from && serial <= SERIALS.to
+    ? new Date(Date.UTC(1899, 11, 30 + serial)).toISOString().slice(0, 10)
+    : null;
+}
+
 /** The year of a date in any of its usual forms, or null. */
 export function yearOfDate(cell: ShownCell | undefined, latest: number): number | null {
   if (!cell) return null;
-  const text = cell.day ?? cell.text.slice(0, 60);
-  const serial = cell.serial ?? cell.value ?? Number(text);
-  if (serial >= SERIALS.from && serial <= SERIALS.to)
-    return new Date(Date.UTC(1899, 11, 30 + serial)).getUTCFullYear();
-  if (isLikelyYear(serial)) return serial;
+  const day = cell.day ?? dayOfSerial(cell);
+  if (day) return Number(day.slice(0, 4));
+  if (isLikelyYear(serialOf(cell))) return serialOf(cell);
 
+  const text = cell.text.slice(0, 60);
   const first = YEAR_FIRST.exec(text);
   if (first) return isDayAndMonth(first[2] ?? first[4], first[3] ?? first[5]) ? Number(first[1]) : null;
   const last = YEAR_LAST.exec(text) ?? SHORT_YEAR_LAST.exec(text);

@@ -4,10 +4,12 @@ import { AppText, FigureLine, FoldedPanel, layouts, Panel, usePaging } from '../
 import { SPACE } from '../../../constants/tokens';
 import { useLocale } from '../../../context/settings';
 import { appraise } from '../../../core/appraise';
-import { worstFirst, worstFitting, type RegressionStatistics } from '../../../core/statistics/inference';
+import { priceResiduals, type RegressionModel } from '../../../core/methods/regression';
+import { worstFirst, worstFitting } from '../../../core/statistics/inference';
 import type { Valuation } from '../../../core/valuation';
 import type { Fact } from '../../../locales/describeOutcome';
 import { describeCoefficients, describeFit } from '../../../locales/describeRegression';
+import { FormChoice } from './FormChoice';
 
 function FigureTile({ label, text }: Fact) {
   return (
@@ -22,20 +24,22 @@ function FigureTile({ label, text }: Fact) {
   );
 }
 
-function Residuals({ statistics }: { statistics: RegressionStatistics }) {
+function Residuals({ model }: { model: RegressionModel }) {
   const { t, print } = useLocale();
+  const { statistics, isLog } = model;
+  const residuals = priceResiduals(model);
   const worst = worstFitting(statistics);
   const { shown, pager } = usePaging(worstFirst(statistics));
   return (
     <View style={layouts.tight}>
       <AppText kind="strong">{t('regression.residuals')}</AppText>
-      <FieldRemark hint={t('regression.residualHint')} />
+      <FieldRemark hint={t(isLog ? 'fit.logResidualHint' : 'regression.residualHint')} />
       <View>
         {shown.map(({ row }) => (
           <FigureLine
             key={row}
             label={t('regression.row', { row: String(row + 1) })}
-            figure={print.cents(statistics.residuals[row]!)}
+            figure={print.cents(residuals[row]!)}
             colour={worst.has(row) ? 'amber' : 'text'}
           />
         ))}
@@ -45,7 +49,7 @@ function Residuals({ statistics }: { statistics: RegressionStatistics }) {
   );
 }
 
-/** The coefficients and R², with the rest of the statistics folded beneath. */
+/** The form, the coefficients and R², with the rest of the statistics folded beneath. */
 export function FitPanels({ valuation }: { valuation: Valuation }) {
   const locale = useLocale();
   const { t } = locale;
@@ -56,6 +60,7 @@ export function FitPanels({ valuation }: { valuation: Valuation }) {
   return (
     <>
       <Panel icon="chart-scatter-plot" title={t('regression.fit')}>
+        <FormChoice valuation={valuation} />
         <View style={layouts.wrap}>
           <FigureTile {...r2} />
           <FigureTile {...confidence80} />
@@ -65,6 +70,7 @@ export function FitPanels({ valuation }: { valuation: Valuation }) {
             <FigureLine key={j} label={label} figure={coefficient} />
           ))}
         </View>
+        {model.isLog && <FieldRemark hint={t('fit.logHint')} />}
       </Panel>
       <FoldedPanel icon="sigma" title={t('regression.statistics')}>
         <View style={layouts.wrap}>
@@ -82,7 +88,7 @@ export function FitPanels({ valuation }: { valuation: Valuation }) {
             />
           ))}
         </View>
-        <Residuals statistics={model.statistics} />
+        <Residuals model={model} />
       </FoldedPanel>
     </>
   );

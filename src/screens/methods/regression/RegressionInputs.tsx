@@ -3,7 +3,8 @@ import { useLocale } from '../../../context/settings';
 import { variablesOf } from '../../../core/methods/regression';
 import type { Valuation } from '../../../core/valuation';
 import { variableName } from '../../../locales/names';
-import { ComparablesPanel } from './ComparablesPanel';
+import { DiscountPanel } from '../comparables/DiscountPanel';
+import { RegressionRows } from './RegressionRows';
 import { SubjectPanel } from './SubjectPanel';
 
 /** The comparables and the subject, which show the extra variable's fields once it is in use or asked for. */
@@ -14,11 +15,12 @@ export function RegressionInputs({ valuation }: { valuation: Valuation }) {
   const hasExtra = isWanted || isInUse;
   return (
     <>
-      <ComparablesPanel
+      <RegressionRows
         valuation={valuation}
         extraName={hasExtra ? variableName('extraVar', valuation, locale) : undefined}
       />
       <SubjectPanel valuation={valuation} hasExtra={hasExtra} onWantExtra={setWanted} />
+      <DiscountPanel valuation={valuation} />
     </>
   );
 }

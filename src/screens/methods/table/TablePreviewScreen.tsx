@@ -18,9 +18,10 @@ import { counted } from '../../../locales/names';
 import { freshId } from '../../../services/device';
 import { ReadLinesPanel } from './ReadLinesPanel';
 import { TableNotices } from './TableNotices';
+import { TableRate } from './TableRate';
 import { useTablePreview } from './useTablePreview';
 
-const RARE_ROLES: ColumnRole[] = ['currency', 'unit'];
+const RARE_ROLES: ColumnRole[] = ['source', 'currency', 'unit'];
 
 /** Shows a pasted or picked table as it was read, to be put right. Nothing changes until its rows are used. */
 export function TablePreviewScreen({ navigation, route }: RouteProps<'TablePreview'>) {
@@ -29,7 +30,7 @@ export function TablePreviewScreen({ navigation, route }: RouteProps<'TablePrevi
   const { current } = useValuationEditor();
   const editUndoably = useUndoableEdit();
   const [before] = useState(current);
-  const state = useTablePreview(route.params.grids, before);
+  const state = useTablePreview(route.params, before);
   const { leave, question } = useLeaveGuard(state.hasWork);
   const shell = useRef<ShellHandle>(null);
   const readPanel = useRef<View>(null);
@@ -69,9 +70,19 @@ export function TablePreviewScreen({ navigation, route }: RouteProps<'TablePrevi
               onShow={(list) => shell.current?.reveal((list === 'rows' ? readPanel : skippedPanel).current)}
             />
             <TableQuestions state={state} />
+            {reading.rates.map((entry) => (
+              <TableRate key={entry.currency} entry={entry} to={before.currency} onChange={state.setRate} />
+            ))}
             <TableNotices state={state} assetUnit={before.asset.usageUnit} />
-            {before.comparables.length > 0 && (
-              <PlainCard>
+            <PlainCard>
+              <Segments
+                label={t('comparison.kind')}
+                options={[false, true]}
+                value={choices.areSold ?? false}
+                nameOf={(areSold) => t(areSold ? 'comparison.sold' : 'comparison.asking')}
+                onChange={(areSold) => state.choose({ areSold })}
+              />
+              {before.comparables.length > 0 && (
                 <Segments
                   label={t('table.existing')}
                   options={[false, true]}
@@ -79,8 +90,8 @@ export function TablePreviewScreen({ navigation, route }: RouteProps<'TablePrevi
                   nameOf={(replaces) => t(replaces ? 'table.mode.replace' : 'table.mode.add')}
                   onChange={(replaces) => state.choose({ replaces })}
                 />
-              </PlainCard>
-            )}
+              )}
+            </PlainCard>
             <ColumnsPanel state={state} roles={COLUMN_ROLES} rareRoles={RARE_ROLES} nameOf={nameOf} />
           </>
         }

@@ -1,33 +1,12 @@
-import type { PreviewChoices } from '../../../components/tables/reading';
+import { useMemo, useState } from 'react';
 import { useTableChoices } from '../../../components/tables/useTableChoices';
+import type { Routes } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
+import type { ExchangeRate } from '../../../core/fields/shared';
 import { checkComparableCount } from '../../../core/refusal';
 import type { Valuation } from '../../../core/valuation';
 import { previewComparables } from '../../../documents/tables/comparables/previewComparables';
-import type { ComparableChoices, ComparablesPreview } from '../../../documents/tables/comparables/types';
-import type { CellGrid } from '../../../documents/tables/grid/grid';
-
-type Choices = ComparableChoices & PreviewChoices;
-
-/** Narrows a preview that takes every row to the rows that the user wants. */
-function leavingOut(whole: ComparablesPreview, { leftOut, leavesOutFlagged = false }: Choices) {
-  const rows = whole.rows.map((row) => ({
-    ...row,
-    isLeftOut: leftOut?.[row.line] ?? (leavesOutFlagged && row.flags.length > 0),
-  }));
-  const keptCount = whole.resultingCount - rows.length;
-  const takenCount = rows.filter(({ isLeftOut }) => !isLeftOut).length;
-  return {
-    ...whole,
-    rows,
-    takenCount,
-    resultingCount: keptCount + takenCount,
-    applyTo(open: Valuation, newId: () => string): Valuation {
-      const filled = whole.applyTo(open, newId);
-      return { ...filled, comparables: filled.comparables.filter((_, i) => !rows[i - keptCount]?.isLeftOut) };
-    },
-  };
-}
+import type { ComparableChoices } from '../../../documents/tables/comparables/types';
 
 /** A refusal stands beside the preview, so that the user can settle it by changing a choice. */
 function refusalOf(resultingCount: number): unknown {
@@ -38,15 +17,20 @@ function refusalOf(resultingCount: number): unknown {
   }
 }
 
-export function useTablePreview(grids: CellGrid[], valuation: Valuation) {
+export function useTablePreview({ grids, needsUsage }: Routes['TablePreview'], valuation: Valuation) {
   const { decimalSep } = useLocale();
-  const state = useTableChoices((choices: Partial<Choices>) =>
-    leavingOut(
-      previewComparables(grids, valuation, { ...choices, leavesOutFlagged: false }, decimalSep),
-      choices,
-    ),
+  const [rates, setRates] = useState<Record<string, ExchangeRate>>({});
+  const state = useTableChoices((choices: ComparableChoices) =>
+    previewComparables(grids, valuation, { ...choices, needsUsage, rates }, decimalSep),
   );
-  return { ...state, refusal: refusalOf(state.reading.resultingCount) };
+  const reading = useMemo(() => state.reading.atRates(rates), [state.reading, rates]);
+  return {
+    ...state,
+    reading,
+    hasWork: state.hasWork || Object.keys(rates).length > 0,
+    refusal: refusalOf(reading.resultingCount),
+    setRate: (entry: ExchangeRate) => setRates((last) => ({ ...last, [entry.currency]: entry })),
+  };
 }
 
 export type TablePreviewState = ReturnType<typeof useTablePreview>;

@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+import { Notice } from '../../../components/feedback/Notice';
+import type { RowEditing } from '../../../components/fields/ExpandingRow';
+import { FieldEntry } from '../../../components/fields/FieldEntry';
+import { AppText, layouts } from '../../../components/layout';
+import { useLocale } from '../../../context/settings';
+import { COMPARABLE_FIELDS, type Comparable } from '../../../core/fields/shared';
+import { adjustmentGrid } from '../../../core/methods/comparison';
+import { isReason } from '../../../core/reasons';
+import type { Valuation } from '../../../core/valuation';
+import { describeGridRow, gridCautions } from '../../../locales/describeComparison';
+import { ComparableEditor } from '../comparables/ComparableEditor';
+import { ComparablesPanel, type ComparableLineProps } from '../comparables/ComparablesPanel';
+import { DiscountPanel } from '../comparables/DiscountPanel';
+import { Unfolding } from '../comparables/Unfolding';
+import { GridLine } from './GridLine';
+
+function gridOf(valuation: Valuation) {
+  const grid = adjustmentGrid(valuation);
+  return isReason(grid) ? null : grid;
+}
+
+function OfferEditor(editing: RowEditing<Comparable>) {
+  const { t } = useLocale();
+  const { adjustmentPercent, adjustmentReason } = editing.row;
+  return (
+    <ComparableEditor {...editing} beside="condition">
+      {(form) => (
+        <Unfolding
+          label={t('field.adjustmentPercent')}
+          isFilled={adjustmentPercent !== null || adjustmentReason !== ''}
+        >
+          <FieldEntry
+            {...form.wire(COMPARABLE_FIELDS.adjustmentPercent)}
+            hint={t('comparison.adjustmentHint')}
+          />
+          <FieldEntry
+            {...form.wire(COMPARABLE_FIELDS.adjustmentReason)}
+            placeholder={t('comparison.reasonExample')}
+          />
+        </Unfolding>
+      )}
+    </ComparableEditor>
+  );
+}
+
+/** The adjustment grid, whose rows open to be edited, and the asking discount. */
+export function ComparisonInputs({ valuation }: { valuation: Valuation }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const grid = gridOf(valuation);
+  // While one row is unfinished, the others still show their figures.
+  const outcomeOf = ({ row, number }: ComparableLineProps) =>
+    grid?.rows[number - 1] ?? gridOf({ ...valuation, comparables: [row] })?.rows[0];
+
+  return (
+    <>
+      <ComparablesPanel
+        method="comparison"
+        valuation={valuation}
+        headings={
+          <View style={layouts.spread}>
+            <AppText kind="label" colour="subtitle">
+              {t('field.price')}
+            </AppText>
+            <AppText kind="label" colour="subtitle" style={layouts.trailing}>
+              {t('comparison.adjusted')}
+            </AppText>
+          </View>
+        }
+        lineOf={(line) => (
+          <GridLine {...line} text={describeGridRow(line.row, outcomeOf(line), valuation, locale)} />
+        )}
+        editorOf={(editing) => <OfferEditor {...editing} />}
+      >
+        {gridCautions(valuation, grid, locale).map((caution) => (
+          <Notice key={caution} text={caution} />
+        ))}
+      </ComparablesPanel>
+      <DiscountPanel valuation={valuation} startsOpen />
+    </>
+  );
+}
