@@ -70,7 +70,9 @@ test.describe('in Mexico', () => {
     await expect(app.field('Historical cost')).toBeFocused();
     await page.keyboard.type('432000\n103,3\n141.7');
     await app.tap('Helio', 'radio');
-    await app.go('Methods', 'Tick all ready', 'Results', 'Save');
+    await app.go('Methods', 'Tick all ready');
+    await app.tap('Use Sales Comparison', 'checkbox');
+    await app.go('Results', 'Save');
     await expect(app.text('Saved as complete')).toBeVisible();
 
     await reload(page);
@@ -90,7 +92,7 @@ test.describe('in Mexico', () => {
     await app.go('Use 6 rows', 'Methods', /^Ross/);
     await app.type('New replacement value', 620000);
     await app.go('Methods', 'Tick all ready');
-    await expect(app.result).toHaveText('5 of 7 selected');
+    await expect(app.result).toHaveText('6 of 8 selected');
     await app.go('Results', 'PDF');
     await expect(app.report).toContainText(
       /368,220\.90[^]*346,580\.00[^]*429,040\.00[^]*279,336\.31[^]*418,028\.80/,
@@ -197,7 +199,7 @@ test('review notes lead to what settles them', async ({ app }) => {
   await app.tap('Review the comparables');
   await expect(app.result).toContainText('Regression value');
   await app.go('Results', 'Back');
-  await expect(app.result).toHaveText('7 of 7 selected');
+  await expect(app.result).toHaveText('7 of 8 selected');
 });
 
 test('a published formula is a choice, and Direct Cost follows it', async ({ app }) => {
@@ -244,7 +246,7 @@ test('a change to miles converts the comparables too, so the value stands', asyn
   await expect(app.control(REGRESSION)).toContainText('368,22');
   await app.control('Use Mars', 'checkbox').focus();
   await page.keyboard.press('Space');
-  await expect(app.result).toHaveText('6 of 7 selected');
+  await expect(app.result).toHaveText('6 of 8 selected');
 });
 
 test('a messy file is previewed before anything changes', async ({ app }) => {

@@ -6,6 +6,8 @@ export const market = {
     sold: 'Sold',
     kind: 'Kind of price',
     listed: 'Listed price',
+    itsAge: 'Its age',
+    itsCondition: 'Its condition',
     likeness: 'Age and condition',
     adjusted: 'Adjusted price',
     unlike: 'Too unlike the subject: left out',

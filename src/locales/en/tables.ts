@@ -5,10 +5,7 @@ export const tables = {
     hint: 'Copy cells with price, year or age, and usage from a spreadsheet, or choose a CSV, TSV, XLSX or XLS file.',
     hintWithoutUsage:
       'Copy cells with price and year or age from a spreadsheet, or choose a CSV, TSV, XLSX or XLS file.',
-    pricesIn: 'Prices in {{from}}',
-    rate: '{{to}} per {{from}}',
-    rateHint:
-      'With a rate, these rows come in as {{from}}. The valuation keeps it for all its amounts in {{from}}.',
+    rateHint: 'Rows in another currency come in once it has a rate, which the valuation keeps.',
     paste: 'Paste cells',
     file: 'Choose a file',
     preview: 'Preview',

@@ -9,6 +9,8 @@ export const market: Translation<typeof english> = {
     sold: 'Vendido',
     kind: 'Tipo de precio',
     listed: 'Precio publicado',
+    itsAge: 'Edad que tiene',
+    itsCondition: 'Estado que tiene',
     likeness: 'Edad y estado',
     adjusted: 'Precio homologado',
     unlike: 'Muy distinto del bien valuado: se excluye',

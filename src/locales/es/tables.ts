@@ -8,10 +8,7 @@ export const tables: Translation<typeof english> = {
     hint: 'Copie de una hoja de cálculo las celdas con precio, año o edad y uso, o elija un archivo CSV, TSV, XLSX o XLS.',
     hintWithoutUsage:
       'Copie de una hoja de cálculo las celdas con precio y año o edad, o elija un archivo CSV, TSV, XLSX o XLS.',
-    pricesIn: 'Precios en {{from}}',
-    rate: '{{to}} por {{from}}',
-    rateHint:
-      'Con un tipo de cambio, estas filas entran en {{from}}. El avalúo lo guarda para todos sus importes en {{from}}.',
+    rateHint: 'Las filas en otra moneda entran al indicar su tipo de cambio, que se guarda en el avalúo.',
     paste: 'Pegar celdas',
     file: 'Elegir archivo',
     preview: 'Vista previa',

@@ -1,6 +1,9 @@
 import { useDeferredValue, useRef, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { CurveChart } from '../../components/charts/CurveChart';
+import { PriceChart } from '../../components/charts/PriceChart';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
+import { RatesPanel } from '../../components/fields/RatesPanel';
 import { TickBox } from '../../components/fields/TickBox';
 import { ActionButton, AppText, Columns, layouts, Shell, type ShellHandle } from '../../components/layout';
 import { SPACE } from '../../constants/tokens';
@@ -18,6 +21,7 @@ import { DepreciationPanel } from './DepreciationPanel';
 import { FormulaPanel } from './FormulaPanel';
 import { IndexationPanel } from './IndexationPanel';
 import { LiveResult } from './LiveResult';
+import { ObsolescencePanel } from './ObsolescencePanel';
 import { FitPanels } from './regression/FitPanels';
 import { RegressionInputs } from './regression/RegressionInputs';
 import { SharedInputsPanel } from './SharedInputsPanel';
@@ -37,14 +41,19 @@ const OWN_PANELS: Partial<Record<MethodId, { Inputs: Panels; Findings?: Panels }
 function MethodInputs({ method, valuation }: { method: MethodId; valuation: Valuation }) {
   const { group, fields, depreciationIn }: Method = METHODS[method];
   const Inputs = OWN_PANELS[method]?.Inputs;
+  const rates = <RatesPanel valuation={valuation} />;
   return (
     <>
       {Inputs && <Inputs valuation={valuation} />}
+      {/* The rates follow the panel that holds the method's amounts. */}
+      {Inputs && rates}
       {fields.depreciation && <DepreciationPanel field={fields.depreciation} valuation={valuation} />}
       {depreciationIn && <SharedInputsPanel method={method} valuation={valuation} />}
+      {!Inputs && rates}
       {group === 'depreciation' && Object.keys(fields).length > 0 && (
         <FormulaPanel method={method} valuation={valuation} />
       )}
+      {group !== 'market' && <ObsolescencePanel valuation={valuation} />}
     </>
   );
 }
@@ -52,11 +61,14 @@ function MethodInputs({ method, valuation }: { method: MethodId; valuation: Valu
 function Working(notes: ComponentProps<typeof ReviewNotes> & { method: MethodId }) {
   const { method, valuation } = notes;
   const Findings = OWN_PANELS[method]?.Findings;
+  const isMarket = METHODS[method].group === 'market';
   return (
     <>
       <ReviewNotes {...notes} />
       {Findings && <Findings valuation={valuation} />}
+      {isMarket && <PriceChart valuation={valuation} method={method} />}
       <StepsPanel method={method} steps={appraise(valuation).results[method].steps} />
+      {!isMarket && <CurveChart valuation={valuation} methods={[method]} />}
     </>
   );
 }

@@ -35,12 +35,9 @@ describe('other currencies', () => {
       [3, 'noRate'],
       [4, 'noRate'],
     ]);
-    expect(waiting.rates).toMatchObject([
-      { currency: 'USD', rate: null },
-      { currency: 'EUR', rate: null },
-    ]);
+    expect(waiting.currencies).toEqual(['USD', 'EUR']);
 
-    const rated = waiting.atRates({ USD, EUR: { ...USD, currency: 'EUR', rate: 0 } });
+    const rated = waiting.atRates([USD, { ...USD, currency: 'EUR', rate: 0 }]);
     expect([reasons(rated), rated.flaggedCount]).toEqual([[[4, 'noRate']], 0]);
     const { comparables, exchangeRates } = applied(rated);
     expect(comparables.map(({ price, currency }) => [price, currency])).toEqual([
@@ -53,17 +50,17 @@ describe('other currencies', () => {
 
   test('the valuation’s own rate serves, and changes only for rows that come in', () => {
     const valuation = { ...empty, exchangeRates: [USD] };
-    const rates = { USD: { ...USD, rate: 18 } };
+    const rates = [{ ...USD, rate: 18 }];
     const ratesAfter = (choices) => applied(preview(lines, choices, valuation), valuation).exchangeRates;
     expect(preview(lines, {}, valuation).takenCount).toBe(3);
-    expect(ratesAfter({ rates })).toEqual([rates.USD]);
+    expect(ratesAfter({ rates })).toEqual(rates);
     expect(ratesAfter({ rates, leftOut: { 3: true } })).toEqual([USD]);
   });
 
   test('a sign that could be several currencies is given none', () => {
     const inEuros = { ...empty, currency: 'EUR' };
     const table = preview(['Price;Year', '€ 21000;2020', '455000 pesos;2022'], {}, inEuros);
-    expect([reasons(table), table.rates]).toEqual([[[3, 'otherCurrency']], []]);
+    expect([reasons(table), table.currencies]).toEqual([[[3, 'otherCurrency']], []]);
     expect(reasons(preview(['Price (R$);Year', '90000;2020', '$ 20000;2022'], {}, inEuros))).toEqual([
       [2, 'noRate'],
       [3, 'otherCurrency'],

@@ -1,7 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { flagRows } from '../../../src/documents/tables/comparables/flags';
 import { inUnit } from '../../../src/documents/tables/comparables/inUnit';
-import { casePath, comparablesOf, hasReferenceData, readReference, referencePath } from '../../support/cases';
+import {
+  casePath,
+  comparablesOf,
+  hasReferenceData,
+  pickup,
+  readReference,
+  referencePath,
+} from '../../support/cases';
 import { CLEAN, figures, read, reasons, workbook } from './reading';
 
 test.each([

@@ -1,9 +1,9 @@
 import { yearOf } from '../../../core/days';
 import { isDistance } from '../../../core/distance';
 import { withParams } from '../../../core/edits';
-import { rateEntry, rateOf } from '../../../core/exchangeRates';
+import { rateEntry, rateOf, withRate } from '../../../core/exchangeRates';
 import { blankOf } from '../../../core/fields/field';
-import { COMPARABLE_FIELDS, type ExchangeRate } from '../../../core/fields/shared';
+import { COMPARABLE_FIELDS } from '../../../core/fields/shared';
 import { isReason } from '../../../core/reasons';
 import type { DecimalSeparator } from '../../../core/settings';
 import type { Valuation } from '../../../core/valuation';
@@ -13,20 +13,15 @@ import { suggestsMiles } from '../roles/readUsage';
 import { flagRows } from './flags';
 import { inUnit } from './inUnit';
 import { readComparables } from './readComparables';
-import type { ColumnRole, ComparableChoices, ComparablesPreview, ListedLine } from './types';
-
-function withRates(valuation: Valuation, entries: ExchangeRate[]): Valuation {
-  const byCurrency = new Map(
-    [...valuation.exchangeRates, ...entries].map((entry) => [entry.currency, entry]),
-  );
-  return { ...valuation, exchangeRates: [...byCurrency.values()] };
-}
+import type { ColumnRole, ComparableChoices, ComparablesPreview, ListedLine, ReadRow } from './types';
 
 type ReadTable = ReturnType<typeof readComparables>;
 
+const currenciesOf = (rows: ReadRow[]) => distinct(rows.flatMap(({ currency }) => currency ?? []));
+
 /** Lists the rows whose currency has no rate yet. */
 function awaitingRates(table: ReadTable, valuation: Valuation) {
-  const currencies = distinct(table.rows.flatMap(({ currency }) => currency ?? []));
+  const currencies = currenciesOf(table.rows);
   const unrated = new Set<string | null>(currencies.filter((code) => isReason(rateOf(valuation, code))));
   const waiting = table.rows
     .filter(({ currency }) => unrated.has(currency))
@@ -42,13 +37,13 @@ function awaitingRates(table: ReadTable, valuation: Valuation) {
     ...table,
     rows: table.rows.filter(({ currency }) => !unrated.has(currency)),
     skipped: [...table.skipped, ...waiting].sort((a, b) => a.line - b.line),
-    rates: currencies.map((code) => rateEntry(valuation, code)),
+    currencies,
   };
 }
 
 function previewOf(whole: ReadTable, valuation: Valuation, choices: ComparableChoices): ComparablesPreview {
   const { usageUnit } = valuation.asset;
-  const rated = withRates(valuation, Object.values(choices.rates ?? {}));
+  const rated = { ...valuation, exchangeRates: choices.rates ?? valuation.exchangeRates };
   const table = awaitingRates(whole, rated);
   const headingOf = (role: ColumnRole) =>
     table.columns.find(({ index }) => index === table.roles[role])?.heading;
@@ -98,8 +93,11 @@ function previewOf(whole: ReadTable, valuation: Valuation, choices: ComparableCh
           date,
         }),
       );
-      const used = table.rates.filter(({ currency }) => taken.some((row) => row.currency === currency));
-      const filled = { ...withRates(open, used), comparables: [...kept, ...added] };
+      const exchangeRates = currenciesOf(taken).reduce(
+        (rates, code) => withRate(rates, code, rateEntry(rated, code)),
+        open.exchangeRates,
+      );
+      const filled = { ...open, exchangeRates, comparables: [...kept, ...added] };
       const keepsName = kept.length > 0 && open.params.regression.extraVarName !== '';
       return extraName && !keepsName ? withParams(filled, 'regression', { extraVarName: extraName }) : filled;
     },

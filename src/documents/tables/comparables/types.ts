@@ -29,8 +29,8 @@ export interface ReaderChoices extends TableChoices<ColumnRole> {
 }
 
 export interface ComparableChoices extends Omit<ReaderChoices, 'takesOtherCurrencies'> {
-  /** Those given in the preview, by currency. They go before the valuation's own. */
-  rates?: Record<string, ExchangeRate>;
+  /** The valuation's rates, as changed in the preview. */
+  rates?: ExchangeRate[];
   /** Otherwise the prices are asking prices. */
   areSold?: boolean;
   /** Until the user chooses, a stated unit is converted, and one that is only suggested is not. */
@@ -100,9 +100,9 @@ export interface ComparablesPreview extends TableOutline<ColumnRole> {
   flaggedCount: number;
   takenCount: number;
   resultingCount: number;
-  /** One for each other currency in the table. A row is skipped while its rate cannot be used. */
-  rates: ExchangeRate[];
+  /** The table's other currencies. A row in one is skipped until it has a rate. */
+  currencies: string[];
   /** The same preview under other rates, without reading the table again. */
-  atRates(rates: ComparableChoices['rates']): ComparablesPreview;
+  atRates(rates: ExchangeRate[]): ComparablesPreview;
   applyTo(open: Valuation, newId: () => string): Valuation;
 }

@@ -14,6 +14,8 @@ const IN_ORDER = { ...figures, description, source, date };
 interface ComparableEditorProps extends RowEditing<Comparable> {
   /** What the method asks beside the age. */
   beside: 'usage' | 'condition';
+  /** For those two, where the subject's stand on the same screen. */
+  labels?: [age: string, beside: string];
   /** The method's other fields. */
   children(form: Form): ReactNode;
 }
@@ -25,6 +27,7 @@ export function ComparableEditor({
   onChange,
   valuation,
   beside,
+  labels,
   children,
   ...buttons
 }: ComparableEditorProps) {
@@ -34,8 +37,8 @@ export function ComparableEditor({
     <RowEditor {...buttons}>
       <FieldEntry {...form.wire(figures.price)} autoFocus={isNew} />
       <Pair least={130}>
-        <FieldEntry {...form.wire(figures.ageYears)} />
-        <FieldEntry {...form.wire(figures[beside])} />
+        <FieldEntry {...form.wire(figures.ageYears)} {...(labels && { label: labels[0] })} />
+        <FieldEntry {...form.wire(figures[beside])} {...(labels && { label: labels[1] })} />
       </Pair>
       <TickBox aria-label={t('field.sold')} isTicked={row.sold} onChange={(sold) => onChange({ sold })}>
         <AppText kind="strong">{t('field.sold')}</AppText>

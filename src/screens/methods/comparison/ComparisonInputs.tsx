@@ -24,7 +24,11 @@ function OfferEditor(editing: RowEditing<Comparable>) {
   const { t } = useLocale();
   const { adjustmentPercent, adjustmentReason } = editing.row;
   return (
-    <ComparableEditor {...editing} beside="condition">
+    <ComparableEditor
+      {...editing}
+      beside="condition"
+      labels={[t('comparison.itsAge'), t('comparison.itsCondition')]}
+    >
       {(form) => (
         <Unfolding
           label={t('field.adjustmentPercent')}

@@ -2,7 +2,9 @@ import { Fragment, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { useUndoableEdit } from '../../../components/feedback/toasts';
 import { Segments } from '../../../components/fields/choices';
-import { Columns, PlainCard, Shell, type ShellHandle } from '../../../components/layout';
+import { FieldRemark } from '../../../components/fields/Labelled';
+import { RateList } from '../../../components/fields/RateList';
+import { Columns, Panel, PlainCard, Shell, type ShellHandle } from '../../../components/layout';
 import { ColumnsPanel } from '../../../components/tables/ColumnsPanel';
 import { LineCounts } from '../../../components/tables/LineCounts';
 import { PreviewBar } from '../../../components/tables/PreviewBar';
@@ -18,7 +20,6 @@ import { counted } from '../../../locales/names';
 import { freshId } from '../../../services/device';
 import { ReadLinesPanel } from './ReadLinesPanel';
 import { TableNotices } from './TableNotices';
-import { TableRate } from './TableRate';
 import { useTablePreview } from './useTablePreview';
 
 const RARE_ROLES: ColumnRole[] = ['source', 'currency', 'unit'];
@@ -70,9 +71,17 @@ export function TablePreviewScreen({ navigation, route }: RouteProps<'TablePrevi
               onShow={(list) => shell.current?.reveal((list === 'rows' ? readPanel : skippedPanel).current)}
             />
             <TableQuestions state={state} />
-            {reading.rates.map((entry) => (
-              <TableRate key={entry.currency} entry={entry} to={before.currency} onChange={state.setRate} />
-            ))}
+            {reading.currencies.length > 0 && (
+              <Panel icon="swap-horizontal" title={t('rates.title')}>
+                <FieldRemark hint={t('table.rateHint')} />
+                <RateList
+                  own={before.currency}
+                  currencies={reading.currencies}
+                  rates={state.rates}
+                  onChange={state.setRates}
+                />
+              </Panel>
+            )}
             <TableNotices state={state} assetUnit={before.asset.usageUnit} />
             <PlainCard>
               <Segments

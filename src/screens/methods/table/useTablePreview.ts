@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { useTableChoices } from '../../../components/tables/useTableChoices';
 import type { Routes } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
-import type { ExchangeRate } from '../../../core/fields/shared';
 import { checkComparableCount } from '../../../core/refusal';
 import type { Valuation } from '../../../core/valuation';
 import { previewComparables } from '../../../documents/tables/comparables/previewComparables';
@@ -19,7 +18,7 @@ function refusalOf(resultingCount: number): unknown {
 
 export function useTablePreview({ grids, needsUsage }: Routes['TablePreview'], valuation: Valuation) {
   const { decimalSep } = useLocale();
-  const [rates, setRates] = useState<Record<string, ExchangeRate>>({});
+  const [rates, setRates] = useState(valuation.exchangeRates);
   const state = useTableChoices((choices: ComparableChoices) =>
     previewComparables(grids, valuation, { ...choices, needsUsage, rates }, decimalSep),
   );
@@ -27,9 +26,10 @@ export function useTablePreview({ grids, needsUsage }: Routes['TablePreview'], v
   return {
     ...state,
     reading,
-    hasWork: state.hasWork || Object.keys(rates).length > 0,
+    hasWork: state.hasWork || rates !== valuation.exchangeRates,
     refusal: refusalOf(reading.resultingCount),
-    setRate: (entry: ExchangeRate) => setRates((last) => ({ ...last, [entry.currency]: entry })),
+    rates,
+    setRates,
   };
 }
 
