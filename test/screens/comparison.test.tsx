@@ -28,7 +28,7 @@ test('an open row shows its factors, and an unfinished one leaves the others the
 test('an unlike row is marked, and a curve that ignores condition is said to', async () => {
   await open({ comparables: [offers.comparables[2], { ...offers.comparables[0], ageYears: 20 }] });
   expect(button(/^Comparable 2: .*Too unlike the subject/)).toBeOnTheScreen();
-  expect(screen.getByRole('status')).toHaveTextContent(/MXN 905,000.00/);
+  shows('MXN 905,000.00');
   await tap('Straight line', 'radio');
   shows(/^Straight line ignores condition/);
 });

@@ -264,7 +264,8 @@ test('repeats and placeholders are flagged', async () => {
   const { rows } = await read(
     'price,age,km\n20000,1,900\n20000,1,900\n21000,2,1\n1900,3,800\n19000,4,700\n150,5,600\n22000,6,500',
   );
-  expect(flagRows(rows, 30000, comparablesOf([[22000, 6, 500]]))).toEqual([
+  const valuation = { ...pickup, replacementValue: 30000, comparables: comparablesOf([[22000, 6, 500]]) };
+  expect(flagRows(rows, valuation)).toEqual([
     [],
     ['duplicate'],
     ['usageOfOne'],

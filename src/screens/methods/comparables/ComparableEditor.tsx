@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { RowEditor, type RowEditing } from '../../../components/fields/ExpandingRow';
 import { FieldEntry } from '../../../components/fields/FieldEntry';
-import { TickBox } from '../../../components/fields/TickBox';
 import { useRecordFields, type Form } from '../../../components/fields/useFields';
-import { AppText, Pair } from '../../../components/layout';
+import { Pair } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import { COMPARABLE_FIELDS, type Comparable } from '../../../core/fields/shared';
 import { Unfolding } from './Unfolding';
@@ -40,9 +39,7 @@ export function ComparableEditor({
         <FieldEntry {...form.wire(figures.ageYears)} {...(labels && { label: labels[0] })} />
         <FieldEntry {...form.wire(figures[beside])} {...(labels && { label: labels[1] })} />
       </Pair>
-      <TickBox aria-label={t('field.sold')} isTicked={row.sold} onChange={(sold) => onChange({ sold })}>
-        <AppText kind="strong">{t('field.sold')}</AppText>
-      </TickBox>
+      <FieldEntry {...form.wire(figures.sold)} />
       {children(form)}
       <Unfolding label={t('comparison.origin')} isFilled={Boolean(row.description || row.source || row.date)}>
         <FieldEntry {...form.wire(description)} label={t('table.role.description')} />
