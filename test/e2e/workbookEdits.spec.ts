@@ -1,13 +1,14 @@
 import { expect, test } from '@playwright/test';
 import { appraise } from '../../src/core/appraise';
+import { withRemainingLife } from '../../src/core/edits';
 import { NO_APPRAISER } from '../../src/core/settings';
 import { subjectOf } from '../../src/documents/facts';
 import { layOutWorkbook } from '../../src/documents/workbook/buildWorkbook';
 import { writeXlsx } from '../../src/documents/workbook/writeXlsx';
-import { english, pickup } from '../support/cases';
+import { english, pickup, pickupWith, valuationsIn } from '../support/cases';
 import { besideLabel, recalculated } from './outsideTools';
 
-const by = (method, changes) => ({ ...pickup, selectedMethods: [method], roundingMode: 'none', ...changes });
+const by = (method, changes) => pickupWith({ selectedMethods: [method], roundingMode: 'none', ...changes });
 
 /** Types values from column A on, some rows below a label. Null clears a cell, and undefined leaves it. */
 const typed = (sheet, label, below, values) => (grids) => {
@@ -67,7 +68,7 @@ for (const extras of [null, [90, 150, 120, 95, 170, 110, 130]]) {
       number,
       { description = null, price = null, ageYears = null, usage = null, extraVar = null },
     ) =>
-      typed('Comparables', 'Mean', number, [
+      typed('Comparables', english.t('field.description'), number, [
         description,
         price,
         ageYears,
@@ -108,8 +109,7 @@ test('cost lines are added and cleared in the workbook', () => {
   const { costLines } = pickup;
   const withLines = (lines) => by('directCost', { costLines: lines });
   const three = withLines(costLines);
-  const line = (number, label, amount) =>
-    typed('Methods', costLines[0].label, number - 1, [label, undefined, amount]);
+  const line = (number, label, amount) => typed('Cost lines', 'Cost line', number, [label, amount]);
   const withCrane = inApp(withLines([...costLines, { label: 'Crane', amount: 25000 }]));
   expect(
     finalValuesOf(
@@ -122,6 +122,112 @@ test('cost lines are added and cleared in the workbook', () => {
       [withLines([...costLines, { label: '', amount: null }])],
     ),
   ).toEqual([withCrane, withCrane, inApp(withLines(costLines.toSpliced(1, 1))), ...Array(4).fill('—')]);
+});
+
+const marketCase = (name) => valuationsIn('market.json').find(({ title }) => title === name);
+
+/** Types into a comparable's row, under the headings given. */
+const inComparable = (number, entries) => (grids) => {
+  const { rows, frozenRows } = grids.find(({ title }) => title === 'Comparables');
+  for (const [heading, value] of Object.entries(entries))
+    rows[frozenRows + number - 1][rows[frozenRows - 1].findIndex((cell) => cell.value === heading)].value =
+      value;
+};
+
+/** Each change is the app's own, and then the same as typed in the workbook. Every one must move the figures. */
+function expectToFollow(valuation, ...changes) {
+  const inWorkbook = summariesOf([[valuation], ...changes.map(([, ...edits]) => [valuation, ...edits])]).map(
+    (sheet) =>
+      ['Final value', 'Orderly liquidation', 'Forced liquidation'].map((label) => besideLabel(sheet, label)),
+  );
+  expect(inWorkbook).toEqual(
+    [[{}], ...changes].map(([change]) => {
+      const { finalValue, orderlyValue, forcedValue } = appraise({ ...valuation, ...change });
+      return [finalValue, orderlyValue, forcedValue].map((value) => value ?? '—');
+    }),
+  );
+  expect(inWorkbook.slice(1)).not.toContainEqual(inWorkbook[0]);
+}
+
+const SHARES = { orderlyPercent: 75, forcedPercent: 55 };
+
+test('a rate, the discount, a weight or an obsolescence moves every figure down to the forced value', () => {
+  const offers = marketCase('Three offers');
+  const { comparables, exchangeRates } = offers;
+  const [dollar] = exchangeRates;
+  const methods = ['helio', 'comparison'];
+  const weight = (value) => typed('Summary', 'Helio', 0, [...Array(5), value]);
+  const withFirst = (change) => ({ comparables: comparables.with(0, { ...comparables[0], ...change }) });
+  const inEuros = {
+    ...comparables[0],
+    price: 40000,
+    currency: 'EUR',
+    ageYears: 7,
+    sold: false,
+    condition: null,
+    adjustmentPercent: null,
+  };
+  expectToFollow(
+    {
+      ...offers,
+      ...SHARES,
+      selectedMethods: methods,
+      override: methods,
+      replacementValue: 120000,
+      replacementCurrency: 'USD',
+    },
+    ...[19.4, 0, null].map((rate) => [
+      { exchangeRates: [{ ...dollar, rate }] },
+      typed('Exchange rates', 'USD', 0, [undefined, rate]),
+    ]),
+    ...['MXN', 'JPY'].map((code) => [
+      { replacementCurrency: code },
+      input('Currency of the new value', code),
+    ]),
+    ...[25, null, 51].map((percent) => [
+      { askingDiscountPercent: percent },
+      input('Asking discount', percent && percent / 100),
+    ]),
+    ...[3, 0].map((helio) => [{ weights: { helio } }, weight(helio)]),
+    ...[20, 100].map((percent) => [
+      { functionalPercent: percent },
+      input('Functional obsolescence', percent / 100),
+    ]),
+    [{ economicPercent: 15 }, input('Economic obsolescence', 0.15)],
+    ...[40, 100].map((percent) => [{ forcedPercent: percent }, input('Forced liquidation', percent / 100)]),
+    [{ asset: withRemainingLife(offers, 20).asset }, input('Remaining life (years)', 20)],
+    [withFirst({ sold: true }), inComparable(1, { Sold: 1 })],
+    [withFirst({ condition: 4 }), inComparable(1, { Condition: 4 })],
+    [withFirst({ adjustmentPercent: -20 }), inComparable(1, { 'Other adjustment': -0.2 })],
+    [withFirst({ ageYears: 40 }), inComparable(1, { 'Age (years)': 40 })],
+    ...[{ Sold: 'yes' }, { Condition: 7 }, { 'Other adjustment': 'some' }].map((entry) => [
+      { override: ['helio'] },
+      inComparable(1, entry),
+    ]),
+    [
+      {
+        comparables: [...comparables, inEuros],
+        exchangeRates: [dollar, { ...dollar, currency: 'EUR', rate: 19 }],
+      },
+      typed('Exchange rates', 'USD', 1, ['EUR', 19]),
+      inComparable(9, { Price: 40000, Currency: 'eur', 'Age (years)': 7 }),
+    ],
+  );
+});
+
+test('the form of the fit, the condition when bought and the condition factor follow what is typed', () => {
+  for (const [name, method, change, edit] of [
+    ['Log price', 'regression', { form: 'linear' }, input('Logarithmic fit', 0)],
+    ['Bought used', 'indexation', { conditionWhenBought: 4 }, input('Condition when bought', 4)],
+    ['Método Mexicano, Fair', 'mex', { conditionFactor: 0.15 }, input('Condition factor', 0.15)],
+  ]) {
+    const found = marketCase(name);
+    const params = { ...found.params, indexation: { ...found.params.indexation, depreciation: 'helio' } };
+    expectToFollow({ ...found, ...SHARES, params }, [
+      { params: { ...params, [method]: { ...params[method], ...change } } },
+      edit,
+    ]);
+  }
 });
 
 test('an adopted value is rounded half-up to the cent, as in the app', () => {

@@ -1,7 +1,5 @@
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import { SHARED_FIELDS } from '../../core/fields/shared';
-import { input } from '../../core/formulas/expression';
-import { METHODS } from '../../core/methods';
 import {
   appraiserFacts,
   assetFacts,
@@ -10,11 +8,11 @@ import {
   termsFacts,
   type DocumentSubject,
 } from '../facts';
-import { comparablesSheet } from './comparablesSheet';
 import { constantsSheet } from './constantsSheet';
 import { Grid, spanningCell, textCell } from './grid';
 import { inputsSheet } from './inputsSheet';
-import { methodsSheet } from './methodsSheet';
+import { methodsSheets } from './methodsSheet';
+import { ratesSheet } from './ratesSheet';
 import { subsetsSheet } from './subsetsSheet';
 import { summarySheet } from './summarySheet';
 import { writeXlsx } from './writeXlsx';
@@ -41,24 +39,19 @@ export function layOutWorkbook(subject: DocumentSubject): Grid[] {
   const { selected } = subject.appraisal;
   const names = new Set<string>();
   const constants = constantsSheet(subject, names);
-  const { grid: inputsGrid, inputs } = inputsSheet(subject, constants.names, names);
-  const context = { ...subject, constants: constants.names, inputs };
-  // Asked for first, so that the input most often changed heads its sheet.
-  if (selected.some((id) => METHODS[id].group === 'depreciation'))
-    inputs.live(input(SHARED_FIELDS.replacementValue));
-
-  const depreciating = selected.filter((method) => METHODS[method].depreciationIn);
-  const { grid: methodsGrid, valueCells } = methodsSheet(depreciating, context);
-  const comparables = selected.includes('regression') ? comparablesSheet(context) : null;
-  if (comparables) valueCells.set('regression', comparables.valueCell);
+  const rates = ratesSheet(subject, names);
+  const tables = { ...subject, constants: constants.names, rateIn: rates.rateIn };
+  const { grid: inputsGrid, inputs } = inputsSheet(tables, names);
+  const context = { ...tables, inputs };
+  const { grids, valueCells } = methodsSheets(context);
   const subsets = selected.length > 0 ? subsetsSheet(valueCells, context) : null;
 
   return [
     summarySheet(valueCells, subsets?.recommendedCells ?? [], context),
     factsSheet(subject),
     inputsGrid,
-    ...(depreciating.length > 0 ? [methodsGrid] : []),
-    ...(comparables ? [comparables.grid] : []),
+    ...(rates.grid.names.size > 0 ? [rates.grid] : []),
+    ...grids,
     ...(subsets ? [subsets.grid] : []),
     constants.grid,
   ];

@@ -1,4 +1,4 @@
-import type { FigureRule } from '../../core/fields/field';
+import type { Field, FigureRule } from '../../core/fields/field';
 import { LIMITS } from '../../core/limits';
 import { DASH } from '../../locales/printNumber';
 
@@ -6,27 +6,43 @@ import { DASH } from '../../locales/printNumber';
 export const onlyIf = (condition: string, expression: string): string =>
   `IF(${condition},${expression},"${DASH}")`;
 
+export const orDash = (expression: string): string => `IFERROR(${expression},"${DASH}")`;
+
 export const allOf = (...conditions: string[]): string =>
   conditions.length === 1 ? conditions[0]! : `AND(${conditions.join(',')})`;
 
 export const belowLimit = (expression: string): string => `${expression}<10^${Math.log10(LIMITS.amount)}`;
 
 /** A field's range, as conditions on its lowest and highest figure. */
-export function inRange({ above, min, max, unit }: FigureRule, lowest: string, highest = lowest): string[] {
+export function inRange(
+  { above, min, max, below, unit }: FigureRule,
+  lowest: string,
+  highest = lowest,
+): string[] {
   const sign = unit === 'percent' ? '%' : '';
   return [
     ...(above === undefined ? [] : [`${lowest}>${above}${sign}`]),
     ...(min === undefined ? [] : [`${lowest}>=${min}${sign}`]),
-    max === undefined ? belowLimit(highest) : `${highest}<=${max}${sign}`,
+    ...(max === undefined ? [] : [`${highest}<=${max}${sign}`]),
+    ...(below === undefined ? [] : [`${highest}<${below}${sign}`]),
+    ...((max ?? below) === undefined ? [belowLimit(highest)] : []),
     ...(unit === 'year' ? [`MOD(N(${lowest}),1)=0`] : []),
   ];
 }
 
-export const within = (field: FigureRule, cell: string, ...more: string[]): string =>
-  onlyIf(allOf(`ISNUMBER(${cell})`, ...inRange(field, cell), ...more), cell);
+/** The conditions that a cell holds what a field takes. A blank flag is a no. */
+export function accepts(field: Field, cell: string): string[] {
+  const isAmong = (options: readonly unknown[]) =>
+    `OR(${options.map((option) => `${cell}=${option}`).join(',')})`;
+  if (field.kind === 'flag') return [isAmong([0, 1])];
+  return [
+    `ISNUMBER(${cell})`,
+    ...(field.kind === 'choice' ? [isAmong(field.options)] : inRange(field as FigureRule, cell)),
+  ];
+}
 
-export const oneOf = (options: readonly unknown[], cell: string): string =>
-  onlyIf(`AND(ISNUMBER(${cell}),OR(${options.map((option) => `${cell}=${option}`).join(',')}))`, cell);
+export const within = (field: Field, cell: string, ...more: string[]): string =>
+  onlyIf(allOf(...accepts(field, cell), ...more), cell);
 
 export const lookedUp = (key: string, table: string, isBanded?: boolean): string =>
   onlyIf(

@@ -11,7 +11,7 @@ export interface GridCell {
   formula?: string;
   format: CellFormat;
   look: CellLook;
-  /** For text that runs on to the sheet's last column: how many rows it covers. */
+  /** For text that runs on across the sheet: how many rows it covers. */
   rowsSpanned?: number;
 }
 
@@ -39,13 +39,18 @@ export function inputCell(figure: Figure, format: CellFormat = 'figure'): GridCe
   };
 }
 
-/** A formula with the figure that the app found for it. Where the app has none, the formula gives a dash. */
+/** A formula with the figure that the app found for it. Where the app has none, the formula gives a dash, or no text in an empty row. */
 export const formulaCell = (
   formula: string,
   found: unknown,
   format: CellFormat = 'figure',
   look: CellLook = 'plain',
-): GridCell => ({ formula, value: typeof found === 'number' ? found : DASH, format, look });
+): GridCell => ({
+  formula,
+  value: found === '' || Number.isFinite(found) ? (found as number | '') : DASH,
+  format,
+  look,
+});
 
 /** 0 is A, and 26 is AA. */
 export const columnLetter = (index: number): string =>
@@ -70,7 +75,13 @@ export class Grid {
     readonly title: string,
     /** In characters. */
     readonly widths: number[],
+    private readonly mostSpanned = Infinity,
   ) {}
+
+  /** How many columns running text covers. */
+  get spanned(): number {
+    return Math.min(this.widths.length, this.mostSpanned);
+  }
 
   /** The number of the row that comes next. */
   get next(): number {
@@ -91,9 +102,9 @@ export class Grid {
   }
 
   private heightOf({ value, look, rowsSpanned }: GridCell, column: number): number {
-    if (typeof value !== 'string') return 0;
+    if (typeof value !== 'string' || value === '') return 0;
     const size = fontSizeOf(look);
-    const width = sum(this.widths.slice(column, rowsSpanned ? undefined : column + 1));
+    const width = sum(this.widths.slice(column, rowsSpanned ? this.spanned : column + 1));
     const perLine = ((width - CELL_PADDING) * fontSizeOf('plain')) / size;
     const lines = sum(value.split('\n').map((line) => Math.max(1, Math.ceil(line.length / perLine))));
     return (lines + 0.2) * size * LINE_SPACING;

@@ -1,15 +1,27 @@
-import type { Field, Figure, FigureRule } from '../../core/fields/field';
+import { AGE, USEFUL_LIFE } from '../../core/age';
+import { ASSET_FIELDS } from '../../core/fields/asset';
+import type { Field, FigureRule } from '../../core/fields/field';
+import { SHARED_FIELDS } from '../../core/fields/shared';
 import { valueIn } from '../../core/fields/valueIn';
 import { evaluate } from '../../core/formulas/evaluate';
-import { termsOf, type Expression, type Input, type Step, type Term } from '../../core/formulas/expression';
-import { written } from '../../core/formulas/operators';
+import {
+  termsOf,
+  type Expression,
+  type Input,
+  type Rate,
+  type Step,
+  type Term,
+} from '../../core/formulas/expression';
+import { max, minus, written } from '../../core/formulas/operators';
+import { METHODS } from '../../core/methods';
 import { fieldText, labelOf, unitOf } from '../../locales/describeField';
 import { capitalised, describeRange } from '../../locales/describeReason';
 import { stepName } from '../../locales/describeStep';
 import type { Locale } from '../../locales/locale';
 import type { DocumentSubject } from '../facts';
 import type { ConstantNames } from './constantsSheet';
-import { lookedUp, oneOf, onlyIf, within } from './formulas';
+import { enteredCell, formatOfField } from './fieldCells';
+import { allOf, lookedUp, onlyIf, orDash, within } from './formulas';
 import {
   formulaCell,
   Grid,
@@ -20,32 +32,27 @@ import {
   type GridCell,
   type Live,
 } from './grid';
-import type { CellFormat } from './styles';
 
-/** Days from 30 December 1899, where spreadsheets start counting, to 1 January 1970. */
-const EPOCH_SERIAL = 25_569;
-const DAY_MS = 86_400_000;
+const { fields: INDEXATION } = METHODS.indexation;
 
-const FORMAT_OF_UNIT: Partial<Record<string, CellFormat>> = {
-  money: 'money',
-  usage: 'grouped',
-  percent: 'percent',
-};
+/** Where an input came from or why it was given, and when. */
+const PROVENANCE = new Map<Field, Field[]>([
+  [SHARED_FIELDS.replacementValue, [SHARED_FIELDS.replacementSource, SHARED_FIELDS.replacementDate]],
+  [ASSET_FIELDS.usefulLifeYears, [ASSET_FIELDS.usefulLifeSource]],
+  [SHARED_FIELDS.functionalPercent, [SHARED_FIELDS.functionalReason]],
+  [SHARED_FIELDS.economicPercent, [SHARED_FIELDS.economicReason]],
+  [INDEXATION.historicalCost, [INDEXATION.historicalSource]],
+  [INDEXATION.acquisitionIndex, [INDEXATION.indexSource]],
+  [INDEXATION.currentIndex, [INDEXATION.indexSource, INDEXATION.indexDate]],
+]);
 
-export const formatOfField = (field: Field): CellFormat =>
-  FORMAT_OF_UNIT[(field as FigureRule).unit ?? ''] ?? 'figure';
+const YEARS_LEFT = max(minus(USEFUL_LIFE, AGE), 0);
 
-/** A field's value in a cell that the reader can change. A spreadsheet holds 15% as 0.15, and reads a typed 15 as that. */
-export function enteredCell(field: Field, value: unknown): GridCell {
-  if (field.kind === 'day') return inputCell(Date.parse(value as string) / DAY_MS + EPOCH_SERIAL, 'date');
-  const format = formatOfField(field);
-  return inputCell(
-    format === 'percent' && typeof value === 'number' ? value / 100 : (value as Figure),
-    format,
-  );
-}
+/** What formulas call an input's figure. */
+export const nameOfInput = (field: Field, locale: Locale): string =>
+  locale.word(`workbook.nameOf.${field.name}`) || labelOf(field, locale);
 
-function whatItTakes(field: Field, locale: Locale): string {
+export function whatItTakes(field: Field, locale: Locale): string {
   if (field.kind === 'choice')
     return field.options.map((option) => fieldText(field, option, undefined, locale)).join(' · ');
   const range = capitalised(describeRange(field as FigureRule, locale));
@@ -57,12 +64,11 @@ function whatItTakes(field: Field, locale: Locale): string {
  * added when a formula first asks for it, so the sheet holds only what the ticked methods need.
  */
 export function inputsSheet(
-  { valuation, locale }: DocumentSubject,
-  constants: ConstantNames,
+  { valuation, locale, constants, rateIn }: Omit<WorkbookContext, 'inputs'>,
   taken: Set<string>,
-) {
+): { grid: Grid; inputs: Inputs } {
   const { t, word } = locale;
-  const grid = new Grid(t('methods.inputs'), [34, 24, 24, 58]);
+  const grid = new Grid(t('methods.inputs'), [36, 22, 22, 54, 40, 14]);
   grid.add(spanningCell(grid.title, 'title'));
   grid.add(spanningCell(`${t('workbook.legend')} ${t('workbook.inputsLegend')}`, 'quiet'));
   grid.frozenRows = grid.add(
@@ -72,6 +78,7 @@ export function inputsSheet(
       t('workbook.used'),
     ]),
     textCell(t('workbook.remark'), 'header'),
+    ...headerCells([t('workbook.provenance'), t('field.sourceDate')]),
   );
 
   function addRow(
@@ -80,29 +87,39 @@ export function inputsSheet(
     entered: GridCell,
     used: (cell: string) => GridCell,
     remark = '',
+    provenance: Field[] = [],
   ) {
-    const row = grid.add(textCell(label), entered, used(`B${grid.next}`), textCell(remark, 'quiet'));
+    const row = grid.add(
+      textCell(label),
+      entered,
+      used(`B${grid.next}`),
+      textCell(remark, 'quiet'),
+      ...provenance.map((field): GridCell => ({
+        ...enteredCell(field, valueIn(valuation, field)),
+        look: 'plain',
+      })),
+    );
     return grid.name(taken, name, `C${row}`);
   }
 
-  function addInput(part: Input): string {
+  const enteredCells = new Map<Field, string>();
+  function addInput(part: Input, wrap = (formula: string) => formula): string {
     const { field, otherwise, atMost } = part;
     const [bound, followed] = [atMost, otherwise].map((other) =>
       other === undefined ? '' : formulaOf(other),
     );
     const label = labelOf(field, locale);
-    const name = word(`workbook.nameOf.${field.name}`) || label;
+    const name = nameOfInput(field, locale);
     const unit =
       !followed && formatOfField(field) !== 'percent' && unitOf(field as FigureRule, valuation, locale);
     function used(cell: string) {
+      enteredCells.set(field, grid.reference(cell));
       const own =
         field.kind === 'day'
-          ? onlyIf(`ISNUMBER(${cell})`, `YEAR(${cell})`)
-          : field.kind === 'choice'
-            ? oneOf(field.options, cell)
-            : within(field as FigureRule, cell, ...(bound ? [`${cell}<=${bound}`] : []));
+          ? onlyIf(`ISNUMBER(${cell})`, orDash(`YEAR(${cell})`))
+          : within(field, cell, ...(bound ? [`${cell}<=${bound}`] : []));
       return formulaCell(
-        followed ? `IF(ISBLANK(${cell}),${followed},${own})` : own,
+        wrap(followed ? `IF(ISBLANK(${cell}),${followed},${own})` : own),
         evaluate(part, valuation),
         formatOfField(field),
       );
@@ -114,34 +131,78 @@ export function inputsSheet(
       enteredCell(field, valueIn(valuation, field)),
       used,
       remark,
+      PROVENANCE.get(field),
+    );
+  }
+
+  function workedCell(formula: Expression): GridCell {
+    const cells = termsOf(formula)
+      .filter((term) => typeof term !== 'number')
+      .map(cellOf);
+    return formulaCell(
+      onlyIf(`COUNT(${cells})=${cells.length}`, formulaOf(formula)),
+      evaluate(formula, valuation),
     );
   }
 
   function addStep(part: Step): string {
-    const cells = termsOf(part.formula).map(cellOf);
-    const formula = onlyIf(`COUNT(${cells})=${cells.length}`, formulaOf(part.formula));
+    const cell = workedCell(part.formula);
     const label = stepName(part, locale);
-    return addRow(label, label, textCell(''), () => formulaCell(formula, evaluate(part, valuation)));
+    return addRow(label, label, textCell(''), () => cell);
   }
+
+  /** The useful life, and under it the remaining life, which sets it once typed. */
+  function addLives() {
+    const age = cellOf(AGE);
+    const left = `B${grid.next + 1}`;
+    const fromLeft = onlyIf(
+      allOf(`COUNT(${age},${left})=2`, `${left}>0`),
+      within(USEFUL_LIFE.field, `${age}+${left}`),
+    );
+    added.set(
+      USEFUL_LIFE.field,
+      addInput(USEFUL_LIFE, (own) => `IF(ISBLANK(${left}),${own},${fromLeft})`),
+    );
+    const label = t('field.remainingLifeYears');
+    addRow(
+      `${label} (${t('unit.years')})`,
+      label,
+      inputCell(null),
+      () => workedCell(YEARS_LEFT),
+      t('workbook.remarkOn.remainingLifeYears'),
+    );
+  }
+
+  const addCurrency = (part: Rate): string =>
+    addRow(
+      word(`workbook.currencyOf.${part.of.name}`),
+      nameOfInput(part.of, locale),
+      enteredCell(part.of, valueIn(valuation, part.of) ?? valuation.currency),
+      (cell) => formulaCell(rateIn(cell), evaluate(part, valuation)),
+      t('workbook.currencyLegend'),
+    );
 
   const added = new Map<Field | Step, string>();
   function cellOf(term: Term): string {
     if (typeof term === 'number') return String(term);
     if (term.kind === 'constant') return constants[term.id];
     if (term.kind === 'lookup') return lookedUp(formulaOf(term.key), constants[term.table], term.isBanded);
-    const key = term.kind === 'input' ? term.field : (term as Step);
-    if (!added.has(key)) added.set(key, term.kind === 'input' ? addInput(term) : addStep(term as Step));
+    const key = term.kind === 'input' ? term.field : term.kind === 'rate' ? term.of : (term as Step);
+    if (added.has(key)) return added.get(key)!;
+    if (key === USEFUL_LIFE.field) addLives();
+    else if (term.kind === 'input') added.set(key, addInput(term));
+    else added.set(key, term.kind === 'rate' ? addCurrency(term) : addStep(term as Step));
     return added.get(key)!;
   }
   const formulaOf = (expression: Expression): string => written(expression, 'cell', cellOf);
 
-  const inputs = {
-    live: (expression: Expression): Live => ({
+  const inputs: Inputs = {
+    cellsOf: (field) => ({ entered: enteredCells.get(field)!, used: added.get(field)! }),
+    live: (expression) => ({
       ref: formulaOf(expression),
       value: evaluate(expression, valuation),
     }),
-    /** Adds a choice of yes or no, and gives its name. */
-    addSwitch: (label: string, isOn: boolean) =>
+    addSwitch: (label, isOn) =>
       addRow(
         label,
         label,
@@ -153,8 +214,18 @@ export function inputsSheet(
   return { grid, inputs };
 }
 
+interface Inputs {
+  live(expression: Expression): Live;
+  /** For an input that was asked for already. */
+  cellsOf(field: Field): { entered: string; used: string };
+  /** Adds a choice of yes or no, and gives its name. */
+  addSwitch(label: string, isOn: boolean): string;
+}
+
 /** What each calculating sheet is built from. */
 export interface WorkbookContext extends DocumentSubject {
   constants: ConstantNames;
-  inputs: ReturnType<typeof inputsSheet>['inputs'];
+  /** The exchange rate of the currency whose code is in a cell. */
+  rateIn(cell: string): string;
+  inputs: Inputs;
 }

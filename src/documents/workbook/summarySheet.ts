@@ -1,102 +1,148 @@
 import { input } from '../../core/formulas/expression';
+import { shareFieldOf } from '../../core/liquidation';
 import type { MethodId } from '../../core/methods';
 import { isReason } from '../../core/reasons';
-import { toCents } from '../../core/rounding';
+import { roundAverage, toCents } from '../../core/rounding';
 import { splitTitle } from '../../core/titleMarks';
-import { ADOPTION_FIELDS } from '../../core/valuation';
+import { ADOPTION_FIELDS, VALUATION_FIELDS } from '../../core/valuation';
 import { describeReason } from '../../locales/describeReason';
-import { fullMethodName, titleOf } from '../../locales/names';
-import { allOf, onlyIf } from './formulas';
-import { formulaCell, Grid, headerCells, inputCell, spanningCell, textCell } from './grid';
+import { methodName, titleOf } from '../../locales/names';
+import { addAverage, addFigure } from './average';
+import { onlyIf } from './formulas';
+import { formulaCell, Grid, headerCells, spanningCell, textCell } from './grid';
 import type { WorkbookContext } from './inputsSheet';
 
-/** The method values, and the way from them to the final value. */
+/** The rounding rule, for a figure that is there when the condition holds. */
+function roundingIn({ valuation, locale, inputs, constants }: WorkbookContext) {
+  const isAutomatic = inputs.addSwitch(locale.t('workbook.autoRounding'), valuation.roundingMode === 'auto');
+  return (figure: string, condition: string) => {
+    const settled = `ROUND(${figure},${constants.settledDecimals})`;
+    const byMode = (auto: string, none: string) => `IF(${isAutomatic}=1,${auto},${none})`;
+    return {
+      step: onlyIf(
+        condition,
+        byMode(`VLOOKUP(${settled},${constants.bands},2,TRUE)`, constants.unroundedStep),
+      ),
+      to: (step: string) =>
+        byMode(`ROUND(${settled}/${step},0)*${step}`, `ROUND(${settled},ROUND(-LOG10(${step}),0))`),
+    };
+  };
+}
+
+type Rounding = ReturnType<typeof roundingIn>;
+
+/** Gives the formula of the final value. */
+function addAdoption(grid: Grid, reason: string, { locale, inputs, constants }: WorkbookContext): string {
+  const { ref, value } = inputs.live(input(ADOPTION_FIELDS.value));
+  const adopted = addFigure(
+    grid,
+    locale.t('adopted.flag'),
+    onlyIf(`ISNUMBER(${ref})`, `ROUND(ROUND(${ref},${constants.settledDecimals}),2)`),
+    isReason(value) ? null : toCents(value),
+  );
+  const reasonRow = grid.add(textCell(locale.t('field.adoptedReason')), spanningCell(reason, 'input'));
+  return onlyIf(`TRIM(CLEAN(B${reasonRow}))<>""`, adopted);
+}
+
+/** The evidence that a kept recommendation departs from. */
+function addOtherFigures(
+  grid: Grid,
+  valueCells: Map<MethodId, string>,
+  { valuation, appraisal, locale }: WorkbookContext,
+) {
+  for (const { id, methods, value } of appraisal.kept) {
+    const cells = methods.map((method) => valueCells.get(method));
+    const names = methods.map((method) => methodName(method, valuation.params, locale)).join(', ');
+    grid.add(
+      textCell(locale.t(`workbook.otherFigure.${id}`)),
+      formulaCell(onlyIf(`COUNT(${cells})>0`, `AVERAGE(${cells})`), value, 'money'),
+      spanningCell(locale.t('workbook.kept', { methods: names }), 'quiet'),
+    );
+  }
+}
+
+function addLiquidation(
+  grid: Grid,
+  final: string,
+  rounding: Rounding,
+  { valuation, appraisal, locale, inputs }: WorkbookContext,
+) {
+  const { t } = locale;
+  grid.add(
+    ...headerCells([
+      t('workbook.liquidation'),
+      `${t('step.value')} (${valuation.currency})`,
+      t('workbook.share'),
+      t('results.roundingStep'),
+    ]),
+  );
+  for (const kind of ['orderly', 'forced'] as const) {
+    const field = VALUATION_FIELDS[`${kind}Percent`];
+    const found = appraisal[`${kind}Value`];
+    const { ref, value } = inputs.live(input(field));
+    const [share, step] = [`C${grid.next}`, `D${grid.next}`];
+    const rounded = rounding(`${final}*${share}`, `COUNT(${final},${share})=2`);
+    const isHeadline = field === shareFieldOf(valuation);
+    grid.add(
+      textCell(t(`basis.${kind}Liquidation`), isHeadline ? 'total' : 'plain'),
+      formulaCell(
+        onlyIf(`ISNUMBER(${step})`, `IF(${share}=1,${final},MIN(${final},${rounded.to(step)}))`),
+        found,
+        'money',
+        isHeadline ? 'total' : 'amount',
+      ),
+      formulaCell(ref, value, 'percent'),
+      formulaCell(
+        rounded.step,
+        found !== null &&
+          roundAverage(appraisal.finalValue! * (value as number), valuation.roundingMode).step,
+        'money',
+      ),
+    );
+  }
+}
+
+/** The method values, and the way from them to the final value and its liquidation shares. */
 export function summarySheet(
   valueCells: Map<MethodId, string>,
   recommendedCells: string[],
   context: WorkbookContext,
 ): Grid {
-  const { valuation, appraisal, locale, inputs, constants } = context;
+  const { valuation, appraisal, locale } = context;
   const { t } = locale;
-  const { currency, override, adopted } = valuation;
-  const { selected, results, recommendation, averaged, isOverridden, calculated, finalValue, reason } =
-    appraisal;
-  const grid = new Grid(t('workbook.summary'), [38, 30, 18, 18, 18]);
+  const { currency, adopted } = valuation;
+  const { selected, calculated, finalValue, reason } = appraisal;
+  const grid = new Grid(t('workbook.summary'), [44, 28, 18, 18, 16, 16, 16]);
   grid.add(spanningCell(titleOf({ title: splitTitle(valuation.title).name }, locale), 'title'));
   grid.add(spanningCell(`${t('report.title')} · ${t(`status.${valuation.status}`)}`, 'quiet'));
   grid.add();
-  if (selected.length === 0) {
+  if (selected.length === 0 && !adopted) {
     grid.add(spanningCell(describeReason(reason!, locale)));
     return grid;
   }
 
-  const isByHand = inputs.addSwitch(t('workbook.useManualChoice'), valuation.override !== null);
-  const isRounded = inputs.addSwitch(t('workbook.autoRounding'), valuation.roundingMode === 'auto');
-  const first =
-    1 +
-    grid.add(
-      ...headerCells([
-        t('report.method'),
-        `${t('step.value')} (${currency})`,
-        t('results.recommended'),
-        t('workbook.manualChoice'),
-        t('report.inAverage'),
-      ]),
-    );
-  selected.forEach((method, j) => {
-    const row = grid.next;
-    const isAmong = (methods?: MethodId[]) => (methods?.includes(method) ? 1 : 0);
-    grid.add(
-      textCell(fullMethodName(method, valuation.params, locale)),
-      formulaCell(valueCells.get(method)!, results[method].value, 'money', 'amount'),
-      formulaCell(recommendedCells[j]!, isAmong(recommendation?.methods)),
-      inputCell(isAmong(override ?? recommendation?.methods)),
-      formulaCell(`IF(${isByHand}=1,IF(D${row}=1,COUNT(B${row}),0),C${row})`, isAmong(averaged?.methods)),
-    );
-  });
-  const down = (letter: string) => `${letter}${first}:${letter}${first + selected.length - 1}`;
-  const averageWhere = (letter: string) =>
-    onlyIf(`SUM(${down(letter)})>0`, `AVERAGEIF(${down(letter)},1,${down('B')})`);
-  const addFigure = (label: string, formula: string, found: unknown) =>
-    `B${grid.add(textCell(label), formulaCell(formula, found, 'money'))}`;
-  grid.add();
-
-  addFigure(t('results.recommendedAverage'), averageWhere('C'), recommendation?.average);
-  grid.add(
-    textCell(t('workbook.manualOverride')),
-    formulaCell(`IF(SUMPRODUCT(--(${down('C')}<>${down('E')}))>0,1,0)`, Number(isOverridden)),
-  );
-  const average = addFigure(t('workbook.averageUsed'), averageWhere('E'), averaged?.average);
-  const settled = `ROUND(${average},${constants.settledDecimals})`;
-  const byMode = (auto: string, none: string) =>
-    onlyIf(`ISNUMBER(${average})`, `IF(${isRounded}=1,${auto},${none})`);
-  const step = addFigure(
-    t('results.roundingStep'),
-    byMode(`VLOOKUP(${settled},${constants.bands},2,TRUE)`, constants.unroundedStep),
-    calculated?.step,
-  );
-  let conclusion = byMode(
-    `ROUND(${settled}/${step},0)*${step}`,
-    `ROUND(${settled},ROUND(-LOG10(${step}),0))`,
-  );
-
-  if (adopted) {
-    const calculatedCell = addFigure(t('adopted.calculated'), conclusion, calculated?.value);
-    const { ref, value } = inputs.live(input(ADOPTION_FIELDS.value));
-    const adoptedCell = addFigure(
-      t('adopted.flag'),
-      onlyIf(`ISNUMBER(${ref})`, `ROUND(ROUND(${ref},${constants.settledDecimals}),2)`),
-      isReason(value) ? null : toCents(value),
-    );
-    const reasonRow = grid.add(textCell(t('field.adoptedReason')), spanningCell(adopted.reason, 'input'));
-    conclusion = onlyIf(allOf(`ISNUMBER(${calculatedCell})`, `TRIM(CLEAN(B${reasonRow}))<>""`), adoptedCell);
+  const rounding = roundingIn(context);
+  const legends: string[] = [t('workbook.legend')];
+  let conclusion = '';
+  if (selected.length > 0) {
+    const average = addAverage(grid, valueCells, recommendedCells, context);
+    const rounded = rounding(average, `ISNUMBER(${average})`);
+    const step = addFigure(grid, t('results.roundingStep'), rounded.step, calculated?.step);
+    conclusion = onlyIf(`ISNUMBER(${step})`, rounded.to(step));
+    if (adopted) addFigure(grid, t('adopted.calculated'), conclusion, calculated?.value);
+    legends.push(t('workbook.manualLegend'));
   }
-  grid.add(
-    textCell(`${t('results.finalValue')} (${currency})`, 'total'),
-    formulaCell(conclusion, finalValue, 'money', 'total'),
+  if (adopted) conclusion = addAdoption(grid, adopted.reason, context);
+  const look = shareFieldOf(valuation) ? 'section' : 'total';
+  const finalRow = grid.add(
+    textCell(`${t('results.finalValue')} (${currency})`, look),
+    formulaCell(conclusion, finalValue, 'money', look),
   );
+  addOtherFigures(grid, valueCells, context);
   grid.add();
-  grid.add(spanningCell(`${t('workbook.legend')} ${t('workbook.manualLegend')}`, 'quiet'));
+  addLiquidation(grid, `B${finalRow}`, rounding, context);
+  grid.add();
+  grid.add(spanningCell([...legends, t('workbook.sharesLegend')].join(' '), 'quiet'));
   grid.add(spanningCell(t('report.madeWith'), 'quiet'));
   return grid;
 }

@@ -1,5 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { utils, write, type CellObject, type Range, type WorkSheet } from 'xlsx';
+import { sum } from '../../core/statistics/summary';
 import { columnLetter, type Grid, type GridCell } from './grid';
 import { styleIndex, stylesPart } from './styles';
 
@@ -8,6 +9,9 @@ const UNWRITABLE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF\uFFFE\uFFFF]
 /** Spreadsheets read "_x0041_" as an escape for "A", unless its own underscore is escaped. */
 const LOOKS_ESCAPED = /_(?=x[\da-f]{4}_)/gi;
 
+/** The most characters that stay legible across a printed page. */
+const PAGE_WIDTH = 240;
+
 function toCellObject({ value, formula }: GridCell): CellObject {
   // xlsx writes no cell without a value, so a blank is written as a false, which `dress` then empties.
   if (value === null || (value === '' && !formula)) return { t: 'b', v: false };
@@ -15,7 +19,7 @@ function toCellObject({ value, formula }: GridCell): CellObject {
   return { t: 's', v: value.replace(UNWRITABLE, '$1').replace(LOOKS_ESCAPED, '_x005F_'), f: formula };
 }
 
-function toWorkSheet({ rows, widths, heights }: Grid): WorkSheet {
+function toWorkSheet({ rows, widths, heights, spanned }: Grid): WorkSheet {
   const merges: Range[] = [];
   const sheet: WorkSheet = {
     '!ref': `A1:${columnLetter(widths.length - 1)}${rows.length}`,
@@ -27,15 +31,15 @@ function toWorkSheet({ rows, widths, heights }: Grid): WorkSheet {
   rows.forEach((cells, r) =>
     cells.forEach((cell, c) => {
       sheet[`${columnLetter(c)}${r + 1}`] = toCellObject(cell);
-      if (cell.rowsSpanned)
-        merges.push({ s: { r, c }, e: { r: r + cell.rowsSpanned - 1, c: widths.length - 1 } });
+      if (cell.rowsSpanned) merges.push({ s: { r, c }, e: { r: r + cell.rowsSpanned - 1, c: spanned - 1 } });
     }),
   );
   return sheet;
 }
 
-/** Adds what xlsx drops: each cell's style, frozen headings, and a page that fits the sheet's width. */
-function dress(xml: string, { rows, frozenRows }: Grid): string {
+/** Adds what xlsx drops: each cell's style, frozen headings, and pages that fit the sheet's width. */
+function dress(xml: string, { rows, widths, frozenRows }: Grid): string {
+  const pagesAcross = Math.ceil(sum(widths) / PAGE_WIDTH);
   const pane = frozenRows
     ? `<pane ySplit="${frozenRows}" topLeftCell="A${frozenRows + 1}" activePane="bottomLeft" state="frozen"/>`
     : '';
@@ -54,7 +58,10 @@ function dress(xml: string, { rows, frozenRows }: Grid): string {
       '<sheetView workbookViewId="0"/>',
       `<sheetView showGridLines="0" workbookViewId="0">${pane}</sheetView>`,
     )
-    .replace(/<pageMargins [^>]*>/, '$&<pageSetup orientation="landscape" fitToHeight="0"/>');
+    .replace(
+      /<pageMargins [^>]*>/,
+      `$&<pageSetup orientation="landscape" fitToWidth="${pagesAcross}" fitToHeight="0"/>`,
+    );
 }
 
 export function writeXlsx(grids: Grid[]): Uint8Array {

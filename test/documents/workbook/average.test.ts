@@ -27,7 +27,10 @@ test('the summary averages all its methods’ rows, and the manual choice starts
     'Indexation 200 1 1 1',
   ]);
   expect(Summary.B9).toMatchObject({ v: 150, f: expect.stringContaining('AVERAGEIF(C5:C7,1,B5:B7)') });
-  expect(Summary.B11).toMatchObject({ v: 150, f: expect.stringContaining('AVERAGEIF(E5:E7,1,B5:B7)') });
+  expect(Summary.B11).toMatchObject({
+    v: 150,
+    f: expect.stringContaining('SUMPRODUCT(G5:G7,B5:B7)/SUM(G5:G7)'),
+  });
 });
 
 // A group's row: its number, three memberships, size, mean, variation, size if it agrees, score, tied mean, chosen.

@@ -12,9 +12,9 @@ function methodsSheet(changes) {
 test.each([
   [620000, 1],
   [null, 0],
-])('Ross waits for its four inputs: a new value of %s gives %i', (replacementValue, v) => {
-  expect(methodsSheet({ selectedMethods: ['ross'], replacementValue }).C8).toMatchObject({
-    f: 'IF(COUNT(C4:C7)=4,1,0)',
+])('Ross waits for its inputs: a new value of %s gives %i', (replacementValue, v) => {
+  expect(methodsSheet({ selectedMethods: ['ross'], replacementValue }).C10).toMatchObject({
+    f: 'IF(COUNT(C4:C9)=6,1,0)',
     v,
   });
 });

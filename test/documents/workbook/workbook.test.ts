@@ -20,8 +20,10 @@ test('the sheets follow the language', () => {
     'Summary',
     'Technical sheet',
     'Inputs',
+    'Exchange rates',
     'Methods',
     'Comparables',
+    'Cost lines',
     'Subsets',
     'Constants',
   ]);
@@ -29,8 +31,10 @@ test('the sheets follow the language', () => {
     'Resumen',
     'Ficha técnica',
     'Datos',
+    'Tipos de cambio',
     'Métodos',
     'Comparables',
+    'Partidas',
     'Subconjuntos',
     'Constantes',
   ]);
@@ -40,7 +44,7 @@ test('formulas read by name, and carry their values for previews', () => {
   const cells = cellsOf(bookOf(pickupWith({ selectedMethods: ['ross'] })));
   expect(cells).toContainEqual(expect.objectContaining({ f: 'New_replacement_value', v: 620000 }));
   expect(cells).toContainEqual(
-    expect.objectContaining({ f: 'IF(C8=1,Weight_of_age*(C9+C9^2),"—")', v: expect.closeTo(0.342222, 6) }),
+    expect.objectContaining({ f: 'IF(C10=1,Weight_of_age*(C11+C11^2),"—")', v: expect.closeTo(0.342222, 6) }),
   );
   expect(cells.filter(({ v }) => v === 429000).map(({ f }) => Boolean(f))).toEqual([true]);
 });
