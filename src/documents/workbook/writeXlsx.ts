@@ -43,7 +43,8 @@ function dress(xml: string, { rows, widths, frozenRows }: Grid): string {
   const pane = frozenRows
     ? `<pane ySplit="${frozenRows}" topLeftCell="A${frozenRows + 1}" activePane="bottomLeft" state="frozen"/>`
     : '';
-  const cellTag = /<c r="([A-Z]+)(\d+)"(?: t="(\w+)")?>(<f>[^<]*<\/f>)?<v>([^<]*)<\/v><\/c>/g;
+  // xlsx gives cells a style of its own once it has read a file that redefines the General format.
+  const cellTag = /<c r="([A-Z]+)(\d+)"(?: s="\d+")?(?: t="(\w+)")?>(<f>[^<]*<\/f>)?<v>([^<]*)<\/v><\/c>/g;
   return xml
     .replace(cellTag, (_, letter: string, row: string, type = 'n', formula = '', stored: string) => {
       const { look, format, value } = rows[Number(row) - 1]![utils.decode_col(letter)]!;

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { read, utils } from 'xlsx';
 import { NO_APPRAISER } from '../../../src/core/settings';
 import { subjectOf } from '../../../src/documents/facts';
@@ -115,4 +116,14 @@ test('a sheet takes any number of columns, and like labels get names of their ow
     '702.00',
   ]);
   expect(Workbook.Names.map(({ Ref }) => Ref)).toEqual(["'Wide'!$AA$1", "'Wide'!$AAA$1"]);
+});
+
+test('blanks and styles hold after a spreadsheet from LibreOffice has been read', () => {
+  const parts = unzipSync(buildWorkbook(subjectOf(pickup, NO_APPRAISER, english)));
+  // LibreOffice lists General as a format of its own, and xlsx remembers that.
+  const general = '<numFmt numFmtId="200" formatCode="General"/></numFmts>';
+  parts['xl/styles.xml'] = strToU8(strFromU8(parts['xl/styles.xml']).replace('</numFmts>', general));
+  read(zipSync(parts), { type: 'array' });
+  const { Inputs } = bookOf(pickup).Sheets;
+  expect(rowOf(Inputs, 'Asking discount').slice(1, 3)).toEqual([undefined, '0.00%']);
 });
