@@ -2,6 +2,7 @@ import type { Field } from '../fields/field';
 import { kindOf } from '../fields/rules';
 import { valueIn } from '../fields/valueIn';
 import type { Reason } from '../reasons';
+import { toCents } from '../rounding';
 import type { Valuation } from '../valuation';
 import { evaluate, evaluator } from './evaluate';
 import {
@@ -78,10 +79,26 @@ const withFigures = (formula: Expression, valuation: Valuation, row?: object): E
       : known(evaluate(term, valuation, row) as number, styleOf(term)),
   );
 
+/** A sum that its step enlarges, as a rate does, goes in with ten digits: its cents would not give the result's. */
+function sharpened(figures: Expression, result: number): Expression {
+  if (typeof figures === 'number' || figures.kind !== 'operation') return figures;
+  const [first, ...rest] = figures.operands;
+  const isEnlarged =
+    typeof first === 'object' &&
+    first.kind === 'known' &&
+    first.style === 'money' &&
+    first.value < result &&
+    toCents(first.value) !== first.value;
+  return isEnlarged ? { ...figures, operands: [known(first.value, 'coefficient'), ...rest] } : figures;
+}
+
 /** For a step that has a value. */
-export const workedOut = (step: Step, valuation: Valuation): WorkedStep => ({
-  ...step,
-  formula: applied(step.formula, valuation, (term) => term),
-  figures: withFigures(step.formula, valuation),
-  value: evaluate(step, valuation) as number,
-});
+export function workedOut(step: Step, valuation: Valuation): WorkedStep {
+  const value = evaluate(step, valuation) as number;
+  return {
+    ...step,
+    formula: applied(step.formula, valuation, (term) => term),
+    figures: sharpened(withFigures(step.formula, valuation), value),
+    value,
+  };
+}
