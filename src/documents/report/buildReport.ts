@@ -34,11 +34,8 @@ export function buildReport(job: ReportJob): string {
     cover(job, printed[0]?.base64),
     numberedSections([
       [t('report.technicalSheet'), () => technicalSheet(job)],
-      [t('field.scopeOfWork'), () => scopeBlocks(job)],
-      [
-        t('report.conclusion'),
-        () => [...ledger(job), valuesFigure(job), ...approachesNotUsed(job), curveFigure(job)],
-      ],
+      [t('field.scopeOfWork'), () => [...scopeBlocks(job), ...approachesNotUsed(job)]],
+      [t('report.conclusion'), () => [...ledger(job), valuesFigure(job), curveFigure(job)]],
       [t('report.workings'), workings],
       [t('evidence.sources'), () => sourceTables(job)],
       [t('photos.title'), () => photoBlocks(printed, job)],

@@ -6,7 +6,7 @@ import { describeGridRow, gridCautions } from '../../locales/describeComparison'
 import { fieldText, optionWord } from '../../locales/describeField';
 import { DASH } from '../../locales/printNumber';
 import type { DocumentSubject } from '../facts';
-import { hint, html, inEvenParts, together, type Content } from './html';
+import { hint, html, inEvenParts, type Content } from './html';
 
 /** More comparables than this would not fit across a page beside the subject. */
 const MOST_ABREAST = 4;
@@ -103,11 +103,9 @@ export function gridBlocks(subject: DocumentSubject): Content[] {
         html`<tr class="${look}"><th scope="row">${label}</th><td>${ofSubject}</td>${part.map((offer) => html`<td class="${look === 'words' && 'typed'}">${of(offer)}</td>`)}</tr>`,
     )}</tbody>
   </table></div>`;
-  return [
-    ...inEvenParts(offers, MOST_ABREAST).map(tableOf),
-    together(
-      gridCautions(valuation, grid, locale).map((caution) => html`<p class="flag">${caution}</p>`),
-      hint(t('evidence.gridHint')),
-    ),
-  ];
+  const [first, ...rest] = inEvenParts(offers, MOST_ABREAST).map(tableOf);
+  const cautions = gridCautions(valuation, grid, locale).map(
+    (caution) => html`<p class="flag">${caution}</p>`,
+  );
+  return [[first, cautions], ...rest, hint(t('evidence.gridHint'))];
 }

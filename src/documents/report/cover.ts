@@ -9,10 +9,11 @@ import { letterhead } from './statements';
 
 /** In characters: a title that takes one line, and one that is set smaller. */
 const TITLE = { oneLine: 30, long: 60 };
-const CHARACTERS_PER_LINE = 42;
+const COLUMNS = 3;
+const CHARACTERS_PER_LINE = 28;
 /** In points: what the photo and the facts share on a Letter page, what takes from it, and the photo's least and most. */
 const ROOM = {
-  shared: 385,
+  shared: 410,
   letterhead: 50,
   moreTitle: 36,
   departure: 20,
@@ -21,13 +22,18 @@ const ROOM = {
   row: 19,
   leastPhoto: 70,
   mostPhoto: 280,
+  /** About what setting the facts smaller wins back. Short of more, page one goes without its photo. */
+  bySmallerFacts: 60,
 };
 
-/** About how tall facts stand in two columns. */
+/** About how tall facts stand in their columns. The last takes what is left of its row. */
 function heightOf(facts: Fact[]): number {
-  const lines = facts.map(({ text }) => Math.ceil(text.length / CHARACTERS_PER_LINE));
+  const lines = facts.map(({ text }, i) => {
+    const columns = i === facts.length - 1 ? COLUMNS - (i % COLUMNS) : 1;
+    return Math.ceil(text.length / (columns * CHARACTERS_PER_LINE));
+  });
   return sum(
-    lines.map((count, i) => (i % 2 ? 0 : ROOM.row + ROOM.line * Math.max(count, lines[i + 1] ?? 0))),
+    lines.map((_, i) => (i % COLUMNS ? 0 : ROOM.row + ROOM.line * Math.max(...lines.slice(i, i + COLUMNS)))),
   );
 }
 
@@ -88,16 +94,17 @@ export function cover(subject: DocumentSubject, leadPhoto: string | undefined): 
     (title.length > TITLE.oneLine ? ROOM.moreTitle : 0) -
     (headlineOf(valuation, subject.appraisal, locale).others.length > 0 ? ROOM.otherValues : 0) -
     departures(subject).length * ROOM.departure;
+  const photo = room + ROOM.bySmallerFacts >= ROOM.leastPhoto && leadPhoto;
   const photoHeight = Math.min(Math.max(room, ROOM.leastPhoto), ROOM.mostPhoto);
 
-  return html`<header class="cover ${room < (leadPhoto ? ROOM.leastPhoto : 0) && 'crowded'}">
+  return html`<header class="cover ${room < (photo ? ROOM.leastPhoto : 0) && 'crowded'}">
     ${firm}
     <div class="masthead">
       <span>${t('report.title')}</span>
       ${valuation.status === 'draft' && html`<span class="marked">${t('status.draft')}</span>`}
     </div>
     <h1 class="typed ${title.length > TITLE.long && 'long'}">${title}</h1>
-    ${leadPhoto && html`<div class="lead" style="--room: ${photoHeight}pt">${jpegImage(leadPhoto, title)}</div>`}
+    ${photo && html`<div class="lead" style="--room: ${photoHeight}pt">${jpegImage(photo, title)}</div>`}
     <div class="conclusion">${conclusion(subject)}</div>
     ${factStrip(facts)} ${factStrip(signer)}
     <p class="colophon quiet">${t('report.madeWith')}</p>

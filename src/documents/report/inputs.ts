@@ -8,6 +8,7 @@ import { evaluate } from '../../core/formulas/evaluate';
 import { termsOf, type Input } from '../../core/formulas/expression';
 import { inputsInUse, type Working } from '../../core/formulas/working';
 import { METHODS, type MethodId } from '../../core/methods';
+import { CURVES } from '../../core/methods/curves';
 import { fieldText, figureText, labelOf, optionAsUsed, optionWord } from '../../locales/describeField';
 import type { Fact } from '../../locales/describeOutcome';
 import { stated, type DocumentSubject } from '../facts';
@@ -35,7 +36,7 @@ const { historicalCost, acquisitionIndex, currentIndex, conditionWhenBought } = 
 const OF_NEW_VALUE = [SHARED_FIELDS.replacementValue, historicalCost, acquisitionIndex, currentIndex];
 const OF_PURCHASE = [ASSET_FIELDS.acquisitionDate, SHARED_FIELDS.valuationDate, conditionWhenBought];
 const OF_EVERY_CURVE = [AGE.field, USEFUL_LIFE.field, SHARED_FIELDS.salvagePercent, ASSET_FIELDS.condition];
-const PLACED: Field[] = [...OF_NEW_VALUE, ...OF_PURCHASE, ...OF_EVERY_CURVE];
+const OF_OBSOLESCENCE = [SHARED_FIELDS.functionalPercent, SHARED_FIELDS.economicPercent];
 
 /** An input with its symbol. One that only follows another is stated with the figure that it took. */
 function entryOf(part: Input, working: Working, subject: Stating): Entry {
@@ -72,6 +73,6 @@ export function inputFacts(method: MethodId, subject: Stating): Fact[] {
     ]),
     ...(inputs.has(ASSET_FIELDS.acquisitionDate) ? purchase : []),
     [t('field.depreciation'), 'depreciation' in METHODS[method].fields && t(`method.${curve}`)],
-    ...entriesOf([...OF_EVERY_CURVE, ...[...inputs.keys()].filter((field) => !PLACED.includes(field))]),
+    ...entriesOf([...OF_EVERY_CURVE, ...Object.values<Field>(CURVES[curve].fields), ...OF_OBSOLESCENCE]),
   ]);
 }

@@ -64,9 +64,11 @@ td.figure { white-space: nowrap; }
 .conclusion .amount { font-size: 26pt; line-height: 1.25; }
 .conclusion .strip { justify-content: center; column-gap: 32pt; margin-bottom: 0; }
 .conclusion dd { font-size: 12pt; }
-.cover > .strip { gap: 7pt 20pt; }
-.cover > .strip div { width: calc(50% - 11pt); }
+.cover > .strip { gap: 7pt 12pt; }
+.cover > .strip div { width: calc(33.3% - 8pt); }
+.cover > .strip div:last-child { flex: auto; }
 .cover .strip + .strip { margin-top: 10pt; padding-top: 10pt; border-top: 0.75pt solid ${rule}; }
+.crowded > .strip { row-gap: 4pt; }
 .crowded > .strip dd { font-size: 7.5pt; font-weight: 400; line-height: 1.2; }
 .photos { display: flex; gap: 14pt; margin-top: 10pt; }
 .photos figure { width: calc(50% - 7pt); text-align: center; }
