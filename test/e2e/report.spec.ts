@@ -3,13 +3,13 @@ import { writeFileSync } from 'node:fs';
 import { printToPdf } from '../../dev/driver';
 import { drawPhoto } from '../../dev/samples/drawPhoto';
 import { SAMPLE_APPRAISER, signedValuation } from '../../dev/samples/valuations';
-import { appraise } from '../../src/core/appraise';
+import { subjectOf } from '../../src/documents/facts';
 import { buildReport } from '../../src/documents/report/buildReport';
 import { PAGE_MARGIN, PAPER } from '../../src/documents/report/paper';
 import { stampPages, withStampPage } from '../../src/documents/report/stampPages';
 import { feedScripts, viewerPage, zoomScript } from '../../src/documents/report/viewerPage';
 import { withTextEverywhere } from '../support/arbitraries';
-import { english, pickup, spanish } from '../support/cases';
+import { english, pickup, spanish, valuationsIn } from '../support/cases';
 import { expect, importValuations, test } from './fixtures';
 import { pdfImages, pdfPages, pdfText } from './outsideTools';
 
@@ -19,8 +19,7 @@ const print = (page, job, printer = printToPdf) =>
   printer(
     page,
     buildReport({
-      locale: english,
-      appraisal: appraise(job.valuation),
+      ...subjectOf(job.valuation, SAMPLE_APPRAISER, job.locale ?? english),
       appraiser: SAMPLE_APPRAISER,
       paperSize: 'letter',
       photos: new Map(),
@@ -108,12 +107,16 @@ for (const locale of [english, spanish]) {
 test('page one stays one page when printed 7 % larger, as WebKit does', async ({ page }) => {
   const valuation = signedValuation({ comparables: 6, photos: 1 });
   const photos = new Map([[valuation.photos[0].id, (await drawPhoto(page, 0)).toString('base64')]]);
+  const logo = (await page.screenshot({ clip: { x: 0, y: 0, width: 300, height: 120 } })).toString('base64');
+  const appraiser = { ...SAMPLE_APPRAISER, logo };
   const adopted = { value: 987654321.5, reason: 'A firm offer', calculatedValue: null };
   for (const changes of [
     {},
     { adopted, override: ['ross'], title: 'Toyota Hilux SR 2019 doble cabina turbodiésel con grúa' },
+    { orderlyPercent: 75 },
+    { adopted, override: ['ross'], basisOfValue: 'forcedLiquidation', orderlyPercent: 75, forcedPercent: 55 },
   ]) {
-    await print(page, { valuation: { ...valuation, ...changes }, photos, locale: spanish });
+    await print(page, { valuation: { ...valuation, ...changes }, photos, appraiser, locale: spanish });
     expect(pdfPages(await page.pdf({ preferCSSPageSize: true, scale: 16 / 15 }))[1].trim()).toMatch(/^1\. /);
   }
 });
@@ -155,6 +158,23 @@ test('the preview on a narrow phone leaves a comparable’s description readable
   await page.screenshot({ path: info.outputPath('narrow.png') });
   expect((await description.boundingBox()).width).toBeGreaterThan(150);
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+});
+
+test('an adjustment grid of large prices and long texts stays within the margins', async ({ page }, info) => {
+  const [offers] = valuationsIn('market.json');
+  const comparables = [...offers.comparables, { ...offers.comparables[0], ageYears: 19 }].map((row) => ({
+    ...row,
+    price: row.price * 1e5,
+    description: 'Word '.repeat(40),
+    source: `https://example.com/${'listing'.repeat(25)}`,
+  }));
+  const pdf = await print(page, { valuation: { ...offers, comparables }, locale: spanish, paperSize: 'a4' });
+  writeFileSync(info.outputPath('grid.pdf'), pdf);
+  expect(pdfText(pdf)).toMatch(/MXN 115\.000\.000\.000|USD 5\.800\.000\.000/);
+  const width = Math.floor(((PAPER.a4.width - 2 * PAGE_MARGIN) * 4) / 3);
+  await page.emulateMedia({ media: 'print' });
+  await page.setViewportSize({ width, height: 900 });
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
 });
 
 test('ten heavy photos still make a PDF under 5 MB', async ({ app, page }) => {

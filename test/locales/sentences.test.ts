@@ -50,16 +50,18 @@ test('a student who works out each printed step arrives at its result', () => {
     ',': '.',
     ';': ',',
     min: 'Math.min',
+    max: 'Math.max',
     exp: 'Math.exp',
   };
-  const steps = [...valuationsIn('valuations.json'), ...valuationsIn('published.json')]
+  const steps = ['valuations.json', 'published.json', 'market.json']
+    .flatMap(valuationsIn)
     .flatMap((valuation) => Object.values(appraise(valuation).results))
     .flatMap((result) => result.steps ?? []);
   expect(steps.length).toBeGreaterThan(1000);
   for (const step of steps) {
     const sum = describeStep(step, spanish)
       .worked.replace(/^\S+ = /, '')
-      .replace(/[×÷−²^.,;]|min|exp/g, (sign) => NOTATION[sign]);
+      .replace(/[×÷−²^.,;]|min|max|exp/g, (sign) => NOTATION[sign]);
     const { value, style } = step;
     expect(Math.abs(new Function(`return ${sum}`)() - value)).toBeLessThan(
       style === 'money' ? 0.02 + value * 1e-8 : 1e-8,

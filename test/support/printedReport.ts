@@ -1,4 +1,5 @@
 import { appraise } from '../../src/core/appraise';
+import { typicalErrors } from '../../src/core/methods/regression';
 import { NO_APPRAISER } from '../../src/core/settings';
 import { subjectOf } from '../../src/documents/facts';
 import { buildReport } from '../../src/documents/report/buildReport';
@@ -6,16 +7,20 @@ import { buildReport } from '../../src/documents/report/buildReport';
 /** What the report is checked against. */
 export function calculationOf(valuation) {
   const { regression, ...appraisal } = appraise(valuation);
-  return { ...appraisal, statistics: regression?.statistics };
+  return {
+    ...appraisal,
+    statistics: regression?.statistics,
+    errors: regression && typicalErrors(regression),
+  };
 }
 
 export const reportPage = (valuation, locale) =>
   buildReport({ ...subjectOf(valuation, NO_APPRAISER, locale), paperSize: 'letter', photos: new Map() });
 
-/** The report as a reader meets it: a line for each heading, paragraph, fact and row, with | between cells. */
+/** The report without its charts: a line for each heading, paragraph, fact and row, with | between cells. */
 export const reportLines = (valuation, locale) =>
   reportPage(valuation, locale)
-    .replace(/^[^]*<body>/, '')
+    .replace(/^[^]*<body>|<figure class="chart"[^]*?<\/figure>/g, '')
     .replace(/\s+/g, ' ')
     .replace(/<span class="marked">/g, '*')
     .replace(/<div class="quiet">|<\/(td|th|dt)>/g, '|')
@@ -39,7 +44,7 @@ export const figuresIn = (text) => (text.match(/-?\d+(\.\d+)?/g) ?? []).map(Numb
 export function evaluate(expression) {
   const operators = { '×': '*', '÷': '/', '−': '-', '^': '**', '²': '**2' };
   const source = expression.replace(/[×÷−^²]/g, (sign) => operators[sign]);
-  return new Function('min', 'exp', `return ${source}`)(Math.min, Math.exp);
+  return new Function('min', 'max', 'exp', `return ${source}`)(Math.min, Math.max, Math.exp);
 }
 
 const counting = (words, first, step) => words.split(' ').map((word, i) => [word, first + i * step]);

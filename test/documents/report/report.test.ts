@@ -9,7 +9,7 @@ import { comparablesOf, english, pickup, pickupWith, spanish } from '../../suppo
 
 const reportOf = (valuation, job = {}) =>
   buildReport({
-    ...subjectOf(valuation, NO_APPRAISER, english),
+    ...subjectOf(valuation, NO_APPRAISER, job.locale ?? english),
     paperSize: 'letter',
     photos: new Map(),
     ...job,
@@ -63,7 +63,7 @@ test.each([
   const comparables = comparablesOf(
     Array.from({ length: 40 }, (_, i) => [500000 - i * 999, i % 9, i * 3000]),
   ).map((row) => ({ ...row, description }));
-  expect(textOf({ ...pickup, comparables }).match(/Price \(MXN\)/g)).toHaveLength(parts);
+  expect(textOf({ ...pickup, comparables }).match(/Price \(MXN\) Age/g)).toHaveLength(parts);
 });
 
 test('a ticked method with no value leaves no trace', () => {
