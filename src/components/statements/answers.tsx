@@ -7,7 +7,7 @@ import type { Form } from '../fields/useFields';
 import { LinkButton } from '../layout';
 import { StatementRow } from './StatementRow';
 
-const { inspection, inspectedBy, reportDate, validity } = REPORT_FIELDS;
+const { inspection, inspectionDate, inspectedBy, reportDate, validity } = REPORT_FIELDS;
 
 export interface ReportEditing {
   report: Report;
@@ -33,6 +33,8 @@ export function InspectionRow({ report, form, onChange }: ReportEditing) {
       />
       {report.inspection !== 'notInspected' && (
         <>
+          {/* The date is among the report's details too, and is sought there. */}
+          <FieldEntry {...form.wire(inspectionDate)} ref={() => undefined} />
           <FieldEntry {...form.wire(inspectedBy)} autoCapitalize="words" />
           {ownName !== '' && report.inspectedBy.trim() === '' && (
             <LinkButton
