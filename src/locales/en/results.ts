@@ -67,6 +67,7 @@ export const results = {
     sentence: 'The appraiser weighed the methods: {{shares}}.',
   },
   liquidation: {
+    averageRoundedTo: 'Average rounded to the nearest {{step}}',
     title: 'Liquidation values',
     hint: 'The share of the final value that a sale would bring: an orderly one with time to find a buyer, or a forced one at short notice.',
     required: 'The basis of value needs this percentage.',

@@ -70,6 +70,7 @@ export const results: Translation<typeof english> = {
     sentence: 'El perito ponderó los métodos: {{shares}}.',
   },
   liquidation: {
+    averageRoundedTo: 'Promedio redondeado al múltiplo de {{step}}',
     title: 'Valores de liquidación',
     hint: 'La parte del valor concluido que se obtendría en una venta: ordenada, con tiempo para hallar comprador, o forzosa, en un plazo corto.',
     required: 'La base de valor requiere este porcentaje.',

@@ -7,6 +7,7 @@ import { SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { appraise } from '../../core/appraise';
 import { headlineReason } from '../../core/conclusion';
+import { shareFieldOf } from '../../core/liquidation';
 import type { Reason } from '../../core/reasons';
 import { ADOPTION_FIELDS, type Valuation } from '../../core/valuation';
 import { calculatedText, headlineOf } from '../../locales/describeOutcome';
@@ -68,7 +69,9 @@ export function FinalValuePanel({ valuation }: { valuation: Valuation }) {
         )}
         {calculated && (
           <AppText kind="caption" colour="secondary" style={layouts.centred}>
-            {t('results.roundedTo', { step: print.money(calculated.step) })}
+            {t(shareFieldOf(valuation) ? 'liquidation.averageRoundedTo' : 'results.roundedTo', {
+              step: print.money(calculated.step),
+            })}
           </AppText>
         )}
       </View>
