@@ -31,10 +31,11 @@ export function LifeLookUp({ source, onChoose }: LifeLookUpProps) {
     <>
       <LinkButton icon="book-search-outline" label={t('lives.lookUp')} onPress={() => setOpen(true)} />
       {isOpen && (
-        <Dialog title={t('lives.title')} text={t('lives.caution')} onDismiss={() => setOpen(false)} isFixed>
+        <Dialog title={t('lives.title')} onDismiss={() => setOpen(false)} isFixed>
           <SearchedChoices
             label={t('lives.title')}
             searchLabel={t('lives.search')}
+            preface={t('lives.caution')}
             noMatch={t('lives.noMatch')}
             rowsFor={(search) => citedLives(search, language).map(rowOf)}
           />

@@ -6,6 +6,7 @@ import type { ExchangeRate } from '../../core/fields/shared';
 import { layouts, Pair } from '../layout';
 import { FieldEntry } from './FieldEntry';
 import { rateFormOf } from './forms';
+import { FieldRemark } from './Labelled';
 import { useRecordFields } from './useFields';
 
 interface RateRowProps {
@@ -21,10 +22,9 @@ function RateRow({ entry, own, onChange }: RateRowProps) {
   const form = useRecordFields(fields, entry, onChange);
   return (
     <View style={layouts.inset}>
-      <FieldEntry
-        {...form.wire(fields.rate)}
-        label={t('rates.rateOf', { currency })}
-        unit={own}
+      <FieldEntry {...form.wire(fields.rate)} label={t('rates.rateOf', { currency })} unit={own} />
+      {/* Apart from the field, so that an error does not hide which way the rate goes. */}
+      <FieldRemark
         hint={
           typeof rate === 'number'
             ? t('rates.reading', { currency, own, rate: print.asRead(rate) })

@@ -9,11 +9,13 @@ interface SearchedChoicesProps {
   label: string;
   searchLabel: string;
   noMatch: string;
+  /** Scrolls with the rows, so that large text leaves them room. */
+  preface?: string;
   rowsFor(search: string): (ComponentProps<typeof RadioRow> & { id: string })[];
 }
 
 /** A long list of choices under a search field, to fill a fixed dialog. */
-export function SearchedChoices({ label, searchLabel, noMatch, rowsFor }: SearchedChoicesProps) {
+export function SearchedChoices({ label, searchLabel, noMatch, preface, rowsFor }: SearchedChoicesProps) {
   const [search, setSearch] = useState('');
   const rows = rowsFor(search);
   return (
@@ -30,6 +32,7 @@ export function SearchedChoices({ label, searchLabel, noMatch, rowsFor }: Search
             role="radiogroup"
             aria-label={label}
             data={rows}
+            ListHeaderComponent={preface ? <AppText colour="subtitle">{preface}</AppText> : null}
             keyboardShouldPersistTaps="handled"
             renderItem={({ item }) => <RadioRow {...item} />}
           />

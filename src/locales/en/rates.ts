@@ -10,7 +10,7 @@ export const rates = {
   },
   ownCurrency: {
     hint: 'Values are stated in it',
-    question: 'Are the amounts entered in {{from}} or in {{to}}?',
+    question: 'Are the amounts in {{from}} or {{to}}?',
     consequence: 'Amounts marked with another currency keep it. Any exchange rates are cleared.',
     answer: 'They are in {{currency}}',
     old: 'They stay in {{from}}, and are converted at a rate that you enter.',

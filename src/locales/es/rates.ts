@@ -13,7 +13,7 @@ export const rates: Translation<typeof english> = {
   },
   ownCurrency: {
     hint: 'En ella se expresan los valores',
-    question: '¿Los importes ingresados están en {{from}} o en {{to}}?',
+    question: '¿Importes en {{from}} o en {{to}}?',
     consequence: 'Los importes marcados con otra moneda la conservan. Se borran los tipos de cambio.',
     answer: 'Están en {{currency}}',
     old: 'Siguen en {{from}} y se convierten al tipo de cambio que usted indique.',
