@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { english, pickup, readCase, valuationsIn, withFields } from '../support/cases';
 import { field, go, launch, PICKUP, settle, tap, type } from '../support/phone/app';
 import { expectFocusOn } from '../support/phone/focus';
+import '../support/phone/pendingSaves';
 
 const caseNamed = (name) => valuationsIn('market.json').find(({ title }) => title === name);
 
@@ -33,12 +34,14 @@ test('an asset bought with no life left leads to its remaining life', async () =
   expect(screen.getByText('Indexation value')).toBeOnTheScreen();
 });
 
-test('Método Mexicano’s condition factor follows the condition until it is chosen', async () => {
+test('Método Mexicano’s condition factor follows the condition until it is chosen, and obsolescence comes off', async () => {
   await open('Método Mexicano, Fair', /^Método Mexicano/);
   expect(screen.getByText('Fair (Fc = 0.55)')).toBeOnTheScreen();
-  const { conditionFactor } = caseNamed('Método Mexicano, its own factor').params.mex;
   await tap(/^Condition factor/);
-  await tap(new RegExp(`Fc = ${conditionFactor}`), 'radio');
+  await tap('Very good (Fc = 0.15)', 'radio');
+  await tap('Obsolescence');
+  await type('Functional obsolescence', 10);
+  await type('Economic obsolescence', 20);
   expectValueOf('Método Mexicano, its own factor', 'mex');
 });
 

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { pickup } from '../support/cases';
 import { field, go, launch, PICKUP, tap, type } from '../support/phone/app';
 import { expectFocusOn } from '../support/phone/focus';
+import '../support/phone/pendingSaves';
 
 const NEW_VALUE = 'New replacement value';
 const cell = (currency) => screen.queryByRole('button', { name: `Currency of ${NEW_VALUE}: ${currency}` });
@@ -51,7 +52,8 @@ test('a change of the valuation’s currency waits for an answer, and says what 
   await tap('Cancel');
   await chooseDollars();
   expect(screen.getByText(/The adopted value becomes USD 400,000/)).toBeOnTheScreen();
-  await tap(/^They are in MXN.*adopted value of MXN 400,000 is cleared/, 'radio');
+  expect(screen.getByText(/The adopted value of MXN 400,000 is cleared/)).toBeOnTheScreen();
+  await tap('They are in MXN', 'radio');
   await go('Next', /^Ross/);
   expect(cell('MXN')).toBeOnTheScreen();
   expect(screen.getByText('Needs the exchange rate for MXN')).toBeOnTheScreen();
