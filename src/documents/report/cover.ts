@@ -13,7 +13,7 @@ const COLUMNS = 3;
 const CHARACTERS_PER_LINE = 28;
 /** In points: what the photo and the facts share on a Letter page, what takes from it, and the photo's least and most. */
 const ROOM = {
-  shared: 410,
+  shared: 435,
   letterhead: 50,
   moreTitle: 36,
   departure: 20,
@@ -23,7 +23,7 @@ const ROOM = {
   leastPhoto: 70,
   mostPhoto: 280,
   /** About what setting the facts smaller wins back. Short of more, page one goes without its photo. */
-  bySmallerFacts: 60,
+  bySmallerFacts: 50,
 };
 
 /** About how tall facts stand in their columns. The last takes what is left of its row. */

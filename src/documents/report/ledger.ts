@@ -74,8 +74,8 @@ export function ledger(subject: DocumentSubject): Content[] {
   return [
     html`${methodTable(subject)}${totalsTable(subject)}
       ${isLiquidated && hint(t('evidence.liquidationHint'))}
-      ${why && html`<p><b>${t('report.recommendation')}</b> ${why}</p>`}`,
-    kept.map((sentence) => flag(sentence)),
+      ${why && html`<p><b>${t('report.recommendation')}</b> ${why}</p>`}
+      ${kept.map((sentence) => flag(sentence))}`,
     (appraisal.isOverridden || (override && overrideReason.trim())) &&
       flag(weights ?? t('results.overridden'), overrideReason),
     adopted &&

@@ -68,6 +68,8 @@ td.figure { white-space: nowrap; }
 .cover > .strip div { width: calc(33.3% - 8pt); }
 .cover > .strip div:last-child { flex: auto; }
 .cover .strip + .strip { margin-top: 10pt; padding-top: 10pt; border-top: 0.75pt solid ${rule}; }
+.crowded .conclusion { margin-block: 8pt; padding-block: 6pt; }
+.crowded .colophon { margin-top: 4pt; }
 .crowded > .strip { row-gap: 4pt; }
 .crowded > .strip dd { font-size: 7.5pt; font-weight: 400; line-height: 1.2; }
 .photos { display: flex; gap: 14pt; margin-top: 10pt; }

@@ -380,8 +380,9 @@ function comparisonWorking(valuation, { value }, formulas) {
   return [
     inputs.map(([, , printed]) => printed),
     line('Asking discount', valuation.askingDiscountPercent),
-    grids,
+    grids[0],
     like.length < rows.length && line('too unlike', 0.4, 2.5),
+    grids.slice(1),
     followed(formulas, known, value),
   ];
 }
