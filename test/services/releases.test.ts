@@ -34,19 +34,27 @@ async function contentsOf(library) {
   return JSON.parse(text);
 }
 
+/** Method inputs go by name, since a later release may have more methods. */
+const byMethod = ({ valuations, photos }) => ({
+  photos,
+  valuations: valuations.map((valuation) => ({
+    ...valuation,
+    methodInputs: Object.fromEntries(valuation.methodInputs.map((input) => [input.method, input])),
+  })),
+});
+
 describe.each(RELEASES)('what release %s stored', (release) => {
-  const { valuations, photos } = JSON.parse(kept(release, 'export.json'));
-  const expected = { valuations, photos };
+  const expected = byMethod(JSON.parse(kept(release, 'export.json')));
 
   test('opens whole, with the same results: database, photos and settings', async () => {
-    expect(near(await contentsOf(await restore(release)), expected)).toMatchObject(expected);
+    expect(near(byMethod(await contentsOf(await restore(release))), expected)).toMatchObject(expected);
     expect(await readSettings()).toMatchObject(JSON.parse(kept(release, 'settings.json')));
   });
 
   test('imports whole from its export', async () => {
     const { library } = await openWorkspace();
     await importFile(library, sourceOf(kept(release, 'export.json')), 'en', nothing);
-    expect(near(await contentsOf(library), expected)).toMatchObject(expected);
+    expect(near(byMethod(await contentsOf(library)), expected)).toMatchObject(expected);
   });
 
   test('migrates to a new install’s schema, which fails if a released migration was edited', async () => {
