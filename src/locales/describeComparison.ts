@@ -22,6 +22,12 @@ const orDash = (outcome: unknown, show: (value: number) => string) =>
 
 const joined = (...parts: (string | null)[]) => parts.filter(Boolean).join(' · ');
 
+/** A comparable's source and date. */
+export const originOf = (
+  { source, date }: Pick<Comparable, 'source' | 'date'>,
+  { shortDate }: Locale,
+): string => joined(source.trim(), date && shortDate(date));
+
 /** One row of the adjustment grid, from its listed price to its adjusted one. What is not known yet is a dash. */
 export function describeGridRow(
   row: Comparable,
@@ -52,8 +58,7 @@ export function describeGridRow(
     condition,
     /** "Asking · 8 years · Good". */
     terms: joined(kind, age, condition),
-    /** Its source and date. */
-    origin: joined(row.source.trim(), row.date && locale.shortDate(row.date)),
+    origin: originOf(row, locale),
     rate,
     discount,
     /** In the valuation's currency, after the discount. */

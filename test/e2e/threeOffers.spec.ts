@@ -26,7 +26,7 @@ test('three offers, one in dollars, go from New to a PDF of 914,000 within 60 ta
   await app.go('Next', /^Sales Comparison/);
 
   await addOffer(app, '1,150,000', 8);
-  await app.pick('Its condition', '2 Good');
+  await app.pick('Its condition', /^2 Good/);
   await addOffer(app, 58000, 11);
   await app.tap(/^Currency of Price/);
   await app.tap(/USD/, 'radio');

@@ -1,5 +1,6 @@
 export const market = {
   comparison: {
+    title: 'Sales Comparison',
     grid: 'Adjustment grid',
     empty: 'Add similar assets that were sold or are on offer. One is enough to start.',
     asking: 'Asking',

@@ -3,14 +3,15 @@ import type { Translation } from '../translation';
 
 export const market: Translation<typeof english> = {
   comparison: {
+    title: 'Comparación',
     grid: 'Homologación',
     empty: 'Agregue bienes similares vendidos o en oferta. Basta uno para empezar.',
     asking: 'Oferta',
     sold: 'Vendido',
     kind: 'Tipo de precio',
     listed: 'Precio publicado',
-    itsAge: 'Edad que tiene',
-    itsCondition: 'Estado que tiene',
+    itsAge: 'Su edad',
+    itsCondition: 'Su estado',
     likeness: 'Edad y estado',
     adjusted: 'Precio homologado',
     unlike: 'Muy distinto del bien valuado: se excluye',

@@ -95,7 +95,7 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
   return (
     <Shell
       ref={shell}
-      title={name}
+      title={locale.word(`${method}.title`) || name}
       subtitle={valuation.title}
       actions={
         <TickBox

@@ -5,6 +5,8 @@ import { FieldRemark } from '../../../components/fields/Labelled';
 import { AppText, Panel, usePaging } from '../../../components/layout';
 import { TableLine } from '../../../components/tables/TableLine';
 import { useLocale } from '../../../context/settings';
+import type { ReadRow } from '../../../documents/tables/comparables/types';
+import { originOf } from '../../../locales/describeComparison';
 import { counted } from '../../../locales/names';
 import { FigureColumns, figuresOf } from '../FigureColumns';
 import type { TablePreviewState } from './useTablePreview';
@@ -26,6 +28,7 @@ export function ReadLinesPanel({ state, valuationYear, ref }: ReadLinesPanelProp
       ? t('table.agesAtValuation', { year: String(valuationYear) })
       : t('table.agesAtSale');
   const hint = hasYears ? `${ages} ${t('table.correctHint')}` : t('table.correctHint');
+  const remarksOn = (row: ReadRow) => [row.description, originOf(row, locale)].filter(Boolean);
 
   return (
     <Panel
@@ -45,7 +48,7 @@ export function ReadLinesPanel({ state, valuationYear, ref }: ReadLinesPanelProp
               key={row.line}
               state={state}
               row={row}
-              words={[...figuresOf(row, extraName, locale), row.description].filter(Boolean).join('; ')}
+              words={[...figuresOf(row, extraName, locale), ...remarksOn(row)].join('; ')}
               cautions={[
                 ...row.flags.map((flag) => t(`rowFlag.${flag}`)),
                 ...(row.isLeftOut ? [t('table.leftOut')] : []),
@@ -53,11 +56,11 @@ export function ReadLinesPanel({ state, valuationYear, ref }: ReadLinesPanelProp
               isTaken={!row.isLeftOut}
               onTake={(isTaken) => state.leaveOut(row.line, !isTaken)}
             >
-              {row.description ? (
-                <AppText kind="caption" colour="secondary" numberOfLines={1}>
-                  {row.description}
+              {remarksOn(row).map((remark, j) => (
+                <AppText key={j} kind="caption" colour="secondary" numberOfLines={1}>
+                  {remark}
                 </AppText>
-              ) : null}
+              ))}
               <FigureColumns row={row} {...names} />
             </TableLine>
           ))}
