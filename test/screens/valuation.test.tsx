@@ -68,7 +68,9 @@ test('a whole valuation, from an empty library to a shared PDF', async () => {
   }))
     await type(...entry);
   await tap('Helio', 'radio');
-  await go('Methods', 'Tick all ready', 'Results', 'Library');
+  await go('Methods', 'Tick all ready');
+  await tap('Use Sales Comparison', 'checkbox');
+  await go('Results', 'Library');
   expect(stored('status, finalValue, valuationDate')).toEqual(['complete', 395000, '2026-11-03']);
 
   await relaunch();
