@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { english, pickup, readCase, valuationsIn, withFields } from '../support/cases';
 import { field, go, launch, PICKUP, settle, tap, type } from '../support/phone/app';
 import { expectFocusOn } from '../support/phone/focus';
-import '../support/phone/pendingSaves';
 
 const caseNamed = (name) => valuationsIn('market.json').find(({ title }) => title === name);
 

@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { pickup } from '../support/cases';
 import { field, go, launch, PICKUP, tap, type } from '../support/phone/app';
 import { expectFocusOn } from '../support/phone/focus';
-import '../support/phone/pendingSaves';
 
 const NEW_VALUE = 'New replacement value';
 const cell = (currency) => screen.queryByRole('button', { name: `Currency of ${NEW_VALUE}: ${currency}` });

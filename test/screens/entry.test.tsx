@@ -3,7 +3,6 @@ import { withParams } from '../../src/core/edits';
 import { pickup, withFields } from '../support/cases';
 import { field, go, launch, PICKUP, tap, type } from '../support/phone/app';
 import { expectFocusOn } from '../support/phone/focus';
-import '../support/phone/pendingSaves';
 import { sqlite } from '../support/phone/sqlite';
 
 const byRoss = { ...pickup, selectedMethods: ['ross'] };

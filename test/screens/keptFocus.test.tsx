@@ -3,7 +3,6 @@ import { DeviceEventEmitter, Dimensions, Platform, StyleSheet } from 'react-nati
 import { PALETTE } from '../../src/constants/tokens';
 import { pickup } from '../support/cases';
 import { field, go, launch, PICKUP, settle } from '../support/phone/app';
-import '../support/phone/pendingSaves';
 
 /** Beside its style, these decide whether a view is flattened away (`ViewShadowNode.cpp`). */
 const FLATTENING_PROPS = [

@@ -6,7 +6,6 @@ import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import * as notes from '../../src/core/reviewNotes';
 import { pickup } from '../support/cases';
 import { field, go, launch, PICKUP, relaunch, settle, sharedFile, tap, type } from '../support/phone/app';
-import '../support/phone/pendingSaves';
 import { sqlite } from '../support/phone/sqlite';
 
 jest.mock('../../src/core/reviewNotes', () => ({

@@ -44,7 +44,7 @@ interface Editing {
 function keypadFor({ unit, min, above }: FigureRule) {
   if (unit === 'year') return 'number-pad';
   // iOS's decimal pad has no minus sign.
-  return (min ?? above) === undefined
+  return (min ?? above ?? -1) < 0
     ? Platform.OS === 'ios'
       ? 'numbers-and-punctuation'
       : 'numeric'

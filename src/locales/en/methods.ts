@@ -43,7 +43,6 @@ export const methods = {
     legend: 'V is the value when new, e the age, T the useful life and s the salvage.',
     stepsPending: 'The steps appear once the inputs are complete.',
     indices: 'Cost and price index',
-    historicalCostHint: 'The price when new',
   },
   step: {
     actualAge: 'Actual age',

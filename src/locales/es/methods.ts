@@ -46,7 +46,6 @@ export const methods: Translation<typeof english> = {
     legend: 'V es el valor de nuevo; e, la edad; T, la vida útil; s, el valor residual.',
     stepsPending: 'Los pasos aparecen al completar los datos.',
     indices: 'Costo e índice de precios',
-    historicalCostHint: 'El precio cuando era nuevo',
   },
   step: {
     actualAge: 'Edad real',

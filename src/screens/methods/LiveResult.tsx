@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { ReasonLink } from '../../components/fields/ReasonLink';
-import { useGoToCause } from '../../components/fields/useGoToField';
+import { fieldThatSettles, useGoToCause } from '../../components/fields/useGoToField';
 import { AppText, layouts } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { appraise } from '../../core/appraise';
@@ -26,7 +26,7 @@ export function LiveResult({ method, valuation, onShowInputs }: LiveResultProps)
       {reason ? (
         <ReasonLink
           reason={reason}
-          onPress={() => (reason.field ? goToCause(reason, method) : onShowInputs())}
+          onPress={() => (fieldThatSettles(reason) ? goToCause(reason, method) : onShowInputs())}
         />
       ) : (
         <>

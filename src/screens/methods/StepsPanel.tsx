@@ -12,11 +12,9 @@ export function StepsPanel({ method, steps }: { method: MethodId; steps: WorkedS
     <Panel icon="function-variant" title={locale.t('methods.steps')}>
       <View>
         {!steps && <AppText colour="secondary">{locale.t('methods.stepsPending')}</AppText>}
-        {steps?.map((step) => {
+        {steps?.map((step, i) => {
           const { label, formula, worked, result } = describeStep(step, locale);
-          return (
-            <FigureLine key={step.name} label={label} figure={result} remark={`${formula}\n${worked}`} />
-          );
+          return <FigureLine key={i} label={label} figure={result} remark={`${formula}\n${worked}`} />;
         })}
       </View>
       {steps && <FieldRemark hint={locale.word(`${method}.legend`) || locale.t('methods.legend')} />}

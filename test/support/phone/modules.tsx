@@ -37,7 +37,7 @@ globalThis.requestIdleCallback = setImmediate;
 
 /** Its "JPEG" spells out the size that it was encoded at. */
 export const imageManipulator = {
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate(address) {
       let size;

@@ -4,6 +4,7 @@ import { Paths } from 'expo-file-system';
 import { TextInput } from 'react-native';
 import './textDecoder';
 import './modules';
+import './pendingSaves';
 import { sqlite } from './sqlite';
 
 // React Native's own mock of TextInput lacks this method of the real one.
