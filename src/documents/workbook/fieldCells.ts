@@ -8,7 +8,6 @@ const EPOCH_SERIAL = 25_569;
 const DAY_MS = 86_400_000;
 
 const FORMAT_OF_KIND: Partial<Record<Field['kind'], CellFormat>> = {
-  day: 'date',
   line: 'text',
   currency: 'text',
 };
@@ -19,6 +18,7 @@ const FORMAT_OF_UNIT: Partial<Record<string, CellFormat>> = {
   percent: 'percent',
 };
 
+/** Of the figure that formulas take from a field, which for a date is its year. */
 export const formatOfField = (field: Field): CellFormat =>
   FORMAT_OF_KIND[field.kind] ?? FORMAT_OF_UNIT[(field as FigureRule).unit ?? ''] ?? 'figure';
 
@@ -27,7 +27,7 @@ export const formatOfStep = ({ style }: Step): CellFormat =>
 
 /** A field's value in a cell that the reader can change. A spreadsheet holds 15% as 0.15, and reads a typed 15 as that. */
 export function enteredCell(field: Field, value: unknown): GridCell {
-  const format = formatOfField(field);
+  const format = field.kind === 'day' ? 'date' : formatOfField(field);
   if (typeof value === 'boolean') return inputCell(Number(value));
   if (typeof value === 'string')
     return format === 'date'

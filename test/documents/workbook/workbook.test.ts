@@ -86,6 +86,10 @@ test('percentages are percentage cells', () => {
   expect(rowOf(Constants, 'Variation limit')[2]).toBe('10.00%');
 });
 
+test('a date is typed as a date, and used as its year', () => {
+  expect(rowOf(bookOf(pickup).Sheets.Inputs, 'Valuation date').slice(1, 3)).toEqual(['2026-11-03', '2026']);
+});
+
 test.each([[[]], [['ross']], [['regression']]])(
   'the asset’s facts are stated with %j ticked',
   (selectedMethods) => {
