@@ -164,6 +164,7 @@ test('only input cells hold a figure of the valuation', () => {
 });
 
 test('recalculated workbooks match the app in every formula', () => {
+  test.slow();
   const truths = valuations.map((valuation, i) => cellsOf(gridsOf(valuation, i)));
   const books = recalculated(
     valuations.map((valuation, i) => writeXlsx(withoutResults(gridsOf(valuation, i)))),

@@ -70,6 +70,7 @@ export class Grid {
   /** Names that formulas use in place of addresses, with the cells that they stand for. */
   readonly names = new Map<string, string>();
   frozenRows = 0;
+  frozenColumns = 0;
 
   constructor(
     readonly title: string,

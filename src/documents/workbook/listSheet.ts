@@ -15,7 +15,7 @@ const [COUNT_ROW, FIRST_ROW] = [3, 5];
 const EACH_ROW = '§';
 /** The title and legend keep to the columns that a screen shows. */
 const SPANNED_COLUMNS = 6;
-const WIDTH_OF_FORMAT: Partial<Record<CellFormat, number>> = { money: 21, text: 30 };
+const WIDTH_OF_FORMAT: Partial<Record<CellFormat, number>> = { money: 21, factor: 19, text: 30 };
 const USUAL_WIDTH = 16;
 
 export interface Column {
@@ -165,6 +165,7 @@ export class ListSheet<Row extends object> {
       textCell(t('workbook.rowsInUse'), 'quiet'),
       formulaCell(count, this.rows.length, 'figure', 'quiet'),
     );
+    grid.frozenColumns = 1;
     grid.frozenRows = grid.add(...columns.map(({ heading }) => heading));
     for (let i = 0; i <= lastRow - FIRST_ROW; i++)
       grid.add(...columns.map(({ cellOf }) => cellOf(this.rows[i], i)));

@@ -38,10 +38,11 @@ function toWorkSheet({ rows, widths, heights, spanned }: Grid): WorkSheet {
 }
 
 /** Adds what xlsx drops: each cell's style, frozen headings, and pages that fit the sheet's width. */
-function dress(xml: string, { rows, widths, frozenRows }: Grid): string {
+function dress(xml: string, { rows, widths, frozenRows, frozenColumns }: Grid): string {
   const pagesAcross = Math.ceil(sum(widths) / PAGE_WIDTH);
   const pane = frozenRows
-    ? `<pane ySplit="${frozenRows}" topLeftCell="A${frozenRows + 1}" activePane="bottomLeft" state="frozen"/>`
+    ? `<pane xSplit="${frozenColumns}" ySplit="${frozenRows}" topLeftCell="${columnLetter(frozenColumns)}${frozenRows + 1}"` +
+      ` activePane="${frozenColumns ? 'bottomRight' : 'bottomLeft'}" state="frozen"/>`
     : '';
   // xlsx gives cells a style of its own once it has read a file that redefines the General format.
   const cellTag = /<c r="([A-Z]+)(\d+)"(?: s="\d+")?(?: t="(\w+)")?>(<f>[^<]*<\/f>)?<v>([^<]*)<\/v><\/c>/g;
@@ -73,7 +74,7 @@ export function writeXlsx(grids: Grid[]): Uint8Array {
     Props: { Author: 'Peritia' },
   };
   const parts: Record<string, Uint8Array> = unzipSync(
-    new Uint8Array(write(book, { type: 'array', bookType: 'xlsx', bookSST: true })),
+    write(book, { type: 'buffer', bookType: 'xlsx', bookSST: true }),
   );
   grids.forEach((grid, i) => {
     const path = `xl/worksheets/sheet${i + 1}.xml`;
