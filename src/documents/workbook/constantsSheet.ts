@@ -1,5 +1,3 @@
-import { withField } from '../../core/edits';
-import { METHODS } from '../../core/methods';
 import { constantsInUse, type ConstantName } from '../constantsInUse';
 import type { DocumentSubject } from '../facts';
 import { Grid, inputCell, spanningCell, textCell, type GridCell } from './grid';
@@ -14,12 +12,7 @@ export function constantsSheet(subject: DocumentSubject, taken: Set<string>) {
   const names = {} as ConstantNames;
   grid.add(spanningCell(grid.title, 'title'));
 
-  // The percent good when bought looks up the same tables as today's.
-  const valuation = withField(subject.valuation, METHODS.indexation.fields.boughtUsed, false);
-  for (const { title, scalars, tables } of constantsInUse(subject.appraisal.selected, {
-    ...subject,
-    valuation,
-  })) {
+  for (const { title, scalars, tables } of constantsInUse(subject.appraisal.selected, subject)) {
     grid.add();
     grid.add(spanningCell(title, 'header'));
     for (const { id, label, value } of scalars) {
