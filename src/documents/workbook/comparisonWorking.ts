@@ -29,7 +29,7 @@ function addPercentGood(list: ListSheet<Comparable>, ofGradedRow: Step, ofUngrad
     const [ifGraded, ifUngraded] = [list.guarded(graded.formula), list.guarded(ungraded.formula)];
     const [foundGraded, foundUngraded] = [list.evaluated(graded), list.evaluated(ungraded)];
     list.add({
-      heading: `${stepName(graded, locale)} (${graded.symbol})`,
+      heading: `${stepName(graded, locale)}\n(${graded.symbol})`,
       formula: ifGraded === ifUngraded ? ifGraded : `IF(ISBLANK(${condition}),${ifUngraded},${ifGraded})`,
       found: (row) => (row.condition ? foundGraded : foundUngraded)(row),
       format: 'factor',

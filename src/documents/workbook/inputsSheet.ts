@@ -68,7 +68,7 @@ export function inputsSheet(
   taken: Set<string>,
 ): { grid: Grid; inputs: Inputs } {
   const { t, word } = locale;
-  const grid = new Grid(t('methods.inputs'), [36, 22, 22, 54, 40, 14]);
+  const grid = new Grid(t('methods.inputs'), [36, 22, 22, 64, 40, 14]);
   grid.add(spanningCell(grid.title, 'title'));
   grid.add(spanningCell(`${t('workbook.legend')} ${t('workbook.inputsLegend')}`, 'quiet'));
   grid.frozenRows = grid.add(
