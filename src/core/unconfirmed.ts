@@ -52,3 +52,7 @@ export const withoutPresumedAnswers = (valuation: Valuation): Valuation =>
     (cleared, answer) => withField(cleared, PRESUMED[answer].field, null),
     valuation,
   );
+
+/** The questions that the appraiser answered by keeping the value. One that only an upgrade kept is not theirs. */
+export const keptByAppraiser = (valuation: Valuation) =>
+  valuation.unconfirmed.includes('keptValue') ? [] : appraise(valuation).kept;

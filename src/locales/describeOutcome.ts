@@ -3,6 +3,7 @@ import { COEFFICIENTS } from '../core/coefficients';
 import { shareFieldOf } from '../core/liquidation';
 import type { MethodId } from '../core/methods';
 import { toCents, type Rounded } from '../core/rounding';
+import { keptByAppraiser } from '../core/unconfirmed';
 import type { Valuation } from '../core/valuation';
 import type { Locale } from './locale';
 import { methodName } from './names';
@@ -134,7 +135,7 @@ export function headlineOf(valuation: Valuation, appraisal: Appraisal, locale: L
     /** Each method's share, where they weigh unequally. The appraiser's reason is not part of it. */
     weights: describeWeights(valuation, appraisal, locale),
     /** For each question that the appraiser, and not an upgrade, answered by keeping the recommendation, the other figure beside it. */
-    kept: (valuation.unconfirmed.includes('keptValue') ? [] : appraisal.kept).map(({ id, value }) =>
+    kept: keptByAppraiser(valuation).map(({ id, value }) =>
       t(`question.${id}.kept`, {
         value: print.cents(value),
         recommended: print.cents(appraisal.recommendation!.average),

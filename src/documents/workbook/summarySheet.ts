@@ -4,6 +4,7 @@ import type { MethodId } from '../../core/methods';
 import { isReason } from '../../core/reasons';
 import { roundAverage, toCents } from '../../core/rounding';
 import { splitTitle } from '../../core/titleMarks';
+import { keptByAppraiser } from '../../core/unconfirmed';
 import { ADOPTION_FIELDS, VALUATION_FIELDS } from '../../core/valuation';
 import { describeReason } from '../../locales/describeReason';
 import { methodName, titleOf } from '../../locales/names';
@@ -48,9 +49,9 @@ function addAdoption(grid: Grid, reason: string, { locale, inputs, constants }: 
 function addOtherFigures(
   grid: Grid,
   valueCells: Map<MethodId, string>,
-  { valuation, appraisal, locale }: WorkbookContext,
+  { valuation, locale }: WorkbookContext,
 ) {
-  for (const { id, methods, value } of appraisal.kept) {
+  for (const { id, methods, value } of keptByAppraiser(valuation)) {
     const cells = methods.map((method) => valueCells.get(method));
     const names = methods.map((method) => methodName(method, valuation.params, locale)).join(', ');
     grid.add(
