@@ -118,7 +118,7 @@ describe('what format 1 stored', () => {
     ]);
     const confirmed = asked.reduce(
       (valuation, field) => withField(valuation, field, valueIn(valuation, field)),
-      stored,
+      { ...stored, status: 'draft' },
     );
     expect([stored, confirmed, pickup].map((valuation) => canComplete(valuation, '2027-01-01'))).toEqual([
       false,
