@@ -42,7 +42,7 @@ export function ComparableEditor({
       <FieldEntry {...form.wire(figures.sold)} />
       {children(form)}
       <Unfolding label={t('comparison.origin')} isFilled={Boolean(row.description || row.source || row.date)}>
-        <FieldEntry {...form.wire(description)} label={t('table.role.description')} />
+        <FieldEntry {...form.wire(description)} />
         <FieldEntry {...form.wire(source)} placeholder={t('comparison.sourceExample')} />
         <FieldEntry {...form.wire(date)} />
       </Unfolding>
