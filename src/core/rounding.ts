@@ -20,11 +20,15 @@ export function toCents(value: number): number {
   return (Math.sign(value) * (digits.charAt(point + 3) >= '5' ? cents + 1 : cents)) / 100;
 }
 
+const SETTLES_UP = 1 - 0.5 / 10 ** settledDecimals;
+
 /** In auto mode 123,456.7 gives 123,000, with a step of 1,000. */
 export function roundAverage(average: number, mode: RoundingMode): Rounded {
   if (mode === 'none') return { value: toCents(average), step: unroundedStep };
-  const settled = toDecimals(average, settledDecimals);
-  const { step } = bands.find((band) => settled < band.below)!;
-  // Every half step is a whole number, so the decimals cannot change the outcome.
-  return { value: Math.floor((Math.floor(settled) + step / 2) / step) * step, step };
+  // Every bound and half step is a whole number, so only the whole part of the settled average matters.
+  const whole = Math.floor(average) + (average % 1 >= SETTLES_UP ? 1 : 0);
+  let band = 0;
+  while (whole >= bands[band]!.below) band++;
+  const { step } = bands[band]!;
+  return { value: Math.floor((whole + step / 2) / step) * step, step };
 }
