@@ -38,7 +38,8 @@ export function ToastScope({ children }: { children: ReactNode }) {
   );
 }
 
-function useShowToast() {
+/** Gives a function that shows a passing message, with the editor's way back as its Undo where there is one. */
+export function useShowToast() {
   const setToast = useContext(SetToastContext)!;
   return (text: string, undo?: () => void) =>
     setToast((last) => ({ text, undo, serial: (last?.serial ?? 0) + 1 }));

@@ -1,26 +1,20 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { useLocale, useSettings } from '../../context/settings';
 import { useWorkspace } from '../../context/workspace';
 import { differingSettings, type Settings } from '../../core/settings';
-import type { Checkpoint } from '../../documents/exchange/format';
-import { describeError } from '../../locales/describeError';
 import { counted } from '../../locales/names';
 import type { OutgoingFile } from '../../services/outgoing';
 import { withPickedFile } from '../../services/pickFile';
-import { pacedCheckpoint } from '../../services/transfer/pacing';
 import { exportToOutbox } from '../../services/transfer/exportToOutbox';
 import { LinkButton } from '../layout/buttons';
 import { Dialog } from './Dialog';
 import { SettingsOffer } from './SettingsOffer';
 import { useToast } from './toasts';
+import { useLongJob } from './useLongJob';
 import { useShare } from './useShare';
 import { useTask } from './useTask';
 
-type Shown =
-  | { title: string; progress: number; cancel(): void }
-  | { title: string; text: string; parts?: OutgoingFile[] };
+type Shown = { title: string; text: string; parts?: OutgoingFile[] };
 
 /** Export and import, with the dialog that shows their progress and their outcome. */
 export function useTransfer() {
@@ -31,26 +25,9 @@ export function useTransfer() {
   const toast = useToast();
   const share = useShare();
   const { run } = useTask();
+  const { withProgress, dialog: progress } = useLongJob();
   const [shown, setShown] = useState<Shown | null>(null);
   const [offered, setOffered] = useState<Settings | null>(null);
-
-  /** Gives null when the job was cancelled or failed, having said so. */
-  function withProgress<Result>(
-    title: string,
-    failureTitle: string,
-    job: (checkpoint: Checkpoint) => Promise<Result>,
-  ) {
-    const controller = new AbortController();
-    const report = (progress: number) => setShown({ title, progress, cancel: () => controller.abort() });
-    report(0);
-    return job(pacedCheckpoint(controller.signal, report))
-      .finally(() => setShown(null))
-      .catch((error: unknown) => {
-        if (controller.signal.aborted) toast(t('transfer.cancelled'));
-        else setShown({ title: failureTitle, text: describeError(error, locale) });
-        return null;
-      });
-  }
 
   /** Without ids, the whole library with Settings. */
   const exportValuations = (name: string, ids?: string[]) =>
@@ -101,14 +78,8 @@ export function useTransfer() {
   const dialog = offered ? (
     <SettingsOffer offered={offered} onDismiss={() => setOffered(null)} />
   ) : (
-    shown &&
-    ('progress' in shown ? (
-      <Dialog isSticky title={shown.title} onDismiss={shown.cancel}>
-        <View style={{ height: 4 }}>
-          <ProgressBar animatedValue={shown.progress} aria-label={shown.title} />
-        </View>
-      </Dialog>
-    ) : (
+    (progress ??
+    (shown && (
       <Dialog
         title={shown.title}
         text={shown.text}
@@ -124,7 +95,7 @@ export function useTransfer() {
           />
         ))}
       </Dialog>
-    ))
+    )))
   );
 
   return { exportValuations, importValuations, dialog };
