@@ -8,6 +8,10 @@ export const LIMITS = {
   costLines: 200,
   /** More than there are currencies. */
   exchangeRates: 200,
+  assets: 20_000,
+  classes: 500,
+  indexSeries: 50,
+  indexPoints: 2400,
   technicalDetails: 50,
   photos: 10,
   figureLength: 40,

@@ -21,6 +21,12 @@ export type ReasonId =
   | 'noComparables'
   | 'noLikeComparable'
   | 'boughtSpent'
+  | 'noSource'
+  | 'emptySeries'
+  | 'badSeries'
+  | 'seriesCurrency'
+  | 'beforeSeries'
+  | 'gapInSeries'
   | 'resultTooLarge'
   | 'noMethodSelected'
   | 'noMethodValue'
@@ -32,6 +38,8 @@ interface Particulars {
   row?: number;
   /** The currency whose rate it is about. */
   currency?: string;
+  /** The period of an index series that it is about. */
+  period?: string;
   /** How many rows would be enough. */
   needed?: number;
 }

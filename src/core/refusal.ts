@@ -32,6 +32,7 @@ export type RefusalDetails =
         | 'tableTooWide'
         | 'tableTooSpread'
         | 'tooManyComparables'
+        | 'tooManyAssets'
         | 'photoNotDelivered'
         | 'tooManyPhotos'
         | 'tooManyPixels'

@@ -18,6 +18,7 @@ import {
   rows,
   type Values,
 } from './fields/field';
+import { MEMBERSHIP_FIELDS } from './fields/membership';
 import { SHARED_FIELDS } from './fields/shared';
 import { TEXT_FIELDS, WORDING_FIELDS } from './fields/wording';
 import { LIMITS } from './limits';
@@ -120,6 +121,7 @@ export const VALUATION_FIELDS = {
     photos: rows(PHOTO_FIELDS, LIMITS.photos),
   }),
   ...SHARED_FIELDS,
+  ...MEMBERSHIP_FIELDS,
   ...REPORT_FIELDS,
 };
 

@@ -28,6 +28,8 @@ function describeRefusal(details: RefusalDetails, { t, print }: Locale): string 
       return t('refusal.unclosedQuote', { line: String(details.line) });
     case 'missingColumn':
       return t('refusal.missingColumn', { column: t(`table.role.${details.column}`) });
+    case 'tooManyAssets':
+      return t('refusal.tooManyAssets', { limit: print.money(LIMITS.assets) });
     case 'tooManyComparables':
       return t('refusal.tooManyComparables', { limit: print.money(LIMITS.comparables) });
     case 'lineTooLong':

@@ -29,9 +29,15 @@ export function describeBeneath(id: FieldReasonId, field: Field, locale: Locale)
 }
 
 /** Why a method or a valuation has no value, naming the field that would settle it. */
-export function describeReason({ id, field, row, needed, currency }: Reason, locale: Locale): string {
+export function describeReason({ id, field, row, needed, currency, period }: Reason, locale: Locale): string {
   const { word, print } = locale;
-  if (!field) return word(`reason.${id}`, { needed, limit: print.money(LIMITS.amount) });
+  if (!field)
+    return word(`reason.${id}`, {
+      needed,
+      currency,
+      period: period && locale.longDate(period),
+      limit: print.money(LIMITS.amount),
+    });
   const name = word(`needed.${field.label ?? field.name}`, currency === undefined ? undefined : { currency });
   return capitalised(
     word(`reason.${id === 'tooLarge' ? 'outOfRange' : id}`, {

@@ -5,7 +5,11 @@ import { ASSET_FIELDS } from '../../src/core/fields/asset';
 import { blankOf } from '../../src/core/fields/field';
 import { COMPARABLE_FIELDS } from '../../src/core/fields/shared';
 import { METHODS } from '../../src/core/methods';
+import { assetListOf } from '../../src/core/projects/assetList';
+import { withNewAssets } from '../../src/core/projects/edits';
+import { PROJECT_FIELDS } from '../../src/core/projects/project';
 import { VALUATION_FIELDS } from '../../src/core/valuation';
+import { readFields } from '../../src/documents/exchange/readFields';
 import { readValuation } from '../../src/documents/exchange/readRecords';
 import { localeFor } from '../../src/locales/locale';
 
@@ -69,4 +73,9 @@ export const FIELDS = Object.fromEntries(
   [VALUATION_FIELDS, ASSET_FIELDS, ...Object.values(METHODS).map(({ fields }) => fields)]
     .flatMap(withInner)
     .map((field) => [field.name, field]),
+);
+
+export const machineShop = withNewAssets(
+  { ...readFields(PROJECT_FIELDS, readCase('machine-shop.json').projects[0], ''), assets: assetListOf([]) },
+  valuationsIn('machine-shop.json'),
 );

@@ -36,6 +36,7 @@ export const ASSET_FIELDS = fieldsOf('asset', {
   acquisitionDate: orNull(
     day({
       symbol: 'Y₀',
+      isPartial: true,
       check(acquired: string, { valuationDate, yearMade }) {
         if (acquired > valuationDate) return 'afterValuation';
         const isYearKnown = typeof yearMade === 'number' && yearMade <= yearOf(valuationDate);

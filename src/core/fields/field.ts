@@ -21,6 +21,8 @@ interface Traits {
   symbol?: string;
   /** The group of strings that names its options, where that is not its own name. */
   words?: string;
+  /** A day that may be given as a year, or a year and month. */
+  isPartial?: boolean;
   /** Its form does not accept a blank. */
   isRequired?: boolean;
   /** A rule that depends on other fields, applied at entry to a value that is otherwise good. */

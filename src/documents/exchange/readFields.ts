@@ -1,3 +1,4 @@
+import { firstDayOf } from '../../core/days';
 import type { Field, Fields, Values } from '../../core/fields/field';
 import { isWithinLimit } from '../../core/fields/rules';
 import { LIMITS } from '../../core/limits';
@@ -17,6 +18,10 @@ const ALWAYS_THERE: Record<string, string> = {
   costLines: 'id label amount',
   photos: 'id caption order',
   methodInputs: 'method',
+  project: 'id title createdAt updatedAt status currency valuationDate roundingMode',
+  classes: 'id',
+  indexSeries: 'id',
+  points: 'period value',
   exchangeRates: 'currency',
   settings:
     'appraiserName appraiserTitle firm licenceNumber paperSize language decimalSep currency roundingMode',
@@ -92,7 +97,10 @@ function readValue(field: Field, value: unknown, place: string): unknown {
       demand(typeof value === (field.kind === 'flag' ? 'boolean' : 'number'), place);
       return value;
     default:
-      demand(typeof value === 'string' && TEXT_FORMS[field.kind]!(value), place);
+      demand(
+        typeof value === 'string' && TEXT_FORMS[field.kind]!(field.isPartial ? firstDayOf(value) : value),
+        place,
+      );
       return value;
   }
 }

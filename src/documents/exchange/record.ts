@@ -47,23 +47,26 @@ function withoutBlanks(method: MethodId, params: object): object {
   );
 }
 
+/** A project's asset has no results of its own to write: they change with its class. */
 export function toRecord(valuation: Valuation): ValuationRecord {
   const { override, params, ...inputs } = valuation;
-  const { results, recommendation, calculated, finalValue, headline } = appraise(valuation);
+  const appraisal = valuation.projectId ? null : appraise(valuation);
   return {
     ...inputs,
     manualOverride: override !== null,
-    includedInAverage: override ?? recommendation?.methods ?? [],
-    methodInputs: METHOD_IDS.map((method) => ({
-      method,
-      params: withoutBlanks(method, params[method]),
-      result: results[method].value,
-      resultError: results[method].reason?.id ?? null,
-    })),
-    recommendedAverage: recommendation?.average ?? null,
-    finalValue,
-    headlineValue: headline,
-    roundingStep: calculated?.step ?? null,
+    includedInAverage: override ?? appraisal?.recommendation?.methods ?? [],
+    methodInputs: METHOD_IDS.filter((method) => appraisal || params[method] !== BLANK_PARAMS[method]).map(
+      (method) => ({
+        method,
+        params: withoutBlanks(method, params[method]),
+        result: appraisal?.results[method].value ?? null,
+        resultError: appraisal?.results[method].reason?.id ?? null,
+      }),
+    ),
+    recommendedAverage: appraisal?.recommendation?.average ?? null,
+    finalValue: appraisal?.finalValue ?? null,
+    headlineValue: appraisal?.headline ?? null,
+    roundingStep: appraisal?.calculated?.step ?? null,
   };
 }
 
@@ -81,7 +84,8 @@ export function fromRecord(record: ValuationRecord): Valuation {
   } = record;
   const params: Record<MethodId, object> = { ...BLANK_PARAMS };
   for (const input of methodInputs) {
-    params[input.method] = { ...params[input.method], ...withoutBlanks(input.method, input.params) };
+    const own = withoutBlanks(input.method, input.params);
+    if (Object.keys(own).length > 0) params[input.method] = { ...params[input.method], ...own };
   }
   return {
     ...inputs,

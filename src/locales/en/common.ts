@@ -45,6 +45,8 @@ export const common = {
     long: '{{day}} {{month}} {{year}}',
     shortMonths: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
     longMonths: 'January February March April May June July August September October November December',
+    shortMonth: '{{month}} {{year}}',
+    longMonth: '{{month}} {{year}}',
   },
   status: {
     draft: 'Draft',

@@ -43,6 +43,12 @@ export const reasons = {
     noLikeComparable: 'Every comparable is too unlike the subject in age or condition.',
     boughtSpent:
       'By this curve it had no life left when bought. Enter a remaining life, or value it from a new value.',
+    noSource: 'Needs a cost or a new value',
+    emptySeries: 'The index has no figures up to the valuation date',
+    badSeries: 'The index has a figure or a period that cannot be used',
+    seriesCurrency: 'Needs an index for costs in {{currency}}',
+    beforeSeries: 'The index starts in {{period}}',
+    gapInSeries: 'The index has no figure for {{period}}',
   },
   needed: {
     yearMade: 'the year made',
@@ -80,5 +86,10 @@ export const reasons = {
     forcedPercent: 'the forced liquidation percentage',
     boughtUsed: 'to know whether it was bought used',
     acquisitionDate: 'the acquisition date',
+    classId: 'a class',
+    quantity: 'the quantity',
+    bookValue: 'the book value',
+    indexSeriesId: 'a price index for its class',
+    yearlyPercent: 'the index’s yearly change',
   },
 } as const;

@@ -34,6 +34,7 @@ export const refusals = {
     notAPicture: 'The file is not a picture that this device can read.',
     diskFull: 'The device’s storage is full. Free some space and try again.',
     unexpected: 'The device reported: {{message}}',
+    tooManyAssets: 'A project holds at most {{limit}} assets.',
   },
   exportCause: {
     empty: 'It is empty.',

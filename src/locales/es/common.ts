@@ -48,6 +48,8 @@ export const common: Translation<typeof english> = {
     long: '{{day}} de {{month}} de {{year}}',
     shortMonths: 'ene feb mar abr may jun jul ago sep oct nov dic',
     longMonths: 'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre',
+    shortMonth: '{{month}} {{year}}',
+    longMonth: '{{month}} de {{year}}',
   },
   status: {
     draft: 'Borrador',

@@ -4,13 +4,21 @@ import { common } from './common';
 import { costs } from './costs';
 import { documents } from './documents';
 import { evidence } from './evidence';
+import { indices } from './indices';
+import { inheritance } from './inheritance';
 import { library } from './library';
 import { market } from './market';
 import { methods } from './methods';
 import { photos } from './photos';
+import { projectAssets } from './projectAssets';
+import { projectReport } from './projectReport';
+import { projectScreens } from './projectScreens';
+import { projectWorkbook } from './projectWorkbook';
+import { projects } from './projects';
 import { rates } from './rates';
 import { reasons } from './reasons';
 import { refusals } from './refusals';
+import { register } from './register';
 import { results } from './results';
 import { settings } from './settings';
 import { skips } from './skips';
@@ -38,4 +46,12 @@ export const es = {
   ...market,
   ...rates,
   ...statements,
+  ...projects,
+  ...projectScreens,
+  ...projectAssets,
+  ...inheritance,
+  ...register,
+  ...indices,
+  ...projectReport,
+  ...projectWorkbook,
 };

@@ -46,6 +46,12 @@ export const reasons: Translation<typeof english> = {
     noLikeComparable: 'Todos los comparables difieren demasiado del bien en edad o estado.',
     boughtSpent:
       'Según esta curva, no le quedaba vida al adquirirlo. Indique una vida útil remanente o valúelo desde un valor nuevo.',
+    noSource: 'Falta un costo o un valor nuevo',
+    emptySeries: 'El índice no tiene cifras hasta la fecha del avalúo',
+    badSeries: 'El índice tiene una cifra o un periodo que no se puede usar',
+    seriesCurrency: 'Falta un índice para costos en {{currency}}',
+    beforeSeries: 'El índice empieza en {{period}}',
+    gapInSeries: 'El índice no tiene cifra para {{period}}',
   },
   needed: {
     yearMade: 'el año de fabricación',
@@ -83,5 +89,10 @@ export const reasons: Translation<typeof english> = {
     forcedPercent: 'el porcentaje de liquidación forzosa',
     boughtUsed: 'indicar si se adquirió usado',
     acquisitionDate: 'la fecha de adquisición',
+    classId: 'la clase de bienes',
+    quantity: 'la cantidad',
+    bookValue: 'el valor en libros',
+    indexSeriesId: 'el índice de precios de su clase',
+    yearlyPercent: 'la variación anual del índice',
   },
 };

@@ -40,6 +40,7 @@ export const refusals: Translation<typeof english> = {
     notAPicture: 'El archivo no es una imagen que este dispositivo pueda leer.',
     diskFull: 'El almacenamiento del dispositivo está lleno. Libere espacio e inténtelo de nuevo.',
     unexpected: 'El dispositivo informó: {{message}}',
+    tooManyAssets: 'Un proyecto admite como máximo {{limit}} bienes.',
   },
   exportCause: {
     empty: 'Está vacío.',

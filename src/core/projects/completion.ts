@@ -1,0 +1,30 @@
+import type { Field } from '../fields/field';
+import { checkField } from '../fields/rules';
+import { isOutOfDate } from './indexSeries';
+import { PROJECT_FIELDS, type IndexSeries, type Project, type ProjectRecord } from './project';
+import { headlineTotal, totalsOf } from './totals';
+
+/** The series in use that end too long before the valuation date, and have not been confirmed. */
+export const seriesToConfirm = ({ indexSeries, classes, valuationDate }: ProjectRecord): IndexSeries[] =>
+  indexSeries.filter(
+    (series) =>
+      classes.some(({ indexSeriesId }) => indexSeriesId === series.id) && isOutOfDate(series, valuationDate),
+  );
+
+export const projectFieldsToCorrect = (project: ProjectRecord, today: string): Field[] =>
+  Object.values(PROJECT_FIELDS).filter((field) =>
+    checkField(field, project[field.key], { valuationDate: project.valuationDate, yearMade: null, today }),
+  );
+
+/** Once every counted asset has a value and no open question. */
+export function canCompleteProject(project: Project, today: string): boolean {
+  const totals = totalsOf(project);
+  return (
+    headlineTotal(project, totals) !== null &&
+    totals.unvalued +
+      totals.questions +
+      seriesToConfirm(project).length +
+      projectFieldsToCorrect(project, today).length ===
+      0
+  );
+}

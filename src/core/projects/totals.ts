@@ -1,0 +1,116 @@
+import { shareFieldOf } from '../liquidation';
+import { remembered } from '../remembered';
+import type { Valuation } from '../valuation';
+import { isCounted, lineOf, type AssetLine } from './assetLine';
+import type { AssetClass, Project, ProjectRecord } from './project';
+import { termsFor, type Terms } from './resolve';
+
+/** Amounts are in cents, so that adding them is exact. */
+const noTally = () => ({
+  assets: 0,
+  missing: 0,
+  excluded: 0,
+  // The rest are of the counted assets alone.
+  units: 0,
+  unchecked: 0,
+  unvalued: 0,
+  questions: 0,
+  cents: 0,
+  orderlyCents: 0,
+  forcedCents: 0,
+  withoutOrderly: 0,
+  withoutForced: 0,
+});
+
+type Tally = ReturnType<typeof noTally>;
+
+function count(tally: Tally, { own, value, orderlyValue, forcedValue, hasQuestion }: AssetLine): void {
+  const { sighting, quantity } = own;
+  tally.assets++;
+  if (sighting !== 'found') tally[sighting]++;
+  if (!isCounted(own)) return;
+  tally.units += typeof quantity === 'number' ? quantity : 1;
+  if (value === null) return void tally.unvalued++;
+  if (hasQuestion) tally.questions++;
+  tally.cents += Math.round(value * 100);
+  if (orderlyValue === null) tally.withoutOrderly++;
+  else tally.orderlyCents += Math.round(orderlyValue * 100);
+  if (forcedValue === null) tally.withoutForced++;
+  else tally.forcedCents += Math.round(forcedValue * 100);
+}
+
+const KEYS = Object.keys(noTally()) as (keyof Tally)[];
+
+function addUp(tallies: Iterable<Tally>) {
+  const all = noTally();
+  for (const tally of tallies) for (let i = 0; i < KEYS.length; i++) all[KEYS[i]!] += tally[KEYS[i]!];
+  const { cents, orderlyCents, forcedCents, withoutOrderly, withoutForced, ...counts } = all;
+  const valued = all.assets - all.missing - all.excluded - all.unvalued;
+  return {
+    ...counts,
+    valued,
+    total: cents / 100,
+    /** A liquidation total exists only when every line in the total has one. */
+    orderlyTotal: valued > 0 && withoutOrderly === 0 ? orderlyCents / 100 : null,
+    forcedTotal: valued > 0 && withoutForced === 0 ? forcedCents / 100 : null,
+  };
+}
+
+/** Sums of lines, exact to the cent and not rounded again, so that a reader's addition agrees. */
+export type Totals = ReturnType<typeof addUp>;
+
+/** Of any of the project's assets, such as those in one place. */
+export function totalsOfAssets(project: ProjectRecord, assets: readonly Valuation[]): Totals {
+  const tally = noTally();
+  for (const asset of assets) count(tally, lineOf(project, asset));
+  return addUp([tally]);
+}
+
+interface ChunkTally {
+  byClass: { classId: string | null; terms: Terms; tally: Tally }[];
+  all: Tally;
+}
+
+const latestTallies = new WeakMap<readonly Valuation[], ChunkTally>();
+
+function tallyOf(project: ProjectRecord, chunk: readonly Valuation[]): ChunkTally {
+  const latest = latestTallies.get(chunk);
+  if (latest?.byClass.every(({ classId, terms }) => terms === termsFor(project, classId))) return latest;
+  const byClass = new Map<string | null, ChunkTally['byClass'][number]>();
+  for (const asset of chunk) {
+    const line = lineOf(project, asset);
+    const { classId } = asset;
+    if (!byClass.has(classId)) byClass.set(classId, { classId, terms: line.terms, tally: noTally() });
+    count(byClass.get(classId)!.tally, line);
+  }
+  const counted = { byClass: [...byClass.values()], all: noTally() };
+  for (const { tally } of counted.byClass) for (const key of KEYS) counted.all[key] += tally[key];
+  latestTallies.set(chunk, counted);
+  return counted;
+}
+
+export const totalsOf = remembered((project: Project): Totals =>
+  addUp(project.assets.chunks.map((chunk) => tallyOf(project, chunk).all)),
+);
+
+/** Each class with its totals, in the project's order, and then any assets without a class. */
+export const classTotals = remembered(
+  (project: Project): { assetClass: AssetClass | null; totals: Totals }[] => {
+    const tallies = new Map<AssetClass | null, Tally[]>(
+      [...project.classes, null].map((assetClass) => [assetClass, []]),
+    );
+    for (const chunk of project.assets.chunks)
+      for (const { terms, tally } of tallyOf(project, chunk).byClass)
+        (tallies.get(terms.assetClass) ?? tallies.get(null)!).push(tally);
+    return [...tallies]
+      .filter(([assetClass, own]) => assetClass || own.length > 0)
+      .map(([assetClass, own]) => ({ assetClass, totals: addUp(own) }));
+  },
+);
+
+/** The total that the project's basis of value states. */
+export function headlineTotal(project: Pick<ProjectRecord, 'basisOfValue'>, totals: Totals): number | null {
+  const share = shareFieldOf(project);
+  if (!share) return totals.valued > 0 ? totals.total : null;
+  return share.key === 'orderlyPercent' ? totals.orderlyTotal : totals.forcedTotal;
+}

@@ -1,0 +1,1 @@
+export const projectReport = {} as const;

@@ -1,0 +1,4 @@
+import type { register as english } from '../en/register';
+import type { Translation } from '../translation';
+
+export const register: Translation<typeof english> = {};
