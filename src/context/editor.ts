@@ -1,3 +1,4 @@
+import type { Checkpoint } from '../documents/exchange/format';
 import { takingTurns } from '../services/inTurn';
 import { setAsideOnClosing, takeSetAside } from '../services/unsavedWork';
 
@@ -8,12 +9,12 @@ type Identified = { id: string };
 
 export interface RecordKind<Item extends Identified> {
   load(id: string): Promise<Item>;
-  save(record: Item, stored: Item | undefined): Promise<unknown>;
+  save(record: Item, stored: Item | undefined, checkpoint?: Checkpoint): Promise<unknown>;
   delete(id: string): Promise<void>;
   /** How a closing tab keeps unsaved work, as JSON under a key of this kind's own. */
   aside: {
     key: string;
-    write(record: Item): string;
+    write(record: Item, stored: Item | undefined): string;
     read(json: string): Promise<{ unsaved: Item; stored: Item | undefined }>;
   };
 }
@@ -70,6 +71,11 @@ export function createEditor() {
     announce();
   }
 
+  function wayBackTo(before: Identified) {
+    const after = current;
+    return after === before ? null : () => void (current === after && setCurrent(before));
+  }
+
   /** Unsaved work is never dropped for another record: this gives false while it cannot be saved. */
   const switchTo = (kind: RecordKind<Identified>, id: string, blank?: Identified) =>
     whenFree(async () => {
@@ -113,16 +119,36 @@ export function createEditor() {
         stored = settled = work.stored;
         await flush();
       }
-      setAsideOnClosing(key, () => (kind === openKind && current !== settled ? write(current!) : null));
+      setAsideOnClosing(key, () =>
+        kind === openKind && current !== settled ? write(current!, stored) : null,
+      );
     },
 
     /** Runs an action, and gives the way back to the very version before it. That lapses at the next change. */
     undoably(act: () => void) {
       const before = current!;
       act();
-      const after = current;
-      return after === before ? null : () => void (current === after && setCurrent(before));
+      return wayBackTo(before);
     },
+
+    /**
+     * For a change too large to save in passing: writes it first, and takes it up only if that was neither
+     * cancelled nor failed. Gives the way back.
+     */
+    commit: <Item extends Identified>(
+      kind: RecordKind<Item>,
+      change: (record: Item) => Item,
+      checkpoint: Checkpoint,
+    ) =>
+      whenFree(async () => {
+        const before = currentOf(kind)!;
+        const next = change(before);
+        await kind.save(next, stored as Item | undefined, checkpoint);
+        current = stored = settled = next;
+        failure = null;
+        announce();
+        return wayBackTo(before);
+      }),
 
     subscribe(listener: () => void) {
       listeners.add(listener);

@@ -19,6 +19,17 @@ export type Routes = {
   TablePreview: OfRecord & { grids: CellGrid[]; needsUsage: boolean };
   Results: OfRecord & SoughtField;
   Report: OfRecord;
+  Project: OfRecord & SoughtField;
+  /** A null class is the assets that have none. */
+  ProjectAssets: OfRecord & { classId?: string | null; show?: 'unchecked' | 'attention'; isAdding?: boolean };
+  ProjectClass: OfRecord & { classId: string } & SoughtField;
+  ProjectIndices: OfRecord & SoughtField;
+  /** Without a series it starts one, for the class if one is named. */
+  ProjectSeries: OfRecord & { seriesId?: string; classId?: string } & SoughtField;
+  SeriesPreview: OfRecord & { seriesId: string; classId?: string; grids: CellGrid[] };
+  RegisterPreview: OfRecord & { grids: CellGrid[] };
+  ProjectResults: OfRecord & SoughtField;
+  ProjectReport: OfRecord;
   Settings: undefined;
 };
 

@@ -6,6 +6,7 @@ import { fromRecord, toRecord } from '../documents/exchange/record';
 import { presentMoment } from '../services/device';
 import type { Library } from '../services/library';
 import type { Editor, RecordKind } from './editor';
+import { lastSeen } from './lastSeen';
 
 export type Change = (valuation: Valuation) => Valuation;
 
@@ -25,28 +26,25 @@ export const valuationKindOf = (library: Library): RecordKind<Valuation> => ({
 
 /** A view onto one open valuation. Once another record opens, it keeps the last version that it saw, and changes nothing. */
 export function createValuationEditor(editor: Editor, kind: RecordKind<Valuation>, id: string) {
-  let seen: Valuation | undefined;
-  function current(): Valuation {
-    const open = editor.current(kind);
-    if (open?.id === id) seen = open;
-    if (!seen) throw new Error(`Valuation ${id} is not open`);
-    return seen;
-  }
-  current();
+  const current = lastSeen(() => [editor.current(kind)].find((open) => open?.id === id));
 
   function replace(next: Valuation) {
     editor.replace(kind, next);
     current();
   }
 
+  /** A change that changes nothing is only looking: it makes no draft and leaves `updatedAt` alone. */
+  function edit(change: Change) {
+    const next = change(current());
+    if (!isEqual(next, current())) replace({ ...next, ...UNSIGNED, updatedAt: presentMoment().instant });
+  }
+
   return {
     current,
-
-    /** A change that changes nothing is only looking: it makes no draft and leaves `updatedAt` alone. */
-    edit(change: Change) {
-      const next = change(current());
-      if (!isEqual(next, current())) replace({ ...next, ...UNSIGNED, updatedAt: presentMoment().instant });
-    },
+    edit,
+    /** Without what it inherits, which is nothing outside a project. */
+    own: current,
+    editOwn: edit,
 
     /** Marks the valuation complete if it can be, under this device's signer, and saves. */
     complete(device: Appraiser) {
@@ -61,3 +59,5 @@ export function createValuationEditor(editor: Editor, kind: RecordKind<Valuation
     sign: (signer: Appraiser) => replace({ ...current(), signer, updatedAt: presentMoment().instant }),
   };
 }
+
+export type ValuationEditor = ReturnType<typeof createValuationEditor>;

@@ -1,31 +1,21 @@
 import { duplicateOf, type Moment } from '../core/lifecycle';
+import type { Project } from '../core/projects/project';
 import { Refusal } from '../core/refusal';
 import { NO_APPRAISER, type Appraiser, type Language } from '../core/settings';
 import { titleMarker, type TitleMark } from '../core/titleMarks';
 import type { AssetPhoto, Valuation } from '../core/valuation';
+import type { Checkpoint } from '../documents/exchange/format';
 import { BOUND_LIST, columnOf, prepareDatabase, transact, type Connection } from './database/connection';
 import { countEntries, listEntries, type ListFilter, type ListQuery } from './database/listing';
 import { MIGRATIONS } from './database/migrations';
+import { readProject, writeProject } from './database/projectRows';
 import { spareRoom } from './database/spareRoom';
 import { strayFiles } from './database/strayFiles';
 import { TABLES } from './database/tables';
 import { upgradeRows } from './database/upgradeRows';
-import { readValuations, writeValuations, type Revision } from './database/valuationRows';
+import { droppedFiles, readValuations, storeValuations, urisOf } from './database/valuationRows';
 import { takingTurns } from './inTurn';
 import { photoUriFor, thumbnailUriOf, type PhotoStore } from './photos/photoStore';
-
-const urisOf = (photos: AssetPhoto[] = []) => photos.map(({ localUri }) => localUri);
-
-/** Writes valuations, and takes their photos' files off the stray record. To be called inside a transaction. */
-export async function storeValuations(db: Connection, revisions: Revision[]): Promise<void> {
-  await writeValuations(db, revisions);
-  await strayFiles.clear(
-    db,
-    revisions.flatMap(({ valuation, stored }) =>
-      valuation.photos === stored?.photos ? [] : urisOf(valuation.photos),
-    ),
-  );
-}
 
 /** Marks the titles of copies, so that none equals a stored one. */
 export const storedTitleMarker = async (db: Connection, mark: TitleMark, language: Language) =>
@@ -88,7 +78,7 @@ export async function openLibrary(
 
   /** `stored` is the version that was last read or saved; a new valuation has none. */
   async function save(valuation: Valuation, stored?: Valuation): Promise<void> {
-    const dropped = urisOf(stored?.photos).filter((uri) => !urisOf(valuation.photos).includes(uri));
+    const dropped = droppedFiles({ valuation, stored });
     await change(async () => {
       await storeValuations(db, [{ valuation, stored }]);
       await strayFiles.record(db, dropped);
@@ -109,6 +99,9 @@ export async function openLibrary(
     get,
     getMany,
     save,
+    getProject: (id: string) => inTurn(() => readProject(db, id)),
+    saveProject: (project: Project, stored?: Project, checkpoint?: Checkpoint) =>
+      change(() => writeProject(db, project, stored, checkpoint)),
     list: (query: ListQuery) => inTurn(() => listEntries(db, query)),
     ids: () => inTurn(() => columnOf(db, 'SELECT id FROM valuations ORDER BY id')),
     count: (filter: ListFilter = { search: '' }) => inTurn(() => countEntries(db, filter)),

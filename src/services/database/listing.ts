@@ -1,4 +1,6 @@
-import type { AssetType } from '../../core/fields/asset';
+import { ASSET_FIELDS, type AssetType } from '../../core/fields/asset';
+import { blankOf } from '../../core/fields/field';
+import type { ProjectRecord } from '../../core/projects/project';
 import type { ListOrder } from '../../core/settings';
 import { fold } from '../../core/text';
 import type { Valuation } from '../../core/valuation';
@@ -31,6 +33,7 @@ export interface ListQuery extends ListFilter {
   after?: string;
 }
 
+const NO_ASSET = blankOf(ASSET_FIELDS);
 const NAME_KEY_LENGTH = 100;
 const MOST_SEARCH_WORDS = 20;
 
@@ -45,11 +48,12 @@ export function listingKeysOf({
   client,
   owner,
   reportNumber,
-  asset,
-}: Valuation) {
+  asset = NO_ASSET,
+  tag = '',
+}: (Valuation | ProjectRecord) & Partial<Pick<Valuation, 'asset' | 'tag'>>) {
   // Padded, so that "Unit 2" comes before "Unit 10".
   const name = fold(title.trim()).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
-  const codes = [asset.model, asset.serial, reportNumber, ...asset.details.map(({ value }) => value)];
+  const codes = [tag, asset.model, asset.serial, reportNumber, ...asset.details.map(({ value }) => value)];
   const texts = new Set([
     title,
     asset.brand,

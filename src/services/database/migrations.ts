@@ -97,5 +97,18 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE strayFiles (localUri TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
   `,
-  '/* Only new fields. */',
+  `
+  CREATE TABLE projects (
+    id TEXT PRIMARY KEY,
+    dateKey TEXT NOT NULL,
+    nameKey TEXT NOT NULL,
+    searchText TEXT NOT NULL
+  ) STRICT;
+
+  ALTER TABLE valuations ADD COLUMN projectId TEXT REFERENCES projects ON DELETE CASCADE;
+  DROP INDEX valuationsByDate;
+  DROP INDEX valuationsByName;
+  CREATE INDEX valuationsByDate ON valuations (projectId, dateKey, searchText);
+  CREATE INDEX valuationsByName ON valuations (projectId, nameKey, searchText) WHERE projectId IS NULL;
+  `,
 ];

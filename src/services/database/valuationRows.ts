@@ -1,7 +1,8 @@
-import type { Valuation } from '../../core/valuation';
+import type { AssetPhoto, Valuation } from '../../core/valuation';
 import { fromRecord, toRecord } from '../../documents/exchange/record';
 import type { Connection } from './connection';
 import { listingKeysOf } from './listing';
+import { strayFiles } from './strayFiles';
 import { TABLES } from './tables';
 
 type Ordered<Row> = Row & { valuationId: string; order: number };
@@ -70,6 +71,10 @@ export async function writeValuations(db: Connection, revisions: Revision[]): Pr
     db,
     records.map(({ id, asset }) => ({ ...asset, valuationId: id })),
   );
+  // An asset keeps rows only for the methods that it has params for.
+  for (const { valuation, stored } of revisions)
+    if (stored?.projectId && stored.params !== valuation.params)
+      await TABLES.methodInputs.delete(db, stored.id);
   await TABLES.methodInputs.save(
     db,
     records.flatMap(({ id, methodInputs }) => methodInputs.map((input) => ({ ...input, valuationId: id }))),
@@ -87,3 +92,20 @@ export async function writeValuations(db: Connection, revisions: Revision[]): Pr
     ({ photos }) => photos,
   );
 }
+
+export const urisOf = (photos: AssetPhoto[] = []) => photos.map(({ localUri }) => localUri);
+
+/** Writes valuations, and takes their photos' files off the stray record. To be called inside a transaction. */
+export async function storeValuations(db: Connection, revisions: Revision[]): Promise<void> {
+  await writeValuations(db, revisions);
+  await strayFiles.clear(
+    db,
+    revisions.flatMap(({ valuation, stored }) =>
+      valuation.photos === stored?.photos ? [] : urisOf(valuation.photos),
+    ),
+  );
+}
+
+/** The files of the photos that a revision takes away. */
+export const droppedFiles = ({ valuation, stored }: Revision): string[] =>
+  urisOf(stored?.photos).filter((uri) => !urisOf(valuation.photos).includes(uri));

@@ -5,7 +5,8 @@ import type { ByteSource } from '../../documents/byteSource';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { readExport } from '../../documents/exchange/readExport';
 import { BOUND_LIST, columnOf, type Connection } from '../database/connection';
-import { storedTitleMarker, storeValuations, type Library } from '../library';
+import { storeValuations } from '../database/valuationRows';
+import { storedTitleMarker, type Library } from '../library';
 import { BATCH_SIZE } from './pacing';
 
 /** The share of the progress bar for checking the file and writing its photos. */

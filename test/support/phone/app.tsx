@@ -6,9 +6,10 @@ import { openWorkspace } from '../../../src/context/workspace';
 
 export const PICKUP = /^Toyota Hilux SR 2019/;
 
-/** Starts the app over whatever the phone holds, and these valuations. */
-export async function launch(...valuations) {
-  for (const valuation of valuations) await (await openWorkspace()).library.save(valuation);
+/** Starts the app over whatever the phone holds, and these valuations and projects. */
+export async function launch(...records) {
+  for (const record of records)
+    await (await openWorkspace()).library[record.assets ? 'saveProject' : 'save'](record);
   render(<Peritia />);
   await screen.findByRole('button', { name: /^(New|Nuevo|Next|Try again)$/ });
   await settle();
