@@ -15,8 +15,8 @@ import { TapGuard } from './components/layout/TapGuard';
 import { useBrowserBack } from './components/layout/useBrowserBack';
 import { paperTheme } from './components/paperTheme';
 import { PALETTE } from './constants/tokens';
-import { SettingsScope, useLocale } from './context/settings';
 import { useStack, type Routes } from './context/routes';
+import { SettingsScope, useLocale } from './context/settings';
 import { sharedWorkspace } from './context/sharedWorkspace';
 import { useWorkspace, WorkspaceContext, type Workspace } from './context/workspace';
 import { describeError } from './locales/describeError';
@@ -26,6 +26,15 @@ import { LibraryScreen } from './screens/library/LibraryScreen';
 import { MethodScreen } from './screens/methods/MethodScreen';
 import { SelectionScreen } from './screens/methods/SelectionScreen';
 import { TablePreviewScreen } from './screens/methods/table/TablePreviewScreen';
+import { AssetsScreen } from './screens/project/assets/AssetsScreen';
+import { ClassScreen } from './screens/project/classes/ClassScreen';
+import { IndicesScreen } from './screens/project/indices/IndicesScreen';
+import { SeriesPreviewScreen } from './screens/project/indices/SeriesPreviewScreen';
+import { SeriesScreen } from './screens/project/indices/SeriesScreen';
+import { ProjectScreen } from './screens/project/overview/ProjectScreen';
+import { RegisterScreen } from './screens/project/register/RegisterScreen';
+import { ProjectResultsScreen } from './screens/project/results/ProjectResultsScreen';
+import { ProjectReportScreen } from './screens/report/ProjectReportScreen';
 import { ReportScreen } from './screens/report/ReportScreen';
 import { ResultsScreen } from './screens/results/ResultsScreen';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
@@ -65,6 +74,15 @@ function Screens() {
         <Pages.Screen name="TablePreview" component={TablePreviewScreen} />
         <Pages.Screen name="Results" component={ResultsScreen} />
         <Pages.Screen name="Report" component={ReportScreen} />
+        <Pages.Screen name="Project" component={ProjectScreen} />
+        <Pages.Screen name="ProjectAssets" component={AssetsScreen} />
+        <Pages.Screen name="ProjectClass" component={ClassScreen} />
+        <Pages.Screen name="ProjectIndices" component={IndicesScreen} />
+        <Pages.Screen name="ProjectSeries" component={SeriesScreen} />
+        <Pages.Screen name="SeriesPreview" component={SeriesPreviewScreen} />
+        <Pages.Screen name="RegisterPreview" component={RegisterScreen} />
+        <Pages.Screen name="ProjectResults" component={ProjectResultsScreen} />
+        <Pages.Screen name="ProjectReport" component={ProjectReportScreen} />
         <Pages.Screen name="Settings" component={SettingsScreen} />
       </Pages.Navigator>
     </NavigationContainer>
