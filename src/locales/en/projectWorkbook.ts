@@ -1,1 +1,3 @@
-export const projectWorkbook = {} as const;
+export const projectWorkbook = {
+  projectWorkbook: { making: 'Making the workbook…', failed: 'The workbook could not be made' },
+} as const;
