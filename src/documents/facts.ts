@@ -35,8 +35,13 @@ export const subjectOf = (valuation: Valuation, device: Appraiser, locale: Local
   locale,
 });
 
-export const reportTitle = ({ valuation, locale }: DocumentSubject): string =>
-  titleOf({ title: splitTitle(valuation.title).name }, locale);
+export const reportTitle = ({
+  valuation,
+  locale,
+}: {
+  valuation: { title: string };
+  locale: Locale;
+}): string => titleOf({ title: splitTitle(valuation.title).name }, locale);
 
 type Entry = [label: string, text: string | null | false];
 

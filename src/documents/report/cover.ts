@@ -4,7 +4,7 @@ import { describeReason } from '../../locales/describeReason';
 import { DASH, shown } from '../../locales/printNumber';
 import { amountInWords } from '../../locales/words';
 import { appraiserFacts, engagementFacts, reportTitle, stated, type DocumentSubject } from '../facts';
-import { factStrip, hint, html, jpegImage, type Markup } from './html';
+import { factStrip, hint, html, jpegImage, type Content, type Markup } from './html';
 import { letterhead } from './statements';
 
 /** In characters: a title that takes one line, and one that is set smaller. */
@@ -16,7 +16,7 @@ const ROOM = {
   shared: 435,
   letterhead: 50,
   moreTitle: 36,
-  departure: 20,
+  remark: 20,
   otherValues: 56,
   line: 13.5,
   row: 19,
@@ -53,26 +53,92 @@ function departures({ valuation, appraisal, locale }: DocumentSubject): string[]
   ];
 }
 
+interface Headline {
+  label: string;
+  text: string | null;
+  /** The figure in words, or why there is none. */
+  words: string;
+  share?: string | null;
+  others: Fact[];
+  /** What a reader must know of the figure. */
+  remarks: string[];
+}
+
 /** The figure that the basis of value states, in figures and in words, over the other values stated. */
-function conclusion(subject: DocumentSubject): Markup {
-  const { valuation, appraisal, locale } = subject;
-  const { t } = locale;
-  const { reason } = appraisal;
-  if (reason) return html`<b>${t('results.noFinalValue')}</b><div>${describeReason(reason, locale)}</div>`;
-  const { label, value, text, share, others } = headlineOf(valuation, appraisal, locale);
-  return html`<b>${label}</b>
-    <div class="amount">${text ?? DASH}</div>
-    <div>${value === null ? t('evidence.noShare') : amountInWords(value, valuation.currency, locale.language)}</div>
+const conclusion = ({ label, text, words, share, others, remarks }: Headline): Content =>
+  html`<b>${label}</b>
+    ${text && html`<div class="amount">${text}</div>`}
+    <div>${words}</div>
     ${share && hint(share)} ${factStrip(others)}
-    ${departures(subject).map((departure) => html`<p><b>${departure}</b></p>`)}`;
+    ${remarks.map((remark) => html`<p><b>${remark}</b></p>`)}`;
+
+interface Cover {
+  title: string;
+  isDraft: boolean;
+  headline: Headline;
+  facts: Fact[];
+  leadPhoto?: string;
 }
 
 /** Page one, which stands alone. */
+export function coverPage(
+  { title, isDraft, headline, facts, leadPhoto }: Cover,
+  subject: Pick<DocumentSubject, 'statements' | 'appraiser' | 'locale'>,
+): Markup {
+  const { t } = subject.locale;
+  const signer = appraiserFacts(subject);
+  const firm = letterhead(subject);
+  // The photo gives way to the facts, so that page one stays one page even as WebKit prints it, 7 % larger.
+  const room =
+    ROOM.shared -
+    heightOf(facts) -
+    heightOf(signer) -
+    (firm ? ROOM.letterhead : 0) -
+    (title.length > TITLE.oneLine ? ROOM.moreTitle : 0) -
+    (headline.others.length > 0 ? ROOM.otherValues : 0) -
+    headline.remarks.length * ROOM.remark;
+  const photo = room + ROOM.bySmallerFacts >= ROOM.leastPhoto && leadPhoto;
+  const photoHeight = Math.min(Math.max(room, ROOM.leastPhoto), ROOM.mostPhoto);
+
+  return html`<header class="cover ${room < (photo ? ROOM.leastPhoto : 0) && 'crowded'}">
+    ${firm}
+    <div class="masthead">
+      <span>${t('report.title')}</span>
+      ${isDraft && html`<span class="marked">${t('status.draft')}</span>`}
+    </div>
+    <h1 class="typed ${title.length > TITLE.long && 'long'}">${title}</h1>
+    ${photo && html`<div class="lead" style="--room: ${photoHeight}pt">${jpegImage(photo, title)}</div>`}
+    <div class="conclusion">${conclusion(headline)}</div>
+    ${factStrip(facts)} ${factStrip(signer)}
+    <p class="colophon quiet">${t('report.madeWith')}</p>
+  </header>`;
+}
+
+function valuationHeadline(subject: DocumentSubject): Headline {
+  const { valuation, appraisal, locale } = subject;
+  const { t } = locale;
+  const { value, text, ...headline } = {
+    ...headlineOf(valuation, appraisal, locale),
+    remarks: departures(subject),
+  };
+  if (appraisal.reason)
+    return {
+      ...headline,
+      label: t('results.noFinalValue'),
+      text,
+      words: describeReason(appraisal.reason, locale),
+    };
+  return {
+    ...headline,
+    text: text ?? DASH,
+    words: value === null ? t('evidence.noShare') : amountInWords(value, valuation.currency, locale.language),
+  };
+}
+
 export function cover(subject: DocumentSubject, leadPhoto: string | undefined): Markup {
   const { valuation, locale } = subject;
   const { t } = locale;
   const { asset } = valuation;
-  const title = reportTitle(subject);
   const description = [t(`assetType.${asset.type}`), asset.brand, asset.model, shown(asset.yearMade, String)];
   const facts = [
     ...stated([
@@ -83,30 +149,14 @@ export function cover(subject: DocumentSubject, leadPhoto: string | undefined): 
     ...engagementFacts(subject),
     { label: t('field.valuationDate'), text: locale.longDate(valuation.valuationDate) },
   ];
-  const signer = appraiserFacts(subject);
-  const firm = letterhead(subject);
-  // The photo gives way to the facts, so that page one stays one page even as WebKit prints it, 7 % larger.
-  const room =
-    ROOM.shared -
-    heightOf(facts) -
-    heightOf(signer) -
-    (firm ? ROOM.letterhead : 0) -
-    (title.length > TITLE.oneLine ? ROOM.moreTitle : 0) -
-    (headlineOf(valuation, subject.appraisal, locale).others.length > 0 ? ROOM.otherValues : 0) -
-    departures(subject).length * ROOM.departure;
-  const photo = room + ROOM.bySmallerFacts >= ROOM.leastPhoto && leadPhoto;
-  const photoHeight = Math.min(Math.max(room, ROOM.leastPhoto), ROOM.mostPhoto);
-
-  return html`<header class="cover ${room < (photo ? ROOM.leastPhoto : 0) && 'crowded'}">
-    ${firm}
-    <div class="masthead">
-      <span>${t('report.title')}</span>
-      ${valuation.status === 'draft' && html`<span class="marked">${t('status.draft')}</span>`}
-    </div>
-    <h1 class="typed ${title.length > TITLE.long && 'long'}">${title}</h1>
-    ${photo && html`<div class="lead" style="--room: ${photoHeight}pt">${jpegImage(photo, title)}</div>`}
-    <div class="conclusion">${conclusion(subject)}</div>
-    ${factStrip(facts)} ${factStrip(signer)}
-    <p class="colophon quiet">${t('report.madeWith')}</p>
-  </header>`;
+  return coverPage(
+    {
+      title: reportTitle(subject),
+      isDraft: valuation.status === 'draft',
+      headline: valuationHeadline(subject),
+      facts,
+      leadPhoto,
+    },
+    subject,
+  );
 }

@@ -1,0 +1,85 @@
+import { appraise } from '../core/appraise';
+import { isCounted, lineOf, resolvedOf, type AssetLine } from '../core/projects/assetLine';
+import { allAssets } from '../core/projects/assetList';
+import type { AssetClass, Project, ProjectRecord } from '../core/projects/project';
+import { classTotals, totalsOf, type Totals } from '../core/projects/totals';
+import type { Appraiser } from '../core/settings';
+import { signerOf } from '../core/signer';
+import { findingsOf, type Findings } from '../core/statements';
+import type { Valuation } from '../core/valuation';
+import { inspectionText } from '../locales/describeStatements';
+import type { Locale } from '../locales/locale';
+import { wordedForMany } from '../locales/wordedForMany';
+import type { DocumentSubject } from './facts';
+import { statementFacts } from './statementFacts';
+
+/** What a project's report is made from. */
+export interface ProjectSubject extends Pick<DocumentSubject, 'appraiser' | 'statements' | 'locale'> {
+  project: Project;
+  totals: Totals;
+  /** The classes that have assets to count, each with the lines that it adds to the total. */
+  classes: { assetClass: AssetClass | null; totals: Totals; lines: AssetLine[] }[];
+  /** Those lines, class after class. A line's number is its place here, counted from 1. */
+  lines: AssetLine[];
+}
+
+/** Whatever an asset's record says, none was inspected where the appraiser says that there was no inspection. */
+export const wasInspected = (project: ProjectRecord, { sighting }: Valuation): boolean =>
+  sighting === 'found' && project.inspection !== 'notInspected';
+
+/** How many of the total's assets were inspected, of how many. */
+export function inspectedShare({
+  project,
+  lines,
+  locale,
+}: Pick<ProjectSubject, 'project' | 'lines' | 'locale'>) {
+  const seen = lines.filter(({ own }) => wasInspected(project, own)).length;
+  return {
+    extent: seen === 0 ? ('none' as const) : seen < lines.length ? ('some' as const) : ('all' as const),
+    counts: { seen: locale.print.money(seen), all: locale.print.money(lines.length) },
+  };
+}
+
+export const isValuedByClass = ({ source }: AssetLine): boolean =>
+  source !== 'methods' && source !== 'adopted';
+
+const approachesOf = (line: AssetLine): Findings['approaches'] =>
+  isValuedByClass(line) ? ['cost'] : findingsOf(appraise(resolvedOf(line))).approaches;
+
+function classesOf(project: Project): ProjectSubject['classes'] {
+  const classes = new Map(
+    classTotals(project).map((one) => [one.assetClass, { ...one, lines: [] as AssetLine[] }]),
+  );
+  for (const asset of allAssets(project.assets).filter(isCounted)) {
+    const line = lineOf(project, asset);
+    if (line.value !== null) (classes.get(line.terms.assetClass) ?? classes.get(null)!).lines.push(line);
+  }
+  return [...classes.values()].filter(({ totals }) => totals.valued + totals.unvalued > 0);
+}
+
+/** A project with its results, and with whoever signs it on a device that has these Settings. */
+export function projectSubjectOf(project: Project, device: Appraiser, locale: Locale): ProjectSubject {
+  const totals = totalsOf(project);
+  const classes = classesOf(project);
+  const lines = classes.flatMap((one) => one.lines);
+  const findings = {
+    approaches: [...new Set(lines.flatMap(approachesOf))],
+    orderlyValue: totals.orderlyTotal,
+    forcedValue: totals.forcedTotal,
+  };
+  const ofMany = wordedForMany(locale);
+  const { extent, counts } = inspectedShare({ project, lines, locale });
+  const inspection = {
+    label: locale.t('field.inspection'),
+    text: `${inspectionText(project, ofMany)} ${locale.t(`assetsSeen.${extent}`, counts)}`.trim(),
+  };
+  return {
+    project,
+    totals,
+    classes,
+    lines,
+    appraiser: signerOf(project, device),
+    statements: { ...statementFacts(project, findings, ofMany), inspection: [inspection] },
+    locale,
+  };
+}
