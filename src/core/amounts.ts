@@ -53,5 +53,5 @@ export function withOwnCurrency(valuation: Valuation, own: string, amountsAreIn:
     return amountsAreIn === 'old' && figure !== null ? valuation.currency : null;
   });
   const changed = { ...marked, currency: own, exchangeRates: [] };
-  return amountsAreIn === 'old' ? withAdopted(changed, { value: null }) : changed;
+  return amountsAreIn === 'old' && changed.adopted ? withAdopted(changed, { value: null }) : changed;
 }

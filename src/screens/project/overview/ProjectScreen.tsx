@@ -1,1 +1,98 @@
-export const ProjectScreen = () => null;
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  ActionButton,
+  AppText,
+  Columns,
+  layouts,
+  Panel,
+  Shell,
+  TileButton,
+  type IconButtonSpec,
+} from '../../../components/layout';
+import type { RouteProps } from '../../../context/routes';
+import { useLocale } from '../../../context/settings';
+import { useOpenProject } from '../../../context/workspace';
+import { totalsOf } from '../../../core/projects/totals';
+import { ActionMenu } from '../../library/ActionMenu';
+import { RegisterSourceDialog } from '../register/RegisterSourceDialog';
+import { RunningTotal } from '../RunningTotal';
+import { ClassesPanel } from './ClassesPanel';
+import { CountTiles } from './CountTiles';
+import { DetailsPanel } from './DetailsPanel';
+import { IndicesLink } from './IndicesLink';
+
+export function ProjectScreen({ navigation, route }: RouteProps<'Project'>) {
+  const { id } = route.params;
+  const { t } = useLocale();
+  const project = useOpenProject();
+  const totals = totalsOf(project);
+  const [dialog, setDialog] = useState<'sources' | 'register' | null>(null);
+  const close = () => setDialog(null);
+  const isEmpty = totals.assets === 0;
+  const sources: IconButtonSpec[] = [
+    { icon: 'table-arrow-down', label: t('overview.importRegister'), onPress: () => setDialog('register') },
+    {
+      icon: 'pencil-plus-outline',
+      label: t('overview.addByHand'),
+      onPress: () => navigation.navigate('ProjectAssets', { id, isAdding: true }),
+    },
+  ];
+
+  return (
+    <Shell
+      title={project.title.trim() || t('overview.newProject')}
+      subtitle={project.client}
+      bar={
+        !isEmpty && (
+          <>
+            <RunningTotal totals={totals} currency={project.currency} />
+            <View style={layouts.wrap}>
+              <ActionButton
+                icon="table-plus"
+                label={t('overview.addAssets')}
+                onPress={() => setDialog('sources')}
+              />
+              <ActionButton
+                filled
+                icon="arrow-right"
+                label={t('results.title')}
+                onPress={() => navigation.navigate('ProjectResults', { id })}
+              />
+            </View>
+          </>
+        )
+      }
+    >
+      <Columns
+        first={
+          <>
+            <DetailsPanel project={project} />
+            {isEmpty ? (
+              <Panel icon="format-list-bulleted" title={t('overview.empty')}>
+                <AppText colour="secondary">{t('overview.emptyHint')}</AppText>
+                <View style={layouts.wrap}>
+                  {sources.map((source) => (
+                    <TileButton key={source.icon} {...source} />
+                  ))}
+                </View>
+              </Panel>
+            ) : (
+              <CountTiles totals={totals} />
+            )}
+          </>
+        }
+        second={
+          <>
+            <ClassesPanel project={project} />
+            <IndicesLink project={project} />
+          </>
+        }
+      />
+      {dialog === 'sources' && (
+        <ActionMenu title={t('overview.addAssets')} items={sources} onDismiss={close} />
+      )}
+      <RegisterSourceDialog visible={dialog === 'register'} onClose={close} />
+    </Shell>
+  );
+}
