@@ -1,7 +1,7 @@
 import { useLocale, useSettings } from '../../context/settings';
 import { inspectionOf } from '../../core/statements';
 import { REPORT_FIELDS, type Report } from '../../core/valuation';
-import { inspectionText, reportDateText, validityText } from '../../locales/describeStatements';
+import { inspectionText, reportDateText, validityText, wordingFor } from '../../locales/describeStatements';
 import { FieldEntry } from '../fields/FieldEntry';
 import type { Form } from '../fields/useFields';
 import { LinkButton } from '../layout';
@@ -18,7 +18,7 @@ export interface ReportEditing {
 
 export function InspectionRow({ report, form, onChange }: ReportEditing) {
   const locale = useLocale();
-  const { t } = locale;
+  const t = wordingFor(report, locale);
   const ownName = useSettings().settings.appraiserName.trim();
   const text = inspectionText(report, locale);
   return (

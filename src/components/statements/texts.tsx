@@ -21,7 +21,7 @@ export function TextEditor({ name, texts, onChange, onRestore }: TextEditing & {
   const { t } = locale;
   const { settings, update } = useSettings();
   const toast = useToast();
-  const standard = standardText(name, locale);
+  const standard = standardText(name, texts, locale);
   const own = texts[name];
   function keep() {
     update({ [name]: own });
