@@ -16,6 +16,7 @@ export type ExportCause =
 export type RefusalDetails =
   | { id: 'notAnExport'; cause: ExportCause; place?: string; limit?: number }
   | { id: 'fileTooLarge' | 'unpacksTooLarge'; limitBytes: number }
+  | { id: 'repeatedPeriod'; period: string }
   | { id: 'unclosedQuote' | 'lineTooLong'; line: number }
   | { id: 'missingColumn'; column: 'price' | 'age' | 'usage' }
   | {
@@ -36,6 +37,10 @@ export type RefusalDetails =
         | 'photoNotDelivered'
         | 'tooManyPhotos'
         | 'tooManyPixels'
+        | 'tooManyPoints'
+        | 'noIndex'
+        | 'percentageChanges'
+        | 'otherFrequency'
         | 'diskFull'
         | 'writeFailed'
         | 'notAPicture'

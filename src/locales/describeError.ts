@@ -10,7 +10,7 @@ function sizeOf(bytes: number): string {
   return megabytes >= 1024 ? `${megabytes / 1024} GB` : `${megabytes} MB`;
 }
 
-function describeRefusal(details: RefusalDetails, { t, print }: Locale): string {
+function describeRefusal(details: RefusalDetails, { t, print, longDate }: Locale): string {
   switch (details.id) {
     case 'notAnExport': {
       const cause = t(`exportCause.${details.cause}`, {
@@ -43,6 +43,10 @@ function describeRefusal(details: RefusalDetails, { t, print }: Locale): string 
       return t('refusal.tableTooWide', { limit: String(LIMITS.tableColumns) });
     case 'tooManyPhotos':
       return t('refusal.tooManyPhotos', { limit: String(LIMITS.photos) });
+    case 'tooManyPoints':
+      return t('refusal.tooManyPoints', { limit: print.money(LIMITS.indexPoints) });
+    case 'repeatedPeriod':
+      return t('refusal.repeatedPeriod', { period: longDate(details.period) });
     case 'tooManyPixels':
       return t('refusal.tooManyPixels', { limit: String(LIMITS.pictureMegapixels) });
     default:

@@ -23,6 +23,12 @@ export const refusals = {
       'This table has too many empty columns between its filled ones. Delete them and try again.',
     lineTooLong: 'Line {{line}} is longer than the limit of {{limit}} characters.',
     tooManyComparables: 'A valuation holds at most {{limit}} comparables.',
+    noIndex: 'No index was found. The table needs years or months, each with its figure.',
+    percentageChanges:
+      'It holds percentage changes, not an index. Download the index itself from the same source.',
+    otherFrequency: 'Its figures are by quarter, fortnight or day. Use an index by month or by year.',
+    repeatedPeriod: 'It gives two different figures for {{period}}. Keep one and try again.',
+    tooManyPoints: 'An index holds at most {{limit}} figures. Copy the periods you need to a new file.',
     photoPermission: 'Peritia is not allowed to use the camera or your photos. Everything else still works.',
     printTimedOut: 'Making the PDF took too long.',
     tooManyPhotos: 'A valuation holds at most {{limit}} photos.',

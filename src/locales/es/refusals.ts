@@ -28,6 +28,13 @@ export const refusals: Translation<typeof english> = {
       'Esta tabla tiene demasiadas columnas vacías entre las que tienen datos. Elimínelas e inténtelo de nuevo.',
     lineTooLong: 'La línea {{line}} supera el límite de {{limit}} caracteres.',
     tooManyComparables: 'Un avalúo admite como máximo {{limit}} comparables.',
+    noIndex: 'No se encontró ningún índice. La tabla necesita años o meses, cada uno con su cifra.',
+    percentageChanges:
+      'Contiene variaciones porcentuales, no un índice. Descargue el índice mismo de esa fuente.',
+    otherFrequency: 'Sus cifras son trimestrales, quincenales o diarias. Use un índice mensual o anual.',
+    repeatedPeriod: 'Da dos cifras distintas para {{period}}. Deje una e inténtelo de nuevo.',
+    tooManyPoints:
+      'Un índice admite hasta {{limit}} cifras. Copie los periodos que necesita a un archivo nuevo.',
     photoPermission:
       'Peritia no tiene permiso para usar la cámara o sus fotos. Todo lo demás sigue funcionando.',
     printTimedOut: 'La creación del PDF tardó demasiado.',
