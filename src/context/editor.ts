@@ -155,6 +155,14 @@ export function createEditor() {
       return () => void listeners.delete(listener);
     },
 
+    /** Saves and lets go of the open record of this kind, for a task that may change what is stored of it. */
+    close: (kind: RecordKind<Identified>) =>
+      whenFree(async () => {
+        if (kind !== openKind) return;
+        while (current !== settled) if (!(await saveNow())) throw failure!.error;
+        openKind = current = stored = settled = undefined;
+      }),
+
     /** Deletes any record. If it is the open one, its pending save goes with it. */
     delete: (kind: RecordKind<Identified>, id: string) =>
       whenFree(async () => {

@@ -21,7 +21,12 @@ export type Routes = {
   Report: OfRecord;
   Project: OfRecord & SoughtField;
   /** A null class is the assets that have none. */
-  ProjectAssets: OfRecord & { classId?: string | null; show?: 'unchecked' | 'attention'; isAdding?: boolean };
+  ProjectAssets: OfRecord & {
+    search?: string;
+    classId?: string | null;
+    show?: 'unchecked' | 'attention';
+    isAdding?: boolean;
+  };
   ProjectClass: OfRecord & { classId: string } & SoughtField;
   ProjectIndices: OfRecord & SoughtField;
   /** Without a series it starts one, for the class if one is named. */

@@ -8,6 +8,9 @@ export type ExportCause =
   | 'badField'
   | 'pastLimit'
   | 'repeatedId'
+  | 'unknownId'
+  | 'missingProject'
+  | 'mixedPeriods'
   | 'missingPhoto'
   | 'notJpeg'
   | 'rewrittenLargeFile';

@@ -6,9 +6,15 @@ import { titleMarker, type TitleMark } from '../core/titleMarks';
 import type { AssetPhoto, Valuation } from '../core/valuation';
 import type { Checkpoint } from '../documents/exchange/format';
 import { BOUND_LIST, columnOf, prepareDatabase, transact, type Connection } from './database/connection';
-import { countEntries, listEntries, type ListFilter, type ListQuery } from './database/listing';
+import {
+  countEntries,
+  listEntries,
+  type LibraryEntry,
+  type ListFilter,
+  type ListQuery,
+} from './database/listing';
 import { MIGRATIONS } from './database/migrations';
-import { readProject, writeProject } from './database/projectRows';
+import { assetIdsOf, readProject, readSummaries, writeProject } from './database/projectRows';
 import { spareRoom } from './database/spareRoom';
 import { strayFiles } from './database/strayFiles';
 import { TABLES } from './database/tables';
@@ -19,7 +25,15 @@ import { photoUriFor, thumbnailUriOf, type PhotoStore } from './photos/photoStor
 
 /** Marks the titles of copies, so that none equals a stored one. */
 export const storedTitleMarker = async (db: Connection, mark: TitleMark, language: Language) =>
-  titleMarker(await columnOf(db, "SELECT title FROM valuations WHERE title LIKE '%)'"), mark, language);
+  titleMarker(
+    await columnOf(
+      db,
+      `SELECT title FROM valuations WHERE projectId IS NULL AND title LIKE '%)'
+       UNION ALL SELECT title FROM projects WHERE title LIKE '%)'`,
+    ),
+    mark,
+    language,
+  );
 
 /**
  * The stored valuations with their photos. Every change is one transaction, and whatever fails or is cut
@@ -96,15 +110,19 @@ export async function openLibrary(
     newId,
     change,
     withNewFiles,
+    sweep,
     get,
     getMany,
     save,
+    summaries: (ids: string[]) => inTurn(() => readSummaries(db, ids)),
+    assetIds: (projectId: string) => inTurn(() => assetIdsOf(db, projectId)),
     getProject: (id: string) => inTurn(() => readProject(db, id)),
     saveProject: (project: Project, stored?: Project, checkpoint?: Checkpoint) =>
       change(() => writeProject(db, project, stored, checkpoint)),
     list: (query: ListQuery) => inTurn(() => listEntries(db, query)),
     ids: () => inTurn(() => columnOf(db, 'SELECT id FROM valuations ORDER BY id')),
-    count: (filter: ListFilter = { search: '' }) => inTurn(() => countEntries(db, filter)),
+    count: (filter: ListFilter = { search: '' }, only?: LibraryEntry['kind']) =>
+      inTurn(() => countEntries(db, filter, only)),
     makeRoomForExport: () => inTurn(() => spare.giveUp('export')),
 
     async photoCount(ids: string[]): Promise<number> {

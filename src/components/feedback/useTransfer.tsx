@@ -16,11 +16,13 @@ import { useTask } from './useTask';
 
 type Shown = { title: string; text: string; parts?: OutgoingFile[] };
 
+const IMPORT_COUNTS = ['projects', 'imported', 'copies', 'skipped', 'awaited'] as const;
+
 /** Export and import, with the dialog that shows their progress and their outcome. */
 export function useTransfer() {
   const locale = useLocale();
   const { t } = locale;
-  const { library, editor, valuationKind } = useWorkspace();
+  const { library, editor, valuationKind, projectKind } = useWorkspace();
   const { settings } = useSettings();
   const toast = useToast();
   const share = useShare();
@@ -63,14 +65,20 @@ export function useTransfer() {
   const importValuations = (onImported: () => void) =>
     run(async () => {
       const outcome = await withPickedFile((source) =>
-        withProgress(t('transfer.importing'), t('transfer.importFailed'), async (checkpoint) =>
-          (await loadImporter()).importFile(library, source, locale.language, checkpoint),
-        ),
+        withProgress(t('transfer.importing'), t('transfer.importFailed'), async (checkpoint) => {
+          await editor.close(projectKind);
+          return (await loadImporter()).importFile(library, source, locale.language, checkpoint);
+        }),
       );
       if (!outcome) return;
       onImported();
-      const copies = outcome.copies > 0 ? ` ${t('transfer.copies', counted(outcome.copies, locale))}` : '';
-      toast(t('transfer.imported', counted(outcome.imported, locale)) + copies);
+      const say = (key: (typeof IMPORT_COUNTS)[number]) =>
+        t(`transfer.${key}`, counted(outcome[key], locale));
+      toast(
+        IMPORT_COUNTS.filter((key) => outcome[key] > 0)
+          .map(say)
+          .join(' ') || say('imported'),
+      );
       if (outcome.settings && differingSettings(outcome.settings, settings).length > 0)
         setOffered(outcome.settings);
     });

@@ -2,13 +2,13 @@ import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { LIMITS } from '../../core/limits';
 import { Refusal } from '../../core/refusal';
 import { checkSize, type ByteSource } from '../byteSource';
-import { CLOSING_LINE, FORMAT_VERSION, notAnExport, PHOTOS_LINE } from './format';
+import { CLOSING_LINE, FORMAT_VERSION, notAnExport, PHOTOS_LINE, VALUATIONS_LINE } from './format';
 
 const PIECE_BYTES = 256 * 1024;
 
 /** A parsed record that has not been checked yet. */
 export interface RawRecord {
-  section: 'settings' | 'valuations' | 'photos';
+  section: 'settings' | 'projects' | 'valuations' | 'photos';
   index: number;
   data: unknown;
   /** That of its file. */
@@ -39,14 +39,22 @@ function decoder() {
 const isVersion = (value: unknown): value is number => Number.isInteger(value) && (value as number) >= 1;
 
 function sectionsOf(document: unknown) {
-  const { formatVersion, settings, valuations, photos = [] } = (document ?? {}) as Record<string, unknown>;
+  const {
+    formatVersion,
+    settings,
+    projects = [],
+    valuations,
+    photos = [],
+  } = (document ?? {}) as Record<string, unknown>;
   if (isVersion(formatVersion) && formatVersion > FORMAT_VERSION) throw new Refusal({ id: 'newerExport' });
   if (formatVersion === undefined || !Array.isArray(valuations)) throw notAnExport('foreign');
   if (!isVersion(formatVersion)) throw notAnExport('badField', 'formatVersion');
+  if (!Array.isArray(projects)) throw notAnExport('badField', 'projects');
   if (!Array.isArray(photos)) throw notAnExport('badField', 'photos');
   return {
     formatVersion,
     settings: settings === undefined || settings === null ? [] : [settings],
+    projects: projects as unknown[],
     valuations: valuations as unknown[],
     photos: photos as unknown[],
   };
@@ -57,7 +65,7 @@ async function wholeDocument(source: ByteSource): Promise<RawRecord[]> {
   if (text === '') throw notAnExport('empty');
   const document = parse(text, text.startsWith('{') ? 'cutOff' : 'notJson');
   const { formatVersion, ...sections } = sectionsOf(document);
-  return (['settings', 'valuations', 'photos'] as const)
+  return (['settings', 'projects', 'valuations', 'photos'] as const)
     .flatMap((section) => sections[section].map((data, index) => ({ section, index, data, formatVersion })))
     .map((record, i, all) => ({ ...record, progress: (i + 1) / all.length }));
 }
@@ -84,16 +92,18 @@ async function* lineByLine(source: ByteSource): AsyncGenerator<RawRecord> {
     if (section === 'closed') throw notAnExport('notJson');
     if (section === 'opening') {
       if (!line.endsWith('[')) throw notAnExport('rewrittenLargeFile');
-      const opening = sectionsOf(parse(line + CLOSING_LINE, 'rewrittenLargeFile'));
-      if (opening.valuations.length + opening.photos.length > 0) throw notAnExport('rewrittenLargeFile');
+      section = /"projects"\s*:\s*\[$/.test(line) ? 'projects' : 'valuations';
+      const rest = section === 'projects' ? VALUATIONS_LINE + CLOSING_LINE : CLOSING_LINE;
+      const opening = sectionsOf(parse(line + rest, 'rewrittenLargeFile'));
+      if (opening.projects.length + opening.valuations.length + opening.photos.length > 0)
+        throw notAnExport('rewrittenLargeFile');
       formatVersion = opening.formatVersion;
       for (const data of opening.settings)
         yield { section: 'settings', index, data, formatVersion, progress };
-      section = 'valuations';
     } else if (line === CLOSING_LINE) {
       section = 'closed';
-    } else if (line === PHOTOS_LINE) {
-      section = 'photos';
+    } else if (line === (section === 'projects' ? VALUATIONS_LINE : PHOTOS_LINE)) {
+      section = line === PHOTOS_LINE ? 'photos' : 'valuations';
       index = 0;
     } else {
       const data = parse(line.endsWith(',') ? line.slice(0, -1) : line, 'cutOff');

@@ -1,10 +1,11 @@
 import { LIMITS } from '../../core/limits';
 import type { Settings } from '../../core/settings';
 import type { AssetPhoto, Valuation } from '../../core/valuation';
-import { CLOSING_LINE, openingLine, PHOTOS_LINE } from './format';
+import { CLOSING_LINE, openingLine, PHOTOS_LINE, VALUATIONS_LINE } from './format';
+import type { ProjectSummary } from './projectRecord';
 import { toRecord } from './record';
 
-/** Room for a file's three fixed lines, and for what surrounds a photo's base64. */
+/** Room for a file's fixed lines, and for what surrounds a photo's base64. */
 const FRAME_BYTES = 200;
 /** The most that one UTF-16 unit takes in UTF-8. */
 const BYTES_PER_CHARACTER = 3;
@@ -15,6 +16,8 @@ interface TextSink {
 }
 
 export interface ExportJob {
+  projects?: ProjectSummary[];
+  /** The single ones, and the assets of the projects. */
   valuations: Iterable<Valuation> | AsyncIterable<Valuation>;
   exportedAt: string;
   /** Only an export of the whole library has them. */
@@ -29,7 +32,7 @@ export interface ExportJob {
   partBytes?: number;
 }
 
-async function startPart(job: ExportJob) {
+async function startPart(job: ExportJob, projectLines: string[]) {
   const sink = await job.openPart();
   const photos: AssetPhoto[] = [];
   let separator = '\n';
@@ -38,9 +41,14 @@ async function startPart(job: ExportJob) {
     separator = ',\n';
     await job.afterRecord?.();
   };
-  await sink.write(openingLine(job.exportedAt, job.settings));
+  const head =
+    projectLines.length === 0
+      ? openingLine(job.exportedAt, job.settings, 'valuations')
+      : `${openingLine(job.exportedAt, job.settings, 'projects')}\n${projectLines.join(',\n')}\n${VALUATIONS_LINE}`;
+  await sink.write(head);
 
   return {
+    room: (job.partBytes ?? LIMITS.exportFileBytes) - FRAME_BYTES - head.length * BYTES_PER_CHARACTER,
     async add(line: string, itsPhotos: AssetPhoto[]) {
       photos.push(...itsPhotos);
       await writeRecord(line);
@@ -59,9 +67,17 @@ async function startPart(job: ExportJob) {
 
 /** Writes a record at a time, so that memory does not grow with the library. */
 export async function writeExport(job: ExportJob): Promise<{ photosLeftOut: number }> {
-  const settingsBytes = job.settings ? JSON.stringify(job.settings).length * BYTES_PER_CHARACTER : 0;
-  const room = (job.partBytes ?? LIMITS.exportFileBytes) - FRAME_BYTES - settingsBytes;
-  let part = await startPart(job);
+  // Each part starts with the record of every project that has assets still to be written.
+  const projects = new Map(
+    job.projects?.map((summary) => [
+      summary.id,
+      { line: JSON.stringify(summary), left: summary.assetCount! },
+    ]),
+  );
+  let part = await startPart(
+    job,
+    [...projects.values()].map(({ line }) => line),
+  );
   let used = 0;
   let photosLeftOut = 0;
 
@@ -79,13 +95,18 @@ export async function writeExport(job: ExportJob): Promise<{ photosLeftOut: numb
     const listed = photos.map(({ id, caption }, order) => ({ id, caption, order }));
     const line = JSON.stringify({ ...toRecord(valuation), photos: listed });
     bytes += line.length * BYTES_PER_CHARACTER;
-    if (used > 0 && used + bytes > room) {
+    if (used > 0 && used + bytes > part.room) {
       await part.finish();
-      part = await startPart(job);
+      part = await startPart(
+        job,
+        [...projects.values()].filter(({ left }) => left > 0).map(({ line }) => line),
+      );
       used = 0;
     }
     used += bytes;
     await part.add(line, photos);
+    const project = projects.get(valuation.projectId!);
+    if (project) project.left--;
   }
   await part.finish();
   return { photosLeftOut };

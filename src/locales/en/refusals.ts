@@ -50,6 +50,9 @@ export const refusals = {
     badField: '{{place}} is missing or not valid.',
     pastLimit: '{{place}} passes the limit of {{limit}}.',
     repeatedId: 'The id {{place}} appears twice.',
+    unknownId: '{{place}} names something that its project does not have.',
+    missingProject: '{{place}} belongs to a project that is neither in the file nor in the library.',
+    mixedPeriods: '{{place}} mixes years and months.',
     missingPhoto: 'The photo {{place}} is missing.',
     notJpeg: 'The photo {{place}} is not a whole JPEG.',
     rewrittenLargeFile:

@@ -57,6 +57,9 @@ export const refusals: Translation<typeof english> = {
     badField: '{{place}} falta o no es válido.',
     pastLimit: '{{place}} supera el límite de {{limit}}.',
     repeatedId: 'El identificador {{place}} aparece dos veces.',
+    unknownId: '{{place}} remite a algo que su proyecto no tiene.',
+    missingProject: '{{place}} pertenece a un proyecto que no está en el archivo ni en la biblioteca.',
+    mixedPeriods: '{{place}} mezcla años y meses.',
     missingPhoto: 'Falta la foto {{place}}.',
     notJpeg: 'La foto {{place}} no es un JPEG completo.',
     rewrittenLargeFile:

@@ -7,7 +7,9 @@ import { SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { describeError } from '../../locales/describeError';
 import type { LibraryEntry } from '../../services/database/listing';
-import { EntryCard, type EntryAction } from './EntryCard';
+import type { EntryAction } from './CardFrame';
+import { ProjectCard } from './ProjectCard';
+import { ValuationCard } from './ValuationCard';
 import { ListControls } from './ListControls';
 import type { LibraryList } from './useLibraryList';
 
@@ -16,15 +18,17 @@ interface EntryListProps {
   /** The ids chosen for an export, while choosing. */
   ticked: string[] | null;
   onAction(action: EntryAction, entry: LibraryEntry): void;
+  onFound(projectId: string, assetId?: string): void;
 }
 
 /** The cards, or the state that stands in for them. */
-export function EntryList({ list, ticked, onAction }: EntryListProps) {
+export function EntryList({ list, ticked, onAction, onFound }: EntryListProps) {
   const locale = useLocale();
   const { t } = locale;
   const { isWide } = useScreenWidth();
   const { listing, failure } = list;
   const act = useLatestCallback(onAction);
+  const openFound = useLatestCallback(onFound);
   const cards = useRef<FlatList<LibraryEntry>>(null);
   useEffect(() => {
     cards.current?.scrollToOffset({ offset: 0, animated: false });
@@ -68,7 +72,16 @@ export function EntryList({ list, ticked, onAction }: EntryListProps) {
           contentContainerStyle={[layouts.content, styles.list]}
           renderItem={({ item }) => (
             <View style={[styles.cell, isWide && styles.half]}>
-              <EntryCard entry={item} isTicked={ticked?.includes(item.id)} onAction={act} />
+              {item.kind === 'project' ? (
+                <ProjectCard
+                  entry={item}
+                  isTicked={ticked?.includes(item.id)}
+                  onAction={act}
+                  onFound={openFound}
+                />
+              ) : (
+                <ValuationCard entry={item} isTicked={ticked?.includes(item.id)} onAction={act} />
+              )}
             </View>
           )}
         />

@@ -8,7 +8,7 @@ import { useLocale } from '../../context/settings';
 import { counted } from '../../locales/names';
 import type { LibraryEntry } from '../../services/database/listing';
 import { ActionMenu, type MenuSpec } from './ActionMenu';
-import type { EntryAction } from './EntryCard';
+import type { EntryAction } from './CardFrame';
 import { EntryList } from './EntryList';
 import { shownTitle } from './shownTitle';
 import { useLibraryActions } from './useLibraryActions';
@@ -48,14 +48,14 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
     const { name, marks, whole } = shownTitle(entry, locale);
     if (ticked)
       return setTicked(ticked.includes(id) ? ticked.filter((other) => other !== id) : [...ticked, id]);
-    if (action === 'press') return actions.open(id);
+    if (action === 'press') return actions.open(entry);
     if (action === 'duplicate') return actions.duplicate(id);
     if (action === 'delete') return setDoomed(entry);
     setMenu({
       title: name,
       text: marks,
       items: [
-        { icon: 'folder-open-outline', label: t('library.open'), onPress: () => actions.open(id) },
+        { icon: 'folder-open-outline', label: t('library.open'), onPress: () => actions.open(entry) },
         { icon: 'content-duplicate', label: t('library.duplicate'), onPress: () => actions.duplicate(id) },
         { icon: 'tray-arrow-up', label: t('library.export'), onPress: () => exportValuations(whole, [id]) },
         choose([id]),
@@ -124,12 +124,17 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
               label={t('library.import')}
               onPress={() => importValuations(list.showAdded)}
             />
+            <ActionButton
+              icon="folder-plus-outline"
+              label={t('library.project')}
+              onPress={() => actions.createProject()}
+            />
             <ActionButton filled icon="plus" label={t('library.new')} onPress={actions.create} />
           </View>
         )
       }
     >
-      <EntryList list={list} ticked={ticked} onAction={onAction} />
+      <EntryList list={list} ticked={ticked} onAction={onAction} onFound={actions.openFound} />
       {dialog}
       {menu && <ActionMenu {...menu} onDismiss={() => setMenu(null)} />}
       {doomed && (
@@ -137,7 +142,7 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
           title={t('library.deleteTitle')}
           text={t('library.deleteWarning', { title: shownTitle(doomed, locale).whole })}
           onDismiss={() => setDoomed(null)}
-          confirm={{ label: t('action.delete'), colour: 'red', onPress: () => actions.remove(doomed.id) }}
+          confirm={{ label: t('action.delete'), colour: 'red', onPress: () => actions.remove(doomed) }}
         />
       )}
     </Shell>

@@ -1,18 +1,21 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useToast } from '../../components/feedback/toasts';
 import { useTask } from '../../components/feedback/useTask';
-import { useLocale, useSettings } from '../../context/settings';
+import type { RecordKind } from '../../context/editor';
 import { useStack, type Routes } from '../../context/routes';
+import { useLocale, useSettings } from '../../context/settings';
 import { useWorkspace } from '../../context/workspace';
 import { blankValuation } from '../../core/lifecycle';
+import { blankProject } from '../../core/projects/edits';
+import type { LibraryEntry } from '../../services/database/listing';
 import { freshId, presentMoment } from '../../services/device';
 import { recoverPictures } from '../../services/photos/capture';
 import type { LibraryList } from './useLibraryList';
 
-export function useLibraryActions({ refresh, showAdded }: LibraryList) {
+export function useLibraryActions({ search, refresh, showAdded }: LibraryList) {
   const { t, language } = useLocale();
   const { settings } = useSettings();
-  const { library, editor, valuationKind } = useWorkspace();
+  const { library, editor, valuationKind, projectKind } = useWorkspace();
   const stack = useStack();
   const toast = useToast();
   const { run } = useTask();
@@ -21,6 +24,16 @@ export function useLibraryActions({ refresh, showAdded }: LibraryList) {
   const start = (id: string) => editor.start(valuationKind, blankValuation(id, presentMoment(), settings));
   async function showSheet(opening: Promise<boolean>, params: Routes['Asset']) {
     if (await opening) stack.navigate('Asset', params);
+  }
+
+  const kinds: Record<LibraryEntry['kind'], RecordKind<{ id: string }>> = {
+    valuation: valuationKind,
+    project: projectKind,
+  };
+  /** One that cannot be saved is open already, and no other can be opened. */
+  async function opens(kind: RecordKind<{ id: string }>, id: string) {
+    await editor.open(kind, id);
+    return editor.current(kind)?.id === id;
   }
 
   const recover = useEffectEvent(() =>
@@ -45,11 +58,22 @@ export function useLibraryActions({ refresh, showAdded }: LibraryList) {
         await showSheet(start(id), { id });
         showAdded();
       }),
-    // One that cannot be saved is open already, and no other can be opened.
-    open: (id: string) =>
+    createProject: () =>
       run(async () => {
-        await editor.open(valuationKind, id);
-        if (editor.current(valuationKind)?.id === id) stack.navigate('Asset', { id });
+        const id = freshId();
+        if (await editor.start(projectKind, blankProject(id, presentMoment(), settings)))
+          stack.navigate('Project', { id });
+        showAdded();
+      }),
+    open: ({ id, kind }: LibraryEntry) =>
+      run(async () => {
+        if (await opens(kinds[kind], id)) stack.navigate(kind === 'project' ? 'Project' : 'Asset', { id });
+      }),
+    openFound: (id: string, assetId?: string) =>
+      run(async () => {
+        if (!(await opens(projectKind, id))) return;
+        if (assetId) stack.navigate('Asset', { id: assetId });
+        else stack.navigate('ProjectAssets', { id, search });
       }),
     duplicate: (id: string) =>
       run(async () => {
@@ -57,12 +81,12 @@ export function useLibraryActions({ refresh, showAdded }: LibraryList) {
         showAdded(await library.duplicate(id, presentMoment(), language));
         toast(t('library.duplicated'));
       }),
-    remove: (id: string) =>
+    remove: ({ id, kind }: LibraryEntry) =>
       run(async () => {
-        await editor.delete(valuationKind, id);
+        await editor.delete(kinds[kind], id);
         // This also retries a failed save, for which there may now be room.
         refresh();
-        toast(t('library.deleted'));
+        toast(t(kind === 'project' ? 'library.projectDeleted' : 'library.deleted'));
       }),
   };
 }

@@ -4,7 +4,8 @@ import { useSettings } from '../../context/settings';
 import { useWorkspace } from '../../context/workspace';
 import type { ListOrder } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
-import { isFoundBy, type LibraryEntry, type ListFilter } from '../../services/database/listing';
+import type { LibraryEntry, ListFilter } from '../../services/database/listing';
+import { isFoundBy } from '../../services/database/searching';
 
 const ENTRIES_PER_PAGE = 20;
 

@@ -1,30 +1,49 @@
-import { ASSET_FIELDS, type AssetType } from '../../core/fields/asset';
-import { blankOf } from '../../core/fields/field';
-import type { ProjectRecord } from '../../core/projects/project';
+import type { AssetType } from '../../core/fields/asset';
+import { allAssets } from '../../core/projects/assetList';
+import type { Project } from '../../core/projects/project';
 import type { ListOrder } from '../../core/settings';
-import { fold } from '../../core/text';
 import type { Valuation } from '../../core/valuation';
+import { summaryOf } from '../../documents/exchange/projectRecord';
 import { toRecord } from '../../documents/exchange/record';
 import { columnOf, type Connection } from './connection';
+import { holdingWords, isFoundBy } from './searching';
 
-/** All that a card in the library shows. */
-export interface LibraryEntry extends Pick<
+interface Entry extends Pick<
   Valuation,
   'id' | 'title' | 'status' | 'currency' | 'valuationDate' | 'basisOfValue'
 > {
-  type: AssetType;
-  finalValue: number | null;
   headlineValue: number | null;
-  roundingStep: number | null;
-  leadPhotoUri: string | null;
   /** Pass it as `after` for the entries that follow. */
   cursor: string;
 }
 
+export interface ValuationEntry extends Entry {
+  kind: 'valuation';
+  type: AssetType;
+  finalValue: number | null;
+  roundingStep: number | null;
+  leadPhotoUri: string | null;
+}
+
+type FoundAsset = Record<'id' | 'tag' | 'title' | 'serial', string>;
+
+export interface ProjectEntry extends Entry {
+  kind: 'project';
+  client: string;
+  assetCount: number;
+  unvalued: number;
+  /** How many of its assets the search finds, and the first few. */
+  foundCount: number;
+  foundAssets: FoundAsset[];
+}
+
+/** All that a card in the library shows. */
+export type LibraryEntry = ValuationEntry | ProjectEntry;
+
 export interface ListFilter {
   search: string;
-  /** A valuation that could not be saved. It comes first, in place of any stored version of it. */
-  unsaved?: Valuation;
+  /** A record that could not be saved. It comes first, in place of any stored version of it. */
+  unsaved?: Valuation | Project;
 }
 
 export interface ListQuery extends ListFilter {
@@ -33,77 +52,71 @@ export interface ListQuery extends ListFilter {
   after?: string;
 }
 
-const NO_ASSET = blankOf(ASSET_FIELDS);
-const NAME_KEY_LENGTH = 100;
-const MOST_SEARCH_WORDS = 20;
+const ASSETS_SHOWN = 3;
 
-const unpunctuated = (text: string) => text.replace(/[\s\p{P}]/gu, '');
-
-/** Written with each valuation, so that sorting and searching read one index and nothing else. */
-export function listingKeysOf({
-  id,
-  title,
-  valuationDate,
-  createdAt,
-  client,
-  owner,
-  reportNumber,
-  asset = NO_ASSET,
-  tag = '',
-}: (Valuation | ProjectRecord) & Partial<Pick<Valuation, 'asset' | 'tag'>>) {
-  // Padded, so that "Unit 2" comes before "Unit 10".
-  const name = fold(title.trim()).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
-  const codes = [tag, asset.model, asset.serial, reportNumber, ...asset.details.map(({ value }) => value)];
-  const texts = new Set([
-    title,
-    asset.brand,
-    asset.location,
-    client,
-    owner,
-    ...codes,
-    ...codes.map(unpunctuated),
-  ]);
-  return {
-    dateKey: `${valuationDate} ${createdAt} ${id}`,
-    nameKey: `${[...name].slice(0, NAME_KEY_LENGTH).join('')}\t${id}`,
-    searchText: fold([...texts].join('\n')),
-  };
-}
-
-/** Each word of a search in its two spellings: as typed, and without punctuation. Either may match. */
-const wordsOf = (search: string) =>
-  fold(search)
-    .split(/\s+/)
-    .filter(Boolean)
-    .slice(0, MOST_SEARCH_WORDS)
-    .map((word) => [word, unpunctuated(word) || word]);
-
-export function isFoundBy(search: string, valuation: Valuation): boolean {
-  const { searchText } = listingKeysOf(valuation);
-  return wordsOf(search).every((spellings) => spellings.some((word) => searchText.includes(word)));
-}
-
+/** The stored rows of each kind that a search finds. A project is also found by any one of its assets. */
 function storedMatches({ search, unsaved }: ListFilter) {
-  const words = wordsOf(search);
-  const conditions = words.map(() => '(instr(searchText, ?) OR instr(searchText, ?))');
+  const { where, params } = holdingWords(search);
+  const [others, ownId] = unsaved ? ['id != ?', [unsaved.id]] : ['true', []];
   return {
-    where: [...conditions, unsaved ? 'id != ?' : 'true'].join(' AND '),
-    params: [...words.flat(), ...(unsaved ? [unsaved.id] : [])],
+    valuation: {
+      rows: `valuations WHERE projectId IS NULL AND ${where} AND ${others}`,
+      params: [...params, ...ownId],
+    },
+    project: {
+      rows: `projects WHERE (${where} OR EXISTS
+        (SELECT 1 FROM valuations WHERE projectId = projects.id AND ${where})) AND ${others}`,
+      params: [...params, ...params, ...ownId],
+    },
   };
 }
 
 function unsavedMatches({ search, unsaved }: ListFilter): LibraryEntry[] {
-  if (!unsaved || !isFoundBy(search, unsaved)) return [];
+  if (!unsaved) return [];
+  if ('assets' in unsaved) {
+    const found = search.trim() ? allAssets(unsaved.assets).filter((asset) => isFoundBy(search, asset)) : [];
+    const foundAssets = found.slice(0, ASSETS_SHOWN).map((one) => ({ ...one, serial: one.asset.serial }));
+    const entry = {
+      ...summaryOf(unsaved),
+      kind: 'project',
+      foundCount: found.length,
+      foundAssets,
+      cursor: '',
+    };
+    return found.length > 0 || isFoundBy(search, unsaved) ? [entry as ProjectEntry] : [];
+  }
+  if (!isFoundBy(search, unsaved)) return [];
   const leadPhotoUri = unsaved.photos[0]?.localUri ?? null;
-  return [{ ...toRecord(unsaved), type: unsaved.asset.type, leadPhotoUri, cursor: '' }];
+  return [{ ...toRecord(unsaved), kind: 'valuation', type: unsaved.asset.type, leadPhotoUri, cursor: '' }];
 }
 
-export async function countEntries(db: Connection, filter: ListFilter): Promise<number> {
-  const { where, params } = storedMatches(filter);
-  // Without a WHERE, SQLite counts by pages and not by rows.
-  const rows = params.length > 0 ? `valuations WHERE ${where}` : 'valuations';
-  const [stored] = await columnOf<number>(db, `SELECT count(*) FROM ${rows}`, params);
-  return stored! + unsavedMatches(filter).length;
+/** Of one kind, or of both. */
+export async function countEntries(
+  db: Connection,
+  filter: ListFilter,
+  only?: LibraryEntry['kind'],
+): Promise<number> {
+  const matches = storedMatches(filter);
+  const kinds = only ? [matches[only]] : Object.values(matches);
+  const [stored] = await columnOf<number>(
+    db,
+    `SELECT ${kinds.map(({ rows }) => `(SELECT count(*) FROM ${rows})`).join(' + ')} AS count`,
+    kinds.flatMap(({ params }) => params),
+  );
+  return stored! + unsavedMatches(filter).filter(({ kind }) => kind === (only ?? kind)).length;
+}
+
+async function assetsFoundIn(db: Connection, projectId: string, search: string) {
+  const { where, params } = holdingWords(search);
+  if (params.length === 0) return { foundCount: 0, foundAssets: [] };
+  const rows = `valuations WHERE projectId = ? AND ${where}`;
+  const [count] = await columnOf<number>(db, `SELECT count(*) FROM ${rows}`, [projectId, ...params]);
+  const foundAssets = await db.getAllAsync<FoundAsset>(
+    `SELECT id, tag, title, (SELECT serial FROM assets WHERE valuationId = valuations.id) AS serial
+     FROM ${rows} ORDER BY dateKey LIMIT ${ASSETS_SHOWN}`,
+    [projectId, ...params],
+  );
+  return { foundCount: count!, foundAssets };
 }
 
 /** A page of the entries that hold every word of the search. It costs the same at any depth. */
@@ -112,15 +125,22 @@ export async function listEntries(
   { order, limit, after, ...filter }: ListQuery,
 ): Promise<LibraryEntry[]> {
   const [key, beyond, direction] = order === 'date' ? ['dateKey', '<', 'DESC'] : ['nameKey', '>', 'ASC'];
-  const { where, params } = storedMatches(filter);
+  const { valuation, project } = storedMatches(filter);
+  const shared = `id, title, status, currency, valuationDate, basisOfValue, headlineValue, ${key} AS cursor`;
+  const [onward, start] = after ? [`${key} ${beyond} ?`, [after]] : ['true', []];
   const stored = await db.getAllAsync<LibraryEntry>(
-    `SELECT id, title, status, currency, valuationDate, basisOfValue,
-       finalValue, headlineValue, roundingStep, ${key} AS cursor,
+    `SELECT 'valuation' AS kind, ${shared}, finalValue, roundingStep,
        (SELECT type FROM assets WHERE valuationId = valuations.id) AS type,
-       (SELECT localUri FROM photos WHERE valuationId = valuations.id AND "order" = 0) AS leadPhotoUri
-     FROM valuations WHERE ${where} ${after ? `AND ${key} ${beyond} ?` : ''}
-     ORDER BY ${key} ${direction} LIMIT ?`,
-    [...params, ...(after ? [after] : []), limit],
+       (SELECT localUri FROM photos WHERE valuationId = valuations.id AND "order" = 0) AS leadPhotoUri,
+       NULL AS client, NULL AS assetCount, NULL AS unvalued
+     FROM ${valuation.rows} AND ${onward}
+     UNION ALL
+     SELECT 'project', ${shared}, NULL, NULL, NULL, NULL, client, assetCount, unvalued
+     FROM ${project.rows} AND ${onward}
+     ORDER BY cursor ${direction} LIMIT ?`,
+    [...valuation.params, ...start, ...project.params, ...start, limit],
   );
+  for (const entry of stored)
+    if (entry.kind === 'project') Object.assign(entry, await assetsFoundIn(db, entry.id, filter.search));
   return after ? stored : [...unsavedMatches(filter), ...stored].slice(0, limit);
 }

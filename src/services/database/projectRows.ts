@@ -1,10 +1,10 @@
-import { assetIn, assetListOf, byPosition, changesSince } from '../../core/projects/assetList';
+import { assetIn, assetListOf, changesSince } from '../../core/projects/assetList';
 import type { Project } from '../../core/projects/project';
-import { headlineTotal, totalsOf } from '../../core/projects/totals';
 import type { Valuation } from '../../core/valuation';
 import type { Checkpoint } from '../../documents/exchange/format';
+import { projectFrom, summaryOf, type ProjectSummary } from '../../documents/exchange/projectRecord';
 import { BOUND_LIST, columnOf, type Connection } from './connection';
-import { listingKeysOf } from './listing';
+import { listingKeysOf } from './searching';
 import { strayFiles } from './strayFiles';
 import { TABLES } from './tables';
 import { droppedFiles, readValuations, storeValuations, urisOf } from './valuationRows';
@@ -12,15 +12,27 @@ import { droppedFiles, readValuations, storeValuations, urisOf } from './valuati
 /** How many assets are read or written between two turns of the screen. */
 const ASSETS_AT_ONCE = 250;
 
-export async function readProject(db: Connection, id: string): Promise<Project | undefined> {
-  const [row] = await TABLES.projects.list(db, [id]);
-  if (!row) return undefined;
-  const { dateKey, nameKey, searchText, headlineValue, assetCount, unvalued, ...record } = row;
-  const ids = await columnOf(db, 'SELECT id FROM valuations WHERE projectId = ?', [id]);
+export const readSummaries = async (db: Connection, ids: string[]): Promise<ProjectSummary[]> =>
+  (await TABLES.projects.list(db, ids)).map(({ dateKey, nameKey, searchText, ...summary }) => summary);
+
+/** In the project's order. */
+export const assetIdsOf = (db: Connection, projectId: string) =>
+  columnOf(db, 'SELECT id FROM valuations WHERE projectId = ? ORDER BY position, id', [projectId]);
+
+export async function readProject(
+  db: Connection,
+  id: string,
+  checkpoint?: Checkpoint,
+): Promise<Project | undefined> {
+  const [summary] = await readSummaries(db, [id]);
+  if (!summary) return undefined;
+  const ids = await assetIdsOf(db, id);
   const assets: Valuation[] = [];
-  for (let from = 0; from < ids.length; from += ASSETS_AT_ONCE)
+  for (let from = 0; from < ids.length; from += ASSETS_AT_ONCE) {
+    await checkpoint?.(from / ids.length);
     assets.push(...(await readValuations(db, ids.slice(from, from + ASSETS_AT_ONCE))));
-  return { ...record, assets: assetListOf(assets.sort(byPosition)) };
+  }
+  return projectFrom(summary, assets);
 }
 
 /**
@@ -33,16 +45,7 @@ export async function writeProject(
   stored?: Project,
   checkpoint?: Checkpoint,
 ): Promise<void> {
-  const totals = totalsOf(project);
-  await TABLES.projects.save(db, [
-    {
-      ...project,
-      ...listingKeysOf(project),
-      headlineValue: headlineTotal(project, totals),
-      assetCount: totals.assets,
-      unvalued: totals.unvalued,
-    },
-  ]);
+  await TABLES.projects.save(db, [{ ...summaryOf(project), ...listingKeysOf(project) }]);
 
   const before = stored?.assets ?? assetListOf([]);
   const { changed, removed } = changesSince(before, project.assets);

@@ -1,6 +1,6 @@
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import { fieldsOf, id, line, longText, result, type Fields } from '../../core/fields/field';
-import { PROJECT_FIELDS } from '../../core/projects/project';
+import { PROJECT_SUMMARY_FIELDS } from '../../documents/exchange/projectRecord';
 import { RECORD_FIELDS } from '../../documents/exchange/record';
 import { sqlTable } from './table';
 
@@ -12,15 +12,8 @@ const { valuationId } = PLACING;
 const orderedTable = <Of extends Fields>({ key, fields }: { key: string; fields: Of }) =>
   sqlTable(key, ['valuationId', 'order'], { ...PLACING, ...fields });
 
-/** What a project's card shows, written with every change to the project or its assets. */
-const PROJECT_RESULTS = fieldsOf('listing', {
-  headlineValue: result(),
-  assetCount: result(),
-  unvalued: result(),
-});
-
 export const TABLES = {
-  projects: sqlTable('projects', ['id'], { ...PROJECT_FIELDS, ...LISTING_KEYS, ...PROJECT_RESULTS }),
+  projects: sqlTable('projects', ['id'], { ...PROJECT_SUMMARY_FIELDS, ...LISTING_KEYS }),
   valuations: sqlTable('valuations', ['id'], { ...OWN_COLUMNS, ...LISTING_KEYS }),
   assets: sqlTable('assets', ['valuationId'], { valuationId, ...ASSET_FIELDS }),
   methodInputs: sqlTable('methodInputs', ['valuationId', 'method'], { valuationId, ...methodInputs.fields }),

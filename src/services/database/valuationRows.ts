@@ -1,7 +1,7 @@
 import type { AssetPhoto, Valuation } from '../../core/valuation';
 import { fromRecord, toRecord } from '../../documents/exchange/record';
 import type { Connection } from './connection';
-import { listingKeysOf } from './listing';
+import { listingKeysOf } from './searching';
 import { strayFiles } from './strayFiles';
 import { TABLES } from './tables';
 

@@ -3,21 +3,16 @@ import type { Language } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
 import type { ByteSource } from '../../documents/byteSource';
 import type { Checkpoint } from '../../documents/exchange/format';
-import { readExport } from '../../documents/exchange/readExport';
-import { BOUND_LIST, columnOf, type Connection } from '../database/connection';
+import { readExport, type ProjectPart } from '../../documents/exchange/readExport';
+import type { Connection } from '../database/connection';
 import { storeValuations } from '../database/valuationRows';
 import { storedTitleMarker, type Library } from '../library';
+import { importProject } from './importProject';
 import { BATCH_SIZE } from './pacing';
+import { takenIds, withPhotoFiles } from './takenIds';
 
 /** The share of the progress bar for checking the file and writing its photos. */
 const READING_SHARE = 0.7;
-
-const takenIds = async (db: Connection, table: 'valuations' | 'photos', rows: { id: string }[]) =>
-  new Set(
-    await columnOf(db, `SELECT id FROM ${table} WHERE id IN ${BOUND_LIST}`, [
-      JSON.stringify(rows.map(({ id }) => id)),
-    ]),
-  );
 
 /**
  * Imports all of a file or none of it. Photos are written first, as strays under names of the app's own;
@@ -32,7 +27,7 @@ export const importFile = (
 ) =>
   library.withNewFiles(async (reserve) => {
     const { files, newId } = library;
-    const reader = await readExport(source);
+    const reader = await readExport(source, async (id) => (await library.summaries([id]))[0]);
     const uris = new Map<string, string>();
 
     const { valuationCount, settings } = await reader.check(
@@ -46,39 +41,62 @@ export const importFile = (
       (progress) => checkpoint(progress * READING_SHARE),
     );
 
-    const outcome = { imported: 0, copies: 0 };
+    /** `awaited` counts the assets that are in parts still to be imported. */
+    const outcome = { imported: 0, projects: 0, copies: 0, skipped: 0, awaited: 0 };
     let marked: ((title: string) => string) | undefined;
+    const markerIn = async (db: Connection) => (marked ??= await storedTitleMarker(db, 'imported', language));
+
     async function addBatch(db: Connection, batch: Valuation[]) {
-      const taken = await takenIds(db, 'valuations', batch);
-      if (taken.size > 0) marked ??= await storedTitleMarker(db, 'imported', language);
-      const takenPhotos = await takenIds(
-        db,
-        'photos',
-        batch.flatMap(({ photos }) => photos),
-      );
-      const revisions = batch.map((original) => {
-        const isCopy = taken.has(original.id);
-        const photos = original.photos.map(({ id, caption }) => ({
-          id: isCopy || takenPhotos.has(id) ? newId() : id,
-          localUri: uris.get(id)!,
-          caption,
-        }));
-        const kept = isCopy ? { ...withNewIds(original, newId), title: marked!(original.title) } : original;
-        // Appraisals are cached by object, so one that needs no change is not calculated twice.
-        return { valuation: photos.length > 0 ? { ...kept, photos } : kept };
-      });
+      const taken = new Set([
+        ...(await takenIds(db, 'valuations', batch)),
+        ...(await takenIds(db, 'projects', batch)),
+      ]);
+      if (taken.size > 0) await markerIn(db);
+      const revisions = (await withPhotoFiles(db, batch, uris, newId)).map((original) => ({
+        valuation: taken.has(original.id)
+          ? {
+              ...withNewIds(original, newId),
+              title: marked!(original.title),
+              photos: original.photos.map((photo) => ({ ...photo, id: newId() })),
+            }
+          : original,
+      }));
       await storeValuations(db, revisions);
       outcome.imported += batch.length;
       outcome.copies += taken.size;
     }
 
+    // Each valuation counts once when it is read, and once when it is written.
+    let steps = 0;
+    const report = (done: number) =>
+      checkpoint(READING_SHARE + ((1 - READING_SHARE) * done) / (2 * valuationCount || 1));
+
+    async function addProject(db: Connection, part: ProjectPart) {
+      const { isSkipped, isNewCopy, awaited } = await importProject(
+        db,
+        part,
+        uris,
+        async (title) => (await markerIn(db))(title),
+        (progress) => report(steps + progress * part.assets.length),
+      );
+      steps += part.assets.length;
+      outcome[isSkipped ? 'skipped' : 'projects']++;
+      outcome.copies += Number(isNewCopy);
+      outcome.awaited += awaited;
+    }
+
     await library.change(async (db) => {
       const batch: Valuation[] = [];
-      for await (const valuation of reader.valuations()) {
-        if (batch.push(valuation) === BATCH_SIZE) await addBatch(db, batch.splice(0));
-        await checkpoint(READING_SHARE + ((1 - READING_SHARE) * outcome.imported) / valuationCount);
+      for await (const item of reader.contents(() => report(++steps))) {
+        if ('summary' in item) await addProject(db, item);
+        else {
+          steps++;
+          if (batch.push(item) === BATCH_SIZE) await addBatch(db, batch.splice(0));
+        }
       }
       await addBatch(db, batch);
     });
+    // The photos of assets that were here already.
+    await library.sweep([...uris.values()]);
     return { ...outcome, settings };
   });

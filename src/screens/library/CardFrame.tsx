@@ -1,48 +1,62 @@
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/feedback/Badge';
 import { Tick } from '../../components/fields/TickBox';
-import {
-  AppText,
-  ASSET_ICONS,
-  Icon,
-  IconButton,
-  layouts,
-  PhotoImage,
-  Touchable,
-  type IconName,
-} from '../../components/layout';
+import { AppText, Icon, IconButton, layouts, Touchable, type IconName } from '../../components/layout';
 import { MEASURE, PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { shareFieldOf } from '../../core/liquidation';
-import { finalAmountText } from '../../locales/describeOutcome';
 import type { LibraryEntry } from '../../services/database/listing';
 import { shownTitle } from './shownTitle';
 import { SwipeShortcuts } from './SwipeShortcuts';
 
 export type EntryAction = 'press' | 'menu' | 'duplicate' | 'delete';
 
-interface EntryCardProps {
-  entry: LibraryEntry;
-  /** Set while valuations are being chosen for an export. */
+export interface CardProps<Entry = LibraryEntry> {
+  entry: Entry;
+  /** Set while cards are being chosen for an export. */
   isTicked?: boolean;
   onAction(action: EntryAction, entry: LibraryEntry): void;
 }
 
-const Detail = ({ icon, text }: { icon: IconName; text: string }) => (
+interface CardFrameProps extends CardProps {
+  picture: ReactNode;
+  details: ReactNode;
+  /** The value, or else the words that stand in for it. */
+  amount: string | null;
+  noAmount: string;
+  /** What the value lacks. */
+  caution?: string | false;
+  /** Rows beneath, with targets of their own. */
+  children?: ReactNode;
+}
+
+export const Detail = ({ icon, text }: { icon: IconName; text: string }) => (
   <View style={[layouts.row, styles.detail]}>
     <Icon name={icon} size="detail" colour="secondary" />
-    <AppText colour="secondary">{text}</AppText>
+    <AppText colour="secondary" numberOfLines={2}>
+      {text}
+    </AppText>
   </View>
 );
 
-export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: EntryCardProps) {
+/** What the cards of a valuation and of a project share. */
+export function CardFrame({
+  entry,
+  isTicked,
+  onAction,
+  picture,
+  details,
+  amount,
+  noAmount,
+  caution,
+  children,
+}: CardFrameProps) {
   const locale = useLocale();
   const { t } = locale;
-  const { type, status, finalValue, headlineValue, basisOfValue, leadPhotoUri } = entry;
+  const { status, basisOfValue } = entry;
   const title = shownTitle(entry, locale);
   const isChoosing = isTicked !== undefined;
-  const typeIcon = <Icon name={ASSET_ICONS[type]} size="tile" />;
 
   return (
     <SwipeShortcuts
@@ -57,15 +71,13 @@ export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: 
             onPress={() => !isSwiping && onAction('press', entry)}
             style={styles.body}
           >
-            <View style={styles.thumbnail}>
-              {leadPhotoUri ? <PhotoImage uri={leadPhotoUri} placeholder={typeIcon} /> : typeIcon}
-            </View>
+            <View style={styles.thumbnail}>{picture}</View>
             <View style={[layouts.fill, layouts.tight]}>
               <AppText kind="cardTitle" numberOfLines={title.marks ? undefined : 2} style={styles.title}>
                 {title.short}
               </AppText>
               <View style={styles.details}>
-                <Detail icon="tag-outline" text={t(`assetType.${type}`)} />
+                {details}
                 <Detail icon="calendar-outline" text={locale.shortDate(entry.valuationDate)} />
                 {basisOfValue && shareFieldOf(entry) && (
                   <Detail icon="sale-outline" text={t(`basis.${basisOfValue}`)} />
@@ -73,16 +85,21 @@ export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: 
               </View>
               <View style={layouts.spread}>
                 <Badge label={t(`status.${status}`)} tone={status === 'complete' ? 'green' : 'amber'} />
-                {headlineValue === null ? (
+                {amount === null ? (
                   <AppText kind="caption" colour="secondary">
-                    {t(finalValue === null ? 'library.noValue' : 'library.noShare')}
+                    {noAmount}
                   </AppText>
                 ) : (
                   <AppText kind="cardTitle" colour="green" isFigure>
-                    {finalAmountText({ ...entry, finalValue: headlineValue }, locale)}
+                    {amount}
                   </AppText>
                 )}
               </View>
+              {caution && (
+                <AppText kind="caption" colour="amber" style={layouts.trailing}>
+                  {caution}
+                </AppText>
+              )}
             </View>
             {isChoosing && (
               <View style={[styles.corner, styles.tick]}>
@@ -100,11 +117,12 @@ export const EntryCard = memo(function EntryCard({ entry, isTicked, onAction }: 
               />
             </View>
           )}
+          {!isChoosing && children}
         </View>
       )}
     </SwipeShortcuts>
   );
-});
+}
 
 const styles = StyleSheet.create({
   body: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
