@@ -21,7 +21,7 @@ export type RefusalDetails =
   | { id: 'fileTooLarge' | 'unpacksTooLarge'; limitBytes: number }
   | { id: 'repeatedPeriod'; period: string }
   | { id: 'unclosedQuote' | 'lineTooLong'; line: number }
-  | { id: 'missingColumn'; column: 'price' | 'age' | 'usage' }
+  | { id: 'missingColumn'; column: 'price' | 'age' | 'usage' | 'description' }
   | {
       id:
         | 'newerExport'

@@ -10,6 +10,10 @@ export type Answer =
   | 'asWritten'
   | 'years'
   | 'ages'
+  | 'perUnit'
+  | 'perLine'
+  | 'takenIn'
+  | 'leftOut'
   | 'dayFirst'
   | 'monthFirst';
 
@@ -17,7 +21,7 @@ export type Answer =
 export interface TableQuestion {
   /** Its key in `answers`. */
   id: string;
-  kind: 'mark' | 'unit' | 'scale' | 'multiplier' | 'yearOrAge' | 'dayOrder';
+  kind: 'mark' | 'unit' | 'scale' | 'multiplier' | 'yearOrAge' | 'dayOrder' | 'costBasis' | 'hiddenRows';
   /** The column's heading, or its letter. */
   column: string;
   /** A cell that raises it. */

@@ -12,6 +12,13 @@ function dayFrom(year: number, month: number, day: number): string | null {
   return date.getUTCMonth() === month - 1 ? date.toISOString().slice(0, 10) : null;
 }
 
+/** From 1, in a folded text. The month comes after any weekday, and "martes" begins as March does. */
+export function monthNamedIn(text: string): number | null {
+  const places = MONTHS.map((month) => text.search(month));
+  const latest = Math.max(...places);
+  return latest < 0 ? null : places.indexOf(latest) + 1;
+}
+
 /** The two figures before the year, as in "03/11/2026". */
 function pairIn(cell: ShownCell | undefined): [number, number] | null {
   const parts = cell && !cell.day ? (YEAR_LAST.exec(cell.text) ?? SHORT_YEAR_LAST.exec(cell.text)) : null;
@@ -38,12 +45,8 @@ export function readDays(column: RoleColumn): { year: number | null; day: string
     const parts = YEAR_FIRST.exec(cell.text);
     if (parts) return dayFrom(year, Number(parts[2] ?? parts[4]), Number(parts[3] ?? parts[5]));
     const text = fold(cell.text);
-    // The month comes after any weekday, and "martes" begins as March does.
-    const places = MONTHS.map((month) => text.search(month));
-    const latest = Math.max(...places);
-    return latest < 0
-      ? null
-      : dayFrom(year, places.indexOf(latest) + 1, Number(DAY_BEFORE_YEAR.exec(text)?.[1]));
+    const month = monthNamedIn(text);
+    return month === null ? null : dayFrom(year, month, Number(DAY_BEFORE_YEAR.exec(text)?.[1]));
   }
 
   return column.cells.map((cell, i) => {

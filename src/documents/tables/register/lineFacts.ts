@@ -1,0 +1,68 @@
+import { ownCells, saysNothing } from '../frame/lines';
+import type { AsideReason } from '../frame/types';
+import type { GridLine } from '../grid/grid';
+import { sampleOf } from '../roles/profile';
+import { roughAmount } from './cells';
+import type { NoAssetReason, Places, RegisterRole } from './types';
+
+/** A line under the header, with why it was set aside before its columns' roles were known. */
+export interface FramedLine extends GridLine {
+  reason?: AsideReason;
+  text?: string;
+}
+
+/** What tells an asset from the other lines of a register. */
+export interface LineFacts {
+  source: FramedLine;
+  /** Its description, or else its first words. */
+  label: string;
+  isDescribed: boolean;
+  /** By column of money. */
+  amounts: (number | null)[];
+  hasAmount: boolean;
+  /** How many it has of the cells that most assets have and no total does, such as a tag and a date. */
+  particulars: number;
+  /** Null for as long as it counts as an asset. */
+  verdict: NoAssetReason | null;
+}
+
+const MONEY: RegisterRole[] = ['lineCost', 'cost', 'bookValue', 'newValue'];
+const PARTICULARS: RegisterRole[] = [
+  'tag',
+  'acquisitionDate',
+  'yearMade',
+  'serial',
+  'brand',
+  'model',
+  'location',
+  'condition',
+];
+
+export function factsOf(lines: FramedLine[], places: Places): LineFacts[] {
+  const placesOf = (roles: RegisterRole[]) => roles.flatMap((role) => places[role] ?? []);
+  const sample = sampleOf(lines).filter(({ reason }) => !reason);
+  const usual = placesOf(PARTICULARS).filter(
+    (place) => sample.filter(({ cells }) => cells[place]).length >= sample.length / 2,
+  );
+  const money = placesOf(MONEY);
+
+  return lines.map((source) => {
+    const { cells } = source;
+    const description = cells[places.description!];
+    const isDescribed =
+      description !== undefined &&
+      description.value === undefined &&
+      /[^\d\s.,/$_=*-]/.test(description.text);
+    const label =
+      (isDescribed ? description : ownCells(source).find(({ text }) => /[a-zà-ÿ]{3}(?!\S*\d)/i.test(text)))
+        ?.text ?? '';
+    const amounts = money.map((place) => roughAmount(cells[place]));
+    let particulars = 0;
+    for (const place of usual) {
+      const cell = cells[place];
+      if (cell && cell.text !== label && !cell.text.endsWith(':') && !saysNothing(cell)) particulars++;
+    }
+    const hasAmount = amounts.some((amount) => amount !== null);
+    return { source, label, isDescribed, amounts, hasAmount, particulars, verdict: null };
+  });
+}

@@ -1,0 +1,144 @@
+import { sum } from '../../../core/statistics/summary';
+import { isFilled, ownCells, textOf, cutTo } from '../frame/lines';
+import type { CellGrid, GridLine } from '../grid/grid';
+import { castRoles } from '../roles/castRoles';
+import { headingScore } from '../roles/headings';
+import { openTable, type OpenTable } from '../roles/openTable';
+import type { TableContext } from '../roles/types';
+import { wordsOf } from '../words';
+import { roughAmount } from './cells';
+import { agree } from './costBasis';
+import { totalNamedBy } from './findTotals';
+import { groupsOf } from './groups';
+import { WORDS } from './headings';
+import { isCarriedOver } from './labels';
+import { factsOf, type FramedLine, type LineFacts } from './lineFacts';
+import { REGISTER } from './roles';
+import { sortLines } from './sortLines';
+import type { NoAssetReason, RegisterChoices, RegisterRole } from './types';
+
+type Table = OpenTable<RegisterRole>;
+
+/** A header that names little but the description is looked for among this many first lines. */
+const TOP_LINES = 10;
+/** From this score up, a heading has no word that is not accounted for. */
+const UNDERSTOOD = 3;
+
+function openWithHeader(grids: CellGrid[], context: TableContext, choices: RegisterChoices): Table {
+  const table = openTable<RegisterRole>(grids, REGISTER, context, choices);
+  if (table.block.header.length > 0 || choices.headerLine !== undefined) return table;
+  const header = table.view.lines
+    .slice(0, TOP_LINES)
+    .find(
+      (line) =>
+        ownCells(line).some(
+          ({ text }) => !/\d/.test(text) && headingScore(text, WORDS.description) >= UNDERSTOOD,
+        ) && !ownCells(line).some(roughAmount),
+    );
+  return header
+    ? openTable<RegisterRole>(grids, REGISTER, context, {
+        ...choices,
+        sheet: table.sheet,
+        headerLine: header.line,
+      })
+    : table;
+}
+
+/** How many columns are the register's own: past an empty column, a short table may share its header's line. */
+function ownWidth({ view, block, frame: { columns, body }, places }: Table): number {
+  const lastOwn = Math.max(places.description ?? 0, places.cost ?? 0, places.acquisitionDate ?? 0);
+  const side = columns.findIndex((_, place) => {
+    if (place <= lastOwn || place === columns.length - 1 || !view.columns[block.from + place]!.isAfterGap)
+      return false;
+    const reach = body.map(({ cells }) => cells.slice(place).some(Boolean)).lastIndexOf(true) + 1;
+    return reach <= body.length * 0.75;
+  });
+  return side < 0 ? columns.length : side;
+}
+
+/** By line, the reasons in later tables that go on with the register under a header that differs a little. */
+function continuations({ blocks, block, places }: Table): Map<number, FramedLine['reason']> {
+  const main = [places.description, places.cost, places.bookValue, places.acquisitionDate, places.quantity];
+  const later = blocks
+    .slice(blocks.indexOf(block) + 1)
+    .concat(blocks.slice(0, blocks.indexOf(block)))
+    .filter(
+      ({ from, header, headings }) =>
+        from === block.from &&
+        header.length > 0 &&
+        main.every((place) => wordsOf(headings[place!]) === wordsOf(block.headings[place!])),
+    );
+  const reasons = new Map<number, FramedLine['reason']>();
+  const parts = later.length > 0 ? blocks.filter((one) => one === block || later.includes(one)) : [];
+  parts.forEach(({ titles, header, lines }, i) => {
+    for (const { line } of [...titles.slice(i === 0 ? -1 : 0), ...lines]) reasons.set(line, undefined);
+    for (const { line } of header) reasons.set(line, 'repeatedHeader');
+  });
+  return reasons;
+}
+
+/** The file's own total of a column: its grand total, or else the sum of subtotals that leave no asset out. */
+function ownTotal(lines: LineFacts[], place: number): number | null {
+  const subtotals: number[] = [];
+  let [closing, opening]: (number | null)[] = [null, null];
+  let hasOpenAssets = false;
+  for (const line of lines) {
+    if (!line.verdict) [hasOpenAssets, closing] = [true, null];
+    const amount =
+      line.verdict === 'total' && !isCarriedOver(line.label) ? roughAmount(line.source.cells[place]) : null;
+    if (amount === null) continue;
+    if (hasOpenAssets) subtotals.push(amount);
+    else if (subtotals.length === 0) opening = amount;
+    else if (totalNamedBy(line) === '' || agree(amount, sum(subtotals))) closing = amount;
+    hasOpenAssets = false;
+  }
+  return closing ?? (subtotals.length > 0 && !hasOpenAssets ? sum(subtotals) : (opening ?? null));
+}
+
+/** Finds a file's register, and parts its assets from its other lines. The table's body is then the assets. */
+export function openRegister(grids: CellGrid[], context: TableContext, choices: RegisterChoices) {
+  const found = openWithHeader(grids, context, choices);
+  const span = { from: 0, to: ownWidth(found) };
+  const columns = found.frame.columns.slice(0, span.to);
+  const continued = continuations(found);
+  const others: (GridLine & { reason: NoAssetReason; text: string })[] = [];
+  const framed: FramedLine[] = [];
+  for (const line of [...found.frame.body, ...found.frame.aside] as FramedLine[]) {
+    const reason = continued.has(line.line) ? continued.get(line.line) : line.reason;
+    const own = cutTo(line, span);
+    const isOutside =
+      reason === 'title' || reason === 'header' || reason === 'hidden' || reason === 'otherTable';
+    if (isOutside || !isFilled(own))
+      others.push({ ...own, reason: isOutside ? reason : 'otherTable', text: line.text ?? textOf(line) });
+    else framed.push(own === line && reason === line.reason ? line : { ...own, reason });
+  }
+  const partOf = ({ line }: GridLine) => Math.round((line % 1) * 10);
+  framed.sort((a, b) => partOf(a) - partOf(b) || a.line - b.line);
+
+  const cast = (lines: GridLine[]) =>
+    castRoles<RegisterRole>(REGISTER, columns, lines, context, choices.columns);
+  const firstPlaces = columns.length < found.frame.columns.length ? cast(framed) : found.places;
+  const lines = factsOf(framed, firstPlaces);
+  const takenBack = new Set(choices.takenBack);
+  const block = { ...found.block, titles: found.block.titles.filter(({ line }) => !continued.has(line)) };
+  sortLines(
+    lines.filter(({ source }) => !takenBack.has(source.line)),
+    block,
+    firstPlaces,
+  );
+
+  const groups = groupsOf(lines, block);
+  const body: Table['frame']['body'] = [];
+  for (const { source, verdict } of lines) {
+    if (verdict) others.push({ ...source, reason: verdict, text: textOf(source) });
+    else body.push({ line: source.line, cells: source.cells, group: groups[body.length]!.heading });
+  }
+  const places = body.length < found.frame.body.length * 0.9 && body.length > 0 ? cast(body) : firstPlaces;
+  const table: Table = {
+    ...found,
+    frame: { ...found.frame, columns, body },
+    places,
+    missing: places.description === undefined ? ['description'] : [],
+  };
+  return { table, groups, others, totalAt: (place: number) => ownTotal(lines, place) };
+}
