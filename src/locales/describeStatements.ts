@@ -3,32 +3,25 @@ import { inspectionOf, reportDateOf, validUntil } from '../core/statements';
 import type { Report } from '../core/valuation';
 import type { Locale } from './locale';
 
-/** The strings for a record's statements: a project's speak of many assets. */
-export const wordingFor = (record: Texts, { t, word }: Locale) =>
-  'classes' in record
-    ? (((key: string, values?: object) => word(`ofMany.${key}`, values) || word(key, values)) as typeof t)
-    : t;
-
-export const standardText = (key: TextKey, texts: Texts, locale: Locale): string =>
-  wordingFor(texts, locale)(key === 'disclaimer' ? 'results.standardDisclaimer' : `standardText.${key}`);
+export const standardText = (key: TextKey, { t }: Locale): string =>
+  t(key === 'disclaimer' ? 'results.standardDisclaimer' : `standardText.${key}`);
 
 /** A text as it is printed. One that was emptied is left out, but no report goes without a disclaimer. */
 export function statedText(key: TextKey, texts: Texts, locale: Locale): string {
   const own = texts[key];
   if (own?.trim()) return own;
-  return own === null || key === 'disclaimer' ? standardText(key, texts, locale) : '';
+  return own === null || key === 'disclaimer' ? standardText(key, locale) : '';
 }
 
 /** Whether, when and by whom, in as much as the appraiser said. Empty if they said nothing. */
-export function inspectionText(report: Report, locale: Locale): string {
-  const t = wordingFor(report, locale);
+export function inspectionText(report: Report, { t, longDate }: Locale): string {
   const inspection = inspectionOf(report);
   if (!inspection) return '';
   const { wasMade, date } = inspection;
   // A name such as "Robles S.A." brings its own full stop.
   const name = inspection.name.replace(/\.$/, '');
   if (!wasMade) return t('inspected.not');
-  if (date) return t(name ? 'inspected.byOn' : 'inspected.on', { name, date: locale.longDate(date) });
+  if (date) return t(name ? 'inspected.byOn' : 'inspected.on', { name, date: longDate(date) });
   return name ? t('inspected.by', { name }) : t('inspected.plainly');
 }
 

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { useLocale } from '../../context/settings';
 import { makesStatements, textsStated, type Findings } from '../../core/statements';
 import { ENGAGEMENT_FIELDS } from '../../core/valuation';
-import { wordingFor } from '../../locales/describeStatements';
 import { FieldEntry } from '../fields/FieldEntry';
 import { AppText, FoldedPanel, LinkButton, Panel } from '../layout';
 import { InspectionRow, ReportDateRow, type ReportEditing } from './answers';
 import { TextEditor, TextRows, type TextEditing } from './texts';
+import { useWording } from './useWording';
 
 const { inspection, inspectedBy, reportDate, validity, ...DETAILS } = ENGAGEMENT_FIELDS;
 
@@ -18,11 +18,12 @@ interface StatementsFormProps extends ReportEditing, Pick<TextEditing, 'onRestor
 
 /** A report's details, and all that it states in its signer's name, for any record that has `REPORT_FIELDS`. */
 export function StatementsForm({ findings, onRestore, onReopen, ...editing }: StatementsFormProps) {
+  const { t } = useLocale();
   const { report, form, onChange } = editing;
-  const t = wordingFor(report, useLocale());
+  const { hints } = useWording(report);
   const { scope, definitions, notUsed, certification } = textsStated(report, findings);
   const texts = { texts: report, onChange, onRestore };
-  const dateHint = report.inspection === 'notInspected' ? t('statements.dateNotPrinted') : undefined;
+  const dateHint = report.inspection === 'notInspected' ? t(`${hints}.dateNotPrinted`) : undefined;
   return (
     <>
       <FoldedPanel icon="file-sign" title={t('results.reportDetails')} aside={t('form.optional')}>

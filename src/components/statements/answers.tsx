@@ -1,11 +1,12 @@
 import { useLocale, useSettings } from '../../context/settings';
 import { inspectionOf } from '../../core/statements';
 import { REPORT_FIELDS, type Report } from '../../core/valuation';
-import { inspectionText, reportDateText, validityText, wordingFor } from '../../locales/describeStatements';
+import { inspectionText, reportDateText, validityText } from '../../locales/describeStatements';
 import { FieldEntry } from '../fields/FieldEntry';
 import type { Form } from '../fields/useFields';
 import { LinkButton } from '../layout';
 import { StatementRow } from './StatementRow';
+import { useWording } from './useWording';
 
 const { inspection, inspectionDate, inspectedBy, reportDate, validity } = REPORT_FIELDS;
 
@@ -17,14 +18,14 @@ export interface ReportEditing {
 }
 
 export function InspectionRow({ report, form, onChange }: ReportEditing) {
-  const locale = useLocale();
-  const t = wordingFor(report, locale);
+  const { locale, hints } = useWording(report);
+  const { t } = locale;
   const ownName = useSettings().settings.appraiserName.trim();
   const text = inspectionText(report, locale);
   return (
     <StatementRow
       title={t('field.inspection')}
-      text={text || t('statements.inspectionUnsaid')}
+      text={text || t(`${hints}.inspectionUnsaid`)}
       isUnsaid={!text}
     >
       <FieldEntry
@@ -39,7 +40,7 @@ export function InspectionRow({ report, form, onChange }: ReportEditing) {
           {ownName !== '' && report.inspectedBy.trim() === '' && (
             <LinkButton
               icon="account-check-outline"
-              label={t('statements.inspectedMyself')}
+              label={t(`${hints}.inspectedMyself`)}
               onPress={() => onChange({ inspection: 'inspected', inspectedBy: ownName })}
             />
           )}

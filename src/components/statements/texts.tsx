@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
-import { useLocale, useSettings } from '../../context/settings';
+import { useSettings } from '../../context/settings';
 import type { TextKey, Texts } from '../../core/fields/wording';
 import { standardText, statedText } from '../../locales/describeStatements';
 import { useToast } from '../feedback/toasts';
 import { TextEntry } from '../fields/TextEntry';
 import { AppText, LinkButton } from '../layout';
 import { StatementRow } from './StatementRow';
+import { useWording } from './useWording';
 
 export interface TextEditing {
   texts: Texts;
@@ -17,11 +18,11 @@ export interface TextEditing {
 
 /** Edits one standard text, of a report or of Settings. */
 export function TextEditor({ name, texts, onChange, onRestore }: TextEditing & { name: TextKey }) {
-  const locale = useLocale();
+  const { locale } = useWording(texts);
   const { t } = locale;
   const { settings, update } = useSettings();
   const toast = useToast();
-  const standard = standardText(name, texts, locale);
+  const standard = standardText(name, locale);
   const own = texts[name];
   function keep() {
     update({ [name]: own });
@@ -54,7 +55,7 @@ export function TextRows({
   names,
   ...editing
 }: TextEditing & { heading?: string; names: TextKey[] }) {
-  const locale = useLocale();
+  const { locale } = useWording(editing.texts);
   const { t } = locale;
   return (
     <>

@@ -32,32 +32,9 @@ export const projectScreens = {
     newBook_one: 'So does {{total}} book value.',
     newBook_other: 'So do {{total}} book values.',
   },
-  /** What a project says in place of the string with the same key. */
-  ofMany: {
-    statements: {
-      dateNotPrinted: 'Not printed while the assets are marked as not inspected.',
-      inspectionUnsaid: 'Not stated. The report still marks each asset that was not inspected.',
-      inspectedMyself: 'I inspected them myself',
-    },
-    standardText: {
-      scopeOfWork:
-        'The work was to identify the assets, review the information in this report and estimate their value at the valuation date. Unless stated, it included no tests, dismantling, or check of ownership or debts.',
-      depreciatedReplacementCostDefinition:
-        'The cost on the valuation date of equivalent new assets, less the value lost to age, wear and obsolescence.',
-      orderlyLiquidationDefinition:
-        'The likely amount, before selling costs, if the owner must sell the assets as they are and where they are, with reasonable time to find buyers.',
-      forcedLiquidationDefinition:
-        'The likely amount, before selling costs, if the owner must sell the assets at once, as they are and where they are, as at an auction.',
-      incomeNotUsed: 'No income was attributed to the assets on their own.',
-      certification:
-        'I have no interest in the assets, and expect to have none.\nMy fee does not depend on the value reported.',
-    },
-    inspected: {
-      not: 'The assets were not inspected.',
-      plainly: 'The assets were inspected, except those marked otherwise.',
-      on: 'The assets were inspected on {{date}}, except those marked otherwise.',
-      by: 'Except those marked otherwise, the assets were inspected by {{name}}.',
-      byOn: 'Except those marked otherwise, the assets were inspected on {{date}} by {{name}}.',
-    },
+  statementsOfMany: {
+    dateNotPrinted: 'Not printed while the assets are marked as not inspected.',
+    inspectionUnsaid: 'Not stated. The report still marks each asset that was not inspected.',
+    inspectedMyself: 'I inspected them myself',
   },
 } as const;

@@ -36,31 +36,9 @@ export const projectScreens: Translation<typeof english> = {
     newBook_one: 'También {{total}} valor en libros.',
     newBook_other: 'También {{total}} valores en libros.',
   },
-  ofMany: {
-    statements: {
-      dateNotPrinted: 'No se imprime mientras los bienes figuren como no inspeccionados.',
-      inspectionUnsaid: 'Sin indicar. Aun así, el informe señala cada bien no inspeccionado.',
-      inspectedMyself: 'Los inspeccioné personalmente',
-    },
-    standardText: {
-      scopeOfWork:
-        'El trabajo consistió en identificar los bienes, revisar la información de este informe y estimar su valor a la fecha del avalúo. Salvo que se indique, no incluyó pruebas, desarme ni verificación de propiedad o gravámenes.',
-      depreciatedReplacementCostDefinition:
-        'El costo, a la fecha del avalúo, de bienes nuevos equivalentes, menos el valor perdido por edad, desgaste y obsolescencia.',
-      orderlyLiquidationDefinition:
-        'El importe probable, antes de gastos de venta, si el propietario debe vender los bienes como están y donde están, con un plazo razonable para hallar compradores.',
-      forcedLiquidationDefinition:
-        'El importe probable, antes de gastos de venta, si el propietario debe vender los bienes de inmediato, como están y donde están, por ejemplo en una subasta.',
-      incomeNotUsed: 'No se atribuyeron ingresos a los bienes por sí solos.',
-      certification:
-        'No tengo interés alguno en los bienes ni preveo tenerlo.\nMis honorarios no dependen del valor informado.',
-    },
-    inspected: {
-      not: 'Los bienes no fueron inspeccionados.',
-      plainly: 'Los bienes fueron inspeccionados, salvo los señalados.',
-      on: 'Los bienes fueron inspeccionados el {{date}}, salvo los señalados.',
-      by: 'Salvo los señalados, los bienes fueron inspeccionados por {{name}}.',
-      byOn: 'Salvo los señalados, los bienes fueron inspeccionados el {{date}} por {{name}}.',
-    },
+  statementsOfMany: {
+    dateNotPrinted: 'No se imprime mientras los bienes figuren como no inspeccionados.',
+    inspectionUnsaid: 'Sin indicar. Aun así, el informe señala cada bien no inspeccionado.',
+    inspectedMyself: 'Los inspeccioné personalmente',
   },
 };
