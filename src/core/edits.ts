@@ -40,12 +40,14 @@ export function withAsset(valuation: Valuation, changes: Partial<Asset>): Valuat
 
 /** Sets a field of the valuation, its asset, its conclusion or a method, with all that follows from that. */
 export function withField(before: Valuation, field: Field, value: unknown): Valuation {
-  const { holder, key } = field;
+  const { holder, key, usual } = field;
+  const isSingle = before.projectId === null;
   // Picking again what a complete valuation holds is only looking.
-  if (before.status === 'complete' && valueIn(before, field) === value) return before;
+  if (isSingle && before.status === 'complete' && valueIn(before, field) === value) return before;
   // Whatever the appraiser sets is their own answer, even if an upgrade gave the same.
   const valuation = { ...before, unconfirmed: before.unconfirmed.filter((answer) => answer !== key) };
-  const change = { [key]: value };
+  // Only a project's asset needs to tell the usual option from a blank, which follows its class.
+  const change = { [key]: isSingle && value === usual ? null : value };
   if (holder === 'valuation') return { ...valuation, ...change };
   if (holder === 'weights') return withWeights(valuation, change);
   if (holder === 'asset') return withAsset(valuation, change);
@@ -53,6 +55,9 @@ export function withField(before: Valuation, field: Field, value: unknown): Valu
     ? withAdopted(valuation, change)
     : withParams(valuation, holder as MethodId, change);
 }
+
+/** Setting one of these fields looks at the results, and so at all that an asset inherits. */
+export const dependsOnResults = ({ holder }: Field): boolean => holder === 'weights' || holder === 'adopted';
 
 export function withParams<Method extends MethodId>(
   valuation: Valuation,
@@ -137,7 +142,10 @@ export function withAdopted(
 }
 
 /** Sets the useful life to the asset's age plus the years that it has left. */
-export function withRemainingLife(valuation: Valuation, years: number): Valuation {
-  const age = depreciationAge(valuation);
+export function withRemainingLife(
+  valuation: Valuation,
+  years: number,
+  age = depreciationAge(valuation),
+): Valuation {
   return isReason(age) ? valuation : withAsset(valuation, { usefulLifeYears: toDecimals(age + years, 9) });
 }

@@ -23,6 +23,8 @@ interface Traits {
   words?: string;
   /** A day that may be given as a year, or a year and month. */
   isPartial?: boolean;
+  /** The option that a blank stands for, where nothing is inherited. */
+  usual?: Option;
   /** Its form does not accept a blank. */
   isRequired?: boolean;
   /** A rule that depends on other fields, applied at entry to a value that is otherwise good. */

@@ -17,7 +17,7 @@ import { MARKET_PRICE } from './marketPrice';
 import type { Method } from './method';
 import { percentGoodAt, stepsOfCurve } from './percentGood';
 
-const fields = fieldsOf('comparison', { depreciation: { ...depreciation, blank: 'helio' as Depreciation } });
+const fields = fieldsOf('comparison', { depreciation: { ...depreciation, usual: 'helio' as Depreciation } });
 
 const { leastRatio, mostRatio } = COEFFICIENTS.comparison;
 
@@ -40,7 +40,7 @@ const formulasOfCurve = remembered((curve: Curve) => {
 
 /** The curve that the comparison is set to, with its formulas. */
 export function comparisonFormulas({ params }: Valuation) {
-  const curve = curveFor(params.comparison.depreciation, params);
+  const curve = curveFor(params.comparison.depreciation ?? fields.depreciation.usual, params);
   return { curve, ...formulasOfCurve(CURVES[curve]) };
 }
 

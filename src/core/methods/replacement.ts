@@ -1,5 +1,5 @@
 import { isForeign } from '../exchangeRates';
-import { fieldsOf, preset } from '../fields/field';
+import { choice, fieldsOf } from '../fields/field';
 import { SHARED_FIELDS } from '../fields/shared';
 import { input, rateFor, step } from '../formulas/expression';
 import { times } from '../formulas/operators';
@@ -15,7 +15,8 @@ const converted = step(
   times({ ...V, symbol: 'N' }, rateFor(SHARED_FIELDS.replacementCurrency)),
 );
 
-const versionFields = (method: string) => fieldsOf(method, { formula: preset(['standard', 'published']) });
+const versionFields = (method: string) =>
+  fieldsOf(method, { formula: choice(['standard', 'published'], { usual: 'standard' }) });
 
 type FieldsOfCurve<Id extends CurveId> = (typeof CURVES)[Id]['fields'];
 type OwnFields<Id extends Depreciation> = Id extends keyof typeof NAMESAKES
