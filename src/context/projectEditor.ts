@@ -90,10 +90,13 @@ export function createAssetEditor(
   flush: Editor['flush'],
 ): ValuationEditor {
   const own = lastSeen(() => assetIn(project.current().assets, id));
-  const current = () => resolvedOf(lineOf(project.current(), own()));
+  const line = () => lineOf(project.current(), own());
+  const current = () => resolvedOf(line());
   return {
     current,
     own,
+    line,
+    project: project.current,
     edit(change) {
       const next = change(current());
       if (!isEqual(next, current())) project.edit((open) => withResolvedChange(open, id, () => next));

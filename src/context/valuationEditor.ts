@@ -1,5 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { asComplete, canComplete, UNSIGNED } from '../core/lifecycle';
+import type { AssetLine } from '../core/projects/assetLine';
+import type { Project } from '../core/projects/project';
 import type { Appraiser } from '../core/settings';
 import type { Valuation } from '../core/valuation';
 import { fromRecord, toRecord } from '../documents/exchange/record';
@@ -45,6 +47,8 @@ export function createValuationEditor(editor: Editor, kind: RecordKind<Valuation
     /** Without what it inherits, which is nothing outside a project. */
     own: current,
     editOwn: edit,
+    project: (): Project | null => null,
+    line: (): AssetLine | null => null,
 
     /** Marks the valuation complete if it can be, under this device's signer, and saves. */
     complete(device: Appraiser) {

@@ -64,6 +64,12 @@ function useCurrent<Item>(current: () => Item): Item {
 
 export const useOpenValuation = (): Valuation => useCurrent(useValuationEditor().current);
 
+/** The line of the route's valuation, where that is a project's asset. */
+export const useAssetLine = () => useCurrent(useValuationEditor().line);
+
+/** The project that the route's valuation belongs to, if any. */
+export const useOwningProject = () => useCurrent(useValuationEditor().project);
+
 export const useOpenProject = (): Project => useCurrent(useProjectEditor().current);
 
 export function useSaveFailure() {

@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useLocale } from '../../context/settings';
+import { firstDayOf } from '../../core/days';
 import { calendarDay, noonOf } from '../../locales/dates';
 import { Dialog } from '../feedback/Dialog';
 import { Touchable } from '../layout/Touchable';
@@ -20,7 +21,7 @@ export function DayOpener({ label, value, onChange, children }: DayOpenerProps) 
   const [turnedTo, setTurnedTo] = useState<Date | null>(null);
 
   function open() {
-    const start = value ? noonOf(value) : new Date();
+    const start = value ? noonOf(firstDayOf(value)) : new Date();
     if (Platform.OS === 'ios') return setTurnedTo(start);
     DateTimePickerAndroid.open({
       mode: 'date',

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { MEASURE, PALETTE, SPACE, TYPE_SCALE } from '../../constants/tokens';
+import { isPeriod } from '../../core/days';
 import type { DayOpenerProps } from './DayOpener';
 import { fieldStyles } from './Labelled';
 
 /** The browser's own date input, laid over the field and seen only while it has the focus. */
 export function DayOpener({ label, value, onChange, children }: DayOpenerProps) {
   const [typed, setTyped] = useState<string | null>(null);
+  // The input holds only a whole day.
+  const day = value && !isPeriod(value) ? value : '';
   return (
     <View style={[fieldStyles.opener, { minHeight: MEASURE.touch }]}>
       {children}
@@ -15,9 +18,9 @@ export function DayOpener({ label, value, onChange, children }: DayOpenerProps) 
         aria-label={label}
         min="1900-01-01"
         max="2999-12-31"
-        value={typed ?? value ?? ''}
+        value={typed ?? day}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
-        onFocus={() => setTyped(value ?? '')}
+        onFocus={() => setTyped(day)}
         onBlur={() => setTyped(null)}
         onChange={({ target }) => {
           setTyped(target.value);

@@ -1,13 +1,18 @@
 import type { ComponentProps } from 'react';
+import { View } from 'react-native';
 import { useLocale } from '../../context/settings';
 import type { FieldOf, Figure } from '../../core/fields/field';
-import { optionHint, optionName } from '../../locales/describeField';
+import type { Origin } from '../../core/projects/inheritance';
+import { figureText, optionHint, optionName } from '../../locales/describeField';
+import type { Locale } from '../../locales/locale';
+import { layouts } from '../layout/layouts';
 import { PickList } from './choices';
 import { CurrencyEntry } from './CurrencyEntry';
 import { DayEntry } from './DayEntry';
 import { FlagEntry } from './FlagEntry';
 import type { Labelling } from './Labelled';
 import { NumberEntry } from './NumberEntry';
+import { ResetLink } from './ResetLink';
 import { TextEntry, type TextEntryProps } from './TextEntry';
 import type { Form } from './useFields';
 
@@ -20,11 +25,10 @@ type FieldEntryProps = ReturnType<Form['wire']> &
     nameOf?(option: unknown): string;
   };
 
-/** The control that a field's kind calls for, wired by its form. */
-export function FieldEntry({ field, value, as: Choice = PickList, nameOf, ...props }: FieldEntryProps) {
+function Control({ field, value, inherited, as: Choice = PickList, nameOf, ...props }: FieldEntryProps) {
   const locale = useLocale();
   const entry = { isRequired: field.isRequired, ...props };
-  const canBeBlank = field.blank === null && !field.isRequired;
+  const canBeBlank = field.blank === null && !field.isRequired && !field.usual && !inherited;
   switch (field.kind) {
     case 'figure':
       return <NumberEntry {...entry} field={field} value={value as Figure} />;
@@ -33,6 +37,7 @@ export function FieldEntry({ field, value, as: Choice = PickList, nameOf, ...pro
         <DayEntry
           {...entry}
           value={value as string | null}
+          isPartial={field.isPartial}
           onClear={canBeBlank ? () => entry.onChange(null) : undefined}
         />
       );
@@ -44,7 +49,7 @@ export function FieldEntry({ field, value, as: Choice = PickList, nameOf, ...pro
       return (
         <Choice<unknown>
           {...entry}
-          value={value}
+          value={value ?? field.usual ?? null}
           options={canBeBlank ? [null, ...field.options] : field.options}
           nameOf={nameOf ?? ((option) => optionName(field as FieldOf<'choice'>, option, locale))}
           hintOf={(option) => optionHint(field, option, locale)}
@@ -53,4 +58,32 @@ export function FieldEntry({ field, value, as: Choice = PickList, nameOf, ...pro
     default:
       return <TextEntry {...entry} value={value as string} isLong={field.kind === 'longText'} />;
   }
+}
+
+/** An inherited choice shows as chosen. Anything typed stands greyed in an empty field, so that whatever is typed there is the asset's own. */
+function asFollowed({ field, value, hint }: FieldEntryProps, from: Origin, locale: Locale) {
+  const isFigure = field.kind === 'figure';
+  return {
+    hint: [locale.t(`inherited.from.${from}`), hint].filter(Boolean).join(' · '),
+    ...(field.kind !== 'choice' && {
+      value: isFigure ? null : '',
+      placeholder: isFigure ? figureText(field, value as Figure, locale) : (value as string),
+    }),
+  };
+}
+
+/** The control that a field's kind calls for, wired by its form. */
+export function FieldEntry(props: FieldEntryProps) {
+  const locale = useLocale();
+  const { inherited } = props;
+  return (
+    <View style={layouts.tight}>
+      <Control
+        {...props}
+        {...(inherited && { isRequired: false })}
+        {...(inherited?.isFollowed && asFollowed(props, inherited.from, locale))}
+      />
+      {inherited && <ResetLink {...props} inherited={inherited} />}
+    </View>
+  );
 }

@@ -1,5 +1,5 @@
 import { useLocale } from '../../context/settings';
-import { useEdit } from '../../context/workspace';
+import { useValuationEditor } from '../../context/workspace';
 import { withAsset } from '../../core/edits';
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import type { Valuation } from '../../core/valuation';
@@ -13,7 +13,7 @@ import type { Form } from './useFields';
 /** The useful life, which is typed, follows from the remaining life, or is looked up. */
 export function LifeEntries({ form, valuation }: { form: Form; valuation: Valuation }) {
   const { t } = useLocale();
-  const edit = useEdit();
+  const { editOwn } = useValuationEditor();
   return (
     <>
       <Pair least={120}>
@@ -28,7 +28,7 @@ export function LifeEntries({ form, valuation }: { form: Form; valuation: Valuat
           <LifeLookUp
             source={valuation.asset.usefulLifeSource}
             onChoose={({ years, source }) =>
-              edit((open) => withAsset(open, { usefulLifeYears: years, usefulLifeSource: source }))
+              editOwn((open) => withAsset(open, { usefulLifeYears: years, usefulLifeSource: source }))
             }
           />
         }

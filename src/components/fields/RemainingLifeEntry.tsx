@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useLocale } from '../../context/settings';
-import { useEdit } from '../../context/workspace';
+import { useValuationEditor } from '../../context/workspace';
 import { depreciationAge, remainingLife } from '../../core/age';
 import { withAsset, withRemainingLife } from '../../core/edits';
 import type { Asset } from '../../core/fields/asset';
@@ -29,7 +29,7 @@ const basisOf = (valuation: Valuation) =>
 /** Shows useful life less age, and sets the useful life when it is typed. */
 export function RemainingLifeEntry({ valuation }: { valuation: Valuation }) {
   const locale = useLocale();
-  const edit = useEdit();
+  const { current, own, editOwn } = useValuationEditor();
   const [latest, setTyped] = useState<Typed | null>(null);
   const typed = latest && latest.basis === basisOf(valuation) ? latest : null;
   if (latest && !typed) setTyped(null);
@@ -38,13 +38,11 @@ export function RemainingLifeEntry({ valuation }: { valuation: Valuation }) {
   const isSpent = left !== null && left <= 0;
 
   function change(figure: Figure) {
-    const { usefulLifeYears, usefulLifeSource } = typed?.before ?? valuation.asset;
+    const { usefulLifeYears, usefulLifeSource } = typed?.before ?? own().asset;
     const before = { usefulLifeYears, usefulLifeSource };
     const years = usable(figure, FIELD);
-    const apply = (open: Valuation) =>
-      isReason(years) ? withAsset(open, before) : withRemainingLife(open, years);
-    setTyped({ figure, before, basis: basisOf(apply(valuation)) });
-    edit(apply);
+    editOwn((open) => (isReason(years) ? withAsset(open, before) : withRemainingLife(open, years, age)));
+    setTyped({ figure, before, basis: basisOf(current()) });
   }
 
   const entry = useRecordFields(

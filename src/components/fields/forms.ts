@@ -1,6 +1,8 @@
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import type { Field } from '../../core/fields/field';
+import { MEMBERSHIP_FIELDS } from '../../core/fields/membership';
 import { RATE_FIELDS } from '../../core/fields/shared';
+import { METHODS } from '../../core/methods';
 import { VALUATION_FIELDS } from '../../core/valuation';
 
 // The forms whose fields can be asked for from another screen.
@@ -23,6 +25,31 @@ export const ASSET_SHEET: Field[] = [
   ...Object.values(others),
   valuationDate,
   currency,
+];
+
+const { historicalCost, boughtUsed, conditionWhenBought } = METHODS.indexation.fields;
+const { tag, quantity, classId, sighting, exclusionReason, inRegister, bookValue } = MEMBERSHIP_FIELDS;
+
+/** A class can value an asset from either, so neither is required. */
+export const COST_SOURCES = {
+  historicalCost: { ...historicalCost, isRequired: false },
+  replacementValue: { ...replacementValue, isRequired: false },
+};
+
+/** The sheet of a project's asset. */
+export const MEMBER_SHEET: Field[] = [
+  tag,
+  quantity,
+  classId,
+  sighting,
+  exclusionReason,
+  inRegister,
+  COST_SOURCES.historicalCost,
+  boughtUsed,
+  conditionWhenBought,
+  COST_SOURCES.replacementValue,
+  bookValue,
+  ...ASSET_SHEET,
 ];
 
 export const NEW_VALUE_SOURCES: Field[] = [

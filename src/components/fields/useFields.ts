@@ -5,13 +5,14 @@ import { Keyboard, type TextInput, type View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { mixed, object } from 'yup';
 import { useLocale } from '../../context/settings';
-import { useEdit } from '../../context/workspace';
+import { useAssetLine, useValuationEditor } from '../../context/workspace';
 import { yearOf } from '../../core/days';
-import { withField } from '../../core/edits';
+import { dependsOnResults, withField } from '../../core/edits';
 import { ownCurrency, type Field, type Fields, type Figure } from '../../core/fields/field';
 import { checkField } from '../../core/fields/rules';
 import { valueIn } from '../../core/fields/valueIn';
 import { surroundingsOf } from '../../core/lifecycle';
+import { inheritanceOf, withoutOwn, type Inheritance } from '../../core/projects/inheritance';
 import type { FieldReasonId } from '../../core/reasons';
 import type { Valuation } from '../../core/valuation';
 import { labelOf, unitOf } from '../../locales/describeField';
@@ -31,6 +32,8 @@ interface FormOptions {
   write(entries: Entry[]): void;
   /** What units, and rules that depend on other fields, are taken from. */
   valuation?: Valuation;
+  /** For a field of a project's asset: what its blank stands for, and how to go back to that. */
+  inheritance?: { of(field: Field): Inheritance | null; reset(field: Field): void };
   /** While the whole form is optional and empty, it asks for nothing. */
   isIdle?: boolean;
   /** Scrolls to a field, for a form that is made above its screen's shell. */
@@ -49,7 +52,7 @@ const currencyBeside = (field: Field): Field | undefined =>
  * Wires declared fields to their values, errors and return key. Formik validates and remembers what was
  * visited; it follows the values and never leads them, so a screen lower in the stack cannot save stale ones.
  */
-function useFields({ fields, read, write, valuation, isIdle, reveal }: FormOptions) {
+function useFields({ fields, read, write, valuation, inheritance, isIdle, reveal }: FormOptions) {
   const locale = useLocale();
   const [views] = useState(() => new Map<Field, TextInput | View | null>());
   const revealInPage = useReveal();
@@ -138,6 +141,7 @@ function useFields({ fields, read, write, valuation, isIdle, reveal }: FormOptio
       const id =
         (formik.touched[field.name] || field.kind === 'day') && (formik.errors[field.name] as FieldReasonId);
       const { onChangeAmount, ...wiring } = handlers[field.name]!;
+      const inherited = inheritance?.of(field);
       return {
         ...wiring,
         ...(field.kind === 'figure' &&
@@ -148,6 +152,7 @@ function useFields({ fields, read, write, valuation, isIdle, reveal }: FormOptio
             unit: unitOf(field, valuation, locale),
             valuationYear: yearOf(valuation.valuationDate),
           }),
+        ...(inherited && { inherited: { ...inherited, reset: () => inheritance!.reset(field) } }),
         field,
         label: labelOf(field, locale),
         value: read(field) as Of['blank'],
@@ -168,19 +173,29 @@ function useFields({ fields, read, write, valuation, isIdle, reveal }: FormOptio
 
 export type Form = ReturnType<typeof useFields>;
 
-/** A form over fields of the open valuation. */
+/** A form over fields of the open valuation. For a project's asset it checks what applies, and writes its own. */
 export function useValuationFields(
   valuation: Valuation,
   fields: readonly Field[],
   more?: Pick<FormOptions, 'isIdle' | 'reveal'>,
 ) {
-  const edit = useEdit();
+  const { edit, editOwn } = useValuationEditor();
+  const line = useAssetLine();
   return useFields({
     ...more,
     fields,
     valuation,
     read: (field) => valueIn(valuation, field),
-    write: (entries) => edit((open) => entries.reduce((edited, entry) => withField(edited, ...entry), open)),
+    write: (entries) =>
+      (entries.some(([field]) => dependsOnResults(field)) ? edit : editOwn)((open) =>
+        entries.reduce((edited, entry) => withField(edited, ...entry), open),
+      ),
+    ...(line && {
+      inheritance: {
+        of: (field) => inheritanceOf(line, field),
+        reset: (field) => editOwn((own) => withoutOwn(own, field)),
+      },
+    }),
   });
 }
 

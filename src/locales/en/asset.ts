@@ -20,6 +20,8 @@ export const asset = {
     brand: 'Brand',
     model: 'Model',
     serial: 'Serial or VIN',
+    year: 'Year',
+    month: 'Month',
     yearMade: 'Year made',
     usefulLifeYears: 'Useful life',
     usageValue: 'Usage',

@@ -1,1 +1,46 @@
-export const inheritance = {} as const;
+export const inheritance = {
+  inherited: {
+    from: {
+      class: 'From its class',
+      series: 'From its class’s index',
+      project: 'From the project',
+      acquisition: 'From the acquisition date',
+    },
+    use: {
+      class: 'Use the class’s: {{value}}',
+      series: 'Use the class’s index: {{value}}',
+      project: 'Use the project’s: {{value}}',
+      acquisition: 'Use the year acquired: {{value}}',
+    },
+    assumed: 'Assumed by its class. Tap a grade to make it this asset’s own.',
+  },
+  partialDate: {
+    open: 'Year or month only',
+    noMonth: 'Not known',
+  },
+  member: {
+    title: 'In the project',
+    list: 'Assets',
+    searchClasses: 'Search the classes',
+    noClassMatches: 'No class has that name.',
+    whyExcluded: 'Reason for excluding it',
+    costs: 'Cost of one unit',
+    newValueFirst: 'When given, its class uses it instead of any cost.',
+    bookValue: 'For the whole line. It is printed, and never used in a value.',
+    terms: 'Set by the project',
+    byClass: 'Its class values this asset until you tick a method.',
+    byMethods: 'Untick every method to value it by its class again.',
+  },
+  assetLine: {
+    value: 'Line value',
+    none: 'Unvalued',
+    working: 'How it is valued',
+    byClass: 'By its class, {{name}}',
+    curve: 'Depreciated by {{curve}}',
+    unitValue: 'Value of one unit',
+    product: '{{unit}} × {{quantity}}',
+    rounded: '{{product}}, rounded to the nearest {{step}}',
+    uncounted: '{{sighting}}: outside every total',
+    question: 'A question awaits your answer',
+  },
+} as const;

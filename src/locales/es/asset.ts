@@ -23,6 +23,8 @@ export const asset: Translation<typeof english> = {
     brand: 'Marca',
     model: 'Modelo',
     serial: 'Número de serie',
+    year: 'Año',
+    month: 'Mes',
     yearMade: 'Año de fabricación',
     usefulLifeYears: 'Vida útil',
     usageValue: 'Uso',

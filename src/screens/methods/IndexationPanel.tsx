@@ -1,4 +1,5 @@
 import { Notice } from '../../components/feedback/Notice';
+import { BoughtUsedEntries } from '../../components/fields/BoughtUsedEntries';
 import { FieldEntry } from '../../components/fields/FieldEntry';
 import { FoldedSources } from '../../components/fields/FoldedSources';
 import { FieldRemark } from '../../components/fields/Labelled';
@@ -7,7 +8,6 @@ import { Pair, Panel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { isForeign } from '../../core/exchangeRates';
 import { METHODS } from '../../core/methods';
-import { isAcquiredLate } from '../../core/methods/indexation';
 import type { Valuation } from '../../core/valuation';
 
 const { fields } = METHODS.indexation;
@@ -24,9 +24,8 @@ export function IndexationPanel({ valuation }: { valuation: Valuation }) {
   const { t } = useLocale();
   const form = useValuationFields(valuation, INPUTS);
   const sources = useValuationFields(valuation, SOURCES);
-  const { historicalCost, currency, boughtUsed } = valuation.params.indexation;
+  const { historicalCost, currency } = valuation.params.indexation;
   const own = valuation.currency;
-  const isOpenQuestion = boughtUsed === null && isAcquiredLate(valuation);
   return (
     <Panel icon="chart-line" title={t('methods.indices')}>
       <FieldEntry
@@ -41,12 +40,7 @@ export function IndexationPanel({ valuation }: { valuation: Valuation }) {
       </Pair>
       {!isForeign(valuation, currency) && <FieldRemark hint={t('indexing.ownIndex', { own })} />}
       <FoldedSources title={t('sourcesOf.indexation')} form={sources} fields={SOURCES} />
-      <FieldEntry
-        {...form.wire(fields.boughtUsed)}
-        label={t('indexing.wasBoughtUsed')}
-        hint={t(isOpenQuestion ? 'indexing.acquiredLate' : 'indexing.usedPrice')}
-      />
-      {boughtUsed && <FieldEntry {...form.wire(fields.conditionWhenBought)} />}
+      <BoughtUsedEntries form={form} valuation={valuation} />
     </Panel>
   );
 }

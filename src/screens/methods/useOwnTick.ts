@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { useRef } from 'react';
-import { useEdit } from '../../context/workspace';
+import { useValuationEditor } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
 import { withSelected } from '../../core/edits';
 import { valueIn } from '../../core/fields/valueIn';
@@ -9,9 +9,9 @@ import type { Valuation } from '../../core/valuation';
 
 /** A method's tick on its own screen. Reading a method must never bring it into the final value. */
 export function useOwnTick(method: MethodId, valuation: Valuation) {
-  const edit = useEdit();
+  const { edit, own } = useValuationEditor();
   const { rows } = METHODS[method];
-  const inputs = [valuation.params[method], rows && valueIn(valuation, rows)];
+  const inputs = [own().params[method], rows && valueIn(valuation, rows)];
   const visit = useRef({ inputs, isSetByHand: false });
   const tick = (isTicked: boolean) => edit((open) => withSelected(open, [method], isTicked));
 
@@ -27,7 +27,9 @@ export function useOwnTick(method: MethodId, valuation: Valuation) {
     tickIfMeant() {
       const { results, selected } = appraise(valuation);
       const isMeant = selected.length === 0 || !isEqual(inputs, visit.current.inputs);
-      if (isMeant && results[method].value !== null && !visit.current.isSetByHand) tick(true);
+      // Only a tick by hand takes a project's asset away from its class.
+      const isByClass = valuation.projectId !== null && selected.length === 0;
+      if (isMeant && !isByClass && results[method].value !== null && !visit.current.isSetByHand) tick(true);
       visit.current = { inputs, isSetByHand: false };
     },
   };
