@@ -1,3 +1,4 @@
+import { isPeriod } from '../../core/days';
 import type { Field, Figure, FigureRule } from '../../core/fields/field';
 import type { Step } from '../../core/formulas/expression';
 import { inputCell, textCell, type GridCell } from './grid';
@@ -29,6 +30,9 @@ export const formatOfStep = ({ style }: Step): CellFormat =>
 export function enteredCell(field: Field, value: unknown): GridCell {
   const format = field.kind === 'day' ? 'date' : formatOfField(field);
   if (typeof value === 'boolean') return inputCell(Number(value));
+  // As a date, a year or a month would claim to be its first day.
+  if (format === 'date' && isPeriod(value))
+    return Number(value) ? inputCell(Number(value)) : textCell(value as string, 'input');
   if (typeof value === 'string')
     return format === 'date'
       ? inputCell(Date.parse(value) / DAY_MS + EPOCH_SERIAL, format)

@@ -1,4 +1,5 @@
 import { AGE, USEFUL_LIFE } from '../../core/age';
+import { isPeriod } from '../../core/days';
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import type { Field, FigureRule } from '../../core/fields/field';
 import { SHARED_FIELDS } from '../../core/fields/shared';
@@ -116,7 +117,9 @@ export function inputsSheet(
       enteredCells.set(field, grid.reference(cell));
       const own =
         field.kind === 'day'
-          ? onlyIf(`ISNUMBER(${cell})`, orDash(`YEAR(${cell})`))
+          ? isPeriod(valueIn(valuation, field))
+            ? orDash(`IF(N(${cell})>2999,YEAR(${cell}),VALUE(LEFT(${cell},4)))`)
+            : onlyIf(`ISNUMBER(${cell})`, orDash(`YEAR(${cell})`))
           : within(field, cell, ...(bound ? [`${cell}<=${bound}`] : []));
       return formulaCell(
         wrap(followed ? `IF(ISBLANK(${cell}),${followed},${own})` : own),
