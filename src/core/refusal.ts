@@ -37,6 +37,7 @@ export type RefusalDetails =
         | 'tableTooSpread'
         | 'tooManyComparables'
         | 'tooManyAssets'
+        | 'tooManyClasses'
         | 'photoNotDelivered'
         | 'tooManyPhotos'
         | 'tooManyPixels'

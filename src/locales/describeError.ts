@@ -30,6 +30,8 @@ function describeRefusal(details: RefusalDetails, { t, print, longDate }: Locale
       return t('refusal.missingColumn', { column: t(`table.role.${details.column}`) });
     case 'tooManyAssets':
       return t('refusal.tooManyAssets', { limit: print.money(LIMITS.assets) });
+    case 'tooManyClasses':
+      return t('register.tooManyClasses', { limit: print.money(LIMITS.classes) });
     case 'tooManyComparables':
       return t('refusal.tooManyComparables', { limit: print.money(LIMITS.comparables) });
     case 'lineTooLong':

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '../../context/settings';
 import { PickList } from '../fields/choices';
@@ -41,6 +41,8 @@ interface ColumnsPanelProps<Role extends string> {
   /** Those that few tables have. They are folded while they have no column. */
   rareRoles: readonly Role[];
   nameOf(role: Role): string;
+  /** For a table that has a use for the columns left over. */
+  showUnused?(columns: TableReading['columns']): ReactNode;
 }
 
 /** The proposed layout and each role's column, which the user can change, and then the columns left over. */
@@ -49,6 +51,7 @@ export function ColumnsPanel<Role extends string>({
   roles,
   rareRoles,
   nameOf,
+  showUnused = (columns) => <UnusedColumns columns={columns} />,
 }: ColumnsPanelProps<Role>) {
   const locale = useLocale();
   const { t } = locale;
@@ -93,7 +96,7 @@ export function ColumnsPanel<Role extends string>({
           />
         )}
       </Panel>
-      {unused.length > 0 && <UnusedColumns columns={unused} />}
+      {unused.length > 0 && showUnused(unused)}
     </>
   );
 }

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
-import { AppText, layouts, PlainCard, Touchable } from '../layout';
+import { AppText, layouts, PlainCard } from '../layout';
+import { CountTile } from './CountTile';
 import type { TableReading } from './reading';
 
 interface LineCountsProps {
@@ -19,18 +20,12 @@ export function LineCounts({ reading: { rows, skipped, takenCount }, onShow }: L
   const progress = t('table.progress', { taken: print.money(takenCount), total: print.money(total) });
 
   const tile = (name: 'read' | 'leftOut' | 'skipped', count: number, tone: 'green' | 'amber') => (
-    <Touchable
-      aria-label={`${t(`table.count.${name}`)}: ${print.money(count)}`}
+    <CountTile
+      name={t(`table.count.${name}`)}
+      count={count}
+      tone={tone}
       onPress={() => onShow(name === 'skipped' && count > 0 ? 'skipped' : 'rows')}
-      style={styles.tile}
-    >
-      <AppText kind="screenTitle" colour={count > 0 ? tone : 'secondary'} isFigure>
-        {print.money(count)}
-      </AppText>
-      <AppText kind="caption" colour="secondary">
-        {t(`table.count.${name}`)}
-      </AppText>
-    </Touchable>
+    />
   );
 
   return (
@@ -60,13 +55,5 @@ export function LineCounts({ reading: { rows, skipped, takenCount }, onShow }: L
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    minWidth: '30%',
-    alignItems: 'center',
-    padding: SPACE.sm,
-    borderRadius: RADIUS.tile,
-    backgroundColor: PALETTE.inset,
-  },
   bar: { height: SPACE.sm, borderRadius: RADIUS.pill },
 });

@@ -34,13 +34,18 @@ function SkippedLines({ state, lines }: { state: TableState; lines: SkippedLine[
 }
 
 /** Every filled line that is not read, with its reason. Titles and the header are no loss, so they are folded. */
-export function SkippedPanels({ state, ref }: { state: TableState; ref: Ref<View> }) {
+export function SkippedPanels({ state, title, ref }: { state: TableState; title?: string; ref: Ref<View> }) {
   const { t, print } = useLocale();
   const { skipped, heads } = state.reading;
   return (
     <>
       {skipped.length > 0 && (
-        <Panel ref={ref} icon="table-remove" title={t('table.skipped')} aside={print.money(skipped.length)}>
+        <Panel
+          ref={ref}
+          icon="table-remove"
+          title={title ?? t('table.skipped')}
+          aside={print.money(skipped.length)}
+        >
           <FieldRemark hint={t('table.skippedHint')} />
           <SkippedLines state={state} lines={skipped} />
         </Panel>

@@ -2,6 +2,7 @@ import { toCents } from '../../../core/rounding';
 import type { TableQuestion } from '../choices';
 import { textOf } from '../frame/lines';
 import type { CellGrid } from '../grid/grid';
+import { groupedBy } from '../lists';
 import { outlineOf, shownLine } from '../roles/outline';
 import type { TableContext } from '../roles/types';
 import { roughAmount } from './cells';
@@ -38,11 +39,7 @@ function hiddenRowsQuestion(
 
 /** Points out each line that says what an earlier one does, and all the different lines that share a tag. */
 function flagRepeats(rows: RegisterRow[]): void {
-  const alike = new Map<string, RegisterRow[]>();
-  for (const row of rows) {
-    const key = row.values.tag || `\n${row.values.title}`;
-    if (!alike.get(key)?.push(row)) alike.set(key, [row]);
-  }
+  const alike = groupedBy(rows, ({ values }) => values.tag || `\n${values.title}`);
   for (const group of alike.values()) {
     if (group.length === 1) continue;
     const seen = new Set<string>();

@@ -1,1 +1,124 @@
-export const RegisterScreen = () => null;
+import { Fragment, useRef, useState } from 'react';
+import type { View } from 'react-native';
+import { Notice } from '../../../components/feedback/Notice';
+import { useShowToast } from '../../../components/feedback/toasts';
+import { useLongJob } from '../../../components/feedback/useLongJob';
+import { useTask } from '../../../components/feedback/useTask';
+import { Columns, Shell, type ShellHandle } from '../../../components/layout';
+import { ColumnsPanel } from '../../../components/tables/ColumnsPanel';
+import { PreviewBar } from '../../../components/tables/PreviewBar';
+import { SkippedPanels } from '../../../components/tables/SkippedPanels';
+import { TableQuestions } from '../../../components/tables/TableQuestions';
+import { useLeaveGuard } from '../../../components/tables/useLeaveGuard';
+import type { RouteProps } from '../../../context/routes';
+import { useLocale } from '../../../context/settings';
+import { useProjectEditor } from '../../../context/workspace';
+import { REGISTER_ROLES, type RegisterRole } from '../../../documents/tables/register/types';
+import { describeError } from '../../../locales/describeError';
+import { counted } from '../../../locales/names';
+import { presentMoment } from '../../../services/device';
+import { AssetLinesPanel, type LineFilter } from './AssetLinesPanel';
+import { ChangesPanel } from './ChangesPanel';
+import { ClassesFoundPanel } from './ClassesFoundPanel';
+import { CurrencyQuestion } from './CurrencyQuestion';
+import { OtherColumnsPanel } from './OtherColumnsPanel';
+import { RegisterSummary } from './RegisterSummary';
+import { useRegister } from './useRegister';
+
+const RARE_ROLES = REGISTER_ROLES.slice(REGISTER_ROLES.indexOf('lineCost'));
+
+/** Shows the client's register as it was read, to be put right. Nothing changes until it is imported. */
+export function RegisterScreen({ navigation, route }: RouteProps<'RegisterPreview'>) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { commit } = useProjectEditor();
+  const state = useRegister(route.params.grids);
+  const { leave, question } = useLeaveGuard(state.hasWork);
+  const { withProgress, dialog } = useLongJob();
+  const { run } = useTask();
+  const showToast = useShowToast();
+  const [filter, setFilter] = useState<LineFilter>('all');
+  const shell = useRef<ShellHandle>(null);
+  const linesPanel = useRef<View>(null);
+  const skippedPanel = useRef<View>(null);
+
+  const { reading, plan } = state;
+  const nameOf = (role: RegisterRole) => t(`register.role.${role}`);
+  const affected = counted(plan.addedCount + plan.changedCount, locale);
+  const deed = plan.addedCount === 0 && plan.changedCount > 0 ? 'update' : 'import';
+  const ownQuestions = [
+    plan.addsRest === null,
+    reading.unclearCurrency && !reading.unclearCurrency.options.includes(state.choices.currency!),
+  ].filter(Boolean).length;
+  const isSettled = ownQuestions === 0 && reading.questions.every(({ answer }) => answer !== null);
+
+  async function write() {
+    if (!navigation.isFocused()) return;
+    const written = await withProgress(
+      t('register.writing'),
+      t('register.notWritten'),
+      async (checkpoint) => {
+        await checkpoint(0);
+        return { undo: await commit(() => plan.result(presentMoment()), checkpoint) };
+      },
+    );
+    if (!written) return;
+    leave();
+    showToast(t(`register.done.${deed}`, affected), written.undo ?? undefined);
+  }
+
+  function show(list: LineFilter | 'skipped') {
+    if (list !== 'skipped') setFilter(list);
+    shell.current?.reveal((list === 'skipped' && skippedPanel.current) || linesPanel.current);
+  }
+
+  return (
+    <Shell
+      ref={shell}
+      title={t('register.title')}
+      subtitle={state.project.title}
+      bar={
+        <PreviewBar
+          state={state}
+          nameOf={nameOf}
+          otherQuestions={ownQuestions}
+          settledStatus={plan.matchedCount > 0 && affected.count === 0 ? t('register.nothingNew') : ''}
+          action={{
+            label: t(`register.action.${plan.changedCount === 0 ? 'add' : deed}`, affected),
+            disabled: !isSettled || affected.count === 0 || plan.refusal !== null,
+            onPress: () => run(write),
+          }}
+        />
+      }
+    >
+      <Columns
+        first={
+          <>
+            <TableQuestions state={state} />
+            <CurrencyQuestion state={state} />
+            {plan.refusal && <Notice tone="red" text={describeError(plan.refusal, locale)} />}
+            {plan.matchedCount + plan.absentCount > 0 && <ChangesPanel state={state} />}
+            <RegisterSummary state={state} onShow={show} />
+            {plan.classes.length > 0 && <ClassesFoundPanel state={state} />}
+            <ColumnsPanel
+              state={state}
+              roles={REGISTER_ROLES}
+              rareRoles={RARE_ROLES}
+              nameOf={nameOf}
+              showUnused={(columns) => <OtherColumnsPanel state={state} columns={columns} />}
+            />
+          </>
+        }
+        second={
+          // Another table starts at its first page.
+          <Fragment key={`${reading.sheet} ${reading.block}`}>
+            <AssetLinesPanel ref={linesPanel} state={state} filter={filter} onFilter={setFilter} />
+            <SkippedPanels ref={skippedPanel} state={state} title={t('register.count.skipped')} />
+          </Fragment>
+        }
+      />
+      {question}
+      {dialog}
+    </Shell>
+  );
+}

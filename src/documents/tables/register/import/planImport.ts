@@ -1,0 +1,137 @@
+import { blankOf } from '../../../../core/fields/field';
+import type { Moment } from '../../../../core/lifecycle';
+import { LIMITS } from '../../../../core/limits';
+import { allAssets, withVersions } from '../../../../core/projects/assetList';
+import { blankAsset, withNewAssets } from '../../../../core/projects/edits';
+import { CLASS_FIELDS, type AssetClass, type Project } from '../../../../core/projects/project';
+import { Refusal } from '../../../../core/refusal';
+import type { Locale } from '../../../../locales/locale';
+import { tidied } from '../cells';
+import type { Register } from '../readRegister';
+import type { RegisterRow } from '../types';
+import { matchLines } from './matchLines';
+import { planClasses, type ClassNames } from './planClasses';
+import { assetMaker, differencesOf, revised, type Offer } from './revision';
+
+export interface ImportChoices {
+  classNames?: ClassNames;
+  /** The columns that become technical details, by `index`. */
+  keptColumns?: number[];
+  /** Whether the lines that match no asset are added. */
+  addsRest?: boolean;
+}
+
+/** The kept columns, each under a label of its own. */
+function detailColumnsOf({ columns, roles }: Register, kept: number[], { t }: Locale) {
+  return columns.flatMap(({ index, letter, heading }, place) => {
+    if (!kept.includes(index) || Object.values(roles).includes(index)) return [];
+    const isShared = columns.some((other) => other.heading === heading && other.index !== index);
+    return {
+      place,
+      label: tidied(!heading ? t('table.column', { letter }) : isShared ? `${letter} · ${heading}` : heading),
+    };
+  });
+}
+
+/** What a register would do to a project, for the user to see before anything changes. */
+export function planImport(
+  project: Project,
+  register: Register,
+  choices: ImportChoices,
+  locale: Locale,
+  newId: () => string,
+) {
+  const { t } = locale;
+  const assets = allAssets(project.assets);
+  const rows = register.rows.filter(({ isLeftOut }) => !isLeftOut);
+  const classes = planClasses(project, rows, choices.classNames ?? new Map(), t('register.generalClass')).map(
+    (planned) => ({
+      ...planned,
+      isNew: planned.id === undefined,
+      id: planned.id ?? newId(),
+    }),
+  );
+  const classOf = new Map(classes.flatMap((planned) => planned.rows.map((row) => [row, planned])));
+  const detailColumns = detailColumnsOf(register, choices.keptColumns ?? [], locale);
+
+  function offerOf(row: RegisterRow, isNew: boolean): Offer {
+    const { id, life } = classOf.get(row)!;
+    const notes = row.unread
+      .map(([role, text]) => t('register.note', { role: t(`register.role.${role}`), text }))
+      .join('\n');
+    return {
+      said: { ...row.values, notes },
+      given:
+        isNew && life !== null
+          ? { class: id, usefulLife: null }
+          : isNew || row.values.class !== undefined
+            ? { class: id }
+            : {},
+      details: detailColumns.map(({ place, label }) => [label, tidied(row.cells[place]!)]),
+    };
+  }
+
+  const matches = matchLines(assets.length > 0 ? rows : [], assets);
+  const revisions = rows.flatMap((row) => {
+    const asset = matches.get(row);
+    const differences = asset ? differencesOf(asset, offerOf(row, false)) : [];
+    return differences.length > 0 ? { asset: asset!, differences } : [];
+  });
+  const rest = rows.filter((row) => !matches.has(row));
+  const absentCount = assets.length - matches.size;
+  // Once every asset has its line, the other lines can only be new.
+  const addsRest = choices.addsRest ?? (absentCount === 0 || rest.length === 0 || null);
+  const added = addsRest ? rest : [];
+
+  const wanted = new Set<unknown>(added.map((row) => classOf.get(row)!.id));
+  for (const { key, to, isEdited } of revisions.flatMap(({ differences }) => differences))
+    if (key === 'class' && !isEdited) wanted.add(to);
+  const newClasses = classes
+    .filter(({ id, isNew }) => isNew && wanted.has(id))
+    .map(({ id, name, life }): AssetClass => ({
+      ...blankOf(CLASS_FIELDS),
+      id,
+      name,
+      usefulLifeYears: life,
+      usefulLifeSource: life === null ? '' : t('register.lifeSource'),
+    }));
+  const refusal =
+    assets.length + added.length > LIMITS.assets
+      ? new Refusal({ id: 'tooManyAssets' })
+      : project.classes.length + newClasses.length > LIMITS.classes
+        ? new Refusal({ id: 'tooManyClasses' })
+        : null;
+
+  return {
+    classes,
+    /** The lines that match no asset. Until the user says what becomes of them, `addsRest` is null. */
+    rest,
+    addsRest,
+    revisions,
+    addedCount: added.length,
+    changedCount: revisions.filter(({ differences }) => differences.some(({ isEdited }) => !isEdited)).length,
+    matchedCount: matches.size,
+    /** The assets that no line matches. They stay as they are. */
+    absentCount,
+    refusal,
+
+    result(now: Moment): Project {
+      if (refusal) throw refusal;
+      const versions = [...matches].flatMap(([row, asset]) => {
+        const version = revised(asset, offerOf(row, false), newId);
+        return version === asset ? [] : version;
+      });
+      const assetOf = assetMaker(blankAsset('', now, project), newId);
+      return withNewAssets(
+        {
+          ...project,
+          classes: [...project.classes, ...newClasses],
+          assets: withVersions(project.assets, versions),
+        },
+        added.map((row) => assetOf(offerOf(row, true))),
+      );
+    },
+  };
+}
+
+export type ImportPlan = ReturnType<typeof planImport>;
