@@ -10,7 +10,7 @@ export interface Indices {
 }
 
 /** What a yearly percentage's index is in the year of acquisition. */
-const BASE = 100;
+export const BASE_INDEX = 100;
 
 /** The points that count, oldest first: those not after the valuation date. The last is the current index. */
 export const pointsUpTo = ({ points }: IndexSeries, valuationDate: string) =>
@@ -23,8 +23,8 @@ function byPercentage({ yearlyPercent }: IndexSeries, valuationDate: string) {
     isReason(percent)
       ? percent
       : {
-          acquisitionIndex: BASE,
-          currentIndex: BASE * (1 + percent / 100) ** (yearOf(valuationDate) - yearOf(acquired)),
+          acquisitionIndex: BASE_INDEX,
+          currentIndex: BASE_INDEX * (1 + percent / 100) ** (yearOf(valuationDate) - yearOf(acquired)),
         };
 }
 
@@ -34,7 +34,10 @@ function byPoints(series: IndexSeries, valuationDate: string): (acquired: string
   if (!first || !last) return () => reason('emptySeries');
   const { length } = first.period;
   const isBad = points.some(
-    ({ period, value }) => period.length !== length || checkFigure(value, SERIES_FIELDS.points.fields.value),
+    ({ period, value }, i) =>
+      period.length !== length ||
+      period === points[i - 1]?.period ||
+      checkFigure(value, SERIES_FIELDS.points.fields.value),
   );
   if (isBad) return () => reason('badSeries');
 

@@ -1,5 +1,6 @@
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import { SHARED_FIELDS } from '../../core/fields/shared';
+import { constantsInUse } from '../constantsInUse';
 import {
   appraiserFacts,
   assetFacts,
@@ -38,7 +39,7 @@ function factsSheet(subject: DocumentSubject): Grid {
 export function layOutWorkbook(subject: DocumentSubject): Grid[] {
   const { selected } = subject.appraisal;
   const names = new Set<string>();
-  const constants = constantsSheet(subject, names);
+  const constants = constantsSheet(constantsInUse(selected, subject), subject.locale, names);
   const rates = ratesSheet(subject, names);
   const tables = { ...subject, constants: constants.names, rateIn: rates.rateIn };
   const { grid: inputsGrid, inputs } = inputsSheet(tables, names);

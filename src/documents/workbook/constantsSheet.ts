@@ -1,5 +1,5 @@
-import { constantsInUse, type ConstantName } from '../constantsInUse';
-import type { DocumentSubject } from '../facts';
+import type { Locale } from '../../locales/locale';
+import type { ConstantGroup, ConstantName } from '../constantsInUse';
 import { Grid, inputCell, spanningCell, textCell, type GridCell } from './grid';
 
 /** The name that formulas know a constant by. A table's name covers its keys and its values. */
@@ -7,12 +7,12 @@ export type ConstantNames = Record<ConstantName, string>;
 
 const formatOf = (value: number) => (Number.isInteger(value) ? 'grouped' : 'figure');
 
-export function constantsSheet(subject: DocumentSubject, taken: Set<string>) {
-  const grid = new Grid(subject.locale.t('constants.title'), [38, 16, 18]);
+export function constantsSheet(groups: ConstantGroup[], { t }: Locale, taken: Set<string>) {
+  const grid = new Grid(t('constants.title'), [38, 16, 18]);
   const names = {} as ConstantNames;
   grid.add(spanningCell(grid.title, 'title'));
 
-  for (const { title, scalars, tables } of constantsInUse(subject.appraisal.selected, subject)) {
+  for (const { title, scalars, tables } of groups) {
     grid.add();
     grid.add(spanningCell(title, 'header'));
     for (const { id, label, value } of scalars) {

@@ -1,4 +1,5 @@
 import type { Field, FigureRule } from '../../core/fields/field';
+import type { Expression, Step } from '../../core/formulas/expression';
 import { LIMITS } from '../../core/limits';
 import { DASH } from '../../locales/printNumber';
 
@@ -6,12 +7,31 @@ import { DASH } from '../../locales/printNumber';
 export const onlyIf = (condition: string, expression: string): string =>
   `IF(${condition},${expression},"${DASH}")`;
 
+export const quoted = (text: string): string => `"${text.replace(/"/g, '""')}"`;
+
+export const NO_FIGURE = quoted(DASH);
+
+/** The formula of the first case whose condition holds. */
+export const firstOf = (cases: [condition: string, formula: string][], otherwise = NO_FIGURE): string =>
+  cases.reduceRight((rest, [condition, formula]) => `IF(${condition},${formula},${rest})`, otherwise);
+
 export const orDash = (expression: string): string => `IFERROR(${expression},"${DASH}")`;
 
 export const allOf = (...conditions: string[]): string =>
   conditions.length === 1 ? conditions[0]! : `AND(${conditions.join(',')})`;
 
 export const belowLimit = (expression: string): string => `${expression}<10^${Math.log10(LIMITS.amount)}`;
+
+/** The conditions that a step's figure is within its bounds. */
+export const boundsOf = (
+  { isLimited, requires }: Step,
+  figure: string,
+  formulaOf: (bound: Expression) => string,
+): string[] => [
+  ...(isLimited ? [belowLimit(figure)] : []),
+  ...(requires?.above === undefined ? [] : [`${figure}>${formulaOf(requires.above)}`]),
+  ...(requires?.below === undefined ? [] : [`${figure}<${formulaOf(requires.below)}`]),
+];
 
 /** A field's range, as conditions on its lowest and highest figure. */
 export function inRange(

@@ -56,9 +56,9 @@ export const formulaCell = (
 export const columnLetter = (index: number): string =>
   (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
 
-const LEAST_ROW_HEIGHT = 18;
+export const LEAST_ROW_HEIGHT = 18;
 /** Excel allows 409 points. */
-const MOST_ROW_HEIGHT = 400;
+export const MOST_ROW_HEIGHT = 400;
 const LINE_SPACING = 1.36;
 const CELL_PADDING = 3;
 
@@ -71,6 +71,8 @@ export class Grid {
   readonly names = new Map<string, string>();
   frozenRows = 0;
   frozenColumns = 0;
+  /** For a sheet whose last row heads a table: how many rows follow, and how many columns are printed. */
+  table?: { rowCount: number; printedColumns: number };
 
   constructor(
     readonly title: string,
@@ -102,7 +104,8 @@ export class Grid {
     return number;
   }
 
-  private heightOf({ value, look, rowsSpanned }: GridCell, column: number): number {
+  /** The height in points that a cell's text needs. */
+  heightOf({ value, look, rowsSpanned }: GridCell, column: number): number {
     if (typeof value !== 'string' || value === '') return 0;
     const size = fontSizeOf(look);
     const width = sum(this.widths.slice(column, rowsSpanned ? this.spanned : column + 1));

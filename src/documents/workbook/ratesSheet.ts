@@ -9,7 +9,10 @@ import { formulaCell, Grid, headerCells, spanningCell, textCell } from './grid';
 const SPARE_ROWS = 3;
 
 /** A row for each currency that has a rate or lacks one, under the valuation's own. */
-export function ratesSheet({ valuation, locale }: DocumentSubject, taken: Set<string>) {
+export function ratesSheet(
+  { valuation, locale }: Pick<DocumentSubject, 'valuation' | 'locale'>,
+  taken: Set<string>,
+) {
   const { t } = locale;
   const { currency: own, exchangeRates, comparables, costLines, params, replacementCurrency } = valuation;
   const { currency, rate, date, source } = RATE_FIELDS;

@@ -22,6 +22,7 @@ interface Look {
 const LOOKS = {
   plain: {},
   quiet: { color: PALETTE.subtitle },
+  caution: { bold: true, color: PALETTE.amber },
   strong: { bold: true },
   title: { bold: true, size: 16 },
   header: { bold: true, color: PALETTE.surface, fill: PALETTE.text },

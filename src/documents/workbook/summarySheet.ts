@@ -12,21 +12,14 @@ import { addAverage, addFigure } from './average';
 import { onlyIf } from './formulas';
 import { formulaCell, Grid, headerCells, spanningCell, textCell } from './grid';
 import type { WorkbookContext } from './inputsSheet';
+import { inCents, roundingOf, shareOf } from './rounding';
 
 /** The rounding rule, for a figure that is there when the condition holds. */
 function roundingIn({ valuation, locale, inputs, constants }: WorkbookContext) {
   const isAutomatic = inputs.addSwitch(locale.t('workbook.autoRounding'), valuation.roundingMode === 'auto');
   return (figure: string, condition: string) => {
-    const settled = `ROUND(${figure},${constants.settledDecimals})`;
-    const byMode = (auto: string, none: string) => `IF(${isAutomatic}=1,${auto},${none})`;
-    return {
-      step: onlyIf(
-        condition,
-        byMode(`VLOOKUP(${settled},${constants.bands},2,TRUE)`, constants.unroundedStep),
-      ),
-      to: (step: string) =>
-        byMode(`ROUND(${settled}/${step},0)*${step}`, `ROUND(${settled},ROUND(-LOG10(${step}),0))`),
-    };
+    const { step, to } = roundingOf(figure, isAutomatic, constants);
+    return { step: onlyIf(condition, step), to };
   };
 }
 
@@ -38,7 +31,7 @@ function addAdoption(grid: Grid, reason: string, { locale, inputs, constants }: 
   const adopted = addFigure(
     grid,
     locale.t('adopted.flag'),
-    onlyIf(`ISNUMBER(${ref})`, `ROUND(ROUND(${ref},${constants.settledDecimals}),2)`),
+    onlyIf(`ISNUMBER(${ref})`, inCents(ref, constants)),
     isReason(value) ? null : toCents(value),
   );
   const reasonRow = grid.add(textCell(locale.t('field.adoptedReason')), spanningCell(reason, 'input'));
@@ -87,7 +80,7 @@ function addLiquidation(
     grid.add(
       textCell(t(`basis.${kind}Liquidation`), isHeadline ? 'total' : 'plain'),
       formulaCell(
-        onlyIf(`ISNUMBER(${step})`, `IF(${share}=1,${final},MIN(${final},${rounded.to(step)}))`),
+        onlyIf(`ISNUMBER(${step})`, shareOf(final, share, rounded.to(step))),
         found,
         'money',
         isHeadline ? 'total' : 'amount',

@@ -13,7 +13,7 @@ import { workingOf, type Working } from '../../core/formulas/working';
 import { isReason } from '../../core/reasons';
 import { inSymbols, stepName } from '../../locales/describeStep';
 import { formatOfField, formatOfStep } from './fieldCells';
-import { allOf, belowLimit, lookedUp, onlyIf, orDash } from './formulas';
+import { allOf, boundsOf, lookedUp, onlyIf, orDash } from './formulas';
 import { formulaCell, textCell, type Grid, type GridCell, type Live } from './grid';
 import { nameOfInput, type WorkbookContext } from './inputsSheet';
 import type { ListSheet } from './listSheet';
@@ -83,11 +83,6 @@ export function addWorking(
       ? lookedUp(formulaOf(term.key), constants[term.table], term.isBanded)
       : inputs.live(term).ref);
   const formulaOf = (expression: Expression) => written(expression, 'cell', cellOf);
-  const boundsOf = ({ isLimited, requires }: Step, formula: string) => [
-    ...(isLimited ? [belowLimit(formula)] : []),
-    ...(requires?.above === undefined ? [] : [`${formula}>${formulaOf(requires.above)}`]),
-    ...(requires?.below === undefined ? [] : [`${formula}<${formulaOf(requires.below)}`]),
-  ];
 
   const first = grid.next;
   let hasFigure = true;
@@ -110,7 +105,7 @@ export function addWorking(
   );
   for (const step of steps) {
     const formula = formulaOf(step.formula);
-    const bounds = boundsOf(step, formula);
+    const bounds = boundsOf(step, formula, formulaOf);
     const bounded = bounds.length > 0 ? onlyIf(allOf(...bounds), formula) : formula;
     const found = evaluate(step, valuation);
     hasFigure &&= !isReason(found);

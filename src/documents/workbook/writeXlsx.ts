@@ -12,14 +12,17 @@ const LOOKS_ESCAPED = /_(?=x[\da-f]{4}_)/gi;
 /** The most characters that stay legible across a printed page. */
 const PAGE_WIDTH = 240;
 
+export const writable = (text: string): string =>
+  text.replace(UNWRITABLE, '$1').replace(LOOKS_ESCAPED, '_x005F_');
+
 function toCellObject({ value, formula }: GridCell): CellObject {
   // xlsx writes no cell without a value, so a blank is written as a false, which `dress` then empties.
   if (value === null || (value === '' && !formula)) return { t: 'b', v: false };
   if (typeof value === 'number') return { t: 'n', v: value, f: formula };
-  return { t: 's', v: value.replace(UNWRITABLE, '$1').replace(LOOKS_ESCAPED, '_x005F_'), f: formula };
+  return { t: 's', v: writable(value), f: formula };
 }
 
-function toWorkSheet({ rows, widths, heights, spanned }: Grid): WorkSheet {
+function toWorkSheet({ rows, widths, heights, spanned, table }: Grid): WorkSheet {
   const merges: Range[] = [];
   const sheet: WorkSheet = {
     '!ref': `A1:${columnLetter(widths.length - 1)}${rows.length}`,
@@ -28,6 +31,10 @@ function toWorkSheet({ rows, widths, heights, spanned }: Grid): WorkSheet {
     '!merges': merges,
     '!margins': { left: 0.5, right: 0.5, top: 0.6, bottom: 0.6, header: 0.3, footer: 0.3 },
   };
+  if (table)
+    sheet['!autofilter'] = {
+      ref: `A${rows.length}:${columnLetter(widths.length - 1)}${rows.length + table.rowCount}`,
+    };
   rows.forEach((cells, r) =>
     cells.forEach((cell, c) => {
       sheet[`${columnLetter(c)}${r + 1}`] = toCellObject(cell);
@@ -38,8 +45,8 @@ function toWorkSheet({ rows, widths, heights, spanned }: Grid): WorkSheet {
 }
 
 /** Adds what xlsx drops: each cell's style, frozen headings, and pages that fit the sheet's width. */
-function dress(xml: string, { rows, widths, frozenRows, frozenColumns }: Grid): string {
-  const pagesAcross = Math.ceil(sum(widths) / PAGE_WIDTH);
+function dress(xml: string, { rows, widths, frozenRows, frozenColumns, table }: Grid): string {
+  const pagesAcross = table ? 1 : Math.ceil(sum(widths) / PAGE_WIDTH);
   const pane = frozenRows
     ? `<pane xSplit="${frozenColumns}" ySplit="${frozenRows}" topLeftCell="${columnLetter(frozenColumns)}${frozenRows + 1}"` +
       ` activePane="${frozenColumns ? 'bottomRight' : 'bottomLeft'}" state="frozen"/>`
@@ -66,21 +73,39 @@ function dress(xml: string, { rows, widths, frozenRows, frozenColumns }: Grid): 
     );
 }
 
-export function writeXlsx(grids: Grid[]): Uint8Array {
+/** A sheet's named cells and, for a table, what is printed and the heading that each page repeats. */
+function namesOf(grid: Grid, Sheet: number) {
+  const { names, table, title, rows } = grid;
+  const own = [...names].map(([Name, Ref]) => ({ Name, Ref }));
+  if (!table) return own;
+  const printed = `A1:${columnLetter(table.printedColumns - 1)}${rows.length + table.rowCount}`;
+  return [
+    ...own,
+    { Name: '_xlnm.Print_Area', Sheet, Ref: grid.reference(printed) },
+    { Name: '_xlnm.Print_Titles', Sheet, Ref: `'${title}'!$${rows.length}:$${rows.length}` },
+  ];
+}
+
+export const sheetPath = (index: number): string => `xl/worksheets/sheet${index + 1}.xml`;
+
+/** The files inside a workbook, by their paths. */
+export function xlsxParts(grids: Grid[]): Record<string, Uint8Array> {
   const book = {
     SheetNames: grids.map(({ title }) => title),
     Sheets: Object.fromEntries(grids.map((grid) => [grid.title, toWorkSheet(grid)])),
-    Workbook: { Names: grids.flatMap(({ names }) => [...names].map(([Name, Ref]) => ({ Name, Ref }))) },
+    Workbook: { Names: grids.flatMap(namesOf) },
     Props: { Author: 'Peritia' },
   };
   const parts: Record<string, Uint8Array> = unzipSync(
     write(book, { type: 'buffer', bookType: 'xlsx', bookSST: true }),
   );
   grids.forEach((grid, i) => {
-    const path = `xl/worksheets/sheet${i + 1}.xml`;
+    const path = sheetPath(i);
     parts[path] = strToU8(dress(strFromU8(parts[path]!), grid));
   });
   parts['xl/styles.xml'] = strToU8(stylesPart());
-  // Stored, not compressed: deflating would take longer than all the rest, for a file this small.
-  return zipSync(parts, { level: 0 });
+  return parts;
 }
+
+/** Stored, not compressed: deflating would take longer than all the rest, for a file this small. */
+export const writeXlsx = (grids: Grid[]): Uint8Array => zipSync(xlsxParts(grids), { level: 0 });

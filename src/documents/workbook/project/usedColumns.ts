@@ -1,0 +1,145 @@
+import { ASSET_FIELDS } from '../../../core/fields/asset';
+import type { Field } from '../../../core/fields/field';
+import { input, partsOf, rateFor } from '../../../core/formulas/expression';
+import { METHODS } from '../../../core/methods';
+import { isAcquiredLate } from '../../../core/methods/indexation';
+import { VALUATION_FIELDS } from '../../../core/valuation';
+import { allOf, NO_FIGURE, onlyIf } from '../formulas';
+import {
+  CLASS_SOURCES,
+  isAnyOf,
+  isBoughtUsed,
+  isBy,
+  isFrom,
+  onlyWhere,
+  ownKey,
+  type AssetColumn,
+  type AssetsContext,
+  type RowTest,
+} from './assetRow';
+import { costTotal } from './costLinesSheet';
+import { blankLineBy, fieldsOfCurves, workingFrom } from './curves';
+import { indexColumns } from './indexColumns';
+import { foundFor, inherited, usedColumn, withSymbol } from './rowFormulas';
+import type { Table } from './table';
+
+const { fields: INDEXATION } = METHODS.indexation;
+
+function costLinesColumn(costLines: Table, context: AssetsContext): AssetColumn {
+  const total = costTotal(context);
+  return {
+    key: total.kind,
+    heading: withSymbol(context.locale.t('costLines.title'), total.symbol),
+    format: 'money',
+    formula() {
+      const [ofAsset, amounts] = [
+        `${costLines.range('number')},${context.assets.cell('number')}`,
+        costLines.range('converted'),
+      ];
+      const sum = `SUMIF(${ofAsset},${amounts})`;
+      return onlyIf(allOf(`COUNTIFS(${ofAsset},${amounts},">=0")=COUNTIF(${ofAsset})`, `${sum}>0`), sum);
+    },
+    value: foundFor(total),
+  };
+}
+
+function rateColumn({ assets, locale, rateIn }: AssetsContext, isIndexed: RowTest): AssetColumn {
+  const [ofCost, ofNewValue] = [INDEXATION.currency, VALUATION_FIELDS.replacementCurrency].map((field) => ({
+    formula: () => rateIn(assets.cell(ownKey(field.key))),
+    value: foundFor(rateFor(field)),
+  }));
+  return {
+    key: 'rate',
+    heading: withSymbol(locale.t('field.rate'), rateFor(INDEXATION.currency).symbol),
+    formula: () => `IF(${isIndexed.formula()},${ofCost!.formula()},${ofNewValue!.formula()})`,
+    value: (...row) => (isIndexed.holds(...row) ? ofCost : ofNewValue)!.value(...row),
+  };
+}
+
+/** The figures that lead to the new cost, from whichever source the asset has. */
+function costColumns(context: AssetsContext): AssetColumn[] {
+  const { assets, costLines } = context;
+  const own = (key: string) => assets.cell(ownKey(key));
+  const used = (field: Field, follow?: () => string) => usedColumn(input(field), context, follow);
+  const isIndexed = isFrom(['indexedCost'], context);
+  const isLate = () =>
+    allOf(
+      `COUNT(${own('acquisitionDate')},${own('yearMade')})=2`,
+      `N(${own('acquisitionDate')})-N(${own('yearMade')})>=2`,
+    );
+  return [
+    onlyWhere(
+      isFrom(['newValue'], context),
+      usedColumn({ ...input(VALUATION_FIELDS.replacementValue), symbol: 'N' }, context),
+    ),
+    ...(costLines ? [onlyWhere(isFrom(['costLines'], context), costLinesColumn(costLines, context))] : []),
+    onlyWhere(isIndexed, used(INDEXATION.historicalCost)),
+    onlyWhere(isIndexed, {
+      ...used(ASSET_FIELDS.acquisitionDate),
+      // A whole date typed here would be a year of five digits.
+      formula: () =>
+        onlyIf(
+          allOf(`ISNUMBER(${own('acquisitionDate')})`, `${own('acquisitionDate')}<10^4`),
+          own('acquisitionDate'),
+        ),
+    }),
+    ...indexColumns(context),
+    onlyWhere(isFrom(['newValue', 'indexedCost'], context), rateColumn(context, isIndexed)),
+    onlyWhere(isIndexed, {
+      ...used(INDEXATION.boughtUsed, () => `IF(${isLate()},${NO_FIGURE},0)`),
+      value({ resolved }) {
+        const { boughtUsed } = resolved.params.indexation;
+        return boughtUsed === null && isAcquiredLate(resolved) ? null : Number(boughtUsed);
+      },
+    }),
+    onlyWhere(
+      isBoughtUsed(context),
+      used(INDEXATION.conditionWhenBought, () => String(INDEXATION.conditionWhenBought.blank)),
+    ),
+  ];
+}
+
+/** The curve, and the figures that it and obsolescence take. */
+function curveColumns(context: AssetsContext): AssetColumn[] {
+  const { project, locale, curves, assets } = context;
+  const { t } = locale;
+  const names = curves.map((curve) => t(`method.${curve}`));
+  const parts = partsOf(
+    'input',
+    curves.flatMap((curve) => workingFrom('newValue', blankLineBy(curve, project)).parts),
+  );
+  const partOf = ({ key }: Field) => parts.find(({ field }) => field.key === key)!;
+  return [
+    {
+      key: 'depreciation',
+      heading: withSymbol(t('field.depreciation'), t('projectWorkbook.used')),
+      format: 'text',
+      width: 21,
+      formula: () =>
+        inherited('depreciation', (cell) => onlyIf(isAnyOf(cell, names), cell), NO_FIGURE, context),
+      value: ({ curve }) => curve && t(`method.${curve}`),
+    },
+    usedColumn(partOf(ASSET_FIELDS.yearMade), context, (checked) =>
+      checked(assets.cell(ownKey('acquisitionDate'))),
+    ),
+    ...[
+      VALUATION_FIELDS.effectiveAgeYears,
+      ASSET_FIELDS.usefulLifeYears,
+      VALUATION_FIELDS.salvagePercent,
+      ASSET_FIELDS.condition,
+      VALUATION_FIELDS.functionalPercent,
+      VALUATION_FIELDS.economicPercent,
+    ].map((field) => usedColumn(partOf(field), context)),
+    ...curves.flatMap((curve) =>
+      fieldsOfCurves([curve]).map((field) =>
+        onlyWhere(isBy(curve, context), usedColumn(partOf(field), context)),
+      ),
+    ),
+  ];
+}
+
+/** Each figure that values an asset by its class, as it is used: its own or inherited, and a dash if unusable. */
+export const usedColumns = (context: AssetsContext): AssetColumn[] => [
+  ...costColumns(context),
+  ...curveColumns(context).map((column) => onlyWhere(isFrom(CLASS_SOURCES, context), column)),
+];
