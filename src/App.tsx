@@ -27,6 +27,10 @@ import { MethodScreen } from './screens/methods/MethodScreen';
 import { SelectionScreen } from './screens/methods/SelectionScreen';
 import { TablePreviewScreen } from './screens/methods/table/TablePreviewScreen';
 import { AssetsScreen } from './screens/project/assets/AssetsScreen';
+import { BulkEditScreen } from './screens/project/assets/BulkEditScreen';
+import { MoveInScreen } from './screens/project/assets/MoveInScreen';
+import { MovePreviewScreen } from './screens/project/assets/MovePreviewScreen';
+import { NewAssetScreen } from './screens/project/assets/NewAssetScreen';
 import { ClassScreen } from './screens/project/classes/ClassScreen';
 import { IndicesScreen } from './screens/project/indices/IndicesScreen';
 import { SeriesPreviewScreen } from './screens/project/indices/SeriesPreviewScreen';
@@ -76,6 +80,10 @@ function Screens() {
         <Pages.Screen name="Report" component={ReportScreen} />
         <Pages.Screen name="Project" component={ProjectScreen} />
         <Pages.Screen name="ProjectAssets" component={AssetsScreen} />
+        <Pages.Screen name="NewAsset" component={NewAssetScreen} />
+        <Pages.Screen name="BulkEdit" component={BulkEditScreen} />
+        <Pages.Screen name="MoveIn" component={MoveInScreen} />
+        <Pages.Screen name="MovePreview" component={MovePreviewScreen} />
         <Pages.Screen name="ProjectClass" component={ClassScreen} />
         <Pages.Screen name="ProjectIndices" component={IndicesScreen} />
         <Pages.Screen name="ProjectSeries" component={SeriesScreen} />

@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MethodId } from '../core/methods';
+import type { Valuation } from '../core/valuation';
 import type { CellGrid } from '../documents/tables/grid/grid';
 
 /** The field that a screen is to show, and its comparable or cost line, counted from 1. */
@@ -27,6 +28,10 @@ export type Routes = {
     show?: 'unchecked' | 'attention';
     isAdding?: boolean;
   };
+  NewAsset: OfRecord & { classId: string | null };
+  BulkEdit: OfRecord & { assetIds: string[] };
+  MoveIn: OfRecord & { classId: string | null };
+  MovePreview: Routes['MoveIn'] & { valuations: Valuation[] };
   ProjectClass: OfRecord & { classId: string } & SoughtField;
   ProjectIndices: OfRecord & SoughtField;
   /** Without a series it starts one, for the class if one is named. */

@@ -9,7 +9,17 @@ import { totalsOf, totalsOfAssets, type Totals } from './totals';
 const lettersAndDigits = (text: string) => fold(text).replace(/[^\p{L}\p{N}\n]/gu, '');
 
 const searchTextOf = remembered(({ tag, title, asset }: Valuation) =>
-  lettersAndDigits([tag, title, asset.serial, asset.brand, asset.model, asset.location].join('\n')),
+  lettersAndDigits(
+    [
+      tag,
+      title,
+      asset.serial,
+      asset.brand,
+      asset.model,
+      asset.location,
+      ...asset.details.map(({ value }) => value),
+    ].join('\n'),
+  ),
 );
 
 /** The lines that hold every word of a search, whatever the case, accents or punctuation. */

@@ -1,0 +1,44 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { PALETTE, SPACE } from '../../constants/tokens';
+import { useLocale } from '../../context/settings';
+import { Icon, IconButton, layouts } from '../layout';
+import { fieldStyles } from './Labelled';
+
+interface SearchBarProps {
+  label: string;
+  search: string;
+  onSearch(search: string): void;
+}
+
+export function SearchBar({ label, search, onSearch }: SearchBarProps) {
+  const { t } = useLocale();
+  return (
+    <View style={[layouts.card, styles.bar]}>
+      <Icon name="magnify" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={PALETTE.secondary}
+        value={search}
+        onChangeText={onSearch}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={fieldStyles.input}
+      />
+      {search !== '' && (
+        <IconButton
+          icon="close"
+          colour="secondary"
+          label={t('library.clearSearch')}
+          onPress={() => onSearch('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.lg, paddingVertical: SPACE.xs },
+});

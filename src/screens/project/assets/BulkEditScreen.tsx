@@ -1,0 +1,78 @@
+import { useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import type { Form } from '../../../components/fields/useFields';
+import { ActionButton, layouts, Shell } from '../../../components/layout';
+import type { RouteProps } from '../../../context/routes';
+import { useLocale } from '../../../context/settings';
+import { useOpenProject } from '../../../context/workspace';
+import { lineOf } from '../../../core/projects/assetLine';
+import { assetIn } from '../../../core/projects/assetList';
+import { differIn } from '../../../core/projects/assetQuery';
+import { asksForChange, NO_BULK_EDIT, withBulkEdit } from '../../../core/projects/bulkEdit';
+import { counted } from '../../../locales/names';
+import { BulkEditForm } from './BulkEditForm';
+import { useAssetsCommit } from './useAssetsCommit';
+import { useEntryGuard } from './useEntryGuard';
+
+/** One form for many assets, written in one transaction. */
+export function BulkEditScreen({
+  route: {
+    params: { assetIds },
+  },
+}: RouteProps<'BulkEdit'>) {
+  const locale = useLocale();
+  const { t } = locale;
+  const project = useOpenProject();
+  const { commit, dialog } = useAssetsCommit();
+  const [edit, setEdit] = useState(NO_BULK_EDIT);
+  const guard = useEntryGuard(asksForChange(edit));
+  const form = useRef<Pick<Form, 'validate'>>(null);
+  const assets = useMemo(
+    () => assetIds.flatMap((id) => assetIn(project.assets, id) ?? []),
+    [assetIds, project.assets],
+  );
+  const isOneKind = useMemo(
+    () =>
+      !differIn(
+        'description',
+        assets.map((own) => lineOf(project, own)),
+      ),
+    [assets, project],
+  );
+  const many = counted(assets.length, locale);
+
+  async function apply() {
+    if (await form.current!.validate())
+      commit({
+        change: (open) => withBulkEdit(open, assetIds, edit),
+        done: t('bulk.changed', many),
+        onDone: guard.leave,
+      });
+  }
+
+  return (
+    <Shell
+      title={t('bulk.title')}
+      subtitle={[t('projects.assets', many), isOneKind && assets[0]?.title].filter(Boolean).join(' · ')}
+      bar={
+        <View style={layouts.wrap}>
+          <ActionButton
+            filled
+            icon="check"
+            label={t('bulk.apply', many)}
+            disabled={!asksForChange(edit)}
+            onPress={apply}
+          />
+        </View>
+      }
+    >
+      <BulkEditForm
+        ref={form}
+        {...{ project, assets, edit }}
+        onChange={(changes) => setEdit((last) => ({ ...last, ...changes }))}
+      />
+      {guard.question}
+      {dialog}
+    </Shell>
+  );
+}

@@ -1,0 +1,124 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Dialog } from '../../../components/feedback/Dialog';
+import { RadioRow } from '../../../components/fields/choices';
+import { fieldStyles } from '../../../components/fields/Labelled';
+import { SearchedChoices } from '../../../components/fields/SearchedChoices';
+import { AppText, Icon, Touchable } from '../../../components/layout';
+import { PALETTE, SPACE } from '../../../constants/tokens';
+import { useLocale } from '../../../context/settings';
+import type { AssetLine } from '../../../core/projects/assetLine';
+import { differIn, groupsBy, linesWithin, type Facet } from '../../../core/projects/assetQuery';
+import { fold } from '../../../core/text';
+import { className } from '../../../locales/describeProject';
+import type { Locale } from '../../../locales/locale';
+import { counted } from '../../../locales/names';
+import type { ShownAssets } from './useAssetList';
+
+type Chosen = Exclude<Facet, 'description'>;
+
+/** A longer list of choices can be searched. */
+const MOST_UNSEARCHED = 10;
+
+function facetName(facet: Chosen, { own, terms }: AssetLine, locale: Locale): string {
+  if (facet === 'class') return className(terms.assetClass, locale);
+  if (facet === 'sighting') return locale.t(`sighting.${own.sighting}`);
+  return own.asset.location.trim() || locale.t('assetList.noPlace');
+}
+
+interface FacetProps {
+  facet: Chosen;
+  list: ShownAssets;
+}
+
+function FacetDialog({ facet, list: { all, filters, filterBy }, onClose }: FacetProps & { onClose(): void }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const label = t(`assetList.facet.${facet}`);
+  const choices = useMemo(() => {
+    const lines = linesWithin(all, { ...filters, [facet]: undefined });
+    return [
+      { key: undefined, name: locale.t(`assetList.any.${facet}`), lines },
+      ...groupsBy(facet, lines).map((one) => ({ ...one, name: facetName(facet, one.lines[0], locale) })),
+    ].map((one) => ({
+      ...one,
+      folded: fold(one.name),
+      hint: locale.t('projects.assets', counted(one.lines.length, locale)),
+    }));
+  }, [all, filters, facet, locale]);
+
+  function rowsFor(search: string) {
+    const sought = fold(search.trim());
+    return choices
+      .filter(({ folded }) => folded.includes(sought))
+      .map(({ key, name, hint }) => ({
+        id: JSON.stringify([key]),
+        name,
+        hint,
+        isOn: key === filters[facet],
+        onPress() {
+          onClose();
+          filterBy(facet, key);
+        },
+      }));
+  }
+
+  const isLong = choices.length > MOST_UNSEARCHED;
+  return (
+    <Dialog title={label} isFixed={isLong} onDismiss={onClose}>
+      {isLong ? (
+        <SearchedChoices
+          label={label}
+          searchLabel={t('assetList.searchChoices')}
+          noMatch={t('library.noMatch')}
+          rowsFor={rowsFor}
+        />
+      ) : (
+        <View role="radiogroup" aria-label={label}>
+          {rowsFor('').map(({ id, ...row }) => (
+            <RadioRow key={id} {...row} />
+          ))}
+        </View>
+      )}
+    </Dialog>
+  );
+}
+
+/** Filters by class, place or sighting. It shows only where it could tell assets apart, or is in use. */
+export function FacetChip({ facet, list }: FacetProps) {
+  const locale = useLocale();
+  const [isOpen, setOpen] = useState(false);
+  const { all } = list;
+  const key = list.filters[facet];
+  const isOffered = useMemo(() => key !== undefined || differIn(facet, all), [key, facet, all]);
+  const [example] = useMemo(
+    () => (key === undefined ? [] : linesWithin(all, { [facet]: key })),
+    [key, facet, all],
+  );
+  if (!isOffered) return null;
+
+  const label = locale.t(`assetList.facet.${facet}`);
+  const chosen = example && facetName(facet, example, locale);
+  const colour = key === undefined ? 'text' : 'blue';
+  return (
+    <>
+      <Touchable
+        aria-label={chosen ? `${label}: ${chosen}` : label}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(true)}
+        style={[styles.chip, key !== undefined && styles.inUse]}
+      >
+        <AppText kind="strong" colour={colour} numberOfLines={1}>
+          {chosen ?? label}
+        </AppText>
+        <Icon name="menu-down" size="title" colour={colour} />
+      </Touchable>
+      {isOpen && <FacetDialog facet={facet} list={list} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { ...fieldStyles.box, maxWidth: '100%', paddingLeft: SPACE.md, paddingRight: SPACE.xs },
+  inUse: { backgroundColor: PALETTE.blueTint, borderColor: PALETTE.blueTint },
+});

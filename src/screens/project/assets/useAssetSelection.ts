@@ -1,0 +1,24 @@
+import { useMemo, useState } from 'react';
+import type { AssetLine } from '../../../core/projects/assetLine';
+import type { AssetList } from '../../../core/projects/assetList';
+import type { Project } from '../../../core/projects/project';
+
+/** The ticked lines, while choosing. Only those that are shown count, and any change to the assets ends the choosing. */
+export function useAssetSelection({ assets }: Project, shown: readonly AssetLine[]) {
+  const [choice, setChoice] = useState<{ among: AssetList; ids: ReadonlySet<string> } | null>(null);
+  const ids = choice?.among === assets ? choice.ids : null;
+  return {
+    lines: useMemo(() => ids && shown.filter(({ own }) => ids.has(own.id)), [ids, shown]),
+    start: () => setChoice({ among: assets, ids: new Set() }),
+    end: () => setChoice(null),
+    /** Undefined while not choosing. */
+    holds: (lines: readonly AssetLine[]) => (ids ? lines.every(({ own }) => ids.has(own.id)) : undefined),
+    tick(lines: readonly AssetLine[], isTicked: boolean) {
+      const next = new Set(ids);
+      for (const { own } of lines) next[isTicked ? 'add' : 'delete'](own.id);
+      setChoice({ among: assets, ids: next });
+    },
+  };
+}
+
+export type AssetSelection = ReturnType<typeof useAssetSelection>;
