@@ -8,9 +8,9 @@ const AUTOSAVE_MS = 400;
 type Identified = { id: string };
 
 export interface RecordKind<Item extends Identified> {
-  load(id: string): Promise<Item>;
+  load(id: string, checkpoint?: Checkpoint): Promise<Item>;
   save(record: Item, stored: Item | undefined, checkpoint?: Checkpoint): Promise<unknown>;
-  delete(id: string): Promise<void>;
+  delete(id: string, checkpoint?: Checkpoint): Promise<void>;
   /** How a closing tab keeps unsaved work, as JSON under a key of this kind's own. */
   aside: {
     key: string;
@@ -77,10 +77,10 @@ export function createEditor() {
   }
 
   /** Unsaved work is never dropped for another record: this gives false while it cannot be saved. */
-  const switchTo = (kind: RecordKind<Identified>, id: string, blank?: Identified) =>
+  const switchTo = (kind: RecordKind<Identified>, id: string, blank?: Identified, checkpoint?: Checkpoint) =>
     whenFree(async () => {
       if (!(await saveNow())) return false;
-      const next = blank ?? (await kind.load(id));
+      const next = blank ?? ((isOpen(kind, id) && stored) || (await kind.load(id, checkpoint)));
       while (current !== settled) if (!(await saveNow())) return false;
       if (!isOpen(kind, id) || !stored) {
         openKind = kind;
@@ -96,7 +96,8 @@ export function createEditor() {
     holdOpen,
     current: currentOf,
     failure: () => failure,
-    open: (kind: RecordKind<Identified>, id: string) => switchTo(kind, id),
+    open: (kind: RecordKind<Identified>, id: string, checkpoint?: Checkpoint) =>
+      switchTo(kind, id, undefined, checkpoint),
     start: <Item extends Identified>(kind: RecordKind<Item>, blank: Item) => switchTo(kind, blank.id, blank),
 
     /** Tries to save, and gives the open record if that failed. */
@@ -164,9 +165,9 @@ export function createEditor() {
       }),
 
     /** Deletes any record. If it is the open one, its pending save goes with it. */
-    delete: (kind: RecordKind<Identified>, id: string) =>
+    delete: (kind: RecordKind<Identified>, id: string, checkpoint?: Checkpoint) =>
       whenFree(async () => {
-        await kind.delete(id);
+        await kind.delete(id, checkpoint);
         if (!isOpen(kind, id)) return;
         settled = current;
         stored = undefined;

@@ -18,13 +18,13 @@ import type { ValuationEditor } from './valuationEditor';
 export type ProjectChange = (project: Project) => Project;
 
 export const projectKindOf = (library: Library): RecordKind<Project> => ({
-  async load(id) {
-    const project = await library.getProject(id);
+  async load(id, checkpoint) {
+    const project = await library.getProject(id, checkpoint);
     if (!project) throw new Refusal({ id: 'valuationGone' });
     return project;
   },
   save: library.saveProject,
-  delete: library.delete,
+  delete: library.deleteProject,
   aside: {
     key: 'peritia.unsavedProject',
     // Only the differences, since a whole project would not fit.

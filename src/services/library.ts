@@ -1,4 +1,6 @@
 import { duplicateOf, type Moment } from '../core/lifecycle';
+import { allAssets, assetListOf } from '../core/projects/assetList';
+import { duplicateProject } from '../core/projects/duplicate';
 import type { Project } from '../core/projects/project';
 import { Refusal } from '../core/refusal';
 import { NO_APPRAISER, type Appraiser, type Language } from '../core/settings';
@@ -6,22 +8,16 @@ import { titleMarker, type TitleMark } from '../core/titleMarks';
 import type { AssetPhoto, Valuation } from '../core/valuation';
 import type { Checkpoint } from '../documents/exchange/format';
 import { BOUND_LIST, columnOf, prepareDatabase, transact, type Connection } from './database/connection';
-import {
-  countEntries,
-  listEntries,
-  type LibraryEntry,
-  type ListFilter,
-  type ListQuery,
-} from './database/listing';
+import { countEntries, listEntries, type ListFilter, type ListQuery } from './database/listing';
 import { MIGRATIONS } from './database/migrations';
-import { assetIdsOf, readProject, readSummaries, writeProject } from './database/projectRows';
+import { assetIdsOf, deleteProject, readProject, readSummaries, writeProject } from './database/projectRows';
 import { spareRoom } from './database/spareRoom';
 import { strayFiles } from './database/strayFiles';
-import { TABLES } from './database/tables';
 import { upgradeRows } from './database/upgradeRows';
-import { droppedFiles, readValuations, storeValuations, urisOf } from './database/valuationRows';
+import { deleteValuations, droppedFiles, readValuations, storeValuations } from './database/valuationRows';
 import { takingTurns } from './inTurn';
 import { photoUriFor, thumbnailUriOf, type PhotoStore } from './photos/photoStore';
+import { stageOf } from './transfer/pacing';
 
 /** Marks the titles of copies, so that none equals a stored one. */
 export const storedTitleMarker = async (db: Connection, mark: TitleMark, language: Language) =>
@@ -101,6 +97,42 @@ export async function openLibrary(
     await inTurn(spare.take);
   }
 
+  /** On a full disk it uses the spare room, which is taken back only once a save has had its share. */
+  async function remove(deleteRows: () => Promise<string[]>): Promise<void> {
+    let dropped: string[] = [];
+    const attempt = () => change(async () => void (dropped = await deleteRows()));
+    await attempt().catch(async () => {
+      await inTurn(() => spare.giveUp('deletion'));
+      await attempt();
+    });
+    await sweep(dropped);
+  }
+
+  /** The valuations with files of their own for those of their photos that still have one. */
+  async function withCopiedPhotos(
+    valuations: readonly Valuation[],
+    reserve: (count: number) => Promise<string[]>,
+    checkpoint?: Checkpoint,
+  ) {
+    const uris = (await reserve(valuations.flatMap(({ photos }) => photos).length)).values();
+    const copies: Valuation[] = [];
+    for (const valuation of valuations) {
+      await checkpoint?.(copies.length / valuations.length);
+      const photos: AssetPhoto[] = [];
+      for (const { localUri: original, caption } of valuation.photos) {
+        if (!(await files.has(original))) continue;
+        const localUri = uris.next().value!;
+        await files.copy(original, localUri);
+        photos.push({ id: newId(), localUri, caption });
+      }
+      copies.push({ ...valuation, photos });
+    }
+    return copies;
+  }
+
+  const titleOfCopy = async ({ title }: { title: string }, language: Language) =>
+    (await inTurn(() => storedTitleMarker(db, 'copy', language)))(title);
+
   await prepareDatabase(db, MIGRATIONS, () => upgradeRows(db, deviceSigner));
   await sweep();
   await spare.take();
@@ -116,13 +148,19 @@ export async function openLibrary(
     save,
     summaries: (ids: string[]) => inTurn(() => readSummaries(db, ids)),
     assetIds: (projectId: string) => inTurn(() => assetIdsOf(db, projectId)),
-    getProject: (id: string) => inTurn(() => readProject(db, id)),
+    getProject: (id: string, checkpoint?: Checkpoint) => inTurn(() => readProject(db, id, checkpoint)),
     saveProject: (project: Project, stored?: Project, checkpoint?: Checkpoint) =>
-      change(() => writeProject(db, project, stored, checkpoint)),
+      change(() => writeProject(db, project, stored, checkpoint)).then(() => inTurn(spare.take)),
     list: (query: ListQuery) => inTurn(() => listEntries(db, query)),
-    ids: () => inTurn(() => columnOf(db, 'SELECT id FROM valuations ORDER BY id')),
-    count: (filter: ListFilter = { search: '' }, only?: LibraryEntry['kind']) =>
-      inTurn(() => countEntries(db, filter, only)),
+    /** Of every card: single valuations and projects. */
+    ids: () =>
+      inTurn(() =>
+        columnOf(
+          db,
+          'SELECT id FROM valuations WHERE projectId IS NULL UNION ALL SELECT id FROM projects ORDER BY id',
+        ),
+      ),
+    count: (filter: ListFilter = { search: '' }) => inTurn(() => countEntries(db, filter)),
     makeRoomForExport: () => inTurn(() => spare.giveUp('export')),
 
     async photoCount(ids: string[]): Promise<number> {
@@ -130,35 +168,33 @@ export async function openLibrary(
       return (await inTurn(() => columnOf<number>(db, sql, [JSON.stringify(ids)])))[0]!;
     },
 
-    /** On a full disk it uses the spare room, which is taken back only once a save has had its share. */
-    async delete(id: string): Promise<void> {
-      let dropped: string[] = [];
-      async function deleteRows() {
-        dropped = urisOf(await TABLES.photos.list(db, [id]));
-        // In this order, the record can use the pages that the rows leave.
-        await TABLES.valuations.delete(db, id);
-        await strayFiles.record(db, dropped);
-      }
-      await change(deleteRows).catch(async () => {
-        await inTurn(() => spare.giveUp('deletion'));
-        await change(deleteRows);
-      });
-      await sweep(dropped);
-    },
+    delete: (id: string) => remove(() => deleteValuations(db, [id])),
+    deleteProject: (id: string, checkpoint?: Checkpoint) => remove(() => deleteProject(db, id, checkpoint)),
 
     duplicate: (id: string, now: Moment, language: Language) =>
       withNewFiles(async (reserve) => {
-        const original = await get(id);
-        const uris = await reserve(original.photos.length);
-        const photos: AssetPhoto[] = [];
-        for (const [i, { localUri, caption }] of original.photos.entries()) {
-          if (!(await files.has(localUri))) continue;
-          await files.copy(localUri, uris[i]!);
-          photos.push({ id: newId(), localUri: uris[i]!, caption });
-        }
-        const marked = await inTurn(() => storedTitleMarker(db, 'copy', language));
-        const copy = { ...duplicateOf(original, newId, now), title: marked(original.title), photos };
+        const [duplicate] = await withCopiedPhotos([duplicateOf(await get(id), newId, now)], reserve);
+        const copy = { ...duplicate!, title: await titleOfCopy(duplicate!, language) };
         await save(copy);
+        return copy;
+      }),
+
+    duplicateProject: (id: string, now: Moment, language: Language, checkpoint: Checkpoint) =>
+      withNewFiles(async (reserve) => {
+        const original = await inTurn(() => readProject(db, id, stageOf(checkpoint, 0, 0.3)));
+        if (!original) throw new Refusal({ id: 'valuationGone' });
+        const duplicate = duplicateProject(original, newId, now);
+        const assets = await withCopiedPhotos(
+          allAssets(duplicate.assets),
+          reserve,
+          stageOf(checkpoint, 0.3, 0.6),
+        );
+        const copy = {
+          ...duplicate,
+          title: await titleOfCopy(original, language),
+          assets: assetListOf(assets),
+        };
+        await change(() => writeProject(db, copy, undefined, stageOf(checkpoint, 0.6, 1)));
         return copy;
       }),
   };

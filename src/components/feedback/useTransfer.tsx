@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useLocale, useSettings } from '../../context/settings';
+import { unsavedRecord } from '../../context/unsavedRecord';
 import { useWorkspace } from '../../context/workspace';
 import { differingSettings, type Settings } from '../../core/settings';
 import { counted } from '../../locales/names';
@@ -22,7 +23,8 @@ const IMPORT_COUNTS = ['projects', 'imported', 'copies', 'skipped', 'awaited'] a
 export function useTransfer() {
   const locale = useLocale();
   const { t } = locale;
-  const { library, editor, valuationKind, projectKind } = useWorkspace();
+  const workspace = useWorkspace();
+  const { library, editor, projectKind } = workspace;
   const { settings } = useSettings();
   const toast = useToast();
   const share = useShare();
@@ -38,7 +40,7 @@ export function useTransfer() {
         t('transfer.exporting'),
         t('transfer.exportFailed'),
         async (checkpoint) => {
-          const unsaved = await editor.unsavable(valuationKind);
+          const unsaved = await unsavedRecord(workspace);
           if (unsaved) await library.makeRoomForExport();
           const wanted = ids ?? [...new Set((await library.ids()).concat(unsaved?.id ?? []))];
           const nameOfPart = (number: number) =>

@@ -8,27 +8,28 @@ import { useLocale } from '../../context/settings';
 import { describeError } from '../../locales/describeError';
 import type { LibraryEntry } from '../../services/database/listing';
 import type { EntryAction } from './CardFrame';
-import { ProjectCard } from './ProjectCard';
-import { ValuationCard } from './ValuationCard';
+import type { FoundActions } from './FoundAssets';
 import { ListControls } from './ListControls';
+import { ProjectCard } from './ProjectCard';
 import type { LibraryList } from './useLibraryList';
+import { ValuationCard } from './ValuationCard';
 
-interface EntryListProps {
+interface EntryListProps extends FoundActions {
   list: LibraryList;
   /** The ids chosen for an export, while choosing. */
   ticked: string[] | null;
   onAction(action: EntryAction, entry: LibraryEntry): void;
-  onFound(projectId: string, assetId?: string): void;
 }
 
 /** The cards, or the state that stands in for them. */
-export function EntryList({ list, ticked, onAction, onFound }: EntryListProps) {
+export function EntryList({ list, ticked, onAction, onOpenFound, onExportFound }: EntryListProps) {
   const locale = useLocale();
   const { t } = locale;
   const { isWide } = useScreenWidth();
   const { listing, failure } = list;
   const act = useLatestCallback(onAction);
-  const openFound = useLatestCallback(onFound);
+  const openFound = useLatestCallback(onOpenFound);
+  const exportFound = useLatestCallback(onExportFound);
   const cards = useRef<FlatList<LibraryEntry>>(null);
   useEffect(() => {
     cards.current?.scrollToOffset({ offset: 0, animated: false });
@@ -77,7 +78,8 @@ export function EntryList({ list, ticked, onAction, onFound }: EntryListProps) {
                   entry={item}
                   isTicked={ticked?.includes(item.id)}
                   onAction={act}
-                  onFound={openFound}
+                  onOpenFound={openFound}
+                  onExportFound={exportFound}
                 />
               ) : (
                 <ValuationCard entry={item} isTicked={ticked?.includes(item.id)} onAction={act} />

@@ -10,19 +10,24 @@ import type { LibraryEntry } from '../../services/database/listing';
 import { ActionMenu, type MenuSpec } from './ActionMenu';
 import type { EntryAction } from './CardFrame';
 import { EntryList } from './EntryList';
+import { deletionWarning, describeContents } from './libraryWords';
 import { shownTitle } from './shownTitle';
 import { useLibraryActions } from './useLibraryActions';
 import { useLibraryList } from './useLibraryList';
+import { useProjectActions } from './useProjectActions';
 
 export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
   const locale = useLocale();
   const { t } = locale;
   const list = useLibraryList();
-  const actions = useLibraryActions(list);
+  const valuations = useLibraryActions(list);
+  const projects = useProjectActions(list);
+  const actionsFor = ({ kind }: LibraryEntry) => (kind === 'project' ? projects : valuations);
   const { exportValuations, importValuations, dialog } = useTransfer();
   const [ticked, setTicked] = useState<string[] | null>(null);
   const [menu, setMenu] = useState<MenuSpec | null>(null);
   const [doomed, setDoomed] = useState<LibraryEntry | null>(null);
+  const projectCount = list.listing?.projects ?? 0;
 
   const isChoosing = ticked !== null;
   useBrowserBack(() => setTicked(null), isChoosing);
@@ -46,16 +51,18 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
   function onAction(action: EntryAction, entry: LibraryEntry) {
     const { id } = entry;
     const { name, marks, whole } = shownTitle(entry, locale);
+    const actions = actionsFor(entry);
+    const open = () => (entry.kind === 'project' ? projects.open(entry) : valuations.open(entry));
     if (ticked)
       return setTicked(ticked.includes(id) ? ticked.filter((other) => other !== id) : [...ticked, id]);
-    if (action === 'press') return actions.open(entry);
+    if (action === 'press') return open();
     if (action === 'duplicate') return actions.duplicate(id);
     if (action === 'delete') return setDoomed(entry);
     setMenu({
       title: name,
       text: marks,
       items: [
-        { icon: 'folder-open-outline', label: t('library.open'), onPress: () => actions.open(entry) },
+        { icon: 'folder-open-outline', label: t('library.open'), onPress: open },
         { icon: 'content-duplicate', label: t('library.duplicate'), onPress: () => actions.duplicate(id) },
         { icon: 'tray-arrow-up', label: t('library.export'), onPress: () => exportValuations(whole, [id]) },
         choose([id]),
@@ -77,7 +84,8 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
   };
 
   function exportTicked(ids: string[]) {
-    exportValuations(t('library.count', counted(ids.length, locale)), ids);
+    const chosen = list.listing!.entries.filter(({ id, kind }) => kind === 'project' && ids.includes(id));
+    exportValuations(describeContents(ids.length, chosen.length, locale), ids);
     setTicked(null);
   }
 
@@ -86,7 +94,7 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
       isFixed
       isFirst
       title={ticked ? t('library.selected', counted(ticked.length, locale)) : t('app.name')}
-      subtitle={list.total ? t('library.count', counted(list.total, locale)) : undefined}
+      subtitle={list.total ? describeContents(list.total, projectCount, locale) : undefined}
       actions={
         !ticked && (
           <>
@@ -127,22 +135,32 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
             <ActionButton
               icon="folder-plus-outline"
               label={t('library.project')}
-              onPress={() => actions.createProject()}
+              onPress={() => projects.start(setMenu)}
             />
-            <ActionButton filled icon="plus" label={t('library.new')} onPress={actions.create} />
+            <ActionButton filled icon="plus" label={t('library.new')} onPress={valuations.create} />
           </View>
         )
       }
     >
-      <EntryList list={list} ticked={ticked} onAction={onAction} onFound={actions.openFound} />
+      <EntryList
+        list={list}
+        ticked={ticked}
+        onAction={onAction}
+        onOpenFound={projects.openFound}
+        onExportFound={exportValuations}
+      />
       {dialog}
+      {projects.dialog}
       {menu && <ActionMenu {...menu} onDismiss={() => setMenu(null)} />}
       {doomed && (
         <Dialog
-          title={t('library.deleteTitle')}
-          text={t('library.deleteWarning', { title: shownTitle(doomed, locale).whole })}
+          {...deletionWarning(doomed, locale)}
           onDismiss={() => setDoomed(null)}
-          confirm={{ label: t('action.delete'), colour: 'red', onPress: () => actions.remove(doomed) }}
+          confirm={{
+            label: t('action.delete'),
+            colour: 'red',
+            onPress: () => actionsFor(doomed).remove(doomed.id),
+          }}
         />
       )}
     </Shell>

@@ -1,18 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useToast } from '../../components/feedback/toasts';
 import { useTask } from '../../components/feedback/useTask';
-import type { RecordKind } from '../../context/editor';
 import { useStack, type Routes } from '../../context/routes';
 import { useLocale, useSettings } from '../../context/settings';
 import { useWorkspace } from '../../context/workspace';
 import { blankValuation } from '../../core/lifecycle';
-import { blankProject } from '../../core/projects/edits';
 import type { LibraryEntry } from '../../services/database/listing';
 import { freshId, presentMoment } from '../../services/device';
 import { recoverPictures } from '../../services/photos/capture';
 import type { LibraryList } from './useLibraryList';
 
-export function useLibraryActions({ search, refresh, showAdded }: LibraryList) {
+export function useLibraryActions({ refresh, showAdded }: LibraryList) {
   const { t, language } = useLocale();
   const { settings } = useSettings();
   const { library, editor, valuationKind, projectKind } = useWorkspace();
@@ -26,16 +24,6 @@ export function useLibraryActions({ search, refresh, showAdded }: LibraryList) {
     if (await opening) stack.navigate('Asset', params);
   }
 
-  const kinds: Record<LibraryEntry['kind'], RecordKind<{ id: string }>> = {
-    valuation: valuationKind,
-    project: projectKind,
-  };
-  /** One that cannot be saved is open already, and no other can be opened. */
-  async function opens(kind: RecordKind<{ id: string }>, id: string) {
-    await editor.open(kind, id);
-    return editor.current(kind)?.id === id;
-  }
-
   const recover = useEffectEvent(() =>
     recovery.run(async () => {
       const found = await recoverPictures();
@@ -43,7 +31,10 @@ export function useLibraryActions({ search, refresh, showAdded }: LibraryList) {
       const { valuationId, addresses } = found;
       // A valuation that was still untouched when the camera opened was never stored.
       const [stored] = await library.getMany([valuationId]);
-      await showSheet(stored ? editor.open(valuationKind, valuationId) : start(valuationId), {
+      const owner = stored?.projectId;
+      const reopen = () =>
+        owner ? editor.open(projectKind, owner) : editor.open(valuationKind, valuationId);
+      await showSheet(stored ? reopen() : start(valuationId), {
         id: valuationId,
         recovered: addresses,
       });
@@ -58,22 +49,11 @@ export function useLibraryActions({ search, refresh, showAdded }: LibraryList) {
         await showSheet(start(id), { id });
         showAdded();
       }),
-    createProject: () =>
+    // One that cannot be saved is open already, and no other can be opened.
+    open: ({ id }: LibraryEntry) =>
       run(async () => {
-        const id = freshId();
-        if (await editor.start(projectKind, blankProject(id, presentMoment(), settings)))
-          stack.navigate('Project', { id });
-        showAdded();
-      }),
-    open: ({ id, kind }: LibraryEntry) =>
-      run(async () => {
-        if (await opens(kinds[kind], id)) stack.navigate(kind === 'project' ? 'Project' : 'Asset', { id });
-      }),
-    openFound: (id: string, assetId?: string) =>
-      run(async () => {
-        if (!(await opens(projectKind, id))) return;
-        if (assetId) stack.navigate('Asset', { id: assetId });
-        else stack.navigate('ProjectAssets', { id, search });
+        await editor.open(valuationKind, id);
+        if (editor.current(valuationKind)?.id === id) stack.navigate('Asset', { id });
       }),
     duplicate: (id: string) =>
       run(async () => {
@@ -81,12 +61,12 @@ export function useLibraryActions({ search, refresh, showAdded }: LibraryList) {
         showAdded(await library.duplicate(id, presentMoment(), language));
         toast(t('library.duplicated'));
       }),
-    remove: ({ id, kind }: LibraryEntry) =>
+    remove: (id: string) =>
       run(async () => {
-        await editor.delete(kinds[kind], id);
+        await editor.delete(valuationKind, id);
         // This also retries a failed save, for which there may now be room.
         refresh();
-        toast(t(kind === 'project' ? 'library.projectDeleted' : 'library.deleted'));
+        toast(t('library.deleted'));
       }),
   };
 }

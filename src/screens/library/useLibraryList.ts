@@ -1,7 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useSettings } from '../../context/settings';
+import { unsavedRecord } from '../../context/unsavedRecord';
 import { useWorkspace } from '../../context/workspace';
+import type { Project } from '../../core/projects/project';
 import type { ListOrder } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
 import type { LibraryEntry, ListFilter } from '../../services/database/listing';
@@ -12,14 +14,16 @@ const ENTRIES_PER_PAGE = 20;
 interface Listing extends ListFilter {
   order: ListOrder;
   entries: LibraryEntry[];
-  /** How many the search finds, and how many the library holds. */
+  /** How many the search finds, how many the library holds, and how many of those are projects. */
   found: number;
   total: number;
+  projects: number;
 }
 
 /** The library a page at a time, read again when the screen comes back to the front or a failed save succeeds. */
-export function useLibraryList() {
-  const { library, editor, valuationKind } = useWorkspace();
+export function useLibraryList(only?: ListFilter['only']) {
+  const workspace = useWorkspace();
+  const { library, editor } = workspace;
   const { listOrder: order, update } = useSettings();
   const [search, setSearch] = useState('');
   const [listing, setListing] = useState<Listing | null>(null);
@@ -32,22 +36,23 @@ export function useLibraryList() {
   const refresh = useCallback(() => {
     const reading = ++lastReading.current;
     async function read() {
-      const unsaved = await editor.unsavable(valuationKind);
+      const unsaved = await unsavedRecord(workspace);
       // As many as were shown, so that the list keeps its place.
       const last = shown.current;
       const count = last?.search === search && last.order === order ? last.entries.length : 0;
-      const [entries, found, total] = await Promise.all([
-        library.list({ search, unsaved, order, limit: Math.max(ENTRIES_PER_PAGE, count) }),
-        library.count({ search, unsaved }),
+      const [entries, found, total, projects] = await Promise.all([
+        library.list({ search, only, unsaved, order, limit: Math.max(ENTRIES_PER_PAGE, count) }),
+        library.count({ search, only, unsaved }),
         library.count({ search: '', unsaved }),
+        library.count({ search: '', only: 'project', unsaved }),
       ]);
       if (reading !== lastReading.current) return;
-      shown.current = { search, unsaved, order, entries, found, total };
+      shown.current = { search, only, unsaved, order, entries, found, total, projects };
       setListing(shown.current);
       setFailure(null);
     }
     read().catch((error: unknown) => setFailure({ error }));
-  }, [editor, valuationKind, library, search, order]);
+  }, [workspace, library, only, search, order]);
 
   useFocusEffect(
     useCallback(() => {
@@ -70,7 +75,7 @@ export function useLibraryList() {
   }
 
   /** Brings what was just added into sight. The search stays only if it is known to find it. */
-  function showAdded(added?: Valuation) {
+  function showAdded(added?: Valuation | Project) {
     if (order === 'date') setRewinds((count) => count + 1);
     if (search === '' || (added && isFoundBy(search, added))) refresh();
     else setSearch('');

@@ -42,6 +42,7 @@ export type LibraryEntry = ValuationEntry | ProjectEntry;
 
 export interface ListFilter {
   search: string;
+  only?: LibraryEntry['kind'];
   /** A record that could not be saved. It comes first, in place of any stored version of it. */
   unsaved?: Valuation | Project;
 }
@@ -55,24 +56,24 @@ export interface ListQuery extends ListFilter {
 const ASSETS_SHOWN = 3;
 
 /** The stored rows of each kind that a search finds. A project is also found by any one of its assets. */
-function storedMatches({ search, unsaved }: ListFilter) {
+function storedMatches({ search, only, unsaved }: ListFilter) {
   const { where, params } = holdingWords(search);
   const [others, ownId] = unsaved ? ['id != ?', [unsaved.id]] : ['true', []];
   return {
     valuation: {
-      rows: `valuations WHERE projectId IS NULL AND ${where} AND ${others}`,
+      rows: `valuations WHERE ${only !== 'project'} AND projectId IS NULL AND ${where} AND ${others}`,
       params: [...params, ...ownId],
     },
     project: {
-      rows: `projects WHERE (${where} OR EXISTS
+      rows: `projects WHERE ${only !== 'valuation'} AND (${where} OR EXISTS
         (SELECT 1 FROM valuations WHERE projectId = projects.id AND ${where})) AND ${others}`,
       params: [...params, ...params, ...ownId],
     },
   };
 }
 
-function unsavedMatches({ search, unsaved }: ListFilter): LibraryEntry[] {
-  if (!unsaved) return [];
+function unsavedMatches({ search, only, unsaved }: ListFilter): LibraryEntry[] {
+  if (!unsaved || only === ('assets' in unsaved ? 'valuation' : 'project')) return [];
   if ('assets' in unsaved) {
     const found = search.trim() ? allAssets(unsaved.assets).filter((asset) => isFoundBy(search, asset)) : [];
     const foundAssets = found.slice(0, ASSETS_SHOWN).map((one) => ({ ...one, serial: one.asset.serial }));
@@ -90,20 +91,14 @@ function unsavedMatches({ search, unsaved }: ListFilter): LibraryEntry[] {
   return [{ ...toRecord(unsaved), kind: 'valuation', type: unsaved.asset.type, leadPhotoUri, cursor: '' }];
 }
 
-/** Of one kind, or of both. */
-export async function countEntries(
-  db: Connection,
-  filter: ListFilter,
-  only?: LibraryEntry['kind'],
-): Promise<number> {
-  const matches = storedMatches(filter);
-  const kinds = only ? [matches[only]] : Object.values(matches);
+export async function countEntries(db: Connection, filter: ListFilter): Promise<number> {
+  const { valuation, project } = storedMatches(filter);
   const [stored] = await columnOf<number>(
     db,
-    `SELECT ${kinds.map(({ rows }) => `(SELECT count(*) FROM ${rows})`).join(' + ')} AS count`,
-    kinds.flatMap(({ params }) => params),
+    `SELECT (SELECT count(*) FROM ${valuation.rows}) + (SELECT count(*) FROM ${project.rows}) AS count`,
+    [...valuation.params, ...project.params],
   );
-  return stored! + unsavedMatches(filter).filter(({ kind }) => kind === (only ?? kind)).length;
+  return stored! + unsavedMatches(filter).length;
 }
 
 async function assetsFoundIn(db: Connection, projectId: string, search: string) {

@@ -3,11 +3,11 @@ import type { Project } from '../../core/projects/project';
 import type { Valuation } from '../../core/valuation';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { projectFrom, summaryOf, type ProjectSummary } from '../../documents/exchange/projectRecord';
-import { BOUND_LIST, columnOf, type Connection } from './connection';
+import { columnOf, type Connection } from './connection';
 import { listingKeysOf } from './searching';
 import { strayFiles } from './strayFiles';
 import { TABLES } from './tables';
-import { droppedFiles, readValuations, storeValuations, urisOf } from './valuationRows';
+import { deleteValuations, droppedFiles, readValuations, storeValuations } from './valuationRows';
 
 /** How many assets are read or written between two turns of the screen. */
 const ASSETS_AT_ONCE = 250;
@@ -50,17 +50,28 @@ export async function writeProject(
   const before = stored?.assets ?? assetListOf([]);
   const { changed, removed } = changesSince(before, project.assets);
   const revisions = changed.map((valuation) => ({ valuation, stored: assetIn(before, valuation.id) }));
-  await strayFiles.record(db, [
-    ...removed.flatMap(({ photos }) => urisOf(photos)),
-    ...revisions.flatMap(droppedFiles),
-  ]);
+  await strayFiles.record(db, revisions.flatMap(droppedFiles));
   if (removed.length > 0)
-    await db.runAsync(`DELETE FROM valuations WHERE id IN ${BOUND_LIST}`, [
-      JSON.stringify(removed.map(({ id }) => id)),
-    ]);
+    await deleteValuations(
+      db,
+      removed.map(({ id }) => id),
+    );
   for (let from = 0; from < revisions.length; from += ASSETS_AT_ONCE) {
     await checkpoint?.(from / revisions.length);
     await storeValuations(db, revisions.slice(from, from + ASSETS_AT_ONCE));
   }
   await checkpoint?.(1);
+}
+
+/** With its assets. Gives their photos' files. To be called inside a transaction. */
+export async function deleteProject(db: Connection, id: string, checkpoint?: Checkpoint): Promise<string[]> {
+  const ids = await assetIdsOf(db, id);
+  const dropped: string[] = [];
+  for (let from = 0; from < ids.length; from += ASSETS_AT_ONCE) {
+    await checkpoint?.(from / ids.length);
+    dropped.push(...(await deleteValuations(db, ids.slice(from, from + ASSETS_AT_ONCE))));
+  }
+  await TABLES.projects.delete(db, id);
+  await checkpoint?.(1);
+  return dropped;
 }

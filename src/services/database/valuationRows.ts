@@ -1,6 +1,6 @@
 import type { AssetPhoto, Valuation } from '../../core/valuation';
 import { fromRecord, toRecord } from '../../documents/exchange/record';
-import type { Connection } from './connection';
+import { BOUND_LIST, type Connection } from './connection';
 import { listingKeysOf } from './searching';
 import { strayFiles } from './strayFiles';
 import { TABLES } from './tables';
@@ -109,3 +109,12 @@ export async function storeValuations(db: Connection, revisions: Revision[]): Pr
 /** The files of the photos that a revision takes away. */
 export const droppedFiles = ({ valuation, stored }: Revision): string[] =>
   urisOf(stored?.photos).filter((uri) => !urisOf(valuation.photos).includes(uri));
+
+/** Records their photos' files as strays, and gives them. To be called inside a transaction. */
+export async function deleteValuations(db: Connection, ids: string[]): Promise<string[]> {
+  const dropped = urisOf(await TABLES.photos.list(db, ids));
+  // In this order, the record can use the pages that the rows leave.
+  await db.runAsync(`DELETE FROM valuations WHERE id IN ${BOUND_LIST}`, [JSON.stringify(ids)]);
+  await strayFiles.record(db, dropped);
+  return dropped;
+}

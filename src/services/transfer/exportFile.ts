@@ -1,31 +1,63 @@
+import { allAssets, byPosition } from '../../core/projects/assetList';
+import type { Project } from '../../core/projects/project';
+import { standingAlone } from '../../core/projects/standAlone';
 import type { Valuation } from '../../core/valuation';
 import type { Checkpoint } from '../../documents/exchange/format';
+import { summaryOf } from '../../documents/exchange/projectRecord';
 import { writeExport, type ExportJob } from '../../documents/exchange/writeExport';
 import type { Library } from '../library';
 import { BATCH_SIZE } from './pacing';
 
 export interface ExportExtras extends Pick<ExportJob, 'settings'> {
-  /** A valuation that could not be saved. If its id is asked for, it stands in for any stored version. */
-  unsaved?: Valuation;
+  /** A record that could not be saved. If its id is asked for, it stands in for any stored version. */
+  unsaved?: Valuation | Project;
 }
 
+/** Each id is of a valuation, of a project, which goes with all its assets, or of an asset, which goes alone. */
 export async function exportFile(
   library: Library,
   ids: string[],
-  { unsaved, ...target }: Pick<ExportJob, 'exportedAt' | 'openPart'> & ExportExtras,
+  { unsaved, ...target }: Pick<ExportJob, 'exportedAt' | 'openPart' | 'partBytes'> & ExportExtras,
   checkpoint: Checkpoint,
 ) {
-  const pending = unsaved && ids.includes(unsaved.id) ? unsaved : undefined;
-  const storedIds = ids.filter((id) => id !== pending?.id);
-  async function* valuations() {
-    if (pending) yield pending;
-    for (let from = 0; from < storedIds.length; from += BATCH_SIZE)
-      yield* await library.getMany(storedIds.slice(from, from + BATCH_SIZE));
+  const wanted = new Set(ids);
+  const open = unsaved && 'assets' in unsaved ? unsaved : undefined;
+  const inMemory = open ? allAssets(open.assets) : unsaved ? [unsaved as Valuation] : [];
+  const pending = inMemory.filter(({ id, projectId }) => wanted.has(id) || wanted.has(projectId!));
+  const standIns = new Set([unsaved?.id, ...pending.map(({ id }) => id)]);
+
+  const stored = new Set(ids.filter((id) => !standIns.has(id)));
+  const projects = await library.summaries([...stored]);
+  for (const { id } of projects) {
+    stored.delete(id);
+    for (const assetId of await library.assetIds(id)) stored.add(assetId);
   }
-  const recordCount = ids.length + (pending?.photos.length ?? 0) + (await library.photoCount(storedIds));
+  if (open && wanted.has(open.id)) projects.unshift(summaryOf(open));
+  const storedIds = [...stored];
+
+  async function* outgoing(batch: Valuation[]) {
+    for (const valuation of batch) {
+      const { projectId } = valuation;
+      if (!projectId || wanted.has(projectId)) yield valuation;
+      else
+        yield standingAlone(
+          open?.id === projectId ? open : (await library.summaries([projectId]))[0]!,
+          valuation,
+        );
+    }
+  }
+  async function* valuations() {
+    yield* outgoing(pending);
+    for (let from = 0; from < storedIds.length; from += BATCH_SIZE)
+      yield* outgoing((await library.getMany(storedIds.slice(from, from + BATCH_SIZE))).sort(byPosition));
+  }
+
+  const photoCount = pending.flatMap(({ photos }) => photos).length + (await library.photoCount(storedIds));
+  const recordCount = pending.length + storedIds.length + photoCount;
   let written = 0;
   return writeExport({
     ...target,
+    projects,
     valuations: valuations(),
     photoBytes: ({ localUri }) => library.files.sizeOf(localUri),
     photoBase64: ({ localUri }) => library.files.read(localUri),

@@ -52,7 +52,7 @@ export const importFile = (
         ...(await takenIds(db, 'projects', batch)),
       ]);
       if (taken.size > 0) await markerIn(db);
-      const revisions = (await withPhotoFiles(db, batch, uris, newId)).map((original) => ({
+      const revisions = (await withPhotoFiles(db, batch, uris, () => newId())).map((original) => ({
         valuation: taken.has(original.id)
           ? {
               ...withNewIds(original, newId),

@@ -1,3 +1,4 @@
+import type { Checkpoint } from '../../documents/exchange/format';
 import { nextTurn } from './nextTurn';
 
 /** How many valuations an import or export holds at once. */
@@ -18,3 +19,9 @@ export function pacedCheckpoint(signal: AbortSignal, report: (progress: number) 
     if (signal.aborted) throw new Error('Cancelled');
   };
 }
+
+/** The checkpoint of a stage that fills this stretch of a job's progress bar. */
+export const stageOf =
+  (checkpoint: Checkpoint, from: number, to: number): Checkpoint =>
+  (progress) =>
+    checkpoint(from + (to - from) * progress);
