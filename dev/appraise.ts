@@ -12,9 +12,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { appraise } from '../src/core/appraise';
+import { lineOf, resolvedOf } from '../src/core/projects/assetLine';
+import type { Project, ProjectRecord } from '../src/core/projects/project';
+import { classTotals, totalsOf } from '../src/core/projects/totals';
 import { reviewNotes } from '../src/core/reviewNotes';
 import { LANGUAGES, NO_APPRAISER, SETTINGS_FIELDS } from '../src/core/settings';
 import type { Valuation } from '../src/core/valuation';
+import { importedProject, summaryOf, type ProjectSummary } from '../src/documents/exchange/projectRecord';
 import { readExport, type ExportReader } from '../src/documents/exchange/readExport';
 import { writeExport } from '../src/documents/exchange/writeExport';
 import { subjectOf } from '../src/documents/facts';
@@ -60,10 +64,41 @@ function outcomeOf(valuation: Valuation) {
   };
 }
 
+/** An asset's own methods, if it has any, with its line in place of their conclusion. */
+function assetOutcomeOf(project: ProjectRecord, asset: Valuation) {
+  const line = lineOf(project, asset);
+  const { value, orderlyValue, forcedValue, source, unitValue, reason } = line;
+  const { roundingStep, ...own } = outcomeOf(resolvedOf(line));
+  const error = reason && describeReason(reason, locale);
+  return { ...own, finalValue: value, orderlyValue, forcedValue, source, unitValue, error };
+}
+
+function projectOutcomeOf(project: Project) {
+  const { total, orderlyTotal, forcedTotal, unvalued } = totalsOf(project);
+  const classes = classTotals(project).map(({ assetClass, totals }) => ({
+    id: assetClass?.id ?? null,
+    total: totals.total,
+  }));
+  return { id: project.id, total, orderlyTotal, forcedTotal, unvalued, classes };
+}
+
+async function projectsIn(reader: ExportReader) {
+  const projects = new Map<string, Project>();
+  for await (const item of reader.contents())
+    if ('summary' in item) projects.set(item.summary.id, importedProject(item.summary, item.assets));
+  return projects;
+}
+
 async function writeDocuments(reader: ExportReader, out: string, photoPath: (id: string) => string) {
   const base64Of = ({ id }: { id: string }) => readFileSync(photoPath(id), 'base64');
   mkdirSync(out, { recursive: true });
-  for await (const valuation of reader.valuations()) {
+  const projects: ProjectSummary[] = [];
+  for await (const valuation of reader.contents()) {
+    if ('summary' in valuation) {
+      const summary = summaryOf(importedProject(valuation.summary, valuation.assets));
+      projects.push(summary);
+      continue;
+    }
     const subject = subjectOf(valuation, NO_APPRAISER, locale);
     const photos = new Map(valuation.photos.map((photo) => [photo.id, base64Of(photo)]));
     writeFileSync(
@@ -77,6 +112,7 @@ async function writeDocuments(reader: ExportReader, out: string, photoPath: (id:
   const unfinished = join(out, 'export.json.part');
   writeFileSync(unfinished, '');
   await writeExport({
+    projects,
     valuations: reader.valuations(),
     exportedAt: new Date().toISOString(),
     partBytes: Infinity,
@@ -113,8 +149,13 @@ async function main() {
     rmSync(scratch, { recursive: true });
   }
 
+  const projects = await projectsIn(reader);
   const lines: string[] = [];
-  for await (const valuation of reader.valuations()) lines.push(JSON.stringify(outcomeOf(valuation)));
+  for await (const valuation of reader.valuations()) {
+    const project = projects.get(valuation.projectId!);
+    lines.push(JSON.stringify(project ? assetOutcomeOf(project, valuation) : outcomeOf(valuation)));
+  }
+  for (const project of projects.values()) lines.push(JSON.stringify(projectOutcomeOf(project)));
   return `[\n${lines.join(',\n')}\n]`;
 }
 
