@@ -1,6 +1,7 @@
 import { yearOf } from '../days';
 import { checkFigure, usable } from '../fields/rules';
 import { isReason, reason, type Reason } from '../reasons';
+import { remembered } from '../remembered';
 import { mean } from '../statistics/summary';
 import { SERIES_FIELDS, type IndexSeries } from './project';
 
@@ -41,10 +42,17 @@ function byPoints(series: IndexSeries, valuationDate: string): (acquired: string
   );
   if (isBad) return () => reason('badSeries');
 
+  // A bare year in a monthly series takes all of that year's points.
+  const byYear = new Map<number, typeof points>();
+  for (const point of points) {
+    const year = yearOf(point.period);
+    if (!byYear.get(year)?.push(point)) byYear.set(year, [point]);
+  }
+
   const known = new Map<string, Indices | Reason>();
   function indicesOf(period: string): Indices | Reason {
-    // A bare year in a monthly series takes all of that year's points.
-    const own = period > last!.period ? [last!] : points.filter((point) => point.period.startsWith(period));
+    const ofYear = byYear.get(yearOf(period)) ?? [];
+    const own = period > last!.period ? [last!] : ofYear.filter((point) => point.period.startsWith(period));
     if (own.length > 0)
       return { acquisitionIndex: mean(own.map(({ value }) => value)), currentIndex: last!.value };
     return period < first!.period
@@ -58,9 +66,15 @@ function byPoints(series: IndexSeries, valuationDate: string): (acquired: string
   };
 }
 
-/** Gives a function from a date, a month or a year of acquisition to its two indices. */
-export const indexerOf = (series: IndexSeries, valuationDate: string) =>
-  (series.points.length > 0 ? byPoints : byPercentage)(series, valuationDate);
+const indexers = remembered((_: IndexSeries) => new Map<string, ReturnType<typeof byPoints>>());
+
+/** Gives a function from a date, a month or a year of acquisition to its two indices. Classes that share a series share it. */
+export function indexerOf(series: IndexSeries, valuationDate: string) {
+  const byDate = indexers(series);
+  if (!byDate.has(valuationDate))
+    byDate.set(valuationDate, (series.points.length > 0 ? byPoints : byPercentage)(series, valuationDate));
+  return byDate.get(valuationDate)!;
+}
 
 const monthsOf = (period: string) => yearOf(period) * 12 + Number(period.slice(5, 7) || 12);
 
