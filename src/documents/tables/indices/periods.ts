@@ -36,7 +36,7 @@ const LONGEST_PERIOD = 40;
 
 /** Marks of a provisional or revised figure, and calls to footnotes: "(p)", "*", "p/", "1/". */
 const MARKS =
-  /[([][^)\]]*[)\]]|[*†‡¹²³]|(?:\s\d|\s?[a-z])\/(?=\s|$)|\s\/[a-z\d]$|(?<=\d{4}|\s)(?:[per]|prel\w*|prov\w*|rev\w*)\.?$/g;
+  /[([][^)\]]*[)\]]|[*†‡¹²³]|(?:\s\d|\s?[a-z])\/(?=\s|$)|\s?\/[a-z]\d?$|\s\/\d$|(?<=\d{4}|\s)(?:[per]|prel\w*|prov\w*|rev\w*)\.?$/g;
 const TIME = /[t ]\d\d?:\d\d.*$/;
 const FILLERS = /^(?:de|del|of|ano|year|mes|month|st|nd|rd|th|er|do|ro|to|o)$/;
 const WHOLE_YEAR = /^(?:(?:annual|anual|average|avg|ann|ave|mean|promedio|prom|media) ?)+$|^m 13$|^a 0?1$/;

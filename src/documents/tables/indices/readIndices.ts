@@ -3,11 +3,11 @@ import { LIMITS } from '../../../core/limits';
 import { Refusal, type RefusalDetails } from '../../../core/refusal';
 import type { CellGrid } from '../grid/grid';
 import { best } from '../lists';
-import { unfolded } from './calendar';
+import { runsOf } from './layouts';
 import { isFigure, levelsOf } from './levels';
 import { isChange, isIncidental } from './measure';
 import { nameOf, sourceIn } from './naming';
-import { runsDown, textsOf, transposed } from './runs';
+import { textsOf } from './runs';
 import type { FoundSeries, Run } from './types';
 
 const BY_MONTH = 'YYYY-MM'.length;
@@ -23,20 +23,6 @@ const CAUSES: RefusalDetails['id'][] = [
   'percentageChanges',
   'otherFrequency',
 ];
-
-/** A sheet is read in whichever way gives the longest run: periods down or across, or years against months. */
-function runsOf({ lines }: CellGrid, latestYear: number): Run[] {
-  const down = lines.map(({ cells }) => cells);
-  const ways = [down, transposed(down)].flatMap((way) => [way, unfolded(way, latestYear)]);
-  return best(
-    ways.map((way) => runsDown(way, latestYear)),
-    (runs) =>
-      runs.reduce(
-        (most, { entries }) => Math.max(most, new Set(entries.map(({ period }) => period)).size),
-        0,
-      ),
-  )!;
-}
 
 /** A run's months and its years are each a series. */
 function findingsIn(whole: Run, { name: sheet, isHidden }: CellGrid, source: string): Finding[] {

@@ -1,4 +1,5 @@
 import { best, distinct } from '../lists';
+import { anyOf, wordsOf } from '../words';
 import { isFigure } from './levels';
 import { namedIn } from './naming';
 import { timelineOf } from './timeline';
@@ -14,6 +15,8 @@ interface Block {
   head: Cells[];
   body: DatedLine[];
 }
+
+const REMARKS = anyOf('notes? notas? aviso');
 
 export const transposed = (lines: Cells[]): Cells[] =>
   (lines[0] ?? []).map((_, place) => lines.map((cells) => cells[place]));
@@ -88,6 +91,7 @@ const headerOf = ({ head }: Block, figures: number[]) =>
   head.filter(
     (cells, i) =>
       figures.some((place) => cells[place] && !cells[place].isRepeat) &&
+      !REMARKS.test(wordsOf(cells[0]?.text)) &&
       (textsOf(cells).length > 1 || i === head.length - 1),
   );
 
@@ -139,12 +143,29 @@ function runsOfBlock(block: Block, first: Block, places: number[]): Run[] {
   });
 }
 
+/** Tables that stand side by side each start with the same heading, over periods of their own. */
+function startsOfTables(header: Cells, first: number): number[] {
+  const heading = header[first]?.text;
+  return [...header.keys()].filter(
+    (place) => heading && header[place]?.text === heading && header[place - 1]?.text !== heading,
+  );
+}
+
 /** The runs of a table whose periods go down its lines. */
 export function runsDown(lines: Cells[], latestYear: number): Run[] {
   const columns = transposed(lines);
   const timeline = timelineOf(columns, latestYear);
-  if (!timeline) return [];
+  const blocks = timeline ? blocksOf(lines, timeline.periods) : [];
+  const [first] = blocks;
+  if (!timeline || !first) return [];
+  const starts = startsOfTables(first.head[first.head.length - 1] ?? [], Math.min(...timeline.columns));
+  if (starts.length > 1)
+    return starts.flatMap((start, i) =>
+      runsDown(
+        lines.map((cells) => cells.slice(i && start, starts[i + 1])),
+        latestYear,
+      ),
+    );
   const places = [...columns.keys()].filter((place) => !timeline.columns.includes(place));
-  const blocks = blocksOf(lines, timeline.periods);
-  return blocks.flatMap((block) => runsOfBlock(block, blocks[0]!, places));
+  return blocks.flatMap((block) => runsOfBlock(block, first, places));
 }

@@ -61,10 +61,14 @@ function spellingOf(stamps: Stamps): (year: number, stamp: Stamp) => string {
   return (year, { month, day }) => (areOther ? `${year} part ${month} ${day}` : periodText(year, month));
 }
 
-/** A year that is written only on its first line holds until the next. */
+/** A year that is written only on one line holds until the next, or until December and January meet. */
 function periodsOf(stamps: Stamps): Timeline['periods'] {
-  let year: number | undefined;
-  const whole = stamps.map((stamp) => stamp && { ...stamp, year: (year = stamp.year ?? year) });
+  let last: Stamp = {};
+  const whole = stamps.map((stamp) => {
+    if (!stamp) return null;
+    const turn = last.month && stamp.month ? Math.trunc((last.month - stamp.month) / 11) : 0;
+    return (last = { ...stamp, year: stamp.year ?? (last.year && last.year + turn) });
+  });
   const spell = spellingOf(whole);
   return whole.map((stamp) => {
     if (!stamp?.year) return null;
@@ -81,6 +85,10 @@ const joined = (years: Stamps, months: Stamps, monthCells: Cells): Stamps =>
     return year && monthCells[i] ? { year, part: monthCells[i].text } : years[i]!;
   });
 
+/** One "MAR" among the codes of countries does not make a column of months. */
+const goesWith = (years: Stamps, months: Stamps, monthCells: Cells) =>
+  months.filter(Boolean).length > monthCells.filter((cell, i) => cell && years[i] && !months[i]).length;
+
 /** The column, or the year's and the month's, that tells most periods apart. */
 export function timelineOf(columns: Cells[], latestYear: number): Timeline | undefined {
   const stamped = columns.flatMap((cells, place) => {
@@ -92,7 +100,9 @@ export function timelineOf(columns: Cells[], latestYear: number): Timeline | und
     stamps.some((stamp) => stamp && !stamp.year && !stamp.isWholeYear),
   );
   const timelines = withYears.flatMap(({ place, stamps }) => {
-    const others = withMonths.filter((other) => other.place !== place);
+    const others = withMonths.filter(
+      (other) => other.place !== place && goesWith(stamps, other.stamps, other.cells),
+    );
     const months = best(others, (other) => -Math.abs(other.place - place - 0.1));
     const alone = { columns: [place], periods: periodsOf(stamps) };
     return months
