@@ -2,6 +2,8 @@ import { yearOf } from '../days';
 import { LIMITS } from '../limits';
 import type { IndexSeries } from './project';
 
+type Points = IndexSeries['points'];
+
 /** The year or the month that is this many after another, in the same form. */
 export function periodAfter(period: string, steps = 1): string {
   if (period.length === 4) return String(yearOf(period) + steps);
@@ -28,12 +30,31 @@ export function faultOfPeriod(period: string, points: readonly { period: string 
     : null;
 }
 
-/** Both runs of points as one, or null where they differ on a period: two bases must never be mixed. */
-export function extendedBy(
-  held: IndexSeries['points'],
-  added: IndexSeries['points'],
-): IndexSeries['points'] | null {
+/** Both runs of points as one, or null where they cannot be one series: two bases must never be mixed. */
+export function extendedBy(held: Points, added: Points): Points | null {
   const values = new Map(added.map(({ period, value }) => [period, value]));
-  const differ = held.some(({ period, value }) => value !== null && (values.get(period) ?? value) !== value);
-  return differ ? null : oldestFirst([...held.filter(({ period }) => !values.has(period)), ...added]);
+  const differ = held.some(
+    ({ period, value }) =>
+      period.length !== added[0]!.period.length ||
+      (value !== null && (values.get(period) ?? value) !== value),
+  );
+  const all = [...held.filter(({ period }) => !values.has(period)), ...added];
+  return differ || all.length > LIMITS.indexPoints ? null : oldestFirst(all);
+}
+
+/** A step this large where two runs meet is more likely a change of base than of prices. */
+const CHANGE_OF_BASE = { below: 0.95, above: 1.25 };
+
+/** Whether two runs of points seem to be on one base: they share a period, or meet without a jump. */
+export function seemAlike(held: Points, added: Points): boolean {
+  const isHeld = new Set(held);
+  const all = oldestFirst([...held, ...added]).filter(({ value }) => typeof value === 'number');
+  const seams = all
+    .slice(1)
+    .flatMap((point, i) => (isHeld.has(point) === isHeld.has(all[i]!) ? [] : [{ from: all[i]!, to: point }]));
+  const steps = seams.map(({ from, to }) => Number(to.value) / Number(from.value));
+  return (
+    seams.some(({ from, to }) => from.period === to.period) ||
+    steps.every((step) => step > CHANGE_OF_BASE.below && step < CHANGE_OF_BASE.above)
+  );
 }

@@ -33,21 +33,25 @@ export function withSeries(project: Project, id: string, changes: Partial<IndexS
   };
 }
 
-export const withoutSeries = (project: Project, id: string): Project => ({
-  ...withSeriesFor(
-    project,
-    classesUsing(project, id).map((one) => one.id),
-    null,
-  ),
-  indexSeries: project.indexSeries.filter((series) => series.id !== id),
-});
+/** Its classes go back to any other series that they had in an earlier version of the project. */
+export function withoutSeries(project: Project, id: string, earlier: ProjectRecord): Project {
+  const formerOf = (classId: string) =>
+    earlier.classes.find((one) => one.id === classId && one.indexSeriesId !== id)?.indexSeriesId ?? null;
+  return {
+    ...project,
+    classes: project.classes.map((one) =>
+      one.indexSeriesId === id ? { ...one, indexSeriesId: formerOf(one.id) } : one,
+    ),
+    indexSeries: project.indexSeries.filter((series) => series.id !== id),
+  };
+}
 
 /** Drops the periods that were left without a figure, and then the series itself if it says nothing. */
-export function withSeriesTidied(project: Project, id: string): Project {
+export function withSeriesTidied(project: Project, id: string, earlier: ProjectRecord): Project {
   const series = seriesIn(project, id);
   if (!series) return project;
   const points = series.points.filter(({ value }) => value !== null);
   const isEmpty =
     points.length === 0 && series.yearlyPercent === null && !(series.name + series.source).trim();
-  return isEmpty ? withoutSeries(project, id) : withSeries(project, id, { points });
+  return isEmpty ? withoutSeries(project, id, earlier) : withSeries(project, id, { points });
 }

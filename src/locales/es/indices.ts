@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const indices: Translation<typeof english> = {
   indices: {
-    title: 'Índices y cambios',
+    title: 'Índices y tipos de cambio',
     list: 'Índices de precios',
     none: 'Aún no hay índices. Un índice actualiza los costos históricos a la fecha del avalúo. Agregue uno desde el archivo de un instituto de estadística, escriba sus cifras o indique un porcentaje anual.',
     add: 'Agregar índice',

@@ -96,6 +96,7 @@ test.each([
     'a note that speaks of change',
     'Title,Machinery / Important notes,Subject to change / 2019 DEC,99.5 / 2020 JAN,100.25 / 2020 FEB,101',
   ],
+  ['exponents', '2019-12;9.95E+01 / 2020-01;1,0025e2 / 2020-02;1010E-1'],
   ['single spaces', 'Dic 2019 99,5 / Ene 2020 100,25 / Feb 2020 101'],
   ['commas for cells and decimals', 'Mes,Índice / 2019-12,99,5 / 2020-01,100,25 / 2020-02,101'],
 ])('it reads %s', (_, text) => expect(brief(read(text).proposed)).toBe(TURN_OF_YEAR));
@@ -146,8 +147,8 @@ test('among sheets, the first index by month is proposed', async () => {
   );
   expect(series.map(({ sheet, name }) => `${sheet}: ${name}`)).toEqual([
     'Anual: Anual',
-    'Mensal: Geral',
-    'Mensal: Máquinas',
+    `Mensal: Geral · ${title}`,
+    `Mensal: Máquinas · ${title}`,
   ]);
   expect(proposed).toBe(series[1]);
 });

@@ -6,11 +6,18 @@ import { commonest } from '../lists';
 const MARKED_FIGURE =
   /^(?:\(?[pre]\)? ?|\+)?([-−]?[.,]?\d(?:[\d.,']|\s(?=\d{3}))*)\s?%?(?:\s?(?:[([][\w, ]{1,12}[)\]]|[*†‡¹²³]+|[a-z]{1,2}\/?|\s\d\/)){0,2}$/i;
 
-export const isFigure = (cell: ShownCell | undefined): cell is ShownCell & { day: undefined } =>
-  cell !== undefined && !cell.day && (cell.value !== undefined || MARKED_FIGURE.test(cell.text));
+/** How a spreadsheet saves the tiny levels from before a hyperinflation. */
+const EXPONENT = /^\d+(?:[.,]\d+)?e[-+]?\d+$/i;
 
-const readingOf = ({ value, text }: ShownCell): Reading =>
-  value === undefined ? readDigits(MARKED_FIGURE.exec(text)![1]!) : { status: 'read', value };
+export const isFigure = (cell: ShownCell | undefined): cell is ShownCell & { day: undefined } =>
+  cell !== undefined &&
+  !cell.day &&
+  (cell.value !== undefined || MARKED_FIGURE.test(cell.text) || EXPONENT.test(cell.text));
+
+function readingOf({ value, text }: ShownCell): Reading {
+  if (value === undefined && !EXPONENT.test(text)) return readDigits(MARKED_FIGURE.exec(text)![1]!);
+  return { status: 'read', value: value ?? Number(text.replace(',', '.')) };
+}
 
 /**
  * The figures of one series. "102,345" is read as the others show their decimals, or else as whichever lies

@@ -8,7 +8,7 @@ import { useStack, type RouteProps, type Routes } from '../../../context/routes'
 import { useLocale } from '../../../context/settings';
 import { useOpenProject, useProjectEditor } from '../../../context/workspace';
 import { yearOf } from '../../../core/days';
-import { extendedBy } from '../../../core/projects/periods';
+import { extendedBy, seemAlike } from '../../../core/projects/periods';
 import type { IndexSeries } from '../../../core/projects/project';
 import {
   blankSeries,
@@ -41,15 +41,18 @@ function Preview({
   const [found, setFound] = useState(reading.proposed);
   const [typed, setTyped] = useState<Partial<IndexSeries>>({});
   const [isForAll, setForAll] = useState(true);
-  const [replaces, setReplaces] = useState(false);
+  const [chosenToReplace, setReplaces] = useState<boolean>();
 
   const held = seriesIn(project, seriesId) ?? blankSeries(seriesId);
   const extended = extendedBy(held.points, found.points);
+  const replaces = !extended || (chosenToReplace ?? !seemAlike(held.points, found.points));
+  // The name and source of figures that are replaced would be wrong for the new ones.
+  const [leading, other] = replaces ? [found, held] : [held, found];
   const series: IndexSeries = {
     ...held,
-    name: held.name || found.name,
-    source: held.source || found.source,
-    points: (!replaces && extended) || found.points,
+    name: leading.name || other.name,
+    source: leading.source || other.source,
+    points: replaces ? found.points : extended,
     yearlyPercent: null,
     confirmedFor: null,
     ...typed,

@@ -20,6 +20,7 @@ export function useSeries({ seriesId, classId }: Routes['ProjectSeries']) {
   const project = useOpenProject();
   const { edit } = useProjectEditor();
   const stack = useStack();
+  const [onArrival] = useState(project);
   const [id] = useState(() => seriesId ?? freshId());
   const [offered, setOffered] = useState(() => [
     ...classesWithoutSeries(project).map((one) => one.id),
@@ -28,8 +29,8 @@ export function useSeries({ seriesId, classId }: Routes['ProjectSeries']) {
   const stored = seriesIn(project, id);
 
   useEffect(
-    () => stack.addListener('beforeRemove', () => edit((open) => withSeriesTidied(open, id))),
-    [stack, edit, id],
+    () => stack.addListener('beforeRemove', () => edit((open) => withSeriesTidied(open, id, onArrival))),
+    [stack, edit, id, onArrival],
   );
 
   return {
@@ -44,7 +45,7 @@ export function useSeries({ seriesId, classId }: Routes['ProjectSeries']) {
       if (stored) edit((open) => withSeriesFor(open, [one], isUsed ? id : null));
       else setOffered(isUsed ? [...offered, one] : offered.filter((other) => other !== one));
     },
-    remove: () => edit((open) => withoutSeries(open, id)),
+    remove: () => edit((open) => withoutSeries(open, id, onArrival)),
   };
 }
 
