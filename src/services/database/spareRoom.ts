@@ -27,13 +27,13 @@ export function spareRoom(db: Connection) {
   }
 
   return {
-    /** Takes as many of the missing pieces as fit. */
+    /** Takes as many of the missing pieces as fit. The first start waits for it, so its pages are the largest. */
     async take(): Promise<void> {
       const inserts = [...DELETION_PIECES, EXPORT_PIECE].map(
         (size, id) => `INSERT OR IGNORE INTO spare.pieces VALUES (${id}, zeroblob(${size * 1024}))`,
       );
       isWhole ||= await run(
-        `PRAGMA spare.auto_vacuum = FULL;
+        `PRAGMA spare.page_size = 65536; PRAGMA spare.auto_vacuum = FULL;
          CREATE TABLE IF NOT EXISTS spare.pieces (id INTEGER PRIMARY KEY, zeros BLOB); ${inserts.join(';')}`,
       );
     },
