@@ -40,8 +40,9 @@ const CHECKS = {
     const { confidence80, prediction } = model.statistics;
     return confidence80[1] - confidence80[0] > prediction / 2;
   },
-  roundsToZero: ({ appraisal: { averaged, calculated } }) =>
-    averaged !== null && averaged.average > 0 && calculated?.value === 0,
+  // A project rounds an asset's whole line, and not its unit.
+  roundsToZero: ({ valuation, appraisal: { averaged, calculated } }) =>
+    !valuation.projectId && averaged !== null && averaged.average > 0 && calculated?.value === 0,
 } satisfies Record<string, (review: Review) => boolean>;
 
 export type ReviewNote = keyof typeof CHECKS;

@@ -4,7 +4,7 @@ import { SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { useStack } from '../../context/routes';
 import { layouts } from './layouts';
-import { IconButton, LinkButton } from './buttons';
+import { IconButton, LinkButton, type IconButtonSpec } from './buttons';
 import { AppText } from './AppText';
 import { useScreenWidth } from './useScreenWidth';
 
@@ -50,8 +50,8 @@ export function TopBar({ title, subtitle, isFirst, actions }: TopBarProps) {
   );
 }
 
-/** Returns home. The label gives way on a narrow screen. */
-export function HomeButton() {
+/** Returns home: to the library, unless told otherwise. The label gives way on a narrow screen. */
+export function HomeButton(elsewhere: Partial<IconButtonSpec>) {
   const { t } = useLocale();
   const stack = useStack();
   const { isCramped } = useScreenWidth();
@@ -60,6 +60,7 @@ export function HomeButton() {
     colour: 'blue',
     label: t('action.library'),
     onPress: () => stack.popTo('Library'),
+    ...elsewhere,
   } as const;
   return isCramped ? (
     <IconButton {...button} />

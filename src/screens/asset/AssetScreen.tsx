@@ -4,7 +4,7 @@ import { useToast } from '../../components/feedback/toasts';
 import { useTask } from '../../components/feedback/useTask';
 import { RadioRows } from '../../components/fields/choices';
 import { FieldEntry } from '../../components/fields/FieldEntry';
-import { ASSET_SHEET } from '../../components/fields/forms';
+import { ASSET_SHEET, MEMBER_SHEET } from '../../components/fields/forms';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { useValuationFields } from '../../components/fields/useFields';
 import {
@@ -18,20 +18,38 @@ import {
 } from '../../components/layout';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
-import { useOpenValuation, useWorkspace } from '../../context/workspace';
+import {
+  useAssetLine,
+  useOpenValuation,
+  useOwningProject,
+  useValuationEditor,
+  useWorkspace,
+} from '../../context/workspace';
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import { AgePanel } from './AgePanel';
 import { DateAndCurrencyPanel } from './DateAndCurrencyPanel';
 import { IdentificationPanel } from './IdentificationPanel';
+import { CostPanel } from './member/CostPanel';
+import { LineWorkingPanel } from './member/LineWorkingPanel';
+import { ListButton } from './member/ListButton';
+import { LiveLine } from './member/LiveLine';
+import { MemberActions } from './member/MemberActions';
+import { MembershipPanel } from './member/MembershipPanel';
+import { OpeningProject } from './member/OpeningProject';
+import { TermsPanel } from './member/TermsPanel';
 import { PhotosPanel } from './PhotosPanel';
 import { TechnicalPanel } from './TechnicalPanel';
 
-export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset'>) {
+function AssetSheet({ navigation, route: { params } }: RouteProps<'Asset'>) {
   const { t } = useLocale();
   const { editor } = useWorkspace();
   const valuation = useOpenValuation();
+  const line = useAssetLine();
+  const project = useOwningProject();
   const shell = useRef<ShellHandle>(null);
-  const form = useValuationFields(valuation, ASSET_SHEET, { reveal: (view) => shell.current?.reveal(view) });
+  const form = useValuationFields(valuation, project ? MEMBER_SHEET : ASSET_SHEET, {
+    reveal: (view) => shell.current?.reveal(view),
+  });
   const toast = useToast();
   const { run } = useTask();
   const condition = form.wire(ASSET_FIELDS.condition);
@@ -50,26 +68,40 @@ export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset
       ref={shell}
       title={t('asset.title')}
       subtitle={valuation.title}
-      actions={<HomeButton />}
+      actions={project ? <ListButton projectId={project.id} /> : <HomeButton />}
       bar={
-        <View style={layouts.wrap}>
-          <ActionButton
-            icon="content-save"
-            label={t('action.save')}
-            onPress={() => whenValid((wasSaved) => wasSaved && toast(t('saving.saved')))}
-          />
-          <ActionButton
-            filled
-            icon="arrow-right"
-            label={t('action.next')}
-            onPress={() => whenValid(() => navigation.navigate('Methods', { id: params.id }))}
-          />
-        </View>
+        line ? (
+          <>
+            <LiveLine line={line} />
+            <MemberActions valuation={valuation} />
+          </>
+        ) : (
+          <View style={layouts.wrap}>
+            <ActionButton
+              icon="content-save"
+              label={t('action.save')}
+              onPress={() => whenValid((wasSaved) => wasSaved && toast(t('saving.saved')))}
+            />
+            <ActionButton
+              filled
+              icon="arrow-right"
+              label={t('action.next')}
+              onPress={() => whenValid(() => navigation.navigate('Methods', { id: params.id }))}
+            />
+          </View>
+        )
       }
     >
       <Columns
         first={
           <>
+            {line && project && (
+              <>
+                <LineWorkingPanel line={line} />
+                <MembershipPanel form={form} classes={project.classes} />
+                <CostPanel form={form} valuation={valuation} />
+              </>
+            )}
             <IdentificationPanel form={form} />
             <AgePanel form={form} valuation={valuation} />
             <Panel
@@ -78,7 +110,10 @@ export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset
               aside={condition.value ? undefined : t('beneath.missing')}
             >
               <FieldEntry {...condition} as={RadioRows} />
-              <FieldRemark error={condition.error} />
+              <FieldRemark
+                hint={condition.inherited?.isFollowed ? t('inherited.assumed') : undefined}
+                error={condition.error}
+              />
             </Panel>
           </>
         }
@@ -89,11 +124,25 @@ export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset
               <FieldEntry {...form.wire(ASSET_FIELDS.location)} />
               <FieldEntry {...form.wire(ASSET_FIELDS.notes)} />
             </Panel>
-            <DateAndCurrencyPanel form={form} valuation={valuation} />
+            {project ? (
+              <TermsPanel valuation={valuation} />
+            ) : (
+              <DateAndCurrencyPanel form={form} valuation={valuation} />
+            )}
             <TechnicalPanel details={valuation.asset.details} type={valuation.asset.type} />
           </>
         }
       />
     </Shell>
+  );
+}
+
+export function AssetScreen(props: RouteProps<'Asset'>) {
+  const { current, project } = useValuationEditor();
+  const { projectId } = current();
+  return projectId && !project() ? (
+    <OpeningProject projectId={projectId} sheet={props.route.params} />
+  ) : (
+    <AssetSheet {...props} />
   );
 }

@@ -9,10 +9,11 @@ import { ActionButton, AppText, Columns, layouts, Shell, type ShellHandle } from
 import { SPACE } from '../../constants/tokens';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
-import { useOpenValuation } from '../../context/workspace';
+import { useAssetLine, useOpenValuation } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
 import { METHODS, type MethodId } from '../../core/methods';
 import type { Method } from '../../core/methods/method';
+import { isValuedByClass } from '../../core/projects/lineWorking';
 import type { Valuation } from '../../core/valuation';
 import { methodName } from '../../locales/names';
 import { ComparisonInputs } from './comparison/ComparisonInputs';
@@ -79,6 +80,7 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
   const locale = useLocale();
   const { t } = locale;
   const valuation = useOpenValuation();
+  const line = useAssetLine();
   const { isTicked, setTicked, tickIfMeant } = useOwnTick(method, valuation);
   const shell = useRef<ShellHandle>(null);
   const inputs = useRef<View>(null);
@@ -121,6 +123,7 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
         </>
       }
     >
+      {line && isValuedByClass(line) && <AppText colour="subtitle">{t('member.byClass')}</AppText>}
       <Columns
         first={
           <View ref={inputs} collapsable={false} style={layouts.stack}>

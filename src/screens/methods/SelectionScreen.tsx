@@ -57,6 +57,11 @@ export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
         </>
       }
     >
+      {valuation.projectId !== null && !valuation.adopted && (
+        <AppText colour="subtitle">
+          {t(selected.length === 0 ? 'member.byClass' : 'member.byMethods')}
+        </AppText>
+      )}
       <Columns first={[group('market'), group('depreciation')]} second={group('cost')} />
     </Shell>
   );

@@ -20,7 +20,7 @@ export function AdoptionPanel({ valuation }: { valuation: Valuation }) {
       icon="gavel"
       title={t('adopted.title')}
       aside={adopted ? undefined : t('form.optional')}
-      startsOpen={adopted !== null || valuation.selectedMethods.length === 0}
+      startsOpen={adopted !== null || (valuation.selectedMethods.length === 0 && !valuation.projectId)}
     >
       <FieldRemark hint={t('adopted.hint')} />
       <FieldEntry {...form.wire(ADOPTION_FIELDS.value)} />

@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../components/feedback/Badge';
 import { ReasonLink } from '../../components/fields/ReasonLink';
 import { useGoToCause, useGoToField } from '../../components/fields/useGoToField';
-import { AppText, layouts, LinkButton, Pair, PlainCard } from '../../components/layout';
-import { SPACE } from '../../constants/tokens';
+import { AppText, layouts, LinkButton } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { appraise } from '../../core/appraise';
 import { headlineReason } from '../../core/conclusion';
@@ -12,8 +11,7 @@ import type { Reason } from '../../core/reasons';
 import { ADOPTION_FIELDS, type Valuation } from '../../core/valuation';
 import { calculatedText, headlineOf } from '../../locales/describeOutcome';
 import { describeReason } from '../../locales/describeReason';
-
-const LONGEST_HEADLINE = 14;
+import { HeadlineCard } from './HeadlineCard';
 
 /** Why there is no final value, leading to its cause. An empty override is settled just below. */
 function Obstacle({ reason, valuation }: { reason: Reason; valuation: Valuation }) {
@@ -39,61 +37,32 @@ export function FinalValuePanel({ valuation }: { valuation: Valuation }) {
   const { label, text, share, others } = headlineOf(valuation, appraisal, locale);
   const reason = headlineReason(valuation);
   return (
-    <PlainCard>
-      <View role="status" aria-live="polite" accessible={!reason} style={styles.middle}>
-        <AppText kind="label" colour="secondary" style={layouts.centred}>
-          {finalValue === null ? t('results.noFinalValue') : label}
-        </AppText>
-        {text ? (
-          <AppText
-            kind={text.length > LONGEST_HEADLINE ? 'screenTitle' : 'headline'}
-            colour="green"
-            maxFontSizeMultiplier={1.25}
-            style={layouts.centred}
-          >
-            {text}
-          </AppText>
-        ) : null}
-        {reason && <Obstacle reason={reason} valuation={valuation} />}
-        {reason?.id === 'noMethodSelected' && (
-          <View>
-            <LinkButton label={t('adopted.instead')} onPress={() => goToField(ADOPTION_FIELDS.value)} />
-          </View>
-        )}
-        {share ? <AppText style={layouts.centred}>{share}</AppText> : null}
-        {valuation.adopted && finalValue !== null && <Badge tone="amber" label={t('adopted.flag')} />}
-        {valuation.adopted && calculated && (
-          <AppText
-            style={layouts.centred}
-          >{`${t('adopted.calculated')}: ${calculatedText(calculated, valuation.currency, locale)}`}</AppText>
-        )}
-        {calculated && (
-          <AppText kind="caption" colour="secondary" style={layouts.centred}>
-            {t(shareFieldOf(valuation) ? 'liquidation.averageRoundedTo' : 'results.roundedTo', {
-              step: print.money(calculated.step),
-            })}
-          </AppText>
-        )}
-      </View>
-      {others.length > 0 && (
-        <Pair least={120}>
-          {others.map((other) => (
-            <View key={other.id} accessible style={[layouts.inset, styles.other]}>
-              <AppText kind="label" colour="secondary" style={layouts.centred}>
-                {other.label}
-              </AppText>
-              <AppText kind="cardTitle" isFigure style={layouts.centred}>
-                {other.text}
-              </AppText>
-            </View>
-          ))}
-        </Pair>
+    <HeadlineCard
+      label={finalValue === null ? t('results.noFinalValue') : label}
+      text={text}
+      hasControls={reason !== null}
+      others={others}
+    >
+      {reason && <Obstacle reason={reason} valuation={valuation} />}
+      {reason?.id === 'noMethodSelected' && (
+        <View>
+          <LinkButton label={t('adopted.instead')} onPress={() => goToField(ADOPTION_FIELDS.value)} />
+        </View>
       )}
-    </PlainCard>
+      {share ? <AppText style={layouts.centred}>{share}</AppText> : null}
+      {valuation.adopted && finalValue !== null && <Badge tone="amber" label={t('adopted.flag')} />}
+      {valuation.adopted && calculated && (
+        <AppText
+          style={layouts.centred}
+        >{`${t('adopted.calculated')}: ${calculatedText(calculated, valuation.currency, locale)}`}</AppText>
+      )}
+      {calculated && (
+        <AppText kind="caption" colour="secondary" style={layouts.centred}>
+          {t(shareFieldOf(valuation) ? 'liquidation.averageRoundedTo' : 'results.roundedTo', {
+            step: print.money(calculated.step),
+          })}
+        </AppText>
+      )}
+    </HeadlineCard>
   );
 }
-
-const styles = StyleSheet.create({
-  middle: { alignItems: 'center', gap: SPACE.xs },
-  other: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.xs, padding: SPACE.sm },
-});

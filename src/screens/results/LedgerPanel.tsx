@@ -116,7 +116,7 @@ export function LedgerPanel({ ref, valuation }: { ref: Ref<View>; valuation: Val
           }}
         />
       )}
-      <RoundingChoice value={valuation.roundingMode} />
+      <RoundingChoice valuation={valuation} />
     </Panel>
   );
 }

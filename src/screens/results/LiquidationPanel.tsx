@@ -3,10 +3,12 @@ import { FieldRemark } from '../../components/fields/Labelled';
 import { useValuationFields } from '../../components/fields/useFields';
 import { FoldedPanel, Pair } from '../../components/layout';
 import { useLocale } from '../../context/settings';
+import { useAssetLine, useOwningProject } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
 import { SHARE_FIELDS } from '../../core/liquidation';
 import type { Valuation } from '../../core/valuation';
 import { statedValuesOf } from '../../locales/describeOutcome';
+import { lineLiquidations } from '../../locales/lineLiquidations';
 import { RoundingChoice } from './RoundingChoice';
 
 /** What the asset would bring in an orderly or a forced sale, as shares of the final value. */
@@ -15,10 +17,12 @@ export function LiquidationPanel({ valuation }: { valuation: Valuation }) {
   const { t } = locale;
   const form = useValuationFields(valuation, Object.values(SHARE_FIELDS));
   const appraisal = appraise(valuation);
-  const stated = statedValuesOf(valuation, appraisal, locale);
+  const line = useAssetLine();
+  const { basisOfValue } = useOwningProject() ?? valuation;
+  const stated = line ? lineLiquidations(line, locale) : statedValuesOf(valuation, appraisal, locale);
   const entries = Object.entries(SHARE_FIELDS).map(([basis, field]) => {
     const wired = form.wire(field);
-    const isRequired = basis === valuation.basisOfValue;
+    const isRequired = basis === basisOfValue;
     return {
       ...wired,
       isRequired,
@@ -40,7 +44,7 @@ export function LiquidationPanel({ valuation }: { valuation: Valuation }) {
         ))}
       </Pair>
       {/* With no method there is no ledger, and these are the only values that are rounded. */}
-      {appraisal.selected.length === 0 && <RoundingChoice value={valuation.roundingMode} />}
+      {appraisal.selected.length === 0 && <RoundingChoice valuation={valuation} />}
     </FoldedPanel>
   );
 }

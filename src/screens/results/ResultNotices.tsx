@@ -22,9 +22,9 @@ export function ResultNotices({ valuation }: { valuation: Valuation }) {
   const editUndoably = useUndoableEdit();
   const goToField = useGoToField();
   const goToCause = useGoToCause();
-  const { adopted, status, params } = valuation;
+  const { adopted, status, params, projectId } = valuation;
   const { calculated, selected, results, finalValue } = appraise(valuation);
-  const toCorrect = status === 'draft' ? fieldsToCorrect(valuation, presentMoment().today) : [];
+  const toCorrect = status === 'draft' && !projectId ? fieldsToCorrect(valuation, presentMoment().today) : [];
   const refused = toCorrect.find((field) => field !== headlineReason(valuation)?.field);
   const { kept } = headlineOf(valuation, appraise(valuation), locale);
   const leftOut = finalValue === null ? [] : selected.filter((method) => results[method].reason);
