@@ -20,7 +20,7 @@ export const projectWorkbook: Translation<typeof english> = {
     noPlace: 'Sin ubicación',
     otherPlaces: 'Otras ubicaciones',
     summaryLegend:
-      'Los totales son sumas de los renglones de la hoja Bienes. Un total de liquidación solo aparece si todos sus renglones la tienen. El valor en libros suma solo los bienes que lo tienen.',
+      'Los totales son sumas de los renglones de la hoja Bienes. Un total de liquidación solo aparece si todos sus renglones la tienen. El valor en libros suma solo los bienes valuados que lo tienen.',
     assetsLegend:
       'Las celdas amarillas son datos. A la derecha están los datos propios de cada bien, por unidad, y luego su cálculo. Un dato en blanco se hereda de la clase y, después, del proyecto. Ordene y filtre con los botones de los encabezados.',
     classesLegend:

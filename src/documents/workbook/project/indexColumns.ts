@@ -55,12 +55,12 @@ export function indexColumns(context: AssetsContext): AssetColumn[] {
     `IF(${isByPercentage()},${BASE_INDEX}*(1+${ofSeries('yearlyPercent')})^(${inputs.year}-${cell('indexYear')}),${ofSeries('current')})`;
 
   const index = (field: Field, needs: string[], formula: () => string) =>
-    onlyWhere(
-      isIndexed,
-      usedColumn(input(field), context, () =>
+    onlyWhere(isIndexed, {
+      ...usedColumn(input(field), context, () =>
         onlyIf(`COUNT(${needs.map(cell)})=${needs.length}`, orDash(formula())),
       ),
-    );
+      format: 'factor',
+    });
 
   const lookups: AssetColumn[] = [
     {

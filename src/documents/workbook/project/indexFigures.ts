@@ -76,7 +76,8 @@ export function indexFiguresSheet({ project, locale, inputs, taken }: ProjectCon
   const slotsOf = (row: YearRow) =>
     SLOTS.filter((slot) => row.figures[slot] !== null && (slot || 1) <= monthsOf(row));
   const cells = () => `${cell('slot0')}:${cell('slot12')}`;
-  const isDue = () => `({${SLOTS.map((slot) => slot || 1)}}<=${cell('months')})`;
+  const slots = () => `(COLUMN(${cells()})-COLUMN(${cell('slot0')}))`;
+  const isDue = () => `(${slots()}<=${cell('months')})*(${cell('months')}>0)`;
   const isCounted = () => `(${cells()}<>"")*${isDue()}`;
 
   table.add(
@@ -102,7 +103,7 @@ export function indexFiguresSheet({ project, locale, inputs, taken }: ProjectCon
       formula: () =>
         onlyIf(
           allOf(`${cell('count')}>0`, `${cell('faults')}=0`),
-          `SUMPRODUCT(${cells()},--${isDue()})/${cell('count')}`,
+          `SUMPRODUCT(${cells()},${isDue()})/${cell('count')}`,
         ),
       value: (row, beside) =>
         beside('faults') === 0 && mean(slotsOf(row).map((slot) => row.figures[slot] as number)),
@@ -140,7 +141,7 @@ export function indexFiguresSheet({ project, locale, inputs, taken }: ProjectCon
       key: 'lastMonth',
       heading: t('projectWorkbook.lastMonth'),
       look: 'quiet',
-      formula: () => `SUMPRODUCT(MAX(${isCounted()}*{${SLOTS}}))`,
+      formula: () => `SUMPRODUCT(MAX(${isCounted()}*${slots()}))`,
       value: (row) => slotsOf(row).pop() ?? 0,
     },
     {

@@ -50,7 +50,8 @@ export function lackColumn({ locale, curves, assets }: AssetsContext): AssetColu
     [['unitValue'], t('projectWorkbook.lack.given')],
     field('quantity'),
   ];
-  const lacks = all.filter(([keys]) => keys.every(assets.has));
+  // Some columns are there only where the project needs them.
+  const lacks = () => all.filter(([keys]) => keys.every(assets.has));
   const otherwise = said('resultTooLarge');
   const isDash = (key: string) => `${assets.cell(key)}=${NO_FIGURE}`;
 
@@ -64,11 +65,11 @@ export function lackColumn({ locale, curves, assets }: AssetsContext): AssetColu
       width: 44,
       formula: () =>
         firstOf(
-          lacks.map(([keys, text]) => [allOf(...keys.map(isDash)), quoted(text)]),
+          lacks().map(([keys, text]) => [allOf(...keys.map(isDash)), quoted(text)]),
           quoted(otherwise),
         ),
       value: (_, beside) =>
-        lacks.find(([keys]) => keys.every((key) => beside(key) === DASH))?.[1] ?? otherwise,
+        lacks().find(([keys]) => keys.every((key) => beside(key) === DASH))?.[1] ?? otherwise,
     },
   );
 }

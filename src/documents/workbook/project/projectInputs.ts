@@ -45,6 +45,7 @@ export function projectInputsSheet(project: Project, locale: Locale, taken: Set<
 
   const isAutomatic = Number(project.roundingMode === 'auto');
   const names = {
+    date: grid.reference(date),
     year: addDatePart(t('workbook.nameOf.valuationDate'), 'YEAR', yearOf(valuationDate)),
     month: addDatePart(t('projectWorkbook.valuationMonth'), 'MONTH', monthOf(valuationDate)),
     isAutomatic: addRow(

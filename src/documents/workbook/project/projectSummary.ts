@@ -1,5 +1,6 @@
 import { shareFieldOf } from '../../../core/liquidation';
 import { allAssets } from '../../../core/projects/assetList';
+import { PROJECT_FIELDS } from '../../../core/projects/project';
 import { totalsOf } from '../../../core/projects/totals';
 import type { Appraiser } from '../../../core/settings';
 import { splitTitle } from '../../../core/titleMarks';
@@ -8,6 +9,7 @@ import { className } from '../../../locales/describeProject';
 import { statedText } from '../../../locales/describeStatements';
 import { titleOf } from '../../../locales/names';
 import { appraiserFacts, engagementFacts, stated } from '../../facts';
+import { enteredCell } from '../fieldCells';
 import { NO_FIGURE, onlyIf, quoted } from '../formulas';
 import { formulaCell, Grid, spanningCell, textCell, type GridCell } from '../grid';
 import { ownKey, type AssetsContext } from './assetRow';
@@ -97,22 +99,21 @@ export function projectSummary(places: Places, appraiser: Appraiser, context: As
   const { project, locale } = context;
   const { t } = locale;
   const { status, premise } = project;
-  const grid = new Grid(t('workbook.summary'), [46, 28, 14, 22, 22, 22, 22]);
+  const grid = new Grid(t('workbook.summary'), [48, 28, 14, 22, 22, 22, 22]);
   grid.add(spanningCell(titleOf({ title: splitTitle(project.title).name }, locale), 'title'));
   grid.add(
     spanningCell(`${t('report.title')} · ${t(`status.${status}`)}`, status === 'draft' ? 'caution' : 'quiet'),
   );
   grid.add();
   const tieHeadline = addHeadline(grid, context);
+  const date = enteredCell(PROJECT_FIELDS.valuationDate, project.valuationDate);
+  grid.add(textCell(t('field.valuationDate')), formulaCell(context.inputs.date, date.value, date.format));
   addCounts(grid, context);
   tieHeadline(addSubtotals(grid, t('field.classId'), classGroups(context), context));
   const byPlace = places.groups.map((group, i): Group => ({ ...group, where: ['place', i + 1] }));
   if (byPlace.length > 0) addSubtotals(grid, t('field.location'), byPlace, context);
 
-  const terms = stated([
-    [t('field.premise'), premise && t(`premise.${premise}`)],
-    [t('field.valuationDate'), locale.longDate(project.valuationDate)],
-  ]);
+  const terms = stated([[t('field.premise'), premise && t(`premise.${premise}`)]]);
   for (const facts of [
     [...engagementFacts({ valuation: project, locale }), ...terms],
     appraiserFacts({ appraiser, locale }),

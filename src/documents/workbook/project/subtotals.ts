@@ -1,4 +1,4 @@
-import { isCounted } from '../../../core/projects/assetLine';
+import { isCounted, lineOf } from '../../../core/projects/assetLine';
 import { totalsOfAssets } from '../../../core/projects/totals';
 import { sum } from '../../../core/statistics/summary';
 import type { Valuation } from '../../../core/valuation';
@@ -30,17 +30,20 @@ export function subtotalCells(
   const picked = [...(where ? [where] : []), ['counted', 1] as const].map(
     ([key, criterion]) => `${assets.range(key)},${criterion}`,
   );
-  const countOf = (key: string, least = '0') => `COUNTIFS(${picked},${assets.range(key)},">=${least}")`;
-  const sumOf = (key: string) => `SUMIFS(${assets.range(key)},${picked})`;
+  const valued = `${picked},${assets.range('value')},">=0"`;
+  const countOf = (key: string, least = '0') => `COUNTIFS(${valued},${assets.range(key)},">=${least}")`;
+  const sumOf = (key: string) => `SUMIFS(${assets.range(key)},${valued})`;
   // The lines are whole cents, so this drops only what binary addition adds.
   const centsOf = (key: string) => `ROUND(${sumOf(key)},2)`;
   const [count, unvalued] = [SUBTOTALS.assets + row, SUBTOTALS.unvalued + row];
   const bookValues = members.flatMap((asset) =>
-    isCounted(asset) && typeof asset.bookValue === 'number' ? asset.bookValue : [],
+    typeof asset.bookValue === 'number' && isCounted(asset) && lineOf(project, asset).value !== null
+      ? asset.bookValue
+      : [],
   );
   return [
     formulaCell(`COUNTIFS(${picked})`, totals.valued + totals.unvalued, 'grouped'),
-    formulaCell(`${count}-${countOf('value')}`, totals.unvalued, 'grouped'),
+    formulaCell(`${count}-COUNTIFS(${valued})`, totals.unvalued, 'grouped'),
     formulaCell(
       onlyIf(`${countOf('bookValue', '-1E+99')}>0`, sumOf('bookValue')),
       bookValues.length > 0 && sum(bookValues),
