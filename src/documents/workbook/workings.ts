@@ -1,13 +1,6 @@
 import type { CostLine } from '../../core/fields/shared';
 import { evaluate } from '../../core/formulas/evaluate';
-import {
-  partsOf,
-  termsOf,
-  type Expression,
-  type Step,
-  type Term,
-  type Total,
-} from '../../core/formulas/expression';
+import { partsOf, termsOf, type Expression, type Term, type Total } from '../../core/formulas/expression';
 import { written } from '../../core/formulas/operators';
 import { workingOf, type Working } from '../../core/formulas/working';
 import { isReason } from '../../core/reasons';
