@@ -19,7 +19,8 @@ const NO_CODE = /^(?:s\W?[nc]\W?|sin (?:n[uú]mero|c[oó]digo|serie|etiqueta|pla
 const MONTH_IN_FIGURES = /^(?:\d{4}[-/.](\d\d?)|(\d\d?)[-/.](?:\d\d){1,2})$/;
 const COUNTED_IN =
   /(?<=\d) ?(?:u|un\w*|uds?|pzs?|pzas?|piezas?|pe[cç]as?|pcs?|pieces?|ea|each|sets?|juegos?|lotes?)\.?$/i;
-const STATED_YEAR = /\b(?:mod(?:elo)?\.?|a[ñn]o|year) ?((?:19|20)\d\d)\b/i;
+const STATED_YEAR =
+  /(?:\b(?:mod(?:elo)?\.?|a[ñn]o|year) ?|^(?=\d{4} (?!lbs?\b|kg|gal|lit|watt|psi|kva|ton|btu|cfm|rpm)[a-z]{3}))((?:19|20)\d\d)\b/i;
 
 /** The worst first, so that "muy malo" is not taken for "malo". */
 const GRADES = [
@@ -81,7 +82,7 @@ export const readYears = ({ cells, valuationYear }: Pick<RoleColumn, 'cells' | '
 export function yearsInDescriptions(cells: RoleColumn['cells'], valuationYear: number): (number | null)[] {
   const sample = readYears({ cells: sampleOf(cells), valuationYear });
   const years =
-    sample.filter(Boolean).length > sample.length / 2
+    sample.filter(Boolean).length > Math.max(1, sample.length * 0.7)
       ? readYears({ cells, valuationYear })
       : cells.map((cell) => Number(STATED_YEAR.exec(cell?.text ?? '')?.[1]));
   return years.map((year) => (year && year <= valuationYear ? year : null));

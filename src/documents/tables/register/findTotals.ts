@@ -43,7 +43,13 @@ export function findTotals(lines: LineFacts[], groupNames: () => Set<string>): v
 
   function isLabelledTotal(line: LineFacts): boolean {
     const name = totalNamedBy(line);
-    if (name === null) return line.particulars === 0 && isCarriedOver(line.label);
+    // "Van" carries a sum forward in Spanish, and is a vehicle in English.
+    if (name === null)
+      return (
+        line.particulars === 0 &&
+        isCarriedOver(line.label) &&
+        (wordsOf(line.label) !== 'van' || addsUp(line, 0, 2))
+      );
     if (name === '' || !line.isDescribed || line.source.reason === 'total' || addsUp(line, groupStart, 1))
       return true;
     return (hasParticulars && line.particulars === 0) || groupNames().has(wordsOf(name));

@@ -20,7 +20,8 @@ const OPENS_SIGNATURE = new RegExp(
   `^(?:${[
     '(?:prepared|reviewed|approved|checked|authori[sz]ed|received|certified|verified) by',
     '(?:elabor|revis|autoriz|aprob|aprov|prepar|verific|entreg)(?:o|ado por)',
-    'conferido por|recibio|vo ?bo|visto bueno|firmas?|signature|signed|assinatura|nombre y firma',
+    'conferido por|recibio|vo ?bo|visto bueno|nombre y firma',
+    '(?:firmas?|signature|signed|assinatura)(?:$| (?:of|by|del?|d[ao]|y|and))',
   ].join('|')})(?: |$)`,
 );
 const OPENS_POST =

@@ -56,23 +56,20 @@ function ownWidth({ view, block, frame: { columns, body }, places }: Table): num
   return side < 0 ? columns.length : side;
 }
 
-/** By line, the reasons in later tables that go on with the register under a header that differs a little. */
+/** A register may go on under headers that differ a little. This gives the lines of all its parts, as of one table. */
 function continuations({ blocks, block, places }: Table): Map<number, FramedLine['reason']> {
   const main = [places.description, places.cost, places.bookValue, places.acquisitionDate, places.quantity];
-  const later = blocks
-    .slice(blocks.indexOf(block) + 1)
-    .concat(blocks.slice(0, blocks.indexOf(block)))
-    .filter(
-      ({ from, header, headings }) =>
-        from === block.from &&
-        header.length > 0 &&
-        main.every((place) => wordsOf(headings[place!]) === wordsOf(block.headings[place!])),
-    );
+  const parts = blocks.filter(
+    ({ from, header, headings }) =>
+      from === block.from &&
+      header.length > 0 &&
+      main.every((place) => wordsOf(headings[place!]) === wordsOf(block.headings[place!])),
+  );
   const reasons = new Map<number, FramedLine['reason']>();
-  const parts = later.length > 0 ? blocks.filter((one) => one === block || later.includes(one)) : [];
+  if (parts.length < 2) return reasons;
   parts.forEach(({ titles, header, lines }, i) => {
     for (const { line } of [...titles.slice(i === 0 ? -1 : 0), ...lines]) reasons.set(line, undefined);
-    for (const { line } of header) reasons.set(line, 'repeatedHeader');
+    for (const { line } of header) reasons.set(line, i === 0 ? 'header' : 'repeatedHeader');
   });
   return reasons;
 }
@@ -80,19 +77,21 @@ function continuations({ blocks, block, places }: Table): Map<number, FramedLine
 /** The file's own total of a column: its grand total, or else the sum of subtotals that leave no asset out. */
 function ownTotal(lines: LineFacts[], place: number): number | null {
   const subtotals: number[] = [];
-  let [closing, opening]: (number | null)[] = [null, null];
-  let hasOpenAssets = false;
+  let grand: number | null = null;
+  let [hasOpenAssets, isOfGroups] = [false, false];
   for (const line of lines) {
-    if (!line.verdict) [hasOpenAssets, closing] = [true, null];
+    hasOpenAssets ||= !line.verdict;
     const amount =
       line.verdict === 'total' && !isCarriedOver(line.label) ? roughAmount(line.source.cells[place]) : null;
     if (amount === null) continue;
-    if (hasOpenAssets) subtotals.push(amount);
-    else if (subtotals.length === 0) opening = amount;
-    else if (totalNamedBy(line) === '' || agree(amount, sum(subtotals))) closing = amount;
+    const isBare = totalNamedBy(line) === '' && !/sub/i.test(line.label);
+    if (hasOpenAssets) {
+      isOfGroups = subtotals.push(amount) > 1 || !isBare;
+      grand = null;
+    } else if (isBare || agree(amount, sum(subtotals))) grand = amount;
     hasOpenAssets = false;
   }
-  return closing ?? (subtotals.length > 0 && !hasOpenAssets ? sum(subtotals) : (opening ?? null));
+  return grand ?? (subtotals.length === 0 || (hasOpenAssets && isOfGroups) ? null : sum(subtotals));
 }
 
 /** Finds a file's register, and parts its assets from its other lines. The table's body is then the assets. */

@@ -2,7 +2,7 @@ import { toCents } from '../../../core/rounding';
 import type { TableQuestion } from '../choices';
 import { textOf } from '../frame/lines';
 import type { CellGrid } from '../grid/grid';
-import { groupedBy } from '../lists';
+import { commonest, groupedBy } from '../lists';
 import { outlineOf, shownLine } from '../roles/outline';
 import type { TableContext } from '../roles/types';
 import { roughAmount } from './cells';
@@ -66,23 +66,27 @@ function sumsOf(rows: RegisterRow[]) {
   };
 }
 
-/** The file's own total, and by how much the lines that are taken exceed it, both as the file writes them. */
+/** The file's own total, and by how much the lines that are taken exceed it. */
 function controlOf(
   { table, totalAt }: ReturnType<typeof openRegister>,
-  rows: RegisterRow[],
-  isCostPerUnit: boolean,
+  { rows, amountOf, isCostPerUnit }: ReturnType<typeof readRows>,
 ) {
   for (const role of ['lineCost', 'cost', 'bookValue'] as const) {
     const place = table.places[role];
-    const total = place === undefined ? null : totalAt(place);
-    if (total === null) continue;
+    const written = place === undefined ? null : totalAt(place);
+    if (written === null) continue;
     let [plain, extended] = [0, 0];
+    /** What the column's figures were multiplied by, as under "in thousands". */
+    const factors: number[] = [];
     rows.forEach(({ isLeftOut, values }, i) => {
-      const isCounted = !isLeftOut && values.title && (role === 'bookValue' || values.cost);
-      const amount = (isCounted && roughAmount(table.frame.body[i]!.cells[place!])) || 0;
+      const amount = amountOf(role, i)?.[0];
+      if (!amount || isLeftOut || !values.title || (role !== 'bookValue' && amount < 0)) return;
+      if (factors.length < 9)
+        factors.push(Math.round(amount / (roughAmount(table.frame.body[i]!.cells[place!]) ?? amount)));
       plain += amount;
       extended += amount * (values.quantity ?? 1);
     });
+    const total = written * (commonest(factors) || 1);
     const isExtended = role === 'cost' && isCostPerUnit;
     const addsUnitCosts = isExtended && Math.abs(plain - total) < Math.abs(extended - total);
     const read = isExtended && !addsUnitCosts ? extended : plain;
@@ -138,7 +142,7 @@ export function readRegister(grids: CellGrid[], context: TableContext, choices: 
     skipped: listed.filter((line) => !isHead(line)),
     heads: listed.filter(isHead),
     sums: sumsOf(taken),
-    control: controlOf(opened, read.rows, read.isCostPerUnit),
+    control: controlOf(opened, read),
   };
 }
 

@@ -174,5 +174,5 @@ export function readRows(
       isLeftOut: choices.leftOut?.[line.line] ?? false,
     };
   });
-  return { rows, questions, unclearCurrency, isCostPerUnit: bases.cost === 'perUnit' };
+  return { rows, questions, unclearCurrency, amountOf, isCostPerUnit: bases.cost === 'perUnit' };
 }

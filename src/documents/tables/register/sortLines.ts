@@ -3,7 +3,7 @@ import type { Block } from '../frame/types';
 import { sampleOf } from '../roles/profile';
 import { wordsOf } from '../words';
 import { findTotals, totalNamedBy } from './findTotals';
-import { groupNamedBy, hasPageNumber, namesPost, opensNote, opensSignature } from './labels';
+import { groupNamedBy, hasPageNumber, isCarriedOver, namesPost, opensNote, opensSignature } from './labels';
 import type { LineFacts } from './lineFacts';
 import type { Places } from './types';
 
@@ -80,7 +80,10 @@ function findHeadings(all: LineFacts[], places: Places): void {
     return !saysMore && ownCells(line.source).length <= 3 && (line.particulars === 0 || hasAccountCode(line));
   };
 
-  const lines = all.filter(({ verdict }) => verdict !== 'pageHeader' && verdict !== 'note');
+  const lines = all.filter(
+    ({ verdict, label }) =>
+      verdict !== 'pageHeader' && verdict !== 'note' && !(verdict && isCarriedOver(label)),
+  );
   const opening = lines.find(({ verdict }) => !verdict);
   const model = opening && isBare(opening) ? opening : undefined;
   const fillOf = ({ source }: LineFacts) =>

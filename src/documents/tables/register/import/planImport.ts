@@ -5,10 +5,13 @@ import { allAssets, withVersions } from '../../../../core/projects/assetList';
 import { blankAsset, withNewAssets } from '../../../../core/projects/edits';
 import { CLASS_FIELDS, type AssetClass, type Project } from '../../../../core/projects/project';
 import { Refusal } from '../../../../core/refusal';
+import { cutText } from '../../../../core/text';
+import type { Valuation } from '../../../../core/valuation';
 import type { Locale } from '../../../../locales/locale';
 import { tidied } from '../cells';
 import type { Register } from '../readRegister';
 import type { RegisterRow } from '../types';
+import { imprintOf, type Imprint } from './imprint';
 import { matchLines } from './matchLines';
 import { planClasses, type ClassNames } from './planClasses';
 import { assetMaker, differencesOf, revised, type Offer } from './revision';
@@ -33,6 +36,20 @@ function detailColumnsOf({ columns, roles }: Register, kept: number[], { t }: Lo
   });
 }
 
+/** A line's values, with the cells that could not be read in its notes. */
+function saidBy({ values, unread }: RegisterRow, earlier: Imprint['said'], { t }: Locale): Imprint['said'] {
+  const said: Imprint['said'] = { ...values };
+  // A blank quantity would count as 1, so one that was not read stays as written, and leaves its asset unvalued.
+  for (const [role, text] of unread)
+    if (role === 'quantity') said.quantity = { typed: cutText(text, LIMITS.figureLength) };
+  // A file with fewer columns says nothing of the cells that the notes hold.
+  if (Object.keys(earlier).every((key) => key === 'notes' || key in values))
+    said.notes = unread
+      .map(([role, text]) => t('register.note', { role: t(`register.role.${role}`), text }))
+      .join('\n');
+  return said;
+}
+
 /** What a register would do to a project, for the user to see before anything changes. */
 export function planImport(
   project: Project,
@@ -54,13 +71,11 @@ export function planImport(
   const classOf = new Map(classes.flatMap((planned) => planned.rows.map((row) => [row, planned])));
   const detailColumns = detailColumnsOf(register, choices.keptColumns ?? [], locale);
 
-  function offerOf(row: RegisterRow, isNew: boolean): Offer {
+  function offerOf(row: RegisterRow, asset?: Valuation): Offer {
     const { id, life } = classOf.get(row)!;
-    const notes = row.unread
-      .map(([role, text]) => t('register.note', { role: t(`register.role.${role}`), text }))
-      .join('\n');
+    const isNew = asset === undefined;
     return {
-      said: { ...row.values, notes },
+      said: saidBy(row, asset ? imprintOf(asset).said : {}, locale),
       given:
         isNew && life !== null
           ? { class: id, usefulLife: null }
@@ -74,7 +89,7 @@ export function planImport(
   const matches = matchLines(assets.length > 0 ? rows : [], assets);
   const revisions = rows.flatMap((row) => {
     const asset = matches.get(row);
-    const differences = asset ? differencesOf(asset, offerOf(row, false)) : [];
+    const differences = asset ? differencesOf(asset, offerOf(row, asset)) : [];
     return differences.length > 0 ? { asset: asset!, differences } : [];
   });
   const rest = rows.filter((row) => !matches.has(row));
@@ -118,7 +133,7 @@ export function planImport(
     result(now: Moment): Project {
       if (refusal) throw refusal;
       const versions = [...matches].flatMap(([row, asset]) => {
-        const version = revised(asset, offerOf(row, false), newId);
+        const version = revised(asset, offerOf(row, asset), newId);
         return version === asset ? [] : version;
       });
       const assetOf = assetMaker(blankAsset('', now, project), newId);
@@ -128,7 +143,7 @@ export function planImport(
           classes: [...project.classes, ...newClasses],
           assets: withVersions(project.assets, versions),
         },
-        added.map((row) => assetOf(offerOf(row, true))),
+        added.map((row) => assetOf(offerOf(row))),
       );
     },
   };

@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+import { assetListOf } from '../../src/core/projects/assetList';
+import * as pacing from '../../src/services/transfer/pacing';
+import { machineShop } from '../support/cases';
+import { go, launch, settle, tap, type } from '../support/phone/app';
+import { sqlite } from '../support/phone/sqlite';
+
+const REGISTER = `Tag;Description;Class;Qty;Cost;Supplier
+A1;Lathe;Machinery;1;4000;Acme
+A2;Mill;Machines;1;ask;Acme
+A3;Chair;Office;24;2400;Brown
+;Total;;;9900;`;
+
+async function paste(text) {
+  getStringAsync.mockResolvedValue(text);
+  if (!screen.queryByRole('button', { name: 'Import the register' })) await tap('Add assets');
+  await go('Import the register', 'Paste cells');
+  await screen.findByText('Assets as read');
+}
+
+const button = (name) => screen.getByRole('button', { name });
+const storedTitles = () => sqlite.rows('SELECT title FROM valuations ORDER BY position').flat();
+
+beforeEach(async () => {
+  await launch({ ...machineShop, classes: [], assets: assetListOf([]) });
+  await tap(/^Machine shop/);
+  await paste(REGISTER);
+});
+
+test('a register is questioned, corrected against its total, imported and undone', async () => {
+  expect(button('Add 3 assets')).toBeDisabled();
+  await tap('The whole line', 'radio');
+  expect(screen.getByText(/add up to 3,500 less/)).toBeOnTheScreen();
+  await go('To check: 1', /^Line 3: Mill.*“ask” was not read/);
+  await type('E · Cost', 3500);
+  await tap('Apply');
+  for (const text of ['MXN 9,900', 'The lines agree with it.', '26'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+
+  await tap('Machines: 1 asset');
+  await tap('Machinery', 'radio');
+  await go('Merge', /^Other columns/);
+  expect(button('Machinery: 2 assets, 2 classes merged')).toBeOnTheScreen();
+  await tap('F · Supplier', 'checkbox');
+  await tap('Add 3 assets');
+  expect(await screen.findByText('3 assets imported')).toBeOnTheScreen();
+  expect(storedTitles()).toEqual(['Lathe', 'Mill', 'Chair']);
+  await tap('Undo');
+  expect(await screen.findByText('No assets yet')).toBeOnTheScreen();
+});
+
+test('Cancel writes nothing, and keeps the preview', async () => {
+  let resume;
+  const held = new Promise((resolve) => (resume = resolve));
+  const { pacedCheckpoint } = pacing;
+  jest.spyOn(pacing, 'pacedCheckpoint').mockImplementationOnce((...given) => async (progress) => {
+    if (progress === 1) await held;
+    await pacedCheckpoint(...given)(progress);
+  });
+  await tap('The whole line', 'radio');
+  await go('Add 3 assets', 'Cancel');
+  await settle(resume);
+  expect([storedTitles(), button('Assets: 3')]).toEqual([[], expect.anything()]);
+});
+
+test('another import first shows what it would change, and asks about the rest', async () => {
+  await tap('The whole line', 'radio');
+  await tap('Add 3 assets');
+  await screen.findByText('3 assets imported');
+  await paste('Tag;Description;Cost\nA1;Lathe;4500\nA7;Saw;700');
+  expect(button('Update 1 asset')).toBeDisabled();
+  await tap('Show each change');
+  expect(screen.getByText('Cost: from MXN 4,000 to MXN 4,500')).toBeOnTheScreen();
+  await tap('Add as new', 'radio');
+  await tap('Import 2 assets');
+  await screen.findByText('2 assets imported');
+  expect(storedTitles()).toEqual(['Lathe', 'Mill', 'Chair', 'Saw']);
+});
