@@ -1,5 +1,5 @@
 import type { Figure } from './fields/field';
-import { checkFigure } from './fields/rules';
+import { checkerOf } from './fields/rules';
 import { roundAverage, type RoundingMode } from './rounding';
 import { VALUATION_FIELDS, type Valuation } from './valuation';
 
@@ -13,13 +13,15 @@ export const SHARE_FIELDS = {
 export const shareFieldOf = ({ basisOfValue }: Pick<Valuation, 'basisOfValue'>) =>
   Object.entries(SHARE_FIELDS).find(([basis]) => basis === basisOfValue)?.[1] ?? null;
 
+const checkShare = checkerOf(VALUATION_FIELDS.orderlyPercent);
+
 /** A share of the final value, rounded by the same rule but never above it: 75 % of 66,300 is 49,700. */
 export function liquidationValue(
   finalValue: number | null,
   percent: Figure,
   mode: RoundingMode,
 ): number | null {
-  if (finalValue === null || checkFigure(percent, VALUATION_FIELDS.orderlyPercent)) return null;
+  if (finalValue === null || checkShare(percent)) return null;
   if (percent === 100) return finalValue;
   return Math.min(finalValue, roundAverage((finalValue * (percent as number)) / 100, mode).value);
 }

@@ -1,6 +1,7 @@
 import { isIsoCurrency } from '../currencies';
 import { LIMITS } from '../limits';
 import { reason, type FieldReasonId, type Reason } from '../reasons';
+import { remembered } from '../remembered';
 import type { Field, FieldOf, Figure, FigureRule, Surroundings } from './field';
 
 export const EARLIEST_YEAR = 1900;
@@ -16,23 +17,21 @@ export const isWithinLimit = (value: number): boolean => value < LIMITS.amount &
 export const isYearForAge = (value: number, { unit }: FigureRule): boolean =>
   unit === 'age' && value >= EARLIEST_YEAR;
 
-/** Why a figure cannot be used, or null when it can. */
-export function checkFigure(figure: Figure, rule: FigureRule): FieldReasonId | null {
-  if (figure === null) return 'missing';
-  if (typeof figure !== 'number') {
-    return isWithinLimit(Number(figure.typed.replace(/\D/g, ''))) ? 'unreadable' : 'tooLarge';
-  }
-  const { above = -Infinity, min = -Infinity, max = Infinity, below = Infinity, unit } = rule;
-  if (
-    figure <= above ||
-    figure < min ||
-    figure > max ||
-    figure >= below ||
-    (unit === 'year' && figure % 1 !== 0)
-  )
-    return 'outOfRange';
-  return isWithinLimit(figure) ? null : 'tooLarge';
-}
+/** Gives a function that says why a figure cannot be used, or null when it can. */
+export const checkerOf = remembered((rule: FigureRule) => {
+  const { above = -Infinity, min = -Infinity, max = Infinity, below = Infinity } = rule;
+  const isWhole = rule.unit === 'year';
+  return (figure: Figure): FieldReasonId | null => {
+    if (figure === null) return 'missing';
+    if (typeof figure !== 'number')
+      return isWithinLimit(Number(figure.typed.replace(/\D/g, ''))) ? 'unreadable' : 'tooLarge';
+    if (figure <= above || figure < min || figure > max || figure >= below || (isWhole && figure % 1 !== 0))
+      return 'outOfRange';
+    return isWithinLimit(figure) ? null : 'tooLarge';
+  };
+});
+
+export const checkFigure = (figure: Figure, rule: FigureRule) => checkerOf(rule)(figure);
 
 /** The figure as a number within its field's range, or the reason why it is not one. */
 export function usable(figure: Figure, field: FieldOf<'figure'>): number | Reason {

@@ -8,7 +8,10 @@ export function heldIn<Of extends Field>(valuation: Valuation, field: Of, row?: 
   const { holder, key } = field;
   const whole = valuation as unknown as Record<string, Holder | null | undefined>;
   if (holder === 'valuation') return whole[key];
-  const part = whole[holder] ?? (whole.params![holder] as Holder | undefined);
+  if (holder === 'asset') return whole.asset![key];
+  const params = whole.params![holder] as Holder | undefined;
+  if (params) return params[key];
+  const part = whole[holder];
   if (!part) return field.blank;
   return (Array.isArray(part) ? (row as Holder) : part)[key];
 }

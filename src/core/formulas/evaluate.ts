@@ -2,8 +2,8 @@ import { COEFFICIENTS } from '../coefficients';
 import { yearOf } from '../days';
 import { rateOf } from '../exchangeRates';
 import type { Figure } from '../fields/field';
-import { checkFigure, isWithinLimit } from '../fields/rules';
-import { valueIn } from '../fields/valueIn';
+import { checkerOf, isWithinLimit } from '../fields/rules';
+import { heldIn, valueIn } from '../fields/valueIn';
 import { inRow, reason, type Reason } from '../reasons';
 import type { Valuation } from '../valuation';
 import type { Expression, Input, Lookup, Step, Total } from './expression';
@@ -23,21 +23,36 @@ function fail(evaluation: Evaluation, ...cause: Parameters<typeof reason>): numb
   return 0;
 }
 
+/** An input or a step is worked out once in an evaluation, however many formulas use it. */
+function once(run: Run): Run {
+  let last: Evaluation | undefined;
+  let value = 0;
+  return (evaluation) => {
+    if (evaluation !== last) {
+      value = run(evaluation);
+      last = evaluation;
+    }
+    return value;
+  };
+}
+
 function inputRun({ field, otherwise, atMost }: Input): Run {
   const follow = otherwise === undefined ? null : runOf(otherwise);
   const bound = atMost === undefined ? null : runOf(atMost);
   const rule = field.kind === 'figure' ? field : null;
   const scale = rule?.unit === 'percent' ? 100 : 1;
-  return (evaluation) => {
-    const value = valueIn(evaluation.valuation, field, evaluation.row) as Figure | string | boolean;
+  const check = rule && checkerOf(rule);
+  const read = field.usual ? valueIn : heldIn;
+  return once((evaluation) => {
+    const value = read(evaluation.valuation, field, evaluation.row) as Figure | string | boolean;
     if (typeof value === 'boolean') return Number(value);
     if (typeof value === 'string') return yearOf(value);
     if (value === null) return follow ? follow(evaluation) : fail(evaluation, 'missing', { field });
-    const id = rule && checkFigure(value, rule);
+    const id = check && check(value);
     if (id) return fail(evaluation, id, { field });
     if (bound && (value as number) > bound(evaluation)) return fail(evaluation, 'outOfRange', { field });
     return (value as number) / scale;
-  };
+  });
 }
 
 function lookupRun({ table, key, isBanded }: Lookup): Run {
@@ -65,20 +80,16 @@ function totalRun({ rows, each, whenEmpty, whenZero }: Total): Run {
   };
 }
 
-/** A step is worked out once in an evaluation, however many formulas use it. */
 function stepRun({ formula, isLimited, requires }: Step): Run {
   const [above, below] = [runOf(requires?.above ?? -Infinity), runOf(requires?.below ?? Infinity)];
   const run = runOf(formula);
-  let last: Evaluation | undefined;
-  let value = 0;
-  return (evaluation) => {
-    if (evaluation === last) return value;
-    value = run(evaluation);
-    last = evaluation;
+  if (!requires && !isLimited) return once(run);
+  return once((evaluation) => {
+    const value = run(evaluation);
     if (requires && !(value > above(evaluation) && value < below(evaluation)))
       return fail(evaluation, requires.otherwise);
     return isLimited && !isWithinLimit(value) ? fail(evaluation, 'resultTooLarge') : value;
-  };
+  });
 }
 
 function operationRun({ operator: { apply }, operands }: Operation): Run {
