@@ -134,12 +134,14 @@ function workOut(terms: Terms, own: Valuation): AssetLine {
 const latestLines = new WeakMap<Valuation, AssetLine>();
 
 /** The unit's unrounded value × its quantity, and then rounded. It is worked out again only when the asset or its terms change. */
-export function lineOf(project: ProjectRecord, own: Valuation): AssetLine {
-  const terms = termsFor(project, own.classId);
+export function lineUnder(terms: Terms, own: Valuation): AssetLine {
   let line = latestLines.get(own);
   if (line?.terms !== terms) latestLines.set(own, (line = workOut(terms, own)));
   return line;
 }
+
+export const lineOf = (project: ProjectRecord, own: Valuation): AssetLine =>
+  lineUnder(termsFor(project, own.classId), own);
 
 export const needsAttention = ({ own, value, hasQuestion }: AssetLine): boolean =>
   isCounted(own) && (value === null || hasQuestion);

@@ -13,9 +13,10 @@ import { CLASS_FIELDS, type AssetClass, type IndexSeries, type ProjectRecord } f
 /** These are the project's, whatever an asset's own record says. */
 export const PROJECT_WIDE = ['currency', 'valuationDate', 'roundingMode', 'exchangeRates'] as const;
 const FROM_PROJECT = [...PROJECT_WIDE, 'orderlyPercent', 'forcedPercent'] as const;
+type FromProject = Pick<ProjectRecord, (typeof FROM_PROJECT)[number]>;
 
 /** All that the assets of one class inherit. It stays the same object for as long as none of that changes. */
-export interface Terms extends Pick<ProjectRecord, (typeof FROM_PROJECT)[number]> {
+export interface Terms extends FromProject {
   assetClass: AssetClass;
   params: MethodParams;
   series: IndexSeries | undefined;
@@ -25,13 +26,14 @@ export interface Terms extends Pick<ProjectRecord, (typeof FROM_PROJECT)[number]
 /** Stands for the class of an asset that has none. */
 const NO_CLASS: AssetClass = { ...blankOf(CLASS_FIELDS), salvagePercent: null };
 
+const isAlike = (a: FromProject, b: FromProject) => FROM_PROJECT.every((key) => a[key] === b[key]);
+
 const latestTerms = new WeakMap<AssetClass, Terms>();
 
 function termsOfClass(project: ProjectRecord, assetClass: AssetClass): Terms {
   const series = project.indexSeries.find(({ id }) => id === assetClass.indexSeriesId);
   const latest = latestTerms.get(assetClass);
-  if (latest && latest.series === series && FROM_PROJECT.every((key) => latest[key] === project[key]))
-    return latest;
+  if (latest && latest.series === series && isAlike(latest, project)) return latest;
   const terms = {
     ...Object.fromEntries(FROM_PROJECT.map((key) => [key, project[key]])),
     assetClass,
@@ -45,10 +47,18 @@ function termsOfClass(project: ProjectRecord, assetClass: AssetClass): Terms {
   return terms;
 }
 
-const termsByClass = remembered(
-  (project: ProjectRecord) =>
-    new Map([NO_CLASS, ...project.classes].map((one) => [one.id, termsOfClass(project, one)])),
-);
+const latestTables = new WeakMap<AssetClass[], { of: ProjectRecord; table: Map<string, Terms> }>();
+
+/** Each class's terms. The table stays the same object through changes to assets. */
+export const termsByClass = remembered((project: ProjectRecord) => {
+  const latest = latestTables.get(project.classes);
+  const table =
+    latest?.of.indexSeries === project.indexSeries && isAlike(latest.of, project)
+      ? latest.table
+      : new Map([NO_CLASS, ...project.classes].map((one) => [one.id, termsOfClass(project, one)]));
+  latestTables.set(project.classes, { of: project, table });
+  return table;
+});
 
 export function termsFor(project: ProjectRecord, classId: string | null): Terms {
   const all = termsByClass(project);
@@ -83,13 +93,14 @@ const paramsOfClass = ({ depreciation, depreciationParams }: AssetClass) =>
     ]),
   ) as MethodParams;
 
+const methodsSetIn = remembered((params: MethodParams) =>
+  METHOD_IDS.filter((id) => id !== 'indexation' && params[id] !== BLANK_PARAMS[id]),
+);
+
 function resolvedParams(terms: Terms, own: Valuation): MethodParams {
   const params = { ...terms.params };
-  for (let i = 0; i < METHOD_IDS.length; i++) {
-    const id = METHOD_IDS[i]!;
-    if (id !== 'indexation' && own.params[id] !== BLANK_PARAMS[id])
-      params[id] = inherited(id, own.params[id], params[id]) as never;
-  }
+  const ids = methodsSetIn(own.params);
+  if (ids.length > 0) for (const id of ids) params[id] = inherited(id, own.params[id], params[id]) as never;
   // Nearly every asset has these, so they are set by name.
   const indexation = (params.indexation = { ...own.params.indexation });
   const indices = inheritedIndices(terms, own);

@@ -1,9 +1,9 @@
 import { shareFieldOf } from '../liquidation';
 import { remembered } from '../remembered';
 import type { Valuation } from '../valuation';
-import { isCounted, lineOf, type AssetLine } from './assetLine';
+import { isCounted, lineOf, lineUnder, type AssetLine } from './assetLine';
 import type { AssetClass, Project, ProjectRecord } from './project';
-import { termsFor, type Terms } from './resolve';
+import { termsByClass, termsFor, type Terms } from './resolve';
 
 /** Amounts are in cents, so that adding them is exact. */
 const noTally = () => ({
@@ -39,11 +39,24 @@ function count(tally: Tally, { own, value, orderlyValue, forcedValue, hasQuestio
   else tally.forcedCents += Math.round(forcedValue * 100);
 }
 
-const KEYS = Object.keys(noTally()) as (keyof Tally)[];
+// By name, since without JIT a loop over the keys takes several times as long.
+const sum = (a: Tally, b: Tally): Tally => ({
+  assets: a.assets + b.assets,
+  missing: a.missing + b.missing,
+  excluded: a.excluded + b.excluded,
+  units: a.units + b.units,
+  unchecked: a.unchecked + b.unchecked,
+  unvalued: a.unvalued + b.unvalued,
+  questions: a.questions + b.questions,
+  cents: a.cents + b.cents,
+  orderlyCents: a.orderlyCents + b.orderlyCents,
+  forcedCents: a.forcedCents + b.forcedCents,
+  withoutOrderly: a.withoutOrderly + b.withoutOrderly,
+  withoutForced: a.withoutForced + b.withoutForced,
+});
 
-function addUp(tallies: Iterable<Tally>) {
-  const all = noTally();
-  for (const tally of tallies) for (let i = 0; i < KEYS.length; i++) all[KEYS[i]!] += tally[KEYS[i]!];
+function addUp(tallies: Tally[]) {
+  const all = tallies.reduce(sum, noTally());
   const { cents, orderlyCents, forcedCents, withoutOrderly, withoutForced, ...counts } = all;
   const valued = all.assets - all.missing - all.excluded - all.unvalued;
   return {
@@ -67,6 +80,8 @@ export function totalsOfAssets(project: ProjectRecord, assets: readonly Valuatio
 }
 
 interface ChunkTally {
+  /** The classes' terms when it was last found to hold. */
+  table: object;
   byClass: { classId: string | null; terms: Terms; tally: Tally }[];
   all: Tally;
 }
@@ -74,17 +89,21 @@ interface ChunkTally {
 const latestTallies = new WeakMap<readonly Valuation[], ChunkTally>();
 
 function tallyOf(project: ProjectRecord, chunk: readonly Valuation[]): ChunkTally {
+  const table = termsByClass(project);
   const latest = latestTallies.get(chunk);
-  if (latest?.byClass.every(({ classId, terms }) => terms === termsFor(project, classId))) return latest;
+  if (latest?.table === table) return latest;
+  if (latest?.byClass.every(({ classId, terms }) => terms === termsFor(project, classId)))
+    return Object.assign(latest, { table });
   const byClass = new Map<string | null, ChunkTally['byClass'][number]>();
   for (const asset of chunk) {
-    const line = lineOf(project, asset);
     const { classId } = asset;
-    if (!byClass.has(classId)) byClass.set(classId, { classId, terms: line.terms, tally: noTally() });
-    count(byClass.get(classId)!.tally, line);
+    let part = byClass.get(classId);
+    if (!part)
+      byClass.set(classId, (part = { classId, terms: termsFor(project, classId), tally: noTally() }));
+    count(part.tally, lineUnder(part.terms, asset));
   }
-  const counted = { byClass: [...byClass.values()], all: noTally() };
-  for (const { tally } of counted.byClass) for (const key of KEYS) counted.all[key] += tally[key];
+  const parts = [...byClass.values()];
+  const counted = { table, byClass: parts, all: parts.map(({ tally }) => tally).reduce(sum) };
   latestTallies.set(chunk, counted);
   return counted;
 }
