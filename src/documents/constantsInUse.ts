@@ -1,7 +1,8 @@
 import { COEFFICIENTS } from '../core/coefficients';
 import { partsOf, type Input, type Lookup, type TableId } from '../core/formulas/expression';
 import { METHODS, type MethodId } from '../core/methods';
-import { CURVES } from '../core/methods/curves';
+import { CURVES, type CurveId } from '../core/methods/curves';
+import type { Valuation } from '../core/valuation';
 import { fieldText } from '../locales/describeField';
 import type { Locale } from '../locales/locale';
 import type { DocumentSubject } from './facts';
@@ -49,42 +50,54 @@ function tableOf({ table: id, key: by, isBanded }: Lookup, locale: Locale): Cons
   return { id, rows: keys.map((key, i) => ({ label: labelAt(key, keys[i + 1]), key, value: values[key]! })) };
 }
 
-/** The rows of the constants table that these methods draw on, each listed once. */
-export function constantsInUse(methods: MethodId[], { valuation, locale }: DocumentSubject): ConstantGroup[] {
+/** Gives the groups of the constants table, leaving out of each the rows that an earlier one has listed. */
+export function constantLister(locale: Locale) {
   const { t, print } = locale;
   const listed = new Set<ConstantName>();
   const isFresh = (id: ConstantName) => !listed.has(id) && listed.add(id);
-  const groupOf = (title: string, ids: readonly string[], tables: ConstantTable[] = []): ConstantGroup => ({
-    title,
-    scalars: (Object.keys(SCALARS) as ScalarId[])
-      .filter((id) => ids.includes(id) && isFresh(id))
-      .map((id) => ({ id, label: t(`constants.${id}`), value: SCALARS[id] })),
-    tables: tables
-      .filter(({ id }) => isFresh(id))
-      .map((table) => ({ ...table, label: t(`constants.${table.id}`) })),
-  });
+  const groupOf = (title: string, ids: readonly string[], tables: ConstantTable[] = []): ConstantGroup[] =>
+    [
+      {
+        title,
+        scalars: (Object.keys(SCALARS) as ScalarId[])
+          .filter((id) => ids.includes(id) && isFresh(id))
+          .map((id) => ({ id, label: t(`constants.${id}`), value: SCALARS[id] })),
+        tables: tables
+          .filter(({ id }) => isFresh(id))
+          .map((table) => ({ ...table, label: t(`constants.${table.id}`) })),
+      },
+    ].filter((group) => group.scalars.length + group.tables.length > 0);
   const steps = bands.map(({ step }, i) => {
     const key = bands[i - 1]?.below ?? 0;
     return { label: t('constants.from', { bound: print.money(key) }), key, value: step };
   });
 
-  return [
-    ...methods.flatMap((id) => {
+  function ofCurve(curve: CurveId) {
+    const parts = [CURVES[curve].factor];
+    return groupOf(
+      t(`method.${curve}`),
+      partsOf('constant', parts).map((part) => part.id),
+      partsOf('lookup', parts)
+        .sort((a, b) => TABLE_IDS.indexOf(a.table) - TABLE_IDS.indexOf(b.table))
+        .map((lookup) => tableOf(lookup, locale)),
+    );
+  }
+
+  return {
+    ofCurve,
+    ofMethod(id: MethodId, valuation: Valuation) {
       const { constants = [], depreciationIn } = METHODS[id];
       const way = depreciationIn?.(valuation);
-      const own = groupOf(t(`method.${id}`), constants);
-      if (!way) return own;
-      const parts = [CURVES[way.curve].factor];
-      const ofCurve = groupOf(
-        t(`method.${way.curve}`),
-        partsOf('constant', parts).map((part) => part.id),
-        partsOf('lookup', parts)
-          .sort((a, b) => TABLE_IDS.indexOf(a.table) - TABLE_IDS.indexOf(b.table))
-          .map((lookup) => tableOf(lookup, locale)),
-      );
-      return [ofCurve, own];
-    }),
-    groupOf(t('constants.average'), Object.keys(COEFFICIENTS.average)),
-    groupOf(t('field.roundingMode'), Object.keys(roundingScalars), [{ id: 'bands', rows: steps }]),
-  ].filter(({ scalars, tables }) => scalars.length + tables.length > 0);
+      return [...(way ? ofCurve(way.curve) : []), ...groupOf(t(`method.${id}`), constants)];
+    },
+    ofAverage: () => groupOf(t('constants.average'), Object.keys(COEFFICIENTS.average)),
+    ofRounding: () =>
+      groupOf(t('field.roundingMode'), Object.keys(roundingScalars), [{ id: 'bands', rows: steps }]),
+  };
+}
+
+/** The rows of the constants table that these methods draw on, each listed once. */
+export function constantsInUse(methods: MethodId[], { valuation, locale }: DocumentSubject): ConstantGroup[] {
+  const { ofMethod, ofAverage, ofRounding } = constantLister(locale);
+  return [...methods.flatMap((id) => ofMethod(id, valuation)), ...ofAverage(), ...ofRounding()];
 }

@@ -1,6 +1,7 @@
 import { appraise } from '../core/appraise';
 import { isCounted, lineOf, resolvedOf, type AssetLine } from '../core/projects/assetLine';
 import { allAssets } from '../core/projects/assetList';
+import { isValuedByClass } from '../core/projects/lineFigures';
 import type { AssetClass, Project, ProjectRecord } from '../core/projects/project';
 import { classTotals, totalsOf, type Totals } from '../core/projects/totals';
 import type { Appraiser } from '../core/settings';
@@ -10,7 +11,7 @@ import type { Valuation } from '../core/valuation';
 import { inspectionText } from '../locales/describeStatements';
 import type { Locale } from '../locales/locale';
 import { wordedForMany } from '../locales/wordedForMany';
-import type { DocumentSubject } from './facts';
+import { reportTitle, type DocumentSubject } from './facts';
 import { statementFacts } from './statementFacts';
 
 /** What a project's report is made from. */
@@ -39,9 +40,6 @@ export function inspectedShare({
     counts: { seen: locale.print.money(seen), all: locale.print.money(lines.length) },
   };
 }
-
-export const isValuedByClass = ({ source }: AssetLine): boolean =>
-  source !== 'methods' && source !== 'adopted';
 
 const approachesOf = (line: AssetLine): Findings['approaches'] =>
   isValuedByClass(line) ? ['cost'] : findingsOf(appraise(resolvedOf(line))).approaches;
@@ -81,5 +79,19 @@ export function projectSubjectOf(project: Project, device: Appraiser, locale: Lo
     appraiser: signerOf(project, device),
     statements: { ...statementFacts(project, findings, ofMany), inspection: [inspection] },
     locale,
+  };
+}
+
+/** "M-03 Welder". */
+export const taggedTitle = (asset: Valuation, locale: Locale): string =>
+  `${asset.tag} ${reportTitle({ valuation: asset, locale })}`.trim();
+
+/** Gives a function from an asset to its line's number, "Line 7", or to why it has none. */
+export function standingIn({ lines, locale: { t } }: ProjectSubject): (asset: Valuation) => string {
+  const numbers = new Map(lines.map(({ own }, i) => [own, String(i + 1)]));
+  return (asset) => {
+    const number = numbers.get(asset);
+    if (number) return t('projectReport.line', { number });
+    return t(isCounted(asset) ? 'projectReport.unvalued' : `sighting.${asset.sighting}`);
   };
 }

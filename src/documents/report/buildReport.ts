@@ -2,13 +2,12 @@ import { constantsInUse } from '../constantsInUse';
 import { reportTitle, type DocumentSubject } from '../facts';
 import { curveFigure, valuesFigure } from './charts';
 import { cover } from './cover';
-import { together } from './html';
 import { ledger } from './ledger';
 import { numberedSections, reportPage, section, type PageSetup } from './page';
-import { appendixBlocks, photoBlocks, technicalSheet } from './sections';
+import { appendixBlocks, photoBlocks, technicalSheet, withJpegs } from './sections';
 import { sourceTables } from './sources';
 import { approachesNotUsed, scopeBlocks, termsBlocks } from './statements';
-import { working } from './workings';
+import { workings } from './workings';
 
 export interface ReportJob extends DocumentSubject, PageSetup {
   /** JPEGs as base64, by photo id. A photo that is not here is left out, and the report says so. */
@@ -20,15 +19,7 @@ export function buildReport(job: ReportJob): string {
   const { valuation, appraisal, locale, photos } = job;
   const { t } = locale;
   const methods = appraisal.pool.map(({ method }) => method);
-  const printed = valuation.photos.flatMap((photo) => {
-    const base64 = photos.get(photo.id);
-    return base64 ? { ...photo, base64 } : [];
-  });
-  const workings = (number: number) =>
-    methods.flatMap((method, i) => {
-      const [first, ...rest] = working(method, `${number}.${i + 1}`, job);
-      return [together(first), ...rest];
-    });
+  const printed = withJpegs(valuation.photos, photos);
 
   return reportPage({ title: reportTitle(job), reportNumber: valuation.reportNumber }, job, [
     cover(job, printed[0]?.base64),
@@ -36,7 +27,7 @@ export function buildReport(job: ReportJob): string {
       [t('report.technicalSheet'), () => technicalSheet(job)],
       [t('field.scopeOfWork'), () => [...scopeBlocks(job), ...approachesNotUsed(job)]],
       [t('report.conclusion'), () => [...ledger(job), valuesFigure(job), curveFigure(job)]],
-      [t('report.workings'), workings],
+      [t('report.workings'), (number) => workings(number, job)],
       [t('evidence.sources'), () => sourceTables(job)],
       [t('photos.title'), () => photoBlocks(printed, job)],
       [t('report.terms'), () => termsBlocks(job)],

@@ -7,7 +7,7 @@ import { FONT } from './stylesheet';
 /** In characters, so that the widest still fit the footer's three lines. Page one has both in full. */
 const LONGEST = { reportNumber: 40, title: 90 };
 
-function shortened(text: string, longest: number): string {
+export function shortened(text: string, longest: number): string {
   const characters = [...text.trim().replace(/\s+/g, ' ')];
   return characters.slice(0, longest).join('') + (characters.length > longest ? '…' : '');
 }

@@ -12,8 +12,8 @@ export interface PageSetup {
 }
 
 /** WebKit ignores "break-after: avoid", so a heading is wrapped with the first block that follows it. */
-export const section = (heading: string, [first, ...rest]: Content[]) =>
-  html`<section>${together(html`<h2>${heading}</h2>`, first)}${rest}</section>`;
+export const section = (heading: string, [first, ...rest]: Content[], startsPage = false) =>
+  html`<section${startsPage && html` class="fresh"`}>${together(html`<h2>${heading}</h2>`, first)}${rest}</section>`;
 
 /** Numbers the sections that have something to show. Each is told its number, for its own headings. */
 export function numberedSections(

@@ -13,7 +13,7 @@ const OBSOLESCENCE = [
   [SHARED_FIELDS.economicPercent, SHARED_FIELDS.economicReason],
 ] as const;
 
-function obsolescence(subject: DocumentSubject): Content {
+export function obsolescence(subject: DocumentSubject): Content {
   const { t } = subject.locale;
   const facts = OBSOLESCENCE.flatMap(([share, reason]) =>
     fieldFacts([share], subject).map(({ label }) => ({
@@ -67,6 +67,13 @@ export function technicalSheet(subject: DocumentSubject): Content[] {
 }
 
 type PrintedPhoto = AssetPhoto & { base64: string };
+
+/** The photos whose JPEGs are at hand, each with its own. */
+export const withJpegs = <Photo extends AssetPhoto>(photos: Photo[], jpegs: ReadonlyMap<string, string>) =>
+  photos.flatMap((photo) => {
+    const base64 = jpegs.get(photo.id);
+    return base64 ? [{ ...photo, base64 }] : [];
+  });
 
 export function photoBlocks(
   printed: PrintedPhoto[],

@@ -4,10 +4,13 @@ import { COMPARABLE_FIELDS, COST_LINE_FIELDS, SHARED_FIELDS } from '../../core/f
 import { METHODS } from '../../core/methods';
 import type { Method } from '../../core/methods/method';
 import { labelOf } from '../../locales/describeField';
+import type { Locale } from '../../locales/locale';
 import { DASH } from '../../locales/printNumber';
 import type { DocumentSubject } from '../facts';
 import { dataTable, figureColumn, textColumn, type Markup } from './html';
 import { rateText, statedValue } from './inputs';
+
+type Valued = Pick<DocumentSubject, 'valuation' | 'appraisal' | 'locale'>;
 
 interface Origin {
   source: string;
@@ -23,7 +26,7 @@ interface Cited extends Origin {
 const isCited = ({ source, date }: Origin) => source.trim() !== '' || date !== null;
 
 /** The prices and indices behind the methods that have a value: those that stand alone, and those of each list. */
-function figuresUsed(subject: DocumentSubject): { single: Cited[]; lists: Cited[][] } {
+function figuresUsed(subject: Valued): { single: Cited[]; lists: Cited[][] } {
   const { valuation, appraisal, locale } = subject;
   const { t } = locale;
   const { fields } = METHODS.indexation;
@@ -80,20 +83,32 @@ function figuresUsed(subject: DocumentSubject): { single: Cited[]; lists: Cited[
  * out, and so is the whole table where nothing is cited or converted.
  */
 export function sourceTables(subject: DocumentSubject): Markup[] {
-  const { valuation, locale } = subject;
-  const { t } = locale;
   const { single, lists } = figuresUsed(subject);
-  const currencies = new Set([single, ...lists].flat().map(({ currency = null }) => currency));
-  const rates = [...currencies]
-    .filter((currency) => isForeign(valuation, currency))
+  const rates = ratesCited(currenciesUsed(subject), subject);
+  const figures = [single, ...lists.filter((list) => list.some(isCited))].flat();
+  return rates.length === 0 && !figures.some(isCited)
+    ? []
+    : citedTables([...rates, ...figures], subject.locale);
+}
+
+/** The currency of each amount behind the methods that have a value. */
+export function currenciesUsed(subject: Valued): (string | null)[] {
+  const { single, lists } = figuresUsed(subject);
+  return [single, ...lists].flat().map(({ currency = null }) => currency);
+}
+
+/** The rate of each foreign one of these currencies, once. */
+export const ratesCited = (currencies: (string | null)[], subject: Omit<Valued, 'appraisal'>): Cited[] =>
+  [...new Set(currencies)]
+    .filter((currency) => isForeign(subject.valuation, currency))
     .map((currency) => ({
-      ...rateEntry(valuation, currency),
-      name: t('field.rate'),
+      ...rateEntry(subject.valuation, currency),
+      name: subject.locale.t('field.rate'),
       figure: rateText(currency, subject),
     }));
-  const figures = [single, ...lists.filter((list) => list.some(isCited))].flat();
-  if (rates.length === 0 && !figures.some(isCited)) return [];
 
+export function citedTables(cited: Cited[], locale: Locale): Markup[] {
+  const { t } = locale;
   return dataTable(
     [
       { heading: t('evidence.item'), kind: 'typed step' },
@@ -101,7 +116,7 @@ export function sourceTables(subject: DocumentSubject): Markup[] {
       textColumn(t('field.source')),
       figureColumn(t('field.sourceDate')),
     ],
-    [...rates, ...figures].map(({ name, figure, source, date }) => [
+    cited.map(({ name, figure, source, date }) => [
       name,
       figure,
       source.trim() ? source : DASH,

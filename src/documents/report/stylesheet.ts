@@ -1,7 +1,7 @@
 import { PALETTE } from '../../constants/tokens';
 import type { PaperSize } from '../../core/settings';
 import { Markup } from './html';
-import { PAGE_MARGIN, PAPER } from './paper';
+import { PAGE_MARGIN, PAPER, SCHEDULE } from './paper';
 
 const { text, subtitle, green, greenTint, amber, amberTint, tonal, rule, barLine, surface } = PALETTE;
 export const FONT = `-apple-system, Roboto, "Segoe UI", Helvetica, Arial, sans-serif`;
@@ -83,7 +83,45 @@ td.figure { white-space: nowrap; }
 .lookup caption { padding: 5pt 6pt 2pt; text-align: left; color: ${subtitle}; }
 .lookup th { background: ${tonal}; font-size: 8.5pt; font-weight: 400; }
 .colophon { margin-top: 12pt; font-size: 8pt; }
+.fresh, .sheet.next { break-before: page; }
+.fresh h2 { margin-top: 0; }
+.compact .data th, .compact .data td { padding: 2.2pt 4pt; font-size: 8pt; }
+.compact .data th { overflow-wrap: normal; }
+.summed .data:last-child tbody tr:last-child td { border-top: 1.5pt solid ${green}; border-bottom: 0; font-weight: 700; }
+.formulas { margin-top: 5pt; }
+.formulas th, .formulas td { padding-block: 2pt; }
+.assumed { display: flex; border-bottom: 0.75pt solid ${barLine}; font-size: 8.5pt; }
+.assumed > b { flex: none; width: 92pt; margin: 4pt 0; }
+.assumed .strip { flex: 1; min-width: 0; gap: 2pt 12pt; margin: 4pt 0 4pt 8pt; }
+.assumed dt { font-size: 7pt; }
+.sheet { font-size: ${SCHEDULE.fontSize}pt; line-height: ${SCHEDULE.lineHeight}pt; }
+.sheet table { table-layout: fixed; }
+.sheet thead { background: ${tonal}; }
+.sheet tbody { break-inside: avoid; }
+.sheet tr { display: grid; column-gap: ${SCHEDULE.gap}pt; padding-inline: ${SCHEDULE.band}pt; }
+.sheet tr:first-child { padding-top: ${SCHEDULE.padding}pt; }
+.sheet tr:last-child { padding-bottom: ${SCHEDULE.padding}pt; border-bottom: ${SCHEDULE.rule}pt solid ${rule}; }
+.sheet th, .sheet td { min-width: 0; padding: 0; border: 0; text-align: right; }
+.sheet thead th { align-self: end; white-space: pre-line; }
+.sheet td { white-space: nowrap; }
+.sheet .words { text-align: left; white-space: normal; overflow-wrap: anywhere; }
+.sheet .line { grid-template-columns: var(--line); }
+.sheet .inputs { grid-template-columns: var(--inputs); font-size: var(--inputs-size); }
+.sheet .inputs, .sheet .note { padding-left: var(--indent); color: ${subtitle}; }
+.sheet .inputs th { font-weight: 400; }
+.sheet .note, .sheet .key { font-size: ${SCHEDULE.smallSize}pt; }
+.sheet .key { margin-top: ${SCHEDULE.band}pt; }
+.sheet tr.band { padding-block: ${SCHEDULE.band}pt; font-weight: 700; }
+.sheet tr.group { border-bottom-color: ${text}; font-size: 8.5pt; }
+.sheet tr.sum { background: ${greenTint}; border-bottom-color: ${green}; }
+.annexed { margin-top: 18pt; padding: 4pt 6pt; background: ${tonal}; }
+.photos.small { gap: 10pt; min-height: 142pt; font-size: 7.5pt; line-height: 9pt; }
+.photos.small figure { width: calc((100% - 20pt) / 3); }
+.photos.small img { max-height: 112pt; }
 @media screen {
+  .sheet { margin-bottom: 14pt; overflow-x: auto; }
+  .sheet table { min-width: ${PAPER[paper].width - 2 * PAGE_MARGIN}pt; }
+  .fresh h2 { margin-top: 22pt; }
   body { max-width: ${PAPER[paper].width}pt; margin: auto; padding: min(${PAGE_MARGIN}pt, 4vw); }
   section, .data { overflow-x: auto; }
   .data .typed { min-width: 52pt; }

@@ -18,6 +18,7 @@ import {
   INDEX_COLUMN,
   inEvenParts,
   textColumn,
+  together,
   type Column,
   type Content,
   type Markup,
@@ -93,12 +94,16 @@ function factsOf(method: MethodId, subject: DocumentSubject): Fact[] {
 }
 
 /** The heading, inputs and worked steps of a method that has a value. The first block is kept on one page. */
-export function working(method: MethodId, number: string, subject: DocumentSubject): Content[] {
+function working(method: MethodId, number: string, subject: DocumentSubject): Content[] {
   const name = fullMethodName(method, subject.valuation.params, subject.locale);
   const [first, ...rest] = [...(OWN_TABLES[method]?.(subject) ?? []), ...stepsTables(method, subject)];
   return [
-    html`<h3>${number} ${name}</h3>${factStrip(factsOf(method, subject))}${first}`,
+    together(html`<h3>${number} ${name}</h3>${factStrip(factsOf(method, subject))}${first}`),
     ...rest,
     METHODS[method].group === 'market' && priceFigure(subject, method),
   ];
 }
+
+/** The working of each method that has a value, numbered under the number given. */
+export const workings = (number: number, subject: DocumentSubject): Content[] =>
+  subject.appraisal.pool.flatMap(({ method }, i) => working(method, `${number}.${i + 1}`, subject));

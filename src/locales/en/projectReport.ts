@@ -30,6 +30,7 @@ export const projectReport = {
     none: 'No asset in the schedule is recorded as inspected. Their existence and condition are assumed.',
   },
   projectReport: {
+    progress: 'Progress of the report',
     totalValue: 'Total value',
     noTotal: 'No asset has a value yet.',
     noShare: 'Some assets have no percentage for this liquidation, so it has no total.',
@@ -49,7 +50,7 @@ export const projectReport = {
       removal: 'The assets are valued for removal, to be used elsewhere.',
     },
     byClassMethod:
-      'Unless its line says otherwise, an asset is valued by the cost approach: its cost new, less depreciation along its class’s curve and any obsolescence. The cost C is today’s price new, the sum of its cost lines, or a historical cost, which is indexed from its acquisition (I₀) to today (I₁). A foreign cost is converted at the rate r. The age e runs from the year made, or else acquired, to {{year}}; it and the useful life T are in years.',
+      'Unless its line says otherwise, an asset is valued by the cost approach: its cost new, less depreciation along its class’s curve and any obsolescence. The cost C is today’s price new, the sum of its cost lines, or a historical cost, which is indexed from its acquisition (I₀) to today (I₁). A foreign cost is converted at the rate r. The age e runs from the year made, or else acquired, to {{year}}; it and the useful life T are in years. The curve gives the percent good g, the share of its cost new that the asset keeps, with s its salvage.',
     blanks:
       'Where a line leaves them blank, I₁ ÷ I₀ and r are 1, and functional (o₁) and economic (o₂) obsolescence are 0.',
     usedMethod:
@@ -64,7 +65,8 @@ export const projectReport = {
     },
     steps: 'Step by value of the line',
     liquidation:
-      'A liquidation value is a percentage of the line, rounded by the same rule and never above the line.',
+      'A liquidation value is a percentage of the line, rounded by the same rule and never above the line. The percentage is the line’s own, or else its class’s, or else the project’s.',
+    withoutInterest: 'f = x if i = 0',
     lineValue: 'Value of the line',
     classes: 'Assumptions of each class',
     classesHint: 'They apply wherever a line shows no figure of its own.',
@@ -104,10 +106,11 @@ export const projectReport = {
     continued: '{{name}} (continued)',
     subtotal: 'Subtotal: {{name}}',
     column: {
-      quantity: 'Quantity',
+      quantity: 'Qty',
       value: 'Value',
-      orderly: 'Orderly liquidation',
-      forced: 'Forced liquidation',
+      orderlyValue: 'Orderly liquidation',
+      forcedValue: 'Forced liquidation',
+      acquired: 'Acquired',
       cost: 'Unit cost',
       acquisitionIndex: 'Index then',
       currentIndex: 'Index now',
@@ -120,6 +123,7 @@ export const projectReport = {
       percentGood: 'Percent good',
       functional: 'Func. obs.',
       economic: 'Econ. obs.',
+      bookValue: 'Book value',
     },
     amountsIn: 'Amounts in {{currency}} unless marked',
     mark: {
@@ -127,8 +131,8 @@ export const projectReport = {
       assumed: 'Assumed condition',
       own: 'The asset’s own figure, or an effective age',
     },
-    serial: 'Serial {{serial}}',
-    acquired: 'Acquired {{date}}',
+    serial: 'S/N',
+    whenBought: 'at age {{age}}, {{condition}}, g₀ = {{percent}} %',
     mean: 'average {{value}}',
     weight: 'weight {{weight}}',
   },

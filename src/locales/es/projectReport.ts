@@ -32,6 +32,7 @@ export const projectReport: Translation<typeof english> = {
     none: 'Ningún bien de la relación consta como inspeccionado. Su existencia y su estado son supuestos.',
   },
   projectReport: {
+    progress: 'Avance del informe',
     totalValue: 'Valor total',
     noTotal: 'Ningún bien tiene valor todavía.',
     noShare: 'Algunos bienes no tienen porcentaje para esta liquidación, por lo que no hay total.',
@@ -51,11 +52,11 @@ export const projectReport: Translation<typeof english> = {
       removal: 'Los bienes se valúan para su retiro y uso en otro lugar.',
     },
     byClassMethod:
-      'Salvo que su renglón indique otra cosa, cada bien se valúa con el enfoque de costos: su costo nuevo, menos la depreciación según la curva de su clase y la obsolescencia. El costo C es su precio nuevo actual, la suma de sus partidas o un costo histórico, que se indexa desde la adquisición (I₀) hasta hoy (I₁). Un costo en otra moneda se convierte al tipo de cambio r. La edad e va del año de fabricación, o en su defecto de adquisición, a {{year}}; la edad y la vida útil T se expresan en años.',
+      'Salvo que su renglón indique otra cosa, cada bien se valúa con el enfoque de costos: su costo nuevo, menos la depreciación según la curva de su clase y la obsolescencia. El costo C es su precio nuevo actual, la suma de sus partidas o un costo histórico, que se indexa desde la adquisición (I₀) hasta hoy (I₁). Un costo en otra moneda se convierte al tipo de cambio r. La edad e va del año de fabricación, o en su defecto de adquisición, a {{year}}; la edad y la vida útil T se expresan en años. La curva da el factor de valor remanente g, la parte del costo nuevo que el bien conserva; s es su valor residual.',
     blanks:
       'Si el renglón los deja en blanco, I₁ ÷ I₀ y r valen 1, y la obsolescencia funcional (o₁) y la económica (o₂) valen 0.',
     usedMethod:
-      'El precio de un bien adquirido usado se divide además entre g₀, su valor remanente a la edad y en el estado en que se adquirió, para no depreciarlo dos veces.',
+      'El precio de un bien adquirido usado se divide además entre g₀, su factor de valor remanente a la edad y en el estado en que se adquirió, para no depreciarlo dos veces.',
     ownMethod:
       'Un bien señalado con «Métodos propios» toma el promedio de los métodos indicados en su renglón, por su cantidad.',
     adoptedMethod:
@@ -66,7 +67,8 @@ export const projectReport: Translation<typeof english> = {
     },
     steps: 'Múltiplo según el valor del renglón',
     liquidation:
-      'Un valor de liquidación es un porcentaje del renglón, redondeado con la misma regla y nunca mayor que este.',
+      'Un valor de liquidación es un porcentaje del renglón, redondeado con la misma regla y nunca mayor que este. El porcentaje es el del renglón o, en su defecto, el de su clase o el del proyecto.',
+    withoutInterest: 'f = x si i = 0',
     lineValue: 'Valor del renglón',
     classes: 'Supuestos de cada clase',
     classesHint: 'Se aplican siempre que el renglón no muestre una cifra propia.',
@@ -105,10 +107,11 @@ export const projectReport: Translation<typeof english> = {
     continued: '{{name}} (continuación)',
     subtotal: 'Subtotal: {{name}}',
     column: {
-      quantity: 'Cantidad',
+      quantity: 'Cant.',
       value: 'Valor',
-      orderly: 'Liquidación ordenada',
-      forced: 'Liquidación forzosa',
+      orderlyValue: 'Liquidación ordenada',
+      forcedValue: 'Liquidación forzosa',
+      acquired: 'Fecha de adq.',
       cost: 'Costo unitario',
       acquisitionIndex: 'Índice inicial',
       currentIndex: 'Índice actual',
@@ -117,10 +120,11 @@ export const projectReport: Translation<typeof english> = {
       age: 'Edad',
       life: 'Vida útil',
       condition: 'Estado',
-      salvage: 'Valor residual',
-      percentGood: 'Valor remanente',
+      salvage: 'Valor resid.',
+      percentGood: 'Factor reman.',
       functional: 'Obs. func.',
       economic: 'Obs. econ.',
+      bookValue: 'Valor en libros',
     },
     amountsIn: 'Importes en {{currency}}, salvo indicación',
     mark: {
@@ -128,8 +132,8 @@ export const projectReport: Translation<typeof english> = {
       assumed: 'Estado supuesto',
       own: 'Cifra propia del bien, o edad efectiva',
     },
-    serial: 'Serie {{serial}}',
-    acquired: 'Adquirido: {{date}}',
+    serial: 'Serie',
+    whenBought: 'con edad {{age}}, {{condition}}, g₀ = {{percent}} %',
     mean: 'promedio {{value}}',
     weight: 'ponderación {{weight}}',
   },

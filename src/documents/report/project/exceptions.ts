@@ -1,0 +1,62 @@
+import { isCounted, lineOf } from '../../../core/projects/assetLine';
+import { allAssets } from '../../../core/projects/assetList';
+import type { Valuation } from '../../../core/valuation';
+import { describeReason } from '../../../locales/describeReason';
+import { DASH, shown } from '../../../locales/printNumber';
+import { standingIn, taggedTitle, type ProjectSubject } from '../../projectFacts';
+import { dataTable, figureColumn, textColumn, type Column, type Markup } from '../html';
+import { headedTable } from './headedTable';
+import { detailsOf } from './scheduleEntry';
+
+type AssetColumn = [column: Column, cellOf: (asset: Valuation) => string];
+
+/** The lists of assets that were not found, are excluded, are not in the register, or have no value. */
+export function exceptionBlocks(subject: ProjectSubject): Markup[] {
+  const { project, locale } = subject;
+  const { t, print } = locale;
+  const described = (asset: Valuation) =>
+    [taggedTitle(asset, locale), detailsOf(asset, locale)].filter(Boolean).join(' · ');
+
+  function list(
+    name: 'missing' | 'excluded' | 'unregistered' | 'unvalued',
+    belongs: (asset: Valuation) => boolean,
+    ...more: AssetColumn[]
+  ) {
+    const assets = allAssets(project.assets).filter(belongs);
+    const usual: AssetColumn[] = [
+      [textColumn(t('report.asset')), described],
+      ...more,
+      [figureColumn(t('field.quantity')), ({ quantity }) => shown(quantity ?? 1, print.asRead)],
+      [
+        figureColumn(`${t('field.bookValue')} (${project.currency})`),
+        ({ bookValue }) => shown(bookValue, print.cents),
+      ],
+    ];
+    const columns = usual.filter(([, cellOf]) => assets.some(cellOf));
+    return headedTable(
+      `${t(`projectReport.list.${name}`)} (${print.money(assets.length)})`,
+      dataTable(
+        columns.map(([column]) => column),
+        assets.map((asset) => columns.map(([, cellOf]) => cellOf(asset) || DASH)),
+      ),
+      t(`projectReport.listHint.${name}`),
+    );
+  }
+
+  const reason = textColumn(t('field.reason'));
+  return [
+    ...list('missing', ({ sighting }) => sighting === 'missing'),
+    ...list('excluded', ({ sighting }) => sighting === 'excluded', [
+      reason,
+      (asset) => asset.exclusionReason.trim(),
+    ]),
+    ...list('unregistered', ({ inRegister }) => !inRegister, [
+      figureColumn(t('projectReport.standing')),
+      standingIn(subject),
+    ]),
+    ...list('unvalued', (asset) => isCounted(asset) && lineOf(project, asset).value === null, [
+      reason,
+      (asset) => describeReason(lineOf(project, asset).reason!, locale),
+    ]),
+  ];
+}

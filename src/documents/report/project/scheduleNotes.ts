@@ -1,0 +1,106 @@
+import isEqual from 'fast-deep-equal';
+import { appraise, sharesIn } from '../../../core/appraise';
+import { isForeign, rateOf } from '../../../core/exchangeRates';
+import { COST_LINE_FIELDS } from '../../../core/fields/shared';
+import { METHODS } from '../../../core/methods';
+import { resolvedOf, type AssetLine, type LineSource } from '../../../core/projects/assetLine';
+import { classFiguresOf, isValuedByClass } from '../../../core/projects/lineFigures';
+import { toDecimals } from '../../../core/rounding';
+import { optionWord } from '../../../locales/describeField';
+import type { Fact } from '../../../locales/describeOutcome';
+import type { Locale } from '../../../locales/locale';
+import { methodName } from '../../../locales/names';
+import { stated } from '../../facts';
+import type { ProjectSubject } from '../../projectFacts';
+import { statedValue } from '../inputs';
+import { sharesStated } from './amounts';
+import { curveFacts, factOf } from './assumptions';
+import { fewestDecimals, leavesLine } from './precision';
+
+const origin = (source: string, date: string | null, locale: Locale) =>
+  [source.trim(), date && locale.shortDate(date)].filter(Boolean).join(', ');
+
+function costLinesText(line: AssetLine, locale: Locale): string {
+  const valuation = resolvedOf(line);
+  const terms = valuation.costLines.map((row) => {
+    const named = [row.label.trim(), origin(row.source, row.date, locale)].filter(Boolean).join(', ');
+    return [
+      statedValue(COST_LINE_FIELDS.amount, { valuation, locale }, row),
+      isForeign(valuation, row.currency) &&
+        `× ${locale.print.asRead(rateOf(valuation, row.currency) as number)}`,
+      named && `(${named})`,
+    ];
+  });
+  return terms.map((term) => term.filter(Boolean).join(' ')).join(' + ');
+}
+
+function averageText(line: AssetLine, locale: Locale): string {
+  const { t, print } = locale;
+  const valuation = resolvedOf(line);
+  const { averaged, results } = appraise(valuation);
+  const { average, weights, methods } = averaged!;
+  const decimals = fewestDecimals(
+    2,
+    (count) => !average || leavesLine(line, toDecimals(average, count) / average),
+  );
+  const figure = (value: number) => print.money(toDecimals(value, decimals));
+  const members = sharesIn(averaged!).map(
+    ({ method, weight }) =>
+      `${methodName(method, valuation.params, locale)} ${figure(results[method].value!)}` +
+      (weights ? ` (${t('schedule.weight', { weight: print.asRead(weight) })})` : ''),
+  );
+  return [...members, ...(methods.length > 1 ? [t('schedule.mean', { value: figure(average) })] : [])].join(
+    '; ',
+  );
+}
+
+/** What each source of value has to say that the schedule's columns do not. */
+const SOURCE_TEXT: Record<LineSource, (line: AssetLine, locale: Locale) => string> = {
+  newValue: ({ own }, locale) => origin(own.replacementSource, own.replacementDate, locale),
+  costLines: costLinesText,
+  indexedCost: ({ own }) => own.params.indexation.historicalSource,
+  methods: averageText,
+  adopted: ({ own, unitValue }, { print }) => `${print.money(unitValue!)} (${own.adopted!.reason.trim()})`,
+};
+
+/** Where an asset that its class values departs from that class. */
+function departures(line: AssetLine, locale: Locale): Fact[] {
+  const { t, print } = locale;
+  const { own, terms, source } = line;
+  const { params } = resolvedOf(line);
+  const { indexSource, indexDate, conditionWhenBought, currentIndex } = own.params.indexation;
+  const { whenBought } = classFiguresOf(line);
+  const [curve, usual] = [params, terms.params].map((set) =>
+    curveFacts(terms.assetClass.depreciation!, set, locale),
+  );
+  return [
+    ...(isEqual(curve, usual) ? [] : curve!),
+    ...stated([
+      [
+        t('field.indexSource'),
+        source === 'indexedCost' && currentIndex !== null && origin(indexSource, indexDate, locale),
+      ],
+      [
+        t('field.boughtUsed'),
+        whenBought !== undefined &&
+          t('schedule.whenBought', {
+            age: print.short(whenBought.age, 10),
+            condition: optionWord(METHODS.indexation.fields.conditionWhenBought, conditionWhenBought, locale),
+            percent: print.short(whenBought.percentGood * 100, 8),
+          }),
+      ],
+      [t('obsolete.functionalReason'), own.functionalPercent !== null && own.functionalReason],
+      [t('obsolete.economicReason'), own.economicPercent !== null && own.economicReason],
+    ]),
+  ];
+}
+
+/** All else that a reader needs to recompute a line. Most lines have nothing here. */
+export function notesOf(line: AssetLine, subject: ProjectSubject): Fact[] {
+  const { locale } = subject;
+  return [
+    ...stated([[locale.t(`lineSource.${line.source!}`), SOURCE_TEXT[line.source!](line, locale)]]),
+    ...(isValuedByClass(line) ? departures(line, locale) : []),
+    ...sharesStated(subject).flatMap((share) => factOf(share, line.own[share.key], locale)),
+  ];
+}
