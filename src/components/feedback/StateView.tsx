@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { MEASURE, SPACE } from '../../constants/tokens';
@@ -34,13 +35,14 @@ export function StateView({ icon, title, hint, action }: StateViewProps) {
   );
 }
 
-export function WaitingView({ label }: { label: string }) {
+export function WaitingView({ label, children }: { label: string; children?: ReactNode }) {
   return (
     <View style={styles.state}>
       <ActivityIndicator size={36} aria-label={label} />
       <AppText colour="subtitle" style={styles.text}>
         {label}
       </AppText>
+      {children}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { colorString, ParseSpeeds, PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import { PALETTE } from '../../constants/tokens';
+import type { Checkpoint } from '../exchange/format';
 import { FOOTER, PAGE_MARGIN } from './paper';
 
 const STAMP_PAGE_RULES = `<style>
@@ -14,10 +15,25 @@ const STAMP_PAGE_RULES = `<style>
 export const withStampPage = (report: string): string =>
   report.replace('</head>', `${STAMP_PAGE_RULES}</head>`);
 
-/** Takes the stamp page off a printed report, sets its text under each inner page, and numbers every page. */
-export async function stampPages(printed: Uint8Array): Promise<Uint8Array> {
-  // At any slower speed pdf-lib yields through timers, which Android stops in the background.
-  const pdf = await PDFDocument.load(printed, { parseSpeed: ParseSpeeds.Fastest, updateMetadata: false });
+// At any slower speed pdf-lib yields through timers, which Android stops in the background.
+const load = (printed: Uint8Array) =>
+  PDFDocument.load(printed, { parseSpeed: ParseSpeeds.Fastest, updateMetadata: false });
+
+/**
+ * Joins any later parts to a printed report, takes its stamp page off, sets that page's text under each inner
+ * page, and numbers every page.
+ */
+export async function stampPages(
+  printed: Uint8Array,
+  laterParts: Uint8Array[] = [],
+  checkpoint?: Checkpoint,
+): Promise<Uint8Array> {
+  const pdf = await load(printed);
+  for (const [i, bytes] of laterParts.entries()) {
+    const part = await load(bytes);
+    for (const page of await pdf.copyPages(part, part.getPageIndices())) pdf.addPage(page);
+    await checkpoint?.((i + 1) / laterParts.length / 2);
+  }
   const stampPage = pdf.getPage(0);
   const pages = pdf.getPages().slice(1);
   const top = stampPage.getHeight() - PAGE_MARGIN;
@@ -26,7 +42,7 @@ export async function stampPages(printed: Uint8Array): Promise<Uint8Array> {
   const font = await pdf.embedFont(StandardFonts.Helvetica);
   const footerTop = PAGE_MARGIN - FOOTER.gap;
 
-  pages.forEach((page, i) => {
+  for (const [i, page] of pages.entries()) {
     if (i > 0) page.drawPage(stamp, { y: footerTop - FOOTER.height });
     const number = `${i + 1} / ${pages.length}`;
     page.drawText(number, {
@@ -36,7 +52,8 @@ export async function stampPages(printed: Uint8Array): Promise<Uint8Array> {
       size: FOOTER.fontSize,
       color: colorString(PALETTE.subtitle).rgb,
     });
-  });
+    await checkpoint?.((1 + (i + 1) / pages.length) / 2);
+  }
   await stamp.embed();
   pdf.removePage(0);
   return pdf.save({ useObjectStreams: false, objectsPerTick: Infinity });

@@ -20,7 +20,8 @@ async function draw(frame, page) {
 }
 
 async function open() {
-  const data = Uint8Array.from(pieces.splice(0).join(''), (byte) => byte.charCodeAt(0));
+  const bytes = pieces.splice(0).join('');
+  const data = new Uint8Array(bytes.length).map((_, i) => bytes.charCodeAt(i));
   const pdf = await pdfjsLib.getDocument({ data, isEvalSupported: false, useWasm: false }).promise;
   for (let number = 1; number <= pdf.numPages; number++) {
     const page = await pdf.getPage(number);

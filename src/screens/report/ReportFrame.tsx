@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Notice } from '../../components/feedback/Notice';
-import { StateView, WaitingView } from '../../components/feedback/StateView';
+import { StateView } from '../../components/feedback/StateView';
 import { ActionButton, layouts, Shell, type ButtonSpec } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import { describeError } from '../../locales/describeError';
-import type { useReport } from './useReport';
+import { Making } from './Making';
+import type { Report } from './useReport';
 
 interface ReportFrameProps {
-  report: ReturnType<typeof useReport<unknown>>;
+  report: Report<unknown>;
   action: ButtonSpec;
   /** The preview, once there is one. */
   children: ReactNode;
@@ -16,7 +17,7 @@ interface ReportFrameProps {
 
 /** The Report preview screen around each platform's own way of showing the report. */
 export function ReportFrame({
-  report: { title, shown, photosLeftOut, failure, retry },
+  report: { title, shown, photosLeftOut, progress, failure, retry },
   action,
   children,
 }: ReportFrameProps) {
@@ -41,7 +42,7 @@ export function ReportFrame({
           action={{ label: t('action.retry'), onPress: retry }}
         />
       )}
-      {!failure && (shown ? children : <WaitingView label={t('report.making')} />)}
+      {!failure && (shown ? children : <Making progress={progress} />)}
     </Shell>
   );
 }

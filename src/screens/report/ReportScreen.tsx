@@ -1,34 +1,17 @@
-import { useShare } from '../../components/feedback/useShare';
-import { useTask } from '../../components/feedback/useTask';
-import { useLocale } from '../../context/settings';
-import type { Settings } from '../../core/settings';
+import { useValuationEditor } from '../../context/workspace';
 import type { Valuation } from '../../core/valuation';
 import { fileNameFor } from '../../documents/fileName';
 import { printPdf } from '../../services/pdf/printPdf';
-import { PdfPages } from './PdfPages';
-import { ReportFrame } from './ReportFrame';
-import { useReport } from './useReport';
+import { PdfPreview } from './PdfPreview';
+import { useReport, type ReportSetup } from './useReport';
+import { valuationHtml } from './valuationHtml';
 
-const toPdf = (html: string, { title, valuationDate }: Valuation, { paperSize }: Settings) =>
-  printPdf(html, paperSize, fileNameFor(title, valuationDate, 'pdf'));
+async function valuationPdf(valuation: Valuation, setup: ReportSetup) {
+  const { shown, photosLeftOut } = await valuationHtml(valuation, setup);
+  const name = fileNameFor(valuation.title, valuation.valuationDate, 'pdf');
+  return { shown: await printPdf(shown, setup.paperSize, name), photosLeftOut };
+}
 
-/** On a phone the preview is the real PDF, the same file that is shared. */
 export function ReportScreen() {
-  const { t } = useLocale();
-  const share = useShare();
-  const { run } = useTask();
-  const report = useReport(toPdf);
-  const pdf = report.shown;
-  return (
-    <ReportFrame
-      report={report}
-      action={{
-        icon: 'share-variant',
-        label: t('report.share'),
-        onPress: () => pdf && run(() => share(pdf.file)),
-      }}
-    >
-      {pdf && <PdfPages base64={pdf.base64} />}
-    </ReportFrame>
-  );
+  return <PdfPreview report={useReport(useValuationEditor().current, valuationPdf)} />;
 }

@@ -1,31 +1,8 @@
-import { useRef } from 'react';
-import { useLocale } from '../../context/settings';
-import { ReportFrame } from './ReportFrame';
+import { useValuationEditor } from '../../context/workspace';
+import { HtmlPreview } from './HtmlPreview';
 import { useReport } from './useReport';
+import { valuationHtml } from './valuationHtml';
 
-const asItIs = async (html: string) => html;
-
-/** A browser shows the report's HTML, and makes the PDF through its own print dialog. The frame runs no script. */
 export function ReportScreen() {
-  const { t } = useLocale();
-  const frame = useRef<HTMLIFrameElement>(null);
-  const report = useReport(asItIs);
-  return (
-    <ReportFrame
-      report={report}
-      action={{
-        icon: 'printer',
-        label: t('report.print'),
-        onPress: () => frame.current?.contentWindow?.print(),
-      }}
-    >
-      <iframe
-        ref={frame}
-        title={t('report.title')}
-        srcDoc={report.shown}
-        sandbox="allow-same-origin allow-modals"
-        style={{ flex: 1, border: 0 }}
-      />
-    </ReportFrame>
-  );
+  return <HtmlPreview report={useReport(useValuationEditor().current, valuationHtml)} />;
 }

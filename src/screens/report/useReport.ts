@@ -1,59 +1,54 @@
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useLocale, useSettings } from '../../context/settings';
-import { useValuationEditor } from '../../context/workspace';
-import type { Settings } from '../../core/settings';
-import type { Valuation } from '../../core/valuation';
-import { subjectOf } from '../../documents/facts';
-import type { Locale } from '../../locales/locale';
-import { reportPhotos } from '../../services/pdf/reportPhotos';
+import type { Appraiser } from '../../core/settings';
+import type { Checkpoint } from '../../documents/exchange/format';
+import type { PageSetup } from '../../documents/report/page';
+import { pacedCheckpoint } from '../../services/transfer/pacing';
 
-/** Turns the report's HTML into what the platform shows. */
-type Finish<Shown> = (html: string, valuation: Valuation, settings: Settings) => Promise<Shown>;
-
-async function makeReport<Shown>(
-  valuation: Valuation,
-  settings: Settings,
-  locale: Locale,
-  finish: Finish<Shown>,
-) {
-  const [{ buildReport }, photos] = await Promise.all([
-    import('../../documents/report/buildReport'),
-    reportPhotos(valuation.photos),
-  ]);
-  const html = buildReport({
-    ...subjectOf(valuation, settings, locale),
-    photos,
-    paperSize: settings.paperSize,
-    printerSetsPage: Platform.OS === 'ios',
-  });
-  return {
-    shown: await finish(html, valuation, settings),
-    photosLeftOut: valuation.photos.length - photos.size,
-  };
+/** What a report needs besides its record. */
+export interface ReportSetup extends PageSetup {
+  device: Appraiser;
+  checkpoint: Checkpoint;
 }
 
-export function useReport<Shown>(finish: Finish<Shown>) {
+/** A report as the platform shows it. */
+export interface Made<Shown> {
+  shown: Shown;
+  photosLeftOut: number;
+}
+
+type Outcome<Shown> = Partial<Made<Shown>> & { progress?: number; failure?: { error: unknown } };
+
+export type Report<Shown> = Outcome<Shown> & { title: string; retry(): void };
+
+/** Makes the report of a record as it was when the screen opened, and stops if the screen closes first. */
+export function useReport<Item extends { title: string }, Shown>(
+  current: () => Item,
+  make: (record: Item, setup: ReportSetup) => Promise<Made<Shown>>,
+): Report<Shown> {
   const locale = useLocale();
   const { settings } = useSettings();
-  const { current } = useValuationEditor();
-  const [valuation] = useState(current);
+  const [record] = useState(current);
   const [attempt, setAttempt] = useState(0);
-  const [outcome, setOutcome] = useState<{
-    shown?: Shown;
-    photosLeftOut?: number;
-    failure?: { error: unknown };
-  }>({});
+  const [outcome, setOutcome] = useState<Outcome<Shown>>({});
 
   useEffect(() => {
-    makeReport(valuation, settings, locale, finish).then(setOutcome, (error: unknown) =>
-      setOutcome({ failure: { error } }),
-    );
-  }, [valuation, settings, locale, finish, attempt]);
+    const controller = new AbortController();
+    const show = (next: Outcome<Shown>) => void (controller.signal.aborted || setOutcome(next));
+    make(record, {
+      device: settings,
+      locale,
+      paperSize: settings.paperSize,
+      printerSetsPage: Platform.OS === 'ios',
+      checkpoint: pacedCheckpoint(controller.signal, (progress) => show({ progress })),
+    }).then(show, (error: unknown) => show({ failure: { error } }));
+    return () => controller.abort();
+  }, [record, settings, locale, make, attempt]);
 
   function retry() {
     setOutcome({});
     setAttempt(attempt + 1);
   }
-  return { ...outcome, title: valuation.title, retry };
+  return { ...outcome, title: record.title, retry };
 }

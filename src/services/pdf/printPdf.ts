@@ -1,8 +1,10 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { Refusal } from '../../core/refusal';
 import type { PaperSize } from '../../core/settings';
+import type { Checkpoint } from '../../documents/exchange/format';
 import { PAGE_MARGIN, PAPER } from '../../documents/report/paper';
+import { freshId } from '../device';
 import { needingRoom } from '../fullDisk';
 import { takingTurns } from '../inTurn';
 import type { OutgoingFile } from '../outgoing';
@@ -16,42 +18,64 @@ export interface PrintedPdf {
   base64: string;
 }
 
-async function printToCache(html: string, paperSize: PaperSize): Promise<File> {
+async function usingUp<Result>(file: File, task: (file: File) => Promise<Result>): Promise<Result> {
+  try {
+    return await task(file);
+  } finally {
+    if (file.exists) await file.delete();
+  }
+}
+
+/** Gives the PDF's bytes, and leaves no file behind. */
+async function printPart(html: string, paperSize: PaperSize): Promise<Uint8Array> {
   for (const patience of ATTEMPTS_MS) {
+    // iOS takes its margins from here, and Android from the page's own @page rule.
+    const printing = printToFileAsync({
+      html,
+      ...PAPER[paperSize],
+      margins: { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN },
+      textZoom: 100,
+    }).then(({ uri }) => usingUp(new File(uri), (file) => file.bytes()));
     let timer: ReturnType<typeof setTimeout>;
-    const answer = await Promise.race([
-      // iOS takes its margins from here, and Android from the page's own @page rule.
-      printToFileAsync({
-        html,
-        ...PAPER[paperSize],
-        margins: { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN },
-        textZoom: 100,
-      }),
+    const bytes = await Promise.race([
+      printing,
       new Promise<null>((resolve) => {
         timer = setTimeout(() => resolve(null), patience);
       }),
     ]).finally(() => clearTimeout(timer));
-    if (answer) return new File(answer.uri);
+    if (bytes) return bytes;
   }
   throw new Refusal({ id: 'printTimedOut' });
 }
 
-async function printAndStamp(html: string, paperSize: PaperSize, name: string): Promise<PrintedPdf> {
-  const { stampPages, withStampPage } = await import('../../documents/report/stampPages');
-  const printed = await printToCache(withStampPage(html), paperSize);
-  try {
-    const stamped = await stampPages(await printed.bytes());
-    // Written back so that native code, and not JavaScript, encodes its megabytes for the preview.
-    await printed.write(stamped);
-    return { base64: await printed.base64(), file: await outgoingFileOf(stamped, name, 'pdf') };
-  } finally {
-    await printed.delete();
-  }
-}
+/** By way of a file, so that native code, and not JavaScript, encodes the megabytes. */
+const base64Of = (bytes: Uint8Array) =>
+  usingUp(new File(Paths.cache, `${freshId()}.pdf`), async (file) => {
+    await file.create();
+    await file.write(bytes);
+    return file.base64();
+  });
 
 /** Two prints at once can hang on Android, so each waits for the one before. */
 const inTurn = takingTurns();
 
-/** Prints the report to a PDF under a readable name, since expo-print names its own by a UUID. */
-export const printPdf = (html: string, paperSize: PaperSize, name: string): Promise<PrintedPdf> =>
-  inTurn(() => needingRoom(() => printAndStamp(html, paperSize, name)));
+/**
+ * Prints a report, whole or in parts, to one PDF under a readable name, since expo-print names its own by a
+ * UUID. The checkpoint follows the joining of the parts.
+ */
+export const printPdf = (
+  report: string | AsyncIterable<string>,
+  paperSize: PaperSize,
+  name: string,
+  checkpoint?: Checkpoint,
+): Promise<PrintedPdf> =>
+  inTurn(() =>
+    needingRoom(async () => {
+      const { stampPages, withStampPage } = await import('../../documents/report/stampPages');
+      const printed: Uint8Array[] = [];
+      for await (const html of typeof report === 'string' ? [report] : report)
+        printed.push(await printPart(printed.length === 0 ? withStampPage(html) : html, paperSize));
+      const stamped = await stampPages(printed[0]!, printed.splice(1), checkpoint);
+      return { base64: await base64Of(stamped), file: await outgoingFileOf(stamped, name, 'pdf') };
+    }),
+  );

@@ -1,0 +1,68 @@
+import type { Checkpoint } from '../../exchange/format';
+import type { Markup } from '../html';
+import { projectPage, reportedLine, reportPieces, type ProjectReportJob } from './buildProjectReport';
+import { annexPhotos, photoAnnex, type AnnexPhoto, type LoadedPhoto } from './photoAnnex';
+
+/** In characters, of three bytes at most. It makes some 50 pages, which a phone prints well within its time-out. */
+const LONGEST_TEXT = 600_000;
+/** In characters of base64. A part of photos ends with the page on which it passes this. */
+const LONGEST_PHOTOS = 3_000_000;
+const PHOTOS_PER_PAGE = 12;
+/** The share of the progress that wording the lines stands for. */
+const WORDING = 0.2;
+/** How many photos take as long as a part of text. */
+const PHOTOS_PER_STEP = 20;
+
+function inParts(pieces: Markup[]): Markup[][] {
+  const parts: Markup[][] = [];
+  let room = 0;
+  for (const piece of pieces) {
+    if (piece.source.length > room) {
+      parts.push([]);
+      room = LONGEST_TEXT;
+    }
+    parts[parts.length - 1]!.push(piece);
+    room -= piece.source.length;
+  }
+  return parts;
+}
+
+/**
+ * The same report as `buildProjectReport`, in pages of HTML under 5 MB, since Android's web view takes about
+ * 15 MiB at most. A part's photos are loaded only when it is asked for, and `load` gives null for one that is gone.
+ */
+export async function* projectReportParts(
+  job: ProjectReportJob,
+  load: (photo: AnnexPhoto, among: number) => Promise<string | null>,
+  checkpoint: Checkpoint,
+): AsyncGenerator<string> {
+  const lines = [];
+  for (let place = 0; place < job.lines.length; place++) {
+    lines.push(reportedLine(job, place));
+    await checkpoint((WORDING * place) / job.lines.length);
+  }
+  const texts = inParts(reportPieces(job, lines));
+  const photos = annexPhotos(job);
+  const reach = (step: number) =>
+    checkpoint(WORDING + ((1 - WORDING) * step) / (texts.length + photos.length / PHOTOS_PER_STEP));
+  for (const [i, pieces] of texts.entries()) {
+    yield projectPage(job, pieces);
+    await reach(i + 1);
+  }
+
+  let loaded: LoadedPhoto[] = [];
+  let [length, leftOut, isFirst] = [0, 0, true];
+  for (const [i, photo] of photos.entries()) {
+    const base64 = await load(photo, photos.length);
+    if (base64 && length > LONGEST_PHOTOS && loaded.length % PHOTOS_PER_PAGE === 0) {
+      yield projectPage(job, photoAnnex(loaded, job.locale, { isFirst }));
+      [loaded, length, isFirst] = [[], 0, false];
+    }
+    if (base64) {
+      loaded.push({ ...photo, base64 });
+      length += base64.length;
+    } else leftOut++;
+    await reach(texts.length + (i + 1) / PHOTOS_PER_STEP);
+  }
+  if (photos.length > 0) yield projectPage(job, photoAnnex(loaded, job.locale, { isFirst, leftOut }));
+}
