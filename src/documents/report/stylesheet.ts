@@ -96,7 +96,7 @@ td.figure { white-space: nowrap; }
 .assumed dt { font-size: 7pt; }
 .sheet { font-size: ${SCHEDULE.fontSize}pt; line-height: ${SCHEDULE.lineHeight}pt; }
 .sheet table { table-layout: fixed; }
-.sheet thead { background: ${tonal}; }
+.sheet thead .line { padding-bottom: ${SCHEDULE.padding}pt; background: ${text}; color: ${surface}; }
 .sheet tbody { break-inside: avoid; }
 .sheet tr { display: grid; column-gap: ${SCHEDULE.gap}pt; padding-inline: ${SCHEDULE.band}pt; }
 .sheet tr:first-child { padding-top: ${SCHEDULE.padding}pt; }
@@ -107,7 +107,7 @@ td.figure { white-space: nowrap; }
 .sheet .words { text-align: left; white-space: normal; overflow-wrap: anywhere; }
 .sheet .line { grid-template-columns: var(--line); }
 .sheet .inputs { grid-template-columns: var(--inputs); font-size: var(--inputs-size); }
-.sheet .inputs, .sheet .note { padding-left: var(--indent); color: ${subtitle}; }
+.sheet .inputs, .sheet .note { padding-left: var(--indent); background: ${tonal}; color: ${subtitle}; }
 .sheet .inputs th { font-weight: 400; }
 .sheet .note, .sheet .key { font-size: ${SCHEDULE.smallSize}pt; }
 .sheet .key { margin-top: ${SCHEDULE.band}pt; }

@@ -52,7 +52,7 @@ export function methodBlocks(subject: ProjectSubject): Content[] {
       t('projectReport.blanks'),
       figures.some(({ whenBought }) => whenBought) && t('projectReport.usedMethod'),
     ),
-    html`<div class="formulas">${factTable(formulas)}</div>`,
+    html`<div class="formulas whole">${factTable(formulas)}</div>`,
     ...appendixBlocks(tablesOf(curves.flatMap(ofCurve)), locale),
   ];
 

@@ -95,7 +95,7 @@ export function schedulePages(entries: ScheduleEntry[], subject: ProjectSubject 
   const values = valuesStated(subject);
   const sumsOf = (totals: Totals) => ['', ...values.map(({ total }) => valueText(totals[total]!, subject))];
   const keys = (Object.keys(INPUTS) as InputKey[]).filter((key) => entries.some(({ inputs }) => inputs[key]));
-  const results = [`${t('schedule.column.quantity')}\u00a0q`, ...values.map(({ heading }) => heading)].map(
+  const results = [`${t('schedule.column.quantity')}\u00a0(q)`, ...values.map(({ heading }) => heading)].map(
     (heading, i) => ({
       heading,
       cells: [...entries.map((entry) => entry.results[i]!), sumsOf(subject.totals)[i]!],
@@ -136,7 +136,7 @@ export function schedulePages(entries: ScheduleEntry[], subject: ProjectSubject 
     ),
   ].join(' · ');
   const frame =
-    (layout.headingLines + linesOf(key, layout.width, smallSize)) * lineHeight + 2 * padding + rule + band;
+    (layout.headingLines + linesOf(key, layout.width, smallSize)) * lineHeight + 3 * padding + rule + band;
   return inPages(groups, layout.height - frame).map(
     (rows, i) =>
       html`<div class="sheet ${i > 0 && 'next'}" style="${layout.style}"><table>${header}${rows}</table><p class="key quiet">${key}</p></div>`,
