@@ -17,13 +17,16 @@ import type { Project, ProjectRecord } from '../src/core/projects/project';
 import { classTotals, totalsOf } from '../src/core/projects/totals';
 import { reviewNotes } from '../src/core/reviewNotes';
 import { LANGUAGES, NO_APPRAISER, SETTINGS_FIELDS } from '../src/core/settings';
-import type { Valuation } from '../src/core/valuation';
+import type { AssetPhoto, Valuation } from '../src/core/valuation';
 import { importedProject, summaryOf, type ProjectSummary } from '../src/documents/exchange/projectRecord';
-import { readExport, type ExportReader } from '../src/documents/exchange/readExport';
+import { readExport, type ExportReader, type ProjectPart } from '../src/documents/exchange/readExport';
 import { writeExport } from '../src/documents/exchange/writeExport';
 import { subjectOf } from '../src/documents/facts';
+import { projectSubjectOf } from '../src/documents/projectFacts';
 import { buildReport } from '../src/documents/report/buildReport';
+import { buildProjectReport } from '../src/documents/report/project/buildProjectReport';
 import { buildWorkbook } from '../src/documents/workbook/buildWorkbook';
+import { buildProjectWorkbook } from '../src/documents/workbook/project/buildProjectWorkbook';
 import { describeReason } from '../src/locales/describeReason';
 import { localeFor } from '../src/locales/locale';
 import { fileSource, runCommand, userPath } from './command';
@@ -89,23 +92,41 @@ async function projectsIn(reader: ExportReader) {
   return projects;
 }
 
+/** An asset has no documents of its own. */
+async function documentsOf(item: Valuation | ProjectPart, base64Of: (photo: AssetPhoto) => string) {
+  const pageWith = (valuations: Valuation[]) => ({
+    paperSize: 'letter' as const,
+    photos: new Map(valuations.flatMap(({ photos }) => photos).map((photo) => [photo.id, base64Of(photo)])),
+  });
+  if (!('summary' in item)) {
+    const subject = subjectOf(item, NO_APPRAISER, locale);
+    return {
+      id: item.id,
+      html: buildReport({ ...subject, ...pageWith([item]) }),
+      xlsx: buildWorkbook(subject),
+    };
+  }
+  const project = importedProject(item.summary, item.assets);
+  return {
+    id: project.id,
+    html: buildProjectReport({
+      ...projectSubjectOf(project, NO_APPRAISER, locale),
+      ...pageWith(item.assets),
+    }),
+    xlsx: await buildProjectWorkbook(project, NO_APPRAISER, locale),
+    summary: summaryOf(project),
+  };
+}
+
 async function writeDocuments(reader: ExportReader, out: string, photoPath: (id: string) => string) {
   const base64Of = ({ id }: { id: string }) => readFileSync(photoPath(id), 'base64');
   mkdirSync(out, { recursive: true });
   const projects: ProjectSummary[] = [];
-  for await (const valuation of reader.contents()) {
-    if ('summary' in valuation) {
-      const summary = summaryOf(importedProject(valuation.summary, valuation.assets));
-      projects.push(summary);
-      continue;
-    }
-    const subject = subjectOf(valuation, NO_APPRAISER, locale);
-    const photos = new Map(valuation.photos.map((photo) => [photo.id, base64Of(photo)]));
-    writeFileSync(
-      join(out, `${valuation.id}.html`),
-      buildReport({ ...subject, photos, paperSize: 'letter' }),
-    );
-    writeFileSync(join(out, `${valuation.id}.xlsx`), buildWorkbook(subject));
+  for await (const item of reader.contents()) {
+    const { id, html, xlsx, summary } = await documentsOf(item, base64Of);
+    writeFileSync(join(out, `${id}.html`), html);
+    writeFileSync(join(out, `${id}.xlsx`), xlsx);
+    if (summary) projects.push(summary);
   }
 
   // Written under another name first, since the file being read may be this very export.json.
