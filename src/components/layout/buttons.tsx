@@ -28,12 +28,18 @@ export function ActionButton({
   disabled,
   onPress,
   filled,
-}: ButtonSpec & { filled?: boolean }) {
+  isSnug,
+}: ButtonSpec & {
+  filled?: boolean;
+  /** Asks only for the room of its own label, so that three can share a row. */
+  isSnug?: boolean;
+}) {
   const { fontScale, width } = useWindowDimensions();
   // Paper's button is costly to draw, so a new handler alone does not redraw it.
   const press = useLatestCallback(() => onPress());
   const flexBasis = Math.min(
-    Math.max(label.length, PILL_ROOM.usualLabel) * PILL_ROOM.character * fontScale + PILL_ROOM.rest,
+    Math.max(label.length, isSnug ? 0 : PILL_ROOM.usualLabel) * PILL_ROOM.character * fontScale +
+      PILL_ROOM.rest,
     width * 0.7,
   );
   return (

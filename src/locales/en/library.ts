@@ -4,7 +4,7 @@ export const library = {
     count_other: '{{total}} valuations',
     projects_one: '{{total}} project',
     projects_other: '{{total}} projects',
-    search: 'Search title, brand or serial',
+    search: 'Search title, tag or serial',
     clearSearch: 'Clear the search',
     found_one: '{{total}} match',
     found_other: '{{total}} matches',

@@ -7,7 +7,7 @@ export const library: Translation<typeof english> = {
     count_other: '{{total}} avalúos',
     projects_one: '{{total}} proyecto',
     projects_other: '{{total}} proyectos',
-    search: 'Buscar título, marca o serie',
+    search: 'Buscar título, número o serie',
     clearSearch: 'Borrar la búsqueda',
     found_one: '{{total}} resultado',
     found_other: '{{total}} resultados',

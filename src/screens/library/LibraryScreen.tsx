@@ -128,16 +128,18 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
         ) : (
           <View style={layouts.wrap}>
             <ActionButton
+              isSnug
               icon="tray-arrow-down"
               label={t('library.import')}
               onPress={() => importValuations(list.showAdded)}
             />
             <ActionButton
+              isSnug
               icon="folder-plus-outline"
               label={t('library.project')}
               onPress={() => projects.start(setMenu)}
             />
-            <ActionButton filled icon="plus" label={t('library.new')} onPress={valuations.create} />
+            <ActionButton filled isSnug icon="plus" label={t('library.new')} onPress={valuations.create} />
           </View>
         )
       }
