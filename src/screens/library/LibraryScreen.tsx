@@ -84,8 +84,8 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
   };
 
   function exportTicked(ids: string[]) {
-    const chosen = list.listing!.entries.filter(({ id, kind }) => kind === 'project' && ids.includes(id));
-    exportValuations(describeContents(ids.length, chosen.length, locale), ids);
+    const chosen = list.listing?.entries.filter(({ id, kind }) => kind === 'project' && ids.includes(id));
+    exportValuations(describeContents(ids.length, chosen?.length ?? 0, locale), ids);
     setTicked(null);
   }
 
