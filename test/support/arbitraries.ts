@@ -70,6 +70,7 @@ export const anyDraft = record({
   ...anyValues(VALUATION_FIELDS),
   status: fc.constant('draft'),
   signer: fc.constant(null),
+  projectId: fc.constant(null),
   asset: record(anyValues(ASSET_FIELDS)),
   params: record(mapValues(METHODS, ({ fields }) => record(anyValues(fields)))),
   photos: fc.constant([]),
