@@ -69,7 +69,7 @@ export const indices = {
     keep: 'Keep',
     replace: 'Replace',
     differs:
-      'These figures differ from the ones that the index has for the same periods, so they will replace all of them.',
+      'These figures cannot be joined to the ones that the index has, so they will replace all of them.',
     forAll: 'Use it for every class that has no index',
     take: 'Use this index',
     taken_one: '{{total}} figure brought in',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const indices: Translation<typeof english> = {
   indices: {
-    title: 'Índices y tipos de cambio',
+    title: 'Índices y divisas',
     list: 'Índices de precios',
     none: 'Aún no hay índices. Un índice actualiza los costos históricos a la fecha del avalúo. Agregue uno desde el archivo de un instituto de estadística, escriba sus cifras o indique un porcentaje anual.',
     add: 'Agregar índice',
@@ -73,8 +73,7 @@ export const indices: Translation<typeof english> = {
     heldHint: 'Consérvelas solo si tienen la misma base que estas.',
     keep: 'Conservar',
     replace: 'Reemplazar',
-    differs:
-      'Estas cifras difieren de las que el índice tiene para los mismos periodos, así que las reemplazarán todas.',
+    differs: 'Estas cifras no se pueden unir a las que ya tiene el índice, así que las reemplazarán todas.',
     forAll: 'Usarlo en todas las clases sin índice',
     take: 'Usar este índice',
     taken_one: 'Se trajo {{total}} cifra',
