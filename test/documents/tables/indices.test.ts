@@ -167,6 +167,21 @@ test.each([
   ['noIndex', 'Lathe,12000 / Press,9000'],
 ])('it refuses with %s: %s', (id, text) => expect(refusalOf(text)).toEqual({ id }));
 
+test('flags under a merged period and numbered footnotes are no part of a series', async () => {
+  const rows = [
+    ['TIME', '2019', '', '2020', ''],
+    ['Spain', 104.3, 'd', 103.9, 'p'],
+    ['Italy', ':', '', ':', ''],
+    ['Malta', 105.5, '', 106.4, 'e'],
+    [1, 'The percent change is rounded'],
+  ];
+  const { series } = await readFile(workbookOf([['Data', rows, ['B1:C1', 'D1:E1']]]));
+  expect(series.map((one) => `${one.name} ${brief(one)}`)).toEqual([
+    'Spain 2019=104.3 2020=103.9',
+    'Malta 2019=105.5 2020=106.4',
+  ]);
+});
+
 test('a period may be repeated only with the same figure', () => {
   expect(refusalOf('2019,95 / 2020,100 / 2020,100')).toBe('2019=95 2020=100');
   expect(refusalOf('2019,95 / 2020,100 / 2020,101')).toEqual({ id: 'repeatedPeriod', period: '2020' });

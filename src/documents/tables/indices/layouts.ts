@@ -12,26 +12,24 @@ const longest = (runs: Run[]) => runs.reduce((most, run) => Math.max(most, perio
 
 /** The tables of a sheet whose periods go across, each turned so that they go down. A line takes its subheading with it. */
 function turnedTables(lines: Cells[], latestYear: number) {
-  const tables = [{ corner: '', titles: [] as string[], lines: [] as Cells[], hasFigures: false }];
+  const tableUnder = (titles: string[]) => ({ corner: '', titles, lines: [] as Cells[], hasFigures: false });
   const isDated = (cell: Cells[number]) => cell && stampOf(cell.day ?? cell.text, latestYear)?.year;
+  let table = tableUnder([]);
+  const tables = [table];
   let notes: string[] = [];
   let subheading: Cells[number];
   for (const cells of lines) {
-    if (cells[0] && cells.every((cell, i) => i === 0 || !cell || cell.isRepeat)) {
-      notes.push(cells[0].text);
+    // A figure that starts a line is a code, or a footnote's number.
+    const hasFigures = cells.some((cell, i) => i > 0 && isFigure(cell) && !isDated(cell));
+    const isBetween = table.hasFigures && !hasFigures;
+    const isTitle = cells[0] && cells.every((cell, i) => i === 0 || !cell || cell.isRepeat);
+    if (isTitle || (isBetween && cells.filter(isDated).length < 2)) {
+      if (isTitle || !cells[0]) notes.push(...textsOf(cells));
       continue;
     }
-    const hasFigures = cells.some((cell) => isFigure(cell) && !isDated(cell));
-    if (!hasFigures && tables[tables.length - 1]!.hasFigures && cells.filter(isDated).length > 1)
-      tables.push({
-        corner: '',
-        titles: notes.length > 0 ? [] : [...tables[0]!.titles],
-        lines: [],
-        hasFigures,
-      });
-    const table = tables[tables.length - 1]!;
+    if (isBetween) tables.push((table = tableUnder(notes.length > 0 ? [] : [...table.titles])));
     if (table.lines.length === 0 || !hasFigures) {
-      if (!table.hasFigures) table.titles.push(...notes);
+      table.titles.push(...notes);
       table.corner ||= cells[0]?.text ?? '';
       subheading = undefined;
     } else if (notes.length > 0) subheading = { text: notes.pop()! };

@@ -23,7 +23,8 @@ export const namedIn = (line: string): string | undefined => TITLE.exec(line)?.[
 export function nameOf({ name, titles }: Run, sheet: string): string {
   const own = name.split(' · ').filter((part) => !GENERIC.test(wordsOf(part)));
   const title = titles.find((text) => text.length <= LONGEST_NAME && INDEX.test(wordsOf(text)));
-  const parts = title && !INDEX.test(wordsOf(own.join(' '))) ? [...own, title] : own;
+  const parts =
+    title && !INDEX.test(wordsOf(own.join(' '))) ? [...own, title.split(/(?<=[a-z]{4})\. /)[0]] : own;
   return oneLine(titles.map(namedIn).find(Boolean) ?? (parts.join(' · ') || name || sheet));
 }
 

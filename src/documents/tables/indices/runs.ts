@@ -31,6 +31,12 @@ function blocksOf(lines: Cells[], periods: (string | null)[]): Block[] {
   lines.forEach((cells, i) => {
     const period = periods[i];
     if (!period) return void head.push(cells);
+    // A period's heading may be merged over its figures and their flags.
+    if (
+      period === periods[i - 1] &&
+      cells.every((cell) => !cell || cell.isRepeat || /^\D\D?$/.test(cell.text))
+    )
+      return;
     if (blocks.length === 0 || (head.length > 0 && seen.has(period))) {
       blocks.push({ head, body: [] });
       seen.clear();
