@@ -6,6 +6,7 @@ import { useLocale } from '../../../context/settings';
 import { useProjectEditor } from '../../../context/workspace';
 import { LIMITS } from '../../../core/limits';
 import { withNewClass } from '../../../core/projects/classEdits';
+import { commonestLack } from '../../../core/projects/classMembers';
 import { CLASS_FIELDS, type Project } from '../../../core/projects/project';
 import { classTotals } from '../../../core/projects/totals';
 import { className } from '../../../locales/describeProject';
@@ -35,6 +36,7 @@ export function ClassesPanel({ project }: { project: Project }) {
             key={assetClass?.id ?? ''}
             name={className(assetClass, locale)}
             totals={totals}
+            lack={totals.unvalued > 0 ? commonestLack(project, assetClass?.id ?? null) : null}
             onPress={() =>
               assetClass
                 ? stack.navigate('ProjectClass', { id, classId: assetClass.id })

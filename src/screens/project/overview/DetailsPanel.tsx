@@ -5,9 +5,9 @@ import { useLocale } from '../../../context/settings';
 import { useProjectEditor } from '../../../context/workspace';
 import { dependsOnCurrency, withProjectCurrency } from '../../../core/projects/ownCurrency';
 import { PROJECT_FIELDS, type Project } from '../../../core/projects/project';
+import { useAssetsCommit } from '../assets/useAssetsCommit';
 import { ProjectCurrencyQuestion } from './ProjectCurrencyQuestion';
 import { useOwnFields } from './useOwnFields';
-import { useUndoableCommit } from './useUndoableCommit';
 
 const { title, client, valuationDate, currency } = PROJECT_FIELDS;
 export const DETAILS_FORM = { title, client, valuationDate, currency };
@@ -15,7 +15,7 @@ export const DETAILS_FORM = { title, client, valuationDate, currency };
 export function DetailsPanel({ project }: { project: Project }) {
   const { t, shortDate } = useLocale();
   const { edit } = useProjectEditor();
-  const { commit, dialog } = useUndoableCommit();
+  const { commit, dialog } = useAssetsCommit();
   const form = useOwnFields(project, DETAILS_FORM);
   const [asked, setAsked] = useState<string | null>(null);
 
@@ -49,9 +49,10 @@ export function DetailsPanel({ project }: { project: Project }) {
           project={project}
           to={asked}
           onAnswer={(answer) =>
-            commit(t('ownCurrency.changed', { currency: asked }), (open) =>
-              withProjectCurrency(open, asked, answer),
-            )
+            commit({
+              change: (open) => withProjectCurrency(open, asked, answer),
+              done: t('ownCurrency.changed', { currency: asked }),
+            })
           }
           onClose={() => setAsked(null)}
         />

@@ -3,7 +3,9 @@ import { AppText, Icon, layouts, Touchable } from '../../../components/layout';
 import type { Colour } from '../../../constants/tokens';
 import { useLocale } from '../../../context/settings';
 import type { Totals } from '../../../core/projects/totals';
+import type { Reason } from '../../../core/reasons';
 import { describeCounts } from '../../../locales/describeProject';
+import { describeReason } from '../../../locales/describeReason';
 import { DASH } from '../../../locales/printNumber';
 
 interface SubtotalRowProps {
@@ -12,7 +14,7 @@ interface SubtotalRowProps {
   /** Further figures, beneath the counts. */
   remark?: string;
   /** What to settle first. */
-  lack?: string;
+  lack?: Reason | null;
   onPress?(): void;
 }
 
@@ -20,7 +22,7 @@ interface SubtotalRowProps {
 export function SubtotalRow({ name, totals, remark, lack, onPress }: SubtotalRowProps) {
   const locale = useLocale();
   const hasValue = totals.valued > 0;
-  const caption = (text: string | undefined, colour: Colour) =>
+  const caption = (text: string | null | undefined, colour: Colour) =>
     text ? (
       <AppText kind="caption" colour={colour}>
         {text}
@@ -38,7 +40,7 @@ export function SubtotalRow({ name, totals, remark, lack, onPress }: SubtotalRow
       </View>
       {caption(describeCounts(totals, locale), 'secondary')}
       {caption(remark, 'secondary')}
-      {caption(lack, 'amber')}
+      {caption(lack && describeReason(lack, locale), 'amber')}
     </View>
   );
   const style = [layouts.ruled, layouts.row];
