@@ -1,5 +1,6 @@
 import type { Field } from '../fields/field';
 import { checkField } from '../fields/rules';
+import { SHARE_FIELDS, shareFieldOf } from '../liquidation';
 import { isOutOfDate } from './indexSeries';
 import { PROJECT_FIELDS, type IndexSeries, type Project, type ProjectRecord } from './project';
 import { headlineTotal, totalsOf } from './totals';
@@ -26,5 +27,18 @@ export function canCompleteProject(project: Project, today: string): boolean {
       seriesToConfirm(project).length +
       projectFieldsToCorrect(project, today).length ===
       0
+  );
+}
+
+/** The liquidation percentages that the basis of value needs or that were entered, but that some line lacks. */
+export function sharesLacking(project: Project): Field[] {
+  const { valued, orderlyTotal, forcedTotal } = totalsOf(project);
+  const totals = { orderlyPercent: orderlyTotal, forcedPercent: forcedTotal };
+  return Object.values(SHARE_FIELDS).filter(
+    (field) =>
+      valued > 0 &&
+      totals[field.key] === null &&
+      (field === shareFieldOf(project) ||
+        [project, ...project.classes].some((one) => one[field.key] !== null)),
   );
 }

@@ -1,0 +1,33 @@
+import { Badge } from '../../../components/feedback/Badge';
+import { useLocale } from '../../../context/settings';
+import { shareFieldOf } from '../../../core/liquidation';
+import type { Project } from '../../../core/projects/project';
+import { totalsOf } from '../../../core/projects/totals';
+import { totalLabel } from '../../../locales/describeProject';
+import { DASH } from '../../../locales/printNumber';
+import { HeadlineCard } from '../../results/HeadlineCard';
+
+/** The total that the basis of value states, over the project's other totals. */
+export function TotalCard({ project }: { project: Project }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const totals = totalsOf(project);
+  const textOf = (total: number | null) =>
+    total === null || totals.valued === 0 ? '' : `${project.currency} ${locale.print.money(total)}`;
+  const stated = [
+    { id: 'total', label: t('projectReport.totalValue'), text: textOf(totals.total) },
+    { id: 'orderlyPercent', label: t('basis.orderlyLiquidation'), text: textOf(totals.orderlyTotal) },
+    { id: 'forcedPercent', label: t('basis.forcedLiquidation'), text: textOf(totals.forcedTotal) },
+  ];
+  const headline = stated.find(({ id }) => id === (shareFieldOf(project)?.key ?? 'total'))!;
+  return (
+    <HeadlineCard
+      label={totalLabel(totals, locale, headline.label)}
+      text={headline.text || DASH}
+      hasControls={false}
+      others={stated.filter((other) => other !== headline && other.text)}
+    >
+      <Badge tone={project.status === 'complete' ? 'green' : 'amber'} label={t(`status.${project.status}`)} />
+    </HeadlineCard>
+  );
+}
