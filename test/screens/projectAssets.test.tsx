@@ -32,6 +32,7 @@ test('the list leads with the largest values and their shares, and narrows by se
   await tap('Attention 3', 'radio');
   expect(tagsShown()).toEqual(['M-07', 'M-08', 'M-11']);
   expect(screen.getByText('The index starts in January 2008')).toBeOnTheScreen();
+  expect(await total('2,689,650')).toBeOnTheScreen();
   await tap(/^Fix: M-07/);
   expect(await screen.findByDisplayValue(machineShop.indexSeries[0].name)).toBeOnTheScreen();
 });

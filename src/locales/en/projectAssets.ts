@@ -24,7 +24,6 @@ export const projectAssets = {
     hasQuestion: 'A question awaits your answer',
     fix: 'Fix',
     fixAsset: 'Fix: {{name}}',
-    shown: 'Shown',
     empty: 'No assets yet',
     emptyHint: 'Tap Add to bring in the client’s register, type an asset, or move valuations here.',
     noMatchHint:

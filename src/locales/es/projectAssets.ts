@@ -27,7 +27,6 @@ export const projectAssets: Translation<typeof english> = {
     hasQuestion: 'Una pregunta espera su respuesta',
     fix: 'Resolver',
     fixAsset: 'Resolver: {{name}}',
-    shown: 'Mostrados',
     empty: 'Aún no hay bienes',
     emptyHint:
       'Toque Agregar para traer la relación de activos fijos, escribir un bien o mover avalúos aquí.',

@@ -5,13 +5,14 @@ import { ActionButton, layouts } from '../../../components/layout';
 import { useRouteId, useStack } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import type { AssetLine } from '../../../core/projects/assetLine';
-import { totalsOfLines } from '../../../core/projects/assetQuery';
+import { totalsOfLines, type Facet } from '../../../core/projects/assetQuery';
 import { withoutAssets } from '../../../core/projects/edits';
 import type { Project } from '../../../core/projects/project';
 import { counted } from '../../../locales/names';
 import { ActionMenu } from '../../library/ActionMenu';
 import { RegisterSourceDialog } from '../register/RegisterSourceDialog';
 import { RunningTotal } from '../RunningTotal';
+import { facetName } from './FacetChip';
 import type { ShownAssets } from './useAssetList';
 import { useAssetsCommit } from './useAssetsCommit';
 import type { AssetSelection } from './useAssetSelection';
@@ -56,16 +57,20 @@ interface AssetsBarProps {
   onChange(lines: readonly AssetLine[]): void;
 }
 
-/** The total of what is shown or selected, and what can be done with it. */
+/** The total of the class, place or selection in view, and what can be done with it. */
 export function AssetsBar({ project, list, selection, onChange }: AssetsBarProps) {
   const locale = useLocale();
   const { t } = locale;
   const { commit, dialog } = useAssetsCommit();
   const [isDeleting, setDeleting] = useState(false);
-  const lines = selection.lines ?? list.lines;
+  const lines = selection.lines ?? list.within;
   const totals = useMemo(() => totalsOfLines(project, lines), [project, lines]);
   const many = counted(lines.length, locale);
-  const part = lines.length < list.all.length ? t('assetList.shown') : undefined;
+  const facets = (Object.keys(list.filters) as Facet[]).filter((facet) => list.filters[facet] !== undefined);
+  const [example] = lines;
+  const part = example
+    ? facets.map((facet) => facetName(facet, example, locale)).join(' · ')
+    : t('projects.assets', many);
   const remove = () =>
     commit({
       change: (open) =>
@@ -80,7 +85,7 @@ export function AssetsBar({ project, list, selection, onChange }: AssetsBarProps
   return (
     <>
       <RunningTotal
-        name={selection.lines ? t('library.selected', many) : part}
+        name={selection.lines ? t('library.selected', many) : part || undefined}
         totals={totals}
         currency={project.currency}
       />
@@ -105,7 +110,7 @@ export function AssetsBar({ project, list, selection, onChange }: AssetsBarProps
           <ActionButton
             icon="checkbox-multiple-marked-outline"
             label={t('assetList.select')}
-            disabled={lines.length === 0}
+            disabled={list.lines.length === 0}
             onPress={selection.start}
           />
           <AddButton classId={list.filters.class || null} />

@@ -12,22 +12,21 @@ import { differIn, groupsBy, linesWithin, type Facet } from '../../../core/proje
 import { fold } from '../../../core/text';
 import { className } from '../../../locales/describeProject';
 import type { Locale } from '../../../locales/locale';
-import { counted } from '../../../locales/names';
+import { counted, titleOf } from '../../../locales/names';
 import type { ShownAssets } from './useAssetList';
-
-type Chosen = Exclude<Facet, 'description'>;
 
 /** A longer list of choices can be searched. */
 const MOST_UNSEARCHED = 10;
 
-function facetName(facet: Chosen, { own, terms }: AssetLine, locale: Locale): string {
+export function facetName(facet: Facet, { own, terms }: AssetLine, locale: Locale): string {
   if (facet === 'class') return className(terms.assetClass, locale);
   if (facet === 'sighting') return locale.t(`sighting.${own.sighting}`);
+  if (facet === 'description') return titleOf(own, locale);
   return own.asset.location.trim() || locale.t('assetList.noPlace');
 }
 
 interface FacetProps {
-  facet: Chosen;
+  facet: Exclude<Facet, 'description'>;
   list: ShownAssets;
 }
 

@@ -39,6 +39,7 @@ export function useAssetList(project: Project, asked: Routes['ProjectAssets']) {
 
   return {
     all,
+    within,
     lines,
     groups,
     counts: { all: found.length, attention: wanting.length },

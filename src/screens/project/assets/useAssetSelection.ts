@@ -3,7 +3,7 @@ import type { AssetLine } from '../../../core/projects/assetLine';
 import type { AssetList } from '../../../core/projects/assetList';
 import type { Project } from '../../../core/projects/project';
 
-/** The ticked lines, while choosing. Only those that are shown count, and any change to the assets ends the choosing. */
+/** The ticked lines, while choosing. Only those shown count. A change to the assets ends the choosing, and its Undo resumes it. */
 export function useAssetSelection({ assets }: Project, shown: readonly AssetLine[]) {
   const [choice, setChoice] = useState<{ among: AssetList; ids: ReadonlySet<string> } | null>(null);
   const ids = choice?.among === assets ? choice.ids : null;
