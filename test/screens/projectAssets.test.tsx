@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { allAssets, assetListOf } from '../../src/core/projects/assetList';
-import { withNewAssets } from '../../src/core/projects/edits';
+import { withChangedAssets, withNewAssets } from '../../src/core/projects/edits';
 import { withParams } from '../../src/core/edits';
 import { machineShop, pickupWith } from '../support/cases';
 import { field, go, launch, settle, tap, type } from '../support/phone/app';
@@ -125,4 +125,19 @@ test('a valuation is moved in after its new value is shown, with no Undo that co
   await total('3,859,650');
   expect(screen.getByText('1 valuation moved into the project')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('an asset without a cost leads to that field on its own sheet, and the list follows', async () => {
+  const [{ id }] = allAssets(machineShop.assets);
+  const cost = allAssets(machineShop.assets)[0].params.indexation.historicalCost;
+  await openList(
+    withChangedAssets(machineShop, [id], (own) => withParams(own, 'indexation', { historicalCost: null })),
+  );
+  await tap('Attention 4', 'radio');
+  await tap(/^Fix: M-01/);
+  expect(await screen.findByText('Asset sheet')).toBeOnTheScreen();
+  await type('Historical cost', cost);
+  await tap('Back');
+  expect(tagsShown()).toEqual(['M-07', 'M-08', 'M-11']);
+  expect(await total('2,689,650')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { useOpenProject } from '../../../context/workspace';
 import type { AssetLine } from '../../../core/projects/assetLine';
 import { shareOfTotal, type LineGroup } from '../../../core/projects/assetQuery';
 import { totalsOf } from '../../../core/projects/totals';
+import { useGoToRemedy } from '../../asset/member/useGoToRemedy';
 import { AssetFilters } from './AssetFilters';
 import { AssetRow } from './AssetRow';
 import { AssetsBar } from './AssetsBar';
@@ -16,7 +17,6 @@ import { GroupRow } from './GroupRow';
 import { RowList } from './RowList';
 import { useAssetList, type ShownAssets } from './useAssetList';
 import { useAssetSelection } from './useAssetSelection';
-import { useGoToRemedy } from './useGoToRemedy';
 
 function NothingShown({ list }: { list: ShownAssets }) {
   const { t } = useLocale();
@@ -53,7 +53,10 @@ export function AssetsScreen({ navigation, route: { params } }: RouteProps<'Proj
   }, [isAdding, navigation, id, classId]);
 
   const onTick = useLatestCallback(selection.tick);
-  const onFix = useLatestCallback(useGoToRemedy());
+  const goToRemedy = useGoToRemedy();
+  const onFix = useLatestCallback((line: AssetLine) =>
+    line.reason ? goToRemedy(line, line.reason) : navigation.navigate('Results', { id: line.own.id }),
+  );
   const openAsset = useLatestCallback(({ own }: AssetLine) => navigation.navigate('Asset', { id: own.id }));
   const openGroup = useLatestCallback(({ key }: LineGroup) => list.filterBy('description', key));
   const onChange = useLatestCallback((lines: readonly AssetLine[]) =>
