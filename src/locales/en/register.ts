@@ -39,7 +39,7 @@ export const register = {
       agrees: 'The lines agree with it.',
       over: 'The lines add up to {{amount}} more. Look for a repeated line or a subtotal among them.',
       under:
-        'The lines add up to {{amount}} less. Check the figures that were not read and the lines that are not assets.',
+        'The lines add up to {{amount}} less. Check the figures that were not read, the lines that are not assets, and the file’s own sums.',
     },
     noCosts:
       'No column is set for the cost. The assets still come in, and each will need a new value or a cost. A book value is never used for that.',

@@ -42,7 +42,7 @@ export const register: Translation<typeof english> = {
       agrees: 'Las líneas coinciden con él.',
       over: 'Las líneas suman {{amount}} más. Busque entre ellas una línea repetida o un subtotal.',
       under:
-        'Las líneas suman {{amount}} menos. Revise las cifras que no se leyeron y las líneas que no son bienes.',
+        'Las líneas suman {{amount}} menos. Revise las cifras que no se leyeron, las líneas que no son bienes y las sumas del archivo.',
     },
     noCosts:
       'No hay columna de costo. Los bienes se importan igual, y cada uno necesitará un valor de reposición o un costo. El valor en libros nunca se usa para eso.',

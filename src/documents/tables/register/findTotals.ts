@@ -1,12 +1,12 @@
 import { ownCells } from '../frame/lines';
 import { wordsOf } from '../words';
 import { agree } from './costBasis';
-import { isCarriedOver, totalledBy } from './labels';
+import { isCarriedOver, namesAdjustment, totalledBy } from './labels';
 import type { LineFacts } from './lineFacts';
 
 /** What a line is the total of, by its label or by a first cell such as "Total" that stands before its label. */
-export function totalNamedBy({ source, label, particulars }: LineFacts): string | null {
-  const first = particulars < 2 ? source.cells.find(Boolean) : undefined;
+export function totalNamedBy({ source, label }: LineFacts): string | null {
+  const first = source.cells.find(Boolean);
   const opensAsTotal =
     first && first.value === undefined && first.text !== label && totalledBy(first.text) !== null;
   return totalledBy(opensAsTotal ? `${first.text} ${label}` : label);
@@ -50,9 +50,9 @@ export function findTotals(lines: LineFacts[], groupNames: () => Set<string>): v
         isCarriedOver(line.label) &&
         (wordsOf(line.label) !== 'van' || addsUp(line, 0, 2))
       );
-    if (name === '' || !line.isDescribed || line.source.reason === 'total' || addsUp(line, groupStart, 1))
-      return true;
-    return (hasParticulars && line.particulars === 0) || groupNames().has(wordsOf(name));
+    if (name === '' || !line.isDescribed || groupNames().has(wordsOf(name))) return true;
+    if (line.particulars > 0) return addsUp(line, groupStart, 2);
+    return hasParticulars || line.source.reason === 'total' || addsUp(line, groupStart, 1);
   }
 
   function isUnlabelledTotal(line: LineFacts, above: LineFacts | undefined): boolean {
@@ -77,6 +77,7 @@ export function findTotals(lines: LineFacts[], groupNames: () => Set<string>): v
     if (line.verdict) return;
     const mayBeSum = line.hasAmount && line.particulars === 0;
     if (isLabelledTotal(line)) line.verdict = 'total';
+    else if (mayBeSum && namesAdjustment(line.label)) line.verdict = 'note';
     else if (
       mayBeSum &&
       line.label &&

@@ -41,6 +41,9 @@ export function groupsOf(lines: LineFacts[], { titles }: Block): Group[] {
       group = { ...group, class: isHeaded && name === '' ? group.class : '' };
     }
   }
+  // A register's one total names no class.
+  const [first] = groups;
+  if (first?.heading === '' && first === groups[groups.length - 1]) first.class = '';
   return groups;
 }
 

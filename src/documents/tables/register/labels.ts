@@ -16,6 +16,8 @@ const OF_EVERYTHING =
 const CARRIED =
   anyOf(`(?:carried|brought)_(?:forward|fwd|over) ^(?:van|vienen|pasan)$ suma_y_sigue suma_anterior
   ^a_transportar ^de_transporte$ (?:sub)?total_(?:de_|da_|la_|of_|this_)*(?:page|pagina|hoja|folha) page_(?:sub)?total`);
+const ADJUSTMENT =
+  /^(?:less |menos |plus |mas )?(?:vat|iva|igv|(?:sales )?tax|accumulated depreciation|deprecia(?:cion|cao) acumulada)$/;
 const OPENS_SIGNATURE = new RegExp(
   `^(?:${[
     '(?:prepared|reviewed|approved|checked|authori[sz]ed|received|certified|verified) by',
@@ -45,6 +47,7 @@ export function totalledBy(label: string): string | null {
 export const isCarriedOver = (label: string): boolean => CARRIED.test(wordsOf(label));
 export const opensSignature = (text: string): boolean =>
   /_{5}/.test(text) || OPENS_SIGNATURE.test(wordsOf(text));
+export const namesAdjustment = (label: string): boolean => ADJUSTMENT.test(wordsOf(label));
 export const namesPost = (text: string): boolean => OPENS_POST.test(wordsOf(text));
 export const hasPageNumber = (text: string): boolean => PAGE_NUMBER.test(text);
 export const opensNote = (text: string): boolean => OPENS_NOTE.test(text);

@@ -3,7 +3,7 @@ import type { AsideReason } from '../frame/types';
 import type { GridLine } from '../grid/grid';
 import { sampleOf } from '../roles/profile';
 import { roughAmount } from './cells';
-import type { NoAssetReason, Places, RegisterRole } from './types';
+import { MONEY_ROLES, type NoAssetReason, type Places, type RegisterRole } from './types';
 
 /** A line under the header, with why it was set aside before its columns' roles were known. */
 export interface FramedLine extends GridLine {
@@ -26,7 +26,6 @@ export interface LineFacts {
   verdict: NoAssetReason | null;
 }
 
-const MONEY: RegisterRole[] = ['lineCost', 'cost', 'bookValue', 'newValue'];
 const PARTICULARS: RegisterRole[] = [
   'tag',
   'acquisitionDate',
@@ -38,17 +37,34 @@ const PARTICULARS: RegisterRole[] = [
   'condition',
 ];
 
+/** A fleet's list may name its vehicles by brand and model alone. */
+export const namingPlace = ({ description, brand, model }: Places) => description ?? brand ?? model;
+
+/** "M-017" gives "A-999". */
+export const shapeOfTag = ({ source }: LineFacts, { tag }: Places) =>
+  source.cells[tag!]?.text.replace(/\d/g, '9').replace(/[a-z]/gi, 'A');
+
+/** An account's code may stand among the tags. It is unlike those of the lines that have other particulars too. */
+function withoutAccountCodes(lines: LineFacts[], places: Places): LineFacts[] {
+  const full = sampleOf(lines.filter(({ particulars }) => particulars > 1));
+  const shapes = new Set(full.map((line) => shapeOfTag(line, places))).add(undefined);
+  if (shapes.size > 1)
+    for (const line of lines)
+      if (line.particulars === 1 && !shapes.has(shapeOfTag(line, places))) line.particulars = 0;
+  return lines;
+}
+
 export function factsOf(lines: FramedLine[], places: Places): LineFacts[] {
-  const placesOf = (roles: RegisterRole[]) => roles.flatMap((role) => places[role] ?? []);
+  const placesOf = (roles: readonly RegisterRole[]) => roles.flatMap((role) => places[role] ?? []);
   const sample = sampleOf(lines).filter(({ reason }) => !reason);
   const usual = placesOf(PARTICULARS).filter(
     (place) => sample.filter(({ cells }) => cells[place]).length >= sample.length / 2,
   );
-  const money = placesOf(MONEY);
+  const money = placesOf(MONEY_ROLES);
 
-  return lines.map((source) => {
+  const facts = lines.map((source): LineFacts => {
     const { cells } = source;
-    const description = cells[places.description!];
+    const description = cells[namingPlace(places)!];
     const isDescribed =
       description !== undefined &&
       description.value === undefined &&
@@ -65,4 +81,5 @@ export function factsOf(lines: FramedLine[], places: Places): LineFacts[] {
     const hasAmount = amounts.some((amount) => amount !== null);
     return { source, label, isDescribed, amounts, hasAmount, particulars, verdict: null };
   });
+  return usual.includes(places.tag!) ? withoutAccountCodes(facts, places) : facts;
 }

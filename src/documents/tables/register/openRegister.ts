@@ -5,17 +5,17 @@ import { castRoles } from '../roles/castRoles';
 import { headingScore } from '../roles/headings';
 import { openTable, type OpenTable } from '../roles/openTable';
 import type { TableContext } from '../roles/types';
-import { wordsOf } from '../words';
+import { anyOf, wordsOf } from '../words';
 import { roughAmount } from './cells';
 import { agree } from './costBasis';
 import { totalNamedBy } from './findTotals';
 import { groupsOf } from './groups';
 import { WORDS } from './headings';
 import { isCarriedOver } from './labels';
-import { factsOf, type FramedLine, type LineFacts } from './lineFacts';
+import { factsOf, namingPlace, type FramedLine, type LineFacts } from './lineFacts';
 import { REGISTER } from './roles';
 import { sortLines } from './sortLines';
-import type { NoAssetReason, RegisterChoices, RegisterRole } from './types';
+import type { NoAssetReason, Places, RegisterChoices, RegisterRole } from './types';
 
 type Table = OpenTable<RegisterRole>;
 
@@ -23,6 +23,10 @@ type Table = OpenTable<RegisterRole>;
 const TOP_LINES = 10;
 /** From this score up, a heading has no word that is not accounted for. */
 const UNDERSTOOD = 3;
+
+const AT_BOOK_VALUE = anyOf(
+  '(?:book|net|depreciated)_values? en_libros valor(?:es)?_(?:netos?|contab\\S+|depreciados?)',
+);
 
 function openWithHeader(grids: CellGrid[], context: TableContext, choices: RegisterChoices): Table {
   const table = openTable<RegisterRole>(grids, REGISTER, context, choices);
@@ -94,6 +98,19 @@ function ownTotal(lines: LineFacts[], place: number): number | null {
   return grand ?? (subtotals.length === 0 || (hasOpenAssets && isOfGroups) ? null : sum(subtotals));
 }
 
+/** Under a title that speaks of book values, a column headed only "Value" holds those. */
+function withTitledBookValue(
+  places: Places,
+  { columns, captions }: Table['frame'],
+  choices: RegisterChoices,
+): Places {
+  const { cost, ...others } = places;
+  if (cost === undefined || WORDS.cost.plain.test(wordsOf(columns[cost]!.heading))) return places;
+  if (places.bookValue !== undefined || !captions.some((caption) => AT_BOOK_VALUE.test(wordsOf(caption))))
+    return places;
+  return choices.columns?.bookValue === null ? others : { ...others, bookValue: cost };
+}
+
 /** Finds a file's register, and parts its assets from its other lines. The table's body is then the assets. */
 export function openRegister(grids: CellGrid[], context: TableContext, choices: RegisterChoices) {
   const found = openWithHeader(grids, context, choices);
@@ -136,8 +153,8 @@ export function openRegister(grids: CellGrid[], context: TableContext, choices: 
   const table: Table = {
     ...found,
     frame: { ...found.frame, columns, body },
-    places,
-    missing: places.description === undefined ? ['description'] : [],
+    places: choices.columns?.cost === undefined ? withTitledBookValue(places, found.frame, choices) : places,
+    missing: namingPlace(places) === undefined ? ['description'] : [],
   };
   return { table, groups, others, totalAt: (place: number) => ownTotal(lines, place) };
 }

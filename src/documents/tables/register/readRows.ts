@@ -9,15 +9,23 @@ import { letterOf, shownLine } from '../roles/outline';
 import { readRoles } from '../roles/readRoles';
 import { surplusTest } from '../roles/surplus';
 import type { TableContext } from '../roles/types';
-import { yearsInDescriptions } from './cells';
+import { roughAmount, yearsInDescriptions } from './cells';
 import { basisShownBy } from './costBasis';
 import { filledDown } from './groups';
 import { basisNamedBy } from './headings';
 import type { openRegister } from './openRegister';
 import { REGISTER } from './roles';
-import type { Amount, LineFlag, LineValues, RegisterChoices, RegisterRole, RegisterRow } from './types';
+import {
+  MONEY_ROLES,
+  type Amount,
+  type LineFlag,
+  type LineValues,
+  type RegisterChoices,
+  type RegisterRole,
+  type RegisterRow,
+} from './types';
 
-type MoneyRole = 'cost' | 'lineCost' | 'newValue' | 'bookValue';
+type MoneyRole = (typeof MONEY_ROLES)[number];
 type ValueColumns = { [Key in keyof LineValues]: LineValues[Key][] };
 
 /** The roles whose cells may hold something that cannot be read. */
@@ -49,7 +57,7 @@ export function readRows(
   const hasSurplus = surplusTest(
     frame,
     delimiter,
-    placesOf('cost', 'lineCost', 'newValue', 'bookValue'),
+    placesOf(...MONEY_ROLES),
     placesOf('quantity', 'acquisitionDate', 'yearMade'),
   );
   const isShifted = body.map((line) => !choices.corrections?.[line.line] && hasSurplus(line));
@@ -112,15 +120,15 @@ export function readRows(
     own?.map((name, i) => name || groups[i]![role]) ?? ifAny(groups.map((group) => group[role]));
   const { description, tag, brand, model, serial, quantity, acquisitionDate, usefulLife, condition, usage } =
     readings;
+  /** A code alone, as on a form's unused lines, is no asset. */
+  function titleOf(i: number) {
+    const name = description?.[i] || fitLine(`${brand?.[i] ?? ''} ${model?.[i] ?? ''}`.trim());
+    if (name) return name;
+    const saysMore = acquisitionDate?.[i] || MONEY_ROLES.some((role) => roughAmount(cellOf(role, i)));
+    return (saysMore && (tag?.[i] || serial?.[i])) || '';
+  }
   const valueColumns: ValueColumns = {
-    title: body.map(
-      (_, i) =>
-        description?.[i] ||
-        fitLine(`${brand?.[i] ?? ''} ${model?.[i] ?? ''}`.trim()) ||
-        tag?.[i] ||
-        serial?.[i] ||
-        '',
-    ),
+    title: body.map((_, i) => titleOf(i)),
     tag,
     class: grouped('class', readings.class && filledDown(readings.class)),
     brand,

@@ -6,7 +6,7 @@ import { headingScore } from '../roles/headings';
 import type { ColumnProfile } from '../roles/profile';
 import { isInCurrency, readMoney } from '../roles/readMoney';
 import type { Casting, TableKind } from '../roles/types';
-import { wordsOf } from '../words';
+import { anyOf, wordsOf } from '../words';
 import {
   gradeIn,
   readCodes,
@@ -20,6 +20,9 @@ import {
 import { isProduct } from './costBasis';
 import { basisNamedBy, WORDS } from './headings';
 import type { RegisterRole } from './types';
+
+/** It lacks what was bought during the year. */
+const OPENING_BALANCE = anyOf('opening beginning b_f inicial anterior jan january enero janeiro');
 
 const isFilled = ({ isEmpty }: ColumnProfile) => !isEmpty;
 const isWorded = (column: ColumnProfile) =>
@@ -47,10 +50,13 @@ function castByCells({ columnOf, free, assign }: Casting<RegisterRole>): void {
     textsIn(column).length * mean(column.cells.map(({ text }) => text.length));
   const isHeadless = !columnOf('description');
 
-  assign(
-    'description',
-    free(isWorded).sort((a, b) => wordiness(b) - wordiness(a)),
-  );
+  const mayDescribe = (column: ColumnProfile) =>
+    isWorded(column) && !WORDS.description.never.test(wordsOf(column.heading));
+  if (!columnOf('brand') || !columnOf('model'))
+    assign(
+      'description',
+      free(mayDescribe).sort((a, b) => wordiness(b) - wordiness(a)),
+    );
   assign(
     'currency',
     free((column) => column.mostly(({ text }) => isQualifier(text) && signsStatedIn(text).length > 0)),
@@ -98,7 +104,8 @@ export const REGISTER = {
       ...money,
       words: WORDS.cost,
       isWanted: (heading, context) =>
-        isInCurrency(heading, context) ?? (basisNamedBy(heading) === 'perUnit' || null),
+        !OPENING_BALANCE.test(wordsOf(heading)) &&
+        (isInCurrency(heading, context) ?? (basisNamedBy(heading) === 'perUnit' || null)),
     },
     lineCost: money,
     quantity: {
@@ -125,7 +132,8 @@ export const REGISTER = {
     },
     tag: {
       words: WORDS.tag,
-      fits: (column, isSure) => (isSure ? isFilled(column) : isCodes(column)),
+      fits: (column, isSure) =>
+        isSure && WORDS.tag.plain.test(wordsOf(column.heading)) ? isFilled(column) : isCodes(column),
       read: readCodes,
     },
     class: {

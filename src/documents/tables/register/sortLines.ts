@@ -4,7 +4,7 @@ import { sampleOf } from '../roles/profile';
 import { wordsOf } from '../words';
 import { findTotals, totalNamedBy } from './findTotals';
 import { groupNamedBy, hasPageNumber, isCarriedOver, namesPost, opensNote, opensSignature } from './labels';
-import type { LineFacts } from './lineFacts';
+import { shapeOfTag, type LineFacts } from './lineFacts';
 import type { Places } from './types';
 
 /** A lone text longer than this is a sentence, and names neither an asset nor a group. */
@@ -61,16 +61,12 @@ function findClosings(lines: LineFacts[], isSolid: (line: LineFacts) => boolean)
  * a heading only in a register that opens with one, and where it stands and is written as that one is.
  */
 function findHeadings(all: LineFacts[], places: Places): void {
-  const shapeOfTag = ({ source }: LineFacts) =>
-    source.cells[places.tag!]?.text.replace(/\d/g, '9').replace(/[a-z]/gi, 'A');
+  const shapeOf = (line: LineFacts) => shapeOfTag(line, places);
   const tagShapes = new Set(
-    sampleOf(all.filter((line) => line.hasAmount || line.particulars > 1)).map(shapeOfTag),
-  );
+    sampleOf(all.filter((line) => line.hasAmount || line.particulars > 1)).map(shapeOf),
+  ).add(undefined);
   const hasAccountCode = (line: LineFacts) =>
-    line.particulars === 1 &&
-    tagShapes.size > 0 &&
-    shapeOfTag(line) !== undefined &&
-    !tagShapes.has(shapeOfTag(line));
+    line.particulars === 1 && tagShapes.size > 1 && !tagShapes.has(shapeOf(line));
   const isBare = (line: LineFacts) => {
     if (line.verdict || line.hasAmount || line.label === '') return false;
     const { cells } = line.source;

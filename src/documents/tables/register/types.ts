@@ -26,6 +26,8 @@ export const REGISTER_ROLES = [
 ] as const;
 export type RegisterRole = (typeof REGISTER_ROLES)[number];
 
+export const MONEY_ROLES = ['lineCost', 'cost', 'bookValue', 'newValue'] as const;
+
 export type Places = Partial<Record<RegisterRole, number>>;
 
 export interface RegisterChoices extends TableChoices<RegisterRole> {

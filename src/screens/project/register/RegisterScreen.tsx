@@ -76,7 +76,7 @@ export function RegisterScreen({ navigation, route }: RouteProps<'RegisterPrevie
     <Shell
       ref={shell}
       title={t('register.title')}
-      subtitle={state.project.title}
+      subtitle={[state.project.title, reading.sheets[reading.sheet]!.name].filter(Boolean).join(' · ')}
       bar={
         <PreviewBar
           state={state}

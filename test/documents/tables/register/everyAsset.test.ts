@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { read } from './reading';
 
 const sometimes = (arbitrary) => fc.option(arbitrary, { nil: '', freq: 5 });

@@ -288,6 +288,71 @@ test.each([
     '5 noDescription',
     undefined,
   ],
+  [
+    'subtotals whose account stands among the tags',
+    `
+    Asset|Asset description|Cap.date|Acquis.val.|Accum.dep.|Book val.
+    100001|Lathe|15.03.2015|48.000,00|-30.000,00|18.000,00
+    100002|Mill|16.03.2015|12.000,00|-2.000,00|10.000,00
+    * Asset class 2000|Machinery||60.000,00|-32.000,00|28.000,00
+    200001|Van|17.03.2015|20.000,00|-2.000,00|18.000,00
+    * Asset class 3100|Vehicles||20.000,00|-2.000,00|18.000,00
+    ** Company code 1000|Northfield||80.000,00|-34.000,00|46.000,00`,
+    ['100001|Lathe|Machinery|48000', '100002|Mill|Machinery|12000', '200001|Van|Vehicles|20000'],
+    '4 total, 6 total, 7 total',
+    80000,
+  ],
+  [
+    'accounts over their assets, with codes and sums',
+    `
+    Código|Descripción|Fecha|Costo
+    1241|MOBILIARIO||5700
+    1241-001|Escritorio|15/03/2015|4800
+    1241-002|Silla|15/03/2015|900
+    1244|TRANSPORTE||395000
+    1244-001|Camioneta|15/03/2015|395000`,
+    [
+      '1241-001|Escritorio|MOBILIARIO|4800',
+      '1241-002|Silla|MOBILIARIO|900',
+      '1244-001|Camioneta|TRANSPORTE|395000',
+    ],
+    '2 groupHeading, 5 groupHeading',
+    undefined,
+  ],
+  [
+    'a fleet named by make and model',
+    `
+    Unit|Year|Make|Model|Driver|Purchase price
+    101|2018|Ford|F-150|Ana Ruiz|32000
+    102|2020|Toyota|Hilux|Luis Mora|29000`,
+    ['101|Ford F-150||32000', '102|Toyota Hilux||29000'],
+    '',
+    undefined,
+  ],
+  [
+    'a form with unused lines, and tax under its total',
+    `
+    Code|Description|Opening cost|Closing cost
+    A1|Desk|100|100
+    A2|Chair|0|50
+    A3||0|0
+    |Total assets at year end|100|150
+    |VAT 16%||24`,
+    ['A1|Desk||100', 'A2|Chair||50'],
+    '4 noDescription, 5 total, 6 note',
+    150,
+  ],
+  [
+    'a title that makes the values book values',
+    `
+    Inventario a valor en libros
+    Clave|Artículo|Valor
+    A1|Silla|40
+    A2|Mesa|90`,
+    ['A1|Silla||', 'A2|Mesa||'],
+    '',
+    undefined,
+  ],
 ])('%s', async (_, text, assets, others, total) => {
   const register = await read(text);
   expect([
