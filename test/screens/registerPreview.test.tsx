@@ -30,6 +30,7 @@ beforeEach(async () => {
 
 test('a register is questioned, corrected against its total, imported and undone', async () => {
   expect(button('Add 3 assets')).toBeDisabled();
+  expect(screen.queryByText(/add up to|“2400” was not read/)).toBeNull();
   await tap('The whole line', 'radio');
   expect(screen.getByText(/add up to 3,500 less/)).toBeOnTheScreen();
   await go('To check: 1', /^Line 3: Mill.*“ask” was not read/);
@@ -71,7 +72,7 @@ test('another import first shows what it would change, and asks about the rest',
   await paste('Tag;Description;Cost\nA1;Lathe;4500\nA7;Saw;700');
   expect(button('Update 1 asset')).toBeDisabled();
   await tap('Show each change');
-  expect(screen.getByText('Cost: from MXN 4,000 to MXN 4,500')).toBeOnTheScreen();
+  expect(screen.getByText('Cost: MXN 4,000 → MXN 4,500')).toBeOnTheScreen();
   await tap('Add as new', 'radio');
   await tap('Import 2 assets');
   await screen.findByText('2 assets imported');

@@ -9,7 +9,7 @@ import { columnName, firstCellsOf } from './names';
 import type { TableReading } from './reading';
 import type { TableState } from './useTableChoices';
 
-/** More unused columns than these start folded. */
+/** More unused columns than these start folded, and no more folded roles are named. */
 const FEW_COLUMNS = 3;
 
 function UnusedColumns({ columns }: Pick<TableReading, 'columns'>) {
@@ -91,7 +91,11 @@ export function ColumnsPanel<Role extends string>({
         {folded.length > 0 && (
           <LinkButton
             icon="plus"
-            label={t('table.moreRoles', { roles: folded.map(nameOf).join(', ') })}
+            label={t('table.moreRoles', {
+              roles:
+                folded.slice(0, FEW_COLUMNS).map(nameOf).join(', ') +
+                (folded.length > FEW_COLUMNS ? '…' : ''),
+            })}
             onPress={() => setShowsAll(true)}
           />
         )}

@@ -155,7 +155,11 @@ export function readRows(
     usage,
   };
   const keys = (Object.keys(valueColumns) as (keyof LineValues)[]).filter((key) => valueColumns[key]);
-  const fallible = FALLIBLE.filter((role) => readings[role]);
+  // A cell that waits for an answer is not at fault.
+  const isSettled = (role: RegisterRole) =>
+    !questions.some(({ id, answer }) => !answer && id.startsWith(`${role}.`));
+  const fallible = FALLIBLE.filter((role) => readings[role] && isSettled(role));
+  const [areCostsSettled, areDatesSettled] = [isSettled('cost'), isSettled('acquisitionDate')];
 
   const rows = body.map((line, i): RegisterRow => {
     const values = {} as LineValues;
@@ -167,8 +171,8 @@ export function readRows(
       if (cell && !saysNothing(cell) && !isZero) unread.push([role, fitLine(cell.text)]);
     }
     const flags: LineFlag[] = isShifted[i] ? ['surplusCells'] : [];
-    if (values.cost === null && !values.newValue) flags.push('noCost');
-    if (values.acquisitionDate === null && !values.yearMade) flags.push('noDate');
+    if (areCostsSettled && values.cost === null && !values.newValue) flags.push('noCost');
+    if (areDatesSettled && values.acquisitionDate === null && !values.yearMade) flags.push('noDate');
     if (values.acquisitionDate && parseInt(values.acquisitionDate, 10) > context.valuationYear)
       flags.push('futureDate');
     const { cells, text } = shownLine(line, columns.length, values.title || undefined);

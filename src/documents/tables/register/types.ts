@@ -11,18 +11,18 @@ export const REGISTER_ROLES = [
   'quantity',
   'cost',
   'acquisitionDate',
-  'lineCost',
-  'currency',
-  'bookValue',
-  'newValue',
+  'location',
   'yearMade',
+  'newValue',
+  'bookValue',
   'brand',
   'model',
   'serial',
-  'location',
   'usefulLife',
   'condition',
   'usage',
+  'lineCost',
+  'currency',
 ] as const;
 export type RegisterRole = (typeof REGISTER_ROLES)[number];
 

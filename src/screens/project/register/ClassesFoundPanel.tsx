@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Dialog } from '../../../components/feedback/Dialog';
 import { RadioRows } from '../../../components/fields/choices';
-import { FieldRemark } from '../../../components/fields/Labelled';
+import { FieldRemark, Labelled } from '../../../components/fields/Labelled';
 import { TextEntry } from '../../../components/fields/TextEntry';
 import { AppText, Icon, layouts, LinkButton, Panel, Touchable, usePaging } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
@@ -52,13 +52,15 @@ function ClassDialog({ state: { plan, project, decisions, decide }, planned, onD
         <LinkButton icon="restore" label={t('register.classes.restore')} onPress={() => rename(null)} />
       )}
       {others.length > 0 && (
-        <RadioRows
-          label={t('register.classes.mergeWith')}
-          options={shown.map(({ row }) => row)}
-          value={name.trim()}
-          nameOf={String}
-          onChange={setName}
-        />
+        <Labelled label={t('register.classes.mergeWith')}>
+          <RadioRows
+            label={t('register.classes.mergeWith')}
+            options={shown.map(({ row }) => row)}
+            value={name.trim()}
+            nameOf={String}
+            onChange={setName}
+          />
+        </Labelled>
       )}
       {pager}
     </Dialog>

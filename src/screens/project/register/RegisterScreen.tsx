@@ -25,7 +25,7 @@ import { OtherColumnsPanel } from './OtherColumnsPanel';
 import { RegisterSummary } from './RegisterSummary';
 import { useRegister } from './useRegister';
 
-const RARE_ROLES = REGISTER_ROLES.slice(REGISTER_ROLES.indexOf('lineCost'));
+const RARE_ROLES = REGISTER_ROLES.slice(REGISTER_ROLES.indexOf('location'));
 
 /** Shows the client's register as it was read, to be put right. Nothing changes until it is imported. */
 export function RegisterScreen({ navigation, route }: RouteProps<'RegisterPreview'>) {
@@ -113,7 +113,7 @@ export function RegisterScreen({ navigation, route }: RouteProps<'RegisterPrevie
           // Another table starts at its first page.
           <Fragment key={`${reading.sheet} ${reading.block}`}>
             <AssetLinesPanel ref={linesPanel} state={state} filter={filter} onFilter={setFilter} />
-            <SkippedPanels ref={skippedPanel} state={state} title={t('register.count.skipped')} />
+            <SkippedPanels ref={skippedPanel} state={state} title={t('register.notAssets')} />
           </Fragment>
         }
       />

@@ -27,6 +27,16 @@ export function RegisterSummary({ state: { reading, project }, onShow }: Registe
     <FigureLine label={t('register.bookValues')} figure={print.money(sums.bookValue)} />
   );
 
+  const verdictOn = (difference: number) =>
+    difference === 0
+      ? ({ colour: 'green', remark: t('register.control.agrees') } as const)
+      : ({
+          colour: 'amber',
+          remark: t(`register.control.${difference > 0 ? 'over' : 'under'}`, {
+            amount: print.money(Math.abs(difference)),
+          }),
+        } as const);
+
   return (
     <PlainCard>
       <View style={layouts.wrap}>
@@ -48,14 +58,7 @@ export function RegisterSummary({ state: { reading, project }, onShow }: Registe
           <FigureLine
             label={t(`register.control.${control.of}`)}
             figure={print.money(control.total)}
-            colour={control.difference === 0 ? 'green' : 'amber'}
-            remark={
-              control.difference === 0
-                ? t('register.control.agrees')
-                : t(control.difference > 0 ? 'register.control.over' : 'register.control.under', {
-                    amount: print.money(Math.abs(control.difference)),
-                  })
-            }
+            {...(reading.questions.every(({ answer }) => answer) && verdictOn(control.difference))}
           />
         )}
         {control?.of !== 'bookValue' && bookValues}

@@ -148,5 +148,3 @@ export function planImport(
     },
   };
 }
-
-export type ImportPlan = ReturnType<typeof planImport>;
