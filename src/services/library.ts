@@ -98,10 +98,12 @@ export async function openLibrary(
   }
 
   /** On a full disk it uses the spare room, which is taken back only once a save has had its share. */
-  async function remove(deleteRows: () => Promise<string[]>): Promise<void> {
+  async function remove(deleteRows: () => Promise<string[]>, checkpoint?: Checkpoint): Promise<void> {
     let dropped: string[] = [];
     const attempt = () => change(async () => void (dropped = await deleteRows()));
     await attempt().catch(async () => {
+      // A cancelled deletion stops here.
+      await checkpoint?.(0);
       await inTurn(() => spare.giveUp('deletion'));
       await attempt();
     });
@@ -169,7 +171,8 @@ export async function openLibrary(
     },
 
     delete: (id: string) => remove(() => deleteValuations(db, [id])),
-    deleteProject: (id: string, checkpoint?: Checkpoint) => remove(() => deleteProject(db, id, checkpoint)),
+    deleteProject: (id: string, checkpoint?: Checkpoint) =>
+      remove(() => deleteProject(db, id, checkpoint), checkpoint),
 
     duplicate: (id: string, now: Moment, language: Language) =>
       withNewFiles(async (reserve) => {

@@ -251,6 +251,17 @@ test('photos outlive a restart, and go with their own project alone', async () =
   expect(sqlite.rows('SELECT count(*) FROM valuations')).toEqual([[6]]);
 });
 
+test('a deletion that is cancelled at its last step keeps the project and its photos', async () => {
+  const library = await libraryWith(plant);
+  let isCancelled = false;
+  const checkpoint = (progress) => {
+    if ((isCancelled ||= progress === 1)) throw new Error('Cancelled');
+  };
+  await expect(library.deleteProject(plant.id, checkpoint)).rejects.toThrow('Cancelled');
+  expect(totalsOf(await (await start()).getProject(plant.id))).toEqual(totalsOf(plant));
+  expect(filesUnder(Paths.document)).toHaveLength(2);
+});
+
 test.each([
   ['an import', 2, async (library) => take(library, await exportOf([{ ...plant, client: 'Other' }], jpegOf))],
   ['a duplicate', 2, (library) => library.duplicateProject(plant.id, NOW, 'en', nothing)],

@@ -93,7 +93,7 @@ export async function writeValuations(db: Connection, revisions: Revision[]): Pr
   );
 }
 
-export const urisOf = (photos: AssetPhoto[] = []) => photos.map(({ localUri }) => localUri);
+const urisOf = (photos: AssetPhoto[] = []) => photos.map(({ localUri }) => localUri);
 
 /** Writes valuations, and takes their photos' files off the stray record. To be called inside a transaction. */
 export async function storeValuations(db: Connection, revisions: Revision[]): Promise<void> {
