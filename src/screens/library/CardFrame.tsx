@@ -90,7 +90,7 @@ export function CardFrame({
                     {noAmount}
                   </AppText>
                 ) : (
-                  <AppText kind="cardTitle" colour="green" isFigure>
+                  <AppText kind="cardTitle" colour="green" isFigure style={styles.amount}>
                     {amount}
                   </AppText>
                 )}
@@ -139,6 +139,7 @@ const styles = StyleSheet.create({
   title: { marginRight: MEASURE.touch - SPACE.lg },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   detail: { gap: SPACE.xs, maxWidth: '100%' },
+  amount: { marginLeft: 'auto' },
   corner: { position: 'absolute', top: 0, right: 0 },
   tick: { padding: SPACE.sm },
 });

@@ -1,8 +1,8 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../components/feedback/useAnnouncement';
-import { fieldStyles } from '../../components/fields/Labelled';
-import { AppText, ChipButton, Icon, IconButton, layouts } from '../../components/layout';
-import { PALETTE, SPACE } from '../../constants/tokens';
+import { SearchBar } from '../../components/fields/SearchBar';
+import { AppText, ChipButton, layouts } from '../../components/layout';
+import { SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { LIST_ORDERS, type ListOrder } from '../../core/settings';
 import { counted } from '../../locales/names';
@@ -24,29 +24,7 @@ export function ListControls({ search, order, found, onSearch, onOrder }: ListCo
   useAnnouncement(count);
   return (
     <View style={[layouts.content, styles.controls]}>
-      <View style={[layouts.card, styles.search]}>
-        <Icon name="magnify" />
-        <TextInput
-          role="searchbox"
-          aria-label={t('library.search')}
-          placeholder={t('library.search')}
-          placeholderTextColor={PALETTE.secondary}
-          value={search}
-          onChangeText={onSearch}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          style={fieldStyles.input}
-        />
-        {search !== '' && (
-          <IconButton
-            icon="close"
-            colour="secondary"
-            label={t('library.clearSearch')}
-            onPress={() => onSearch('')}
-          />
-        )}
-      </View>
+      <SearchBar label={t('library.search')} search={search} onSearch={onSearch} />
       <View style={layouts.spread}>
         <View role="radiogroup" aria-label={t('library.sortBy')} style={layouts.wrap}>
           {LIST_ORDERS.map((option) => (
@@ -66,5 +44,4 @@ export function ListControls({ search, order, found, onSearch, onOrder }: ListCo
 
 const styles = StyleSheet.create({
   controls: { padding: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.sm },
-  search: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.lg, paddingVertical: SPACE.xs },
 });

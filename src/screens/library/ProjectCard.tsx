@@ -14,7 +14,7 @@ export const ProjectCard = memo(function ProjectCard({
 }: CardProps<ProjectEntry> & FoundActions) {
   const locale = useLocale();
   const { t } = locale;
-  const { id, client, currency, assetCount, unvalued, headlineValue } = props.entry;
+  const { client, currency, assetCount, unvalued, headlineValue } = props.entry;
   return (
     <CardFrame
       {...props}
