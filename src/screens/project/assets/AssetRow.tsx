@@ -12,6 +12,8 @@ import { describeReason } from '../../../locales/describeReason';
 import type { Locale } from '../../../locales/locale';
 import { ListRow, type RowPlace } from './ListRow';
 
+const LEAST_SHARE = 0.001;
+
 /** Why a line has no value, or else what its value rests on. */
 function detailOf({ own, terms, source, reason, hasQuestion }: AssetLine, locale: Locale): string {
   const { t } = locale;
@@ -86,7 +88,7 @@ export const AssetRow = memo(function AssetRow({
       )}
       {share !== null && (
         <AppText kind="caption" colour="secondary" isFigure>
-          {print.percent(share, 1)}
+          {share > 0 && share < LEAST_SHARE ? `< ${print.percent(LEAST_SHARE, 1)}` : print.percent(share, 1)}
         </AppText>
       )}
     </ListRow>

@@ -18,6 +18,9 @@ import type { ShownAssets } from './useAssetList';
 /** A longer list of choices can be searched. */
 const MOST_UNSEARCHED = 10;
 
+/** Padded, so that "Room 2" comes before "Room 10". */
+const sortKey = (name: string) => fold(name).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
+
 export function facetName(facet: Facet, { own, terms }: AssetLine, locale: Locale): string {
   if (facet === 'class') return className(terms.assetClass, locale);
   if (facet === 'sighting') return locale.t(`sighting.${own.sighting}`);
@@ -38,7 +41,10 @@ function FacetDialog({ facet, list: { all, filters, filterBy }, onClose }: Facet
     const lines = linesWithin(all, { ...filters, [facet]: undefined });
     return [
       { key: undefined, name: locale.t(`assetList.any.${facet}`), lines },
-      ...groupsBy(facet, lines).map((one) => ({ ...one, name: facetName(facet, one.lines[0], locale) })),
+      ...groupsBy(facet, lines)
+        .map((one) => ({ ...one, name: facetName(facet, one.lines[0], locale) }))
+        .map((one) => ({ ...one, place: sortKey(one.name) }))
+        .sort((a, b) => (a.place < b.place ? -1 : 1)),
     ].map((one) => ({
       ...one,
       folded: fold(one.name),
