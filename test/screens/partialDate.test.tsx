@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { pickup } from '../support/cases';
+import { english, pickup, withFields } from '../support/cases';
 import { launch, PICKUP, tap, type } from '../support/phone/app';
+import { reportLines } from '../support/printedReport';
 
 test('an acquisition date may be a year or a month, between the year made and the valuation date', async () => {
   await launch(pickup);
@@ -19,4 +20,13 @@ test('an acquisition date may be a year or a month, between the year made and th
     expect(screen.getByText(shown)).toBeOnTheScreen();
     expect(screen.queryByText(/^Cannot be/)?.props.children ?? null).toBe(error);
   }
+});
+
+test.each([
+  ['2020', '2020'],
+  ['2020-03', 'March 2020'],
+])('the report prints an acquisition in %s as that', (acquisitionDate, printed) => {
+  expect(reportLines(withFields(pickup, { acquisitionDate }), english)).toContain(
+    `Acquisition date|${printed}|`,
+  );
 });

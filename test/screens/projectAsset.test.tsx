@@ -114,7 +114,7 @@ test('an asset older than its index leads to the series', async () => {
   expect(screen.getByDisplayValue(machineShop.indexSeries[0].name)).toBeOnTheScreen();
 });
 
-test('a photo taken while the app was killed arrives in its asset, within its project', async () => {
+test('a photo taken while the app was killed arrives in its asset, and goes when deleted', async () => {
   await open();
   ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => undefined));
   await tap('Camera');
@@ -124,5 +124,12 @@ test('a photo taken while the app was killed arrives in its asset, within its pr
   expectLine('451,000');
   const { photos } = await stored();
   expect(await stored()).toEqual({ ...mill, photos });
-  expect(new File(Paths.document, photos[0].localUri).exists).toBe(true);
+  const file = new File(Paths.document, photos[0].localUri);
+  await relaunch();
+  expect(file.exists).toBe(true);
+
+  await go(/^Machine shop/, /^Assets: /, /^M-01/, /^Photo 1/, /^Remove/);
+  expect(await stored()).toEqual(mill);
+  await relaunch();
+  expect(file.exists).toBe(false);
 });

@@ -44,11 +44,11 @@ export const MEMBER_SHEET: Field[] = [
   sighting,
   exclusionReason,
   inRegister,
+  bookValue,
   COST_SOURCES.historicalCost,
   boughtUsed,
   conditionWhenBought,
   COST_SOURCES.replacementValue,
-  bookValue,
   ...ASSET_SHEET,
 ];
 

@@ -29,6 +29,8 @@ export const inheritance = {
     bookValue: 'For the whole line. It is printed, and never used in a value.',
     terms: 'Set by the project',
     byClass: 'Its class values this asset until you tick a method.',
+    perUnit: 'Amounts are for one unit.',
+    sharedRates: 'Exchange rates apply to the whole project.',
     byMethods: 'Untick every method to value it by its class again.',
   },
   assetLine: {
@@ -36,7 +38,7 @@ export const inheritance = {
     none: 'Unvalued',
     working: 'How it is valued',
     byClass: 'By its class, {{name}}',
-    curve: 'Depreciated by {{curve}}',
+    curve: 'Depreciation: {{curve}}',
     unitValue: 'Value of one unit',
     product: '{{unit}} × {{quantity}}',
     rounded: '{{product}}, rounded to the nearest {{step}}',

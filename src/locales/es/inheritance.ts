@@ -32,6 +32,8 @@ export const inheritance: Translation<typeof english> = {
     bookValue: 'De todo el renglón. Se imprime y no interviene en ningún valor.',
     terms: 'Definido en el proyecto',
     byClass: 'Este bien se valúa por su clase mientras no marque un método.',
+    perUnit: 'Los importes son de una unidad.',
+    sharedRates: 'Los tipos de cambio se aplican a todo el proyecto.',
     byMethods: 'Desmarque todos los métodos para volver a valuarlo por su clase.',
   },
   assetLine: {
@@ -39,7 +41,7 @@ export const inheritance: Translation<typeof english> = {
     none: 'Sin valuar',
     working: 'Cómo se valúa',
     byClass: 'Por su clase, {{name}}',
-    curve: 'Depreciado por {{curve}}',
+    curve: 'Depreciación: {{curve}}',
     unitValue: 'Valor de una unidad',
     product: '{{unit}} × {{quantity}}',
     rounded: '{{product}}, redondeado al múltiplo de {{step}}',

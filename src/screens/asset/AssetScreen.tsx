@@ -18,13 +18,7 @@ import {
 } from '../../components/layout';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
-import {
-  useAssetLine,
-  useOpenValuation,
-  useOwningProject,
-  useValuationEditor,
-  useWorkspace,
-} from '../../context/workspace';
+import { useAssetLine, useOpenValuation, useOwningProject, useWorkspace } from '../../context/workspace';
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import { AgePanel } from './AgePanel';
 import { DateAndCurrencyPanel } from './DateAndCurrencyPanel';
@@ -35,12 +29,11 @@ import { ListButton } from './member/ListButton';
 import { LiveLine } from './member/LiveLine';
 import { MemberActions } from './member/MemberActions';
 import { MembershipPanel } from './member/MembershipPanel';
-import { OpeningProject } from './member/OpeningProject';
 import { TermsPanel } from './member/TermsPanel';
 import { PhotosPanel } from './PhotosPanel';
 import { TechnicalPanel } from './TechnicalPanel';
 
-function AssetSheet({ navigation, route: { params } }: RouteProps<'Asset'>) {
+export function AssetScreen({ navigation, route: { params } }: RouteProps<'Asset'>) {
   const { t } = useLocale();
   const { editor } = useWorkspace();
   const valuation = useOpenValuation();
@@ -62,6 +55,24 @@ function AssetSheet({ navigation, route: { params } }: RouteProps<'Asset'>) {
       if (isValid || valuation.status === 'complete') return proceed?.(wasSaved);
       toast(t('form.checkFields'));
     });
+
+  // It goes to whichever column keeps the two level.
+  const wear = (
+    <>
+      <AgePanel form={form} valuation={valuation} />
+      <Panel
+        icon="wrench-outline"
+        title={t('field.condition')}
+        aside={condition.value ? undefined : t('beneath.missing')}
+      >
+        <FieldEntry {...condition} as={RadioRows} />
+        <FieldRemark
+          hint={condition.inherited?.isFollowed ? t('inherited.assumed') : undefined}
+          error={condition.error}
+        />
+      </Panel>
+    </>
+  );
 
   return (
     <Shell
@@ -103,22 +114,12 @@ function AssetSheet({ navigation, route: { params } }: RouteProps<'Asset'>) {
               </>
             )}
             <IdentificationPanel form={form} />
-            <AgePanel form={form} valuation={valuation} />
-            <Panel
-              icon="wrench-outline"
-              title={t('field.condition')}
-              aside={condition.value ? undefined : t('beneath.missing')}
-            >
-              <FieldEntry {...condition} as={RadioRows} />
-              <FieldRemark
-                hint={condition.inherited?.isFollowed ? t('inherited.assumed') : undefined}
-                error={condition.error}
-              />
-            </Panel>
+            {!project && wear}
           </>
         }
         second={
           <>
+            {project && wear}
             <PhotosPanel photos={valuation.photos} recovered={params.recovered} />
             <Panel icon="map-marker" title={t('asset.locationAndNotes')}>
               <FieldEntry {...form.wire(ASSET_FIELDS.location)} />
@@ -134,15 +135,5 @@ function AssetSheet({ navigation, route: { params } }: RouteProps<'Asset'>) {
         }
       />
     </Shell>
-  );
-}
-
-export function AssetScreen(props: RouteProps<'Asset'>) {
-  const { current, project } = useValuationEditor();
-  const { projectId } = current();
-  return projectId && !project() ? (
-    <OpeningProject projectId={projectId} sheet={props.route.params} />
-  ) : (
-    <AssetSheet {...props} />
   );
 }

@@ -13,9 +13,9 @@ import { useAssetLine, useOpenValuation } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
 import { METHODS, type MethodId } from '../../core/methods';
 import type { Method } from '../../core/methods/method';
-import { isValuedByClass } from '../../core/projects/lineWorking';
 import type { Valuation } from '../../core/valuation';
 import { methodName } from '../../locales/names';
+import { MemberRemarks } from '../asset/member/MemberRemarks';
 import { ComparisonInputs } from './comparison/ComparisonInputs';
 import { CostLinesPanel } from './CostLinesPanel';
 import { DepreciationPanel } from './DepreciationPanel';
@@ -123,7 +123,7 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
         </>
       }
     >
-      {line && isValuedByClass(line) && <AppText colour="subtitle">{t('member.byClass')}</AppText>}
+      {line && <MemberRemarks line={line} />}
       <Columns
         first={
           <View ref={inputs} collapsable={false} style={layouts.stack}>

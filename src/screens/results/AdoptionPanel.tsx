@@ -23,7 +23,10 @@ export function AdoptionPanel({ valuation }: { valuation: Valuation }) {
       startsOpen={adopted !== null || (valuation.selectedMethods.length === 0 && !valuation.projectId)}
     >
       <FieldRemark hint={t('adopted.hint')} />
-      <FieldEntry {...form.wire(ADOPTION_FIELDS.value)} />
+      <FieldEntry
+        {...form.wire(ADOPTION_FIELDS.value)}
+        hint={valuation.projectId ? t('assetLine.unitValue') : undefined}
+      />
       <FieldEntry {...form.wire(ADOPTION_FIELDS.reason)} />
       {adopted && <LinkButton icon="restore" label={t('adopted.remove')} onPress={remove} />}
     </FoldedPanel>

@@ -5,7 +5,7 @@ import type { Form } from '../../../components/fields/useFields';
 import { Panel } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import { isAcquiredLate } from '../../../core/methods/indexation';
-import { VALUATION_FIELDS, type Valuation } from '../../../core/valuation';
+import type { Valuation } from '../../../core/valuation';
 
 /** What a class values an asset from, without a visit to any method. */
 export function CostPanel({ form, valuation }: { form: Form; valuation: Valuation }) {
@@ -17,7 +17,6 @@ export function CostPanel({ form, valuation }: { form: Form; valuation: Valuatio
       <FieldEntry {...form.wire(COST_SOURCES.historicalCost)} hint={t('indexing.pricePaid')} />
       {mayBeUsedPrice && <BoughtUsedEntries form={form} valuation={valuation} />}
       <FieldEntry {...form.wire(COST_SOURCES.replacementValue)} hint={t('member.newValueFirst')} />
-      <FieldEntry {...form.wire(VALUATION_FIELDS.bookValue)} hint={t('member.bookValue')} />
     </Panel>
   );
 }

@@ -10,7 +10,7 @@ import type { AssetClass } from '../../../core/projects/project';
 import { fold } from '../../../core/text';
 import { className } from '../../../locales/describeProject';
 
-const { tag, quantity, classId, sighting, exclusionReason, inRegister } = MEMBERSHIP_FIELDS;
+const { tag, quantity, classId, sighting, exclusionReason, inRegister, bookValue } = MEMBERSHIP_FIELDS;
 
 function ClassChoice({ form, classes }: { form: Form; classes: AssetClass[] }) {
   const locale = useLocale();
@@ -49,11 +49,11 @@ export function MembershipPanel({ form, classes }: { form: Form; classes: AssetC
   const { t } = useLocale();
   return (
     <Panel icon="tag-outline" title={t('member.title')}>
-      <Pair least={100}>
+      <Pair least={155}>
         <FieldEntry {...form.wire(tag)} autoCapitalize="characters" />
         <FieldEntry {...form.wire(quantity)} placeholder="1" />
       </Pair>
-      <Pair least={170}>
+      <Pair least={155}>
         <ClassChoice form={form} classes={classes} />
         <FieldEntry {...form.wire(sighting)} />
       </Pair>
@@ -66,6 +66,7 @@ export function MembershipPanel({ form, classes }: { form: Form; classes: AssetC
         />
       )}
       <FieldEntry {...form.wire(inRegister)} />
+      <FieldEntry {...form.wire(bookValue)} hint={t('member.bookValue')} />
     </Panel>
   );
 }

@@ -1,6 +1,11 @@
 import { CommonActions } from '@react-navigation/native';
 import { useRouteId, useStack, type Routes } from '../../../context/routes';
 
+const WAY_FROM: Partial<Record<keyof Routes, (keyof Routes)[]>> = {
+  Library: ['Project', 'ProjectAssets'],
+  ProjectAssets: [],
+};
+
 /** Closes all of an asset's screens and shows its project's list: the one that it came from, with its filters, or else a new one. */
 export function useBackToList(projectId: string): () => void {
   const stack = useStack();
@@ -9,8 +14,8 @@ export function useBackToList(projectId: string): () => void {
     stack.dispatch((state) => {
       const kept = [...state.routes];
       while ((kept.at(-1)!.params as Routes['Asset'] | undefined)?.id === id) kept.pop();
-      const list = { name: 'ProjectAssets', params: { id: projectId } };
-      const routes = kept.at(-1)!.name === list.name ? kept : [...kept, list];
+      const lacking = WAY_FROM[kept.at(-1)!.name] ?? ['ProjectAssets'];
+      const routes = [...kept, ...lacking.map((name) => ({ name, params: { id: projectId } }))];
       return CommonActions.reset({ index: routes.length - 1, routes: routes as never });
     });
 }

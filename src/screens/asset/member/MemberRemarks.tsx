@@ -1,0 +1,16 @@
+import { AppText } from '../../../components/layout';
+import { useLocale } from '../../../context/settings';
+import { foreignCurrenciesIn } from '../../../core/amounts';
+import { resolvedOf, type AssetLine } from '../../../core/projects/assetLine';
+import { isValuedByClass } from '../../../core/projects/lineWorking';
+
+/** How a method's screen differs for a project's asset. */
+export function MemberRemarks({ line }: { line: AssetLine }) {
+  const { t } = useLocale();
+  const remarks = [
+    isValuedByClass(line) && t('member.byClass'),
+    (line.own.quantity ?? 1) !== 1 && t('member.perUnit'),
+    foreignCurrenciesIn(resolvedOf(line)).length > 0 && t('member.sharedRates'),
+  ].filter(Boolean);
+  return remarks.length > 0 && <AppText colour="subtitle">{remarks.join(' ')}</AppText>;
+}
