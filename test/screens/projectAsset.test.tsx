@@ -128,7 +128,7 @@ test('a photo taken while the app was killed arrives in its asset, and goes when
   await relaunch();
   expect(file.exists).toBe(true);
 
-  await go(/^Machine shop/, /^Assets: /, /^M-01/, /^Photo 1/, /^Remove/);
+  await go(/^Machine shop/, /^Assets: /, /^M-01/, /^Photo 1/, 'Remove', 'Remove');
   expect(await stored()).toEqual(mill);
   await relaunch();
   expect(file.exists).toBe(false);
