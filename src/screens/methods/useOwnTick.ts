@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { useRef } from 'react';
-import { useValuationEditor } from '../../context/workspace';
+import { useAssetLine, useEdit } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
 import { withSelected } from '../../core/edits';
 import { valueIn } from '../../core/fields/valueIn';
@@ -9,9 +9,10 @@ import type { Valuation } from '../../core/valuation';
 
 /** A method's tick on its own screen. Reading a method must never bring it into the final value. */
 export function useOwnTick(method: MethodId, valuation: Valuation) {
-  const { edit, own } = useValuationEditor();
+  const edit = useEdit();
+  const own = useAssetLine()?.own ?? valuation;
   const { rows } = METHODS[method];
-  const inputs = [own().params[method], rows && valueIn(valuation, rows)];
+  const inputs = [own.params[method], rows && valueIn(valuation, rows)];
   const visit = useRef({ inputs, isSetByHand: false });
   const tick = (isTicked: boolean) => edit((open) => withSelected(open, [method], isTicked));
 
