@@ -24,7 +24,7 @@ describe('a class', () => {
   test('leaves its assets in the project when it is deleted, as its preview says', () => {
     const { changes, totals } = previewWithoutClass(machineShop, office.id, null);
     const after = withoutClass(machineShop, office.id, null);
-    expect(changes.map(({ before, after }) => [before, after])).toEqual([
+    expect(changes.map(({ figures: [{ before, after }] }) => [before, after])).toEqual([
       [17600, null],
       [2050, null],
       [1200, null],
@@ -37,14 +37,14 @@ describe('a class', () => {
     const twin = { ...office, id: 'twin', orderlyPercent: 50 };
     const project = { ...machineShop, classes: [...machineShop.classes, twin] };
     const { changes, totals } = previewWithoutClass(project, office.id, twin.id);
-    expect(changes[0]).toMatchObject({ figure: 'orderlyValue', before: 13200, after: 8800 });
+    expect(changes[0].figures).toEqual([{ key: 'orderlyValue', before: 13200, after: 8800 }]);
     expect(totals.total).toBe(2689650);
   });
 
   test('names what most of its unvalued assets lack', () => {
     const lifeless = withClass(machineShop, machinery.id, { usefulLifeYears: null });
-    expect(commonestLack(lifeless, machinery.id).field.key).toBe('usefulLifeYears');
-    expect(commonestLack(lifeless, office.id)).toBeNull();
+    expect(commonestLack(lifeless, machinery.id).cause.field.key).toBe('usefulLifeYears');
+    expect(commonestLack(lifeless, office.id)).toBeUndefined();
   });
 });
 

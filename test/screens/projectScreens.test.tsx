@@ -81,6 +81,13 @@ describe('a class', () => {
     await shows('MXN 2,689,650');
   });
 
+  test('counts the assets in the total that do not follow it, and those that share a lack', async () => {
+    await launch(machineShop);
+    await go(SHOP, /^Machinery/);
+    await shows(/assumed\.\s9 assets have their own/);
+    await shows(/January 2008 \(1 of 3\)/);
+  });
+
   test('asks for the inputs of a published formula', async () => {
     await launch(machineShop);
     await go(SHOP, /^Office/);
@@ -120,8 +127,8 @@ describe('the results', () => {
     await go(SHOP, 'Results', 'Save');
     for (const text of [
       'Saved as a draft',
-      'MXN 2,056,350',
-      'MXN 1,532,610',
+      '2,056,350',
+      '1,532,610',
       /^3 assets have no value/,
       /1 not found, 1 excluded/,
       /no interest in any of the assets/,

@@ -39,13 +39,17 @@ export const withoutClass = (project: Project, id: string, into: string | null):
 
 const LINE_FIGURES = ['value', 'orderlyValue', 'forcedValue'] as const;
 
-/** The totals without a class, and the first figure that would change in each of its lines. */
+/** The totals without a class, and the figures that would change in each of its lines. */
 export function previewWithoutClass(project: Project, id: string, into: string | null) {
   const next = withoutClass(project, id, into);
   const changes = assetsOfClass(project, id).flatMap((asset) => {
     const [was, is] = [lineOf(project, asset), lineOf(next, assetIn(next.assets, asset.id)!)];
-    const figure = LINE_FIGURES.find((key) => was[key] !== is[key]);
-    return figure ? [{ asset, figure, before: was[figure], after: is[figure] }] : [];
+    const figures = LINE_FIGURES.filter((key) => was[key] !== is[key]).map((key) => ({
+      key,
+      before: was[key],
+      after: is[key],
+    }));
+    return figures.length > 0 ? [{ asset, value: is.value, figures }] : [];
   });
   return { changes, totals: totalsOf(next) };
 }

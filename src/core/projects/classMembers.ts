@@ -36,33 +36,36 @@ const HAS_OWN = {
 
 export type Assumption = keyof typeof HAS_OWN;
 
-/** How many of a class's assets do not follow each of its assumptions. */
+/** How many of a class's counted assets do not follow each of its assumptions. */
 export const ownFigureCounts = remembered(
   (assets: readonly Valuation[]) =>
     Object.fromEntries(
-      Object.entries(HAS_OWN).map(([key, hasOwn]) => [key, assets.filter(hasOwn).length]),
+      Object.entries(HAS_OWN).map(([key, hasOwn]) => [
+        key,
+        assets.filter((asset) => isCounted(asset) && hasOwn(asset)).length,
+      ]),
     ) as Record<Assumption, number>,
 );
 
-const latestLacks = new WeakMap<readonly Valuation[], { terms: Terms; lack: Reason | null }>();
+/** A reason, and how many assets give it. */
+type Lack = { cause: Reason; count: number };
 
-/** The reason that most of a class's unvalued assets give. */
-export function commonestLack(project: Project, classId: string | null): Reason | null {
+const latestLacks = new WeakMap<readonly Valuation[], { terms: Terms; lack?: Lack }>();
+
+/** What most of a class's unvalued assets lack. */
+export function commonestLack(project: Project, classId: string | null): Lack | undefined {
   const assets = assetsOfClass(project, classId);
   const terms = termsFor(project, classId);
   const latest = latestLacks.get(assets);
   if (latest?.terms === terms) return latest.lack;
-  const counts: Record<string, number> = {};
-  let [lack, most] = [null as Reason | null, 0];
+  const lacks: Record<string, Lack> = {};
   for (const asset of assets) {
     const cause = isCounted(asset) && lineOf(project, asset).reason;
     if (!cause) continue;
-    const kind = cause.field?.name ?? cause.id;
-    const count = (counts[kind] = (counts[kind] ?? 0) + 1);
-    if (count <= most) continue;
-    lack = cause;
-    most = count;
+    const { id, field, currency, period } = cause;
+    (lacks[`${id} ${field?.name} ${currency ?? period}`] ??= { cause, count: 0 }).count++;
   }
+  const [lack] = Object.values(lacks).sort((a, b) => b.count - a.count);
   latestLacks.set(assets, { terms, lack });
   return lack;
 }

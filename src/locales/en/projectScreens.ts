@@ -1,6 +1,5 @@
 export const projectScreens = {
   overview: {
-    newProject: 'New project',
     details: 'Details',
     titleExample: 'e.g. Monterrey plant',
     tile: { all: 'Assets', unchecked: 'Not inspected', attention: 'Need attention' },
@@ -36,6 +35,7 @@ export const projectScreens = {
     assumptions: 'Assumptions',
     own_one: '{{total}} asset has its own',
     own_other: '{{total}} assets have their own',
+    someLack: '{{cause}} ({{some}} of {{total}})',
     noSalvage: 'This method leaves none',
     conditionHint: 'For assets without one. The report marks it as assumed.',
     noSeries: 'No index',
@@ -61,8 +61,8 @@ export const projectScreens = {
     deleted: 'Class deleted',
     noAssets: 'It has no assets.',
     noChanges: 'No value changes.',
-    changes_one: '{{total}} value changes',
-    changes_other: '{{total}} values change',
+    changes_one: '{{total}} asset changes in value',
+    changes_other: '{{total}} assets change in value',
     totalNow: 'Total now',
     totalAfter: 'Total afterwards',
     noValue: 'no value',

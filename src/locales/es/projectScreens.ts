@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const projectScreens: Translation<typeof english> = {
   overview: {
-    newProject: 'Proyecto nuevo',
     details: 'Datos',
     titleExample: 'p. ej., Planta Monterrey',
     tile: { all: 'Bienes', unchecked: 'Sin inspección', attention: 'Requieren atención' },
@@ -40,6 +39,7 @@ export const projectScreens: Translation<typeof english> = {
     assumptions: 'Supuestos',
     own_one: '{{total}} bien tiene dato propio',
     own_other: '{{total}} bienes tienen dato propio',
+    someLack: '{{cause}} ({{some}} de {{total}})',
     noSalvage: 'Este método no lo considera',
     conditionHint: 'Para los bienes que no lo tengan. El informe lo señala como supuesto.',
     noSeries: 'Sin índice',
@@ -65,8 +65,8 @@ export const projectScreens: Translation<typeof english> = {
     deleted: 'Clase eliminada',
     noAssets: 'No tiene bienes.',
     noChanges: 'Ningún valor cambia.',
-    changes_one: 'Cambia {{total}} valor',
-    changes_other: 'Cambian {{total}} valores',
+    changes_one: 'Cambia el valor de {{total}} bien',
+    changes_other: 'Cambia el valor de {{total}} bienes',
     totalNow: 'Total actual',
     totalAfter: 'Total después',
     noValue: 'sin valor',

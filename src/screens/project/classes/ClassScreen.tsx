@@ -6,10 +6,8 @@ import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useOpenProject } from '../../../context/workspace';
 import { withoutClass } from '../../../core/projects/classEdits';
-import { commonestLack } from '../../../core/projects/classMembers';
 import { classTotals } from '../../../core/projects/totals';
 import { className } from '../../../locales/describeProject';
-import { describeReason } from '../../../locales/describeReason';
 import { counted } from '../../../locales/names';
 import { useAssetsCommit } from '../assets/useAssetsCommit';
 import { AssumptionsPanel } from './AssumptionsPanel';
@@ -17,6 +15,7 @@ import { ClassActions } from './ClassActions';
 import { ClassBar } from './ClassBar';
 import { ClassLiquidationPanel } from './ClassLiquidationPanel';
 import { ClassObsolescencePanel } from './ClassObsolescencePanel';
+import { describeLack } from './describeLack';
 import { NamePanel } from './NamePanel';
 
 /** What a class's assets assume, with its total following the typing. */
@@ -56,7 +55,7 @@ export function ClassScreen({ navigation, route }: RouteProps<'ProjectClass'>) {
 
   const of = { project, assetClass };
   const { totals } = classTotals(project)[place]!;
-  const lack = totals.unvalued > 0 && commonestLack(project, classId);
+  const lack = describeLack(project, classId, totals, locale);
   const standing = t('assetClass.place', {
     place: print.money(place + 1),
     total: print.money(project.classes.length),
@@ -80,7 +79,7 @@ export function ClassScreen({ navigation, route }: RouteProps<'ProjectClass'>) {
           <>
             {lack && (
               <Notice
-                text={`${t('projects.unvalued', counted(totals.unvalued, locale))}. ${describeReason(lack, locale)}`}
+                text={`${t('projects.unvalued', counted(totals.unvalued, locale))}. ${lack}`}
                 action={{
                   label: t('projectResults.showThem', { count: totals.unvalued }),
                   onPress: () => navigation.navigate('ProjectAssets', { id, classId, show: 'attention' }),

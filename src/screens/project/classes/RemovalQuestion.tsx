@@ -33,6 +33,8 @@ export function RemovalQuestion({ project, assetClass, into, onConfirm, onDismis
   const names = { name: className(assetClass, locale), into: className(into, locale) };
   const hasAssets = assetsOfClass(project, assetClass.id).length > 0;
   const amount = (value: number | null) => (value === null ? t('assetClass.noValue') : print.money(value));
+  const move = ({ before, after }: Record<'before' | 'after', number | null>) =>
+    `${amount(before)} → ${amount(after)}`;
   const totalLine = (name: string, sums: Totals) => (
     <FigureLine label={totalLabel(sums, locale, name)} figure={`${project.currency} ${amount(sums.total)}`} />
   );
@@ -61,12 +63,16 @@ export function RemovalQuestion({ project, assetClass, into, onConfirm, onDismis
         </AppText>
       )}
       <View>
-        {paging.shown.map(({ row: { asset, figure, before, after } }) => (
+        {paging.shown.map(({ row: { asset, value, figures } }) => (
           <FigureLine
             key={asset.id}
             label={assetName(asset, locale)}
-            figure={`${amount(before)} → ${amount(after)}`}
-            remark={figure === 'value' ? undefined : t(`field.${SHARE_OF[figure]}`)}
+            figure={figures[0]!.key === 'value' ? move(figures[0]!) : amount(value)}
+            remark={figures
+              .flatMap(({ key, ...figure }) =>
+                key === 'value' || value === null ? [] : `${t(`field.${SHARE_OF[key]}`)} ${move(figure)}`,
+              )
+              .join('\n')}
           />
         ))}
         {paging.pager}

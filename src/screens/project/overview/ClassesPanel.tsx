@@ -6,11 +6,11 @@ import { useLocale } from '../../../context/settings';
 import { useProjectEditor } from '../../../context/workspace';
 import { LIMITS } from '../../../core/limits';
 import { withNewClass } from '../../../core/projects/classEdits';
-import { commonestLack } from '../../../core/projects/classMembers';
 import { CLASS_FIELDS, type Project } from '../../../core/projects/project';
 import { classTotals } from '../../../core/projects/totals';
 import { className } from '../../../locales/describeProject';
 import { freshId } from '../../../services/device';
+import { describeLack } from '../classes/describeLack';
 import { SubtotalRow } from './SubtotalRow';
 
 export function ClassesPanel({ project }: { project: Project }) {
@@ -36,7 +36,7 @@ export function ClassesPanel({ project }: { project: Project }) {
             key={assetClass?.id ?? ''}
             name={className(assetClass, locale)}
             totals={totals}
-            lack={totals.unvalued > 0 ? commonestLack(project, assetClass?.id ?? null) : null}
+            lack={describeLack(project, assetClass?.id ?? null, totals, locale)}
             onPress={() =>
               assetClass
                 ? stack.navigate('ProjectClass', { id, classId: assetClass.id })

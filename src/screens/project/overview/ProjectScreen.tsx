@@ -5,6 +5,7 @@ import {
   AppText,
   Columns,
   layouts,
+  LinkButton,
   Panel,
   Shell,
   TileButton,
@@ -38,10 +39,15 @@ export function ProjectScreen({ navigation, route }: RouteProps<'Project'>) {
       onPress: () => navigation.navigate('ProjectAssets', { id, isAdding: true }),
     },
   ];
+  const moveIn: IconButtonSpec = {
+    icon: 'folder-move-outline',
+    label: t('assetList.fromLibrary'),
+    onPress: () => navigation.navigate('MoveIn', { id, classId: null }),
+  };
 
   return (
     <Shell
-      title={project.title.trim() || t('overview.newProject')}
+      title={project.title.trim() || t(isEmpty ? 'library.newProject' : 'library.untitledProject')}
       subtitle={project.client}
       bar={
         !isEmpty && (
@@ -76,6 +82,7 @@ export function ProjectScreen({ navigation, route }: RouteProps<'Project'>) {
                     <TileButton key={source.icon} {...source} />
                   ))}
                 </View>
+                <LinkButton {...moveIn} />
               </Panel>
             ) : (
               <CountTiles totals={totals} />
@@ -90,7 +97,7 @@ export function ProjectScreen({ navigation, route }: RouteProps<'Project'>) {
         }
       />
       {dialog === 'sources' && (
-        <ActionMenu title={t('overview.addAssets')} items={sources} onDismiss={close} />
+        <ActionMenu title={t('overview.addAssets')} items={[...sources, moveIn]} onDismiss={close} />
       )}
       <RegisterSourceDialog visible={dialog === 'register'} onClose={close} />
     </Shell>

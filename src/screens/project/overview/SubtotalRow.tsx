@@ -3,9 +3,7 @@ import { AppText, Icon, layouts, Touchable } from '../../../components/layout';
 import type { Colour } from '../../../constants/tokens';
 import { useLocale } from '../../../context/settings';
 import type { Totals } from '../../../core/projects/totals';
-import type { Reason } from '../../../core/reasons';
 import { describeCounts } from '../../../locales/describeProject';
-import { describeReason } from '../../../locales/describeReason';
 import { DASH } from '../../../locales/printNumber';
 
 interface SubtotalRowProps {
@@ -14,7 +12,7 @@ interface SubtotalRowProps {
   /** Further figures, beneath the counts. */
   remark?: string;
   /** What to settle first. */
-  lack?: Reason | null;
+  lack?: string;
   onPress?(): void;
 }
 
@@ -22,7 +20,7 @@ interface SubtotalRowProps {
 export function SubtotalRow({ name, totals, remark, lack, onPress }: SubtotalRowProps) {
   const locale = useLocale();
   const hasValue = totals.valued > 0;
-  const caption = (text: string | null | undefined, colour: Colour) =>
+  const caption = (text: string | undefined, colour: Colour) =>
     text ? (
       <AppText kind="caption" colour={colour}>
         {text}
@@ -40,7 +38,7 @@ export function SubtotalRow({ name, totals, remark, lack, onPress }: SubtotalRow
       </View>
       {caption(describeCounts(totals, locale), 'secondary')}
       {caption(remark, 'secondary')}
-      {caption(lack && describeReason(lack, locale), 'amber')}
+      {caption(lack, 'amber')}
     </View>
   );
   const style = [layouts.ruled, layouts.row];

@@ -13,17 +13,23 @@ export function TotalCard({ project }: { project: Project }) {
   const { t } = locale;
   const totals = totalsOf(project);
   const textOf = (total: number | null) =>
-    total === null || totals.valued === 0 ? '' : `${project.currency} ${locale.print.money(total)}`;
+    total === null || totals.valued === 0 ? '' : locale.print.money(total);
+  const share = shareFieldOf(project);
+  const basis = !share && project.basisOfValue;
   const stated = [
-    { id: 'total', label: t('projectReport.totalValue'), text: textOf(totals.total) },
+    {
+      id: 'total',
+      label: t(basis ? `basis.${basis}` : 'projectReport.totalValue'),
+      text: textOf(totals.total),
+    },
     { id: 'orderlyPercent', label: t('basis.orderlyLiquidation'), text: textOf(totals.orderlyTotal) },
     { id: 'forcedPercent', label: t('basis.forcedLiquidation'), text: textOf(totals.forcedTotal) },
   ];
-  const headline = stated.find(({ id }) => id === (shareFieldOf(project)?.key ?? 'total'))!;
+  const headline = stated.find(({ id }) => id === (share?.key ?? 'total'))!;
   return (
     <HeadlineCard
       label={totalLabel(totals, locale, headline.label)}
-      text={headline.text || DASH}
+      text={headline.text ? `${project.currency} ${headline.text}` : DASH}
       hasControls={false}
       others={stated.filter((other) => other !== headline && other.text)}
     >
