@@ -1,0 +1,186 @@
+import { SAMPLE_APPRAISER } from '../../../dev/samples/valuations';
+import { withAsset } from '../../../src/core/edits';
+import { asComplete } from '../../../src/core/lifecycle';
+import { CURVES } from '../../../src/core/methods/curves';
+import { allAssets, assetListOf } from '../../../src/core/projects/assetList';
+import { buildProjectReport } from '../../../src/documents/report/project/buildProjectReport';
+import { projectReportParts } from '../../../src/documents/report/project/reportParts';
+import { english, machineShop, spanish } from '../../support/cases';
+import { plant, projectReport, reportJob, withEachAsset, withPhotos } from '../../support/reportedProjects';
+
+const textOf = (page) =>
+  page
+    .replace(/^[^]*<div class="stamp">.*?<\/div>/, '')
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+const reportText = (...job) => textOf(projectReport(...job));
+const sighted = (sighting, fields) => withEachAsset(plant(10, fields), (asset) => ({ ...asset, sighting }));
+
+test('an incomplete total is marked Draft, and says how many assets it lacks', () => {
+  expect(reportText(machineShop)).toMatch(
+    /^Valuation report Draft Machine shop Total value MXN 2,689,650 .* This total lacks 3 assets/,
+  );
+  expect(projectReport(machineShop)).toContain('<div class="stamp">Draft · Machine shop</div>');
+});
+
+test('a complete report is no draft, and prints the signer on record', () => {
+  const page = projectReport(
+    asComplete(plant(10), { ...SAMPLE_APPRAISER, appraiserName: 'Ana Paz' }, '2026-11-05'),
+  );
+  expect(page).not.toMatch(/Draft|lack/);
+  expect(page).not.toContain(SAMPLE_APPRAISER.appraiserName);
+  expect(textOf(page)).toMatch(/I have no interest in any of the assets.* Appraiser’s signature Ana Paz/);
+});
+
+test('a liquidation basis is the headline, once every line has its percentage', () => {
+  const forced = { ...machineShop, basisOfValue: 'forcedLiquidation' };
+  expect(reportText(forced)).toMatch(
+    /Machine shop Forced liquidation value MXN 1,532,610 One million five hundred .* MXN Total value MXN 2,689,650/,
+  );
+  expect(reportText({ ...forced, forcedPercent: null })).toContain(
+    'Machine shop Forced liquidation value — Some assets have no percentage',
+  );
+});
+
+test('each asset outside the schedule or the register is listed, with its reason', () => {
+  expect(reportText(machineShop)).toMatch(
+    new RegExp(
+      [
+        'Assets not found \\(1\\)',
+        'M-09 Hoist',
+        'Excluded assets \\(1\\)',
+        'M-10 Forklift',
+        'Assets not in the register \\(1\\)',
+        'V-02 Trailer, not in the register Line 10',
+        'Unvalued assets \\(3\\)',
+        'M-07 Drill, older than the index The index starts in January 2008',
+      ].join('.*'),
+    ),
+  );
+  const leased = withEachAsset(machineShop, (asset) => ({ ...asset, exclusionReason: 'On lease' }));
+  expect(reportText(leased).match(/\S+ \S+ \S+ On lease/g)).toEqual(['M-10 Forklift, leased On lease']);
+});
+
+test('lines are marked as not inspected, assumed or the asset’s own', () => {
+  const text = reportText(machineShop);
+  expect(text).toContain(
+    'M-02 Press, bought used 1 265,000 199,000 146,000 2019-02 310,000 103.216 143.142 754,442.18 28 36* Good 10',
+  );
+  expect(text).toContain(
+    'O-01 Chair † 24 17,600 13,200 9,700 2022-08 1,290 100 108.2432 1,396.34 4 8 Good‡ 5',
+  );
+});
+
+test.each([
+  [
+    'found',
+    { inspectedBy: 'Ana Paz' },
+    'A site visit was made by Ana Paz. Every asset in the schedule was inspected.',
+    0,
+  ],
+  [
+    'unchecked',
+    { inspection: 'inspected' },
+    'A site visit was made. No asset in the schedule is recorded as inspected.',
+    10,
+  ],
+  ['unchecked', {}, 'No asset in the schedule is recorded as inspected.', 10],
+  ['found', { inspection: 'notInspected' }, 'The assets were not inspected.', 10],
+])(
+  'the certification of %s assets with %j claims no more than was done',
+  (sighting, fields, claim, marked) => {
+    const text = reportText(sighted(sighting, fields));
+    expect(text).toContain(`My fee does not depend on the values reported. ${claim}`);
+    expect(text.match(/†(?! Not inspected)/g) ?? []).toHaveLength(marked);
+  },
+);
+
+test('each series has its source and last period, and a stale one is pointed out though confirmed', () => {
+  expect(reportText(machineShop)).toMatch(
+    /Producer prices Invented MXN Sep 2026 143.142 .* 17.65 MXN per USD Central bank/,
+  );
+  expect(reportText(machineShop)).not.toContain('more than twelve months');
+  const valuationDate = '2028-06-01';
+  const indexSeries = machineShop.indexSeries.map((series) => ({ ...series, confirmedFor: valuationDate }));
+  expect(reportText({ ...machineShop, valuationDate, indexSeries })).toContain(
+    'US machinery ends more than twelve months',
+  );
+});
+
+test.each([
+  [[], [true, true]],
+  [['workings'], [false, true]],
+  [
+    ['workings', 'photos'],
+    [false, false],
+  ],
+])('omitting the annexes %j leaves the others', (omittedAnnexes, shown) => {
+  const project = withPhotos({ ...machineShop, omittedAnnexes }, 1);
+  const photos = new Map(
+    allAssets(project.assets)
+      .slice(1)
+      .map((asset) => [asset.photos[0].id, 'AAAA']),
+  );
+  const text = textOf(buildProjectReport({ ...reportJob(project), photos }));
+  expect([
+    /own methods Line 9 · V-01 Pickup.* Multiple Linear Regression/.test(text),
+    /Annex: photos Line 2 · M-02 .* Not found · M-09 .* 1 photo was left out/.test(text),
+  ]).toEqual(shown);
+});
+
+test.each([english, spanish])('no state of a project prints a gap in $language', (locale) => {
+  const unread = { typed: '1,2,3' };
+  for (const project of [
+    { ...machineShop, assets: assetListOf([]) },
+    { ...machineShop, classes: [], indexSeries: [], exchangeRates: [] },
+    { ...machineShop, classes: machineShop.classes.map((one) => ({ ...one, usefulLifeYears: unread })) },
+    withEachAsset(machineShop, (asset) => ({ ...asset, quantity: unread, bookValue: unread })),
+    sighted('missing'),
+    plant(90, { isVaried: true }),
+  ])
+    expect(reportText(project, locale)).not.toMatch(/undefined|NaN|null|\[object|\{\{/);
+});
+
+test('the varied plant uses every curve', () => {
+  const formulas = /class="formulas[^]*?<\/table>/.exec(projectReport(plant(90, { isVaried: true })))[0];
+  for (const curve of Object.keys(CURVES)) expect(formulas).toContain(`>${english.t(`method.${curve}`)}<`);
+});
+
+test('typed text stays text', () => {
+  const typed = '<img src=x>';
+  const named = (one) => ({ ...one, name: typed, source: typed, usefulLifeSource: typed });
+  const project = withEachAsset(
+    {
+      ...machineShop,
+      title: typed,
+      classes: machineShop.classes.map(named),
+      indexSeries: machineShop.indexSeries.map(named),
+    },
+    (asset) =>
+      withAsset(
+        { ...asset, title: typed, tag: typed, exclusionReason: typed },
+        { location: typed, serial: typed },
+      ),
+  );
+  expect(projectReport(project)).not.toContain(typed);
+  expect(projectReport(project)).toContain('&lt;img src=x&gt;');
+});
+
+test('the parts are each under 5 MB, load only their own photos, and together say what the whole does', async () => {
+  const project = withPhotos(plant(1500), 1);
+  const jpeg = 'A'.repeat(20_000);
+  const [load, progress, texts] = [jest.fn(async () => jpeg), [], []];
+  let shown = 0;
+  for await (const part of projectReportParts(reportJob(project), load, (done) => void progress.push(done))) {
+    shown += part.split('<img').length - 1;
+    expect(Buffer.byteLength(part)).toBeLessThan(5e6);
+    expect(load.mock.calls.length).toBeLessThanOrEqual(shown + 1);
+    texts.push(textOf(part));
+  }
+  expect([shown, texts.length > 10, progress.at(-1)]).toEqual([1500, true, 1]);
+  expect(progress).toEqual([...progress].sort((a, b) => a - b));
+  expect(texts.join(' ')).toBe(
+    textOf(buildProjectReport({ ...reportJob(project), photos: { get: () => 'A' } })),
+  );
+});
