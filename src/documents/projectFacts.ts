@@ -1,12 +1,10 @@
-import { appraise } from '../core/appraise';
-import { isCounted, lineOf, resolvedOf, type AssetLine } from '../core/projects/assetLine';
+import { isCounted, lineOf, type AssetLine } from '../core/projects/assetLine';
 import { allAssets } from '../core/projects/assetList';
-import { isValuedByClass } from '../core/projects/lineFigures';
+import { projectFindings } from '../core/projects/breakdown';
 import type { AssetClass, Project, ProjectRecord } from '../core/projects/project';
 import { classTotals, totalsOf, type Totals } from '../core/projects/totals';
 import type { Appraiser } from '../core/settings';
 import { signerOf } from '../core/signer';
-import { findingsOf, type Findings } from '../core/statements';
 import type { Valuation } from '../core/valuation';
 import { inspectionText } from '../locales/describeStatements';
 import type { Locale } from '../locales/locale';
@@ -41,9 +39,6 @@ export function inspectedShare({
   };
 }
 
-const approachesOf = (line: AssetLine): Findings['approaches'] =>
-  isValuedByClass(line) ? ['cost'] : findingsOf(appraise(resolvedOf(line))).approaches;
-
 function classesOf(project: Project): ProjectSubject['classes'] {
   const classes = new Map(
     classTotals(project).map((one) => [one.assetClass, { ...one, lines: [] as AssetLine[] }]),
@@ -60,11 +55,6 @@ export function projectSubjectOf(project: Project, device: Appraiser, locale: Lo
   const totals = totalsOf(project);
   const classes = classesOf(project);
   const lines = classes.flatMap((one) => one.lines);
-  const findings = {
-    approaches: [...new Set(lines.flatMap(approachesOf))],
-    orderlyValue: totals.orderlyTotal,
-    forcedValue: totals.forcedTotal,
-  };
   const ofMany = wordedForMany(locale);
   const { extent, counts } = inspectedShare({ project, lines, locale });
   const inspection = {
@@ -77,7 +67,7 @@ export function projectSubjectOf(project: Project, device: Appraiser, locale: Lo
     classes,
     lines,
     appraiser: signerOf(project, device),
-    statements: { ...statementFacts(project, findings, ofMany), inspection: [inspection] },
+    statements: { ...statementFacts(project, projectFindings(project), ofMany), inspection: [inspection] },
     locale,
   };
 }

@@ -12,9 +12,7 @@ import { toCents } from '../rounding';
 import { sum } from '../statistics/summary';
 import type { Valuation } from '../valuation';
 import { classMethodOf, resolvedOf, type AssetLine } from './assetLine';
-
-export const isValuedByClass = ({ source }: AssetLine): boolean =>
-  source !== 'methods' && source !== 'adopted';
+import { isValuedByClass } from './lineWorking';
 
 const newValueIn = ({ parts }: Working, valuation: Valuation) =>
   evaluate(

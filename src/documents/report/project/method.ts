@@ -1,7 +1,8 @@
 import { partsOf } from '../../../core/formulas/expression';
 import { CURVES, type CurveId } from '../../../core/methods/curves';
-import { classFiguresOf, isValuedByClass } from '../../../core/projects/lineFigures';
 import { stepsOfCurve } from '../../../core/methods/percentGood';
+import { classFiguresOf } from '../../../core/projects/lineFigures';
+import { isValuedByClass } from '../../../core/projects/lineWorking';
 import type { Fact } from '../../../locales/describeOutcome';
 import { inSymbols } from '../../../locales/describeStep';
 import type { Locale } from '../../../locales/locale';

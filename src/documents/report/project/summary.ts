@@ -1,8 +1,7 @@
-import { isCounted, lineOf, type AssetLine } from '../../../core/projects/assetLine';
-import { allAssets } from '../../../core/projects/assetList';
+import type { AssetLine } from '../../../core/projects/assetLine';
+import { breakdownOf } from '../../../core/projects/breakdown';
 import { costTotalsOf } from '../../../core/projects/lineFigures';
 import { totalsOfAssets, type Totals } from '../../../core/projects/totals';
-import type { Valuation } from '../../../core/valuation';
 import { className, totalLabel } from '../../../locales/describeProject';
 import { DASH } from '../../../locales/printNumber';
 import type { ProjectSubject } from '../../projectFacts';
@@ -18,23 +17,22 @@ interface Group {
 
 const PARTIAL = '*';
 
-/** The most valuable first, and last the assets that have no location. */
+/** None where no asset has a location. */
 function placesOf({ project, locale }: ProjectSubject): Group[] {
-  const places = new Map<string, Valuation[]>();
-  for (const asset of allAssets(project.assets).filter(isCounted)) {
-    const place = asset.asset.location.trim();
-    if (!places.has(place)) places.set(place, []);
-    places.get(place)!.push(asset);
-  }
-  if (places.size === 1 && places.has('')) return [];
-  return [...places]
-    .map(([place, assets]) => ({
-      place,
-      name: place || locale.t('projectReport.noPlace'),
-      totals: totalsOfAssets(project, assets),
-      lines: assets.map((asset) => lineOf(project, asset)).filter(({ value }) => value !== null),
-    }))
-    .sort((a, b) => Number(!a.place) - Number(!b.place) || b.totals.total - a.totals.total);
+  const { places } = breakdownOf(project);
+  if (!places.some(({ of }) => of)) return [];
+  return places.map(({ of, totals: { unvalued }, lines }) => ({
+    name: of || locale.t('projectReport.noPlace'),
+    // A breakdown does not keep its liquidation totals up to date.
+    totals: {
+      ...totalsOfAssets(
+        project,
+        lines.map(({ own }) => own),
+      ),
+      unvalued,
+    },
+    lines,
+  }));
 }
 
 /** The total by class and by location, beside what the same assets cost new and stand at in the books. */

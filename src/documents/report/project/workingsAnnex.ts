@@ -1,6 +1,7 @@
 import { appraise } from '../../../core/appraise';
 import { resolvedOf, type AssetLine } from '../../../core/projects/assetLine';
-import { isValuedByClass, quantityOf } from '../../../core/projects/lineFigures';
+import { quantityOf } from '../../../core/projects/lineFigures';
+import { isValuedByClass } from '../../../core/projects/lineWorking';
 import { constantLister } from '../../constantsInUse';
 import { taggedTitle, type ProjectSubject } from '../../projectFacts';
 import { hint, html, together, type Content } from '../html';
