@@ -50,6 +50,7 @@ test('500 assets with two photos each print in parts under 5 MB, to one numbered
   const parts = printToFileAsync.mock.calls.map(([{ html }]) => html);
   expect(Math.max(...parts.map((html) => Buffer.byteLength(html)))).toBeLessThan(5e6);
   expect([parts.join('').split('<img').length - 1, photosLeftOut]).toEqual([1000, 0]);
+  expect(parts.every((html) => html.includes('@bottom-right { content: none; }'))).toBe(true);
 
   const bytes = new Uint8Array(Buffer.from(base64, 'base64'));
   expect(bytes.length).toBeGreaterThan(15e6);

@@ -3,17 +3,18 @@ import { PALETTE } from '../../constants/tokens';
 import type { Checkpoint } from '../exchange/format';
 import { FOOTER, PAGE_MARGIN } from './paper';
 
-const STAMP_PAGE_RULES = `<style>
-  @page { @bottom-left { content: none; } @bottom-right { content: none; } }
-  .stamp { display: block; }
-</style>`;
+const withRules = (page: string, rules: string) => page.replace('</head>', `<style>${rules}</style></head>`);
+
+/** For any part that will be stamped. Android's web view would number its pages from 1. */
+export const withBlankMargins = (part: string): string =>
+  withRules(part, '@page { @bottom-left { content: none; } @bottom-right { content: none; } }');
 
 /**
  * WebKit prints nothing in a page's margins, and pdf-lib's fonts have Western letters only. So a phone prints
  * the footer's text on a page of its own before the report, in the system's fonts, for `stampPages` to copy.
  */
 export const withStampPage = (report: string): string =>
-  report.replace('</head>', `${STAMP_PAGE_RULES}</head>`);
+  withRules(withBlankMargins(report), '.stamp { display: block; }');
 
 // At any slower speed pdf-lib yields through timers, which Android stops in the background.
 const load = (printed: Uint8Array) =>

@@ -71,10 +71,13 @@ export const printPdf = (
 ): Promise<PrintedPdf> =>
   inTurn(() =>
     needingRoom(async () => {
-      const { stampPages, withStampPage } = await import('../../documents/report/stampPages');
+      const { stampPages, withBlankMargins, withStampPage } =
+        await import('../../documents/report/stampPages');
       const printed: Uint8Array[] = [];
       for await (const html of typeof report === 'string' ? [report] : report)
-        printed.push(await printPart(printed.length === 0 ? withStampPage(html) : html, paperSize));
+        printed.push(
+          await printPart(printed.length === 0 ? withStampPage(html) : withBlankMargins(html), paperSize),
+        );
       const stamped = await stampPages(printed[0]!, printed.splice(1), checkpoint);
       return { base64: await base64Of(stamped), file: await outgoingFileOf(stamped, name, 'pdf') };
     }),
