@@ -56,19 +56,21 @@ export const INDEX_COLUMN: Column = { heading: '#', kind: 'index' };
 
 /** Estimates in points. Two parts fit on a page, so one that moves to the next leaves less than half empty. */
 const SIZE = { part: 280, rowPadding: 7, line: 13.5, table: 460, figure: 64, character: 4.6 };
+/** The same for a table in small type, whose parts are longer so that a summary is seldom cut. */
+const COMPACT = { part: 330, rowPadding: 5, line: 11.2, table: 470, figure: 56, character: 3.9 };
 
 /** WebKit repeats no header on a new page, so a long table is printed in unbroken parts that each have one. */
-function inParts(columns: Column[], rows: Content[][]): Content[][][] {
-  const textWidth = SIZE.table - SIZE.figure * columns.filter(({ kind }) => kind === 'figure').length;
+function inParts(columns: Column[], rows: Content[][], size: typeof SIZE): Content[][][] {
+  const textWidth = size.table - size.figure * columns.filter(({ kind }) => kind === 'figure').length;
   const linesOf = (cell: Content) =>
-    typeof cell === 'string' ? Math.ceil((cell.length * SIZE.character) / textWidth) : 1;
+    typeof cell === 'string' ? Math.ceil((cell.length * size.character) / textWidth) : 1;
   const parts: Content[][][] = [];
   let room = 0;
   for (const row of rows) {
-    const height = SIZE.rowPadding + SIZE.line * Math.max(...row.map(linesOf));
+    const height = size.rowPadding + size.line * Math.max(...row.map(linesOf));
     if (height > room) {
       parts.push([]);
-      room = SIZE.part;
+      room = size.part;
     }
     parts[parts.length - 1]!.push(row);
     room -= height;
@@ -83,15 +85,18 @@ export function inEvenParts<Item>(items: Item[], most: number): Item[][] {
   return Array.from({ length: count }, (_, part) => items.slice(startOf(part), startOf(part + 1)));
 }
 
-export function dataTable(columns: Column[], rows: Content[][]): Markup[] {
+export function dataTable(columns: Column[], rows: Content[][], size = SIZE): Markup[] {
   const header = columns.map(({ heading, kind }) => html`<th scope="col" class="${kind}">${heading}</th>`);
   const line = (cells: Content[]) =>
     html`<tr>${cells.map((cell, j) => html`<td class="${columns[j]!.kind}">${cell}</td>`)}</tr>`;
-  return inParts(columns, rows).map(
+  return inParts(columns, rows, size).map(
     (part) =>
       html`<div class="data"><table><thead><tr>${header}</tr></thead><tbody>${part.map(line)}</tbody></table></div>`,
   );
 }
+
+export const compactTable = (columns: Column[], rows: Content[][]): Markup[] =>
+  dataTable(columns, rows, COMPACT);
 
 /** How to read what stands above it. */
 export const hint = (text: string): Markup => html`<p class="quiet">${text}</p>`;

@@ -85,7 +85,7 @@ td.figure { white-space: nowrap; }
 .colophon { margin-top: 12pt; font-size: 8pt; }
 .fresh, .sheet.next { break-before: page; }
 .fresh h2 { margin-top: 0; }
-.compact .data th, .compact .data td { padding: 2.2pt 4pt; font-size: 8pt; }
+.compact .data th, .compact .data td { padding: 2.2pt 4pt; font-size: min(8pt, var(--fitting, 8pt)); }
 .compact .data th { overflow-wrap: normal; }
 .summed .data:last-child tbody tr:last-child td { border-top: 1.5pt solid ${green}; border-bottom: 0; font-weight: 700; }
 .formulas { margin-top: 5pt; }

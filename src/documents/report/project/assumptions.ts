@@ -18,7 +18,16 @@ import type { Locale } from '../../../locales/locale';
 import { DASH } from '../../../locales/printNumber';
 import { stated } from '../../facts';
 import type { ProjectSubject } from '../../projectFacts';
-import { dataTable, factStrip, figureColumn, hint, html, textColumn, together, type Content } from '../html';
+import {
+  compactTable,
+  factStrip,
+  figureColumn,
+  hint,
+  html,
+  textColumn,
+  together,
+  type Content,
+} from '../html';
 import { citedTables, currenciesUsed, ratesCited } from '../sources';
 import { sharesStated } from './amounts';
 import { headedTable } from './headedTable';
@@ -112,7 +121,7 @@ export function seriesBlocks(subject: ProjectSubject): Content[] {
     used.some(isYearly) && t('projectReport.yearlyHint'),
   ];
   return [
-    ...headedTable(t('projectReport.series'), dataTable(columns, rows), hints.filter(Boolean).join(' ')),
+    ...headedTable(t('projectReport.series'), compactTable(columns, rows), hints.filter(Boolean).join(' ')),
     // The reader is told, though the appraiser has confirmed it.
     ...used
       .filter((series) => isOutOfDate({ ...series, confirmedFor: null }, valuationDate))

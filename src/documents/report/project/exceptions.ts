@@ -4,7 +4,7 @@ import type { Valuation } from '../../../core/valuation';
 import { describeReason } from '../../../locales/describeReason';
 import { DASH, shown } from '../../../locales/printNumber';
 import { standingIn, taggedTitle, type ProjectSubject } from '../../projectFacts';
-import { dataTable, figureColumn, textColumn, type Column, type Markup } from '../html';
+import { compactTable, figureColumn, textColumn, type Column, type Markup } from '../html';
 import { headedTable } from './headedTable';
 import { detailsOf } from './scheduleEntry';
 
@@ -35,7 +35,7 @@ export function exceptionBlocks(subject: ProjectSubject): Markup[] {
     const columns = usual.filter(([, cellOf]) => assets.some(cellOf));
     return headedTable(
       `${t(`projectReport.list.${name}`)} (${print.money(assets.length)})`,
-      dataTable(
+      compactTable(
         columns.map(([column]) => column),
         assets.map((asset) => columns.map(([, cellOf]) => cellOf(asset) || DASH)),
       ),

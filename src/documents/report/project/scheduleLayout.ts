@@ -20,7 +20,7 @@ function characterWidth(character: string): number {
 const characterWidths: Record<string, number> = {};
 
 /** In ems. */
-function widthOf(text: string): number {
+export function widthOf(text: string): number {
   let width = 0;
   for (let i = 0; i < text.length; i++) width += characterWidths[text[i]!] ??= characterWidth(text[i]!);
   return width;

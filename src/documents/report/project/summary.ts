@@ -5,9 +5,10 @@ import { totalsOfAssets, type Totals } from '../../../core/projects/totals';
 import { className, totalLabel } from '../../../locales/describeProject';
 import { DASH } from '../../../locales/printNumber';
 import type { ProjectSubject } from '../../projectFacts';
-import { dataTable, figureColumn, hint, html, textColumn, type Content } from '../html';
+import { compactTable, figureColumn, hint, html, textColumn, type Content } from '../html';
 import { valuesStated, valueText } from './amounts';
 import { headedTable } from './headedTable';
+import { widthOf } from './scheduleLayout';
 
 interface Group {
   name: string;
@@ -16,6 +17,8 @@ interface Group {
 }
 
 const PARTIAL = '*';
+/** In points. Figures that would take more are set smaller, to leave the names a column. */
+const FIGURES_WIDTH = 320;
 
 /** None where no asset has a location. */
 function placesOf({ project, locale }: ProjectSubject): Group[] {
@@ -57,25 +60,27 @@ export function summaryBlocks(subject: ProjectSubject): Content[] {
     }),
     ...values.map(({ total }) => (totals.valued > 0 ? valueText(totals[total]!, subject) : DASH)),
   ];
-  const tableOf = (by: 'byClass' | 'byPlace', first: string, groups: Group[]) =>
-    groups.length === 0
-      ? []
-      : headedTable(
-          t(`projectReport.${by}`, { currency: project.currency }),
-          dataTable(
-            [
-              textColumn(first),
-              figureColumn(t('projectReport.assets')),
-              ...[...costs, ...values].map(({ heading }) => figureColumn(heading)),
-            ],
-            [
-              ...groups.map((group) => rowOf(group)),
-              rowOf({ ...subject, name: t('projects.total') }, overall),
-            ],
-          ).map((part, i, parts) =>
-            i === parts.length - 1 ? html`<div class="summed">${part}</div>` : part,
-          ),
-        );
+  const totalRow = rowOf({ ...subject, name: t('projects.total') }, overall);
+  const fitting = (FIGURES_WIDTH / widthOf(totalRow.slice(1).join(''))).toFixed(2);
+
+  function tableOf(by: 'byClass' | 'byPlace', first: string, groups: Group[]) {
+    if (groups.length === 0) return [];
+    const parts = compactTable(
+      [
+        textColumn(first),
+        figureColumn(t('projectReport.assets')),
+        ...[...costs, ...values].map(({ heading }) => figureColumn(heading)),
+      ],
+      [...groups.map((group) => rowOf(group)), totalRow],
+    );
+    return headedTable(
+      t(`projectReport.${by}`, { currency: project.currency }),
+      parts.map(
+        (part, i) =>
+          html`<div class="${i === parts.length - 1 && 'summed'}" style="--fitting: ${fitting}pt">${part}</div>`,
+      ),
+    );
+  }
 
   const classes = subject.classes.map((one) => ({ ...one, name: className(one.assetClass, locale) }));
   return [
