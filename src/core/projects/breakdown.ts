@@ -8,7 +8,7 @@ import { PROJECT_WIDE } from './resolve';
 import { totalsOf, totalsOfAssets, type Totals } from './totals';
 
 /** The counted assets of a class or a place, with the lines that they add to the total. */
-export interface Subtotal<Of> {
+interface Subtotal<Of> {
   of: Of;
   totals: Totals;
   lines: AssetLine[];
