@@ -14,6 +14,11 @@ test.each([
   ['two columns', 'Mes;Índice\nEnero, 2020;100,5', ['Mes¦Índice', 'Enero, 2020¦100,5']],
   ['pipes inside cells', 'a,b,c\nx,1 | 2 | 3,4\ny,5 | 6 | 7,8', ['a¦b¦c', 'x¦1 | 2 | 3¦4', 'y¦5 | 6 | 7¦8']],
   ['semicolons inside quotes', '"a;b;c",1,2\n"d;e;f",3,4', ['a;b;c¦1¦2', 'd;e;f¦3¦4']],
+  [
+    'a link whose quotes are not doubled',
+    'a,b\n1,"See <a href="x.htm" target="_blank">this</a>, too"\n2,c',
+    ['a¦b', '1¦See <a href="x.htm" target="_blank">this</a>, too', '2¦c'],
+  ],
   ['a declared delimiter', '\uFEFFsep=:\r\na,b:c\r\n1,2:3', ['a,b¦c', '1,2¦3']],
   ['padded commas', 'a,   b,   c\n1,   "2,5" ,  3', ['a¦b¦c', '1¦2,5¦3']],
   [

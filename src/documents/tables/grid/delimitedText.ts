@@ -5,7 +5,12 @@ import { Refusal } from '../../../core/refusal';
 /** Without chunks, papaparse takes quadratic time on quoted text. */
 const CHUNK_LENGTH = 64 * 1024;
 
-const quoted = (cell: string) => `"${cell.replace(/"/g, '""')}"`;
+/** Some offices' footnotes hold links whose quotation marks are not doubled. */
+const LINK = ' (?:href|target|rel|title)="[^"\\n]+"(?=[ >])';
+const LINKS = new RegExp(LINK, 'g');
+
+const doubled = (text: string) => text.replace(/"/g, '""');
+const quoted = (cell: string) => `"${doubled(cell)}"`;
 
 /**
  * Rewrites as strict CSV the cells that start with a quotation mark: a quoted cell padded with spaces, a
@@ -17,6 +22,7 @@ function strictlyQuoted(text: string, delimiter: string, widest: number): string
   const cellEnd = `${padding}(?![^${edges}])`;
   const opening = new RegExp(`(^|[${edges}])${padding}"`, 'g');
   const quotedCell = new RegExp(`"[^"]*(?:""[^"]*){0,9999}"${cellEnd}`, 'y');
+  const linkedCell = new RegExp(`"(?:[^"]*${LINK}){1,99}[^"]*"${cellEnd}`, 'y');
   const plainCell = new RegExp(`[^${edges}]*`, 'y');
   const endsInMark = new RegExp(`[${edges}]${padding}"$`);
   const matchAt = (pattern: RegExp, at: number) => {
@@ -39,6 +45,8 @@ function strictlyQuoted(text: string, delimiter: string, widest: number): string
   const cellAt = (at: number): [string, string] => {
     const plain = matchAt(plainCell, at)!;
     const whole = matchAt(quotedCell, at);
+    const linked = whole ? undefined : matchAt(linkedCell, at);
+    if (linked) return [linked, linked.trim().replace(LINKS, doubled)];
     const isMark = plain.trim() === '"';
     if (!whole) return [plain, isMark || plain.includes('"', 1) ? quoted(plain) : plain];
     const isTwoMarks = isMark && endsInMark.test(whole.trim()) && (whole.includes('\n') || hasRoomAt(at));
