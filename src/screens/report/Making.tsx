@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { WaitingView } from '../../components/feedback/StateView';
 import { ActionButton, layouts } from '../../components/layout';
+import { PALETTE } from '../../constants/tokens';
 import { useStack } from '../../context/routes';
 import { useLocale } from '../../context/settings';
 
@@ -14,7 +15,11 @@ export function Making({ progress }: { progress: number | undefined }) {
       {progress !== undefined && (
         <>
           <View style={styles.bar}>
-            <ProgressBar animatedValue={progress} aria-label={t('projectReport.progress')} />
+            <ProgressBar
+              style={styles.track}
+              animatedValue={progress}
+              aria-label={t('projectReport.progress')}
+            />
           </View>
           <View style={layouts.row}>
             <ActionButton label={t('action.cancel')} onPress={() => stack.goBack()} />
@@ -25,4 +30,7 @@ export function Making({ progress }: { progress: number | undefined }) {
   );
 }
 
-const styles = StyleSheet.create({ bar: { alignSelf: 'stretch', height: 4 } });
+const styles = StyleSheet.create({
+  bar: { alignSelf: 'stretch', height: 4 },
+  track: { backgroundColor: PALETTE.rule },
+});
