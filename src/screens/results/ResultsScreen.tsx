@@ -11,9 +11,10 @@ import {
   useScreenWidth,
   type ShellHandle,
 } from '../../components/layout';
+import { SignerPanel } from '../../components/statements/signing';
 import { useStack } from '../../context/routes';
 import { useLocale } from '../../context/settings';
-import { useAssetLine, useOpenValuation } from '../../context/workspace';
+import { useAssetLine, useOpenValuation, useValuationEditor } from '../../context/workspace';
 import type { AssetLine } from '../../core/projects/assetLine';
 import { isValuedByClass } from '../../core/projects/lineWorking';
 import type { Valuation } from '../../core/valuation';
@@ -28,7 +29,6 @@ import { LedgerPanel } from './LedgerPanel';
 import { LineValuePanel } from './LineValuePanel';
 import { LiquidationPanel } from './LiquidationPanel';
 import { ResultNotices } from './ResultNotices';
-import { SignerPanel } from './SignerPanel';
 import { StatementsPanel } from './statements/StatementsPanel';
 import { useConclusion } from './useConclusion';
 import { WeightsPanel } from './WeightsPanel';
@@ -74,6 +74,7 @@ function useResultPanels(valuation: Valuation) {
 
 function SingleResults({ valuation }: { valuation: Valuation }) {
   const { t } = useLocale();
+  const { sign } = useValuationEditor();
   const { isWide } = useScreenWidth();
   const { shell, showAwaited, panels } = useResultPanels(valuation);
   const { save, showReport, shareWorkbook, dialog } = useConclusion(showAwaited);
@@ -103,7 +104,7 @@ function SingleResults({ valuation }: { valuation: Valuation }) {
         last: (
           <>
             <StatementsPanel valuation={valuation} />
-            <SignerPanel valuation={valuation} />
+            <SignerPanel report={valuation} onSign={sign} />
           </>
         ),
       })}

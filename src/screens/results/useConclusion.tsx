@@ -5,6 +5,7 @@ import { useToast } from '../../components/feedback/toasts';
 import { useShare } from '../../components/feedback/useShare';
 import { useTask } from '../../components/feedback/useTask';
 import { useGoToCause } from '../../components/fields/useGoToField';
+import { SignerQuestion } from '../../components/statements/signing';
 import { useStack } from '../../context/routes';
 import { useLocale, useSettings } from '../../context/settings';
 import { useValuationEditor } from '../../context/workspace';
@@ -16,7 +17,6 @@ import { subjectOf } from '../../documents/facts';
 import { fileNameFor } from '../../documents/fileName';
 import { describeReason } from '../../locales/describeReason';
 import { outgoingFileOf } from '../../services/outgoingFileOf';
-import { SignerQuestion } from './SignerPanel';
 
 const loadWorkbookWriter = () => import('../../documents/workbook/buildWorkbook');
 
@@ -67,7 +67,11 @@ export function useConclusion(showAwaited: () => void) {
   return {
     dialog: awaitingSigner && (
       <SignerQuestion
-        onAnswered={() => deliver(awaitingSigner.make)}
+        title={t('signer.question')}
+        onSign={(signer) => {
+          editor.sign(signer);
+          void deliver(awaitingSigner.make);
+        }}
         onDismiss={() => setAwaitingSigner(null)}
       />
     ),
