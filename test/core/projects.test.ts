@@ -1,7 +1,8 @@
-import { withParams, withRemainingLife } from '../../src/core/edits';
+import { withAsset, withParams, withRemainingLife } from '../../src/core/edits';
 import { blankOf } from '../../src/core/fields/field';
 import { classMethodOf, lineOf, resolvedOf } from '../../src/core/projects/assetLine';
 import { allAssets, assetIn, changesSince } from '../../src/core/projects/assetList';
+import { breakdownOf } from '../../src/core/projects/breakdown';
 import { canCompleteProject } from '../../src/core/projects/completion';
 import {
   withChangedAssets,
@@ -145,4 +146,12 @@ test('a change made to the resolved asset copies nothing inherited, and a rate g
     params: { indexation: { currentIndex: null, depreciation: null } },
   });
   expect(changed.exchangeRates).toEqual([]);
+});
+
+test('a place has one subtotal, however it is spelt', () => {
+  const ids = allAssets(machineShop.assets).map(({ id }) => id);
+  const placed = withChangedAssets(machineShop, ids, (own) =>
+    withAsset(own, { location: own.id === ids[0] ? 'Almacén 1' : ' ALMACEN 1' }),
+  );
+  expect(breakdownOf(placed).places).toMatchObject([{ of: 'Almacén 1', totals: { total: 2689650 } }]);
 });

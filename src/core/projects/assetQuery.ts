@@ -2,7 +2,7 @@ import { remembered } from '../remembered';
 import { fold } from '../text';
 import type { Valuation } from '../valuation';
 import { isCounted, lineOf, type AssetLine } from './assetLine';
-import { allAssets } from './assetList';
+import { allAssets, type AssetList } from './assetList';
 import type { Project } from './project';
 import { totalsOf, totalsOfAssets, type Totals } from './totals';
 
@@ -32,7 +32,7 @@ export function linesFoundBy(lines: readonly AssetLine[], search: string): reado
 
 /** Punctuation within a text counts here: a 1.5 hp motor is not a 15 hp one. */
 const spelling = (text: string) => fold(text).replace(/\s+/g, ' ').trim().replace(/ ?\.$/, '');
-const placeOf = remembered(({ asset }: Valuation) => spelling(asset.location));
+export const placeOf = remembered(({ asset }: Valuation) => spelling(asset.location));
 const descriptionOf = remembered(({ title }: Valuation) => spelling(title));
 
 /** What lines can be filtered and grouped by. A line that has none gives an empty key. */
@@ -96,3 +96,9 @@ export const totalsOfLines = (project: Project, lines: readonly AssetLine[]): To
         project,
         lines.map(({ own }) => own),
       );
+
+/** Each place as its first asset spells it. */
+export const placeNames = remembered(
+  (assets: AssetList) =>
+    new Map([...allAssets(assets)].reverse().map((own) => [placeOf(own), own.asset.location.trim()])),
+);

@@ -2,6 +2,7 @@ import { appraise } from '../appraise';
 import { findingsOf, type Findings } from '../statements';
 import { isCounted, lineOf, resolvedOf, type AssetLine } from './assetLine';
 import { allAssets, type AssetList } from './assetList';
+import { placeNames, placeOf } from './assetQuery';
 import { isValuedByClass } from './lineWorking';
 import type { AssetClass, Project } from './project';
 import { PROJECT_WIDE } from './resolve';
@@ -44,6 +45,7 @@ function brokenDown(project: Project) {
   const lines = counted.filter(hasValue);
   const order = new Map(project.classes.map((one, i) => [one, i]));
   const rank = ({ of }: Subtotal<AssetClass>) => order.get(of) ?? order.size;
+  const names = placeNames(project.assets);
   const approaches = lines.flatMap((line): Findings['approaches'] =>
     isValuedByClass(line) ? ['cost'] : findingsOf(appraise(resolvedOf(line))).approaches,
   );
@@ -52,7 +54,7 @@ function brokenDown(project: Project) {
     approaches: [...new Set(approaches)],
     classes: subtotalsBy(project, counted, ({ terms }) => terms.assetClass).sort((a, b) => rank(a) - rank(b)),
     /** The most valuable first, and last the assets that have no location. */
-    places: subtotalsBy(project, counted, ({ own }) => own.asset.location.trim()).sort(
+    places: subtotalsBy(project, counted, ({ own }) => names.get(placeOf(own))!).sort(
       (a, b) => Number(!a.of) - Number(!b.of) || b.totals.total - a.totals.total,
     ),
   };

@@ -1,4 +1,5 @@
 import { allAssets } from '../../../core/projects/assetList';
+import { placeNames, placeOf } from '../../../core/projects/assetQuery';
 import type { Project } from '../../../core/projects/project';
 import { totalsOfAssets } from '../../../core/projects/totals';
 import type { Valuation } from '../../../core/valuation';
@@ -11,7 +12,7 @@ const MOST_PLACES = 200;
 export function placesOf(project: Project, { t }: Locale) {
   const byName = new Map<string, Valuation[]>();
   for (const asset of allAssets(project.assets)) {
-    const name = asset.asset.location.trim();
+    const name = placeNames(project.assets).get(placeOf(asset))!;
     if (!byName.has(name)) byName.set(name, []);
     byName.get(name)!.push(asset);
   }
