@@ -152,7 +152,7 @@ function useFields({ fields, read, write, valuation, inheritance, isIdle, reveal
             unit: unitOf(field, valuation, locale),
             valuationYear: yearOf(valuation.valuationDate),
           }),
-        ...(inherited && { inherited: { ...inherited, reset: () => inheritance!.reset(field) } }),
+        ...(inherited && { inherited: { ...inherited, reset: () => inheritance?.reset(field) } }),
         field,
         label: labelOf(field, locale),
         value: read(field) as Of['blank'],

@@ -10,7 +10,7 @@ import { LineCounts } from '../../../components/tables/LineCounts';
 import { PreviewBar } from '../../../components/tables/PreviewBar';
 import { SkippedPanels } from '../../../components/tables/SkippedPanels';
 import { TableQuestions } from '../../../components/tables/TableQuestions';
-import { useLeaveGuard } from '../../../components/tables/useLeaveGuard';
+import { useLeaveGuard } from '../../../components/feedback/useLeaveGuard';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useValuationEditor } from '../../../context/workspace';

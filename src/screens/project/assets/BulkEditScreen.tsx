@@ -1,5 +1,6 @@
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useLeaveGuard } from '../../../components/feedback/useLeaveGuard';
 import type { Form } from '../../../components/fields/useFields';
 import { ActionButton, layouts, Shell } from '../../../components/layout';
 import type { RouteProps } from '../../../context/routes';
@@ -12,7 +13,6 @@ import { asksForChange, NO_BULK_EDIT, withBulkEdit } from '../../../core/project
 import { counted } from '../../../locales/names';
 import { BulkEditForm } from './BulkEditForm';
 import { useAssetsCommit } from './useAssetsCommit';
-import { useEntryGuard } from './useEntryGuard';
 
 /** One form for many assets, written in one transaction. */
 export function BulkEditScreen({
@@ -25,7 +25,7 @@ export function BulkEditScreen({
   const project = useOpenProject();
   const { commit, dialog } = useAssetsCommit();
   const [edit, setEdit] = useState(NO_BULK_EDIT);
-  const guard = useEntryGuard(asksForChange(edit));
+  const guard = useLeaveGuard(asksForChange(edit), 'assetList');
   const form = useRef<Pick<Form, 'validate'>>(null);
   const assets = useMemo(
     () => assetIds.flatMap((id) => assetIn(project.assets, id) ?? []),

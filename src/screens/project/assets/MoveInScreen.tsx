@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { StateView, WaitingView } from '../../../components/feedback/StateView';
 import { useTask } from '../../../components/feedback/useTask';
@@ -18,14 +18,10 @@ export function MoveInScreen({ navigation, route: { params } }: RouteProps<'Move
   const { t, print } = locale;
   const { library } = useWorkspace();
   const project = useOpenProject();
-  const { search, setSearch, listing, failure, refresh, loadMore } = useLibraryList();
+  const { search, setSearch, listing, failure, refresh, loadMore } = useLibraryList('valuation');
   const { run } = useTask();
   const [ticked, setTicked] = useState<string[]>([]);
   const singles = listing?.entries.filter((entry) => entry.kind === 'valuation') ?? [];
-  // A page of projects adds no row, so the list would never ask for the next.
-  useEffect(() => {
-    if (!failure && listing?.entries[listing.entries.length - 1]?.kind === 'project') loadMore();
-  });
   const review = () =>
     run(async () =>
       navigation.navigate('MovePreview', { ...params, valuations: await library.getMany(ticked) }),

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { View } from 'react-native';
 import { useToast } from '../../../components/feedback/toasts';
+import { useLeaveGuard } from '../../../components/feedback/useLeaveGuard';
 import { useTask } from '../../../components/feedback/useTask';
 import { FieldEntry } from '../../../components/fields/FieldEntry';
 import type { Form } from '../../../components/fields/useFields';
@@ -21,7 +22,6 @@ import { freshId, presentMoment } from '../../../services/device';
 import { RunningTotal } from '../RunningTotal';
 import { useProjectFields } from '../useProjectFields';
 import { ClassPick } from './ClassPick';
-import { useEntryGuard } from './useEntryGuard';
 
 type QuickEntry = typeof BLANK_QUICK_ENTRY;
 
@@ -83,7 +83,7 @@ export function NewAssetScreen({ route: { params } }: RouteProps<'NewAsset'>) {
     start(params.classId ?? (project.classes.length === 1 ? project.classes[0]!.id : null)),
   );
   const hasWork = !isEqual({ ...entry, classId: null }, BLANK_QUICK_ENTRY);
-  const guard = useEntryGuard(hasWork);
+  const guard = useLeaveGuard(hasWork, 'assetList');
   const asset = quickAsset(id, presentMoment(), project, entry);
   const { reason: lack } = lineOf(project, asset);
 

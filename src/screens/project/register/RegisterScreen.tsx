@@ -9,7 +9,7 @@ import { ColumnsPanel } from '../../../components/tables/ColumnsPanel';
 import { PreviewBar } from '../../../components/tables/PreviewBar';
 import { SkippedPanels } from '../../../components/tables/SkippedPanels';
 import { TableQuestions } from '../../../components/tables/TableQuestions';
-import { useLeaveGuard } from '../../../components/tables/useLeaveGuard';
+import { useLeaveGuard } from '../../../components/feedback/useLeaveGuard';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useProjectEditor } from '../../../context/workspace';

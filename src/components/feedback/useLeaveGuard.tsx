@@ -2,10 +2,10 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useRef, useState } from 'react';
 import { useStack } from '../../context/routes';
 import { useLocale } from '../../context/settings';
-import { Dialog } from '../feedback/Dialog';
+import { Dialog } from './Dialog';
 
-/** Asks before any way back discards a preview's corrections. `leave` is for when they have been used. */
-export function useLeaveGuard(hasWork: boolean) {
+/** Asks before any way back discards a preview's corrections or a form's entries. `leave` is for when they have been used. */
+export function useLeaveGuard(hasWork: boolean, words: 'table' | 'assetList' = 'table') {
   const { t } = useLocale();
   const stack = useStack();
   const isUsed = useRef(false);
@@ -21,8 +21,8 @@ export function useLeaveGuard(hasWork: boolean) {
     },
     question: held && (
       <Dialog
-        title={t('table.discardTitle')}
-        text={t('table.discardText')}
+        title={t(`${words}.discardTitle`)}
+        text={t(`${words}.discardText`)}
         dismissLabel={t('table.stay')}
         confirm={{ label: t('table.discard'), colour: 'red', onPress: () => stack.dispatch(held) }}
         onDismiss={() => setHeld(null)}
