@@ -88,8 +88,7 @@ interface ChunkTally {
 
 const latestTallies = new WeakMap<readonly Valuation[], ChunkTally>();
 
-function tallyOf(project: ProjectRecord, chunk: readonly Valuation[]): ChunkTally {
-  const table = termsByClass(project);
+function tallyOf(project: ProjectRecord, table: object, chunk: readonly Valuation[]): ChunkTally {
   const latest = latestTallies.get(chunk);
   if (latest?.table === table) return latest;
   if (latest?.byClass.every(({ classId, terms }) => terms === termsFor(project, classId)))
@@ -108,8 +107,13 @@ function tallyOf(project: ProjectRecord, chunk: readonly Valuation[]): ChunkTall
   return counted;
 }
 
+function talliesOf(project: Project): ChunkTally[] {
+  const table = termsByClass(project);
+  return project.assets.chunks.map((chunk) => tallyOf(project, table, chunk));
+}
+
 export const totalsOf = remembered((project: Project): Totals =>
-  addUp(project.assets.chunks.map((chunk) => tallyOf(project, chunk).all)),
+  addUp(talliesOf(project).map(({ all }) => all)),
 );
 
 /** Each class with its totals, in the project's order, and then any assets without a class. */
@@ -118,8 +122,8 @@ export const classTotals = remembered(
     const tallies = new Map<AssetClass | null, Tally[]>(
       [...project.classes, null].map((assetClass) => [assetClass, []]),
     );
-    for (const chunk of project.assets.chunks)
-      for (const { terms, tally } of tallyOf(project, chunk).byClass)
+    for (const { byClass } of talliesOf(project))
+      for (const { terms, tally } of byClass)
         (tallies.get(terms.assetClass) ?? tallies.get(null)!).push(tally);
     return [...tallies]
       .filter(([assetClass, own]) => assetClass || own.length > 0)
