@@ -39,19 +39,18 @@ export function ToastScope({ children }: { children: ReactNode }) {
 }
 
 /** Gives a function that shows a passing message, with the editor's way back as its Undo where there is one. */
-export function useShowToast() {
+export function useToast() {
   const setToast = useContext(SetToastContext)!;
   return (text: string, undo?: () => void) =>
     setToast((last) => ({ text, undo, serial: (last?.serial ?? 0) + 1 }));
 }
 
 /** Gives a function that shows a passing message. */
-export const useToast: () => (text: string) => void = useShowToast;
 
 /** Gives a function that changes the open record and says so, with Undo. Where nothing changed, it says nothing. */
 export function useUndoOffer() {
   const { editor } = useWorkspace();
-  const show = useShowToast();
+  const show = useToast();
   return (text: string, act: () => void) => {
     const undo = editor.undoably(act);
     if (undo) show(text, undo);

@@ -1,4 +1,4 @@
-import { useShowToast } from '../../../components/feedback/toasts';
+import { useToast } from '../../../components/feedback/toasts';
 import { useLongJob } from '../../../components/feedback/useLongJob';
 import { useTask } from '../../../components/feedback/useTask';
 import type { ProjectChange } from '../../../context/projectEditor';
@@ -17,7 +17,7 @@ interface Commit {
 export function useAssetsCommit() {
   const { t } = useLocale();
   const editor = useProjectEditor();
-  const showToast = useShowToast();
+  const showToast = useToast();
   const { run } = useTask();
   const { withProgress, dialog } = useLongJob();
 

@@ -1,7 +1,7 @@
 import { Fragment, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { Notice } from '../../../components/feedback/Notice';
-import { useShowToast } from '../../../components/feedback/toasts';
+import { useToast } from '../../../components/feedback/toasts';
 import { useLongJob } from '../../../components/feedback/useLongJob';
 import { useTask } from '../../../components/feedback/useTask';
 import { Columns, Shell, type ShellHandle } from '../../../components/layout';
@@ -36,7 +36,7 @@ export function RegisterScreen({ navigation, route }: RouteProps<'RegisterPrevie
   const { leave, question } = useLeaveGuard(state.hasWork);
   const { withProgress, dialog } = useLongJob();
   const { run } = useTask();
-  const showToast = useShowToast();
+  const showToast = useToast();
   const [filter, setFilter] = useState<LineFilter>('all');
   const shell = useRef<ShellHandle>(null);
   const linesPanel = useRef<View>(null);
