@@ -71,7 +71,7 @@ export async function deleteProject(db: Connection, id: string, checkpoint?: Che
     await checkpoint?.(from / ids.length);
     dropped.push(...(await deleteValuations(db, ids.slice(from, from + ASSETS_AT_ONCE))));
   }
-  await TABLES.projects.delete(db, id);
+  await TABLES.projects.delete(db, [id]);
   await checkpoint?.(1);
   return dropped;
 }

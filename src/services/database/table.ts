@@ -79,12 +79,14 @@ export function sqlTable<Of extends Fields>(
       }
     },
 
-    /** Deletes a valuation's rows or, in an ordered table, those from a place onward. */
-    async delete(db: Connection, valuationId: string, fromOrder?: number): Promise<void> {
-      const sql = `DELETE FROM ${name} WHERE ${key[0]} = ?`;
+    /** Deletes valuations' rows or, in an ordered table, those from a place onward. */
+    async delete(db: Connection, valuationIds: string[], fromOrder?: number): Promise<void> {
+      if (valuationIds.length === 0) return;
+      const ids = JSON.stringify(valuationIds);
+      const sql = `DELETE FROM ${name} WHERE ${key[0]} IN ${BOUND_LIST}`;
       await (fromOrder === undefined
-        ? db.runAsync(sql, [valuationId])
-        : db.runAsync(`${sql} AND "order" >= ?`, [valuationId, fromOrder]));
+        ? db.runAsync(sql, [ids])
+        : db.runAsync(`${sql} AND "order" >= ?`, [ids, fromOrder]));
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { AssetPhoto, Valuation } from '../../core/valuation';
 import { fromRecord, toRecord } from '../../documents/exchange/record';
-import { BOUND_LIST, type Connection } from './connection';
+import type { Connection } from './connection';
 import { listingKeysOf } from './searching';
 import { strayFiles } from './strayFiles';
 import { TABLES } from './tables';
@@ -55,7 +55,7 @@ async function writeOrdered<Row extends object>(
   for (const { valuation, stored } of revisions) {
     const rows = rowsOf(valuation);
     const before = stored ? rowsOf(stored) : [];
-    if (before.length > rows.length) await table.delete(db, valuation.id, rows.length);
+    if (before.length > rows.length) await table.delete(db, [valuation.id], rows.length);
     rows.forEach(
       (row, order) => row !== before[order] && changed.push({ ...row, valuationId: valuation.id, order }),
     );
@@ -67,24 +67,35 @@ async function writeOrdered<Row extends object>(
 export async function writeValuations(db: Connection, revisions: Revision[]): Promise<void> {
   const records = revisions.map(({ valuation }) => ({ ...toRecord(valuation), ...listingKeysOf(valuation) }));
   await TABLES.valuations.save(db, records);
+  const described = records.filter(({ asset }, i) => asset !== revisions[i]!.stored?.asset);
   await TABLES.assets.save(
     db,
-    records.map(({ id, asset }) => ({ ...asset, valuationId: id })),
+    described.map(({ id, asset }) => ({ ...asset, valuationId: id })),
   );
-  // An asset keeps rows only for the methods that it has params for.
-  for (const { valuation, stored } of revisions)
-    if (stored?.projectId && stored.params !== valuation.params)
-      await TABLES.methodInputs.delete(db, stored.id);
+
+  // A project's asset keeps rows only for the methods that it has params for, and they hold no results.
+  const reworked = revisions.flatMap(({ valuation, stored }, i) =>
+    stored?.projectId && stored.params === valuation.params ? [] : [{ record: records[i]!, stored }],
+  );
+  await TABLES.methodInputs.delete(
+    db,
+    reworked.flatMap(({ stored }) => (stored?.projectId ? stored.id : [])),
+  );
   await TABLES.methodInputs.save(
     db,
-    records.flatMap(({ id, methodInputs }) => methodInputs.map((input) => ({ ...input, valuationId: id }))),
+    reworked.flatMap(({ record: { id, methodInputs } }) =>
+      methodInputs.map((input) => ({ ...input, valuationId: id })),
+    ),
   );
   await writeOrdered(db, TABLES.comparables, revisions, ({ comparables }) => comparables);
   await writeOrdered(db, TABLES.costLines, revisions, ({ costLines }) => costLines);
 
   // Photo ids are unique, so two photos cannot swap places row by row: a changed list is written afresh.
   const rephotographed = revisions.filter(({ valuation, stored }) => valuation.photos !== stored?.photos);
-  for (const { stored } of rephotographed) if (stored) await TABLES.photos.delete(db, stored.id);
+  await TABLES.photos.delete(
+    db,
+    rephotographed.flatMap(({ stored }) => stored?.id ?? []),
+  );
   await writeOrdered(
     db,
     TABLES.photos,
@@ -114,7 +125,7 @@ export const droppedFiles = ({ valuation, stored }: Revision): string[] =>
 export async function deleteValuations(db: Connection, ids: string[]): Promise<string[]> {
   const dropped = urisOf(await TABLES.photos.list(db, ids));
   // In this order, the record can use the pages that the rows leave.
-  await db.runAsync(`DELETE FROM valuations WHERE id IN ${BOUND_LIST}`, [JSON.stringify(ids)]);
+  await TABLES.valuations.delete(db, ids);
   await strayFiles.record(db, dropped);
   return dropped;
 }
