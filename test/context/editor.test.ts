@@ -91,7 +91,7 @@ test('deleting cancels the pending save of that record alone', async () => {
   await editor.delete(notes, 'a');
   await jest.advanceTimersByTimeAsync(5000);
   expect(savedTexts()).toEqual(['Spared']);
-  expect([lists.delete.mock.calls.flat(), notes.delete.mock.calls.flat()]).toEqual([['a'], ['b', 'a']]);
+  expect([lists, notes].map((kind) => kind.delete.mock.calls.map(([id]) => id))).toEqual([['a'], ['b', 'a']]);
 });
 
 test('a slow task finishes in its own record before another opens', async () => {
