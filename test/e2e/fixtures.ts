@@ -39,7 +39,7 @@ const thisYear = new Date().getFullYear();
 
 export async function importValuations(app, valuations, jpegOf) {
   await app.giveFiles(/^Import(ar)?$/, upload('export.json', await exportOf(valuations, jpegOf)));
-  await expect(app.text(/(imported|importados?)\./)).toBeVisible();
+  await expect(app.text(/(imported|importados?)\.|Se import(ó|aron) /)).toBeVisible();
 }
 
 /** From the library to Method selection, with an asset five years into a life of ten. */

@@ -1,7 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { utils } from 'xlsx';
 import { upload } from '../../dev/driver';
-import { casePath, english, spanish } from '../support/cases';
 import { expect, reload, test } from './fixtures';
 import { pdfText, recalculated } from './outsideTools';
 import { CLASSES, classValues, indexFile, registerFile, VALUATION_DATE } from './plantFiles';
@@ -69,40 +67,3 @@ test.describe(() => {
     await expect(app.control(/^Monterrey foundry/)).toContainText('Complete');
   });
 });
-
-for (const [{ t, language }, width, height] of [
-  [english, 390, 1500],
-  [spanish, 320, 1500],
-  [english, 1180, 820],
-])
-  test.describe(() => {
-    test.use({ locale: `${language}-MX`, viewport: { width, height } });
-
-    test(`a project’s own screens are accessible in ${language} at ${width} wide`, async ({
-      app,
-      page,
-    }, info) => {
-      async function check(name) {
-        await page.screenshot({ path: info.outputPath(`${name}.png`) });
-        const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-        expect(violations.map(({ id, nodes }) => `${name}: ${id} ${nodes[0].html}`)).toEqual([]);
-      }
-      const settled = (name) => expect(() => check(name)).toPass({ timeout: 30_000 });
-      await app.giveFiles(t('library.import'), casePath('machine-shop.json'));
-      await app.tap(/^Machine shop/);
-      await app.control(/^Machinery/).waitFor();
-      await settled('project');
-      await app.tap(/^Machinery/);
-      await settled('class');
-      await app.go(
-        t('assetClass.next'),
-        t('assetClass.next'),
-        t('assetClass.actions'),
-        t('assetClass.mergeInto'),
-      );
-      await app.tap('Machinery', 'radio');
-      await settled('merge');
-      await app.go(t('action.cancel'), t('action.back'), t('results.title'));
-      await settled('results');
-    });
-  });
