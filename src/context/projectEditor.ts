@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { asComplete, UNSIGNED } from '../core/lifecycle';
+import { withHistory } from '../core/merging/history';
 import { lineOf, resolvedOf } from '../core/projects/assetLine';
 import { allAssets, assetIn, assetListOf, byPosition, changesSince } from '../core/projects/assetList';
 import { canCompleteProject } from '../core/projects/completion';
@@ -10,6 +11,7 @@ import type { Appraiser } from '../core/settings';
 import type { Checkpoint } from '../documents/exchange/format';
 import { fromRecord, toRecord, type ValuationRecord } from '../documents/exchange/record';
 import { presentMoment } from '../services/device';
+import { editStamp } from '../services/editStamp';
 import type { Library } from '../services/library';
 import type { Editor, RecordKind } from './editor';
 import { lastSeen } from './lastSeen';
@@ -55,7 +57,9 @@ function edited(project: Project, change: ProjectChange): Project {
     removed.length === 0 &&
     changed.every((asset) => isEqual(asset, assetIn(project.assets, asset.id))) &&
     isEqual({ ...next, assets: null }, { ...project, assets: null });
-  return isSame ? project : { ...next, ...UNSIGNED, updatedAt: presentMoment().instant };
+  return isSame
+    ? project
+    : { ...withHistory(project, next, editStamp()), ...UNSIGNED, updatedAt: presentMoment().instant };
 }
 
 /** A view onto one open project. */

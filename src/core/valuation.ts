@@ -84,7 +84,7 @@ export const WEIGHT_FIELDS = fieldsOf(
 );
 
 /** A photo's order is its place in the valuation's list. */
-const PHOTO_FIELDS = fieldsOf('photos', {
+export const PHOTO_FIELDS = fieldsOf('photos', {
   id: id(),
   /** Relative to the document folder, whose own path changes when iOS updates the app. */
   localUri: line(),

@@ -1,4 +1,6 @@
-import { fieldsOf, figure, flag, id, line, longText, orNull, preset, result } from './field';
+import { LIMITS } from '../limits';
+import { fieldsOf, figure, flag, id, line, longText, orNull, preset, result, rows } from './field';
+import { changes } from './history';
 
 /** What a valuation gains as an asset of a project. Its other amounts are for one unit. */
 export const MEMBERSHIP_FIELDS = fieldsOf('valuation', {
@@ -16,4 +18,7 @@ export const MEMBERSHIP_FIELDS = fieldsOf('valuation', {
   inRegister: { ...flag(), blank: true },
   /** What its line of the register held when it was last imported, so that another import can tell what was edited since. */
   asImported: orNull(longText()),
+  /** The assets that took some of its quantity. */
+  splitInto: rows(fieldsOf('splitInto', { id: id() }), LIMITS.assets),
+  changes,
 });

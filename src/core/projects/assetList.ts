@@ -52,4 +52,5 @@ export function changesSince(earlier: AssetList, list: AssetList) {
   };
 }
 
-export const byPosition = (a: Valuation, b: Valuation): number => a.position! - b.position!;
+export const byPosition = (a: Valuation, b: Valuation): number =>
+  a.position! - b.position! || (a.id < b.id ? -1 : 1);

@@ -15,6 +15,7 @@ import {
   type Fields,
   type Values,
 } from '../fields/field';
+import { changes } from '../fields/history';
 import { LIMITS } from '../limits';
 import { METHODS } from '../methods';
 import { depreciation } from '../methods/depreciate';
@@ -92,6 +93,9 @@ export const PROJECT_FIELDS = fieldsOf('project', {
   omittedAnnexes: choices(['workings', 'photos'] as const),
   indexSeries: rows(SERIES_FIELDS, LIMITS.indexSeries),
   classes: rows(CLASS_FIELDS, LIMITS.classes),
+  changes,
+  /** What is left of them, since absence from a file never means deletion. */
+  deletedAssets: rows(fieldsOf('deletedAssets', { id: id(), changes }), LIMITS.assets),
 });
 
 export type IndexSeries = Values<typeof SERIES_FIELDS>;

@@ -1,0 +1,66 @@
+import type { History } from '../fields/history';
+import { LIMITS } from '../limits';
+import { assetIn, changesSince, withVersions } from '../projects/assetList';
+import type { Project } from '../projects/project';
+import { ASSET, PROJECT, rowsOf, unitsApart, type Kind } from './units';
+
+const keyOf = ({ of, stamp }: History[number]) => `${of} ${stamp}`;
+
+/** The changes in one history that another has not seen. */
+export function unseenBy(other: History, history: History): History {
+  const seen = new Set(other.map(keyOf));
+  return history.filter((change) => !seen.has(keyOf(change)));
+}
+
+/** In one order, whichever came first. */
+export function united(history: History, other: History): History {
+  const added = unseenBy(history, other);
+  return added.length > 0 ? [...history, ...added].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1)) : history;
+}
+
+function pathsChanged<Item>(kind: Kind<Item>, before: Item, after: Item, at = ''): string[] {
+  const paths = unitsApart(kind, before, after).map(({ name }) => at + name);
+  for (const [key, rowKind] of Object.entries(kind.lists)) {
+    if (before[key as keyof Item] === after[key as keyof Item]) continue;
+    const [earlier, later] = [rowsOf(before, key, rowKind), rowsOf(after, key, rowKind)];
+    for (const id of earlier.keys()) if (!later.has(id)) paths.push(`${at}${key}/${id}/`);
+    for (const [id, row] of later) {
+      const path = `${at}${key}/${id}/`;
+      if (earlier.has(id)) paths.push(...pathsChanged(rowKind, earlier.get(id)!, row, path));
+      else paths.push(path + rowKind.units[0]!.name);
+    }
+    const ids = [...later.keys()];
+    if ([...earlier.keys()].filter((id) => later.has(id)).some((id, i) => id !== ids[i]))
+      paths.push(at + key);
+  }
+  return paths;
+}
+
+/** Forgetting a deletion can only bring an asset back, in a merge that shows it as new. */
+export const withinLimit = (deleted: Project['deletedAssets']) => deleted.slice(-LIMITS.assets);
+
+/** An edited project, with what the edit changed noted under this stamp. */
+export function withHistory(before: Project, after: Project, stamp: string): Project {
+  const noted = <Item extends { changes: History }>(item: Item, paths: string[]): Item =>
+    paths.length === 0
+      ? item
+      : {
+          ...item,
+          changes: united(
+            item.changes,
+            paths.map((of) => ({ of, stamp })),
+          ),
+        };
+
+  const { changed, removed } = changesSince(before.assets, after.assets);
+  const versions = changed.flatMap((asset) => {
+    const earlier = assetIn(before.assets, asset.id);
+    return earlier ? [noted(asset, pathsChanged(ASSET, earlier, asset))] : [];
+  });
+  const deleted = removed.map(({ id, changes }) => noted({ id, changes }, ['']));
+  return {
+    ...noted(after, pathsChanged(PROJECT, before, after)),
+    assets: withVersions(after.assets, versions),
+    ...(deleted.length > 0 && { deletedAssets: withinLimit([...after.deletedAssets, ...deleted]) }),
+  };
+}

@@ -1,0 +1,107 @@
+import type { History } from '../fields/history';
+import { allAssets, assetIn, assetListOf, byPosition } from '../projects/assetList';
+import type { Project } from '../projects/project';
+import type { Valuation } from '../valuation';
+import { united, withinLimit } from './history';
+import { mergeRecord, type Both, type Difference, type Judge, type Side } from './mergeRecord';
+import { ASSET, PROJECT, type Kind } from './units';
+
+export interface Choices {
+  /** By each conflict's key. */
+  sides: ReadonlyMap<string, Side>;
+  stamp: string;
+}
+
+const historiesOf = ({ assets, deletedAssets }: Project) =>
+  new Map<string, History>([...deletedAssets, ...allAssets(assets)].map(({ id, changes }) => [id, changes]));
+
+/** Where both sides split one line, only the parts of the chosen split stay, or its units would count twice. */
+function partsOfLostSplits(assets: Map<string, Valuation>, sides: Project[]): Set<string> {
+  const partsOf = (id: string) =>
+    sides.flatMap((side) => assetIn(side.assets, id)?.splitInto ?? []).map((part) => part.id);
+  const lost = new Set<string>();
+  for (const { id, splitInto } of assets.values())
+    for (const part of partsOf(id)) if (!splitInto.some((kept) => kept.id === part)) lost.add(part);
+  for (const id of lost) for (const part of partsOf(id)) lost.add(part);
+  return lost;
+}
+
+/** A class or a series that one side deleted stays while anything of the other side's uses it. */
+function withThoseInUse<Row extends { id: string }>(
+  rows: Row[],
+  used: (string | null)[],
+  among: Row[],
+): Row[] {
+  const wanted = new Set(used);
+  for (const { id } of rows) wanted.delete(id);
+  return [...rows, ...among.filter(({ id }) => wanted.delete(id))];
+}
+
+/**
+ * Takes into my version of a project all that changed in theirs alone. What both changed, or one changed and the
+ * other deleted, is a conflict, and stays as mine until `choices` names it. Status and dates are left as mine.
+ */
+export function mergeProjects(mine: Project, theirs: Project, choices?: Choices) {
+  const incoming: Difference[] = [];
+  const conflicts: Difference[] = [];
+  const judge: Judge = (difference, later) => {
+    if (later !== 'mine') (later ? incoming : conflicts).push(difference);
+    return later ?? choices?.sides.get(difference.key) ?? 'mine';
+  };
+  function merge<Owner extends object>(
+    kind: Kind<Owner>,
+    id: string,
+    sides: Partial<Both<Owner>>,
+    histories: Both<History>,
+  ) {
+    const earlier = conflicts.length;
+    const owner = mergeRecord(kind, id, sides, histories, judge);
+    // Choosing a field's value is an edit, which outranks another person's earlier choice.
+    const chosen = conflicts
+      .slice(earlier)
+      .flatMap(({ key, fields }) =>
+        choices && fields.length > 0 ? [{ of: key.slice(id.length + 1), stamp: choices.stamp }] : [],
+      );
+    return [owner, united(united(histories.mine, histories.theirs), chosen)] as const;
+  }
+
+  const [own, others] = [historiesOf(mine), historiesOf(theirs)];
+  const assets = new Map<string, Valuation>();
+  const deletedAssets: Project['deletedAssets'] = [];
+  for (const id of new Set([...own.keys(), ...others.keys()])) {
+    const histories = { mine: own.get(id) ?? [], theirs: others.get(id) ?? [] };
+    const sides = { mine: assetIn(mine.assets, id), theirs: assetIn(theirs.assets, id) };
+    const [asset, changes] = merge(ASSET, id, sides, histories);
+    if (asset) assets.set(id, asset.changes === changes ? asset : { ...asset, changes });
+    else deletedAssets.push({ id, changes });
+  }
+  const lostParts = partsOfLostSplits(assets, [mine, theirs]);
+  for (const id of lostParts) assets.delete(id);
+
+  const histories = { mine: mine.changes, theirs: theirs.changes };
+  const [record = mine, changes] = merge(PROJECT, mine.id, { mine, theirs }, histories);
+  const kept = [...assets.values()].sort(byPosition);
+  const classes = withThoseInUse(
+    record.classes,
+    kept.map(({ classId }) => classId),
+    [...mine.classes, ...theirs.classes],
+  );
+  const indexSeries = withThoseInUse(
+    record.indexSeries,
+    classes.map(({ indexSeriesId }) => indexSeriesId),
+    [...mine.indexSeries, ...theirs.indexSeries],
+  );
+  const project: Project = {
+    ...record,
+    classes,
+    indexSeries,
+    changes,
+    deletedAssets: withinLimit(deletedAssets.sort((a, b) => (a.id < b.id ? -1 : 1))),
+    assets: assetListOf(kept),
+  };
+
+  const staying = new Set<object | undefined>([...classes, ...indexSeries]);
+  const takesEffect = (difference: Difference) =>
+    !lostParts.has(difference.ownerId) && (difference.theirs || !staying.has(difference.mine));
+  return { project, incoming: incoming.filter(takesEffect), conflicts };
+}

@@ -1,0 +1,115 @@
+import { ASSET_FIELDS } from '../fields/asset';
+import type { Field, Fields } from '../fields/field';
+import { RATE_FIELDS, type ExchangeRate } from '../fields/shared';
+import { heldIn } from '../fields/valueIn';
+import { METHODS } from '../methods';
+import { CLASS_FIELDS, PROJECT_FIELDS, SERIES_FIELDS, type ProjectRecord } from '../projects/project';
+import { PROJECT_WIDE } from '../projects/resolve';
+import { PHOTO_FIELDS, VALUATION_FIELDS, type Valuation } from '../valuation';
+
+/** Fields that merge as one, because one side's figure would be misread with the other side's unit or currency. */
+export interface Unit {
+  name: string;
+  fields: Field[];
+}
+
+/** How one kind of record is compared and merged. */
+export interface Kind<Item = never> {
+  name: 'project' | 'class' | 'series' | 'rate' | 'asset' | 'photo';
+  units: Unit[];
+  /** Its lists whose rows merge one by one. Any other list merges whole. */
+  lists: Record<string, Kind>;
+  idOf(item: Item): string;
+  read(item: Item, field: Field): unknown;
+  write(item: Item, field: Field, value: unknown): object;
+}
+
+const TOGETHER = [
+  ['quantity', 'bookValue', 'splitInto'],
+  ['sighting', 'exclusionReason', 'inspectionDate'],
+  ['replacementValue', 'replacementCurrency'],
+  ['historicalCost', 'historicalCurrency'],
+  ['acquisitionIndex', 'currentIndex'],
+  ['usageValue', 'usageUnit'],
+  ['override', 'weights'],
+  ['points', 'yearlyPercent'],
+];
+
+/** No edit of the user's: a merge that changes anything makes a draft. */
+const UNMERGED = [
+  'id',
+  'projectId',
+  'createdAt',
+  'updatedAt',
+  'status',
+  'wasComplete',
+  'signer',
+  'completedOn',
+  'localUri',
+  'changes',
+  'deletedAssets',
+];
+
+function unitsOf(groups: Fields[], leftOut: readonly string[]): Unit[] {
+  const units = new Map<string, Field[]>();
+  for (const field of groups.flatMap((fields) => Object.values(fields))) {
+    if (UNMERGED.includes(field.name) || leftOut.includes(field.name)) continue;
+    const first = TOGETHER.find((names) => names.includes(field.name))?.[0] ?? field.key;
+    const name = field.holder in METHODS ? `${field.holder}.${first}` : first;
+    units.set(name, [...(units.get(name) ?? []), field]);
+  }
+  return [...units].map(([name, fields]) => ({ name, fields }));
+}
+
+const flat = (name: Kind['name'], fields: Fields, lists: Kind['lists'] = {}): Kind<{ id: string }> => ({
+  name,
+  lists,
+  units: unitsOf([fields], Object.keys(lists)),
+  idOf: ({ id }) => id,
+  read: (item, { key }) => item[key as 'id'],
+  write: (item, { key }, value) => ({ ...item, [key]: value }),
+});
+
+export const PROJECT: Kind<ProjectRecord> = flat('project', PROJECT_FIELDS, {
+  classes: flat('class', CLASS_FIELDS),
+  indexSeries: flat('series', SERIES_FIELDS),
+  exchangeRates: {
+    ...flat('rate', {}),
+    units: [{ name: 'rate', fields: [RATE_FIELDS.rate, RATE_FIELDS.date, RATE_FIELDS.source] }],
+    idOf: ({ currency }: ExchangeRate) => currency,
+  },
+});
+
+export const ASSET: Kind<Valuation> = {
+  name: 'asset',
+  lists: { photos: flat('photo', PHOTO_FIELDS) },
+  units: unitsOf(
+    [VALUATION_FIELDS, ASSET_FIELDS, ...Object.values(METHODS).map(({ fields }) => fields)],
+    [...PROJECT_WIDE, 'photos'],
+  ),
+  idOf: ({ id }) => id,
+  read: heldIn,
+  write(asset, { holder, key }, value) {
+    if (holder === 'valuation') return { ...asset, [key]: value };
+    if (holder === 'asset') return { ...asset, asset: { ...asset.asset, [key]: value } };
+    const params: Record<string, object> = asset.params;
+    return { ...asset, params: { ...params, [holder]: { ...params[holder], [key]: value } } };
+  },
+};
+
+/** Stored values are plain data. */
+function isSame(a: unknown, b: unknown): boolean {
+  if (a === b || typeof a !== 'object' || typeof b !== 'object' || !a || !b) return a === b;
+  const keys = Object.keys(a) as never[];
+  return keys.length === Object.keys(b).length && keys.every((key) => isSame(a[key], b[key]));
+}
+
+/** The units in which two versions of a record differ. */
+export const unitsApart = <Item>({ units, read }: Kind<Item>, a: Item, b: Item): Unit[] =>
+  a === b
+    ? []
+    : units.filter(({ fields }) => fields.some((field) => !isSame(read(a, field), read(b, field))));
+
+/** One of a record's lists, by its rows' ids and in their order. */
+export const rowsOf = (item: unknown, key: string, kind: Kind) =>
+  new Map((item as Record<string, never[]>)[key]!.map((row) => [kind.idOf(row), row]));
