@@ -19,6 +19,11 @@ import { rates } from './rates';
 import { reasons } from './reasons';
 import { refusals } from './refusals';
 import { register } from './register';
+import { opening } from './opening';
+import { merging } from './merging';
+import { reconciliation } from './reconciliation';
+import { corrections } from './corrections';
+import { visit } from './visit';
 import { results } from './results';
 import { settings } from './settings';
 import { skips } from './skips';
@@ -51,6 +56,11 @@ export const en = {
   ...projectAssets,
   ...inheritance,
   ...register,
+  ...opening,
+  ...merging,
+  ...reconciliation,
+  ...corrections,
+  ...visit,
   ...indices,
   ...projectReport,
   ...projectWorkbook,
