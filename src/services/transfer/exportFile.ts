@@ -11,6 +11,7 @@ import { BATCH_SIZE } from './pacing';
 export interface ExportExtras extends Pick<ExportJob, 'settings'> {
   /** A record that could not be saved. If its id is asked for, it stands in for any stored version. */
   unsaved?: Valuation | Project;
+  withoutPhotos?: boolean;
 }
 
 /** Each id is of a valuation, of a project, which goes with all its assets, or of an asset, which goes alone. */

@@ -8,6 +8,7 @@ import type { Connection } from '../database/connection';
 import { storeValuations } from '../database/valuationRows';
 import { storedTitleMarker, type Library } from '../library';
 import { importProject } from './importProject';
+import type { Decide } from './mergeProject';
 import { BATCH_SIZE } from './pacing';
 import { takenIds, withPhotoFiles } from './takenIds';
 
@@ -24,6 +25,7 @@ export const importFile = (
   source: ByteSource,
   language: Language,
   checkpoint: Checkpoint,
+  decide?: Decide,
 ) =>
   library.withNewFiles(async (reserve) => {
     const { files, newId } = library;
