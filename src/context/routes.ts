@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MethodId } from '../core/methods';
 import type { Valuation } from '../core/valuation';
+import type { ByteSource } from '../documents/byteSource';
 import type { CellGrid } from '../documents/tables/grid/grid';
 
 /** The field that a screen is to show, and its comparable or cost line, counted from 1. */
@@ -10,8 +11,17 @@ type SoughtField = { field?: string; row?: number };
 /** The record that a screen shows. */
 type OfRecord = { id: string };
 
+/** A file that another app, or a drop, has handed over. */
+export interface IncomingFile {
+  name: string;
+  /** Runs a task on its bytes. */
+  withSource<Result>(task: (source: ByteSource) => Promise<Result>): Promise<Result>;
+  /** Called once, when it has been imported or turned down. */
+  release?(): void;
+}
+
 export type Routes = {
-  Library: undefined;
+  Library: { incoming?: IncomingFile } | undefined;
   /** `recovered` holds the addresses of pictures that arrived while the app was not running. */
   Asset: OfRecord & { recovered?: string[] } & SoughtField;
   Photo: OfRecord & { index: number };

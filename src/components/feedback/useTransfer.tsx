@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import type { IncomingFile } from '../../context/routes';
 import { useLocale, useSettings } from '../../context/settings';
 import { unsavedRecord } from '../../context/unsavedRecord';
 import { useWorkspace } from '../../context/workspace';
 import { differingSettings, type Settings } from '../../core/settings';
+import type { ByteSource } from '../../documents/byteSource';
 import { counted } from '../../locales/names';
 import type { OutgoingFile } from '../../services/outgoing';
 import { withPickedFile } from '../../services/pickFile';
@@ -28,7 +30,7 @@ export function useTransfer() {
   const { settings } = useSettings();
   const toast = useToast();
   const share = useShare();
-  const { run } = useTask();
+  const { run, isBusy } = useTask();
   const { withProgress, dialog: progress } = useLongJob();
   const [shown, setShown] = useState<Shown | null>(null);
   const [offered, setOffered] = useState<Settings | null>(null);
@@ -64,14 +66,18 @@ export function useTransfer() {
       await share(parts[0]!);
     });
 
-  const importValuations = (onImported: () => void) =>
+  const importSource = (source: ByteSource) =>
+    withProgress(t('transfer.importing'), t('transfer.importFailed'), async (checkpoint) => {
+      await editor.close(projectKind);
+      return (await loadImporter()).importFile(library, source, locale.language, checkpoint);
+    });
+
+  /** Without a file, the user picks one. */
+  const importValuations = (onImported: () => void, file?: IncomingFile) =>
     run(async () => {
-      const outcome = await withPickedFile((source) =>
-        withProgress(t('transfer.importing'), t('transfer.importFailed'), async (checkpoint) => {
-          await editor.close(projectKind);
-          return (await loadImporter()).importFile(library, source, locale.language, checkpoint);
-        }),
-      );
+      const outcome = await (file
+        ? file.withSource(importSource).finally(() => file.release?.())
+        : withPickedFile(importSource));
       if (!outcome) return;
       onImported();
       const say = (key: (typeof IMPORT_COUNTS)[number]) =>
@@ -108,7 +114,7 @@ export function useTransfer() {
     )))
   );
 
-  return { exportValuations, importValuations, dialog };
+  return { exportValuations, importValuations, isBusy, dialog };
 }
 
 const loadImporter = () => import('../../services/transfer/importFile');

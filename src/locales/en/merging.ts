@@ -1,1 +1,6 @@
-export const merging = {} as const;
+export const merging = {
+  incomingFile: {
+    question: 'Import {{name}}?',
+    hint: 'Its valuations and projects will be added to your library. Nothing of yours is replaced without asking.',
+  },
+} as const;

@@ -10,23 +10,25 @@ import type { LibraryEntry } from '../../services/database/listing';
 import { ActionMenu, type MenuSpec } from './ActionMenu';
 import type { EntryAction } from './CardFrame';
 import { EntryList } from './EntryList';
+import { IncomingQuestion } from './IncomingQuestion';
 import { deletionWarning, describeContents } from './libraryWords';
 import { shownTitle } from './shownTitle';
 import { useLibraryActions } from './useLibraryActions';
 import { useLibraryList } from './useLibraryList';
 import { useProjectActions } from './useProjectActions';
 
-export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
+export function LibraryScreen({ navigation, route }: RouteProps<'Library'>) {
   const locale = useLocale();
   const { t } = locale;
   const list = useLibraryList();
   const valuations = useLibraryActions(list);
   const projects = useProjectActions(list);
   const actionsFor = ({ kind }: LibraryEntry) => (kind === 'project' ? projects : valuations);
-  const { exportValuations, importValuations, dialog } = useTransfer();
+  const { exportValuations, importValuations, isBusy, dialog } = useTransfer();
   const [ticked, setTicked] = useState<string[] | null>(null);
   const [menu, setMenu] = useState<MenuSpec | null>(null);
   const [doomed, setDoomed] = useState<LibraryEntry | null>(null);
+  const incoming = route.params?.incoming;
   const projectCount = list.listing?.projects ?? 0;
 
   const isChoosing = ticked !== null;
@@ -153,6 +155,14 @@ export function LibraryScreen({ navigation }: RouteProps<'Library'>) {
       />
       {dialog}
       {projects.dialog}
+      {incoming && (
+        <IncomingQuestion
+          file={incoming}
+          isWaiting={isBusy}
+          onImport={() => importValuations(list.showAdded, incoming)}
+          onClose={() => navigation.setParams({ incoming: undefined })}
+        />
+      )}
       {menu && <ActionMenu {...menu} onDismiss={() => setMenu(null)} />}
       {doomed && (
         <Dialog
