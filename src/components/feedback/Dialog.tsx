@@ -52,6 +52,8 @@ interface DialogProps {
   isSticky?: boolean;
   /** For content that does its own scrolling. The dialog keeps its height however little the content holds. */
   isFixed?: boolean;
+  /** For a form whose entry may be refused or fail to save: confirming does not dismiss it. */
+  staysOpen?: boolean;
   onDismiss(): void;
 }
 
@@ -73,6 +75,7 @@ export function Dialog({
   dismissLabel,
   isSticky,
   isFixed,
+  staysOpen,
   onDismiss,
 }: DialogProps) {
   const { t } = useLocale();
@@ -128,7 +131,7 @@ export function Dialog({
                 filled
                 {...confirm}
                 onPress={() => {
-                  onDismiss();
+                  if (!staysOpen) onDismiss();
                   confirm.onPress();
                 }}
               />

@@ -1,1 +1,34 @@
-export const corrections = {} as const;
+export const corrections = {
+  extraAsset: {
+    title: 'Add an asset not in the register',
+    hint: 'It is marked as found today. Give it a year and a cost or new value later.',
+  },
+  split: {
+    title: 'Split {{name}}',
+    hint: 'Count the units in each condition. Each count becomes a line, with its share of the cost and book value.',
+    left_one: '{{total}} of {{whole}} not counted. It stays as it is.',
+    left_other: '{{total}} of {{whole}} not counted. They stay as they are.',
+    allCounted: '{{whole}} of {{whole}} counted',
+    tooMany: 'That is {{total}} too many. The line has {{whole}}.',
+    noPart: 'Enter at least one count.',
+    onePart: 'All the units are in one count, so there is nothing to split.',
+    confirm: 'Split',
+    done: 'Split into {{total}} lines',
+  },
+  markAll: {
+    title: 'Mark all: {{name}}',
+    hint_one: '{{total}} asset is left to inspect. Any already marked stay as they are.',
+    hint_other: '{{total}} assets are left to inspect. Any already marked stay as they are.',
+    noneLeft: 'Nothing is left to inspect here. To change an asset, open it.',
+    as: 'Mark as',
+    keep: 'Keep each one’s own',
+    keepHint: 'An asset with none takes its class’s, shown as assumed.',
+    missingHint: 'Assets not found are listed in the report and left out of the total.',
+    confirm_one: 'Mark {{total}} asset',
+    confirm_other: 'Mark {{total}} assets',
+    found_one: '{{total}} asset marked as found',
+    found_other: '{{total}} assets marked as found',
+    missing_one: '{{total}} asset marked as not found',
+    missing_other: '{{total}} assets marked as not found',
+  },
+} as const;
