@@ -1,36 +1,70 @@
-import type { Valuation } from '../../../../core/valuation';
+import { totalUnits } from '../../../../core/visit/split';
 import { groupedBy } from '../../lists';
 import type { RegisterRow } from '../types';
 import type { AssetValues, ValueKey } from './assetValues';
 import { imprintOf } from './imprint';
+import type { Parts } from './splitLines';
 
-const keysOf = (said: Partial<AssetValues>) =>
-  (Object.keys(said) as ValueKey[]).filter((key) => key !== 'notes');
+type Said = Partial<AssetValues>;
 
-/** The asset that each line stands for: one whose line is unchanged since the last import, or else the only one with its tag. */
-export function matchLines(rows: RegisterRow[], assets: readonly Valuation[]): Map<RegisterRow, Valuation> {
-  const matches = new Map<RegisterRow, Valuation>();
+const keysOf = (said: Said) => (Object.keys(said) as ValueKey[]).filter((key) => key !== 'notes');
+const saidOf = ([original]: Parts) => imprintOf(original).said;
+const identityOf = ({ tag, title, location, acquisitionDate }: Said) =>
+  JSON.stringify([tag, title, location, acquisitionDate].map((text) => text ?? ''));
+
+/** The one line that these are. Parts whose original was deleted are still one, since they fit in its quantity. */
+function soleLine(lines: Parts[] = []): Parts | undefined {
+  if (lines.length < 2) return lines[0];
+  const parts = lines.flat() as Parts;
+  const isOne =
+    parts.every(({ asImported }) => asImported === parts[0].asImported) &&
+    totalUnits(parts) <= Number(saidOf(parts).quantity);
+  return isOne ? parts : undefined;
+}
+
+/**
+ * The assets that each line stands for: those whose line is unchanged since the last import, or else the only ones
+ * with its tag, or else the only split line with its description, place and date.
+ */
+export function matchLines(rows: RegisterRow[], lines: Parts[]): Map<RegisterRow, Parts> {
+  const matches = new Map<RegisterRow, Parts>();
   const inFile = keysOf(rows[0]?.values ?? {});
 
-  for (const imported of groupedBy(assets, (asset) => keysOf(imprintOf(asset).said).join()).values()) {
+  for (const imported of groupedBy(lines, (line) => keysOf(saidOf(line)).join()).values()) {
     // A file may gain or lose columns. One that does both is another table.
-    const earlier = keysOf(imprintOf(imported[0]!).said);
+    const earlier = keysOf(saidOf(imported[0]!));
     const shared = inFile.filter((key) => earlier.includes(key));
     if (shared.length === 0 || shared.length < Math.min(inFile.length, earlier.length)) continue;
-    const wording = (said: Partial<AssetValues>) => JSON.stringify(shared.map((key) => said[key]));
-    const waiting = groupedBy(imported.reverse(), (asset) => wording(imprintOf(asset).said));
+    const wording = (said: Said) => JSON.stringify(shared.map((key) => said[key]));
+    const waiting = groupedBy(imported.reverse(), (line) => wording(saidOf(line)));
     for (const row of rows) {
-      const asset = waiting.get(wording(row.values))?.pop();
-      if (asset) matches.set(row, asset);
+      const line = waiting.get(wording(row.values))?.pop();
+      if (line) matches.set(row, line);
     }
   }
 
-  const matched = new Set(matches.values());
-  const byTag = groupedBy(assets, (asset) => imprintOf(asset).said.tag || asset.tag);
-  for (const [tag, [row, twinRow]] of groupedBy(rows, ({ values }) => values.tag ?? '')) {
-    const [asset, twin] = byTag.get(tag) ?? [];
-    if (tag && asset && !twin && !twinRow && !matched.has(asset) && !matches.has(row!))
-      matches.set(row!, asset);
+  const matched = new Set([...matches.values()].flat());
+  function matchUnique(rowsByKey: Map<string, RegisterRow[]>, linesByKey: Map<string, Parts[]>) {
+    for (const [key, [row, twin]] of rowsByKey) {
+      const line = key && !twin && !matches.has(row!) && soleLine(linesByKey.get(key));
+      if (!line || line.some((part) => matched.has(part))) continue;
+      matches.set(row!, line);
+      for (const part of line) matched.add(part);
+    }
   }
+  matchUnique(
+    groupedBy(rows, ({ values }) => values.tag ?? ''),
+    groupedBy(lines, (line) => saidOf(line).tag || line[0].tag),
+  );
+  matchUnique(
+    groupedBy(
+      rows.filter((row) => !matches.has(row)),
+      ({ values }) => identityOf(values),
+    ),
+    groupedBy(
+      lines.filter((line) => line.length > 1 && !matched.has(line[0])),
+      (line) => identityOf(saidOf(line)),
+    ),
+  );
   return matches;
 }

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { blankOf } from '../../../../core/fields/field';
 import type { Moment } from '../../../../core/lifecycle';
 import { LIMITS } from '../../../../core/limits';
@@ -14,7 +15,8 @@ import type { RegisterRow } from '../types';
 import { imprintOf, type Imprint } from './imprint';
 import { matchLines } from './matchLines';
 import { planClasses, type ClassNames } from './planClasses';
-import { assetMaker, differencesOf, revised, type Offer } from './revision';
+import { assetMaker, type Offer } from './revision';
+import { lineDifferences, revisedLine, wholeLinesOf } from './splitLines';
 
 export interface ImportChoices {
   classNames?: ClassNames;
@@ -86,14 +88,14 @@ export function planImport(
     };
   }
 
-  const matches = matchLines(assets.length > 0 ? rows : [], assets);
+  const matches = matchLines(assets.length > 0 ? rows : [], wholeLinesOf(assets));
   const revisions = rows.flatMap((row) => {
-    const asset = matches.get(row);
-    const differences = asset ? differencesOf(asset, offerOf(row, asset)) : [];
-    return differences.length > 0 ? { asset: asset!, differences } : [];
+    const parts = matches.get(row);
+    const differences = parts ? lineDifferences(parts, offerOf(row, parts[0])) : [];
+    return differences.length > 0 ? { asset: parts![0], differences } : [];
   });
   const rest = rows.filter((row) => !matches.has(row));
-  const absentCount = assets.length - matches.size;
+  const absentCount = assets.length - [...matches.values()].flat().length;
   // Once every asset has its line, the other lines can only be new.
   const addsRest = choices.addsRest ?? (absentCount === 0 || rest.length === 0 || null);
   const added = addsRest ? rest : [];
@@ -132,10 +134,9 @@ export function planImport(
 
     result(now: Moment): Project {
       if (refusal) throw refusal;
-      const versions = [...matches].flatMap(([row, asset]) => {
-        const version = revised(asset, offerOf(row, asset), newId);
-        return version === asset ? [] : version;
-      });
+      const versions = [...matches].flatMap(([row, parts]) =>
+        revisedLine(parts, offerOf(row, parts[0]), newId).filter((version, i) => !isEqual(version, parts[i])),
+      );
       const assetOf = assetMaker(blankAsset('', now, project), newId);
       return withNewAssets(
         {

@@ -14,6 +14,8 @@ import { digestOf, imprintOf, type Imprint } from './imprint';
 /** What a line offers its asset. */
 export interface Offer extends Omit<Imprint, 'details'> {
   details: Detail[];
+  /** The line was split, so its quantity and condition are the appraiser's own count. */
+  isSplit?: boolean;
 }
 
 export type Difference = (
@@ -28,14 +30,17 @@ const isBlank = (value: unknown) => (value ?? '') === '';
 const areSame = (a: unknown, b: unknown) => (isBlank(a) && isBlank(b)) || isEqual(a, b);
 
 /** Where a line says something new, which its asset does not hold. */
-export function differencesOf(asset: Valuation, { said, given, details }: Offer): Difference[] {
+export function differencesOf(asset: Valuation, { said, given, details, isSplit }: Offer): Difference[] {
   const last = imprintOf(asset);
   const differences: Difference[] = [];
   for (const key of Object.keys(said) as ValueKey[]) {
     if (areSame(said[key], last.said[key])) continue;
     const [from, to] = [valuesOf(asset)[key], { ...said, ...given }[key]!];
-    if (!areSame(from, to))
-      differences.push({ key, from, to, isEdited: !areSame(from, { ...last.said, ...last.given }[key]) });
+    // A grade given on the site stands, even where it agreed with the register's.
+    const wasSeen = key === 'condition' && asset.sighting === 'found' && from !== null;
+    const wasCounted = isSplit && (key === 'quantity' || key === 'condition');
+    const isEdited = wasSeen || wasCounted || !areSame(from, { ...last.said, ...last.given }[key]);
+    if (!areSame(from, to)) differences.push({ key, from, to, isEdited });
   }
   for (const [label, to] of details) {
     const [from, imported] = [detailOf(asset, label), last.details[digestOf(label)] ?? digestOf('')];
