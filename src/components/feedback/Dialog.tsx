@@ -58,13 +58,19 @@ interface DialogProps {
 }
 
 /** A layer over the screens, which ends where the keyboard begins. */
-const Overlay = ({ children }: { children: ReactNode }) => (
-  <Portal>
-    <KeyboardAvoidingView behavior="padding" style={layouts.fill}>
-      <View style={layouts.fill}>{children}</View>
-    </KeyboardAvoidingView>
-  </Portal>
-);
+function Overlay({ children }: { children: ReactNode }) {
+  const setOpenCount = useContext(OpenCountContext);
+  return (
+    <Portal>
+      {/* A portal draws outside the scope, which a dialog opened from this one needs too. */}
+      <OpenCountContext value={setOpenCount}>
+        <KeyboardAvoidingView behavior="padding" style={layouts.fill}>
+          <View style={layouts.fill}>{children}</View>
+        </KeyboardAvoidingView>
+      </OpenCountContext>
+    </Portal>
+  );
+}
 
 /** A centred dialog. Back, on Android or in a browser, dismisses it. */
 export function Dialog({
