@@ -19,6 +19,9 @@ export type ExportCause =
 export type RefusalDetails =
   | { id: 'notAnExport'; cause: ExportCause; place?: string; limit?: number }
   | { id: 'fileTooLarge' | 'unpacksTooLarge'; limitBytes: number }
+  | { id: 'mergeCurrencies'; mine: string; theirs: string }
+  | { id: 'mergePastLimit'; list: 'assets' | 'classes' | 'indexSeries' | 'exchangeRates' }
+  | { id: 'mergePhotos'; asset: string }
   | { id: 'repeatedPeriod'; period: string }
   | { id: 'unclosedQuote' | 'lineTooLong'; line: number }
   | { id: 'missingColumn'; column: 'price' | 'age' | 'usage' | 'description' }

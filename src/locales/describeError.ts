@@ -45,6 +45,12 @@ function describeRefusal(details: RefusalDetails, { t, print, longDate }: Locale
       return t('refusal.tableTooWide', { limit: String(LIMITS.tableColumns) });
     case 'tooManyPhotos':
       return t('refusal.tooManyPhotos', { limit: String(LIMITS.photos) });
+    case 'mergeCurrencies':
+      return t('refusal.mergeCurrencies', { mine: details.mine, theirs: details.theirs });
+    case 'mergePastLimit':
+      return t(`refusal.mergePastLimit.${details.list}`, { limit: print.money(LIMITS[details.list]) });
+    case 'mergePhotos':
+      return t('refusal.mergePhotos', { asset: details.asset, limit: String(LIMITS.photos) });
     case 'tooManyPoints':
       return t('refusal.tooManyPoints', { limit: print.money(LIMITS.indexPoints) });
     case 'repeatedPeriod':

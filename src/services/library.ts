@@ -142,6 +142,7 @@ export async function openLibrary(
   return {
     files,
     newId,
+    read: <Result>(task: (db: Connection) => Promise<Result>) => inTurn(() => task(db)),
     change,
     withNewFiles,
     sweep,

@@ -11,3 +11,6 @@ const CHANGE_FIELDS = fieldsOf('changes', {
 export const changes = rows(CHANGE_FIELDS, Infinity);
 
 export type History = Values<typeof CHANGE_FIELDS>[];
+
+/** What an asset has of its past once it is copied, or taken out of its project or into one. */
+export const NO_HISTORY = { changes: [], splitInto: [] };

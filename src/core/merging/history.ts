@@ -36,6 +36,23 @@ function pathsChanged<Item>(kind: Kind<Item>, before: Item, after: Item, at = ''
   return paths;
 }
 
+/** Whether two versions of a project differ in anything that a user enters. */
+export function isEdited(before: Project, after: Project): boolean {
+  const { changed, removed } = changesSince(before.assets, after.assets);
+  return (
+    removed.length + pathsChanged(PROJECT, before, after).length > 0 ||
+    changed.some((asset) => {
+      const earlier = assetIn(before.assets, asset.id);
+      return !earlier || pathsChanged(ASSET, earlier, asset).length > 0;
+    })
+  );
+}
+
+export const withoutPhotoHistory = <Item extends { changes: History }>(item: Item): Item => ({
+  ...item,
+  changes: item.changes.filter(({ of }) => of.split('/')[0] !== 'photos'),
+});
+
 /** Forgetting a deletion can only bring an asset back, in a merge that shows it as new. */
 export const withinLimit = (deleted: Project['deletedAssets']) => deleted.slice(-LIMITS.assets);
 
@@ -57,10 +74,29 @@ export function withHistory(before: Project, after: Project, stamp: string): Pro
     const earlier = assetIn(before.assets, asset.id);
     return earlier ? [noted(asset, pathsChanged(ASSET, earlier, asset))] : [];
   });
-  const deleted = removed.map(({ id, changes }) => noted({ id, changes }, ['']));
-  return {
+  const project = {
     ...noted(after, pathsChanged(PROJECT, before, after)),
     assets: withVersions(after.assets, versions),
-    ...(deleted.length > 0 && { deletedAssets: withinLimit([...after.deletedAssets, ...deleted]) }),
+  };
+  if (before.assets.places === after.assets.places) return project;
+
+  // A deleted asset can be moved in again, with any of its fields edited meanwhile.
+  const returned = after.deletedAssets.flatMap(({ id, changes }) => {
+    const asset = assetIn(after.assets, id);
+    return asset
+      ? [
+          noted(
+            { ...asset, changes },
+            ASSET.units.map(({ name }) => name),
+          ),
+        ]
+      : [];
+  });
+  const stillDeleted = after.deletedAssets.filter(({ id }) => !after.assets.places.has(id));
+  const deleted = removed.map(({ id, changes }) => noted({ id, changes }, ['']));
+  return {
+    ...project,
+    assets: withVersions(project.assets, returned),
+    deletedAssets: withinLimit([...stillDeleted, ...deleted]),
   };
 }

@@ -22,6 +22,10 @@ function partsOfLostSplits(assets: Map<string, Valuation>, sides: Project[]): Se
   const lost = new Set<string>();
   for (const { id, splitInto } of assets.values())
     for (const part of partsOf(id)) if (!splitInto.some((kept) => kept.id === part)) lost.add(part);
+  // Those that lost earlier are on record without a deletion, for a file that has them without their line.
+  const chosen = new Set([...assets.values()].flatMap(({ splitInto }) => splitInto.map(({ id }) => id)));
+  for (const { id, changes } of sides.flatMap(({ deletedAssets }) => deletedAssets))
+    if (changes.length === 0 && !chosen.has(id)) lost.add(id);
   for (const id of lost) for (const part of partsOf(id)) lost.add(part);
   return lost;
 }
@@ -67,16 +71,19 @@ export function mergeProjects(mine: Project, theirs: Project, choices?: Choices)
 
   const [own, others] = [historiesOf(mine), historiesOf(theirs)];
   const assets = new Map<string, Valuation>();
-  const deletedAssets: Project['deletedAssets'] = [];
+  const deleted = new Map<string, History>();
   for (const id of new Set([...own.keys(), ...others.keys()])) {
     const histories = { mine: own.get(id) ?? [], theirs: others.get(id) ?? [] };
     const sides = { mine: assetIn(mine.assets, id), theirs: assetIn(theirs.assets, id) };
     const [asset, changes] = merge(ASSET, id, sides, histories);
     if (asset) assets.set(id, asset.changes === changes ? asset : { ...asset, changes });
-    else deletedAssets.push({ id, changes });
+    else deleted.set(id, changes);
   }
   const lostParts = partsOfLostSplits(assets, [mine, theirs]);
-  for (const id of lostParts) assets.delete(id);
+  for (const id of lostParts) {
+    assets.delete(id);
+    deleted.set(id, deleted.get(id) ?? []);
+  }
 
   const histories = { mine: mine.changes, theirs: theirs.changes };
   const [record = mine, changes] = merge(PROJECT, mine.id, { mine, theirs }, histories);
@@ -96,7 +103,7 @@ export function mergeProjects(mine: Project, theirs: Project, choices?: Choices)
     classes,
     indexSeries,
     changes,
-    deletedAssets: withinLimit(deletedAssets.sort((a, b) => (a.id < b.id ? -1 : 1))),
+    deletedAssets: withinLimit([...deleted.keys()].sort().map((id) => ({ id, changes: deleted.get(id)! }))),
     assets: assetListOf(kept),
   };
 

@@ -1,3 +1,4 @@
+import { NO_HISTORY } from '../fields/history';
 import { duplicateOf, type Moment } from '../lifecycle';
 import { allAssets, assetListOf } from './assetList';
 import { blankAsset } from './edits';
@@ -24,6 +25,7 @@ export function duplicateProject(project: Project, newId: () => string, now: Mom
   const report = duplicateOf({ ...blankAsset(project.id, now, project), ...project }, newId, now);
   const assets = allAssets(project.assets).map((asset) => ({
     ...duplicateOf({ ...asset, valuationDate: project.valuationDate }, newId, now),
+    ...NO_HISTORY,
     projectId: report.id,
     exchangeRates: [],
     sighting: asset.sighting === 'excluded' ? asset.sighting : ('unchecked' as const),
@@ -33,6 +35,8 @@ export function duplicateProject(project: Project, newId: () => string, now: Mom
     ...Object.fromEntries(Object.entries(report).filter(([key]) => key in PROJECT_FIELDS)),
     ...classesAndIndicesOf(project),
     exchangeRates: [],
+    changes: [],
+    deletedAssets: [],
     assets: assetListOf(assets),
   };
 }

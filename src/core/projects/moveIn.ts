@@ -1,5 +1,6 @@
 import { withOwnCurrency } from '../amounts';
 import { appraise } from '../appraise';
+import { NO_HISTORY } from '../fields/history';
 import { UNSIGNED } from '../lifecycle';
 import { withoutPresumedAnswers } from '../unconfirmed';
 import type { Valuation } from '../valuation';
@@ -13,7 +14,7 @@ import type { Project, ProjectRecord } from './project';
  */
 function asAssetOf(project: ProjectRecord, valuation: Valuation, classId: string | null): Valuation {
   const { currency, valuationDate, roundingMode } = project;
-  const draft = withoutPresumedAnswers({ ...valuation, ...UNSIGNED, wasComplete: false });
+  const draft = withoutPresumedAnswers({ ...valuation, ...UNSIGNED, ...NO_HISTORY, wasComplete: false });
   const asset =
     draft.currency === currency ? draft : { ...withOwnCurrency(draft, currency, 'old'), bookValue: null };
   return { ...asset, classId, valuationDate, roundingMode, exchangeRates: [] };

@@ -1,5 +1,6 @@
 import { withParams } from '../edits';
 import { blankOf } from '../fields/field';
+import { NO_HISTORY } from '../fields/history';
 import { COST_LINE_FIELDS } from '../fields/shared';
 import { UNSIGNED } from '../lifecycle';
 import { METHOD_IDS, type MethodId } from '../methods';
@@ -47,6 +48,7 @@ export const standingAlone = (project: ProjectRecord, asset: Valuation): Valuati
   ...withOwnMethod(lineOf(project, asset)),
   ...Object.fromEntries(Object.entries(project).filter(([key]) => key in REPORT_FIELDS)),
   ...UNSIGNED,
+  ...NO_HISTORY,
   wasComplete: false,
   projectId: null,
   classId: null,

@@ -34,7 +34,7 @@ export interface ExportReader {
   check(
     takePhoto: (id: string, base64: string, listed: ReadonlySet<string>) => unknown,
     checkpoint?: Checkpoint,
-  ): Promise<{ valuationCount: number; settings?: Settings }>;
+  ): Promise<{ valuationCount: number; projectIds: string[]; settings?: Settings }>;
   /** The valuations of a checked file, projects' assets among them. */
   valuations(): AsyncGenerator<Valuation>;
   /** The single valuations of a checked file, and each project as soon as its last asset is read. */
@@ -103,7 +103,7 @@ export async function readExport(
         await checkpoint?.(raw.progress);
       }
       for (const id of listed) if (!present.has(id)) throw notAnExport('missingPhoto', id);
-      return { valuationCount, settings };
+      return { valuationCount, projectIds: [...projects.keys()], settings };
     },
 
     async *contents(afterValuation) {

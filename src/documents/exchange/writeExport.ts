@@ -32,6 +32,16 @@ export interface ExportJob {
   partBytes?: number;
 }
 
+/** Most records have nothing in these lists. */
+const MERGING_LISTS = ['changes', 'splitInto', 'deletedAssets'];
+
+function lineOf(record: Record<string, unknown>): string {
+  const written = { ...record };
+  for (const key of MERGING_LISTS)
+    if ((record[key] as unknown[] | undefined)?.length === 0) written[key] = undefined;
+  return JSON.stringify(written);
+}
+
 async function startPart(job: ExportJob, projectLines: string[]) {
   const sink = await job.openPart();
   const photos: AssetPhoto[] = [];
@@ -69,10 +79,7 @@ async function startPart(job: ExportJob, projectLines: string[]) {
 export async function writeExport(job: ExportJob): Promise<{ photosLeftOut: number }> {
   // Each part starts with the record of every project that has assets still to be written.
   const projects = new Map(
-    job.projects?.map((summary) => [
-      summary.id,
-      { line: JSON.stringify(summary), left: summary.assetCount! },
-    ]),
+    job.projects?.map((summary) => [summary.id, { line: lineOf(summary), left: summary.assetCount! }]),
   );
   let part = await startPart(
     job,
@@ -93,7 +100,7 @@ export async function writeExport(job: ExportJob): Promise<{ photosLeftOut: numb
     photosLeftOut += valuation.photos.length - photos.length;
 
     const listed = photos.map(({ id, caption }, order) => ({ id, caption, order }));
-    const line = JSON.stringify({ ...toRecord(valuation), photos: listed });
+    const line = lineOf({ ...toRecord(valuation), photos: listed });
     bytes += line.length * BYTES_PER_CHARACTER;
     if (used > 0 && used + bytes > part.room) {
       await part.finish();

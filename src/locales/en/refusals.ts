@@ -40,6 +40,16 @@ export const refusals = {
     notAPicture: 'The file is not a picture that this device can read.',
     diskFull: 'The device’s storage is full. Free some space and try again.',
     unexpected: 'The device reported: {{message}}',
+    mergeCurrencies:
+      'Your project is in {{mine}} and the file’s is in {{theirs}}. To merge them, put both in the same currency first.',
+    mergePhotos:
+      'Together, the two versions have more than {{limit}} photos of “{{asset}}”. To merge them, remove some first.',
+    mergePastLimit: {
+      assets: 'Together, the two versions pass a project’s limit of {{limit}} assets.',
+      classes: 'Together, the two versions pass a project’s limit of {{limit}} classes.',
+      indexSeries: 'Together, the two versions pass a project’s limit of {{limit}} price indices.',
+      exchangeRates: 'Together, the two versions pass a project’s limit of {{limit}} exchange rates.',
+    },
     tooManyAssets: 'A project holds at most {{limit}} assets.',
   },
   exportCause: {

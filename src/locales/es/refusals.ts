@@ -47,6 +47,17 @@ export const refusals: Translation<typeof english> = {
     notAPicture: 'El archivo no es una imagen que este dispositivo pueda leer.',
     diskFull: 'El almacenamiento del dispositivo está lleno. Libere espacio e inténtelo de nuevo.',
     unexpected: 'El dispositivo informó: {{message}}',
+    mergeCurrencies:
+      'Su proyecto está en {{mine}} y el del archivo en {{theirs}}. Para combinarlos, ponga primero ambos en la misma moneda.',
+    mergePhotos:
+      'Las dos versiones suman más de {{limit}} fotos de «{{asset}}». Para combinarlas, quite primero algunas.',
+    mergePastLimit: {
+      assets: 'Juntas, las dos versiones superan el límite de {{limit}} bienes por proyecto.',
+      classes: 'Juntas, las dos versiones superan el límite de {{limit}} clases por proyecto.',
+      indexSeries:
+        'Juntas, las dos versiones superan el límite de {{limit}} índices de precios por proyecto.',
+      exchangeRates: 'Juntas, las dos versiones superan el límite de {{limit}} tipos de cambio por proyecto.',
+    },
     tooManyAssets: 'Un proyecto admite como máximo {{limit}} bienes.',
   },
   exportCause: {

@@ -1,3 +1,4 @@
+import { withoutPhotoHistory } from '../../core/merging/history';
 import { allAssets, byPosition } from '../../core/projects/assetList';
 import type { Project } from '../../core/projects/project';
 import { standingAlone } from '../../core/projects/standAlone';
@@ -5,12 +6,14 @@ import type { Valuation } from '../../core/valuation';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { summaryOf } from '../../documents/exchange/projectRecord';
 import { writeExport, type ExportJob } from '../../documents/exchange/writeExport';
+import { renewEditStamp } from '../editStamp';
 import type { Library } from '../library';
 import { BATCH_SIZE } from './pacing';
 
 export interface ExportExtras extends Pick<ExportJob, 'settings'> {
   /** A record that could not be saved. If its id is asked for, it stands in for any stored version. */
   unsaved?: Valuation | Project;
+  /** Leaves out the photos and their history, so that a merge removes none and they can follow later. */
   withoutPhotos?: boolean;
 }
 
@@ -18,7 +21,11 @@ export interface ExportExtras extends Pick<ExportJob, 'settings'> {
 export async function exportFile(
   library: Library,
   ids: string[],
-  { unsaved, ...target }: Pick<ExportJob, 'exportedAt' | 'openPart' | 'partBytes'> & ExportExtras,
+  {
+    unsaved,
+    withoutPhotos,
+    ...target
+  }: Pick<ExportJob, 'exportedAt' | 'openPart' | 'partBytes'> & ExportExtras,
   checkpoint: Checkpoint,
 ) {
   const wanted = new Set(ids);
@@ -35,9 +42,11 @@ export async function exportFile(
   }
   if (open && wanted.has(open.id)) projects.unshift(summaryOf(open));
   const storedIds = [...stored];
+  if (projects.length > 0) renewEditStamp();
 
   async function* outgoing(batch: Valuation[]) {
-    for (const valuation of batch) {
+    for (const whole of batch) {
+      const valuation = withoutPhotos ? { ...withoutPhotoHistory(whole), photos: [] } : whole;
       const { projectId } = valuation;
       if (!projectId || wanted.has(projectId)) yield valuation;
       else
@@ -53,12 +62,19 @@ export async function exportFile(
       yield* outgoing((await library.getMany(storedIds.slice(from, from + BATCH_SIZE))).sort(byPosition));
   }
 
-  const photoCount = pending.flatMap(({ photos }) => photos).length + (await library.photoCount(storedIds));
+  const photoCount = withoutPhotos
+    ? 0
+    : pending.flatMap(({ photos }) => photos).length + (await library.photoCount(storedIds));
   const recordCount = pending.length + storedIds.length + photoCount;
   let written = 0;
   return writeExport({
     ...target,
-    projects,
+    projects: withoutPhotos
+      ? projects.map((project) => ({
+          ...project,
+          deletedAssets: project.deletedAssets.map(withoutPhotoHistory),
+        }))
+      : projects,
     valuations: valuations(),
     photoBytes: ({ localUri }) => library.files.sizeOf(localUri),
     photoBase64: ({ localUri }) => library.files.read(localUri),

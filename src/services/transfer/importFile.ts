@@ -1,4 +1,5 @@
 import { withNewIds } from '../../core/lifecycle';
+import type { Side } from '../../core/merging/mergeRecord';
 import type { Language } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
 import type { ByteSource } from '../../documents/byteSource';
@@ -7,17 +8,18 @@ import { readExport, type ProjectPart } from '../../documents/exchange/readExpor
 import type { Connection } from '../database/connection';
 import { storeValuations } from '../database/valuationRows';
 import { storedTitleMarker, type Library } from '../library';
-import { importProject } from './importProject';
-import type { Decide } from './mergeProject';
+import { importProject, otherVersionOf } from './importProject';
+import { decisionOn, mergeProject, type Decide } from './mergeProject';
 import { BATCH_SIZE } from './pacing';
-import { takenIds, withPhotoFiles } from './takenIds';
+import { takenIds, takenRecordIds } from './takenIds';
 
 /** The share of the progress bar for checking the file and writing its photos. */
 const READING_SHARE = 0.7;
 
 /**
  * Imports all of a file or none of it. Photos are written first, as strays under names of the app's own;
- * one transaction then adds every row. A valuation whose id is taken comes in as a copy. The file's
+ * one transaction then adds every row. A valuation whose id is taken comes in as a copy, and so does
+ * another version of a project unless `decide`, which is asked before that transaction, has it merged. The file's
  * settings are given back, not applied.
  */
 export const importFile = (
@@ -32,7 +34,7 @@ export const importFile = (
     const reader = await readExport(source, async (id) => (await library.summaries([id]))[0]);
     const uris = new Map<string, string>();
 
-    const { valuationCount, settings } = await reader.check(
+    const { valuationCount, projectIds, settings } = await reader.check(
       async (id, base64, listed) => {
         if (uris.size === 0) {
           const reserved = await reserve(listed.size);
@@ -43,54 +45,83 @@ export const importFile = (
       (progress) => checkpoint(progress * READING_SHARE),
     );
 
+    function withFiles(valuation: Valuation, renamed = (id: string) => id): Valuation {
+      const photos = valuation.photos.map(({ id, caption }) => ({
+        id: renamed(id),
+        localUri: uris.get(id)!,
+        caption,
+      }));
+      // Appraisals are cached by object, so one that needs no change is not calculated twice.
+      return photos.length > 0 ? { ...valuation, photos } : valuation;
+    }
+    const partWithFiles = (part: ProjectPart) => ({
+      ...part,
+      assets: part.assets.map((asset) => withFiles(asset)),
+    });
+
     /** `awaited` counts the assets that are in parts still to be imported. */
-    const outcome = { imported: 0, projects: 0, copies: 0, skipped: 0, awaited: 0 };
+    const outcome = { imported: 0, projects: 0, merged: 0, copies: 0, skipped: 0, awaited: 0 };
     let marked: ((title: string) => string) | undefined;
     const markerIn = async (db: Connection) => (marked ??= await storedTitleMarker(db, 'imported', language));
 
     async function addBatch(db: Connection, batch: Valuation[]) {
-      const taken = new Set([
-        ...(await takenIds(db, 'valuations', batch)),
-        ...(await takenIds(db, 'projects', batch)),
-      ]);
+      const taken = await takenRecordIds(db, batch);
+      const takenPhotos = await takenIds(
+        db,
+        'photos',
+        batch.flatMap(({ photos }) => photos),
+      );
       if (taken.size > 0) await markerIn(db);
-      const revisions = (await withPhotoFiles(db, batch, uris, () => newId())).map((original) => ({
+      const revisions = batch.map((original) => ({
         valuation: taken.has(original.id)
-          ? {
-              ...withNewIds(original, newId),
-              title: marked!(original.title),
-              photos: original.photos.map((photo) => ({ ...photo, id: newId() })),
-            }
-          : original,
+          ? withFiles({ ...withNewIds(original, newId), title: marked!(original.title) }, () => newId())
+          : withFiles(original, (id) => (takenPhotos.has(id) ? newId() : id)),
       }));
       await storeValuations(db, revisions);
       outcome.imported += batch.length;
       outcome.copies += taken.size;
     }
 
-    // Each valuation counts once when it is read, and once when it is written.
+    const mayMerge = decide && (await library.summaries(projectIds)).length > 0;
+    // Each valuation counts whenever it is read, and once when it is written.
+    const allSteps = (mayMerge ? 3 : 2) * valuationCount || 1;
     let steps = 0;
-    const report = (done: number) =>
-      checkpoint(READING_SHARE + ((1 - READING_SHARE) * done) / (2 * valuationCount || 1));
+    const report = (done: number) => checkpoint(READING_SHARE + ((1 - READING_SHARE) * done) / allSteps);
+
+    const merges = new Map<string, ReadonlyMap<string, Side>>();
+    if (mayMerge)
+      for await (const item of reader.contents(() => report(++steps))) {
+        if (!('summary' in item)) continue;
+        const mine = await library.read((db) => otherVersionOf(db, item, () => report(steps)));
+        const decision = mine && (await decisionOn(mine, partWithFiles(item), decide));
+        if (decision && decision !== 'copy') merges.set(item.summary.id, decision);
+      }
+
+    /** Among them are the photos that were here already, and those that a merge drops. */
+    const possibleStrays = [[...uris.values()]];
 
     async function addProject(db: Connection, part: ProjectPart) {
-      const { isSkipped, isNewCopy, awaited } = await importProject(
-        db,
-        part,
-        uris,
-        async (title) => (await markerIn(db))(title),
-        (progress) => report(steps + progress * part.assets.length),
-      );
+      const writing = (progress: number) => report(steps + progress * part.assets.length);
+      const sides = merges.get(part.summary.id);
+      if (sides) {
+        const { isSkipped, awaited, earlierFiles } = await mergeProject(db, part, sides, writing);
+        outcome[isSkipped ? 'skipped' : 'merged']++;
+        outcome.awaited += awaited;
+        possibleStrays.push(earlierFiles);
+      } else {
+        const markedTitle = async (title: string) => (await markerIn(db))(title);
+        const { isSkipped, isNewCopy, awaited } = await importProject(db, part, markedTitle, writing);
+        outcome[isSkipped ? 'skipped' : 'projects']++;
+        outcome.copies += Number(isNewCopy);
+        outcome.awaited += awaited;
+      }
       steps += part.assets.length;
-      outcome[isSkipped ? 'skipped' : 'projects']++;
-      outcome.copies += Number(isNewCopy);
-      outcome.awaited += awaited;
     }
 
     await library.change(async (db) => {
       const batch: Valuation[] = [];
       for await (const item of reader.contents(() => report(++steps))) {
-        if ('summary' in item) await addProject(db, item);
+        if ('summary' in item) await addProject(db, partWithFiles(item));
         else {
           steps++;
           if (batch.push(item) === BATCH_SIZE) await addBatch(db, batch.splice(0));
@@ -98,7 +129,6 @@ export const importFile = (
       }
       await addBatch(db, batch);
     });
-    // The photos of assets that were here already.
-    await library.sweep([...uris.values()]);
+    await library.sweep(possibleStrays.flat());
     return { ...outcome, settings };
   });

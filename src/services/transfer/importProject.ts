@@ -11,27 +11,20 @@ import type { ProjectPart } from '../../documents/exchange/readExport';
 import type { Connection } from '../database/connection';
 import { readProject, writeProject } from '../database/projectRows';
 import { derivedId } from './derivedId';
-import { takenIds, withPhotoFiles } from './takenIds';
-
-/** The stored version of a file's asset, which has a derived id if its own was taken when it came in. */
-const storedVersionOf = ({ id }: Valuation, project: Project) =>
-  assetIn(project.assets, id) ?? assetIn(project.assets, derivedId(id, project.id));
+import { inIdsOf, inIdsOfCopy, withFreeIds } from './localIds';
+import { takenIds } from './takenIds';
 
 function isSameAsset(asset: Valuation, stored: Valuation): boolean {
-  const { id, projectId, position } = stored;
-  const photos = asset.photos.map((photo, i) => {
-    const kept = stored.photos[i];
-    const isKept = kept?.id === photo.id || kept?.id === derivedId(photo.id, projectId!);
-    return isKept ? { ...kept, caption: photo.caption } : photo;
-  });
-  return isEqual({ ...asset, id, projectId, position: asset.position ?? position, photos }, stored);
+  const { projectId, position } = stored;
+  const photos = asset.photos.map((photo, i) => ({ ...photo, localUri: stored.photos[i]?.localUri }));
+  return isEqual({ ...asset, projectId, position: asset.position ?? position, photos }, stored);
 }
 
 /** The assets that a part adds to a stored project, or null when the two are different versions. */
 function additionsTo(stored: Project, { summary, assets }: ProjectPart): Valuation[] | null {
   const added: Valuation[] = [];
   for (const asset of assets) {
-    const version = storedVersionOf(asset, stored);
+    const version = assetIn(stored.assets, asset.id);
     if (!version) added.push(asset);
     else if (!isSameAsset(asset, version)) return null;
   }
@@ -41,45 +34,52 @@ function additionsTo(stored: Project, { summary, assets }: ProjectPart): Valuati
   return isEqual({ ...incoming, ...ignored }, { ...stored, ...ignored }) ? added : null;
 }
 
-/** Where a part belongs: under its own id, or else in the first copy that it agrees with or that is yet to be made. */
-async function homeOf(db: Connection, { summary, assets }: ProjectPart) {
+/**
+ * Where a part belongs: under its own id, or else in the first copy that it agrees with or that is yet to be made.
+ * `rival` is the other version that is stored under its own id.
+ */
+async function homeOf(db: Connection, { summary, assets }: ProjectPart, checkpoint: Checkpoint) {
+  let rival: Project | undefined;
   for (let copy = 0; ; copy++) {
     const id = copy === 0 ? summary.id : derivedId(summary.id, summary.updatedAt, copy);
     if ((await takenIds(db, 'valuations', [{ id }])).size > 0) continue;
-    const stored = await readProject(db, id);
-    const housed = { ...summary, id, title: copy > 0 && stored ? stored.title : summary.title };
-    const added = stored ? additionsTo(stored, { summary: housed, assets }) : assets;
-    if (added) return { summary: housed, stored, added, isNewCopy: copy > 0 && !stored };
+    const stored = await readProject(db, id, () => checkpoint(0));
+    const isNewCopy = copy > 0 && !stored;
+    const housed = {
+      summary: { ...summary, id, title: copy > 0 && stored ? stored.title : summary.title },
+      assets,
+    };
+    const part = stored ? inIdsOf(stored, housed) : isNewCopy ? inIdsOfCopy(housed) : housed;
+    const added = stored ? additionsTo(stored, part) : part.assets;
+    if (added) return { summary: part.summary, stored, added, isNewCopy, rival };
+    if (copy === 0) rival = stored;
   }
 }
 
-/** Adds a file's project, or its part of one, and never changes a stored asset. To be called inside a transaction. */
+/** The stored project that a part could merge into. There is none for a part that joins a project or a copy. */
+export async function otherVersionOf(db: Connection, part: ProjectPart, checkpoint: Checkpoint) {
+  const { stored, added, rival } = await homeOf(db, part, checkpoint);
+  return stored && added.length > 0 ? undefined : rival;
+}
+
+/** Adds a file's project, or its part of one, and changes no stored asset's inputs. To be called inside a transaction. */
 export async function importProject(
   db: Connection,
   part: ProjectPart,
-  uris: ReadonlyMap<string, string>,
   markedTitle: (title: string) => Promise<string>,
   checkpoint: Checkpoint,
 ) {
-  const { summary, stored, added, isNewCopy } = await homeOf(db, part);
+  const { summary, stored, added, isNewCopy } = await homeOf(db, part, checkpoint);
   const kept = stored ? allAssets(stored.assets) : [];
   const count = kept.length + added.length;
   if (count > LIMITS.assets) throw new Refusal({ id: 'tooManyAssets' });
   const isSkipped = stored !== undefined && added.length === 0;
 
   if (!isSkipped) {
-    const renamed = (id: string) => derivedId(id, summary.id);
-    const taken = new Set([
-      ...(await takenIds(db, 'valuations', added)),
-      ...(await takenIds(db, 'projects', added)),
-    ]);
-    const assets = (await withPhotoFiles(db, added, uris, renamed)).map((asset) => ({
-      ...asset,
-      id: isNewCopy || taken.has(asset.id) ? renamed(asset.id) : asset.id,
-      projectId: summary.id,
-    }));
+    const assets = added.map((asset) => ({ ...asset, projectId: summary.id }));
     const title = isNewCopy ? await markedTitle(summary.title) : summary.title;
-    await writeProject(db, importedProject({ ...summary, title }, [...kept, ...assets]), stored, checkpoint);
+    const project = importedProject({ ...summary, title }, [...kept, ...assets]);
+    await writeProject(db, await withFreeIds(db, project, stored), stored, checkpoint);
   }
   return { isSkipped, isNewCopy, awaited: Math.max(0, (summary.assetCount ?? 0) - count) };
 }

@@ -1,6 +1,19 @@
+import { UNSIGNED } from '../../core/lifecycle';
+import { isEdited } from '../../core/merging/history';
+import { mergeProjects, type Choices } from '../../core/merging/mergeProjects';
 import type { Difference, Side } from '../../core/merging/mergeRecord';
+import { mergeRefusal } from '../../core/merging/mergeRefusal';
+import { allAssets, assetIn } from '../../core/projects/assetList';
 import type { Project } from '../../core/projects/project';
-import type { Refusal } from '../../core/refusal';
+import { Refusal } from '../../core/refusal';
+import type { Checkpoint } from '../../documents/exchange/format';
+import { importedProject } from '../../documents/exchange/projectRecord';
+import type { ProjectPart } from '../../documents/exchange/readExport';
+import type { Connection } from '../database/connection';
+import { readProject, writeProject } from '../database/projectRows';
+import { editStamp } from '../editStamp';
+import { inIdsOf, withFreeIds } from './localIds';
+import { stageOf } from './pacing';
 
 /** A file's version of a project that is here already, and what merging it would do. */
 export interface MergeOffer {
@@ -16,3 +29,57 @@ export interface MergeOffer {
 
 /** Answers with a side for each conflict's key, or asks for a copy. It cancels the whole import by throwing. */
 export type Decide = (offer: MergeOffer) => Promise<'copy' | ReadonlyMap<string, Side>>;
+
+function mergeOf(mine: Project, part: ProjectPart, choices?: Choices) {
+  const { summary, assets } = inIdsOf(mine, part);
+  const theirs = importedProject(
+    summary,
+    assets.map((asset) =>
+      asset.position === null
+        ? { ...asset, position: assetIn(mine.assets, asset.id)?.position ?? null }
+        : asset,
+    ),
+  );
+  const offer: MergeOffer = { mine, theirs, ...mergeProjects(mine, theirs, choices) };
+  const isChanged = isEdited(mine, offer.project);
+  const bringsNews = isChanged || offer.conflicts.length > 0;
+  if (bringsNews) offer.refusal = mergeRefusal(mine, theirs, offer.project);
+  return { offer, isChanged, bringsNews };
+}
+
+/** Asks, unless the file has nothing to merge and is no earlier or signed state that might be wanted as a copy. */
+export async function decisionOn(mine: Project, part: ProjectPart, decide: Decide): ReturnType<Decide> {
+  const { offer, bringsNews } = mergeOf(mine, part);
+  const { theirs } = offer;
+  const isSignedThereOnly = theirs.status === 'complete' && mine.status === 'draft';
+  return bringsNews || isSignedThereOnly || isEdited(theirs, mine) ? decide(offer) : new Map();
+}
+
+/**
+ * Merges a file's project, or its part of one, into the stored one. Its history is taken even when it changes nothing.
+ * To be called inside a transaction.
+ */
+export async function mergeProject(
+  db: Connection,
+  part: ProjectPart,
+  sides: Choices['sides'],
+  checkpoint: Checkpoint,
+) {
+  const mine = await readProject(db, part.summary.id, stageOf(checkpoint, 0, 0.5));
+  if (!mine) throw new Refusal({ id: 'valuationGone' });
+  const { offer, isChanged, bringsNews } = mergeOf(mine, part, { sides, stamp: editStamp() });
+  if (offer.refusal) throw offer.refusal;
+
+  const merged = await withFreeIds(db, offer.project, mine);
+  const project = isChanged ? { ...merged, ...UNSIGNED, updatedAt: new Date().toISOString() } : merged;
+  await writeProject(db, project, mine, stageOf(checkpoint, 0.5, 1));
+
+  const { assetCount, deletedAssets } = part.summary;
+  const known = project.assets.places.size + project.deletedAssets.length;
+  return {
+    isSkipped: !bringsNews,
+    awaited: Math.max(0, (assetCount ?? 0) + deletedAssets.length - known),
+    /** Those of them that the merge dropped are strays now. */
+    earlierFiles: allAssets(mine.assets).flatMap(({ photos }) => photos.map(({ localUri }) => localUri)),
+  };
+}

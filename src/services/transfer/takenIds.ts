@@ -1,4 +1,3 @@
-import type { Valuation } from '../../core/valuation';
 import { BOUND_LIST, columnOf, type Connection } from '../database/connection';
 
 export const takenIds = async (
@@ -12,25 +11,6 @@ export const takenIds = async (
     ]),
   );
 
-/** With each photo's file, which `uris` gives by its id in the export, and with a new id for any that is taken. */
-export async function withPhotoFiles(
-  db: Connection,
-  valuations: Valuation[],
-  uris: ReadonlyMap<string, string>,
-  renamed: (photoId: string) => string,
-): Promise<Valuation[]> {
-  const taken = await takenIds(
-    db,
-    'photos',
-    valuations.flatMap(({ photos }) => photos),
-  );
-  return valuations.map((valuation) => {
-    const photos = valuation.photos.map(({ id, caption }) => ({
-      id: taken.has(id) ? renamed(id) : id,
-      localUri: uris.get(id)!,
-      caption,
-    }));
-    // Appraisals are cached by object, so one that needs no change is not calculated twice.
-    return photos.length > 0 ? { ...valuation, photos } : valuation;
-  });
-}
+/** Valuations, assets and projects share one set of ids. */
+export const takenRecordIds = async (db: Connection, rows: { id: string }[]) =>
+  new Set([...(await takenIds(db, 'valuations', rows)), ...(await takenIds(db, 'projects', rows))]);
