@@ -60,9 +60,13 @@ export function validUntil(report: Report): string | null {
   return end.toISOString().slice(0, 10);
 }
 
-/** What the appraiser said of the inspection, or null if nothing: a blank date does not mean that there was none. */
-export function inspectionOf({ inspection, inspectionDate, inspectedBy }: Report) {
-  if (inspection === 'notInspected') return { wasMade: false, date: null, name: '' };
+/**
+ * What the appraiser said of the inspection, or null if nothing: a blank date does not mean that there was none.
+ * It runs from `date` to `last`, which take in the days on which a project's assets were seen.
+ */
+export function inspectionOf({ inspection, inspectionDate, inspectedBy }: Report, seenOn: string[] = []) {
+  if (inspection === 'notInspected') return { wasMade: false, date: null, last: null, name: '' };
   const name = inspectedBy.trim();
-  return inspection || inspectionDate || name ? { wasMade: true, date: inspectionDate, name } : null;
+  const [date = null, ...later] = [...new Set(seenOn.concat(inspectionDate ?? []))].sort();
+  return inspection || date || name ? { wasMade: true, date, last: later.at(-1) ?? null, name } : null;
 }

@@ -62,22 +62,28 @@ export const fieldFacts = (fields: readonly Field[], { valuation, locale }: Docu
 /** Long texts are passages of their own. */
 const isShort = ({ kind }: Field) => kind !== 'longText';
 
-export function engagementFacts({
-  valuation: report,
-  locale,
-}: {
-  valuation: Report;
-  locale: Locale;
-}): Fact[] {
+export function engagementFacts(
+  {
+    valuation: report,
+    locale,
+  }: {
+    valuation: Report;
+    locale: Locale;
+  },
+  seenOn?: string[],
+): Fact[] {
   const { t } = locale;
-  const inspected = inspectionOf(report)?.date ?? null;
+  const inspection = inspectionOf(report, seenOn);
+  const [date = '', last] = [inspection?.date, inspection?.last].map((day) =>
+    day ? locale.longDate(day) : '',
+  );
   return stated([
     [t('field.reportNumber'), report.reportNumber],
     [t('field.client'), report.client],
     [t('field.owner'), report.owner],
     [t('field.purpose'), report.purpose],
     [t('field.basisOfValue'), report.basisOfValue && t(`basis.${report.basisOfValue}`)],
-    [t('field.inspectionDate'), inspected && locale.longDate(inspected)],
+    [t('field.inspectionDate'), last ? t('reconciliation.period', { date, last }) : date],
     [t('field.inspection'), report.inspection === 'notInspected' && t('inspection.notInspected')],
     [t('field.reportDate'), reportDateText(report, locale)],
     [t('field.validity'), validityText(report, locale)],

@@ -1,7 +1,8 @@
 import { isCounted, lineOf, type AssetLine } from '../core/projects/assetLine';
 import { allAssets } from '../core/projects/assetList';
 import { projectFindings } from '../core/projects/breakdown';
-import type { AssetClass, Project, ProjectRecord } from '../core/projects/project';
+import type { AssetClass, Project } from '../core/projects/project';
+import { coverageOf } from '../core/projects/reconciliation';
 import { classTotals, totalsOf, type Totals } from '../core/projects/totals';
 import type { Appraiser } from '../core/settings';
 import { signerOf } from '../core/signer';
@@ -22,20 +23,12 @@ export interface ProjectSubject extends Pick<DocumentSubject, 'appraiser' | 'sta
   lines: AssetLine[];
 }
 
-/** Whatever an asset's record says, none was inspected where the appraiser says that there was no inspection. */
-export const wasInspected = (project: ProjectRecord, { sighting }: Valuation): boolean =>
-  sighting === 'found' && project.inspection !== 'notInspected';
-
 /** How many of the total's assets were inspected, of how many. */
-export function inspectedShare({
-  project,
-  lines,
-  locale,
-}: Pick<ProjectSubject, 'project' | 'lines' | 'locale'>) {
-  const seen = lines.filter(({ own }) => wasInspected(project, own)).length;
+export function inspectedShare({ project, locale }: Pick<ProjectSubject, 'project' | 'locale'>) {
+  const { seen, all } = coverageOf(project);
   return {
-    extent: seen === 0 ? ('none' as const) : seen < lines.length ? ('some' as const) : ('all' as const),
-    counts: { seen: locale.print.money(seen), all: locale.print.money(lines.length) },
+    extent: seen === 0 ? ('none' as const) : seen < all ? ('some' as const) : ('all' as const),
+    counts: { seen: locale.print.money(seen), all: locale.print.money(all) },
   };
 }
 
@@ -56,10 +49,11 @@ export function projectSubjectOf(project: Project, device: Appraiser, locale: Lo
   const classes = classesOf(project);
   const lines = classes.flatMap((one) => one.lines);
   const ofMany = wordedForMany(locale);
-  const { extent, counts } = inspectedShare({ project, lines, locale });
+  const { extent, counts } = inspectedShare({ project, locale });
+  const visit = inspectionText(project, ofMany, coverageOf(project).days);
   const inspection = {
     label: locale.t('field.inspection'),
-    text: `${inspectionText(project, ofMany)} ${locale.t(`assetsSeen.${extent}`, counts)}`.trim(),
+    text: `${visit} ${locale.t(`assetsSeen.${extent}`, counts)}`.trim(),
   };
   return {
     project,

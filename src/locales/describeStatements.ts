@@ -14,13 +14,19 @@ export function statedText(key: TextKey, texts: Texts, locale: Locale): string {
 }
 
 /** Whether, when and by whom, in as much as the appraiser said. Empty if they said nothing. */
-export function inspectionText(report: Report, { t, longDate }: Locale): string {
-  const inspection = inspectionOf(report);
+export function inspectionText(report: Report, { t, longDate }: Locale, seenOn?: string[]): string {
+  const inspection = inspectionOf(report, seenOn);
   if (!inspection) return '';
-  const { wasMade, date } = inspection;
+  const { wasMade, date, last } = inspection;
   // A name such as "Robles S.A." brings its own full stop.
   const name = inspection.name.replace(/\.$/, '');
   if (!wasMade) return t('inspected.not');
+  if (date && last)
+    return t(`reconciliation.${name ? 'visitBy' : 'visit'}`, {
+      name,
+      date: longDate(date),
+      last: longDate(last),
+    });
   if (date) return t(name ? 'inspected.byOn' : 'inspected.on', { name, date: longDate(date) });
   return name ? t('inspected.by', { name }) : t('inspected.plainly');
 }

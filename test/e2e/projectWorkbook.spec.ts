@@ -10,6 +10,7 @@ import { buildProjectWorkbook } from '../../src/documents/workbook/project/build
 import { curveOfAsset } from '../../src/documents/workbook/project/curves';
 import { english, machineShop, spanish } from '../support/cases';
 import { seededProject } from '../support/seededProject';
+import { visitedShop } from '../support/visitedShop';
 import { besideLabel, recalculated } from './outsideTools';
 
 const HEADINGS = 3;
@@ -69,7 +70,15 @@ function edited(bytes, edit) {
 test('every formula of a project’s workbook gives the app’s figure', async () => {
   const seeded = [1, 2, 3, 4].map((seed) => seededProject(seed, 250));
   const bare = { ...machineShop, classes: [], indexSeries: [] };
-  const projects = [machineShop, machineShop, ...seeded, bare, { ...bare, assets: assetListOf([]) }];
+  const projects = [
+    machineShop,
+    machineShop,
+    ...seeded,
+    bare,
+    { ...bare, assets: assetListOf([]) },
+    visitedShop,
+    { ...visitedShop, inspection: 'notInspected' },
+  ];
   const workbooks = await Promise.all(
     projects.map((project, i) => built(project, i % 2 ? spanish : english)),
   );
@@ -179,4 +188,40 @@ test('sorting a project’s rows breaks no formula', async () => {
   expect(rowsOf(after.Sheets.Assets)[0].Tag).toBe('00119');
   expectFiguresOf(project, after);
   expect(utils.sheet_to_csv(after.Sheets.Summary)).toBe(utils.sheet_to_csv(before.Sheets.Summary));
+});
+
+test('the reconciliation and its lists follow a changed sighting, quantity and cost', async () => {
+  const changed = edited(await built(visitedShop), ({ Assets }) => {
+    for (const [tag, heading, value] of [
+      ['M-01', 'Site visit', 'Not found'],
+      ['M-09', 'Quantity', 3],
+      ['M-10', 'Historical cost', 500_000],
+      ['M-07', 'Historical cost', null],
+    ])
+      type(Assets, heading, (row) => row.Tag === tag, value);
+  });
+  const [{ Sheets }] = recalculated([changed]);
+
+  expect(
+    rowsOf(Sheets.Reconciliation)
+      .slice(0, 7)
+      .map((row) => Object.values(row).filter((cell) => cell !== '')),
+  ).toEqual([
+    ['In the register', 17, 550, 2, 2_626_360, 87_000],
+    ['Plus lines from splits', 2, 0],
+    ['Less not found', 3, 5, 0, 718_290, 0],
+    ['Less excluded', 1, 1, 0, 500_000, 0],
+    ['Plus not in the register', 1, 1, 1, 0, 0],
+    ['Less still unvalued', 3, 3, 1, 64_000, 9_000],
+    ['Valued', 13, 542, 2, 1_344_070, 78_000],
+  ]);
+  const figure = (label) => besideLabel(Sheets.Reconciliation, label);
+  expect(['Value inspected', 'Units that', 'Costs in', 'Entries'].map(figure)).toEqual([2_217_800, 0, 0, 0]);
+  expect(figure('Last day') - figure('First day')).toBe(1);
+  expect(rowsOf(Sheets.Lists).flatMap(({ List, Tag }) => (List ? `${List}: ${Tag}` : []))).toEqual([
+    ...['M-01', 'M-09', 'O-01'].map((tag) => `Assets not found: ${tag}`),
+    'Excluded assets: M-10',
+    'Assets not in the register: V-02',
+    ...['M-07', 'M-08', 'M-11'].map((tag) => `Unvalued assets: ${tag}`),
+  ]);
 });

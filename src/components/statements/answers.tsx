@@ -14,14 +14,16 @@ export interface ReportEditing {
   report: Report;
   /** Over the record's `ENGAGEMENT_FIELDS`. */
   form: Form;
+  /** The days on which a project's assets were seen. */
+  seenOn?: string[];
   onChange(changes: Partial<Report>): void;
 }
 
-export function InspectionRow({ report, form, onChange }: ReportEditing) {
+export function InspectionRow({ report, form, seenOn, onChange }: ReportEditing) {
   const { locale, hints } = useWording(report);
   const { t } = locale;
   const ownName = useSettings().settings.appraiserName.trim();
-  const text = inspectionText(report, locale);
+  const text = inspectionText(report, locale, seenOn);
   return (
     <StatementRow
       title={t('field.inspection')}
@@ -30,7 +32,7 @@ export function InspectionRow({ report, form, onChange }: ReportEditing) {
     >
       <FieldEntry
         {...form.wire(inspection)}
-        value={inspectionOf(report)?.wasMade ? 'inspected' : report.inspection}
+        value={inspectionOf(report, seenOn)?.wasMade ? 'inspected' : report.inspection}
       />
       {report.inspection !== 'notInspected' && (
         <>

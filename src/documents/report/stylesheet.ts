@@ -88,6 +88,7 @@ td.figure { white-space: nowrap; }
 .compact .data th, .compact .data td { padding: 2.2pt 4pt; font-size: min(8pt, var(--fitting, 8pt)); }
 .compact .data th { overflow-wrap: normal; }
 .summed .data:last-child tbody tr:last-child td { border-top: 1.5pt solid ${green}; border-bottom: 0; font-weight: 700; }
+.reconciled td.typed { white-space: nowrap; }
 .formulas { margin-top: 5pt; }
 .formulas th, .formulas td { padding-block: 2pt; }
 .assumed { display: flex; border-bottom: 0.75pt solid ${barLine}; font-size: 8.5pt; }

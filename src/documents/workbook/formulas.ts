@@ -15,6 +15,10 @@ export const NO_FIGURE = quoted(DASH);
 export const firstOf = (cases: [condition: string, formula: string][], otherwise = NO_FIGURE): string =>
   cases.reduceRight((rest, [condition, formula]) => `IF(${condition},${formula},${rest})`, otherwise);
 
+/** The currency code typed in a cell, or the one that a blank stands for. */
+export const currencyIn = (cell: string, whenBlank: string): string =>
+  `IF(TRIM(${cell})="",${quoted(whenBlank)},UPPER(TRIM(${cell})))`;
+
 export const orDash = (expression: string): string => `IFERROR(${expression},"${DASH}")`;
 
 export const allOf = (...conditions: string[]): string =>

@@ -78,7 +78,6 @@ export const projectReport = {
     meanHint: 'Where only the year of acquisition is known, I₀ is the mean of that year’s points.',
     stale:
       '{{name}} ends more than twelve months before the valuation date. Its last point is taken as current.',
-    lists: 'Exceptions',
     list: {
       missing: 'Assets not found',
       excluded: 'Excluded assets',

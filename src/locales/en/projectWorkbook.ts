@@ -40,7 +40,6 @@ export const projectWorkbook = {
     used: 'as used',
     valuedFrom: 'Valued from',
     whyUnvalued: 'Why it has no value',
-    notInRegister: 'Not in the register',
     entersAsInput: 'Its value enters as an input',
     given: {
       methods: 'Unit value by its own methods',

@@ -79,7 +79,6 @@ export const projectReport: Translation<typeof english> = {
     meanHint: 'Si solo se conoce el año de adquisición, I₀ es el promedio de los índices de ese año.',
     stale:
       '{{name}} termina más de doce meses antes de la fecha del avalúo. Su último dato se toma como índice actual.',
-    lists: 'Salvedades',
     list: {
       missing: 'Bienes no localizados',
       excluded: 'Bienes excluidos',

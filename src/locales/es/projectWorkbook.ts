@@ -44,7 +44,6 @@ export const projectWorkbook: Translation<typeof english> = {
     used: 'en el cálculo',
     valuedFrom: 'Origen del valor',
     whyUnvalued: 'Por qué no tiene valor',
-    notInRegister: 'No registrado',
     entersAsInput: 'Su valor entra como dato',
     given: {
       methods: 'Valor unitario por métodos propios',

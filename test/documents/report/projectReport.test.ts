@@ -7,6 +7,7 @@ import { buildProjectReport } from '../../../src/documents/report/project/buildP
 import { projectReportParts } from '../../../src/documents/report/project/reportParts';
 import { english, machineShop, spanish } from '../../support/cases';
 import { plant, projectReport, reportJob, withEachAsset, withPhotos } from '../../support/reportedProjects';
+import { visitedShop, withTagged } from '../../support/visitedShop';
 
 const textOf = (page) =>
   page
@@ -182,5 +183,49 @@ test('the parts are each under 5 MB, load only their own photos, and together sa
   expect(progress).toEqual([...progress].sort((a, b) => a - b));
   expect(texts.join(' ')).toBe(
     textOf(buildProjectReport({ ...reportJob(project), photos: { get: () => 'A' } })),
+  );
+});
+
+test('the reconciliation leads from the register to what was valued, in both languages', () => {
+  expect(reportText(machineShop)).toContain(
+    [
+      'Lines Units Lines without a cost Historical cost (MXN) Historical cost (USD)',
+      'In the register 17 548 1 2,513,360.00 87,000.00',
+      'Less not found 1 1 0 77,000.00 —',
+      'Less excluded 1 1 0 520,000.00 —',
+      'Plus not in the register 1 1 1 — —',
+      'Less still unvalued 3 3 0 85,000.00 9,000.00',
+      'Valued 13 544 2 1,831,360.00 78,000.00',
+    ].join(' '),
+  );
+  expect(reportText(machineShop)).toContain(
+    '99.2 % of the total value: MXN 2,668,800, in 10 of 13 lines. No date of inspection is recorded.',
+  );
+  expect(reportText(visitedShop, spanish)).toMatch(
+    /Bienes registrados 17 548 .* Más renglones por división 2 /,
+  );
+});
+
+test('the cover, the reconciliation and the certification give the same days and count', () => {
+  const days = 'between 28 October 2026 and 30 October 2026';
+  expect(reportText(visitedShop)).toMatch(
+    new RegExp(
+      [
+        'Assets inspected 10 of 14',
+        'Inspection date 28 October 2026 to 30 October 2026',
+        `in 10 of 14 lines. They were inspected ${days}`,
+        `The site was visited ${days} by Ana Paz. Assets in the schedule that were inspected: 10 of 14`,
+      ].join('.*'),
+    ),
+  );
+  const denied = reportText({ ...visitedShop, inspection: 'notInspected' });
+  expect(denied).toContain('No part of the total value is recorded as inspected.');
+  expect(denied).not.toContain('October 2026');
+});
+
+test('a total that was almost all inspected is not said to be wholly so', () => {
+  const found = { sighting: 'found', inspectionDate: '2026-11-02' };
+  expect(reportText(withTagged(machineShop, { 'O-01': found, 'O-02': found }))).toMatch(
+    /99\.9 % of the total value.* inspected on 2 November 2026\. The date is not recorded for 12 assets/,
   );
 });

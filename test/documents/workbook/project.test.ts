@@ -65,8 +65,8 @@ test('every unvalued row names its cause, and formulas keep to their own row and
   });
 
   const formulas = Object.values(sheets).flatMap((sheet) => Object.values(sheet).flatMap(({ f }) => f ?? []));
-  const common = `AND ATANH COLUMN COUNT COUNTA COUNTIF COUNTIFS EXP IF IFERROR INDEX ISBLANK ISNUMBER LOG10 MATCH MAX MIN
-    MOD MONTH N NOT OR ROUND SUM SUMIF SUMIFS SUMPRODUCT TANH TRIM UPPER VLOOKUP YEAR`;
+  const common = `ABS AND ATANH COLUMN COUNT COUNTA COUNTIF COUNTIFS EXP IF IFERROR INDEX ISBLANK ISNUMBER LOG10 MATCH MAX MIN
+    MOD MONTH N NOT OR ROUND SMALL SUM SUMIF SUMIFS SUMPRODUCT TANH TRIM UPPER VLOOKUP YEAR`;
   expect(new Set(formulas.join(' ').match(/\w+(?=\()/g))).toEqual(new Set(common.split(/\s+/)));
   const lastRow = Object.entries(sheets.Assets).flatMap(
     ([address, { f }]) => (/\D304$/.test(address) && f) || [],

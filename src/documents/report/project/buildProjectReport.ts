@@ -8,6 +8,7 @@ import { exceptionBlocks } from './exceptions';
 import { methodBlocks } from './method';
 import { annexPhotos, photoAnnex } from './photoAnnex';
 import { isDraft, projectCover } from './projectCover';
+import { reconciliationBlock } from './reconciliation';
 import { schedulePages } from './schedule';
 import { scheduleEntry } from './scheduleEntry';
 import { summaryBlocks } from './summary';
@@ -53,7 +54,7 @@ export function reportPieces(job: ProjectReportJob, lines: ReturnType<typeof rep
       ),
       true,
     ],
-    [t('projectReport.lists'), exceptionBlocks(job)],
+    [t('reconciliation.heading'), [reconciliationBlock(job), ...exceptionBlocks(job)]],
     [t('report.terms'), termsBlocks(job)],
   ];
   const annexed = [...lines.flatMap(({ workings }) => workings), ...annexedConstants(job)];

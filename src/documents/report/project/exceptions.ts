@@ -1,5 +1,6 @@
-import { isCounted, lineOf } from '../../../core/projects/assetLine';
+import { lineOf } from '../../../core/projects/assetLine';
 import { allAssets } from '../../../core/projects/assetList';
+import { costCurrencyOf, LISTS, recordedCostOf, type ListName } from '../../../core/projects/reconciliation';
 import type { Valuation } from '../../../core/valuation';
 import { describeReason } from '../../../locales/describeReason';
 import { DASH, shown } from '../../../locales/printNumber';
@@ -17,16 +18,18 @@ export function exceptionBlocks(subject: ProjectSubject): Markup[] {
   const described = (asset: Valuation) =>
     [taggedTitle(asset, locale), detailsOf(asset, locale)].filter(Boolean).join(' · ');
 
-  function list(
-    name: 'missing' | 'excluded' | 'unregistered' | 'unvalued',
-    belongs: (asset: Valuation) => boolean,
-    ...more: AssetColumn[]
-  ) {
-    const assets = allAssets(project.assets).filter(belongs);
+  function costOf(asset: Valuation) {
+    const cost = recordedCostOf(asset);
+    return cost === null ? '' : `${costCurrencyOf(lineOf(project, asset))} ${print.cents(cost)}`;
+  }
+
+  function list(name: ListName, ...more: AssetColumn[]) {
+    const assets = allAssets(project.assets).filter((asset) => LISTS[name](lineOf(project, asset)));
     const usual: AssetColumn[] = [
       [textColumn(t('report.asset')), described],
       ...more,
       [figureColumn(t('field.quantity')), ({ quantity }) => shown(quantity ?? 1, print.asRead)],
+      [figureColumn(t('field.historicalCost')), costOf],
       [
         figureColumn(`${t('field.bookValue')} (${project.currency})`),
         ({ bookValue }) => shown(bookValue, print.cents),
@@ -45,18 +48,9 @@ export function exceptionBlocks(subject: ProjectSubject): Markup[] {
 
   const reason = textColumn(t('field.reason'));
   return [
-    ...list('missing', ({ sighting }) => sighting === 'missing'),
-    ...list('excluded', ({ sighting }) => sighting === 'excluded', [
-      reason,
-      (asset) => asset.exclusionReason.trim(),
-    ]),
-    ...list('unregistered', ({ inRegister }) => !inRegister, [
-      figureColumn(t('projectReport.standing')),
-      standingIn(subject),
-    ]),
-    ...list('unvalued', (asset) => isCounted(asset) && lineOf(project, asset).value === null, [
-      reason,
-      (asset) => describeReason(lineOf(project, asset).reason!, locale),
-    ]),
+    ...list('missing'),
+    ...list('excluded', [reason, (asset) => asset.exclusionReason.trim()]),
+    ...list('unregistered', [figureColumn(t('projectReport.standing')), standingIn(subject)]),
+    ...list('unvalued', [reason, (asset) => describeReason(lineOf(project, asset).reason!, locale)]),
   ];
 }

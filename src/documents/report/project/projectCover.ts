@@ -1,4 +1,5 @@
 import { shareFieldOf } from '../../../core/liquidation';
+import { coverageOf } from '../../../core/projects/reconciliation';
 import { headlineTotal } from '../../../core/projects/totals';
 import { describeCounts } from '../../../locales/describeProject';
 import { counted } from '../../../locales/names';
@@ -49,7 +50,7 @@ export function projectCover(subject: ProjectSubject): Markup {
       [t('assetsSeen.label'), totals.valued > 0 && t('assetsSeen.tally', inspectedShare(subject).counts)],
       [t('projectReport.outside'), outside.join('\n')],
     ]),
-    ...engagementFacts(record),
+    ...engagementFacts(record, coverageOf(project).days),
     ...stated([
       [t('field.premise'), project.premise && t(`premise.${project.premise}`)],
       [t('field.valuationDate'), locale.longDate(project.valuationDate)],

@@ -6,11 +6,12 @@ import { classFiguresOf, quantityOf, unitCostNew } from '../../../core/projects/
 import { isValuedByClass } from '../../../core/projects/lineWorking';
 import { toCents, toDecimals } from '../../../core/rounding';
 import type { Valuation } from '../../../core/valuation';
+import { wasInspected } from '../../../core/projects/reconciliation';
 import { optionWord } from '../../../locales/describeField';
 import type { Locale } from '../../../locales/locale';
 import { shown } from '../../../locales/printNumber';
 import { reportTitle } from '../../facts';
-import { wasInspected, type ProjectSubject } from '../../projectFacts';
+import type { ProjectSubject } from '../../projectFacts';
 import { valuesStated, valueText } from './amounts';
 import { fewestDecimals, leavesLine } from './precision';
 import { notesOf } from './scheduleNotes';

@@ -22,8 +22,10 @@ import {
 } from './assetRow';
 import { curveOfAsset } from './curves';
 import { lackColumn } from './lackColumn';
+import { listKeyColumns } from './listsSheet';
 import { ownColumns } from './ownColumns';
 import type { Places } from './places';
+import { reconciliationColumns, visitColumns } from './reconciliationColumns';
 import { usedColumn } from './rowFormulas';
 import { stepColumns } from './stepColumns';
 import { enteredColumn, numberColumn, Table } from './table';
@@ -142,7 +144,6 @@ function sourceColumn({ locale: { t }, assets: { cell }, costLines }: AssetsCont
 const remarkOn = ({ own, source, reason }: AssetRow, locale: Locale) =>
   [
     own.sighting === 'excluded' && own.exclusionReason,
-    !own.inRegister && locale.t('projectWorkbook.notInRegister'),
     (source === 'methods' || source === 'adopted') &&
       (reason ? describeReason(reason, locale) : locale.t('projectWorkbook.entersAsInput')),
     own.adopted?.reason,
@@ -210,6 +211,7 @@ export function assetsSheet(places: Places, sheets: Omit<AssetsContext, 'assets'
       value: (row) => remarkOn(row, locale),
     },
     enteredColumn(VALUATION_FIELDS.bookValue, ({ own }) => own.bookValue, locale),
+    ...visitColumns(context),
     ...ownColumns(context),
     ...keyColumns(places, context),
     ...usedColumns(context),
@@ -218,6 +220,8 @@ export function assetsSheet(places: Places, sheets: Omit<AssetsContext, 'assets'
     ...LIQUIDATIONS.map((kind) =>
       usedColumn(input(VALUATION_FIELDS[`${kind}Percent`]), context, () => inputs[`${kind}Percent`]),
     ),
+    ...reconciliationColumns(context),
+    ...listKeyColumns(context),
   );
   return assets.finish(t('projectWorkbook.assetsLegend'), 'title', 'lack');
 }

@@ -14,9 +14,11 @@ import { costLinesSheet } from './costLinesSheet';
 import { blankLineBy, constantsOfCurves, curvesOnOffer } from './curves';
 import { indexFiguresSheet } from './indexFigures';
 import { indicesSheet } from './indicesSheet';
+import { listsSheet } from './listsSheet';
 import { placesOf } from './places';
 import { projectInputsSheet } from './projectInputs';
 import { projectSummary } from './projectSummary';
+import { reconciliationSheet } from './reconciliationSheet';
 import { writeSheets } from './writeSheets';
 
 /** An entry for each currency that has a rate, or in which an asset has an amount. */
@@ -60,10 +62,13 @@ export function buildProjectWorkbook(
   const places = placesOf(project, locale);
   const assets = assetsSheet(places, sheets);
   const summary = projectSummary(places, signerOf(project, device), { ...sheets, assets });
+  const lists = listsSheet({ ...sheets, assets });
 
   const tabs = [
     summary,
     assets,
+    reconciliationSheet(lists, { ...sheets, assets }),
+    lists,
     classes,
     indices,
     figures.table,

@@ -6,7 +6,7 @@ import { input } from '../../../core/formulas/expression';
 import { METHODS } from '../../../core/methods';
 import { BASE_INDEX } from '../../../core/projects/indexSeries';
 import { SERIES_FIELDS } from '../../../core/projects/project';
-import { accepts, allOf, firstOf, NO_FIGURE, onlyIf, orDash, quoted, within } from '../formulas';
+import { accepts, allOf, currencyIn, firstOf, NO_FIGURE, onlyIf, orDash, within } from '../formulas';
 import { isFrom, onlyWhere, ownKey, type AssetColumn, type AssetsContext, type RowTest } from './assetRow';
 import { usedColumn } from './rowFormulas';
 
@@ -20,7 +20,7 @@ export function indexColumns(context: AssetsContext): AssetColumn[] {
   const own = (key: string) => cell(ownKey(key));
   const ofSeries = (key: string) => indices.at(key, cell('seriesRow'));
   const isByPercentage = () => `${ofSeries('lastYear')}=""`;
-  const codeIn = (code: string) => `IF(TRIM(${code})="",${quoted(project.currency)},UPPER(TRIM(${code})))`;
+  const codeIn = (code: string) => currencyIn(code, project.currency);
 
   const isIndexed = isFrom(['indexedCost'], context);
   const takesSeries: RowTest = {

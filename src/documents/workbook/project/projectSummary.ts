@@ -1,6 +1,7 @@
 import { shareFieldOf } from '../../../core/liquidation';
 import { allAssets } from '../../../core/projects/assetList';
 import { PROJECT_FIELDS } from '../../../core/projects/project';
+import { coverageOf } from '../../../core/projects/reconciliation';
 import { totalsOf } from '../../../core/projects/totals';
 import type { Appraiser } from '../../../core/settings';
 import { splitTitle } from '../../../core/titleMarks';
@@ -115,7 +116,7 @@ export function projectSummary(places: Places, appraiser: Appraiser, context: As
 
   const terms = stated([[t('field.premise'), premise && t(`premise.${premise}`)]]);
   for (const facts of [
-    [...engagementFacts({ valuation: project, locale }), ...terms],
+    [...engagementFacts({ valuation: project, locale }, coverageOf(project).days), ...terms],
     appraiserFacts({ appraiser, locale }),
   ]) {
     if (facts.length > 0) grid.add();

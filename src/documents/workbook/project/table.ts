@@ -111,8 +111,13 @@ export class Table<Row = unknown> {
     return `INDEX(${this.range(key)},${position})`;
   }
 
-  /** Where the app finds nothing, a formula gives a dash. */
   valuesAt(index: number): CellValue[] {
+    const valueOf = this.readerAt(index);
+    return this.columns.map(({ key }) => valueOf(key));
+  }
+
+  /** Gives a function from a column to its value in one row. Where the app finds nothing, a formula gives a dash. */
+  readerAt(index: number): (key: string) => CellValue {
     const row = this.rowAt(index);
     const values = Array<CellValue | undefined>(this.columns.length);
     const beside = (key: string) => valueAt(this.places.get(key)!);
@@ -123,7 +128,7 @@ export class Table<Row = unknown> {
       const isShown = typeof found === 'string' || Number.isFinite(found);
       return (values[place] = isShown ? (found as CellValue) : column.formula ? DASH : null);
     };
-    return this.columns.map((_, place) => valueAt(place));
+    return beside;
   }
 
   /** Writes the formulas and the headings. The columns up to `frozen` stay in view, and those up to `printed` print. */

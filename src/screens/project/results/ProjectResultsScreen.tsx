@@ -16,6 +16,7 @@ import { totalsOf } from '../../../core/projects/totals';
 import { ByClassPanel, ByPlacePanel } from './Ledgers';
 import { ProjectNotices } from './ProjectNotices';
 import { ProjectStatements } from './ProjectStatements';
+import { ReconciliationPanel } from './ReconciliationPanel';
 import { AnnexesPanel, PremisePanel, SharesPanel } from './TermsPanels';
 import { TotalCard } from './TotalCard';
 import { useProjectConclusion } from './useProjectConclusion';
@@ -67,6 +68,7 @@ export function ProjectResultsScreen({ navigation, route }: RouteProps<'ProjectR
             <ProjectNotices project={project} />
             <ByClassPanel project={project} />
             <ByPlacePanel project={project} />
+            <ReconciliationPanel project={project} />
           </>
         }
         second={

@@ -4,6 +4,7 @@ import { useLocale } from '../../../context/settings';
 import { useProjectEditor } from '../../../context/workspace';
 import { projectFindings } from '../../../core/projects/breakdown';
 import type { Project } from '../../../core/projects/project';
+import { coverageOf } from '../../../core/projects/reconciliation';
 import { ENGAGEMENT_FIELDS } from '../../../core/valuation';
 import { useOwnFields } from '../overview/useOwnFields';
 
@@ -18,6 +19,7 @@ export function ProjectStatements({ project }: { project: Project }) {
       report={project}
       findings={projectFindings(project)}
       form={form}
+      seenOn={coverageOf(project).days}
       onChange={change}
       onRestore={(key) => offerUndo(t('results.disclaimerRestored'), () => change({ [key]: null }))}
       onReopen={() => offerUndo(t('statements.added'), () => change({ status: 'draft' }))}

@@ -1,0 +1,65 @@
+import { useDeferredValue } from 'react';
+import { View } from 'react-native';
+import { AppText, layouts, Panel } from '../../../components/layout';
+import { useLocale } from '../../../context/settings';
+import type { Project } from '../../../core/projects/project';
+import {
+  reconciliationOf,
+  stepsStated,
+  type ReconciliationStep,
+} from '../../../core/projects/reconciliation';
+import { coverageText } from '../../../locales/describeReconciliation';
+import { counted } from '../../../locales/names';
+
+function StepRow({ step: { id, lines, units, withoutCost, costs } }: { step: ReconciliationStep }) {
+  const locale = useLocale();
+  const { t, print } = locale;
+  const kind = id === 'valued' ? 'cardTitle' : 'strong';
+  const details = [
+    t('reconciliation.lines', counted(lines, locale)),
+    withoutCost > 0 && t('reconciliation.withoutCost', counted(withoutCost, locale)),
+    ...[...costs].map(([currency, cost]) => cost > 0 && `${currency}\u00a0${print.cents(cost)}`),
+  ];
+  return (
+    <View accessible style={layouts.ruled}>
+      <View style={layouts.spread}>
+        <AppText kind={kind}>{t(`reconciliation.step.${id}`)}</AppText>
+        {id !== 'split' && (
+          <AppText kind={kind} colour={id === 'valued' ? 'green' : 'text'} isFigure style={layouts.trailing}>
+            {t('projects.units', counted(units, locale))}
+          </AppText>
+        )}
+      </View>
+      {lines > 0 && (
+        <AppText kind="caption" colour="secondary">
+          {details.filter(Boolean).join(' · ')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** From the register to what was valued. It takes a pass over every asset, so it follows the first frame. */
+export function ReconciliationPanel({ project }: { project: Project }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const isDue = useDeferredValue(true, false);
+  if (!isDue) return null;
+  const reconciliation = reconciliationOf(project);
+  const coverage = coverageText(project, locale);
+  return (
+    <Panel icon="clipboard-check-outline" title={t('reconciliation.title')}>
+      {coverage !== '' && <AppText>{coverage}</AppText>}
+      <View>
+        {stepsStated(reconciliation).map((step) => (
+          <StepRow key={step.id} step={step} />
+        ))}
+      </View>
+      {reconciliation.currencies.length > 0 && (
+        <AppText kind="caption" colour="secondary">
+          {t('reconciliation.asRecorded')}
+        </AppText>
+      )}
+    </Panel>
+  );
+}
