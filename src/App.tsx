@@ -38,6 +38,7 @@ import { SeriesScreen } from './screens/project/indices/SeriesScreen';
 import { ProjectScreen } from './screens/project/overview/ProjectScreen';
 import { RegisterScreen } from './screens/project/register/RegisterScreen';
 import { ProjectResultsScreen } from './screens/project/results/ProjectResultsScreen';
+import { VisitScreen } from './screens/project/visit/VisitScreen';
 import { ProjectReportScreen } from './screens/report/ProjectReportScreen';
 import { ReportScreen } from './screens/report/ReportScreen';
 import { ResultsScreen } from './screens/results/ResultsScreen';
@@ -80,6 +81,7 @@ function Screens() {
         <Pages.Screen name="Report" component={ReportScreen} />
         <Pages.Screen name="Project" component={ProjectScreen} />
         <Pages.Screen name="ProjectAssets" component={AssetsScreen} />
+        <Pages.Screen name="Visit" component={VisitScreen} />
         <Pages.Screen name="NewAsset" component={NewAssetScreen} />
         <Pages.Screen name="BulkEdit" component={BulkEditScreen} />
         <Pages.Screen name="MoveIn" component={MoveInScreen} />

@@ -3,6 +3,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { MethodId } from '../core/methods';
 import type { Valuation } from '../core/valuation';
 import type { ByteSource } from '../documents/byteSource';
+import type { WalkView } from '../core/visit/walk';
 import type { CellGrid } from '../documents/tables/grid/grid';
 
 /** The field that a screen is to show, and its comparable or cost line, counted from 1. */
@@ -38,6 +39,8 @@ export type Routes = {
     show?: 'unchecked' | 'attention';
     isAdding?: boolean;
   };
+  /** `resumed` is where the walk was when the app was killed behind the camera. */
+  Visit: OfRecord & { resumed?: { view: WalkView; assetId: string }; recovered?: string[] };
   NewAsset: OfRecord & { classId: string | null };
   BulkEdit: OfRecord & { assetIds: string[] };
   MoveIn: OfRecord & { classId: string | null };

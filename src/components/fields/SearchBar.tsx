@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
@@ -8,14 +9,18 @@ interface SearchBarProps {
   label: string;
   search: string;
   onSearch(search: string): void;
+  /** The return key, which then leaves the focus in the box. */
+  onSubmit?(search: string): void;
+  ref?: Ref<TextInput>;
 }
 
-export function SearchBar({ label, search, onSearch }: SearchBarProps) {
+export function SearchBar({ label, search, onSearch, onSubmit, ref }: SearchBarProps) {
   const { t } = useLocale();
   return (
     <View style={[layouts.card, styles.bar]}>
       <Icon name="magnify" />
       <TextInput
+        ref={ref}
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -25,6 +30,9 @@ export function SearchBar({ label, search, onSearch }: SearchBarProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        // react-native-web does not know submitBehavior.
+        blurOnSubmit={!onSubmit}
+        onSubmitEditing={({ nativeEvent }) => onSubmit?.(nativeEvent.text)}
         style={fieldStyles.input}
       />
       {search !== '' && (

@@ -6,7 +6,7 @@ import { allAssets, type AssetList } from './assetList';
 import type { Project } from './project';
 import { totalsOf, totalsOfAssets, type Totals } from './totals';
 
-const lettersAndDigits = (text: string) => fold(text).replace(/[^\p{L}\p{N}\n]/gu, '');
+export const lettersAndDigits = (text: string) => fold(text).replace(/[^\p{L}\p{N}\n]/gu, '');
 
 const searchTextOf = remembered(({ tag, title, asset }: Valuation) =>
   lettersAndDigits(
@@ -22,12 +22,15 @@ const searchTextOf = remembered(({ tag, title, asset }: Valuation) =>
   ),
 );
 
-/** The lines that hold every word of a search, whatever the case, accents or punctuation. */
-export function linesFoundBy(lines: readonly AssetLine[], search: string): readonly AssetLine[] {
+/** Tells whether an asset holds every word of a search, whatever the case, accents or punctuation. Null for no words. */
+export function matcherOf(search: string): ((own: Valuation) => boolean) | null {
   const words = search.split(/\s+/).map(lettersAndDigits).filter(Boolean);
-  return words.length === 0
-    ? lines
-    : lines.filter(({ own }) => words.every((word) => searchTextOf(own).includes(word)));
+  return words.length === 0 ? null : (own) => words.every((word) => searchTextOf(own).includes(word));
+}
+
+export function linesFoundBy(lines: readonly AssetLine[], search: string): readonly AssetLine[] {
+  const matches = matcherOf(search);
+  return matches ? lines.filter(({ own }) => matches(own)) : lines;
 }
 
 /** Punctuation within a text counts here: a 1.5 hp motor is not a 15 hp one. */

@@ -1,1 +1,45 @@
-export const visit = {} as const;
+export const visit = {
+  visit: {
+    title: 'Site visit',
+    progress: '{{checked}} of {{all}} checked',
+    show: {
+      unchecked: 'To inspect {{total}}',
+      found: 'Found {{total}}',
+      missing: 'Not found {{total}}',
+      excluded: 'Excluded {{total}}',
+    },
+    everywhere: 'In the whole project',
+    markAll: 'Mark all that are left here',
+    serial: 'serial {{serial}}',
+    acquired: 'acquired {{year}}',
+    grade: 'Found, in this condition',
+    photo: 'Photo',
+    note: 'Note, details',
+    hideNote: 'Hide details',
+    split: 'Split',
+    sheet: 'Asset sheet',
+    exclude: 'Exclude',
+    excludeTitle: 'Exclude {{name}}',
+    excludeText: 'It stays outside every total, and the report lists it with this reason.',
+    usualReason: { leased: 'Leased', thirdParty: 'Owned by a third party', scrapped: 'Scrapped' },
+    photoAdded: 'Photo added',
+    changed: 'Changed: {{field}}',
+    addExtra: 'An asset not in the register',
+    noMatch: {
+      title: 'No asset matches',
+      hint: 'Try a shorter part of the tag or serial. If the register lacks it, add it.',
+      action: 'Add it',
+    },
+    none: { title: 'None here', hint: 'No asset here is marked this way.', action: 'Show what is left' },
+    partDone: {
+      title: 'Nothing left here',
+      hint: 'Each of these assets has been checked.',
+      action: 'Show the rest',
+    },
+    allDone: {
+      title: 'Every asset is checked',
+      hint: 'To change one, search for it or pick a list above.',
+      action: 'Results',
+    },
+  },
+} as const;

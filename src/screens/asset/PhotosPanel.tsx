@@ -4,6 +4,7 @@ import { AppText, layouts, Panel, PhotoImage, TileButton, Touchable } from '../.
 import { MEASURE, PALETTE, RADIUS } from '../../constants/tokens';
 import { useRouteId, useStack } from '../../context/routes';
 import { useLocale } from '../../context/settings';
+import { useValuationEditor } from '../../context/workspace';
 import { LIMITS } from '../../core/limits';
 import type { AssetPhoto } from '../../core/valuation';
 import { IntakeNotice } from './IntakeNotice';
@@ -12,7 +13,7 @@ import { usePhotoIntake } from './usePhotoIntake';
 
 export function PhotosPanel({ photos, recovered }: { photos: AssetPhoto[]; recovered?: string[] }) {
   const { t } = useLocale();
-  const { addFrom, isBusy, failure } = usePhotoIntake(recovered);
+  const { addFrom, isBusy, failure } = usePhotoIntake(useValuationEditor(), recovered);
   const stack = useStack();
   const valuationId = useRouteId();
   const limit = String(LIMITS.photos);

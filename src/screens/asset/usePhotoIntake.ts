@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTask } from '../../components/feedback/useTask';
-import { useValuationEditor, useWorkspace } from '../../context/workspace';
+import type { ValuationEditor } from '../../context/valuationEditor';
+import { useWorkspace } from '../../context/workspace';
 import { LIMITS } from '../../core/limits';
 import { Refusal } from '../../core/refusal';
+import type { WalkView } from '../../core/visit/walk';
 import { choosePictures, storePicture, type PhotoSource } from '../../services/photos/capture';
 
 /** How many pictures were picked together, and an error for each that was not added. */
@@ -11,10 +13,13 @@ export interface IntakeFailure {
   errors: unknown[];
 }
 
-/** Brings pictures into the open valuation, one at a time and up to the limit. One that fails does not stop the rest. */
-export function usePhotoIntake(recovered: string[] | undefined) {
+/** Brings pictures into a valuation, one at a time and up to the limit. One that fails does not stop the rest. */
+export function usePhotoIntake(
+  { current, edit }: Pick<ValuationEditor, 'current' | 'edit'>,
+  recovered: string[] | undefined,
+  walk?: WalkView,
+) {
   const { library, editor } = useWorkspace();
-  const { current, edit } = useValuationEditor();
   const [failure, setFailure] = useState<IntakeFailure | null>(null);
   const { run, isBusy } = useTask((error) => setFailure({ picked: 1, errors: [error] }));
   const room = () => LIMITS.photos - current().photos.length;
@@ -46,7 +51,7 @@ export function usePhotoIntake(recovered: string[] | undefined) {
     run(async () => {
       setFailure(null);
       // Android may kill the app behind the picker, so nothing unsaved goes there with it.
-      if (await editor.flush()) await addAll(await choosePictures(source, current().id, room()));
+      if (await editor.flush()) await addAll(await choosePictures(source, current().id, room(), walk));
     });
 
   return { addFrom, isBusy, failure };

@@ -28,12 +28,18 @@ export function useLibraryActions({ refresh, showAdded }: LibraryList) {
     recovery.run(async () => {
       const found = await recoverPictures();
       if (!found) return;
-      const { valuationId, addresses } = found;
+      const { valuationId, walk, addresses } = found;
       // A valuation that was still untouched when the camera opened was never stored.
       const [stored] = await library.getMany([valuationId]);
       const owner = stored?.projectId;
       const reopen = () =>
         owner ? editor.open(projectKind, owner) : editor.open(valuationKind, valuationId);
+      if (owner && walk) {
+        if (!(await reopen())) return;
+        stack.navigate('Project', { id: owner });
+        const resumed = { view: walk, assetId: valuationId };
+        return stack.navigate('Visit', { id: owner, resumed, recovered: addresses });
+      }
       await showSheet(stored ? reopen() : start(valuationId), {
         id: valuationId,
         recovered: addresses,

@@ -3,6 +3,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { LIMITS } from '../../core/limits';
 import { Refusal } from '../../core/refusal';
 import type { AssetPhoto } from '../../core/valuation';
+import type { WalkView } from '../../core/visit/walk';
 import { freshId } from '../device';
 import { needingRoom } from '../fullDisk';
 import type { Library } from '../library';
@@ -18,6 +19,8 @@ interface OpenPicker {
   valuationId: string;
   source: PhotoSource;
   since: number;
+  /** What the site visit listed, if the picker was opened there. */
+  walk?: WalkView;
 }
 
 async function launch(source: PhotoSource, room: number) {
@@ -40,11 +43,12 @@ export async function choosePictures(
   source: PhotoSource,
   valuationId: string,
   room: number,
+  walk?: WalkView,
 ): Promise<string[]> {
   await needingRoom(() =>
     AsyncStorage.setItem(
       AWAITING_PHOTOS,
-      JSON.stringify({ valuationId, source, since: Date.now() } satisfies OpenPicker),
+      JSON.stringify({ valuationId, source, since: Date.now(), walk } satisfies OpenPicker),
     ),
   );
   try {
@@ -64,16 +68,20 @@ export async function choosePictures(
  * Pictures that were taken or picked while Android had killed the app, and whose they are. After the
  * camera, an empty list means that the photo may be lost.
  */
-export async function recoverPictures(): Promise<{ valuationId: string; addresses: string[] } | null> {
+export async function recoverPictures(): Promise<{
+  valuationId: string;
+  walk?: WalkView;
+  addresses: string[];
+} | null> {
   const awaited = await AsyncStorage.getItem(AWAITING_PHOTOS);
   if (!awaited) return null;
-  const { valuationId, source, since } = JSON.parse(awaited) as OpenPicker;
+  const { valuationId, source, since, walk } = JSON.parse(awaited) as OpenPicker;
   const pending = await ImagePicker.getPendingResultAsync();
   await AsyncStorage.removeItem(AWAITING_PHOTOS);
   const assets = pending && 'assets' in pending && pending.assets;
-  if (assets) return { valuationId, addresses: assets.map(({ uri }) => uri) };
+  if (assets) return { valuationId, walk, addresses: assets.map(({ uri }) => uri) };
   // The picker has no pending result when the whole process died, but the camera still wrote its file.
-  return source === 'camera' ? { valuationId, addresses: await cameraLeftovers(since) } : null;
+  return source === 'camera' ? { valuationId, walk, addresses: await cameraLeftovers(since) } : null;
 }
 
 /** Re-encodes a picture into app storage. Its file is a stray until a valuation is saved with the photo. */

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dialog } from '../../../components/feedback/Dialog';
 import { RadioRow } from '../../../components/fields/choices';
@@ -30,10 +30,21 @@ export function facetName(facet: Facet, { own, terms }: AssetLine, locale: Local
 
 interface FacetProps {
   facet: Exclude<Facet, 'description'>;
-  list: ShownAssets;
+  list: Pick<ShownAssets, 'all' | 'filters' | 'filterBy'>;
 }
 
-function FacetDialog({ facet, list: { all, filters, filterBy }, onClose }: FacetProps & { onClose(): void }) {
+interface FacetDialogProps extends FacetProps {
+  /** What is said of each choice's lines, in place of their count. */
+  describe?(lines: readonly AssetLine[]): string;
+  onClose(): void;
+}
+
+export function FacetDialog({
+  facet,
+  list: { all, filters, filterBy },
+  describe,
+  onClose,
+}: FacetDialogProps) {
   const locale = useLocale();
   const { t } = locale;
   const label = t(`assetList.facet.${facet}`);
@@ -48,9 +59,9 @@ function FacetDialog({ facet, list: { all, filters, filterBy }, onClose }: Facet
     ].map((one) => ({
       ...one,
       folded: fold(one.name),
-      hint: locale.t('projects.assets', counted(one.lines.length, locale)),
+      hint: describe?.(one.lines) ?? locale.t('projects.assets', counted(one.lines.length, locale)),
     }));
-  }, [all, filters, facet, locale]);
+  }, [all, filters, facet, describe, locale]);
 
   function rowsFor(search: string) {
     const sought = fold(search.trim());
@@ -89,10 +100,38 @@ function FacetDialog({ facet, list: { all, filters, filterBy }, onClose }: Facet
   );
 }
 
+interface FacetButtonProps extends Pick<FacetProps, 'facet'> {
+  isInUse: boolean;
+  chosen?: string;
+  /** The dialog, drawn while it is open. */
+  children(close: () => void): ReactNode;
+}
+
+export function FacetButton({ facet, isInUse, chosen, children }: FacetButtonProps) {
+  const label = useLocale().t(`assetList.facet.${facet}`);
+  const [isOpen, setOpen] = useState(false);
+  const colour = isInUse ? 'blue' : 'text';
+  return (
+    <>
+      <Touchable
+        aria-label={chosen ? `${label}: ${chosen}` : label}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(true)}
+        style={[styles.chip, isInUse && styles.inUse]}
+      >
+        <AppText kind="strong" colour={colour} numberOfLines={1}>
+          {chosen ?? label}
+        </AppText>
+        <Icon name="menu-down" size="title" colour={colour} />
+      </Touchable>
+      {isOpen && children(() => setOpen(false))}
+    </>
+  );
+}
+
 /** Filters by class, place or sighting. It shows only where it could tell assets apart, or is in use. */
 export function FacetChip({ facet, list }: FacetProps) {
   const locale = useLocale();
-  const [isOpen, setOpen] = useState(false);
   const { all } = list;
   const key = list.filters[facet];
   const isOffered = useMemo(() => key !== undefined || differIn(facet, all), [key, facet, all]);
@@ -102,24 +141,14 @@ export function FacetChip({ facet, list }: FacetProps) {
   );
   if (!isOffered) return null;
 
-  const label = locale.t(`assetList.facet.${facet}`);
-  const chosen = example && facetName(facet, example, locale);
-  const colour = key === undefined ? 'text' : 'blue';
   return (
-    <>
-      <Touchable
-        aria-label={chosen ? `${label}: ${chosen}` : label}
-        aria-expanded={isOpen}
-        onPress={() => setOpen(true)}
-        style={[styles.chip, key !== undefined && styles.inUse]}
-      >
-        <AppText kind="strong" colour={colour} numberOfLines={1}>
-          {chosen ?? label}
-        </AppText>
-        <Icon name="menu-down" size="title" colour={colour} />
-      </Touchable>
-      {isOpen && <FacetDialog facet={facet} list={list} onClose={() => setOpen(false)} />}
-    </>
+    <FacetButton
+      facet={facet}
+      isInUse={key !== undefined}
+      chosen={example && facetName(facet, example, locale)}
+    >
+      {(close) => <FacetDialog facet={facet} list={list} onClose={close} />}
+    </FacetButton>
   );
 }
 

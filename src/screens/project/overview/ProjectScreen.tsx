@@ -18,14 +18,17 @@ import { totalsOf } from '../../../core/projects/totals';
 import { ActionMenu } from '../../library/ActionMenu';
 import { RegisterSourceDialog } from '../register/RegisterSourceDialog';
 import { RunningTotal } from '../RunningTotal';
+import { describeProgress } from '../visit/describeFinding';
 import { ClassesPanel } from './ClassesPanel';
 import { CountTiles } from './CountTiles';
 import { DetailsPanel } from './DetailsPanel';
 import { IndicesLink } from './IndicesLink';
+import { LinkCard } from './LinkCard';
 
 export function ProjectScreen({ navigation, route }: RouteProps<'Project'>) {
   const { id } = route.params;
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const project = useOpenProject();
   const totals = totalsOf(project);
   const [dialog, setDialog] = useState<'sources' | 'register' | null>(null);
@@ -85,7 +88,15 @@ export function ProjectScreen({ navigation, route }: RouteProps<'Project'>) {
                 <LinkButton {...moveIn} />
               </Panel>
             ) : (
-              <CountTiles totals={totals} />
+              <>
+                <CountTiles totals={totals} />
+                <LinkCard
+                  icon="clipboard-check-outline"
+                  label={t('visit.title')}
+                  aside={describeProgress(totals.assets - totals.unchecked, totals.assets, locale)}
+                  onPress={() => navigation.navigate('Visit', { id })}
+                />
+              </>
             )}
           </>
         }

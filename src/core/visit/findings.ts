@@ -1,0 +1,50 @@
+import { withAsset, withField } from '../edits';
+import { ASSET_FIELDS, type Asset } from '../fields/asset';
+import type { Field } from '../fields/field';
+import { valueIn } from '../fields/valueIn';
+import { VALUATION_FIELDS, type Valuation } from '../valuation';
+
+export type Finding =
+  | { sighting: 'found'; condition: NonNullable<Asset['condition']> }
+  | { sighting: 'missing' }
+  | { sighting: 'excluded'; reason: string };
+
+/** Only an asset that was seen has an inspection date. */
+export const withFinding = (own: Valuation, finding: Finding, today: string): Valuation => ({
+  ...(finding.sighting === 'found' ? withAsset(own, { condition: finding.condition }) : own),
+  sighting: finding.sighting,
+  inspectionDate: finding.sighting === 'found' ? today : null,
+  exclusionReason: finding.sighting === 'excluded' ? finding.reason : '',
+});
+
+const { notes, usageValue, usageUnit, serial, location, condition } = ASSET_FIELDS;
+const { sighting, inspectionDate, exclusionReason, photos } = VALUATION_FIELDS;
+
+/** What can be typed about an asset while standing before it. */
+export const NOTED_FIELDS = { notes, usageValue, usageUnit, serial, location };
+
+const WALKED: Field[] = [
+  ...Object.values(NOTED_FIELDS),
+  condition,
+  sighting,
+  inspectionDate,
+  exclusionReason,
+  photos,
+];
+
+/** One thing done to an asset on the walk. */
+export interface Step {
+  before: Valuation;
+  after: Valuation;
+}
+
+const fieldsSetBy = ({ before, after }: Step) =>
+  WALKED.filter((field) => valueIn(before, field) !== valueIn(after, field));
+
+/** A step can be taken back for as long as the asset holds what it set. */
+export const canUndo = (own: Valuation | undefined, step: Step): boolean =>
+  own !== undefined && fieldsSetBy(step).every((field) => valueIn(own, field) === valueIn(step.after, field));
+
+/** Puts back what the step set, and nothing else. */
+export const withoutStep = (own: Valuation, step: Step): Valuation =>
+  fieldsSetBy(step).reduce((undone, field) => withField(undone, field, valueIn(step.before, field)), own);

@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
+import { AppText, layouts, LinkButton } from '../../../components/layout';
+import { useLocale } from '../../../context/settings';
+import { assetName } from '../../../locales/describeProject';
+import type { ToldStep } from './useSteps';
+
+export function LastStep({ step, onUndo }: { step: ToldStep; onUndo(step: ToldStep): void }) {
+  const locale = useLocale();
+  const name = assetName(step.after, locale);
+  useAnnouncement(`${name}: ${step.done}`);
+  return (
+    <View style={layouts.row}>
+      <View accessible role="status" style={layouts.fill}>
+        <AppText kind="strong" numberOfLines={1}>
+          {name}
+        </AppText>
+        <AppText kind="caption" colour="subtitle" numberOfLines={1}>
+          {step.done}
+        </AppText>
+      </View>
+      <LinkButton icon="undo" label={locale.t('action.undo')} onPress={() => onUndo(step)} />
+    </View>
+  );
+}

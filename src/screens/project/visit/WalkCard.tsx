@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, Icon, layouts, LinkButton, PhotoImage, Touchable } from '../../../components/layout';
+import { PALETTE, RADIUS, SPACE } from '../../../constants/tokens';
+import { useStack } from '../../../context/routes';
+import { useLocale } from '../../../context/settings';
+import type { Asset } from '../../../core/fields/asset';
+import { LIMITS } from '../../../core/limits';
+import type { Valuation } from '../../../core/valuation';
+import type { Finding } from '../../../core/visit/findings';
+import { ExcludeDialog } from './ExcludeDialog';
+import { GradeStrip } from './GradeStrip';
+import { NotedFields } from './NotedFields';
+import { WalkRow } from './WalkRow';
+
+interface WalkCardProps {
+  own: Valuation;
+  isCameraBusy: boolean;
+  onOpen(id?: string): void;
+  onFinding(finding: Finding): void;
+  onNote(changes: Partial<Asset>): void;
+  onPhoto(): void;
+  onSplit(): void;
+}
+
+/** All that can be said of an asset on the spot. */
+export function WalkCard({ own, isCameraBusy, onOpen, onFinding, onNote, onPhoto, onSplit }: WalkCardProps) {
+  const { t } = useLocale();
+  const stack = useStack();
+  const [isNoting, setNoting] = useState(false);
+  const [isExcluding, setExcluding] = useState(false);
+  const { id, photos, quantity } = own;
+  return (
+    <View style={[layouts.card, styles.card]}>
+      <WalkRow isOpen own={own} onOpen={onOpen} />
+      <GradeStrip
+        grade={own.sighting === 'found' ? own.asset.condition : null}
+        onGrade={(condition) => onFinding({ sighting: 'found', condition })}
+      />
+      <View style={layouts.wrap}>
+        <ActionButton
+          isSnug
+          icon="camera"
+          label={t('visit.photo')}
+          disabled={isCameraBusy || photos.length >= LIMITS.photos}
+          onPress={onPhoto}
+        />
+        <ActionButton
+          isSnug
+          icon="help-rhombus-outline"
+          label={t('sighting.missing')}
+          onPress={() => onFinding({ sighting: 'missing' })}
+        />
+      </View>
+      {photos.length > 0 && (
+        <View style={layouts.wrap}>
+          {photos.map((photo, index) => (
+            <Touchable
+              key={photo.id}
+              aria-label={t('photos.numbered', { number: String(index + 1) })}
+              onPress={() => stack.navigate('Photo', { id, index })}
+              style={styles.thumbnail}
+            >
+              <PhotoImage
+                uri={photo.localUri}
+                placeholder={<Icon name="image-off-outline" colour="subtitle" />}
+              />
+            </Touchable>
+          ))}
+        </View>
+      )}
+      <View style={layouts.spread}>
+        <LinkButton
+          label={t(isNoting ? 'visit.hideNote' : 'visit.note')}
+          onPress={() => setNoting(!isNoting)}
+        />
+        {typeof quantity === 'number' && quantity > 1 && (
+          <LinkButton label={t('visit.split')} onPress={onSplit} />
+        )}
+        <LinkButton label={t('visit.exclude')} onPress={() => setExcluding(true)} />
+        <LinkButton label={t('visit.sheet')} onPress={() => stack.navigate('Asset', { id })} />
+      </View>
+      {isNoting && <NotedFields own={own} onNote={onNote} />}
+      {isExcluding && (
+        <ExcludeDialog
+          own={own}
+          onExclude={(reason) => onFinding({ sighting: 'excluded', reason })}
+          onClose={() => setExcluding(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: SPACE.sm, padding: SPACE.md, gap: SPACE.sm, backgroundColor: PALETTE.chosen },
+  thumbnail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.badge,
+    backgroundColor: PALETTE.surface,
+  },
+});
