@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { StateView } from '../../../components/feedback/StateView';
 import { useUndoOffer } from '../../../components/feedback/toasts';
+import { useLeaveGuard } from '../../../components/feedback/useLeaveGuard';
 import { FlagEntry } from '../../../components/fields/FlagEntry';
 import { ActionButton, Columns, layouts, PlainCard, Shell } from '../../../components/layout';
 import { useStack, type RouteProps, type Routes } from '../../../context/routes';
@@ -42,6 +43,7 @@ function Preview({
   const [typed, setTyped] = useState<Partial<IndexSeries>>({});
   const [isForAll, setForAll] = useState(true);
   const [chosenToReplace, setReplaces] = useState<boolean>();
+  const { leave, question } = useLeaveGuard(Object.keys(typed).length > 0, 'assetList');
 
   const held = seriesIn(project, seriesId) ?? blankSeries(seriesId);
   const extended = extendedBy(held.points, found.points);
@@ -66,7 +68,7 @@ function Preview({
     offerUndo(t('indices.taken', counted(found.points.length, locale)), () =>
       edit((open) => withSeriesFor(withSeries(open, seriesId, series), classIds, seriesId)),
     );
-    stack.goBack();
+    leave();
   }
 
   return (
@@ -106,6 +108,7 @@ function Preview({
           </>
         }
       />
+      {question}
     </Shell>
   );
 }
