@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer, useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { AppState, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,6 +14,7 @@ import { drawIcon } from './components/layout/Icon';
 import { TapGuard } from './components/layout/TapGuard';
 import { useBrowserBack } from './components/layout/useBrowserBack';
 import { paperTheme } from './components/paperTheme';
+import { PreviewDrop } from './components/tables/PreviewDrop';
 import { PALETTE } from './constants/tokens';
 import { useStack, type Routes } from './context/routes';
 import { SettingsScope, useLocale } from './context/settings';
@@ -26,6 +27,7 @@ import { LibraryScreen } from './screens/library/LibraryScreen';
 import { MethodScreen } from './screens/methods/MethodScreen';
 import { SelectionScreen } from './screens/methods/SelectionScreen';
 import { TablePreviewScreen } from './screens/methods/table/TablePreviewScreen';
+import { IncomingFiles, IncomingScope } from './screens/opening/IncomingFiles';
 import { AssetsScreen } from './screens/project/assets/AssetsScreen';
 import { BulkEditScreen } from './screens/project/assets/BulkEditScreen';
 import { MoveInScreen } from './screens/project/assets/MoveInScreen';
@@ -54,6 +56,19 @@ function BackStep({ children }: { children: ReactNode }) {
   return children;
 }
 
+/** What takes a file that arrives from outside, on the screens that have a use for one. */
+const FILE_TAKERS: Partial<Record<keyof Routes, ComponentType>> = {
+  Library: IncomingFiles,
+  TablePreview: PreviewDrop,
+  RegisterPreview: PreviewDrop,
+  SeriesPreview: PreviewDrop,
+};
+
+function FileTaker({ screen }: { screen: keyof Routes }) {
+  const Taker = FILE_TAKERS[screen];
+  return Taker && <Taker />;
+}
+
 function Screens() {
   const { editor } = useWorkspace();
   useEffect(() => {
@@ -69,7 +84,12 @@ function Screens() {
     >
       <Pages.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <BackStep>{children}</BackStep>}
+        screenLayout={({ children, route }) => (
+          <BackStep>
+            {children}
+            <FileTaker screen={route.name} />
+          </BackStep>
+        )}
       >
         <Pages.Screen name="Library" component={LibraryScreen} />
         <Pages.Screen name="Asset" component={AssetScreen} />
@@ -151,7 +171,9 @@ export function Peritia() {
         <SettingsScope>
           <TapGuard>
             <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-              <Opening />
+              <IncomingScope>
+                <Opening />
+              </IncomingScope>
             </PaperProvider>
           </TapGuard>
         </SettingsScope>

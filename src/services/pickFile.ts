@@ -20,15 +20,11 @@ async function withOpenFile<Result>(file: File, task: (source: ByteSource) => Pr
   }
 }
 
-/** Lets the user pick a file of any type, and runs a task on it. Gives null when they cancel. */
-export async function withPickedFile<Result>(
+/** A copy in the cache can be read in pieces, which a cloud provider's own stream may not allow. */
+export async function withCopyOf<Result>(
+  original: { uri: string; size?: number },
   task: (source: ByteSource) => Promise<Result>,
-): Promise<Result | null> {
-  // Android's picker would copy on the UI thread. Without its copy, the address is the user's own file.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
-  const original = assets?.[0];
-  if (!original) return null;
-  // A copy in the cache can be read in pieces, which a cloud provider's own stream may not allow.
+): Promise<Result> {
   const copy = new File(Paths.cache, `picked-${freshId()}`);
   try {
     // File.copy goes by the source's size, so it would take nothing from a provider that pipes its file.
@@ -37,4 +33,14 @@ export async function withPickedFile<Result>(
   } finally {
     if (copy.exists) await copy.delete();
   }
+}
+
+/** Lets the user pick a file of any type, and runs a task on it. Gives null when they cancel. */
+export async function withPickedFile<Result>(
+  task: (source: ByteSource) => Promise<Result>,
+): Promise<Result | null> {
+  // Android's picker would copy on the UI thread. Without its copy, the address is the user's own file.
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
+  const original = assets?.[0];
+  return original ? withCopyOf(original, task) : null;
 }

@@ -1,8 +1,8 @@
-import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Dialog } from '../feedback/Dialog';
+import { DropTarget } from '../feedback/DropTarget';
 import { Notice } from '../feedback/Notice';
 import { useTask } from '../feedback/useTask';
 import { layouts, TileButton } from '../layout';
@@ -11,15 +11,7 @@ import { useWorkspace } from '../../context/workspace';
 import type { CellGrid } from '../../documents/tables/grid/grid';
 import { describeError } from '../../locales/describeError';
 import { withPickedFile } from '../../services/pickFile';
-
-const loadReader = () => import('../../documents/tables/grid/readGrids');
-
-async function pastedGrids() {
-  const text = await getStringAsync();
-  return (await loadReader()).gridsOfText(text);
-}
-
-const pickedGrids = () => withPickedFile(async (source) => (await loadReader()).readGrids(source));
+import { gridsOfFile, pastedGrids } from './tableSources';
 
 interface TableSourceDialogProps {
   title: string;
@@ -29,7 +21,7 @@ interface TableSourceDialogProps {
   onDismiss(): void;
 }
 
-/** Takes a table from the clipboard or from a file. */
+/** Takes a table from the clipboard or from a file, picked or dropped. */
 export function TableSourceDialog({ title, text, onRead, onDismiss }: TableSourceDialogProps) {
   const locale = useLocale();
   const { t } = locale;
@@ -48,23 +40,26 @@ export function TableSourceDialog({ title, text, onRead, onDismiss }: TableSourc
     });
 
   return (
-    <Dialog title={title} text={text} onDismiss={onDismiss}>
-      <View style={layouts.wrap}>
-        <TileButton
-          icon="content-paste"
-          label={t('table.paste')}
-          disabled={isBusy}
-          onPress={() => preview(pastedGrids)}
-        />
-        <TileButton
-          icon="file-table-outline"
-          label={t('table.file')}
-          disabled={isBusy}
-          onPress={() => preview(pickedGrids)}
-        />
-      </View>
-      {isBusy && <ActivityIndicator aria-label={t('table.reading')} />}
-      {failure ? <Notice tone="red" text={failure} /> : null}
-    </Dialog>
+    <>
+      <Dialog title={title} text={text} onDismiss={onDismiss}>
+        <View style={layouts.wrap}>
+          <TileButton
+            icon="content-paste"
+            label={t('table.paste')}
+            disabled={isBusy}
+            onPress={() => preview(pastedGrids)}
+          />
+          <TileButton
+            icon="file-table-outline"
+            label={t('table.file')}
+            disabled={isBusy}
+            onPress={() => preview(() => withPickedFile(gridsOfFile))}
+          />
+        </View>
+        {isBusy && <ActivityIndicator aria-label={t('table.reading')} />}
+        {failure ? <Notice tone="red" text={failure} /> : null}
+      </Dialog>
+      <DropTarget isOfDialog takes="table" onFile={(source) => preview(() => gridsOfFile(source))} />
+    </>
   );
 }

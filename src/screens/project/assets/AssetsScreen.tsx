@@ -44,8 +44,10 @@ export function AssetsScreen({ navigation, route: { params } }: RouteProps<'Proj
   const project = useOpenProject();
   const list = useAssetList(project, params);
   const selection = useAssetSelection(project, list.lines);
-  // Back leaves the choosing before it leaves the screen.
-  usePreventRemove(selection.lines !== null, selection.end);
+  // Back leaves the choosing before it leaves the screen. An opened file goes on to the library.
+  usePreventRemove(selection.lines !== null, ({ data: { action } }) =>
+    action.type === 'POP_TO' ? navigation.dispatch(action) : selection.end(),
+  );
   useEffect(() => {
     if (!isAdding) return;
     navigation.setParams({ isAdding: undefined });
