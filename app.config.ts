@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { CodeGenerator, withMainActivity, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from './package.json';
 
 /** The release build is the default. The development build installs beside it, and may reach Metro. */
@@ -21,6 +22,40 @@ const PERMISSION_TEXTS = {
 
 const blockedPermissions = ['RECORD_AUDIO', ...(isDevelopment ? [] : ['INTERNET', 'SYSTEM_ALERT_WINDOW'])];
 
+const ACTIVITY_ADDITIONS = [
+  {
+    // Android repeats the launching intent when it rebuilds the activity or starts it from recents.
+    tag: 'forget-opened-file',
+    anchor: /super\.onCreate\(/,
+    newSrc: `    val isFromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
+    if (savedInstanceState != null || isFromRecents) intent.setData(null)`,
+  },
+  {
+    // React Native drops an intent that comes before JavaScript runs, as when Android had killed the app.
+    tag: 'keep-opened-file',
+    anchor: /override fun onCreate\(/,
+    newSrc: `  override fun onNewIntent(intent: android.content.Intent) {
+    setIntent(intent)
+    super.onNewIntent(intent)
+  }`,
+  },
+];
+
+/** Makes `Linking.getInitialURL` name a file once for each tap on it. JavaScript cannot see an intent's flags. */
+const withOpenedFiles: ConfigPlugin = (base) =>
+  withMainActivity(base, (mod) => {
+    for (const addition of ACTIVITY_ADDITIONS) {
+      const src = mod.modResults.contents;
+      mod.modResults.contents = CodeGenerator.mergeContents({
+        ...addition,
+        src,
+        offset: 0,
+        comment: '//',
+      }).contents;
+    }
+    return mod;
+  });
+
 const config: ExpoConfig = {
   name: isDevelopment ? 'Peritia Dev' : 'Peritia',
   slug: 'peritia',
@@ -41,6 +76,16 @@ const config: ExpoConfig = {
       CFBundleLocalizations: Object.keys(PERMISSION_TEXTS),
       // Settings belong in the same device backup as the valuations.
       RCTAsyncStorageExcludeFromBackup: false,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'JSON',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['public.json'],
+        },
+      ],
+      // iOS then hands over a copy. Linking passes an address as text, which loses the leave to read an original.
+      LSSupportsOpeningDocumentsInPlace: false,
     },
   },
   android: {
@@ -48,6 +93,17 @@ const config: ExpoConfig = {
     versionCode: 1,
     allowBackup: false,
     blockedPermissions: blockedPermissions.map((name) => `android.permission.${name}`),
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        // Mail and chat apps often give an attachment the general type.
+        data: ['application/json', 'application/octet-stream'].map((mimeType) => ({
+          scheme: 'content',
+          mimeType,
+        })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -71,4 +127,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withOpenedFiles(config);

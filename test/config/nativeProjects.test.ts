@@ -64,3 +64,31 @@ test('iOS starts through a scene, as an app built for iOS 27 must', () => {
 test('on iOS, Settings go into the device backup with the valuations', () => {
   expect(generated('ios/Peritia/Info.plist')).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
 });
+
+test('both platforms offer the app for an export, and neither hands over a file that it could change', () => {
+  const { ios, android } = JSON.parse(expo(['config', '--type', 'introspect', '--json']))._internal
+    .modResults;
+  expect(ios.infoPlist).toMatchObject({
+    CFBundleDocumentTypes: [{ LSItemContentTypes: ['public.json'], LSHandlerRank: 'Alternate' }],
+    LSSupportsOpeningDocumentsInPlace: false,
+  });
+  const [activity] = android.manifest.manifest.application[0].activity;
+  expect(activity.$).toMatchObject({ 'android:launchMode': 'singleTask', 'android:exported': 'true' });
+  expect(activity['intent-filter'][1]).toMatchObject({
+    action: [{ $: { 'android:name': 'android.intent.action.VIEW' } }],
+    category: [{ $: { 'android:name': 'android.intent.category.DEFAULT' } }],
+    data: ['application/json', 'application/octet-stream'].map((type) => ({
+      $: { 'android:scheme': 'content', 'android:mimeType': type },
+    })),
+  });
+});
+
+test('Android forgets an opened file on a remount or from recents, and keeps one that comes during start-up', () => {
+  const activity = generated('android/app/src/main/java/app/peritia/MainActivity.kt');
+  expect(activity).toMatch(
+    /fun onCreate.*LAUNCHED_FROM_HISTORY.*savedInstanceState != null.*setData\(null\).*super\.onCreate/s,
+  );
+  expect(activity).toMatch(
+    /class MainActivity.*fun onNewIntent[^}]*setIntent\(intent\)[^}]*}.*fun onCreate/s,
+  );
+});
