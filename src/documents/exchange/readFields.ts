@@ -79,8 +79,8 @@ function readValue(field: Field, value: unknown, place: string): unknown {
       demand(Array.isArray(value), place);
       checkLimit(value.length > field.limit, place, field.limit);
       const list = value.map((row, i) => readFields(field.fields, row, `${place}[${i}]`));
-      // A row's first field is its key.
-      demand(hasNoRepeats(list.map((row) => Object.values(row)[0])), place);
+      // A row's first field is its key, but a history has a row for each time that a field was edited.
+      demand(field.key === 'changes' || hasNoRepeats(list.map((row) => Object.values(row)[0])), place);
       return list;
     }
     case 'choice':
