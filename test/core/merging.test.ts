@@ -76,6 +76,52 @@ test.each(['mine', 'theirs'])('a line that both sides split keeps its units, wit
     ]);
 });
 
+test('what one side found of the units that its split left is never put on the other side’s unasked', () => {
+  const mine = edit(
+    machineShop,
+    split('mine', 5),
+    on(welders, (own) => ({ ...own, sighting: 'missing' })),
+  );
+  const theirs = edit(machineShop, split('theirs', 1));
+  expect(mergeProjects(theirs, mine).conflicts.map(({ key }) => key)).toEqual([
+    `${welders.id}/quantity`,
+    `${welders.id}/sighting`,
+  ]);
+  expect(mergeProjects(settle(theirs, mine, 'mine'), mine)).toMatchObject({ incoming: [], conflicts: [] });
+});
+
+test('a part of the split that lost stays out when it comes without its line, and its owner is told that it goes', () => {
+  const [mine, theirs] = [edit(machineShop, split('mine', 2)), edit(machineShop, split('theirs', 2))];
+  const merged = settle(mine, theirs, 'mine');
+  expect(mergeProjects(merged, remove(welders)(theirs))).toEqual({
+    project: merged,
+    incoming: [],
+    conflicts: [],
+  });
+  expect(mergeProjects(theirs, merged).incoming.filter((one) => !one.theirs)).toMatchObject([
+    { ownerId: 'theirs' },
+  ]);
+});
+
+test('a new order of photos is listed as coming in', () => {
+  const mine = edit(machineShop, photo(mill, 'a'), photo(mill, 'b'));
+  const theirs = edit(
+    mine,
+    on(mill, (own) => ({ ...own, photos: [...own.photos].reverse() })),
+  );
+  const { project, incoming } = mergeProjects(mine, theirs);
+  expect(incoming).toMatchObject([{ ownerId: mill.id, theirs: { id: 'b' }, fields: [{ name: 'position' }] }]);
+  expect(assetIn(project.assets, mill.id).photos.map(({ id }) => id)).toEqual(['b', 'a']);
+});
+
+test('an asset that is deleted and moved in again comes back to others, and is on record as deleted only once', () => {
+  const without = edit(machineShop, remove(mill));
+  const back = edit(without, (open) => withNewAssets(open, [mill]));
+  expect(back.deletedAssets).toEqual([]);
+  expect(assetIn(mergeProjects(without, back).project.assets, mill.id).tag).toBe(mill.tag);
+  expect(edit(back, remove(mill)).deletedAssets).toMatchObject([{ id: mill.id }]);
+});
+
 test('a deleted class stays for an asset that the other side put in it', () => {
   const base = edit(machineShop, (open) => ({
     ...open,

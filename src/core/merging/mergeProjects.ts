@@ -4,7 +4,7 @@ import type { Project } from '../projects/project';
 import type { Valuation } from '../valuation';
 import { united, withinLimit } from './history';
 import { mergeRecord, type Both, type Difference, type Judge, type Side } from './mergeRecord';
-import { ASSET, PROJECT, type Kind } from './units';
+import { ASSET, isSame, PROJECT, type Kind } from './units';
 
 export interface Choices {
   /** By each conflict's key. */
@@ -30,6 +30,13 @@ function partsOfLostSplits(assets: Map<string, Valuation>, sides: Project[]): Se
   return lost;
 }
 
+/** What a split sets on the line that it shrinks, so that it is true only of the units that this split left there. */
+const SET_BY_SPLIT = ['sighting', 'condition', 'historicalCost'];
+
+const isOverSplit = ({ fields, mine, theirs }: Difference) =>
+  fields.some(({ name }) => name === 'splitInto') &&
+  !isSame((mine as Valuation).splitInto, (theirs as Valuation).splitInto);
+
 /** A class or a series that one side deleted stays while anything of the other side's uses it. */
 function withThoseInUse<Row extends { id: string }>(
   rows: Row[],
@@ -48,7 +55,12 @@ function withThoseInUse<Row extends { id: string }>(
 export function mergeProjects(mine: Project, theirs: Project, choices?: Choices) {
   const incoming: Difference[] = [];
   const conflicts: Difference[] = [];
-  const judge: Judge = (difference, later) => {
+  const disputedLines = new Set<string>();
+  const judge: Judge = (difference, edited) => {
+    const { ownerId, fields } = difference;
+    const later =
+      disputedLines.has(ownerId) && fields.some(({ name }) => SET_BY_SPLIT.includes(name)) ? null : edited;
+    if (!later && isOverSplit(difference)) disputedLines.add(ownerId);
     if (later !== 'mine') (later ? incoming : conflicts).push(difference);
     return later ?? choices?.sides.get(difference.key) ?? 'mine';
   };
@@ -110,5 +122,9 @@ export function mergeProjects(mine: Project, theirs: Project, choices?: Choices)
   const staying = new Set<object | undefined>([...classes, ...indexSeries]);
   const takesEffect = (difference: Difference) =>
     !lostParts.has(difference.ownerId) && (difference.theirs || !staying.has(difference.mine));
-  return { project, incoming: incoming.filter(takesEffect), conflicts };
+  const partsGoing = [...lostParts].flatMap((id): Difference[] => {
+    const own = assetIn(mine.assets, id);
+    return own ? [{ key: `${id}/`, kind: ASSET, ownerId: id, fields: [], mine: own }] : [];
+  });
+  return { project, incoming: [...incoming.filter(takesEffect), ...partsGoing], conflicts };
 }

@@ -1,7 +1,8 @@
 import type { Field } from '../fields/field';
 import type { History } from '../fields/history';
+import { MEMBERSHIP_FIELDS } from '../fields/membership';
 import { unseenBy } from './history';
-import { rowsOf, unitsApart, type Kind } from './units';
+import { firstMoved, rowsOf, unitsApart, type Kind } from './units';
 
 export type Side = 'mine' | 'theirs';
 export type Both<Item> = Record<Side, Item>;
@@ -68,7 +69,17 @@ export function mergeRecord<Owner extends object>(
     for (const [key, rowKind] of Object.entries(kind.lists)) {
       const [own, others] = [rowsOf(mine, key, rowKind), rowsOf(theirs, key, rowKind)];
       const orders = [[...own.keys()], [...others.keys()]] as [string[], string[]];
-      if (laterAt(at + key) === 'theirs') orders.reverse();
+      if (laterAt(at + key) === 'theirs') {
+        orders.reverse();
+        const id = firstMoved(own, others);
+        const order = {
+          key: `${ownerId}/${at}${key}`,
+          kind: rowKind,
+          ownerId,
+          fields: [MEMBERSHIP_FIELDS.position],
+        };
+        if (id) judge({ ...order, mine: own.get(id), theirs: others.get(id) }, 'theirs');
+      }
       const rows = interleaved(...orders).flatMap(
         (id): object[] =>
           merged(rowKind, { mine: own.get(id), theirs: others.get(id) }, `${at}${key}/${id}/`) ?? [],

@@ -98,7 +98,7 @@ export const ASSET: Kind<Valuation> = {
 };
 
 /** Stored values are plain data. */
-function isSame(a: unknown, b: unknown): boolean {
+export function isSame(a: unknown, b: unknown): boolean {
   if (a === b || typeof a !== 'object' || typeof b !== 'object' || !a || !b) return a === b;
   const keys = Object.keys(a) as never[];
   return keys.length === Object.keys(b).length && keys.every((key) => isSame(a[key], b[key]));
@@ -113,3 +113,9 @@ export const unitsApart = <Item>({ units, read }: Kind<Item>, a: Item, b: Item):
 /** One of a record's lists, by its rows' ids and in their order. */
 export const rowsOf = (item: unknown, key: string, kind: Kind) =>
   new Map((item as Record<string, never[]>)[key]!.map((row) => [kind.idOf(row), row]));
+
+/** The id of the first row that is out of its earlier order, among the rows that both lists have. */
+export function firstMoved(earlier: Map<string, unknown>, later: Map<string, unknown>): string | undefined {
+  const kept = [...earlier.keys()].filter((id) => later.has(id));
+  return [...later.keys()].filter((id) => earlier.has(id)).find((id, i) => id !== kept[i]);
+}
