@@ -21,12 +21,13 @@ export function useLongJob() {
   function withProgress<Result>(
     title: string,
     failureTitle: string,
-    job: (checkpoint: Checkpoint) => Promise<Result>,
+    job: (checkpoint: Checkpoint, cancel: () => void) => Promise<Result>,
   ) {
     const controller = new AbortController();
-    const report = (progress: number) => setShown({ title, progress, cancel: () => controller.abort() });
+    const cancel = () => controller.abort();
+    const report = (progress: number) => setShown({ title, progress, cancel });
     report(0);
-    return job(pacedCheckpoint(controller.signal, report))
+    return job(pacedCheckpoint(controller.signal, report), cancel)
       .finally(() => setShown(null))
       .catch((error: unknown) => {
         if (controller.signal.aborted) toast(t('transfer.cancelled'));

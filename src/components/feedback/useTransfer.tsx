@@ -14,14 +14,15 @@ import { Dialog } from './Dialog';
 import { SettingsOffer } from './SettingsOffer';
 import { useToast } from './toasts';
 import { useLongJob } from './useLongJob';
+import { useMergeQuestion } from './useMergeQuestion';
 import { useShare } from './useShare';
 import { useTask } from './useTask';
 
 type Shown = { title: string; text: string; parts?: OutgoingFile[] };
 
-const IMPORT_COUNTS = ['projects', 'imported', 'copies', 'skipped', 'awaited'] as const;
+const IMPORT_COUNTS = ['merged', 'projects', 'imported', 'copies', 'skipped', 'awaited'] as const;
 
-/** Export and import, with the dialog that shows their progress and their outcome. */
+/** Export and import, with the dialog that shows their progress and their outcome, and any merge to be decided. */
 export function useTransfer() {
   const locale = useLocale();
   const { t } = locale;
@@ -32,11 +33,12 @@ export function useTransfer() {
   const share = useShare();
   const { run, isBusy } = useTask();
   const { withProgress, dialog: progress } = useLongJob();
+  const { question, ask } = useMergeQuestion();
   const [shown, setShown] = useState<Shown | null>(null);
   const [offered, setOffered] = useState<Settings | null>(null);
 
   /** Without ids, the whole library with Settings. */
-  const exportValuations = (name: string, ids?: string[]) =>
+  const exportValuations = (name: string, ids?: string[], { withoutPhotos = false } = {}) =>
     run(async () => {
       const outcome = await withProgress(
         t('transfer.exporting'),
@@ -49,6 +51,7 @@ export function useTransfer() {
             number > 1 ? `${name} ${t('transfer.part', { number: String(number) })}` : name;
           return exportToOutbox(library, wanted, nameOfPart, checkpoint, {
             unsaved,
+            withoutPhotos,
             settings: ids ? undefined : settings,
           });
         },
@@ -67,9 +70,11 @@ export function useTransfer() {
     });
 
   const importSource = (source: ByteSource) =>
-    withProgress(t('transfer.importing'), t('transfer.importFailed'), async (checkpoint) => {
+    withProgress(t('transfer.importing'), t('transfer.importFailed'), async (checkpoint, cancel) => {
       await editor.close(projectKind);
-      return (await loadImporter()).importFile(library, source, locale.language, checkpoint);
+      return (await loadImporter()).importFile(library, source, locale.language, checkpoint, (offer) =>
+        ask(offer, cancel),
+      );
     });
 
   /** Without a file, the user picks one. */
@@ -114,7 +119,7 @@ export function useTransfer() {
     )))
   );
 
-  return { exportValuations, importValuations, isBusy, dialog };
+  return { exportValuations, importValuations, isBusy, question, dialog };
 }
 
 const loadImporter = () => import('../../services/transfer/importFile');

@@ -13,10 +13,12 @@ export interface TopBarProps {
   subtitle?: string;
   /** The first screen has no back arrow. */
   isFirst?: boolean;
+  /** For a screen that stands in for another, and so is not on the stack. */
+  onBack?(): void;
   actions?: ReactNode;
 }
 
-export function TopBar({ title, subtitle, isFirst, actions }: TopBarProps) {
+export function TopBar({ title, subtitle, isFirst, onBack, actions }: TopBarProps) {
   const { t } = useLocale();
   const stack = useStack();
   return (
@@ -25,7 +27,7 @@ export function TopBar({ title, subtitle, isFirst, actions }: TopBarProps) {
         <IconButton
           icon="arrow-left"
           label={t('action.back')}
-          onPress={() => stack.isFocused() && stack.goBack()}
+          onPress={onBack ?? (() => stack.isFocused() && stack.goBack())}
         />
       )}
       <View style={[layouts.fill, !actions && styles.spaced]}>

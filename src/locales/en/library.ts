@@ -71,6 +71,8 @@ export const library = {
     imported_other: '{{total}} valuations imported.',
     projects_one: '{{total}} project imported.',
     projects_other: '{{total}} projects imported.',
+    merged_one: '{{total}} project merged.',
+    merged_other: '{{total}} projects merged.',
     skipped_one: '{{total}} project was already here, unchanged.',
     skipped_other: '{{total}} projects were already here, unchanged.',
     awaited_one: '{{total}} asset is in another part. Import it before you edit the project.',

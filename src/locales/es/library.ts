@@ -74,6 +74,8 @@ export const library: Translation<typeof english> = {
     imported_other: '{{total}} avalúos importados.',
     projects_one: 'Se importó {{total}} proyecto.',
     projects_other: 'Se importaron {{total}} proyectos.',
+    merged_one: 'Se combinó {{total}} proyecto.',
+    merged_other: 'Se combinaron {{total}} proyectos.',
     skipped_one: '{{total}} proyecto ya existía, sin cambios.',
     skipped_other: '{{total}} proyectos ya existían, sin cambios.',
     awaited_one: '{{total}} bien está en otra parte del archivo. Impórtela antes de editar el proyecto.',

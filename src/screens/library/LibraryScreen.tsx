@@ -1,12 +1,14 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { Dialog } from '../../components/feedback/Dialog';
 import { useTransfer } from '../../components/feedback/useTransfer';
-import { ActionButton, IconButton, layouts, Shell, useBrowserBack } from '../../components/layout';
+import { ActionButton, IconButton, layouts, Shell } from '../../components/layout';
+import { useBackOut } from '../../components/layout/useBackOut';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
 import { counted } from '../../locales/names';
 import type { LibraryEntry } from '../../services/database/listing';
+import { MergeScreen } from '../project/merge/MergeScreen';
 import { ActionMenu, type MenuSpec } from './ActionMenu';
 import type { EntryAction } from './CardFrame';
 import { EntryList } from './EntryList';
@@ -24,24 +26,14 @@ export function LibraryScreen({ navigation, route }: RouteProps<'Library'>) {
   const valuations = useLibraryActions(list);
   const projects = useProjectActions(list);
   const actionsFor = ({ kind }: LibraryEntry) => (kind === 'project' ? projects : valuations);
-  const { exportValuations, importValuations, isBusy, dialog } = useTransfer();
+  const { exportValuations, importValuations, isBusy, question, dialog } = useTransfer();
   const [ticked, setTicked] = useState<string[] | null>(null);
   const [menu, setMenu] = useState<MenuSpec | null>(null);
   const [doomed, setDoomed] = useState<LibraryEntry | null>(null);
   const incoming = route.params?.incoming;
   const projectCount = list.listing?.projects ?? 0;
 
-  const isChoosing = ticked !== null;
-  useBrowserBack(() => setTicked(null), isChoosing);
-  useEffect(() => {
-    if (!isChoosing || Platform.OS !== 'android') return;
-    const leaveChoosing = () => {
-      setTicked(null);
-      return true;
-    };
-    const subscription = BackHandler.addEventListener('hardwareBackPress', leaveChoosing);
-    return () => subscription.remove();
-  }, [isChoosing]);
+  useBackOut(() => setTicked(null), ticked !== null);
 
   const choose = (ids: string[]) =>
     ({
@@ -60,6 +52,12 @@ export function LibraryScreen({ navigation, route }: RouteProps<'Library'>) {
     if (action === 'press') return open();
     if (action === 'duplicate') return actions.duplicate(id);
     if (action === 'delete') return setDoomed(entry);
+    const exportLight = {
+      icon: 'image-off-outline',
+      label: t('merge.exportWithoutPhotos'),
+      onPress: () =>
+        exportValuations(t('merge.withoutPhotos', { name: whole }), [id], { withoutPhotos: true }),
+    } as const;
     setMenu({
       title: name,
       text: marks,
@@ -67,6 +65,7 @@ export function LibraryScreen({ navigation, route }: RouteProps<'Library'>) {
         { icon: 'folder-open-outline', label: t('library.open'), onPress: open },
         { icon: 'content-duplicate', label: t('library.duplicate'), onPress: () => actions.duplicate(id) },
         { icon: 'tray-arrow-up', label: t('library.export'), onPress: () => exportValuations(whole, [id]) },
+        ...(entry.kind === 'project' ? [exportLight] : []),
         choose([id]),
         { icon: 'delete-outline', label: t('action.delete'), colour: 'red', onPress: () => setDoomed(entry) },
       ],
@@ -91,6 +90,7 @@ export function LibraryScreen({ navigation, route }: RouteProps<'Library'>) {
     setTicked(null);
   }
 
+  if (question) return <MergeScreen key={question.offer.mine.id} {...question} />;
   return (
     <Shell
       isFixed
