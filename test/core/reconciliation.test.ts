@@ -76,7 +76,7 @@ test('the share inspected is by value, and an asset without a date takes the pro
     value: 2_668_800,
     share: 2_668_800 / 2_689_650,
     days: [],
-    undated: 12,
+    undated: 10,
   });
   expect(coverageOf(visitedShop)).toMatchObject({
     days: ['2026-10-28', '2026-10-29', '2026-10-30'],

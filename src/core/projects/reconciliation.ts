@@ -6,7 +6,7 @@ import { toCents, toDecimals } from '../rounding';
 import { sum } from '../statistics/summary';
 import type { Valuation } from '../valuation';
 import { isCounted, lineOf, type AssetLine } from './assetLine';
-import { allAssets, type AssetList } from './assetList';
+import { allAssets } from './assetList';
 import { breakdownOf } from './breakdown';
 import type { Project, ProjectRecord } from './project';
 import { totalsOf } from './totals';
@@ -128,24 +128,20 @@ export const wasInspected = (project: ProjectRecord, asset: Valuation): boolean 
 
 const foundAmong = remembered((lines: AssetLine[]) => {
   const found = lines.filter(({ own }) => isFound(own));
-  return { seen: found.length, value: sum(found.map(({ value }) => Math.round(value! * 100))) / 100 };
-});
-
-const datesFound = remembered((assets: AssetList) => {
-  const dates = allAssets(assets)
-    .filter(isFound)
-    .map(({ inspectionDate }) => inspectionDate);
-  return { dates: [...new Set(dates)], blanks: dates.filter((date) => date === null).length };
+  const dates = found.map(({ own }) => own.inspectionDate);
+  return {
+    seen: found.length,
+    value: sum(found.map(({ value }) => Math.round(value! * 100))) / 100,
+    dates: [...new Set(dates)],
+    blanks: dates.filter((date) => date === null).length,
+  };
 });
 
 /** How much of the total was inspected, and when. An asset found without a date takes the project's. */
 export function coverageOf(project: Project) {
   const { lines } = breakdownOf(project);
   const { total } = totalsOf(project);
-  const { seen, value, dates, blanks } =
-    project.inspection === 'notInspected'
-      ? { seen: 0, value: 0, dates: [], blanks: 0 }
-      : { ...foundAmong(lines), ...datesFound(project.assets) };
+  const { seen, value, dates, blanks } = foundAmong(project.inspection === 'notInspected' ? [] : lines);
   return {
     seen,
     all: lines.length,

@@ -16,7 +16,7 @@ export const reconciliation = {
     lines_one: '{{total}} line',
     lines_other: '{{total}} lines',
     withoutCost: '{{total}} without a cost',
-    asRecorded: 'Costs are as recorded, for each line’s whole quantity, and are not indexed.',
+    asRecorded: 'Costs are historical, not indexed, and for each line’s whole quantity.',
     currencies: 'Each currency is added up on its own, and none is converted.',
     aside_one:
       '{{total}} asset that is not in the register is also not found or excluded, so it is in no row.',
@@ -42,7 +42,7 @@ export const reconciliation = {
       inspectedLines: 'Valued lines that were inspected',
       first: 'First day',
       last: 'Last day',
-      undated: 'Assets found, with no date',
+      undated: 'Inspected lines with no date',
       balance: 'Working: the balance of cost after each step',
       checks: 'Checks, which should be 0',
       difference: 'Units that the steps do not account for',

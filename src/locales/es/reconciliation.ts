@@ -19,7 +19,7 @@ export const reconciliation: Translation<typeof english> = {
     lines_one: '{{total}} renglón',
     lines_other: '{{total}} renglones',
     withoutCost: '{{total}} sin costo',
-    asRecorded: 'Los costos son los registrados, por toda la cantidad de cada renglón y sin indexar.',
+    asRecorded: 'Los costos son históricos, sin indexar y por toda la cantidad de cada renglón.',
     currencies: 'Cada moneda se suma por separado y ninguna se convierte.',
     aside_one:
       '{{total}} bien no registrado figura además como no localizado o excluido, por lo que no entra en ninguna fila.',
@@ -46,7 +46,7 @@ export const reconciliation: Translation<typeof english> = {
       inspectedLines: 'Renglones valuados que se inspeccionaron',
       first: 'Primer día',
       last: 'Último día',
-      undated: 'Bienes localizados, sin fecha',
+      undated: 'Renglones inspeccionados sin fecha',
       balance: 'Cálculo: saldo del costo tras cada paso',
       checks: 'Comprobaciones, que deben dar 0',
       difference: 'Unidades que los pasos no explican',

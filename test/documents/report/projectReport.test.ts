@@ -226,6 +226,6 @@ test('the cover, the reconciliation and the certification give the same days and
 test('a total that was almost all inspected is not said to be wholly so', () => {
   const found = { sighting: 'found', inspectionDate: '2026-11-02' };
   expect(reportText(withTagged(machineShop, { 'O-01': found, 'O-02': found }))).toMatch(
-    /99\.9 % of the total value.* inspected on 2 November 2026\. The date is not recorded for 12 assets/,
+    /99\.9 % of the total value.* inspected on 2 November 2026\. The date is not recorded for 10 assets/,
   );
 });

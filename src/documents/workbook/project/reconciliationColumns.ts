@@ -48,8 +48,10 @@ export function reconciliationColumns({
   const entered = (key: string) => cell(ownKey(key));
   const isInspected: RowTest = {
     formula: () =>
-      project.inspection === 'notInspected' ? 'FALSE' : isAnyOf(cell('sighting'), [t('sighting.found')]),
-    holds: ({ own }) => wasInspected(project, own),
+      project.inspection === 'notInspected'
+        ? 'FALSE'
+        : allOf(isAnyOf(cell('sighting'), [t('sighting.found')]), `ISNUMBER(${cell('value')})`),
+    holds: ({ own, value }) => wasInspected(project, own) && value !== null,
   };
   const ifInspected = (from: string, column: Omit<AssetColumn, 'value'>) =>
     onlyWhere(isInspected, {
