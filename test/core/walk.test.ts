@@ -2,7 +2,7 @@ import { plantOf } from '../../dev/bench/plant';
 import { withAsset } from '../../src/core/edits';
 import { allAssets, assetListOf } from '../../src/core/projects/assetList';
 import { withChangedAssets } from '../../src/core/projects/edits';
-import { canUndo, withFinding, withoutStep } from '../../src/core/visit/findings';
+import { canUndo, withMark, withoutStep } from '../../src/core/visit/steps';
 import { assetMeantBy, walkOf, WHOLE_WALK } from '../../src/core/visit/walk';
 
 const plant = plantOf(300);
@@ -19,7 +19,7 @@ test('a place lists what is left in it and the open asset, and counts its own pr
   const walk = walkOf({ ...WHOLE_WALK, place: { key: 'nave 1', name: 'Nave 1' } });
   expect(numbers(walk.rows(plant.assets, 3))).toEqual([1, 13, 25]);
   const { assets } = withChangedAssets(plant, ['asset-1', 'asset-2', 'asset-13'], (own) =>
-    withFinding(own, { sighting: 'missing' }, TODAY),
+    withMark(own, { sighting: 'missing' }, TODAY),
   );
   expect(numbers(walk.rows(assets, 3, undefined, 'asset-13'))).toEqual([13, 25, 37]);
   expect(walk.progress(assets)).toEqual({
@@ -53,7 +53,7 @@ test.each([
 
 test('an Undo keeps other edits, and lapses once what it set has been changed elsewhere', () => {
   const [before] = allAssets(plant.assets);
-  const step = { before, after: withFinding(before, { sighting: 'found', condition: 5 }, TODAY) };
+  const step = { before, after: withMark(before, { sighting: 'found', condition: 5 }, TODAY) };
   expect(withoutStep(withAsset(step.after, { notes: 'Leaks' }), step)).toEqual(
     withAsset(before, { notes: 'Leaks' }),
   );

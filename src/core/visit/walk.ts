@@ -63,8 +63,6 @@ export const walkOf = remembered((view: WalkView) => {
   return { isSearch: matches !== null, lists, rows, progress };
 });
 
-export type WalkProgress = ReturnType<ReturnType<typeof walkOf>['progress']>;
-
 /** The one asset that a typed or scanned text means: the only match, or the only one with that very tag or serial. */
 export function assetMeantBy(assets: AssetList, search: string): Valuation | undefined {
   const walk = walkOf({ ...WHOLE_WALK, search });

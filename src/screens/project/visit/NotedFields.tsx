@@ -3,7 +3,7 @@ import { useRecordFields } from '../../../components/fields/useFields';
 import { Pair } from '../../../components/layout';
 import type { Asset } from '../../../core/fields/asset';
 import type { Valuation } from '../../../core/valuation';
-import { NOTED_FIELDS } from '../../../core/visit/findings';
+import { NOTED_FIELDS } from '../../../core/visit/steps';
 
 const { notes, usageValue, usageUnit, serial, location } = NOTED_FIELDS;
 

@@ -12,7 +12,7 @@ import { withAsset } from '../../../core/edits';
 import { ASSET_FIELDS, type Asset } from '../../../core/fields/asset';
 import { assetIn } from '../../../core/projects/assetList';
 import type { Valuation } from '../../../core/valuation';
-import { withFinding, type Finding } from '../../../core/visit/findings';
+import { withMark, type Mark } from '../../../core/visit/steps';
 import { assetMeantBy, walkOf } from '../../../core/visit/walk';
 import { labelOf } from '../../../locales/describeField';
 import { presentMoment } from '../../../services/device';
@@ -56,7 +56,6 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
   const close = () => correct(undefined);
   const addExtra = () => correct({ kind: 'extra' });
   const open = useLatestCallback(walk.open);
-  const told = describeProgress(progress.checked, progress.all, locale);
 
   /** Either way the next scan starts afresh: the box is emptied, or its text is left selected. */
   function scan(text: string) {
@@ -66,9 +65,9 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
     else if (searchBox.current) selectAll(searchBox.current, text.length);
   }
 
-  function mark(own: Valuation, finding: Finding) {
+  function mark(own: Valuation, finding: Mark) {
     const { today } = presentMoment();
-    steps.take(own.id, (asset) => withFinding(asset, finding, today), describeFinding(finding, locale));
+    steps.take(own.id, (asset) => withMark(asset, finding, today), describeFinding(finding, locale));
     walk.moveOn(own, finding.sighting);
     if (own.id === scannedId) searchBox.current?.focus();
     else Keyboard.dismiss();
@@ -95,7 +94,7 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
     <Shell
       isFixed
       title={t('visit.title')}
-      subtitle={told}
+      subtitle={describeProgress(progress.checked, progress.all, locale)}
       bar={
         <>
           {camera.failure && <IntakeNotice failure={camera.failure} />}
@@ -107,9 +106,8 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
         </>
       }
     >
-      <View style={styles.progress}>
+      <View aria-hidden style={styles.progress}>
         <ProgressBar
-          aria-label={told}
           animatedValue={progress.checked / (progress.all || 1)}
           color={PALETTE.green}
           style={styles.progress}
@@ -135,7 +133,7 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
               own={own}
               isCameraBusy={camera.isBusy}
               onOpen={open}
-              onFinding={(finding) => mark(own, finding)}
+              onMark={(finding) => mark(own, finding)}
               onNote={(changes) => note(own, changes)}
               onPhoto={() => camera.addFrom('camera')}
               onSplit={() => correct({ kind: 'split', assetId: own.id })}

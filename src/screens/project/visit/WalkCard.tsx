@@ -7,7 +7,7 @@ import { useLocale } from '../../../context/settings';
 import type { Asset } from '../../../core/fields/asset';
 import { LIMITS } from '../../../core/limits';
 import type { Valuation } from '../../../core/valuation';
-import type { Finding } from '../../../core/visit/findings';
+import type { Mark } from '../../../core/visit/steps';
 import { ExcludeDialog } from './ExcludeDialog';
 import { GradeStrip } from './GradeStrip';
 import { NotedFields } from './NotedFields';
@@ -17,14 +17,14 @@ interface WalkCardProps {
   own: Valuation;
   isCameraBusy: boolean;
   onOpen(id?: string): void;
-  onFinding(finding: Finding): void;
+  onMark(finding: Mark): void;
   onNote(changes: Partial<Asset>): void;
   onPhoto(): void;
   onSplit(): void;
 }
 
 /** All that can be said of an asset on the spot. */
-export function WalkCard({ own, isCameraBusy, onOpen, onFinding, onNote, onPhoto, onSplit }: WalkCardProps) {
+export function WalkCard({ own, isCameraBusy, onOpen, onMark, onNote, onPhoto, onSplit }: WalkCardProps) {
   const { t } = useLocale();
   const stack = useStack();
   const [isNoting, setNoting] = useState(false);
@@ -35,7 +35,7 @@ export function WalkCard({ own, isCameraBusy, onOpen, onFinding, onNote, onPhoto
       <WalkRow isOpen own={own} onOpen={onOpen} />
       <GradeStrip
         grade={own.sighting === 'found' ? own.asset.condition : null}
-        onGrade={(condition) => onFinding({ sighting: 'found', condition })}
+        onGrade={(condition) => onMark({ sighting: 'found', condition })}
       />
       <View style={layouts.wrap}>
         <ActionButton
@@ -49,7 +49,7 @@ export function WalkCard({ own, isCameraBusy, onOpen, onFinding, onNote, onPhoto
           isSnug
           icon="help-rhombus-outline"
           label={t('sighting.missing')}
-          onPress={() => onFinding({ sighting: 'missing' })}
+          onPress={() => onMark({ sighting: 'missing', condition: null })}
         />
       </View>
       {photos.length > 0 && (
@@ -84,7 +84,7 @@ export function WalkCard({ own, isCameraBusy, onOpen, onFinding, onNote, onPhoto
       {isExcluding && (
         <ExcludeDialog
           own={own}
-          onExclude={(reason) => onFinding({ sighting: 'excluded', reason })}
+          onExclude={(reason) => onMark({ sighting: 'excluded', reason })}
           onClose={() => setExcluding(false)}
         />
       )}

@@ -4,7 +4,7 @@ import { useProjectEditor, useWorkspace } from '../../../context/workspace';
 import { assetIn, type AssetList } from '../../../core/projects/assetList';
 import { withChangedAssets } from '../../../core/projects/edits';
 import type { Valuation } from '../../../core/valuation';
-import { canUndo, withoutStep, type Step } from '../../../core/visit/findings';
+import { canUndo, withoutStep, type Step } from '../../../core/visit/steps';
 
 type Change = (own: Valuation) => Valuation;
 

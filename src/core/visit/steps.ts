@@ -1,21 +1,16 @@
-import { withAsset, withField } from '../edits';
-import { ASSET_FIELDS, type Asset } from '../fields/asset';
+import { withField } from '../edits';
+import { ASSET_FIELDS } from '../fields/asset';
 import type { Field } from '../fields/field';
 import { valueIn } from '../fields/valueIn';
 import { VALUATION_FIELDS, type Valuation } from '../valuation';
+import { withFinding, type Finding } from './wholePlace';
 
-export type Finding =
-  | { sighting: 'found'; condition: NonNullable<Asset['condition']> }
-  | { sighting: 'missing' }
-  | { sighting: 'excluded'; reason: string };
+export type Mark = Finding | { sighting: 'excluded'; reason: string };
 
-/** Only an asset that was seen has an inspection date. */
-export const withFinding = (own: Valuation, finding: Finding, today: string): Valuation => ({
-  ...(finding.sighting === 'found' ? withAsset(own, { condition: finding.condition }) : own),
-  sighting: finding.sighting,
-  inspectionDate: finding.sighting === 'found' ? today : null,
-  exclusionReason: finding.sighting === 'excluded' ? finding.reason : '',
-});
+export const withMark = (own: Valuation, mark: Mark, today: string): Valuation =>
+  mark.sighting === 'excluded'
+    ? { ...own, sighting: mark.sighting, exclusionReason: mark.reason }
+    : withFinding(own, mark, today);
 
 const { notes, usageValue, usageUnit, serial, location, condition } = ASSET_FIELDS;
 const { sighting, inspectionDate, exclusionReason, photos } = VALUATION_FIELDS;
