@@ -111,8 +111,8 @@ test.each([{}, { cost: 4800 }])(
   },
 );
 
-test('next year’s register does not add the line to a duplicate', async () => {
-  const again = await imported(duplicateProject(await chairs(), newId, NOW), { book: 600 });
+test.each(['C1', ''])('next year’s register does not add a line tagged "%s" to a duplicate', async (tag) => {
+  const again = await imported(duplicateProject(await chairs({ tag }), newId, NOW), { tag, book: 600 });
   expect(column(again, 'bookValue')).toEqual([500, 75, 25, 170]);
 });
 

@@ -12,7 +12,7 @@ const saidOf = ([original]: Parts) => imprintOf(original).said;
 const identityOf = ({ tag, title, location, acquisitionDate }: Said) =>
   JSON.stringify([tag, title, location, acquisitionDate].map((text) => text ?? ''));
 
-/** The one line that these are. Parts whose original was deleted are still one, since they fit in its quantity. */
+/** Parts that no original lists, in a duplicate or after a deletion, are still one line if they fit in its quantity. */
 function soleLine(lines: Parts[] = []): Parts | undefined {
   if (lines.length < 2) return lines[0];
   const parts = lines.flat() as Parts;
@@ -56,15 +56,12 @@ export function matchLines(rows: RegisterRow[], lines: Parts[]): Map<RegisterRow
     groupedBy(rows, ({ values }) => values.tag ?? ''),
     groupedBy(lines, (line) => saidOf(line).tag || line[0].tag),
   );
+  const otherRows = rows.filter((row) => !matches.has(row));
+  const otherLines = lines.filter(([original]) => !matched.has(original));
+  const byIdentity = groupedBy(otherLines, (line) => identityOf(saidOf(line)));
   matchUnique(
-    groupedBy(
-      rows.filter((row) => !matches.has(row)),
-      ({ values }) => identityOf(values),
-    ),
-    groupedBy(
-      lines.filter((line) => line.length > 1 && !matched.has(line[0])),
-      (line) => identityOf(saidOf(line)),
-    ),
+    groupedBy(otherRows, ({ values }) => identityOf(values)),
+    new Map([...byIdentity].filter(([, alike]) => alike.flat().length > 1)),
   );
   return matches;
 }
