@@ -7,9 +7,9 @@ import { Refusal } from '../refusal';
 import { toCents, toDecimals } from '../rounding';
 import { sum } from '../statistics/summary';
 import type { Valuation } from '../valuation';
-import { withGroupFinding, type GroupFinding } from './wholePlace';
+import { withFinding, type Finding } from './wholePlace';
 
-export interface Part extends GroupFinding {
+export interface Part extends Finding {
   quantity: number;
 }
 
@@ -76,7 +76,7 @@ export function withSplit(
   const left = unitsLeft(original, parts);
   const lines = [
     ...(left > 0 ? [{ ...original, quantity: left }] : []),
-    ...parts.map((part) => ({ ...withGroupFinding(original, part, now.today), quantity: part.quantity })),
+    ...parts.map((part) => ({ ...withFinding(original, part, now.today), quantity: part.quantity })),
   ];
   const others = allAssets(project.assets).filter((asset) => asset !== original);
   if (others.length + lines.length > LIMITS.assets) throw new Refusal({ id: 'tooManyAssets' });

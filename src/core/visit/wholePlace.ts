@@ -1,18 +1,22 @@
+import { withAsset } from '../edits';
 import type { Asset } from '../fields/asset';
 import { assetIn } from '../projects/assetList';
 import { withChangedAssets } from '../projects/edits';
 import type { Project } from '../projects/project';
 import type { Valuation } from '../valuation';
-import { withFinding } from './findings';
 
 /** What was seen of several units at once. Without a condition, each keeps the one that it has. */
-export interface GroupFinding {
+export interface Finding {
   sighting: 'found' | 'missing';
   condition: Asset['condition'];
 }
 
-export const withGroupFinding = (own: Valuation, { sighting, condition }: GroupFinding, today: string) =>
-  withFinding(own, { sighting, condition: condition ?? own.asset.condition! }, today);
+export const withFinding = (own: Valuation, { sighting, condition }: Finding, today: string): Valuation => ({
+  ...(sighting === 'found' && condition !== null ? withAsset(own, { condition }) : own),
+  sighting,
+  exclusionReason: '',
+  inspectionDate: today,
+});
 
 export const uncheckedAmong = ({ assets }: Project, ids: readonly string[]): string[] =>
   ids.filter((id) => assetIn(assets, id)?.sighting === 'unchecked');
@@ -21,7 +25,7 @@ export const uncheckedAmong = ({ assets }: Project, ids: readonly string[]): str
 export const withAllMarked = (
   project: Project,
   ids: readonly string[],
-  finding: GroupFinding,
+  finding: Finding,
   today: string,
 ): Project =>
-  withChangedAssets(project, uncheckedAmong(project, ids), (own) => withGroupFinding(own, finding, today));
+  withChangedAssets(project, uncheckedAmong(project, ids), (own) => withFinding(own, finding, today));

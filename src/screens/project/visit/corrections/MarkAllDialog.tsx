@@ -4,7 +4,7 @@ import { PickList, Segments } from '../../../../components/fields/choices';
 import { useLocale } from '../../../../context/settings';
 import { useProjectEditor } from '../../../../context/workspace';
 import { ASSET_FIELDS } from '../../../../core/fields/asset';
-import { uncheckedAmong, withAllMarked, type GroupFinding } from '../../../../core/visit/wholePlace';
+import { uncheckedAmong, withAllMarked, type Finding } from '../../../../core/visit/wholePlace';
 import { optionName } from '../../../../locales/describeField';
 import { counted } from '../../../../locales/names';
 import { presentMoment } from '../../../../services/device';
@@ -24,7 +24,7 @@ export function MarkAllDialog({ assetIds, name, onClose }: MarkAllDialogProps) {
   const editor = useProjectEditor();
   const { commit, dialog } = useAssetsCommit();
   const [ids] = useState(() => uncheckedAmong(editor.current(), assetIds));
-  const [finding, setFinding] = useState<GroupFinding>({ sighting: 'found', condition: null });
+  const [finding, setFinding] = useState<Finding>({ sighting: 'found', condition: null });
   const title = t('markAll.title', { name });
   const count = counted(ids.length, locale);
 

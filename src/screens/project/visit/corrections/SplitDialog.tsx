@@ -9,7 +9,7 @@ import { ASSET_FIELDS } from '../../../../core/fields/asset';
 import { blankOf, fieldsOf, figure, type Figure } from '../../../../core/fields/field';
 import { assetIn } from '../../../../core/projects/assetList';
 import { canSplitInto, unitsIn, unitsLeft, withSplit } from '../../../../core/visit/split';
-import type { GroupFinding } from '../../../../core/visit/wholePlace';
+import type { Finding } from '../../../../core/visit/wholePlace';
 import { optionWord } from '../../../../locales/describeField';
 import { assetName } from '../../../../locales/describeProject';
 import { counted } from '../../../../locales/names';
@@ -17,12 +17,12 @@ import { freshId, presentMoment } from '../../../../services/device';
 import { useAssetsCommit } from '../../assets/useAssetsCommit';
 import { useProjectFields } from '../../useProjectFields';
 
-const FINDINGS: GroupFinding[] = [
+const FINDINGS: Finding[] = [
   ...ASSET_FIELDS.condition.options.map((condition) => ({ sighting: 'found' as const, condition })),
   { sighting: 'missing', condition: null },
 ];
 
-const keyOf = ({ sighting, condition }: GroupFinding) => `${sighting}${condition ?? ''}`;
+const keyOf = ({ sighting, condition }: Finding) => `${sighting}${condition ?? ''}`;
 
 const COUNT_FIELDS = fieldsOf(
   'split',
