@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
-import { casePath } from '../support/cases';
-import { expect, startValuation, test } from './fixtures';
+import { casePath, pickup } from '../support/cases';
+import { expect, importValuations, startValuation, test } from './fixtures';
 
 const picture = (page, name) => page.screenshot({ path: test.info().outputPath(`${name}.png`) });
 
@@ -101,6 +101,18 @@ test('a register and an index are dropped on their dialogs', async ({ app, page 
   await expect(app.control('Undo')).toBeVisible();
 });
 
+test('a drop on a report, which has a frame of its own, does nothing', async ({ app, page }) => {
+  await importValuations(app, [pickup]);
+  await app.go(/^Toyota Hilux/, 'Next', 'Results', 'PDF');
+  const report = page.frameLocator('iframe').locator('body');
+  await expect(report).toContainText('Toyota Hilux');
+  await page.evaluate(() =>
+    frames[0].addEventListener('dragover', (event) => (window.wasRefused = event.defaultPrevented)),
+  );
+  await drop(page, casePath('pickup.json'));
+  expect(await page.evaluate(() => window.wasRefused)).toBe(true);
+});
+
 test.describe(() => {
   test.use({ locale: 'es-MX', viewport: { width: 320, height: 640 } });
 
@@ -112,7 +124,6 @@ test.describe(() => {
     await letGo();
     await expect(app.text(/^No es una tabla/)).toBeVisible();
     await picture(page, 'refused');
-    await app.tap('Cerrar');
     await expect(page.getByRole('dialog')).toHaveCount(1);
   });
 });

@@ -3,8 +3,8 @@ import type { ByteSource } from '../../documents/byteSource';
 
 export interface DropTargetProps {
   takes: 'export' | 'table' | 'otherTable';
-  /** A screen's target takes nothing while a dialog is over it; a dialog's own does. */
-  isOfDialog?: boolean;
+  /** For a dialog, which shows the message itself. A screen's target takes nothing while a dialog is over it. */
+  onFault?(message: string): void;
   onFile(source: ByteSource, name: string): void;
 }
 

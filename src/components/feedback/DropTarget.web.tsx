@@ -12,17 +12,19 @@ import { Dialog } from './Dialog';
 import type { DropTargetProps } from './DropTarget';
 
 /** While its screen is in front, takes one file dropped anywhere in the window, with a hint during the drag. */
-export function DropTarget({ takes, isOfDialog = false, onFile }: DropTargetProps) {
+export function DropTarget({ takes, onFault, onFile }: DropTargetProps) {
   const { t } = useLocale();
   const isFocused = useIsFocused();
   const [isOver, setOver] = useState(false);
-  const [fault, setFault] = useState<Exclude<Dropped, File> | 'notATable' | null>(null);
+  const [fault, setFault] = useState<string | null>(null);
+  const isOfDialog = onFault !== undefined;
 
   const take = useEffectEvent((dropped: Dropped) => {
-    if (typeof dropped === 'string') return setFault(dropped);
+    const refuse = onFault ?? setFault;
+    if (typeof dropped === 'string') return refuse(t(`opening.fault.${dropped}`));
     // An export is text with commas, which the table reader would take for CSV.
-    if (takes !== 'export' && dropped.type === 'application/json') return setFault('notATable');
-    setFault(null);
+    if (takes !== 'export' && dropped.type === 'application/json')
+      return refuse(t('opening.fault.notATable'));
     onFile(sourceOfFile(dropped), dropped.name);
   });
   useEffect(() => {
@@ -39,7 +41,7 @@ export function DropTarget({ takes, isOfDialog = false, onFile }: DropTargetProp
       {fault && (
         <Dialog
           title={t('opening.failed')}
-          text={t(`opening.fault.${fault}`)}
+          text={fault}
           dismissLabel={t('action.close')}
           onDismiss={() => setFault(null)}
         />

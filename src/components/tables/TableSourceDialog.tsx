@@ -59,7 +59,11 @@ export function TableSourceDialog({ title, text, onRead, onDismiss }: TableSourc
         {isBusy && <ActivityIndicator aria-label={t('table.reading')} />}
         {failure ? <Notice tone="red" text={failure} /> : null}
       </Dialog>
-      <DropTarget isOfDialog takes="table" onFile={(source) => preview(() => gridsOfFile(source))} />
+      <DropTarget
+        takes="table"
+        onFault={setFailure}
+        onFile={(source) => preview(() => gridsOfFile(source))}
+      />
     </>
   );
 }
