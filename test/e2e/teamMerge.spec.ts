@@ -39,8 +39,8 @@ test('three people split the machine shop, and their files merge in either order
   const [ana, ben, cruz] = await Promise.all([1, 2, 3].map(() => profileWith(browser, shop)));
   const [anas, bens, cruzs] = await Promise.all([
     inspect(ana, 'M-01', { 'Serial or VIN': 'ANA-1' }, 0),
-    inspect(ben, 'M-01', { 'Serial or VIN': 'BEN-1', Brand: 'Ben’s brand' }, 1),
-    inspect(cruz, 'M-02', { 'Serial or VIN': 'CRUZ-2' }, 2),
+    inspect(ben, 'M-01', { 'Serial or VIN': 'BEN-1', Brand: 'Ben’s brand' }, 4),
+    inspect(cruz, 'M-02', { 'Serial or VIN': 'CRUZ-2' }, 8),
   ]);
 
   async function mergeAll(app, files) {

@@ -28,7 +28,7 @@ export const merging = {
     conflictsHint: 'Changed both here and in the file. Choose which to keep.',
     side: { mine: 'Mine', theirs: 'Theirs' },
     all: { mine: 'All mine', theirs: 'All theirs' },
-    rest: { mine: 'Mine for the rest', theirs: 'Theirs for the rest' },
+    rest: { mine: 'The rest mine', theirs: 'The rest theirs' },
     asIn: { mine: 'As it is here', theirs: 'As it is in the file' },
     unanswered_one: '{{total}} conflict to settle',
     unanswered_other: '{{total}} conflicts to settle',
@@ -89,6 +89,9 @@ export const merging = {
     nothingNew: 'Nothing new in this file',
     nothingNewHint:
       'Your project already has every change in it. You can still import the file’s version as a separate copy.',
+    signedThere:
+      'Your project has every change in it, but only the file’s version is complete. Import a copy to keep that one as it was signed.',
+    onlyOrder: 'Only the order of some photos, classes or other lists changes.',
     refused: 'These versions cannot be merged',
     refusedHint: 'You can import the file’s version as a separate copy.',
   },

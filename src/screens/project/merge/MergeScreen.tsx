@@ -7,6 +7,7 @@ import type { MergeQuestion } from '../../../components/feedback/useMergeQuestio
 import { ActionButton, AppText, layouts, Shell } from '../../../components/layout';
 import { useBackOut } from '../../../components/layout/useBackOut';
 import { useLocale } from '../../../context/settings';
+import { isEdited } from '../../../core/merging/history';
 import type { Difference, Side } from '../../../core/merging/mergeRecord';
 import { describeError } from '../../../locales/describeError';
 import { counted } from '../../../locales/names';
@@ -16,7 +17,7 @@ import { MergeList } from './MergeList';
 export function MergeScreen({ offer, answer, cancel }: MergeQuestion) {
   const locale = useLocale();
   const { t } = locale;
-  const { mine, incoming, conflicts, refusal } = offer;
+  const { mine, theirs, project, incoming, conflicts, refusal } = offer;
   const [sides, setSides] = useState<ReadonlyMap<string, Side>>(new Map());
   const choose = useLatestCallback((chosen: Difference[], side: Side) =>
     setSides((earlier) => new Map([...earlier, ...chosen.map(({ key }) => [key, side] as const)])),
@@ -24,7 +25,8 @@ export function MergeScreen({ offer, answer, cancel }: MergeQuestion) {
   useBackOut(cancel);
   useAnnouncement(t('merge.title'));
 
-  const canMerge = !refusal && incoming.length + conflicts.length > 0;
+  const canMerge = !refusal && (incoming.length + conflicts.length > 0 || isEdited(mine, project));
+  const isSignedThereOnly = theirs.status === 'complete' && mine.status === 'draft';
   const unanswered = conflicts.length - sides.size;
   const mainAction = canMerge
     ? ({ icon: 'call-merge', label: t('merge.action'), disabled: unanswered > 0 } as const)
@@ -64,7 +66,11 @@ export function MergeScreen({ offer, answer, cancel }: MergeQuestion) {
           hint={`${describeError(refusal, locale)} ${t('merge.refusedHint')}`}
         />
       ) : (
-        <StateView icon="check" title={t('merge.nothingNew')} hint={t('merge.nothingNewHint')} />
+        <StateView
+          icon="check"
+          title={t('merge.nothingNew')}
+          hint={t(isSignedThereOnly ? 'merge.signedThere' : 'merge.nothingNewHint')}
+        />
       )}
     </Shell>
   );

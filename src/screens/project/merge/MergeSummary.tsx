@@ -65,6 +65,7 @@ export function MergeSummary({ offer, arrivals, sides, onShow }: MergeSummaryPro
           remark={answers ? undefined : t('merge.provisional')}
         />
       </View>
+      {arrivals.length + conflicts.length === 0 && <AppText>{t('merge.onlyOrder')}</AppText>}
       {mine.status === 'complete' && <Notice text={t('merge.becomesDraft')} />}
     </PlainCard>
   );
