@@ -16,6 +16,7 @@ async function send(app, action = 'Export') {
 async function profileWith(browser, bytes) {
   const app = new Driver(await browser.newPage());
   await app.page.goto('/');
+  await expect(app.text('No valuations yet')).toBeVisible({ timeout: 60_000 });
   await receive(app, bytes);
   await expect(app.text('1 project imported.')).toBeVisible();
   return app;

@@ -51,3 +51,11 @@ test('an older version brings nothing new, and can still come in as a copy', asy
   await go('Import a copy');
   expect(await screen.findByText('Machine shop (imported)')).toBeVisible();
 });
+
+test('a version that cannot merge says why, and offers only a copy', async () => {
+  await pick({ ...theirs, currency: 'EUR' });
+  expect(screen.getByText(/Your project is in MXN and the file’s is in EUR/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Merge' })).toBeNull();
+  await tap('Cancel');
+  expect(await stored()).toHaveLength(1);
+});
