@@ -38,7 +38,7 @@ export function listingKeysOf({
   ]);
   return {
     // A search gives a project's assets in their own order.
-    dateKey: projectId ? String(position).padStart(8, '0') : `${valuationDate} ${createdAt} ${id}`,
+    dateKey: projectId ? (position ?? 0).toFixed(9).padStart(18, '0') : `${valuationDate} ${createdAt} ${id}`,
     nameKey: `${[...name].slice(0, NAME_KEY_LENGTH).join('')}\t${id}`,
     searchText: fold([...texts].join('\n')),
   };
