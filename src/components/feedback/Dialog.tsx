@@ -125,7 +125,11 @@ export function Dialog({
               {children}
             </View>
           ) : (
-            <ScrollView contentContainerStyle={layouts.stack} keyboardShouldPersistTaps="handled">
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={layouts.stack}
+              keyboardShouldPersistTaps="handled"
+            >
               {heading}
               {children}
             </ScrollView>
