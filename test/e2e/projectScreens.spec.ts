@@ -9,8 +9,9 @@ const REGISTER = `Clave\tDescripción\tClase\tCantidad\tCosto\tFecha de compra
 \tTotal\t\t\t286000`;
 
 /** Strained, it has long names and a total of thirteen digits. */
-function machineShopFile(isStrained) {
+function machineShopFile(isStrained, firstAsset = {}) {
   const file = readCase('machine-shop.json');
+  Object.assign(file.valuations[0].asset, firstAsset);
   if (isStrained) {
     for (const record of [...file.projects, ...file.valuations])
       record.title += ' de la planta de fundición número dos';
@@ -60,4 +61,11 @@ onEveryDevice('a project’s screens', async ({ app, page, t, inspect, isStraine
   await app.tap('PDF');
   await expect(app.report).toContainText('Milling machine');
   await inspect('report');
+
+  await app.go(back, back, starting(t('visit.title')));
+  await inspect('visit');
+  await reload(page);
+  await app.giveFiles(t('library.import'), machineShopFile(isStrained, { condition: 4 }));
+  await expect(app.text(t('merge.conflictsHint'))).toBeVisible();
+  await inspect('merge');
 });
