@@ -16,10 +16,11 @@ async function open(asset = mill) {
   await go(/^Machine shop/, /^Assets: /, new RegExp(`^${asset.tag || 'Untitled'}`));
 }
 
+/** Without its history of edits. */
 async function stored({ id } = mill) {
   await settle(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
   const { library } = await openWorkspace();
-  return assetIn((await library.getProject(machineShop.id)).assets, id);
+  return { ...assetIn((await library.getProject(machineShop.id)).assets, id), changes: [] };
 }
 
 const expectLine = (amount) => expect(screen.getByText(`MXN ${amount}`)).toBeOnTheScreen();
