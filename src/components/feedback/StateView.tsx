@@ -18,7 +18,7 @@ interface StateViewProps {
 /** An empty or failed page, with what to do next. */
 export function StateView({ icon, title, hint, action }: StateViewProps) {
   return (
-    <ScrollView contentContainerStyle={styles.state}>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.state}>
       <Icon name={icon ?? 'alert-circle-outline'} size="state" colour={icon ? 'subtitle' : 'red'} />
       <AppText kind="section" role="heading" aria-level={2} style={styles.text}>
         {title}
