@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { upload } from './driver';
 import { drawPhoto } from './samples/drawPhoto';
 import { exportOf } from './samples/exportOf';
+import { sampleProject } from './samples/project';
 import { demoValuations, SAMPLE_APPRAISER } from './samples/valuations';
 import { withWebBuild } from './webBuild';
 
@@ -19,8 +20,11 @@ void withWebBuild(async (install) => {
   }
 
   const jpeg = await drawPhoto(page, 0);
-  await app.giveFiles('Import', upload('library.json', await exportOf(demoValuations(1), () => jpeg)));
-  await app.text('5 valuations imported').waitFor();
+  await app.giveFiles(
+    'Import',
+    upload('library.json', await exportOf([sampleProject(120), ...demoValuations(1)], () => jpeg)),
+  );
+  await app.text(/imported/).waitFor();
   await app.tap('Settings');
   await app.type('Appraiser name', SAMPLE_APPRAISER.appraiserName);
   await app.type('Firm', SAMPLE_APPRAISER.firm);
@@ -28,9 +32,12 @@ void withWebBuild(async (install) => {
   await capture('library');
   await app.go(/^Toyota/, 'Next', /^Ross/);
   await capture('method');
-  await app.tap('Results');
-  await capture('results');
-  await app.tap('PDF');
+  await app.go('Results', 'Library', /^Metalworking plant/);
+  await capture('project');
+  await app.tap(/^Site visit/);
+  await app.tap(/^Found/, 'radio');
+  await capture('visit');
+  await app.go('Back', 'Results', 'PDF');
   execFileSync('pdftoppm', ['-png', '-r', '100', '-singlefile', '-', `${FOLDER}/report`], {
     input: await app.printReport(),
   });
