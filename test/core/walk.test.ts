@@ -9,7 +9,7 @@ const plant = plantOf(300);
 const TODAY = '2026-11-02';
 const numbers = (rows) => rows.map(({ id }) => Number(id.slice(6)));
 
-test.each([0, 5, 127, 128, 299])('from asset %i the list goes round once, in order', (from) => {
+test.each([0, 5, 99, 100, 299])('from asset %i the list goes round once, in order', (from) => {
   expect(numbers(walkOf(WHOLE_WALK).rows(plant.assets, Infinity, `asset-${from}`))).toEqual(
     Array.from({ length: 300 }, (_, i) => (from + i) % 300),
   );

@@ -1,7 +1,7 @@
 import { remembered } from '../remembered';
 import type { Valuation } from '../valuation';
 
-const CHUNK_SIZE = 128;
+const CHUNK_SIZE = 100;
 
 /**
  * A project's assets in order, in chunks that later versions share. Changing, totalling or saving one asset
