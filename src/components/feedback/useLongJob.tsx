@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { useLocale } from '../../context/settings';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { describeError } from '../../locales/describeError';
 import { pacedCheckpoint } from '../../services/transfer/pacing';
 import { Dialog } from './Dialog';
+import { JobProgress } from './JobProgress';
 import { useToast } from './toasts';
 
 type Shown = { title: string; progress: number; cancel(): void } | { title: string; text: string };
@@ -40,9 +39,7 @@ export function useLongJob() {
     shown &&
     ('progress' in shown ? (
       <Dialog isSticky title={shown.title} onDismiss={shown.cancel}>
-        <View style={{ height: 4 }}>
-          <ProgressBar animatedValue={shown.progress} aria-label={shown.title} />
-        </View>
+        <JobProgress label={shown.title} progress={shown.progress} />
       </Dialog>
     ) : (
       <Dialog {...shown} dismissLabel={t('action.close')} onDismiss={() => setShown(null)} />

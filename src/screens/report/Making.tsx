@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { View } from 'react-native';
+import { JobProgress } from '../../components/feedback/JobProgress';
 import { WaitingView } from '../../components/feedback/StateView';
 import { ActionButton, layouts } from '../../components/layout';
-import { PALETTE } from '../../constants/tokens';
 import { useStack } from '../../context/routes';
 import { useLocale } from '../../context/settings';
 
@@ -14,13 +13,7 @@ export function Making({ progress }: { progress: number | undefined }) {
     <WaitingView label={t('report.making')}>
       {progress !== undefined && (
         <>
-          <View style={styles.bar}>
-            <ProgressBar
-              style={styles.track}
-              animatedValue={progress}
-              aria-label={t('projectReport.progress')}
-            />
-          </View>
+          <JobProgress label={t('projectReport.progress')} progress={progress} />
           <View style={layouts.row}>
             <ActionButton label={t('action.cancel')} onPress={() => stack.goBack()} />
           </View>
@@ -29,8 +22,3 @@ export function Making({ progress }: { progress: number | undefined }) {
     </WaitingView>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { alignSelf: 'stretch', height: 4 },
-  track: { backgroundColor: PALETTE.rule },
-});
