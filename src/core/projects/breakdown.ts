@@ -1,3 +1,4 @@
+import { groupedBy } from '../groupedBy';
 import { appraise } from '../appraise';
 import { findingsOf, type Findings } from '../statements';
 import { isCounted, lineOf, resolvedOf, type AssetLine } from './assetLine';
@@ -20,13 +21,7 @@ function subtotalsBy<Of>(
   lines: AssetLine[],
   keyOf: (line: AssetLine) => Of,
 ): Subtotal<Of>[] {
-  const groups = new Map<Of, AssetLine[]>();
-  for (const line of lines) {
-    const key = keyOf(line);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(line);
-  }
-  return [...groups].map(([of, members]) => ({
+  return [...groupedBy(lines, keyOf)].map(([of, members]) => ({
     of,
     totals: totalsOfAssets(
       project,

@@ -1,3 +1,4 @@
+import { groupedBy } from '../groupedBy';
 import type { Reason } from '../reasons';
 import { remembered } from '../remembered';
 import type { Valuation } from '../valuation';
@@ -8,14 +9,7 @@ import { termsFor, type Terms } from './resolve';
 
 const NONE: readonly Valuation[] = [];
 
-const byClass = remembered((list: AssetList) => {
-  const members = new Map<string | null, Valuation[]>();
-  for (const asset of allAssets(list)) {
-    if (!members.has(asset.classId)) members.set(asset.classId, []);
-    members.get(asset.classId)!.push(asset);
-  }
-  return members;
-});
+const byClass = remembered((list: AssetList) => groupedBy(allAssets(list), ({ classId }) => classId));
 
 /** The same array for as long as no asset changes. */
 export const assetsOfClass = ({ assets }: Project, classId: string | null) =>

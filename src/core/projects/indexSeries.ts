@@ -1,3 +1,4 @@
+import { groupedBy } from '../groupedBy';
 import { yearOf } from '../days';
 import { checkFigure, usable } from '../fields/rules';
 import { isReason, reason, type Reason } from '../reasons';
@@ -43,11 +44,7 @@ function byPoints(series: IndexSeries, valuationDate: string): (acquired: string
   if (isBad) return () => reason('badSeries');
 
   // A bare year in a monthly series takes all of that year's points.
-  const byYear = new Map<number, typeof points>();
-  for (const point of points) {
-    const year = yearOf(point.period);
-    if (!byYear.get(year)?.push(point)) byYear.set(year, [point]);
-  }
+  const byYear = groupedBy(points, ({ period }) => yearOf(period));
 
   const known = new Map<string, Indices | Reason>();
   function indicesOf(period: string): Indices | Reason {

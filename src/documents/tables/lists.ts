@@ -27,18 +27,3 @@ export function remembering<T>(work: (text: string) => T): (text: string) => T {
     return known.get(text)!;
   };
 }
-
-/** The items under each key, in the order in which they come. */
-export function groupedBy<T>(
-  items: readonly T[],
-  keyOf: (item: T, index: number) => string,
-): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  items.forEach((item, index) => {
-    const key = keyOf(item, index);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  });
-  return groups;
-}

@@ -1,3 +1,4 @@
+import { groupedBy } from '../../../core/groupedBy';
 import { best, distinct } from '../lists';
 import { anyOf, wordsOf } from '../words';
 import { isFigure } from './levels';
@@ -50,15 +51,10 @@ function blocksOf(lines: Cells[], periods: (string | null)[]): Block[] {
 
 const textsAt = (lines: DatedLine[], place: number) => textsOf(lines.map(({ cells }) => cells[place]));
 
-function groupedBy(lines: DatedLine[], keyOf: (line: DatedLine) => string | undefined): DatedLine[][] {
-  const groups = new Map<string | undefined, DatedLine[]>();
+/** A line without a label belongs to the one above it. */
+function underLabels(lines: DatedLine[], keyOf: (line: DatedLine) => string | undefined): DatedLine[][] {
   let key: string | undefined;
-  for (const line of lines) {
-    key = keyOf(line) ?? key;
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(line);
-  }
-  return [...groups.values()];
+  return [...groupedBy(lines, (line) => (key = keyOf(line) ?? key)).values()];
 }
 
 const periodsIn = (stacks: DatedLine[][]) =>
@@ -70,7 +66,7 @@ function stacksOf(body: DatedLine[], places: number[]): DatedLine[][] {
   while (periodsIn(stacks) < body.length) {
     const before = stacks;
     const parted = places
-      .map((place) => before.flatMap((lines) => groupedBy(lines, ({ cells }) => cells[place]?.text)))
+      .map((place) => before.flatMap((lines) => underLabels(lines, ({ cells }) => cells[place]?.text)))
       .filter(
         (parts) =>
           parts.length <= body.length / 2 &&

@@ -1,8 +1,9 @@
+import { groupedBy } from '../../../core/groupedBy';
 import { toCents } from '../../../core/rounding';
 import type { TableQuestion } from '../choices';
 import { textOf } from '../frame/lines';
 import type { CellGrid } from '../grid/grid';
-import { commonest, groupedBy } from '../lists';
+import { commonest } from '../lists';
 import { outlineOf, shownLine } from '../roles/outline';
 import type { TableContext } from '../roles/types';
 import { roughAmount } from './cells';

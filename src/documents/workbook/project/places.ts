@@ -1,3 +1,4 @@
+import { groupedBy } from '../../../core/groupedBy';
 import { allAssets } from '../../../core/projects/assetList';
 import { placeNames, placeOf } from '../../../core/projects/assetQuery';
 import type { Project } from '../../../core/projects/project';
@@ -10,12 +11,8 @@ const MOST_PLACES = 200;
 
 /** The places that the Summary lists, from the most valuable down. Assets are added up by a place's number. */
 export function placesOf(project: Project, { t }: Locale) {
-  const byName = new Map<string, Valuation[]>();
-  for (const asset of allAssets(project.assets)) {
-    const name = placeNames(project.assets).get(placeOf(asset))!;
-    if (!byName.has(name)) byName.set(name, []);
-    byName.get(name)!.push(asset);
-  }
+  const names = placeNames(project.assets);
+  const byName = groupedBy(allAssets(project.assets), (asset) => names.get(placeOf(asset))!);
   const named = [...byName]
     .flatMap(([name, assets]) => (name ? { name, assets, total: totalsOfAssets(project, assets).total } : []))
     .sort((a, b) => b.total - a.total);

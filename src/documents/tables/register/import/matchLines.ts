@@ -1,5 +1,5 @@
+import { groupedBy } from '../../../../core/groupedBy';
 import { totalUnits } from '../../../../core/visit/split';
-import { groupedBy } from '../../lists';
 import type { RegisterRow } from '../types';
 import type { AssetValues, ValueKey } from './assetValues';
 import { imprintOf } from './imprint';

@@ -1,6 +1,7 @@
+import { groupedBy } from '../../../../core/groupedBy';
 import { allAssets } from '../../../../core/projects/assetList';
 import type { Project } from '../../../../core/projects/project';
-import { commonest, groupedBy } from '../../lists';
+import { commonest } from '../../lists';
 import { classKey, classNamesOf } from '../classNames';
 import type { RegisterRow } from '../types';
 import { imprintOf } from './imprint';
