@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
-import { PALETTE, RADIUS, SPACE } from '../../constants/tokens';
+import { View } from 'react-native';
 import { useLocale } from '../../context/settings';
+import { CountTile } from '../CountTile';
+import { JobProgress } from '../feedback/JobProgress';
 import { AppText, layouts, PlainCard } from '../layout';
-import { CountTile } from './CountTile';
 import type { TableReading } from './reading';
 
 interface LineCountsProps {
@@ -16,7 +15,6 @@ interface LineCountsProps {
 export function LineCounts({ reading: { rows, skipped, takenCount }, onShow }: LineCountsProps) {
   const { t, print } = useLocale();
   const total = rows.length + skipped.length;
-  const share = takenCount / Math.max(total, 1);
   const progress = t('table.progress', { taken: print.money(takenCount), total: print.money(total) });
 
   const tile = (name: 'read' | 'leftOut' | 'skipped', count: number, tone: 'green' | 'amber') => (
@@ -36,16 +34,7 @@ export function LineCounts({ reading: { rows, skipped, takenCount }, onShow }: L
         {tile('skipped', skipped.length, 'amber')}
       </View>
       <View style={layouts.tight}>
-        {/* In a browser, Paper's bar takes its parent's whole height and does not tell its value. */}
-        <View style={styles.bar}>
-          <ProgressBar
-            progress={share}
-            color={PALETTE.green}
-            aria-label={progress}
-            aria-valuenow={Math.round(share * 100)}
-            style={styles.bar}
-          />
-        </View>
+        <JobProgress label={progress} progress={takenCount / Math.max(total, 1)} />
         <AppText kind="caption" colour="secondary" aria-hidden>
           {progress}
         </AppText>
@@ -53,7 +42,3 @@ export function LineCounts({ reading: { rows, skipped, takenCount }, onShow }: L
     </PlainCard>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { height: SPACE.sm, borderRadius: RADIUS.pill },
-});

@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
+import { CountTile } from '../../../components/CountTile';
 import { Notice } from '../../../components/feedback/Notice';
 import { AppText, FigureLine, layouts, PlainCard } from '../../../components/layout';
-import { CountTile } from '../../../components/tables/CountTile';
 import { useLocale } from '../../../context/settings';
 import type { Side } from '../../../core/merging/mergeRecord';
 import { totalByChoice, type Arrival } from '../../../core/merging/preview';

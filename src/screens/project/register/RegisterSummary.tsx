@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { CountTile } from '../../../components/CountTile';
 import { Notice } from '../../../components/feedback/Notice';
 import { FigureLine, layouts, PlainCard } from '../../../components/layout';
-import { CountTile } from '../../../components/tables/CountTile';
 import { useLocale } from '../../../context/settings';
 import { LINE_FILTERS, type LineFilter } from './AssetLinesPanel';
 import type { RegisterState } from './useRegister';
