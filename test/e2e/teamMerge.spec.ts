@@ -48,6 +48,7 @@ test('three people split the machine shop, and their files merge in either order
     for (const file of files) {
       await receive(app, file);
       await expect(app.control('New photos: 1')).toBeVisible();
+      await expect(app.page.getByRole('img', { name: '1 photo' }).locator('img')).toHaveCount(1);
       if (file === bens) {
         await expect(app.control('Merge')).toBeDisabled();
         await app.tap('Theirs: BEN-1', 'radio');
@@ -95,6 +96,7 @@ test.describe('in Spanish on a narrow screen', () => {
     await app.tap('Eliminados: 1');
     await expect(page.getByRole('radio')).toHaveCount(0);
     await page.goBack();
+    await app.tap('Descartar');
     await expect(app.text('Cancelado. No se modificó nada.')).toBeVisible();
     await page.setViewportSize({ width: 320, height: 640 });
     await receive(app, await exportOf([machineShop]));

@@ -32,13 +32,17 @@ test('Merge waits for every answer, and gives the total that it showed', async (
   expect(await screen.findByText(promised)).toBeVisible();
 });
 
-test('going back, or losing the screen, cancels with nothing changed', async () => {
+test('going back asks before it drops choices, and then cancels with nothing changed, as losing the screen does', async () => {
   const before = await stored();
+  const goBack = () =>
+    Platform.OS === 'android' ? settle(() => DeviceEventEmitter.emit('hardwareBackPress')) : tap('Back');
   await pick(theirs);
   await tap('All theirs');
-  await (Platform.OS === 'android'
-    ? settle(() => DeviceEventEmitter.emit('hardwareBackPress'))
-    : tap('Back'));
+  await goBack();
+  await tap('Stay');
+  expect(screen.getByText('Every conflict is settled')).toBeVisible();
+  await goBack();
+  await tap('Discard');
   expect(await screen.findByText('Cancelled. Nothing was changed.')).toBeOnTheScreen();
   await pick(theirs);
   await relaunch();

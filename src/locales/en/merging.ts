@@ -33,6 +33,8 @@ export const merging = {
     unanswered_one: '{{total}} conflict to settle',
     unanswered_other: '{{total}} conflicts to settle',
     answered: 'Every conflict is settled',
+    discardTitle: 'Discard your choices?',
+    discardText: 'Nothing has been merged yet. If you leave, the sides that you chose are lost.',
     theyDeleted: 'Changed here, deleted in the file',
     youDeleted: 'Deleted here, changed in the file',
     keep: 'Keep it',

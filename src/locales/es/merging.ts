@@ -36,6 +36,8 @@ export const merging: Translation<typeof english> = {
     unanswered_one: '{{total}} conflicto por resolver',
     unanswered_other: '{{total}} conflictos por resolver',
     answered: 'No quedan conflictos por resolver',
+    discardTitle: '¿Descartar lo que eligió?',
+    discardText: 'Aún no se ha combinado nada. Si sale, tendrá que resolver los conflictos de nuevo.',
     theyDeleted: 'Se editó aquí y se eliminó en el archivo',
     youDeleted: 'Se eliminó aquí y se editó en el archivo',
     keep: 'Conservar',

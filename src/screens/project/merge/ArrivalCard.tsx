@@ -7,7 +7,8 @@ import type { Difference } from '../../../core/merging/mergeRecord';
 import type { Arrival } from '../../../core/merging/preview';
 import { counted } from '../../../locales/names';
 import type { MergeOffer } from '../../../services/transfer/mergeProject';
-import { describeIncoming, ownerName } from './describeDifference';
+import { describeIncoming, ownerName, photosIn } from './describeDifference';
+import { PhotoStrip } from './PhotoStrip';
 
 export const CHANGE_TONES = { added: 'green', changed: 'blue', deleted: 'red' } as const;
 
@@ -54,6 +55,7 @@ export const ArrivalCard = memo(function ArrivalCard({
           <AppText kind="strong">{t('merge.newPhotos', counted(newPhotos, locale))}</AppText>
         </View>
       )}
+      <PhotoStrip photos={[...new Set(differences.flatMap(photosIn))]} />
     </PlainCard>
   );
 });

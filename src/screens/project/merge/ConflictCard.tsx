@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, layouts, PlainCard, Touchable } from '../../../components/layout';
+import { AppText, Icon, layouts, PlainCard, Touchable, useScreenWidth } from '../../../components/layout';
 import { PALETTE, RADIUS, SPACE } from '../../../constants/tokens';
 import { useLocale } from '../../../context/settings';
 import type { Difference, Side } from '../../../core/merging/mergeRecord';
 import type { MergeOffer } from '../../../services/transfer/mergeProject';
-import { describeConflict, ownerName } from './describeDifference';
+import { describeConflict, ownerName, photosIn } from './describeDifference';
+import { PhotoStrip } from './PhotoStrip';
 
 export const SIDES = ['mine', 'theirs'] as const;
 
@@ -24,6 +25,7 @@ export const ConflictCard = memo(function ConflictCard({
   onChoose,
 }: ConflictCardProps) {
   const locale = useLocale();
+  const { fitsTables } = useScreenWidth();
   const name = ownerName(conflict.ownerId, offer, locale);
   const words = describeConflict(conflict, offer, locale);
   return (
@@ -34,7 +36,8 @@ export const ConflictCard = memo(function ConflictCard({
         </AppText>
         <AppText colour="subtitle">{words.label}</AppText>
       </View>
-      <View role="radiogroup" aria-label={`${name}: ${words.label}`} style={styles.sides}>
+      <PhotoStrip photos={photosIn(conflict)} />
+      <View role="radiogroup" aria-label={`${name}: ${words.label}`} style={layouts.wrap}>
         {SIDES.map((side) => {
           const isOn = side === chosen;
           return (
@@ -44,7 +47,12 @@ export const ConflictCard = memo(function ConflictCard({
               aria-checked={isOn}
               aria-label={`${locale.t(`merge.side.${side}`)}: ${words[side]}`}
               onPress={() => onChoose([conflict], side)}
-              style={[layouts.fill, layouts.tight, styles.side, isOn && styles.chosen]}
+              style={[
+                fitsTables ? layouts.fill : styles.alone,
+                layouts.tight,
+                styles.side,
+                isOn && styles.chosen,
+              ]}
             >
               <View style={layouts.row}>
                 <Icon
@@ -66,7 +74,7 @@ export const ConflictCard = memo(function ConflictCard({
 });
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', gap: SPACE.sm },
+  alone: { width: '100%' },
   side: { padding: SPACE.sm, borderWidth: 1, borderColor: PALETTE.fieldBorder, borderRadius: RADIUS.card },
   chosen: { borderColor: PALETTE.blue, backgroundColor: PALETTE.chosen },
 });

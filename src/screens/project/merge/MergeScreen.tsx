@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { Dialog } from '../../../components/feedback/Dialog';
 import { StateView } from '../../../components/feedback/StateView';
 import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import type { MergeQuestion } from '../../../components/feedback/useMergeQuestion';
@@ -20,9 +21,11 @@ export function MergeScreen({ offer, answer, cancel }: MergeQuestion) {
   const { mine, theirs, project, incoming, conflicts, refusal } = offer;
   const [sides, setSides] = useState<ReadonlyMap<string, Side>>(new Map());
   const choose = useLatestCallback((chosen: Difference[], side: Side) =>
-    setSides((earlier) => new Map([...earlier, ...chosen.map(({ key }) => [key, side] as const)])),
+    setSides((earlier) => chosen.reduce((all, { key }) => all.set(key, side), new Map(earlier))),
   );
-  useBackOut(cancel);
+  const [isLeaving, setLeaving] = useState(false);
+  const goBack = () => (sides.size > 0 ? setLeaving(true) : cancel());
+  useBackOut(goBack);
   useAnnouncement(t('merge.title'));
 
   const canMerge = !refusal && (incoming.length + conflicts.length > 0 || isEdited(mine, project));
@@ -37,7 +40,7 @@ export function MergeScreen({ offer, answer, cancel }: MergeQuestion) {
       isFixed
       title={t('merge.title')}
       subtitle={mine.title.trim() || t('library.untitledProject')}
-      onBack={cancel}
+      onBack={goBack}
       bar={
         <>
           {canMerge && conflicts.length > 0 && (
@@ -70,6 +73,15 @@ export function MergeScreen({ offer, answer, cancel }: MergeQuestion) {
           icon="check"
           title={t('merge.nothingNew')}
           hint={t(isSignedThereOnly ? 'merge.signedThere' : 'merge.nothingNewHint')}
+        />
+      )}
+      {isLeaving && (
+        <Dialog
+          title={t('merge.discardTitle')}
+          text={t('merge.discardText')}
+          dismissLabel={t('table.stay')}
+          confirm={{ label: t('table.discard'), colour: 'red', onPress: cancel }}
+          onDismiss={() => setLeaving(false)}
         />
       )}
     </Shell>

@@ -4,7 +4,7 @@ import { unseenBy } from '../../../core/merging/history';
 import type { Both, Difference, Side } from '../../../core/merging/mergeRecord';
 import { assetIn } from '../../../core/projects/assetList';
 import type { Project } from '../../../core/projects/project';
-import type { AssetPhoto } from '../../../core/valuation';
+import type { AssetPhoto, Valuation } from '../../../core/valuation';
 import { assetName } from '../../../locales/describeProject';
 import type { Locale } from '../../../locales/locale';
 import { counted } from '../../../locales/names';
@@ -31,6 +31,13 @@ function partName({ kind, ownerId, mine, theirs }: Difference, versions: Version
   return t('merge.part.photo', {
     name: String(photos.findIndex(({ id }) => id === (part as AssetPhoto).id) + 1),
   });
+}
+
+/** The photo that differs, or those of an asset that is on one side only. */
+export function photosIn({ kind, fields, mine, theirs }: Difference): AssetPhoto[] {
+  const part = mine ?? theirs;
+  if (kind.name === 'photo') return [part as AssetPhoto];
+  return kind.name === 'asset' && fields.length === 0 ? (part as Valuation).photos : [];
 }
 
 const readerOf = (difference: Difference, side: Side) => (field: Field) =>
