@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { openWorkspace } from '../../src/context/workspace';
 import { lineOf, needsAttention } from '../../src/core/projects/assetLine';
 import { allAssets } from '../../src/core/projects/assetList';
-import { withoutAssets } from '../../src/core/projects/edits';
+import { withChangedAssets, withoutAssets } from '../../src/core/projects/edits';
 import { machineShop } from '../support/cases';
 import { field, go, launch, sharedFile, tap, type } from '../support/phone/app';
 import { sqlite } from '../support/phone/sqlite';
@@ -40,6 +40,36 @@ describe('the project', () => {
     await go(SHOP, 'Need attention: 3');
     await shows(/M-07/);
     expect(screen.queryByText(/M-01/)).toBeNull();
+  });
+
+  test('is sent from its own menu, with what was just typed', async () => {
+    await launch(machineShop);
+    await go(SHOP, /^Details/);
+    await type('Title', 'Foundry');
+    await go('Export, duplicate or delete', 'Export');
+    const { projects, valuations } = JSON.parse(await (await sharedFile()).text());
+    expect([projects[0].title, valuations.length]).toEqual(['Foundry', 18]);
+  });
+
+  test('is duplicated and deleted from its own menu, and each leads to the library', async () => {
+    await launch(machineShop);
+    await go(SHOP, 'Export, duplicate or delete', 'Duplicate', /^Machine shop \(copy/);
+    await go('Export, duplicate or delete', 'Delete');
+    await shows(/18 assets/);
+    await tap('Delete');
+    await shows('1 project');
+    expect(sqlite.rows('SELECT title FROM projects')).toEqual([['Machine shop']]);
+  });
+
+  test('stays a draft while an asset is excluded without a reason, and leads to that field', async () => {
+    const { id } = allAssets(valuedShop.assets).find(({ sighting }) => sighting === 'excluded');
+    await launch(withChangedAssets(valuedShop, [id], (asset) => ({ ...asset, exclusionReason: ' ' })));
+    await go(SHOP, 'Results', 'Save');
+    expect((await stored()).status).toBe('draft');
+    await tap(/^Give the reason for/);
+    await type('Reason for excluding it', 'Leased');
+    await go('Back', 'Save');
+    await waitFor(async () => expect((await stored()).status).toBe('complete'));
   });
 
   test('asks before its currency changes, and takes the change back', async () => {

@@ -1,6 +1,8 @@
 import type { Field } from '../fields/field';
 import { checkField } from '../fields/rules';
 import { SHARE_FIELDS, shareFieldOf } from '../liquidation';
+import { remembered } from '../remembered';
+import type { Valuation } from '../valuation';
 import { isOutOfDate } from './indexSeries';
 import { PROJECT_FIELDS, type IndexSeries, type Project, type ProjectRecord } from './project';
 import { headlineTotal, totalsOf } from './totals';
@@ -17,13 +19,21 @@ export const projectFieldsToCorrect = (project: ProjectRecord, today: string): F
     checkField(field, project[field.key], { valuationDate: project.valuationDate, yearMade: null, today }),
   );
 
-/** Once every counted asset has a value and no open question. */
+const unexplainedAmong = remembered((assets: readonly Valuation[]) =>
+  assets.filter(({ sighting, exclusionReason }) => sighting === 'excluded' && exclusionReason.trim() === ''),
+);
+
+export const excludedWithoutReason = ({ assets }: Project): Valuation[] =>
+  assets.chunks.flatMap(unexplainedAmong);
+
+/** Once every counted asset has a value and no open question, and every excluded one its reason. */
 export function canCompleteProject(project: Project, today: string): boolean {
   const totals = totalsOf(project);
   return (
     headlineTotal(project, totals) !== null &&
     totals.unvalued +
       totals.questions +
+      excludedWithoutReason(project).length +
       seriesToConfirm(project).length +
       projectFieldsToCorrect(project, today).length ===
       0

@@ -1,5 +1,6 @@
 export const projectScreens = {
   overview: {
+    menu: 'Export, duplicate or delete',
     details: 'Details',
     titleExample: 'e.g. Monterrey plant',
     tile: { all: 'Assets', unchecked: 'Not inspected', attention: 'Need attention' },
@@ -77,6 +78,9 @@ export const projectScreens = {
     unvalued_other: '{{total}} assets have no value yet, so this is a draft.',
     questions_one: '{{total}} asset has an open question, so this is a draft.',
     questions_other: '{{total}} assets have an open question, so this is a draft.',
+    unexplained_one: '{{total}} asset is excluded without a reason, so this is a draft.',
+    unexplained_other: '{{total}} assets are excluded without a reason, so this is a draft.',
+    explain: 'Give the reason for {{name}}',
     noneCounted: 'Every asset is excluded or was not found, so there is no total.',
     showThem_one: 'Show it',
     showThem_other: 'Show them',

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const projectScreens: Translation<typeof english> = {
   overview: {
+    menu: 'Exportar, duplicar o eliminar',
     details: 'Datos',
     titleExample: 'p. ej., Planta Monterrey',
     tile: { all: 'Bienes', unchecked: 'Sin inspección', attention: 'Requieren atención' },
@@ -81,6 +82,9 @@ export const projectScreens: Translation<typeof english> = {
     unvalued_other: '{{total}} bienes aún no tienen valor, por lo que es un borrador.',
     questions_one: '{{total}} bien tiene una pregunta pendiente, por lo que es un borrador.',
     questions_other: '{{total}} bienes tienen una pregunta pendiente, por lo que es un borrador.',
+    unexplained_one: '{{total}} bien está excluido sin motivo, por lo que es un borrador.',
+    unexplained_other: '{{total}} bienes están excluidos sin motivo, por lo que es un borrador.',
+    explain: 'Indicar el motivo de {{name}}',
     noneCounted: 'Todos los bienes están excluidos o no se localizaron, por lo que no hay total.',
     showThem_one: 'Mostrarlo',
     showThem_other: 'Mostrarlos',

@@ -24,6 +24,7 @@ import { CountTiles } from './CountTiles';
 import { DetailsPanel } from './DetailsPanel';
 import { IndicesLink } from './IndicesLink';
 import { LinkCard } from './LinkCard';
+import { ProjectMenu } from './ProjectMenu';
 
 export function ProjectScreen({ navigation, route }: RouteProps<'Project'>) {
   const { id } = route.params;
@@ -52,6 +53,7 @@ export function ProjectScreen({ navigation, route }: RouteProps<'Project'>) {
     <Shell
       title={project.title.trim() || t(isEmpty ? 'library.newProject' : 'library.untitledProject')}
       subtitle={project.client}
+      actions={!isEmpty && <ProjectMenu />}
       bar={
         !isEmpty && (
           <>

@@ -5,12 +5,19 @@ import { useStack } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useProjectEditor } from '../../../context/workspace';
 import type { Field } from '../../../core/fields/field';
-import { projectFieldsToCorrect, seriesToConfirm, sharesLacking } from '../../../core/projects/completion';
+import { MEMBERSHIP_FIELDS } from '../../../core/fields/membership';
+import {
+  excludedWithoutReason,
+  projectFieldsToCorrect,
+  seriesToConfirm,
+  sharesLacking,
+} from '../../../core/projects/completion';
 import { pointsUpTo } from '../../../core/projects/indexSeries';
 import type { IndexSeries, Project } from '../../../core/projects/project';
 import { withSeries } from '../../../core/projects/seriesEdits';
 import { totalsOf } from '../../../core/projects/totals';
 import { labelOf } from '../../../locales/describeField';
+import { assetName } from '../../../locales/describeProject';
 import { counted } from '../../../locales/names';
 import { presentMoment } from '../../../services/device';
 import { DETAILS_FORM } from '../overview/DetailsPanel';
@@ -57,6 +64,8 @@ export function ProjectNotices({ project }: { project: Project }) {
         ? stack.popTo('Project', { id, field: field.name })
         : stack.setParams({ field: field.name }),
   });
+  const unexplained = excludedWithoutReason(project);
+  const [toExplain] = unexplained;
   const [refused] = projectFieldsToCorrect(project, presentMoment().today);
   return (
     <>
@@ -72,6 +81,16 @@ export function ProjectNotices({ project }: { project: Project }) {
             action={showAssets(totals[kind], 'attention')}
           />
         ))}
+      {toExplain && (
+        <Notice
+          text={t('projectResults.unexplained', counted(unexplained.length, locale))}
+          action={{
+            label: t('projectResults.explain', { name: assetName(toExplain, locale) }),
+            onPress: () =>
+              stack.navigate('Asset', { id: toExplain.id, field: MEMBERSHIP_FIELDS.exclusionReason.name }),
+          }}
+        />
+      )}
       {seriesToConfirm(project).map((series) => (
         <OldSeriesNotice key={series.id} project={project} series={series} />
       ))}
