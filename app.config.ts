@@ -1,5 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import { CodeGenerator, withMainActivity, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withMainActivity,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import { version } from './package.json';
 
 /** The release build is the default. The development build installs beside it, and may reach Metro. */
@@ -53,6 +59,15 @@ const withOpenedFiles: ConfigPlugin = (base) =>
         comment: '//',
       }).contents;
     }
+    return mod;
+  });
+
+/** A Bluetooth scanner that wakes or sleeps changes `navigation`, for which Android would start the screens anew. */
+const withScanners: ConfigPlugin = (base) =>
+  withAndroidManifest(base, (mod) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults).$;
+    const handled = new Set(activity['android:configChanges']!.split('|')).add('navigation');
+    activity['android:configChanges'] = [...handled].join('|');
     return mod;
   });
 
@@ -127,4 +142,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withOpenedFiles(config);
+export default withScanners(withOpenedFiles(config));

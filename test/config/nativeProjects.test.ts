@@ -92,3 +92,8 @@ test('Android forgets an opened file on a remount or from recents, and keeps one
     /class MainActivity.*fun onNewIntent[^}]*setIntent\(intent\)[^}]*}.*fun onCreate/s,
   );
 });
+
+test('a scanner that connects or sleeps does not start the screens anew on Android', () => {
+  const [, handled] = /configChanges="(.*?)"/.exec(generated('android/app/src/main/AndroidManifest.xml'));
+  expect(handled.split('|')).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']));
+});
