@@ -8,6 +8,9 @@ import { IconButton, LinkButton, type IconButtonSpec } from './buttons';
 import { AppText } from './AppText';
 import { useScreenWidth } from './useScreenWidth';
 
+/** A phone would shrink a longer title as far as 4 points, and ignores `minimumFontScale`. It is cut short instead. */
+const LONGEST_FITTED_TITLE = 24;
+
 export interface TopBarProps {
   title: string;
   subtitle?: string;
@@ -36,7 +39,7 @@ export function TopBar({ title, subtitle, isFirst, onBack, actions }: TopBarProp
           role="heading"
           aria-level={1}
           numberOfLines={1}
-          adjustsFontSizeToFit
+          adjustsFontSizeToFit={title.length <= LONGEST_FITTED_TITLE}
           maxFontSizeMultiplier={1.25}
         >
           {title}
