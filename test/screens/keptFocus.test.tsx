@@ -25,14 +25,14 @@ function holdersOf({ parent }) {
   return typeof parent.type === 'string' ? [parent, ...holdersOf(parent)] : holdersOf(parent);
 }
 
-/** All but the values of colours. Gaining a colour counts, since a first background makes a native view. */
+/** All but the values of colours and of the keyboard's room. Gaining a colour counts, since a first background makes a native view. */
 const buildAround = (input) =>
   holdersOf(input).map((view) => ({
     ...Object.fromEntries(FLATTENING_PROPS.map((prop) => [prop, view.props[prop]])),
     ...Object.fromEntries(
       Object.entries(styleOf(view)).map(([key, value]) => [
         key,
-        /^(background|border\w*)Color$/.test(key) || value,
+        /^((background|border\w*)Color|paddingBottom)$/.test(key) || value,
       ]),
     ),
   }));

@@ -7,21 +7,16 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { MEASURE, PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
+import { AboveKeyboard } from '../layout/AboveKeyboard';
 import { layouts } from '../layout/layouts';
 import { ActionButton, type ButtonSpec } from '../layout/buttons';
 import { GivesWay } from '../layout/GivesWay';
 import { AppText } from '../layout/AppText';
+import { Scroller } from '../layout/Scroller';
 import { useBrowserBack } from '../layout/useBrowserBack';
 
 const OpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
@@ -64,9 +59,9 @@ function Overlay({ children }: { children: ReactNode }) {
     <Portal>
       {/* A portal draws outside the scope, which a dialog opened from this one needs too. */}
       <OpenCountContext value={setOpenCount}>
-        <KeyboardAvoidingView behavior="padding" style={layouts.fill}>
+        <AboveKeyboard style={layouts.fill}>
           <View style={layouts.fill}>{children}</View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </OpenCountContext>
     </Portal>
   );
@@ -125,14 +120,10 @@ export function Dialog({
               {children}
             </View>
           ) : (
-            <ScrollView
-              tabIndex={0}
-              contentContainerStyle={layouts.stack}
-              keyboardShouldPersistTaps="handled"
-            >
+            <Scroller tabIndex={0} contentContainerStyle={layouts.stack}>
               {heading}
               {children}
-            </ScrollView>
+            </Scroller>
           )}
           <GivesWay style={layouts.wrap}>
             <ActionButton label={dismissLabel ?? t('action.cancel')} onPress={onDismiss} />

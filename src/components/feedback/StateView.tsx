@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { MEASURE, SPACE } from '../../constants/tokens';
 import { layouts } from '../layout/layouts';
 import { ActionButton, type ButtonSpec } from '../layout/buttons';
 import { Icon, type IconName } from '../layout/Icon';
 import { AppText } from '../layout/AppText';
+import { Scroller } from '../layout/Scroller';
 
 interface StateViewProps {
   /** Without one, the state is an error. */
@@ -18,7 +19,7 @@ interface StateViewProps {
 /** An empty or failed page, with what to do next. */
 export function StateView({ icon, title, hint, action }: StateViewProps) {
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.state}>
+    <Scroller tabIndex={0} contentContainerStyle={styles.state}>
       <Icon name={icon ?? 'alert-circle-outline'} size="state" colour={icon ? 'subtitle' : 'red'} />
       <AppText kind="section" role="heading" aria-level={2} style={styles.text}>
         {title}
@@ -31,7 +32,7 @@ export function StateView({ icon, title, hint, action }: StateViewProps) {
           <ActionButton filled {...action} />
         </View>
       )}
-    </ScrollView>
+    </Scroller>
   );
 }
 

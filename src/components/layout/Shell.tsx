@@ -1,11 +1,13 @@
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import { SaveFailure } from '../feedback/SaveFailure';
 import { ToastOutlet } from '../feedback/toasts';
+import { AboveKeyboard } from './AboveKeyboard';
 import { layouts } from './layouts';
 import { GivesWay } from './GivesWay';
+import { Scroller } from './Scroller';
 import { TopBar, type TopBarProps } from './TopBar';
 import { RevealContext, usePageScroll, type Reveal } from './usePageScroll';
 
@@ -25,14 +27,13 @@ interface ShellProps extends TopBarProps {
 
 /** Every screen: a white header, a pale page, and a white bar that clears the keyboard and the safe area. */
 export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
-  const { scroller, page, reveal, revealFocusedField, onScroll, onLayout } = usePageScroll();
+  const { scroller, page, reveal } = usePageScroll();
   useImperativeHandle(ref, () => ({ reveal }));
 
   return (
     <RevealContext value={reveal}>
       <SafeAreaView style={styles.frame}>
-        {/* Android draws edge to edge and no longer resizes for the keyboard, so both platforms need the padding. */}
-        <KeyboardAvoidingView behavior="padding" style={layouts.fill}>
+        <AboveKeyboard style={layouts.fill}>
           <GivesWay role="banner" style={styles.header}>
             <TopBar {...top} />
           </GivesWay>
@@ -41,21 +42,11 @@ export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
             {isFixed ? (
               children
             ) : (
-              <ScrollView
-                ref={scroller}
-                onScroll={onScroll}
-                onLayout={onLayout}
-                keyboardShouldPersistTaps="handled"
-              >
-                <View
-                  ref={page}
-                  onFocus={revealFocusedField}
-                  collapsable={false}
-                  style={[layouts.content, styles.page]}
-                >
+              <Scroller ref={scroller}>
+                <View ref={page} collapsable={false} style={[layouts.content, styles.page]}>
                   {children}
                 </View>
-              </ScrollView>
+              </Scroller>
             )}
             <ToastOutlet />
           </View>
@@ -64,7 +55,7 @@ export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
               <View style={[layouts.content, styles.bar]}>{bar}</View>
             </GivesWay>
           ) : null}
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </SafeAreaView>
     </RevealContext>
   );

@@ -1,4 +1,5 @@
 // What screens lay themselves out with.
+export * from './AboveKeyboard';
 export * from './AppText';
 export * from './buttons';
 export * from './Columns';
@@ -9,6 +10,7 @@ export * from './layouts';
 export * from './Pager';
 export * from './Panel';
 export * from './PhotoImage';
+export * from './Scroller';
 export * from './Shell';
 export * from './TopBar';
 export * from './Touchable';

@@ -1,11 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Dialog } from '../../components/feedback/Dialog';
 import { SaveFailure } from '../../components/feedback/SaveFailure';
 import { TextEntry } from '../../components/fields/TextEntry';
-import { AppText, GivesWay, IconButton, layouts, LinkButton } from '../../components/layout';
+import {
+  AboveKeyboard,
+  AppText,
+  GivesWay,
+  IconButton,
+  layouts,
+  LinkButton,
+  Scroller,
+} from '../../components/layout';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
@@ -21,6 +29,8 @@ export function PhotoViewerScreen({ navigation, route }: RouteProps<'Photo'>) {
   const [wanted, view] = useState(route.params.index);
   const [isRemoving, setRemoving] = useState(false);
   const { width, height } = useWindowDimensions();
+  // From iOS 26 a swipe anywhere goes back, and would take the photo's own swipes and drags.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   const isLandscape = width > height;
   const index = Math.min(wanted, photos.length - 1);
   const photo = photos[index];
@@ -49,7 +59,7 @@ export function PhotoViewerScreen({ navigation, route }: RouteProps<'Photo'>) {
   return (
     <SafeAreaView role="main" style={styles.dark}>
       <StatusBar style="light" />
-      <KeyboardAvoidingView behavior="padding" style={[layouts.fill, layouts.content]}>
+      <AboveKeyboard style={[layouts.fill, layouts.content]}>
         <GivesWay style={[layouts.row, styles.top]}>
           <IconButton icon="close" colour="surface" label={t('action.close')} onPress={close} />
           <AppText kind="cardTitle" colour="surface" style={layouts.fill}>
@@ -77,7 +87,7 @@ export function PhotoViewerScreen({ navigation, route }: RouteProps<'Photo'>) {
             uri={photo.localUri}
             onSwipe={(step) => photos[index + step] && view(index + step)}
           />
-          <ScrollView keyboardShouldPersistTaps="handled" style={[styles.tray, isLandscape && styles.beside]}>
+          <Scroller style={[styles.tray, isLandscape && styles.beside]}>
             <View style={[layouts.card, styles.tools]}>
               <TextEntry
                 key={photo.id}
@@ -106,9 +116,9 @@ export function PhotoViewerScreen({ navigation, route }: RouteProps<'Photo'>) {
                 />
               </View>
             </View>
-          </ScrollView>
+          </Scroller>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       {isRemoving && (
         <Dialog
           title={t('photos.removeTitle')}
