@@ -6,6 +6,7 @@ import { allAssets, assetIn, assetListOf, byPosition, changesSince } from '../co
 import { canCompleteProject } from '../core/projects/completion';
 import { withChangedAssets, withResolvedChange } from '../core/projects/edits';
 import type { Project, ProjectRecord } from '../core/projects/project';
+import { tallyInSteps } from '../core/projects/totals';
 import { Refusal } from '../core/refusal';
 import type { Appraiser } from '../core/settings';
 import type { Checkpoint } from '../documents/exchange/format';
@@ -13,16 +14,20 @@ import { fromRecord, toRecord, type ValuationRecord } from '../documents/exchang
 import { presentMoment } from '../services/device';
 import { editStamp } from '../services/editStamp';
 import type { Library } from '../services/library';
+import { pacedCheckpoint, stageOf } from '../services/transfer/pacing';
 import type { Editor, RecordKind } from './editor';
 import { lastSeen } from './lastSeen';
 import type { ValuationEditor } from './valuationEditor';
 
 export type ProjectChange = (project: Project) => Project;
 
+const READING_SHARE = 0.8;
+
 export const projectKindOf = (library: Library): RecordKind<Project> => ({
-  async load(id, checkpoint) {
-    const project = await library.getProject(id, checkpoint);
+  async load(id, checkpoint = pacedCheckpoint()) {
+    const project = await library.getProject(id, stageOf(checkpoint, 0, READING_SHARE));
     if (!project) throw new Refusal({ id: 'valuationGone' });
+    await tallyInSteps(project, stageOf(checkpoint, READING_SHARE, 1));
     return project;
   },
   save: library.saveProject,

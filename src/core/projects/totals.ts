@@ -1,9 +1,12 @@
+import type { Checkpoint } from '../checkpoint';
 import { shareFieldOf } from '../liquidation';
 import { remembered } from '../remembered';
 import type { Valuation } from '../valuation';
 import { isCounted, lineOf, lineUnder, type AssetLine } from './assetLine';
 import type { AssetClass, Project, ProjectRecord } from './project';
 import { termsByClass, termsFor, type Terms } from './resolve';
+
+const QUICK_LINES = 300;
 
 /** Amounts are in cents, so that adding them is exact. */
 const noTally = () => ({
@@ -107,9 +110,38 @@ function tallyOf(project: ProjectRecord, table: object, chunk: readonly Valuatio
   return counted;
 }
 
-function talliesOf(project: Project): ChunkTally[] {
+const talliesSoFar = remembered((_: Project): ChunkTally[] => []);
+
+/** The tallies of the first chunks, or of them all. */
+function talliesOf(project: Project, count = project.assets.chunks.length): ChunkTally[] {
+  const [tallies, table] = [talliesSoFar(project), termsByClass(project)];
+  const { chunks } = project.assets;
+  for (let i = tallies.length; i < count; i++) tallies.push(tallyOf(project, table, chunks[i]!));
+  return tallies;
+}
+
+/** Whether so few lines have changed that the totals can be had between two frames. */
+export function isQuickToTotal(project: Project): boolean {
   const table = termsByClass(project);
-  return project.assets.chunks.map((chunk) => tallyOf(project, table, chunk));
+  let lines = 0;
+  for (const chunk of project.assets.chunks.slice(talliesSoFar(project).length)) {
+    const latest = latestTallies.get(chunk);
+    if (!latest) lines += chunk.length;
+    else if (latest.table !== table)
+      for (const { classId, terms, tally } of latest.byClass)
+        if (terms !== termsFor(project, classId)) lines += tally.assets;
+  }
+  return lines <= QUICK_LINES;
+}
+
+/** Works the lines out a chunk at a time, so that the totals are then had at once. */
+export async function tallyInSteps(project: Project, checkpoint: Checkpoint): Promise<void> {
+  if (isQuickToTotal(project)) return;
+  const count = project.assets.chunks.length;
+  for (let done = 0; done < count; done++) {
+    await checkpoint(done / count);
+    talliesOf(project, done + 1);
+  }
 }
 
 export const totalsOf = remembered((project: Project): Totals =>
@@ -130,6 +162,9 @@ export const classTotals = remembered(
       .map(([assetClass, own]) => ({ assetClass, totals: addUp(own) }));
   },
 );
+
+export const totalsOfClass = (project: Project, classId: string): Totals =>
+  classTotals(project).find(({ assetClass }) => assetClass?.id === classId)?.totals ?? addUp([]);
 
 /** The total that the project's basis of value states. */
 export function headlineTotal(project: Pick<ProjectRecord, 'basisOfValue'>, totals: Totals): number | null {

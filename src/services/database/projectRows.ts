@@ -1,8 +1,10 @@
 import { assetIn, assetListOf, changesSince } from '../../core/projects/assetList';
 import type { Project } from '../../core/projects/project';
+import { tallyInSteps } from '../../core/projects/totals';
 import type { Valuation } from '../../core/valuation';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { projectFrom, summaryOf, type ProjectSummary } from '../../documents/exchange/projectRecord';
+import { pacedCheckpoint, stageOf } from '../transfer/pacing';
 import { columnOf, type Connection } from './connection';
 import { listingKeysOf } from './searching';
 import { strayFiles } from './strayFiles';
@@ -11,6 +13,7 @@ import { deleteValuations, droppedFiles, readValuations, storeValuations } from 
 
 /** How many assets are read or written between two turns of the screen. */
 const ASSETS_AT_ONCE = 250;
+const TOTALLING_SHARE = 0.1;
 
 export const readSummaries = async (db: Connection, ids: string[]): Promise<ProjectSummary[]> =>
   (await TABLES.projects.list(db, ids)).map(({ dateKey, nameKey, searchText, ...summary }) => summary);
@@ -43,8 +46,9 @@ export async function writeProject(
   db: Connection,
   project: Project,
   stored?: Project,
-  checkpoint?: Checkpoint,
+  checkpoint: Checkpoint = pacedCheckpoint(),
 ): Promise<void> {
+  await tallyInSteps(project, stageOf(checkpoint, 0, TOTALLING_SHARE));
   await TABLES.projects.save(db, [{ ...summaryOf(project), ...listingKeysOf(project) }]);
 
   const before = stored?.assets ?? assetListOf([]);
@@ -56,11 +60,12 @@ export async function writeProject(
       db,
       removed.map(({ id }) => id),
     );
+  const writing = stageOf(checkpoint, TOTALLING_SHARE, 1);
   for (let from = 0; from < revisions.length; from += ASSETS_AT_ONCE) {
-    await checkpoint?.(from / revisions.length);
+    await writing(from / revisions.length);
     await storeValuations(db, revisions.slice(from, from + ASSETS_AT_ONCE));
   }
-  await checkpoint?.(1);
+  await writing(1);
 }
 
 /** With its assets. Gives their photos' files. To be called inside a transaction. */

@@ -5,18 +5,27 @@ import { nextTurn } from './nextTurn';
 export const BATCH_SIZE = 50;
 
 /** Lets a long job through for this long before the screen gets a turn. */
-const WORK_SPELL_MS = 40;
+const WORK_SPELL_MS = 12;
+const REPORT_EVERY_MS = 100;
 
-/** A checkpoint that reports progress, lets the screen draw, and throws once the job is cancelled. */
-export function pacedCheckpoint(signal: AbortSignal, report: (progress: number) => void) {
+/** A checkpoint that lets the screen draw, reports progress, and throws once the job is cancelled. */
+export function pacedCheckpoint(signal?: AbortSignal, report?: (progress: number) => void): Checkpoint {
   let lastPause = Date.now();
-  return async (progress: number): Promise<void> => {
-    if (Date.now() - lastPause >= WORK_SPELL_MS) {
-      report(progress);
-      await nextTurn();
-      lastPause = Date.now();
+  let lastReport = lastPause;
+  function stopIfCancelled() {
+    if (signal?.aborted) throw new Error('Cancelled');
+  }
+  return (progress) => {
+    const now = Date.now();
+    if (now - lastPause < WORK_SPELL_MS) return stopIfCancelled();
+    if (now - lastReport >= REPORT_EVERY_MS) {
+      lastReport = now;
+      report?.(progress);
     }
-    if (signal.aborted) throw new Error('Cancelled');
+    return nextTurn().then(() => {
+      lastPause = Date.now();
+      stopIfCancelled();
+    });
   };
 }
 

@@ -2,23 +2,33 @@ import { View } from 'react-native';
 import { ActionButton, AppText, layouts } from '../../../components/layout';
 import { useStack } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
-import { totalsOf, type Totals } from '../../../core/projects/totals';
+import type { Totals } from '../../../core/projects/totals';
 import { className, totalLabel } from '../../../locales/describeProject';
 import { RunningTotal } from '../RunningTotal';
 import type { ClassProps } from './useClassFields';
 
+interface ClassBarProps extends ClassProps {
+  totals: Totals;
+  whole: Totals;
+  isBehind: boolean;
+}
+
 /** The class's total over the project's, and the way on: to the next class or, after the last, to the results. */
-export function ClassBar({ project, assetClass, totals }: ClassProps & { totals: Totals }) {
+export function ClassBar({ project, assetClass, totals, whole, isBehind }: ClassBarProps) {
   const locale = useLocale();
   const { t, print } = locale;
   const stack = useStack();
   const { id, currency, classes } = project;
   const next = classes[classes.indexOf(assetClass) + 1];
-  const whole = totalsOf(project);
   return (
     <>
       <View>
-        <RunningTotal name={className(assetClass, locale)} totals={totals} currency={currency} />
+        <RunningTotal
+          name={className(assetClass, locale)}
+          totals={totals}
+          currency={currency}
+          isBehind={isBehind}
+        />
         <View accessible style={layouts.spread}>
           <AppText kind="caption" colour="secondary">
             {totalLabel(whole, locale, t('assetClass.wholeProject'))}

@@ -4,9 +4,10 @@ import { StateView } from '../../../components/feedback/StateView';
 import { Columns, Shell } from '../../../components/layout';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
+import { useTalliedProject } from '../../../context/useTalliedProject';
 import { useOpenProject } from '../../../context/workspace';
 import { withoutClass } from '../../../core/projects/classEdits';
-import { classTotals } from '../../../core/projects/totals';
+import { totalsOf, totalsOfClass } from '../../../core/projects/totals';
 import { className } from '../../../locales/describeProject';
 import { counted } from '../../../locales/names';
 import { useAssetsCommit } from '../assets/useAssetsCommit';
@@ -24,6 +25,7 @@ export function ClassScreen({ navigation, route }: RouteProps<'ProjectClass'>) {
   const locale = useLocale();
   const { t, print } = locale;
   const project = useOpenProject();
+  const { tallied, isBehind } = useTalliedProject();
   const { commit, dialog } = useAssetsCommit();
   const [isLeaving, setLeaving] = useState(false);
   const place = project.classes.findIndex((one) => one.id === classId);
@@ -54,8 +56,8 @@ export function ClassScreen({ navigation, route }: RouteProps<'ProjectClass'>) {
     });
 
   const of = { project, assetClass };
-  const { totals } = classTotals(project)[place]!;
-  const lack = describeLack(project, classId, totals, locale);
+  const totals = totalsOfClass(tallied, classId);
+  const lack = describeLack(tallied, classId, totals, locale);
   const standing = t('assetClass.place', {
     place: print.money(place + 1),
     total: print.money(project.classes.length),
@@ -66,7 +68,7 @@ export function ClassScreen({ navigation, route }: RouteProps<'ProjectClass'>) {
       title={className(assetClass, locale)}
       subtitle={[standing, project.title.trim()].filter(Boolean).join(' · ')}
       actions={<ClassActions {...of} onRemove={remove} />}
-      bar={<ClassBar {...of} totals={totals} />}
+      bar={<ClassBar {...of} totals={totals} whole={totalsOf(tallied)} isBehind={isBehind} />}
     >
       <Columns
         first={
