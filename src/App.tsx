@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogScope } from './components/feedback/Dialog';
 import { StateView, WaitingView } from './components/feedback/StateView';
 import { ToastScope } from './components/feedback/toasts';
+import { JobScope } from './components/feedback/useLongJob';
 import { drawIcon } from './components/layout/Icon';
 import { TapGuard } from './components/layout/TapGuard';
 import { useBrowserBack } from './components/layout/useBrowserBack';
@@ -155,7 +156,9 @@ function Opening() {
       <ErrorBoundary FallbackComponent={Crashed} onError={opened.workspace.editor.flush}>
         <ToastScope>
           <DialogScope>
-            <Screens />
+            <JobScope>
+              <Screens />
+            </JobScope>
           </DialogScope>
         </ToastScope>
       </ErrorBoundary>

@@ -7,6 +7,8 @@ const AUTOSAVE_MS = 400;
 
 type Identified = { id: string };
 
+export type WayBack = (checkpoint: Checkpoint) => Promise<void>;
+
 export interface RecordKind<Item extends Identified> {
   load(id: string, checkpoint?: Checkpoint): Promise<Item>;
   save(record: Item, stored: Item | undefined, checkpoint?: Checkpoint): Promise<unknown>;
@@ -71,11 +73,6 @@ export function createEditor() {
     announce();
   }
 
-  function wayBackTo(before: Identified) {
-    const after = current;
-    return after === before ? null : () => void (current === after && setCurrent(before));
-  }
-
   /** Unsaved work is never dropped for another record: this gives false while it cannot be saved. */
   const switchTo = (kind: RecordKind<Identified>, id: string, blank?: Identified, checkpoint?: Checkpoint) =>
     whenFree(async () => {
@@ -91,8 +88,34 @@ export function createEditor() {
       return true;
     });
 
+  /**
+   * For a change too large to save in passing: writes it first, and takes it up only if that was neither
+   * cancelled nor failed. Gives the way back, which is written likewise and lapses at the next change.
+   */
+  function commit<Item extends Identified>(
+    kind: RecordKind<Item>,
+    change: (record: Item) => Item | Promise<Item>,
+    checkpoint: Checkpoint,
+  ): Promise<WayBack | null> {
+    async function write(next: Item, pace: Checkpoint) {
+      await kind.save(next, stored as Item | undefined, pace);
+      current = stored = settled = next;
+      failure = null;
+      announce();
+    }
+    return whenFree(async () => {
+      const before = currentOf(kind)!;
+      const next = await change(before);
+      await write(next, checkpoint);
+      const undo: WayBack = (pace) =>
+        whenFree(async () => (current === next ? write(before, pace) : undefined));
+      return next === before ? null : undo;
+    });
+  }
+
   return {
     flush,
+    commit,
     holdOpen,
     current: currentOf,
     failure: () => failure,
@@ -129,27 +152,9 @@ export function createEditor() {
     undoably(act: () => void) {
       const before = current!;
       act();
-      return wayBackTo(before);
+      const after = current;
+      return after === before ? null : () => void (current === after && setCurrent(before));
     },
-
-    /**
-     * For a change too large to save in passing: writes it first, and takes it up only if that was neither
-     * cancelled nor failed. Gives the way back.
-     */
-    commit: <Item extends Identified>(
-      kind: RecordKind<Item>,
-      change: (record: Item) => Item,
-      checkpoint: Checkpoint,
-    ) =>
-      whenFree(async () => {
-        const before = currentOf(kind)!;
-        const next = change(before);
-        await kind.save(next, stored as Item | undefined, checkpoint);
-        current = stored = settled = next;
-        failure = null;
-        announce();
-        return wayBackTo(before);
-      }),
 
     subscribe(listener: () => void) {
       listeners.add(listener);

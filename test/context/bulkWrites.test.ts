@@ -90,10 +90,9 @@ describe.each([
 });
 
 test('a delete that is undone keeps its photos', async () => {
-  const { editor, project } = await openShop();
+  const { project } = await openShop();
   const undo = await project.commit((open) => withoutAssets(open, ids), unpaced);
-  undo();
-  await editor.flush();
+  await undo(unpaced);
   expect(await stateAfterRestart()).toEqual({
     assets: allAssets(shop.assets),
     single,

@@ -31,7 +31,7 @@ test('a project is stored whole, and an edit of one asset stores the total that 
 });
 
 test('a large edit that is cancelled changes nothing, and one that is written can be undone', async () => {
-  const { editor, project, stored } = await openShop();
+  const { project, stored } = await openShop();
   const remove = (open) => withoutAssets(open, [id]);
   await expect(project.commit(remove, () => Promise.reject(new Error('Cancelled')))).rejects.toThrow(
     'Cancelled',
@@ -40,7 +40,16 @@ test('a large edit that is cancelled changes nothing, and one that is written ca
 
   const undo = await project.commit(remove, () => undefined);
   expect(cardTotal()).toBe(2689650 - 451000);
-  undo();
-  await editor.flush();
-  expect(await stored()).toEqual(machineShop);
+  await expect(undo(() => Promise.reject(new Error('Cancelled')))).rejects.toThrow('Cancelled');
+  expect([project.current().assets.places.has(id), cardTotal()]).toEqual([false, 2689650 - 451000]);
+  await undo(() => undefined);
+  expect([project.current(), await stored(), cardTotal()]).toEqual([machineShop, machineShop, 2689650]);
+});
+
+test('the undo of a large edit lapses at the next change', async () => {
+  const { project } = await openShop();
+  const undo = await project.commit((open) => withoutAssets(open, [id]), jest.fn());
+  project.edit((open) => ({ ...open, title: 'Later work' }));
+  await undo(jest.fn());
+  expect([project.current().title, project.current().assets.places.has(id)]).toEqual(['Later work', false]);
 });

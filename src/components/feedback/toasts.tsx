@@ -45,8 +45,6 @@ export function useToast() {
     setToast((last) => ({ text, undo, serial: (last?.serial ?? 0) + 1 }));
 }
 
-/** Gives a function that shows a passing message. */
-
 /** Gives a function that changes the open record and says so, with Undo. Where nothing changed, it says nothing. */
 export function useUndoOffer() {
   const { editor } = useWorkspace();

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import type { WayBack } from '../../context/editor';
 import { useLocale } from '../../context/settings';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { describeError } from '../../locales/describeError';
@@ -46,4 +47,25 @@ export function useLongJob() {
     ));
 
   return { withProgress, dialog };
+}
+
+const LastingJobContext = createContext<ReturnType<typeof useLongJob>['withProgress'] | null>(null);
+
+export function JobScope({ children }: { children: ReactNode }) {
+  const { withProgress, dialog } = useLongJob();
+  return (
+    <LastingJobContext value={withProgress}>
+      {children}
+      {dialog}
+    </LastingJobContext>
+  );
+}
+
+/** Gives a function that says what a large change did, with an Undo that shows its progress on whatever screen follows. */
+export function useLongUndoOffer() {
+  const { t } = useLocale();
+  const toast = useToast();
+  const withProgress = useContext(LastingJobContext)!;
+  return (text: string, undo: WayBack | null) =>
+    toast(text, undo ? () => withProgress(t('transfer.undoing'), t('transfer.undoFailed'), undo) : undefined);
 }

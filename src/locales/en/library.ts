@@ -66,6 +66,8 @@ export const library = {
     exporting: 'Exporting…',
     importFailed: 'Nothing was imported',
     exportFailed: 'The export failed',
+    undoing: 'Undoing…',
+    undoFailed: 'Nothing was undone',
     cancelled: 'Cancelled. Nothing was changed.',
     imported_one: '{{total}} valuation imported.',
     imported_other: '{{total}} valuations imported.',

@@ -69,6 +69,8 @@ export const library: Translation<typeof english> = {
     exporting: 'Exportando…',
     importFailed: 'No se importó nada',
     exportFailed: 'La exportación falló',
+    undoing: 'Deshaciendo…',
+    undoFailed: 'No se deshizo nada',
     cancelled: 'Cancelado. No se modificó nada.',
     imported_one: '{{total}} avalúo importado.',
     imported_other: '{{total}} avalúos importados.',

@@ -1,5 +1,4 @@
-import { useToast } from '../../../components/feedback/toasts';
-import { useLongJob } from '../../../components/feedback/useLongJob';
+import { useLongJob, useLongUndoOffer } from '../../../components/feedback/useLongJob';
 import { useTask } from '../../../components/feedback/useTask';
 import type { ProjectChange } from '../../../context/projectEditor';
 import { useLocale } from '../../../context/settings';
@@ -17,7 +16,7 @@ interface Commit {
 export function useAssetsCommit() {
   const { t } = useLocale();
   const editor = useProjectEditor();
-  const showToast = useToast();
+  const say = useLongUndoOffer();
   const { run } = useTask();
   const { withProgress, dialog } = useLongJob();
 
@@ -28,8 +27,7 @@ export function useAssetsCommit() {
       }));
       if (!written) return;
       onDone?.();
-      if (written.undo) showToast(done, canUndo ? written.undo : undefined);
-      else showToast(t('bulk.alreadySo'));
+      say(written.undo ? done : t('bulk.alreadySo'), canUndo ? written.undo : null);
     });
 
   return { commit, dialog };

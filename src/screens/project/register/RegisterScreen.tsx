@@ -1,8 +1,7 @@
 import { Fragment, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { Notice } from '../../../components/feedback/Notice';
-import { useToast } from '../../../components/feedback/toasts';
-import { useLongJob } from '../../../components/feedback/useLongJob';
+import { useLongJob, useLongUndoOffer } from '../../../components/feedback/useLongJob';
 import { useTask } from '../../../components/feedback/useTask';
 import { Columns, Shell, type ShellHandle } from '../../../components/layout';
 import { ColumnsPanel } from '../../../components/tables/ColumnsPanel';
@@ -36,7 +35,7 @@ export function RegisterScreen({ navigation, route }: RouteProps<'RegisterPrevie
   const { leave, question } = useLeaveGuard(state.hasWork);
   const { withProgress, dialog } = useLongJob();
   const { run } = useTask();
-  const showToast = useToast();
+  const say = useLongUndoOffer();
   const [filter, setFilter] = useState<LineFilter>('all');
   const shell = useRef<ShellHandle>(null);
   const linesPanel = useRef<View>(null);
@@ -64,7 +63,7 @@ export function RegisterScreen({ navigation, route }: RouteProps<'RegisterPrevie
     );
     if (!written) return;
     leave();
-    showToast(t(`register.done.${deed}`, affected), written.undo ?? undefined);
+    say(t(`register.done.${deed}`, affected), written.undo);
   }
 
   function show(list: LineFilter | 'skipped') {
