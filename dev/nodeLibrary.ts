@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { copyFileSync, existsSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import initSqlJs, { type BindParams } from 'sql.js';
-import type { Connection } from '../src/services/database/connection';
+import initSqlJs from 'sql.js';
 import { openLibrary } from '../src/services/library';
 import type { PhotoStore } from '../src/services/photos/photoStore';
+import { connectionTo } from './connectionTo';
 
 function folderStore(folder: string): PhotoStore {
   const at = (uri: string) => join(folder, uri);
@@ -23,25 +23,8 @@ function folderStore(folder: string): PhotoStore {
 /** The app's library over SQLite in memory, with its photos in a folder. */
 export async function nodeLibrary(folder: string) {
   const database = new (await initSqlJs()).Database();
-  async function rowsOf(sql: string, params?: BindParams) {
-    const statement = database.prepare(sql, params);
-    const rows = [];
-    while (statement.step()) rows.push(statement.getAsObject());
-    statement.free();
-    return rows;
-  }
-  const connection = {
-    execAsync: async (sql: string) => void database.exec(sql),
-    runAsync: rowsOf,
-    getAllAsync: rowsOf,
-    async withTransactionAsync(task: () => Promise<void>) {
-      database.exec('BEGIN');
-      await task();
-      database.exec('COMMIT');
-    },
-  };
   return {
-    start: () => openLibrary(connection as unknown as Connection, folderStore(folder), randomUUID),
+    start: () => openLibrary(connectionTo(database), folderStore(folder), randomUUID),
     databaseFile: () => database.export(),
   };
 }
