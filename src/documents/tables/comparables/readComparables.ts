@@ -10,6 +10,7 @@ import { readRoles } from '../roles/readRoles';
 import { surplusTest } from '../roles/surplus';
 import type { TableContext } from '../roles/types';
 import { isLikelyYear } from '../roles/years';
+import { finished } from '../steps';
 import { COMPARABLES, OFFERS } from './roles';
 import type { ColumnRole, ListedLine, ReaderChoices, ReadRow, SkipReason } from './types';
 
@@ -51,10 +52,10 @@ function ageOf(read: YearOrAge, sold: number | null, valuationYear: number): num
 export function readComparables(grids: CellGrid[], context: TableContext, choices: ReaderChoices = {}) {
   const { valuationYear } = context;
   const { needsUsage = true, takesOtherCurrencies } = choices;
-  const table = openTable<ColumnRole>(grids, needsUsage ? COMPARABLES : OFFERS, context, choices);
+  const table = finished(openTable<ColumnRole>(grids, needsUsage ? COMPARABLES : OFFERS, context, choices));
   const { frame, places } = table;
   const outline = outlineOf(grids, table);
-  const { readings, questions } = readRoles(table, COMPARABLES.roles, context, choices.answers);
+  const { readings, questions } = finished(readRoles(table, COMPARABLES.roles, context, choices.answers));
   const placesOf = (...roles: ColumnRole[]) => roles.flatMap((role) => places[role] ?? []);
   const hasSurplus = surplusTest(
     frame,

@@ -1,7 +1,8 @@
 import type { TableChoices } from '../choices';
 import type { GridLine } from '../grid/grid';
 import { commonest } from '../lists';
-import { cutTo, figureCount, ownCells, textOf, wordingOf } from './lines';
+import { mapped, type Steps } from '../steps';
+import { cutTo, figureCount, inReadingOrder, ownCells, textOf, wordingOf } from './lines';
 import { totalsTest } from './totals';
 import type { AsideReason, Block, Frame } from './types';
 import { corrected, type SheetView } from './view';
@@ -12,7 +13,7 @@ const CLOSING_LINES = 6;
 const PHRASE = /[a-zà-ÿ]{5}/i;
 
 /** For each line under a header, why it is no record, or null. */
-function reasonsFor(lines: GridLine[], { header, headings }: Block): (AsideReason | null)[] {
+function reasonsFor(lines: GridLine[], { header, headings }: Block): Steps<(AsideReason | null)[]> {
   const headerWordings = header.map(wordingOf);
   const fills = lines.map((line) => ownCells(line).length);
   const hasFigures = lines.map(
@@ -23,7 +24,7 @@ function reasonsFor(lines: GridLine[], { header, headings }: Block): (AsideReaso
   const totals = totalsTest(headings);
   let hasEnded = false;
 
-  return lines.map((line, i) => {
+  return mapped(lines, (line, i) => {
     hasEnded ||= lastRecord >= 0 && i > lastRecord && line.line > lines[i - 1]!.line + 1;
     if (!hasFigures[i] && headerWordings.includes(wordingOf(line))) return 'repeatedHeader';
     const standing = {
@@ -45,7 +46,12 @@ export const columnsOf = (view: SheetView, { from, to, headings }: Block): Frame
   view.columns.slice(from, to).map((column, place) => ({ ...column, heading: headings[place] ?? '' }));
 
 /** Accounts for every filled line of a sheet, as seen from one of its blocks. */
-export function frameOf(view: SheetView, blocks: Block[], block: Block, choices: TableChoices): Frame {
+export function* frameOf(
+  block: Block,
+  view: SheetView,
+  blocks: Block[],
+  choices: Pick<TableChoices, 'takenBack' | 'corrections'>,
+): Steps<Frame> {
   const columns = columnsOf(view, block);
   const isBelowFirst = (block.titles[0] ?? block.header[0])?.line !== blocks[0]!.titles[0]?.line;
   const distantCaptions = isBelowFirst ? blocks[0]!.titles.map(textOf) : [];
@@ -71,7 +77,7 @@ export function frameOf(view: SheetView, blocks: Block[], block: Block, choices:
     place(fitted(line), figureCount(line) >= 3 ? 'otherTable' : 'title', textOf(line));
   for (const line of block.header) place(line, 'header');
   const lines = block.lines.map((line) => corrected(line, columns, choices));
-  reasonsFor(lines, block).forEach((reason, i) => place(lines[i]!, reason));
+  (yield* reasonsFor(lines, block)).forEach((reason, i) => place(lines[i]!, reason));
 
   const groups = frame.aside.filter(({ reason }) => reason === 'groupHeading').reverse();
   const placeOutsider = (line: GridLine, reason: AsideReason, text: string) => {
@@ -81,7 +87,6 @@ export function frameOf(view: SheetView, blocks: Block[], block: Block, choices:
   for (const line of view.lines) if (!placed.has(line.line)) placeOutsider(line, 'otherTable', textOf(line));
   for (const line of view.hidden) placeOutsider(line, 'hidden', line.text);
 
-  const partOf = ({ line }: GridLine) => Math.round((line % 1) * 10);
-  if (takenBack.size > 0) frame.body.sort((a, b) => partOf(a) - partOf(b) || a.line - b.line);
+  if (takenBack.size > 0) frame.body.sort(inReadingOrder);
   return frame;
 }

@@ -48,3 +48,7 @@ export const isFilled = ({ cells }: GridLine): boolean => cells.some(Boolean);
 /** The lines that have anything within a span, cut to it. */
 export const within = (lines: GridLine[], span: Span): GridLine[] =>
   lines.map((line) => cutTo(line, span)).filter(isFilled);
+
+/** A list that runs on in several sets of columns is read down each in turn: line 7.2 is in the second. */
+export const inReadingOrder = (a: GridLine, b: GridLine): number =>
+  Math.round(((a.line % 1) - (b.line % 1)) * 10) || a.line - b.line;

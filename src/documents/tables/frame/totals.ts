@@ -34,7 +34,7 @@ const OF_ALL_AMOUNTS: [RegExp, (amounts: number[]) => number][] = [
 const TOLERANCE = 0.5;
 
 function amountIn(cell: ShownCell | undefined): number | null {
-  if (!cell || !isFigure(cell)) return null;
+  if (!cell || cell.day || !isFigure(cell)) return null;
   if (cell.value !== undefined) return cell.value;
   if (/^\d{1,15}$/.test(cell.text)) return Number(cell.text);
   const reading = readDigits(/\d(?:.{0,30}\d)?/.exec(cell.text)?.[0] ?? '');

@@ -1,4 +1,5 @@
 import { Refusal } from '../../../core/refusal';
+import { split, viewOf } from './bytes';
 
 /** Places in the header and in a directory entry, from Microsoft's specification [MS-CFB]. */
 const HEADER = { version: 26, directory: 48, miniTable: 60, moreTables: 68, tableCount: 44, tables: 76 };
@@ -7,15 +8,6 @@ const HEADER_BYTES = 512;
 const MINI_SECTOR_BYTES = 64;
 /** A shorter stream lies in mini sectors, inside the first entry's stream. */
 const SHORT_STREAM_BYTES = 4096;
-
-export const viewOf = (bytes: Uint8Array): DataView =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-
-function split(bytes: Uint8Array, size: number): Uint8Array[] {
-  return Array.from({ length: Math.ceil(bytes.length / size) }, (_, i) =>
-    bytes.subarray(i * size, (i + 1) * size),
-  );
-}
 
 function joined(pieces: Uint8Array[]): Uint8Array {
   const whole = new Uint8Array(pieces.reduce((sum, { length }) => sum + length, 0));

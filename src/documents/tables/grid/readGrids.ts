@@ -1,12 +1,14 @@
+import type { Checkpoint } from '../../../core/checkpoint';
 import { LIMITS } from '../../../core/limits';
 import { Refusal } from '../../../core/refusal';
 import { checkSize, type ByteSource } from '../../byteSource';
+import { paced, type Steps } from '../steps';
 import { decodeText } from './decodeText';
 import type { CellGrid } from './grid';
 import { textGrid } from './textGrid';
-import { workbookGrids } from './workbookGrids';
+import { readWorkbook, workbookGrids } from './workbookGrids';
 import { xlsRecords } from './xlsRecords';
-import { repackedXlsx } from './xlsxPackage';
+import { xlsxGrids } from './xlsxGrids';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 /** The container of XLS files, and of XLSX files with a password. */
@@ -31,18 +33,19 @@ export function gridsOfText(text: string): CellGrid[] {
   return filled([textGrid(text)]);
 }
 
-/**
- * The file's sheets that hold anything, at least one. A file is judged by its content, since names and
- * types from a phone's picker cannot be trusted.
- */
-export async function readGrids(source: ByteSource): Promise<CellGrid[]> {
-  checkSize(source, LIMITS.tableBytes);
-  const bytes = await source.read(0, source.size);
+/** A file is judged by its content, since names and types from a phone's picker cannot be trusted. */
+function* gridsOfBytes(bytes: Uint8Array): Steps<CellGrid[]> {
   const startsWith = (signature: number[]) => signature.every((byte, i) => bytes[i] === byte);
   if (!startsWith(ZIP) && !startsWith(COMPOUND_FILE)) return gridsOfText(decodeText(bytes));
   try {
-    return filled(workbookGrids(startsWith(ZIP) ? repackedXlsx(bytes) : xlsRecords(bytes)));
+    return filled(yield* startsWith(ZIP) ? xlsxGrids(bytes) : workbookGrids(readWorkbook(xlsRecords(bytes))));
   } catch (error) {
     throw refusalOf(error);
   }
+}
+
+/** The file's sheets that hold anything, at least one. */
+export async function readGrids(source: ByteSource, checkpoint?: Checkpoint): Promise<CellGrid[]> {
+  checkSize(source, LIMITS.tableBytes);
+  return paced(gridsOfBytes(await source.read(0, source.size)), checkpoint);
 }

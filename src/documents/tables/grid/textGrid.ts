@@ -1,7 +1,7 @@
 import { LIMITS } from '../../../core/limits';
 import { Refusal } from '../../../core/refusal';
 import { eachAlignedRow } from './alignedText';
-import { buildGrid } from './buildGrid';
+import { gridBuilder } from './buildGrid';
 import { eachDelimitedRow } from './delimitedText';
 import { partingOf } from './delimiter';
 import type { CellGrid } from './grid';
@@ -25,14 +25,13 @@ export function textGrid(written: string): CellGrid {
   const text = whole.slice(declared?.[0].length);
   const { delimiter, widest } = partingOf(text, declared?.[1]);
 
-  const grid = buildGrid((add) => {
-    const addRow = (cells: string[], line: number) =>
-      cells.forEach((cell, index) => {
-        const trimmed = cell.trim();
-        if (trimmed) add(line, index, { text: trimmed });
-      });
-    if (delimiter) eachDelimitedRow(text, { delimiter, widest }, addRow);
-    else eachAlignedRow(text, addRow);
-  });
-  return { name: '', ...grid, delimiter };
+  const grid = gridBuilder();
+  const addRow = (cells: string[], line: number) =>
+    cells.forEach((cell, index) => {
+      const trimmed = cell.trim();
+      if (trimmed) grid.add({ line }, index, { text: trimmed });
+    });
+  if (delimiter) eachDelimitedRow(text, { delimiter, widest }, addRow);
+  else eachAlignedRow(text, addRow);
+  return { name: '', ...grid.build(), delimiter };
 }

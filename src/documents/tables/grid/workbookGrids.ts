@@ -1,17 +1,28 @@
-import { read, type CellObject, type Range } from 'xlsx';
+import { read, type CellObject, type ParsingOptions, type Range, type WorkBook, type WorkSheet } from 'xlsx';
 import { Refusal } from '../../../core/refusal';
-import { buildGrid } from './buildGrid';
-import type { CellGrid } from './grid';
+import { mapped, mappedInTurn, type Steps } from '../steps';
+import { gridBuilder } from './buildGrid';
+import type { CellGrid, GridLine } from './grid';
 import { cellReader } from './shownCell';
 
-/** Visits only the items that exist, so that a stray cell costs no more than any other. */
-function eachPresent<T>(sparse: T[], visit: (item: T, index: number) => void): void {
-  for (const key of Object.keys(sparse)) {
-    const index = Number(key);
-    if (!(index >= 0)) throw new Refusal({ id: 'workbookDamaged' });
-    if (sparse[index]) visit(sparse[index], index);
-  }
+/** Adds each of a sheet's cells, line by line. */
+type SheetWalk = (
+  sheet: WorkSheet,
+  add: (row: Omit<GridLine, 'cells'>, columnIndex: number, cell: CellObject) => void,
+) => Steps<unknown>;
+
+/** Only the places that exist, so that a stray cell costs no more than any other. */
+function placesIn(sparse: unknown[]): number[] {
+  const places = Object.keys(sparse).map(Number);
+  if (!places.every((place) => place >= 0)) throw new Refusal({ id: 'workbookDamaged' });
+  return places.filter((place) => sparse[place]);
 }
+
+const walkParsed: SheetWalk = ({ '!data': rows = [], '!rows': styles }, add) =>
+  mapped(placesIn(rows), (place) => {
+    const row = { line: place + 1, isHidden: styles?.[place]?.hidden };
+    for (const index of placesIn(rows[place]!)) add(row, index, rows[place]![index]!);
+  });
 
 /** A merged cell repeats over the lines and columns that hold something of their own, and adds none. */
 function repeatMerged({ lines, columns }: Pick<CellGrid, 'columns' | 'lines'>, merges: Range[]): void {
@@ -36,9 +47,8 @@ function repeatMerged({ lines, columns }: Pick<CellGrid, 'columns' | 'lines'>, m
 
 const hiddenMark = (isHidden: unknown) => (isHidden ? { isHidden: true } : undefined);
 
-/** Every sheet of an XLSX or XLS workbook. */
-export function workbookGrids(bytes: Uint8Array): CellGrid[] {
-  const book = read(bytes, {
+export const readWorkbook = (file: Uint8Array, options?: ParsingOptions): WorkBook =>
+  read(file, {
     type: 'buffer',
     // On a phone, one object cannot hold as many properties as a long sheet has cells.
     dense: true,
@@ -47,29 +57,30 @@ export function workbookGrids(bytes: Uint8Array): CellGrid[] {
     cellStyles: true,
     cellFormula: false,
     cellHTML: false,
-    // The short date follows the region of whoever opens it, so it is shown in an order that none misreads.
-    dateNF: 'yyyy-mm-dd',
+    cellText: false,
+    ...options,
   });
+
+/** Every sheet of a workbook. */
+export function workbookGrids(book: WorkBook, walk = walkParsed): Steps<CellGrid[]> {
   const readCell = cellReader(Boolean(book.Workbook?.WBProps?.date1904));
 
-  return book.SheetNames.map((name, i) => {
+  return mappedInTurn(book.SheetNames, function* (name, i) {
     const sheet = book.Sheets[name];
     // SheetJS leaves out a sheet that it could not parse.
     if (!sheet) throw new Refusal({ id: 'workbookDamaged' });
-    const grid = buildGrid((add) =>
-      eachPresent<CellObject[]>(sheet['!data'] ?? [], (row, rowIndex) =>
-        eachPresent(row, (stored, columnIndex) => {
-          const cell = readCell(stored);
-          if (cell) add(rowIndex + 1, columnIndex, cell);
-        }),
-      ),
-    );
+    const builder = gridBuilder();
+    yield* walk(sheet, (row, columnIndex, stored) => {
+      const cell = readCell(stored);
+      if (cell) builder.add(row, columnIndex, cell);
+    });
+    const grid = builder.build();
     if (sheet['!merges']) repeatMerged(grid, sheet['!merges']);
     return {
       name,
       ...hiddenMark(book.Workbook?.Sheets?.[i]?.Hidden),
       columns: grid.columns.map(({ index }) => ({ index, ...hiddenMark(sheet['!cols']?.[index]?.hidden) })),
-      lines: grid.lines.map((line) => ({ ...line, ...hiddenMark(sheet['!rows']?.[line.line - 1]?.hidden) })),
+      lines: grid.lines,
     };
   });
 }

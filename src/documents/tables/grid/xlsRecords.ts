@@ -1,6 +1,7 @@
 import { Refusal } from '../../../core/refusal';
 import { checkTableSize } from './buildGrid';
-import { streamsOf, viewOf } from './compoundFile';
+import { viewOf } from './bytes';
+import { streamsOf } from './compoundFile';
 
 /** Record types, named as in Microsoft's specification [MS-XLS]. Each of these starts with its row and column. */
 const VALUES = {

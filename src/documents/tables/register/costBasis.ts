@@ -48,8 +48,8 @@ export function basisShownBy({ place, heading, lines, quantities, totals }: Amou
   if (others.some((other) => multiplies(place, other))) return 'perUnit';
   if (others.some((other) => multiplies(other, place))) return 'perLine';
 
+  const named = basisNamedBy(heading);
+  if (named || !totals.some(Boolean)) return named;
   const extended = sum(amountsAt(place, all).map((amount, i) => (amount ?? 0) * (quantities[i] ?? 1)));
-  return (
-    basisNamedBy(heading) ?? (totals.some((total) => total && agree(total, extended)) ? 'perUnit' : null)
-  );
+  return totals.some((total) => total && agree(total, extended)) ? 'perUnit' : null;
 }

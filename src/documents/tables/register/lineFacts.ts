@@ -2,6 +2,7 @@ import { ownCells, saysNothing } from '../frame/lines';
 import type { AsideReason } from '../frame/types';
 import type { GridLine } from '../grid/grid';
 import { sampleOf } from '../roles/profile';
+import { mapped, type Steps } from '../steps';
 import { roughAmount } from './cells';
 import { MONEY_ROLES, type NoAssetReason, type Places, type RegisterRole } from './types';
 
@@ -54,7 +55,7 @@ function withoutAccountCodes(lines: LineFacts[], places: Places): LineFacts[] {
   return lines;
 }
 
-export function factsOf(lines: FramedLine[], places: Places): LineFacts[] {
+export function* factsOf(lines: FramedLine[], places: Places): Steps<LineFacts[]> {
   const placesOf = (roles: readonly RegisterRole[]) => roles.flatMap((role) => places[role] ?? []);
   const sample = sampleOf(lines).filter(({ reason }) => !reason);
   const usual = placesOf(PARTICULARS).filter(
@@ -62,7 +63,7 @@ export function factsOf(lines: FramedLine[], places: Places): LineFacts[] {
   );
   const money = placesOf(MONEY_ROLES);
 
-  const facts = lines.map((source): LineFacts => {
+  const facts = yield* mapped(lines, (source): LineFacts => {
     const { cells } = source;
     const description = cells[namingPlace(places)!];
     const isDescribed =

@@ -1,10 +1,12 @@
 import { sum } from '../../../core/statistics/summary';
-import { isFilled, ownCells, textOf, cutTo } from '../frame/lines';
+import { cutTo, inReadingOrder, isFilled, ownCells, textOf } from '../frame/lines';
 import type { CellGrid, GridLine } from '../grid/grid';
+import { remembering } from '../lists';
 import { castRoles } from '../roles/castRoles';
 import { headingScore } from '../roles/headings';
 import { openTable, type OpenTable } from '../roles/openTable';
 import type { TableContext } from '../roles/types';
+import { stage, stretch, type ResultOf, type Steps } from '../steps';
 import { anyOf, wordsOf } from '../words';
 import { roughAmount } from './cells';
 import { agree } from './costBasis';
@@ -28,8 +30,8 @@ const AT_BOOK_VALUE = anyOf(
   '(?:book|net|depreciated)_values? en_libros valor(?:es)?_(?:netos?|contab\\S+|depreciados?)',
 );
 
-function openWithHeader(grids: CellGrid[], context: TableContext, choices: RegisterChoices): Table {
-  const table = openTable<RegisterRole>(grids, REGISTER, context, choices);
+function* openWithHeader(grids: CellGrid[], context: TableContext, choices: RegisterChoices): Steps<Table> {
+  const table = yield* openTable<RegisterRole>(grids, REGISTER, context, choices);
   if (table.block.header.length > 0 || choices.headerLine !== undefined) return table;
   const header = table.view.lines
     .slice(0, TOP_LINES)
@@ -39,13 +41,9 @@ function openWithHeader(grids: CellGrid[], context: TableContext, choices: Regis
           ({ text }) => !/\d/.test(text) && headingScore(text, WORDS.description) >= UNDERSTOOD,
         ) && !ownCells(line).some(roughAmount),
     );
-  return header
-    ? openTable<RegisterRole>(grids, REGISTER, context, {
-        ...choices,
-        sheet: table.sheet,
-        headerLine: header.line,
-      })
-    : table;
+  if (!header) return table;
+  const headed = { ...choices, sheet: table.sheet, headerLine: header.line };
+  return yield* stretch(1, 1, openTable<RegisterRole>(grids, REGISTER, context, headed));
 }
 
 /** How many columns are the register's own: past an empty column, a short table may share its header's line. */
@@ -111,9 +109,12 @@ function withTitledBookValue(
   return choices.columns?.bookValue === null ? others : { ...others, bookValue: cost };
 }
 
-/** Finds a file's register, and parts its assets from its other lines. The table's body is then the assets. */
-export function openRegister(grids: CellGrid[], context: TableContext, choices: RegisterChoices) {
-  const found = openWithHeader(grids, context, choices);
+/** Parts a table's assets from its other lines. The table's body is then the assets. */
+const sorted = stage(function* (
+  found: Table,
+  context: TableContext,
+  choices: Pick<RegisterChoices, 'columns' | 'takenBack'>,
+) {
   const span = { from: 0, to: ownWidth(found) };
   const columns = found.frame.columns.slice(0, span.to);
   const continued = continuations(found);
@@ -128,13 +129,12 @@ export function openRegister(grids: CellGrid[], context: TableContext, choices: 
       others.push({ ...own, reason: isOutside ? reason : 'otherTable', text: line.text ?? textOf(line) });
     else framed.push(own === line && reason === line.reason ? line : { ...own, reason });
   }
-  const partOf = ({ line }: GridLine) => Math.round((line % 1) * 10);
-  framed.sort((a, b) => partOf(a) - partOf(b) || a.line - b.line);
+  framed.sort(inReadingOrder);
 
   const cast = (lines: GridLine[]) =>
     castRoles<RegisterRole>(REGISTER, columns, lines, context, choices.columns);
   const firstPlaces = columns.length < found.frame.columns.length ? cast(framed) : found.places;
-  const lines = factsOf(framed, firstPlaces);
+  const lines = yield* stretch(0.1, 0.6, factsOf(framed, firstPlaces));
   const takenBack = new Set(choices.takenBack);
   const block = { ...found.block, titles: found.block.titles.filter(({ line }) => !continued.has(line)) };
   sortLines(
@@ -142,6 +142,7 @@ export function openRegister(grids: CellGrid[], context: TableContext, choices: 
     block,
     firstPlaces,
   );
+  yield 0.9;
 
   const groups = groupsOf(lines, block);
   const body: Table['frame']['body'] = [];
@@ -156,5 +157,18 @@ export function openRegister(grids: CellGrid[], context: TableContext, choices: 
     places: choices.columns?.cost === undefined ? withTitledBookValue(places, found.frame, choices) : places,
     missing: namingPlace(places) === undefined ? ['description'] : [],
   };
-  return { table, groups, others, totalAt: (place: number) => ownTotal(lines, place) };
+  return { table, groups, others, totalAt: remembering((place: number) => ownTotal(lines, place)) };
+});
+
+export type OpenRegister = ResultOf<typeof sorted>;
+
+/** Finds a file's register, and its assets. */
+export function* openRegister(
+  grids: CellGrid[],
+  context: TableContext,
+  choices: RegisterChoices,
+): Steps<OpenRegister> {
+  const { columns, takenBack } = choices;
+  const found = yield* stretch(0, 0.7, openWithHeader(grids, context, choices));
+  return yield* stretch(0.7, 1, sorted(found, context, { columns, takenBack }));
 }

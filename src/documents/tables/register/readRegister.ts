@@ -1,4 +1,6 @@
+import type { Checkpoint } from '../../../core/checkpoint';
 import { groupedBy } from '../../../core/groupedBy';
+import { remembered } from '../../../core/remembered';
 import { toCents } from '../../../core/rounding';
 import type { TableQuestion } from '../choices';
 import { textOf } from '../frame/lines';
@@ -6,18 +8,19 @@ import type { CellGrid } from '../grid/grid';
 import { commonest } from '../lists';
 import { outlineOf, shownLine } from '../roles/outline';
 import type { TableContext } from '../roles/types';
+import { finished, paced, stretch, type ResultOf } from '../steps';
 import { roughAmount } from './cells';
 import { agree } from './costBasis';
-import { openRegister } from './openRegister';
+import { openRegister, type OpenRegister } from './openRegister';
 import { readRows } from './readRows';
-import type { NoAssetReason, RegisterChoices, RegisterRow } from './types';
+import type { LineFlag, NoAssetReason, RegisterChoices, RegisterRow } from './types';
 
 const HIDDEN_ROWS = 'hiddenRows';
 
-const withRowsShown = (grid: CellGrid): CellGrid => ({
+const withRowsShown = remembered((grid: CellGrid): CellGrid => ({
   ...grid,
   lines: grid.lines.map((line) => (line.isHidden ? { ...line, isHidden: false } : line)),
-});
+}));
 
 function hiddenRowsQuestion(
   { lines, name }: CellGrid,
@@ -39,15 +42,26 @@ function hiddenRowsQuestion(
 }
 
 /** Points out each line that says what an earlier one does, and all the different lines that share a tag. */
-function flagRepeats(rows: RegisterRow[]): void {
-  const alike = groupedBy(rows, ({ values }) => values.tag || `\n${values.title}`);
-  for (const group of alike.values()) {
+function repeatFlagsOf(rows: RegisterRow[]): Map<RegisterRow, LineFlag[]> {
+  const flags = new Map<RegisterRow, LineFlag[]>();
+  for (const group of groupedBy(rows, ({ values }) => values.tag || `\n${values.title}`).values()) {
     if (group.length === 1) continue;
-    const seen = new Set<string>();
-    for (const { values, flags } of group)
-      if (seen.size === seen.add(JSON.stringify(values)).size) flags.push('repeatedLine');
-    if (seen.size > 1 && group[0]!.values.tag) for (const { flags } of group) flags.push('repeatedTag');
+    const wordings = groupedBy(group, ({ values }) => JSON.stringify(values));
+    const shared: LineFlag[] = wordings.size > 1 && group[0]!.values.tag ? ['repeatedTag'] : [];
+    for (const alike of wordings.values())
+      alike.forEach((row, i) => flags.set(row, i > 0 ? ['repeatedLine', ...shared] : shared));
   }
+  return flags;
+}
+
+/** A row that is neither left out nor a repeat stays the same object. */
+function marked(rows: RegisterRow[], leftOut: RegisterChoices['leftOut'] = {}): RegisterRow[] {
+  const repeats = repeatFlagsOf(rows.filter(({ line }) => !leftOut[line]));
+  return rows.map((row) => {
+    if (leftOut[row.line]) return { ...row, isLeftOut: true };
+    const flags = repeats.get(row);
+    return flags?.length ? { ...row, flags: [...row.flags, ...flags] } : row;
+  });
 }
 
 function sumsOf(rows: RegisterRow[]) {
@@ -69,8 +83,9 @@ function sumsOf(rows: RegisterRow[]) {
 
 /** The file's own total, and by how much the lines that are taken exceed it. */
 function controlOf(
-  { table, totalAt }: ReturnType<typeof openRegister>,
-  { rows, amountOf, isCostPerUnit }: ReturnType<typeof readRows>,
+  { table, totalAt }: OpenRegister,
+  { rows, amountOf, isCostPerUnit }: ResultOf<typeof readRows>,
+  leftOut: RegisterChoices['leftOut'] = {},
 ) {
   for (const role of ['lineCost', 'cost', 'bookValue'] as const) {
     const place = table.places[role];
@@ -79,9 +94,9 @@ function controlOf(
     let [plain, extended] = [0, 0];
     /** What the column's figures were multiplied by, as under "in thousands". */
     const factors: number[] = [];
-    rows.forEach(({ isLeftOut, values }, i) => {
+    rows.forEach(({ line, values }, i) => {
       const amount = amountOf(role, i)?.[0];
-      if (!amount || isLeftOut || !values.title || (role !== 'bookValue' && amount < 0)) return;
+      if (!amount || leftOut[line] || !values.title || (role !== 'bookValue' && amount < 0)) return;
       if (factors.length < 9)
         factors.push(Math.round(amount / (roughAmount(table.frame.body[i]!.cells[place!]) ?? amount)));
       plain += amount;
@@ -97,21 +112,22 @@ function controlOf(
   return null;
 }
 
-/** Reads a client's register. Each filled line is an asset, or is listed with the reason why it is none. */
-export function readRegister(grids: CellGrid[], context: TableContext, choices: RegisterChoices = {}) {
-  const opened = openRegister(
-    choices.answers?.[HIDDEN_ROWS] === 'takenIn' ? grids.map(withRowsShown) : grids,
-    context,
-    choices,
-  );
+function* registerOf(grids: CellGrid[], context: TableContext, choices: RegisterChoices) {
+  const { answers, corrections, currency, leftOut } = choices;
+  const shown = answers?.[HIDDEN_ROWS] === 'takenIn' ? grids.map(withRowsShown) : grids;
+  const opened = yield* stretch(0, 0.55, openRegister(shown, context, choices));
   const { table, others } = opened;
   const grid = grids[table.sheet]!;
   const outline = outlineOf(grids, table);
-  const read = readRows(opened, grid.delimiter, context, choices);
+  const read = yield* stretch(
+    0.55,
+    0.95,
+    readRows(opened, grid.delimiter, context, { answers, corrections, currency }),
+  );
   const isAsset = ({ values }: RegisterRow) => table.missing.length === 0 && values.title !== '';
-  const rows = read.rows.filter(isAsset);
+  const rows = marked(read.rows.filter(isAsset), leftOut);
   const taken = rows.filter(({ isLeftOut }) => !isLeftOut);
-  flagRepeats(taken);
+  yield 0.95;
 
   const listed = [
     ...others.map((line) => ({
@@ -143,8 +159,22 @@ export function readRegister(grids: CellGrid[], context: TableContext, choices: 
     skipped: listed.filter((line) => !isHead(line)),
     heads: listed.filter(isHead),
     sums: sumsOf(taken),
-    control: controlOf(opened, read),
+    control: controlOf(opened, read, leftOut),
   };
 }
 
-export type Register = ReturnType<typeof readRegister>;
+export type Register = ResultOf<typeof registerOf>;
+
+/** Reads a client's register. Each filled line is an asset, or is listed with the reason why it is none. */
+export const readRegister = (
+  grids: CellGrid[],
+  context: TableContext,
+  choices: RegisterChoices = {},
+): Register => finished(registerOf(grids, context, choices));
+
+export const readRegisterPaced = (
+  grids: CellGrid[],
+  context: TableContext,
+  choices: RegisterChoices,
+  checkpoint: Checkpoint,
+): Promise<Register> => paced(registerOf(grids, context, choices), checkpoint);

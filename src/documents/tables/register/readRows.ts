@@ -4,16 +4,18 @@ import { isIsoCurrency } from '../../../core/currencies';
 import { fitLine } from '../../../core/text';
 import type { TableQuestion } from '../choices';
 import { saysNothing } from '../frame/lines';
+import type { GridLine } from '../grid/grid';
 import { currencyOf } from '../roles/currencies';
 import { letterOf, shownLine } from '../roles/outline';
 import { readRoles } from '../roles/readRoles';
 import { surplusTest } from '../roles/surplus';
 import type { TableContext } from '../roles/types';
+import { mapped, stage, stretch } from '../steps';
 import { roughAmount, yearsInDescriptions } from './cells';
 import { basisShownBy } from './costBasis';
 import { filledDown } from './groups';
 import { basisNamedBy } from './headings';
-import type { openRegister } from './openRegister';
+import type { OpenRegister } from './openRegister';
 import { REGISTER } from './roles';
 import {
   MONEY_ROLES,
@@ -42,15 +44,20 @@ const FALLIBLE = [
 ] as const;
 
 /** Reads each asset's line. A cell that cannot be read leaves a blank, and never costs the line. */
-export function readRows(
-  { table, groups, totalAt }: ReturnType<typeof openRegister>,
+export const readRows = stage(function* (
+  { table, groups, totalAt }: OpenRegister,
   delimiter: string | undefined,
   context: TableContext,
-  choices: RegisterChoices,
+  choices: Pick<RegisterChoices, 'answers' | 'corrections' | 'currency'>,
 ) {
   const { frame, places } = table;
   const { body, columns } = frame;
-  const { readings, questions } = readRoles(table, REGISTER.roles, context, choices.answers);
+  const { readings, questions } = yield* stretch(
+    0,
+    0.6,
+    readRoles(table, REGISTER.roles, context, choices.answers),
+  );
+  yield 0.6;
   const quantityOf = (i: number) => readings.quantity?.[i] ?? 1;
   const cellOf = (role: RegisterRole, i: number) => body[i]!.cells[places[role]!];
   const placesOf = (...roles: RegisterRole[]) => roles.flatMap((role) => places[role] ?? []);
@@ -161,7 +168,7 @@ export function readRows(
   const fallible = FALLIBLE.filter((role) => readings[role] && isSettled(role));
   const [areCostsSettled, areDatesSettled] = [isSettled('cost'), isSettled('acquisitionDate')];
 
-  const rows = body.map((line, i): RegisterRow => {
+  function rowOf(line: GridLine, i: number): RegisterRow {
     const values = {} as LineValues;
     for (const key of keys) values[key] = valueColumns[key]![i] as never;
     const unread: RegisterRow['unread'] = [];
@@ -176,15 +183,8 @@ export function readRows(
     if (values.acquisitionDate && parseInt(values.acquisitionDate, 10) > context.valuationYear)
       flags.push('futureDate');
     const { cells, text } = shownLine(line, columns.length, values.title || undefined);
-    return {
-      line: line.line,
-      cells,
-      text,
-      values,
-      unread,
-      flags,
-      isLeftOut: choices.leftOut?.[line.line] ?? false,
-    };
-  });
+    return { line: line.line, cells, text, values, unread, flags, isLeftOut: false };
+  }
+  const rows = yield* stretch(0.7, 1, mapped(body, rowOf));
   return { rows, questions, unclearCurrency, amountOf, isCostPerUnit: bases.cost === 'perUnit' };
-}
+});

@@ -1,5 +1,6 @@
 import { fitLine } from '../../../core/text';
 import type { TableChoices, TableQuestion } from '../choices';
+import type { Steps } from '../steps';
 import type { OpenTable } from './openTable';
 import { letterOf } from './outline';
 import type { RoleColumn, RoleDeclaration, TableContext } from './types';
@@ -10,12 +11,12 @@ type Readings<Roles> = {
 };
 
 /** Puts each role's column through its declared reader, and gathers what they ask. */
-export function readRoles<Role extends string, Roles extends Record<Role, RoleDeclaration<Role>>>(
+export function* readRoles<Role extends string, Roles extends Record<Role, RoleDeclaration<Role>>>(
   { frame, places }: OpenTable<Role>,
   roles: Roles,
   context: TableContext,
   answers: TableChoices['answers'] = {},
-): { readings: Readings<Roles>; questions: TableQuestion[] } {
+): Steps<{ readings: Readings<Roles>; questions: TableQuestion[] }> {
   const { body, columns, captions, distantCaptions } = frame;
   const groups = body.map(({ group }) => group);
   const questions = new Map<string, TableQuestion>();
@@ -32,6 +33,7 @@ export function readRoles<Role extends string, Roles extends Record<Role, RoleDe
     const { read, qualifiedBy } = roles[role];
     const column = read && columnOf(role);
     if (!column) continue;
+    yield Object.keys(readings).length / Object.keys(places).length;
     const ask: RoleColumn['ask'] = (kind, example, options) => {
       const id = `${role}.${column.index}.${kind}`;
       if (!questions.has(id)) {

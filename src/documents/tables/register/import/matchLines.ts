@@ -1,5 +1,6 @@
 import { groupedBy } from '../../../../core/groupedBy';
 import { totalUnits } from '../../../../core/visit/split';
+import { mapped, mappedInTurn, stretch, type Steps } from '../../steps';
 import type { RegisterRow } from '../types';
 import type { AssetValues, ValueKey } from './assetValues';
 import { imprintOf } from './imprint';
@@ -26,22 +27,29 @@ function soleLine(lines: Parts[] = []): Parts | undefined {
  * The assets that each line stands for: those whose line is unchanged since the last import, or else the only ones
  * with its tag, or else the only split line with its description, place and date.
  */
-export function matchLines(rows: RegisterRow[], lines: Parts[]): Map<RegisterRow, Parts> {
+export function* matchLines(rows: RegisterRow[], lines: Parts[]): Steps<Map<RegisterRow, Parts>> {
   const matches = new Map<RegisterRow, Parts>();
   const inFile = keysOf(rows[0]?.values ?? {});
 
-  for (const imported of groupedBy(lines, (line) => keysOf(saidOf(line)).join()).values()) {
+  const imports = [...groupedBy(lines, (line) => keysOf(saidOf(line)).join()).values()];
+  yield* mappedInTurn(imports, function* (imported) {
     // A file may gain or lose columns. One that does both is another table.
     const earlier = keysOf(saidOf(imported[0]!));
     const shared = inFile.filter((key) => earlier.includes(key));
-    if (shared.length === 0 || shared.length < Math.min(inFile.length, earlier.length)) continue;
+    if (shared.length === 0 || shared.length < Math.min(inFile.length, earlier.length)) return;
     const wording = (said: Said) => JSON.stringify(shared.map((key) => said[key]));
-    const waiting = groupedBy(imported.reverse(), (line) => wording(saidOf(line)));
-    for (const row of rows) {
+    const wordings = yield* stretch(
+      0,
+      0.5,
+      mapped(imported.reverse(), (line) => wording(saidOf(line))),
+    );
+    const waiting = groupedBy(imported, (_, i) => wordings[i]);
+    function matchUnchanged(row: RegisterRow) {
       const line = waiting.get(wording(row.values))?.pop();
       if (line) matches.set(row, line);
     }
-  }
+    yield* stretch(0.5, 1, mapped(rows, matchUnchanged));
+  });
 
   const matched = new Set([...matches.values()].flat());
   function matchUnique(rowsByKey: Map<string, RegisterRow[]>, linesByKey: Map<string, Parts[]>) {

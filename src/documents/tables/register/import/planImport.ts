@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import type { Checkpoint } from '../../../../core/checkpoint';
 import { blankOf } from '../../../../core/fields/field';
 import type { Moment } from '../../../../core/lifecycle';
 import { LIMITS } from '../../../../core/limits';
@@ -9,6 +10,7 @@ import { Refusal } from '../../../../core/refusal';
 import { cutText } from '../../../../core/text';
 import type { Valuation } from '../../../../core/valuation';
 import type { Locale } from '../../../../locales/locale';
+import { finished, mapped, paced, stage, stretch, type Steps } from '../../steps';
 import { tidied } from '../cells';
 import type { Register } from '../readRegister';
 import type { RegisterRow } from '../types';
@@ -16,7 +18,7 @@ import { imprintOf, type Imprint } from './imprint';
 import { matchLines } from './matchLines';
 import { planClasses, type ClassNames } from './planClasses';
 import { assetMaker, type Offer } from './revision';
-import { lineDifferences, revisedLine, wholeLinesOf } from './splitLines';
+import { lineDifferences, revisedLine, wholeLinesOf, type Parts } from './splitLines';
 
 export interface ImportChoices {
   classNames?: ClassNames;
@@ -52,8 +54,16 @@ function saidBy({ values, unread }: RegisterRow, earlier: Imprint['said'], { t }
   return said;
 }
 
-/** What a register would do to a project, for the user to see before anything changes. */
-export function planImport(
+/** The lines that are taken, with the assets that each stands for. No choice about the import changes these. */
+const matched = stage(function* (register: Register, project: Project) {
+  const assets = allAssets(project.assets);
+  const rows = register.rows.filter(({ isLeftOut }) => !isLeftOut);
+  yield* stretch(0, 0.3, mapped(assets, imprintOf));
+  const matches = yield* stretch(0.3, 1, matchLines(assets.length > 0 ? rows : [], wholeLinesOf(assets)));
+  return { assets, rows, matches };
+});
+
+function* planOf(
   project: Project,
   register: Register,
   choices: ImportChoices,
@@ -61,8 +71,7 @@ export function planImport(
   newId: () => string,
 ) {
   const { t } = locale;
-  const assets = allAssets(project.assets);
-  const rows = register.rows.filter(({ isLeftOut }) => !isLeftOut);
+  const { assets, rows, matches } = yield* stretch(0, 0.6, matched(register, project));
   const classes = planClasses(project, rows, choices.classNames ?? new Map(), t('register.generalClass')).map(
     (planned) => ({
       ...planned,
@@ -88,12 +97,12 @@ export function planImport(
     };
   }
 
-  const matches = matchLines(assets.length > 0 ? rows : [], wholeLinesOf(assets));
-  const revisions = rows.flatMap((row) => {
+  function revisionOf(row: RegisterRow) {
     const parts = matches.get(row);
     const differences = parts ? lineDifferences(parts, offerOf(row, parts[0])) : [];
-    return differences.length > 0 ? { asset: parts![0], differences } : [];
-  });
+    return differences.length > 0 ? { asset: parts![0], differences } : null;
+  }
+  const revisions = (yield* stretch(0.7, 1, mapped(rows, revisionOf))).filter((one) => one !== null);
   const rest = rows.filter((row) => !matches.has(row));
   const absentCount = assets.length - [...matches.values()].flat().length;
   // Once every asset has its line, the other lines can only be new.
@@ -119,6 +128,23 @@ export function planImport(
         ? new Refusal({ id: 'tooManyClasses' })
         : null;
 
+  function* resultAt(now: Moment): Steps<Project> {
+    if (refusal) throw refusal;
+    const versionsOf = ([row, parts]: [RegisterRow, Parts]) =>
+      revisedLine(parts, offerOf(row, parts[0]), newId).filter((version, i) => !isEqual(version, parts[i]));
+    const versions = yield* stretch(0, 0.5, mapped([...matches], versionsOf));
+    const assetOf = assetMaker(blankAsset('', now, project), newId);
+    const made = mapped(added, (row) => assetOf(offerOf(row)));
+    return withNewAssets(
+      {
+        ...project,
+        classes: [...project.classes, ...newClasses],
+        assets: withVersions(project.assets, versions.flat()),
+      },
+      yield* stretch(0.5, 1, made),
+    );
+  }
+
   return {
     classes,
     /** The lines that match no asset. Until the user says what becomes of them, `addsRest` is null. */
@@ -131,21 +157,16 @@ export function planImport(
     /** The assets that no line matches. They stay as they are. */
     absentCount,
     refusal,
-
-    result(now: Moment): Project {
-      if (refusal) throw refusal;
-      const versions = [...matches].flatMap(([row, parts]) =>
-        revisedLine(parts, offerOf(row, parts[0]), newId).filter((version, i) => !isEqual(version, parts[i])),
-      );
-      const assetOf = assetMaker(blankAsset('', now, project), newId);
-      return withNewAssets(
-        {
-          ...project,
-          classes: [...project.classes, ...newClasses],
-          assets: withVersions(project.assets, versions),
-        },
-        added.map((row) => assetOf(offerOf(row))),
-      );
-    },
+    result: (now: Moment) => finished(resultAt(now)),
+    resultPaced: (now: Moment, checkpoint: Checkpoint) => paced(resultAt(now), checkpoint),
   };
 }
+
+type PlanInputs = Parameters<typeof planOf>;
+
+/** What a register would do to a project, for the user to see before anything changes. */
+export const planImport = (...inputs: PlanInputs) => finished(planOf(...inputs));
+
+export const planImportPaced = (
+  ...[project, register, choices, locale, newId, checkpoint]: [...PlanInputs, Checkpoint]
+) => paced(planOf(project, register, choices, locale, newId), checkpoint);
