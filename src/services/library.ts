@@ -13,6 +13,7 @@ import { MIGRATIONS } from './database/migrations';
 import { assetIdsOf, deleteProject, readProject, readSummaries, writeProject } from './database/projectRows';
 import { spareRoom } from './database/spareRoom';
 import { strayFiles } from './database/strayFiles';
+import { unexported } from './database/unexported';
 import { upgradeRows } from './database/upgradeRows';
 import { deleteValuations, droppedFiles, readValuations, storeValuations } from './database/valuationRows';
 import { takingTurns } from './inTurn';
@@ -92,8 +93,17 @@ export async function openLibrary(
     await change(async () => {
       await storeValuations(db, [{ valuation, stored }]);
       await strayFiles.record(db, dropped);
+      await unexported.mark(db, 'valuations', valuation.id);
     });
     await sweep(dropped);
+    await inTurn(spare.take);
+  }
+
+  async function saveProject(project: Project, stored?: Project, checkpoint?: Checkpoint): Promise<void> {
+    await change(async () => {
+      await writeProject(db, project, stored, checkpoint);
+      if (project !== stored) await unexported.mark(db, 'projects', project.id);
+    });
     await inTurn(spare.take);
   }
 
@@ -152,8 +162,7 @@ export async function openLibrary(
     summaries: (ids: string[]) => inTurn(() => readSummaries(db, ids)),
     assetIds: (projectId: string) => inTurn(() => assetIdsOf(db, projectId)),
     getProject: (id: string, checkpoint?: Checkpoint) => inTurn(() => readProject(db, id, checkpoint)),
-    saveProject: (project: Project, stored?: Project, checkpoint?: Checkpoint) =>
-      change(() => writeProject(db, project, stored, checkpoint)).then(() => inTurn(spare.take)),
+    saveProject,
     list: (query: ListQuery) => inTurn(() => listEntries(db, query)),
     /** Of every card: single valuations and projects. */
     ids: () =>
@@ -164,6 +173,9 @@ export async function openLibrary(
         ),
       ),
     count: (filter: ListFilter = { search: '' }) => inTurn(() => countEntries(db, filter)),
+    unexported: () => inTurn(() => unexported.list(db)),
+    /** If this cannot be written, the work only goes on being pointed out. */
+    noteExported: (ids: string[]) => change(() => unexported.clear(db, ids)).catch(() => undefined),
     makeRoomForExport: () => inTurn(() => spare.giveUp('export')),
 
     async photoCount(ids: string[]): Promise<number> {
@@ -198,7 +210,7 @@ export async function openLibrary(
           title: await titleOfCopy(original, language),
           assets: assetListOf(assets),
         };
-        await change(() => writeProject(db, copy, undefined, stageOf(checkpoint, 0.6, 1)));
+        await saveProject(copy, undefined, stageOf(checkpoint, 0.6, 1));
         return copy;
       }),
   };

@@ -18,12 +18,17 @@ import { useMergeQuestion } from './useMergeQuestion';
 import { useShare } from './useShare';
 import { useTask } from './useTask';
 
-type Shown = { title: string; text: string; parts?: OutgoingFile[] };
+type Shown = {
+  title: string;
+  text: string;
+  parts?: OutgoingFile[];
+  sharePart?(part: OutgoingFile): Promise<void>;
+};
 
 const IMPORT_COUNTS = ['merged', 'projects', 'imported', 'copies', 'skipped', 'awaited'] as const;
 
 /** Export and import, with the dialog that shows their progress and their outcome, and any merge to be decided. */
-export function useTransfer() {
+export function useTransfer(onExported?: () => void) {
   const locale = useLocale();
   const { t } = locale;
   const workspace = useWorkspace();
@@ -49,24 +54,29 @@ export function useTransfer() {
           const wanted = ids ?? [...new Set((await library.ids()).concat(unsaved?.id ?? []))];
           const nameOfPart = (number: number) =>
             number > 1 ? `${name} ${t('transfer.part', { number: String(number) })}` : name;
-          return exportToOutbox(library, wanted, nameOfPart, checkpoint, {
-            unsaved,
-            withoutPhotos,
-            settings: ids ? undefined : settings,
-          });
+          const extras = { unsaved, withoutPhotos, settings: ids ? undefined : settings };
+          return { wanted, ...(await exportToOutbox(library, wanted, nameOfPart, checkpoint, extras)) };
         },
       );
       if (!outcome) return;
-      const { parts, photosLeftOut } = outcome;
+      const { wanted, parts, photosLeftOut } = outcome;
+      const unshared = new Set(parts);
+      async function sharePart(part: OutgoingFile) {
+        await share(part);
+        if (!unshared.delete(part) || unshared.size > 0 || withoutPhotos) return;
+        await library.noteExported(wanted);
+        onExported?.();
+      }
       const leftOut = photosLeftOut > 0 ? t('transfer.photosLeftOut', { count: photosLeftOut }) : '';
       if (parts.length > 1)
         return setShown({
           title: t('transfer.partsTitle'),
           text: `${t('transfer.partsHint')} ${leftOut}`,
           parts,
+          sharePart,
         });
       if (leftOut) setShown({ title: t('library.export'), text: leftOut });
-      await share(parts[0]!);
+      await sharePart(parts[0]!);
     });
 
   const importSource = (source: ByteSource) =>
@@ -112,7 +122,7 @@ export function useTransfer() {
             key={part.name}
             icon="share-variant"
             label={part.name}
-            onPress={() => run(() => share(part))}
+            onPress={() => run(async () => shown.sharePart?.(part))}
           />
         ))}
       </Dialog>

@@ -61,6 +61,10 @@ export const library = {
       '“{{title}}”, its {{total}} assets and their photos will be deleted. This cannot be undone.',
     projectDeleted: 'Project deleted',
   },
+  reminder: {
+    pending: { text: 'Work not exported yet: {{contents}}', action: 'Export now' },
+    offered: { text: 'Check that the file reached a safe place.', action: 'Export again' },
+  },
   transfer: {
     importing: 'Importing…',
     exporting: 'Exporting…',

@@ -64,6 +64,10 @@ export const library: Translation<typeof english> = {
       'Se eliminará «{{title}}» con sus {{total}} bienes y sus fotos. No se puede deshacer.',
     projectDeleted: 'Proyecto eliminado',
   },
+  reminder: {
+    pending: { text: 'Trabajo sin exportar: {{contents}}', action: 'Exportar ahora' },
+    offered: { text: 'Compruebe que el archivo llegó a un lugar seguro.', action: 'Exportar otra vez' },
+  },
   transfer: {
     importing: 'Importando…',
     exporting: 'Exportando…',

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { StateView, WaitingView } from '../../components/feedback/StateView';
@@ -18,11 +18,13 @@ interface EntryListProps extends FoundActions {
   list: LibraryList;
   /** The ids chosen for an export, while choosing. */
   ticked: string[] | null;
+  /** Scrolls away with the cards. */
+  header: ReactNode;
   onAction(action: EntryAction, entry: LibraryEntry): void;
 }
 
 /** The cards, or the state that stands in for them. */
-export function EntryList({ list, ticked, onAction, onOpenFound, onExportFound }: EntryListProps) {
+export function EntryList({ list, ticked, header, onAction, onOpenFound, onExportFound }: EntryListProps) {
   const locale = useLocale();
   const { t } = locale;
   const { isWide } = useScreenWidth();
@@ -61,6 +63,7 @@ export function EntryList({ list, ticked, onAction, onOpenFound, onExportFound }
           ref={cards}
           key={`${isWide} ${listing.order}`}
           data={listing.entries}
+          ListHeaderComponent={<>{header}</>}
           extraData={ticked}
           numColumns={isWide ? 2 : 1}
           initialNumToRender={6}

@@ -12,6 +12,7 @@ import { MergeScreen } from '../project/merge/MergeScreen';
 import { ActionMenu, type MenuSpec } from './ActionMenu';
 import type { EntryAction } from './CardFrame';
 import { EntryList } from './EntryList';
+import { ExportReminder } from './ExportReminder';
 import { IncomingQuestion } from './IncomingQuestion';
 import { deletionWarning, describeContents } from './libraryWords';
 import { shownTitle } from './shownTitle';
@@ -26,7 +27,7 @@ export function LibraryScreen({ navigation, route }: RouteProps<'Library'>) {
   const valuations = useLibraryActions(list);
   const projects = useProjectActions(list);
   const actionsFor = ({ kind }: LibraryEntry) => (kind === 'project' ? projects : valuations);
-  const { exportValuations, importValuations, isBusy, question, dialog } = useTransfer();
+  const { exportValuations, importValuations, isBusy, question, dialog } = useTransfer(list.refresh);
   const [ticked, setTicked] = useState<string[] | null>(null);
   const [menu, setMenu] = useState<MenuSpec | null>(null);
   const [doomed, setDoomed] = useState<LibraryEntry | null>(null);
@@ -149,6 +150,7 @@ export function LibraryScreen({ navigation, route }: RouteProps<'Library'>) {
       <EntryList
         list={list}
         ticked={ticked}
+        header={!ticked && <ExportReminder list={list} onExport={exportValuations} />}
         onAction={onAction}
         onOpenFound={projects.openFound}
         onExportFound={exportValuations}

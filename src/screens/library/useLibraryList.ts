@@ -8,6 +8,7 @@ import type { ListOrder } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
 import type { LibraryEntry, ListFilter } from '../../services/database/listing';
 import { isFoundBy } from '../../services/database/searching';
+import type { UnexportedCard } from '../../services/database/unexported';
 
 const ENTRIES_PER_PAGE = 20;
 
@@ -18,6 +19,7 @@ interface Listing extends ListFilter {
   found: number;
   total: number;
   projects: number;
+  unexported: UnexportedCard[];
 }
 
 /** The library a page at a time, read again when the screen comes back to the front or a failed save succeeds. */
@@ -40,14 +42,15 @@ export function useLibraryList(only?: ListFilter['only']) {
       // As many as were shown, so that the list keeps its place.
       const last = shown.current;
       const count = last?.search === search && last.order === order ? last.entries.length : 0;
-      const [entries, found, total, projects] = await Promise.all([
+      const [entries, found, total, projects, unexported] = await Promise.all([
         library.list({ search, only, unsaved, order, limit: Math.max(ENTRIES_PER_PAGE, count) }),
         library.count({ search, only, unsaved }),
         library.count({ search: '', unsaved }),
         library.count({ search: '', only: 'project', unsaved }),
+        library.unexported(),
       ]);
       if (reading !== lastReading.current) return;
-      shown.current = { search, only, unsaved, order, entries, found, total, projects };
+      shown.current = { search, only, unsaved, order, entries, found, total, projects, unexported };
       setListing(shown.current);
       setFailure(null);
     }

@@ -102,10 +102,13 @@ export const MIGRATIONS: readonly string[] = [
     id TEXT PRIMARY KEY,
     dateKey TEXT NOT NULL,
     nameKey TEXT NOT NULL,
-    searchText TEXT NOT NULL
+    searchText TEXT NOT NULL,
+    isUnexported INTEGER
   ) STRICT;
 
   ALTER TABLE valuations ADD COLUMN projectId TEXT REFERENCES projects ON DELETE CASCADE;
+  ALTER TABLE valuations ADD COLUMN isUnexported INTEGER;
+  CREATE INDEX valuationsByProject ON valuations (projectId, isUnexported);
   DROP INDEX valuationsByDate;
   DROP INDEX valuationsByName;
   CREATE INDEX valuationsByDate ON valuations (projectId, dateKey, searchText);

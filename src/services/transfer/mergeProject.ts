@@ -11,6 +11,7 @@ import { importedProject } from '../../documents/exchange/projectRecord';
 import type { ProjectPart } from '../../documents/exchange/readExport';
 import type { Connection } from '../database/connection';
 import { readProject, writeProject } from '../database/projectRows';
+import { unexported } from '../database/unexported';
 import { editStamp } from '../editStamp';
 import { inIdsOf, withFreeIds } from './localIds';
 import { stageOf } from './pacing';
@@ -73,6 +74,7 @@ export async function mergeProject(
   const merged = await withFreeIds(db, offer.project, mine);
   const project = isChanged ? { ...merged, ...UNSIGNED, updatedAt: new Date().toISOString() } : merged;
   await writeProject(db, project, mine, stageOf(checkpoint, 0.5, 1));
+  if (isChanged) await unexported.mark(db, 'projects', project.id);
 
   const { assetCount, deletedAssets } = part.summary;
   const known = project.assets.places.size + project.deletedAssets.length;
