@@ -69,7 +69,7 @@ export function lackColumn({ locale, curves, assets }: AssetsContext): AssetColu
           quoted(otherwise),
         ),
       value: (_, beside) =>
-        lacks().find(([keys]) => keys.every((key) => beside(key) === DASH))?.[1] ?? otherwise,
+        all.find(([keys]) => keys.every((key) => assets.has(key) && beside(key) === DASH))?.[1] ?? otherwise,
     },
   );
 }

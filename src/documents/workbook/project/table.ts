@@ -112,23 +112,14 @@ export class Table<Row = unknown> {
   }
 
   valuesAt(index: number): CellValue[] {
-    const valueOf = this.readerAt(index);
-    return this.columns.map(({ key }) => valueOf(key));
+    const { values, valueAt } = this.cellsAt(index);
+    for (let place = 0; place < values.length; place++) valueAt(place);
+    return values as CellValue[];
   }
 
-  /** Gives a function from a column to its value in one row. Where the app finds nothing, a formula gives a dash. */
+  /** Gives a function from a column to its value in one row. */
   readerAt(index: number): (key: string) => CellValue {
-    const row = this.rowAt(index);
-    const values = Array<CellValue | undefined>(this.columns.length);
-    const beside = (key: string) => valueAt(this.places.get(key)!);
-    const valueAt = (place: number): CellValue => {
-      if (values[place] !== undefined) return values[place];
-      const column = this.columns[place]!;
-      const found = column.value(row, beside);
-      const isShown = typeof found === 'string' || Number.isFinite(found);
-      return (values[place] = isShown ? (found as CellValue) : column.formula ? DASH : null);
-    };
-    return beside;
+    return this.cellsAt(index).beside;
   }
 
   /** Writes the formulas and the headings. The columns up to `frozen` stay in view, and those up to `printed` print. */
@@ -149,6 +140,23 @@ export class Table<Row = unknown> {
     grid.frozenColumns = places.get(frozen)! + 1;
     grid.table = { rowCount, printedColumns: places.get(printed)! + 1 };
     return this;
+  }
+
+  /** A row's values, each found when it is first asked for. Where the app finds nothing, a formula gives a dash. */
+  private cellsAt(index: number) {
+    const { columns, places } = this;
+    const row = this.rowAt(index);
+    const values = Array<CellValue | undefined>(columns.length).fill(undefined);
+    const beside = (key: string) => valueAt(places.get(key)!);
+    function valueAt(place: number): CellValue {
+      const known = values[place];
+      if (known !== undefined) return known;
+      const column = columns[place]!;
+      const found = column.value(row, beside);
+      const isShown = typeof found === 'string' || Number.isFinite(found);
+      return (values[place] = isShown ? (found as CellValue) : column.formula ? DASH : null);
+    }
+    return { values, valueAt, beside };
   }
 
   private letterOf(key: string): string {

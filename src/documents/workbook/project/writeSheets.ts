@@ -1,9 +1,10 @@
-import { strFromU8, strToU8, Zip, ZipDeflate } from 'fflate';
+import { strFromU8, Zip, ZipDeflate } from 'fflate';
 import { sum } from '../../../core/statistics/summary';
 import type { Checkpoint } from '../../exchange/format';
 import { columnLetter, LEAST_ROW_HEIGHT, MOST_ROW_HEIGHT, textCell, type Grid } from '../grid';
 import { styleIndex } from '../styles';
 import { sheetPath, writable, xlsxParts } from '../writeXlsx';
+import { addLikeLines } from './likeLines';
 import { FIRST_ROW, Table } from './table';
 
 const ROWS_AT_ONCE = 32;
@@ -20,39 +21,57 @@ const escaped = (text: string) =>
 const cellsOf = ({ rowCount }: Table, place: number) =>
   `${columnLetter(place)}${FIRST_ROW}:${columnLetter(place)}${FIRST_ROW + rowCount - 1}`;
 
-/** Gives a function from a row's index to its XML. A formula is written in the first row, and shared by the rest. */
+/**
+ * Gives a function from a row's index to its XML, cut where one row differs from the next. A formula is written
+ * in the first row, and shared by the rest.
+ */
 function rowWriter(table: Table) {
   const columns = table.columns.map(({ look = 'plain', format = 'figure' }, place) => {
     const formula = table.formulas[place];
+    const style = `" s="${styleIndex(look, format)}"`;
+    const next = place + 1 < table.columns.length ? `<c r="${columnLetter(place + 1)}` : '</row>';
+    /** What stands between a cell's address and its value, and between that and the next cell's row number. */
+    const framesWith = (element: string) => ({
+      blank: { before: `${style}/>${next}`, after: '' },
+      figure: { before: `${style}>${element}<v>`, after: `</v></c>${next}` },
+      text: formula
+        ? { before: `${style} t="str">${element}<v>`, after: `</v></c>${next}` }
+        : { before: `${style} t="inlineStr"><is><t xml:space="preserve">`, after: `</t></is></c>${next}` },
+    });
     const shared = `<f t="shared" si="${place}"`;
     return {
-      opening: `<c r="${columnLetter(place)}`,
-      style: `" s="${styleIndex(look, format)}"`,
-      first: formula ? `${shared} ref="${cellsOf(table, place)}">${escaped(formula)}</f>` : '',
-      later: formula ? `${shared}/>` : '',
+      formula,
+      first: framesWith(formula ? `${shared} ref="${cellsOf(table, place)}">${escaped(formula)}</f>` : ''),
+      later: framesWith(formula ? `${shared}/>` : ''),
       // Most texts repeat down a column.
       texts: new Map<string, { xml: string; height: number }>(),
     };
   });
-  return (index: number): string => {
-    const number = String(FIRST_ROW + index);
+  return (index: number): (string | number)[] => {
+    const number = FIRST_ROW + index;
+    const [tens, units] = [Math.floor(number / 10) || '', number % 10];
+    const pieces = ['<row r="', number, '" ht="', LEAST_ROW_HEIGHT, '" customHeight="1"><c r="A'];
     let tallest = LEAST_ROW_HEIGHT;
-    const cells = table.valuesAt(index).map((value, place) => {
-      const { opening, style, first, later, texts } = columns[place]!;
-      const start = opening + number + style;
-      const formula = index === 0 ? first : later;
-      if (typeof value === 'number') return `${start}>${formula}<v>${value}</v></c>`;
-      if (value === null || (value === '' && !formula)) return `${start}/>`;
-      if (!texts.has(value))
-        texts.set(value, { xml: escaped(value), height: table.grid.heightOf(textCell(value), place) });
-      const { xml, height } = texts.get(value)!;
-      tallest = Math.max(tallest, height);
-      return formula
-        ? `${start} t="str">${formula}<v>${xml}</v></c>`
-        : `${start} t="inlineStr"><is><t xml:space="preserve">${xml}</t></is></c>`;
-    });
-    const height = Math.ceil(Math.min(tallest, MOST_ROW_HEIGHT));
-    return `<row r="${number}" ht="${height}" customHeight="1">${cells.join('')}</row>`;
+    const values = table.valuesAt(index);
+    for (let place = 0; place < values.length; place++) {
+      const column = columns[place]!;
+      const frames = index === 0 ? column.first : column.later;
+      let value = values[place] ?? '';
+      const frame =
+        typeof value === 'number' ? frames.figure : value || column.formula ? frames.text : frames.blank;
+      if (value && typeof value === 'string') {
+        let text = column.texts.get(value);
+        if (!text) {
+          text = { xml: escaped(value), height: table.grid.heightOf(textCell(value), place) };
+          column.texts.set(value, text);
+        }
+        if (text.height > tallest) tallest = text.height;
+        value = text.xml;
+      }
+      pieces.push(tens, units, frame.before, value, frame.after);
+    }
+    pieces[3] = Math.ceil(Math.min(tallest, MOST_ROW_HEIGHT));
+    return pieces;
   };
 }
 
@@ -103,23 +122,23 @@ export async function writeSheets(sheets: (Grid | Table)[], checkpoint?: Checkpo
   });
 
   for (const [path, bytes] of Object.entries(parts)) {
-    const file = new ZipDeflate(path, { level: 1 });
-    zip.add(file);
     const table = tables.get(path);
     if (!table) {
+      const file = new ZipDeflate(path, { level: 1 });
+      zip.add(file);
       file.push(bytes, true);
       continue;
     }
+    const file = addLikeLines(zip, path);
     const [before, after] = aroundRows(bytes, table);
-    const xmlOfRow = rowWriter(table);
-    file.push(strToU8(before));
-    for (let from = 0; from < table.rowCount; from += ROWS_AT_ONCE) {
-      const length = Math.min(ROWS_AT_ONCE, table.rowCount - from);
-      file.push(strToU8(Array.from({ length }, (_, i) => xmlOfRow(from + i)).join('')));
-      rowsDone += length;
-      await checkpoint?.(rowsDone / allRows);
+    const piecesOfRow = rowWriter(table);
+    file.write([before]);
+    for (let index = 0; index < table.rowCount; index++) {
+      file.write(piecesOfRow(index));
+      if ((allRows - ++rowsDone) % ROWS_AT_ONCE === 0) await checkpoint?.(rowsDone / allRows);
     }
-    file.push(strToU8(after), true);
+    file.write([after]);
+    file.end();
   }
   zip.end();
   return joined(pieces);
