@@ -1,6 +1,7 @@
 import { groupedBy } from '../groupedBy';
 import { appraise } from '../appraise';
 import { findingsOf, type Findings } from '../statements';
+import type { Valuation } from '../valuation';
 import { isCounted, lineOf, resolvedOf, type AssetLine } from './assetLine';
 import { allAssets, type AssetList } from './assetList';
 import { placeNames, placeOf } from './assetQuery';
@@ -9,9 +10,10 @@ import type { AssetClass, Project } from './project';
 import { PROJECT_WIDE } from './resolve';
 import { totalsOf, totalsOfAssets, type Totals } from './totals';
 
-/** The counted assets of a class or a place, with the lines that they add to the total. */
+/** The assets of a class or a place, with the lines that they add to the total. */
 interface Subtotal<Of> {
   of: Of;
+  assets: Valuation[];
   totals: Totals;
   lines: AssetLine[];
 }
@@ -21,26 +23,29 @@ function subtotalsBy<Of>(
   lines: AssetLine[],
   keyOf: (line: AssetLine) => Of,
 ): Subtotal<Of>[] {
-  return [...groupedBy(lines, keyOf)].map(([of, members]) => ({
-    of,
-    totals: totalsOfAssets(
-      project,
-      members.map(({ own }) => own),
-    ),
-    lines: members.filter(hasValue),
-  }));
+  return [...groupedBy(lines, keyOf)].map(([of, members]) => {
+    const assets = members.map(({ own }) => own);
+    return { of, assets, totals: totalsOfAssets(project, assets), lines: members.filter(isInTotal) };
+  });
 }
 
-const hasValue = ({ value }: AssetLine) => value !== null;
+const isInTotal = ({ own, value }: AssetLine) => value !== null && isCounted(own);
+
+/** The most valuable first, and last the assets that have no location. */
+export function subtotalsByPlace(project: Project, lines: AssetLine[]): Subtotal<string>[] {
+  const names = placeNames(project.assets);
+  return subtotalsBy(project, lines, ({ own }) => names.get(placeOf(own))!).sort(
+    (a, b) => Number(!a.of) - Number(!b.of) || b.totals.total - a.totals.total,
+  );
+}
 
 function brokenDown(project: Project) {
   const counted = allAssets(project.assets)
     .filter(isCounted)
     .map((asset) => lineOf(project, asset));
-  const lines = counted.filter(hasValue);
+  const lines = counted.filter(isInTotal);
   const order = new Map(project.classes.map((one, i) => [one, i]));
   const rank = ({ of }: Subtotal<AssetClass>) => order.get(of) ?? order.size;
-  const names = placeNames(project.assets);
   const approaches = lines.flatMap((line): Findings['approaches'] =>
     isValuedByClass(line) ? ['cost'] : findingsOf(appraise(resolvedOf(line))).approaches,
   );
@@ -48,10 +53,7 @@ function brokenDown(project: Project) {
     lines,
     approaches: [...new Set(approaches)],
     classes: subtotalsBy(project, counted, ({ terms }) => terms.assetClass).sort((a, b) => rank(a) - rank(b)),
-    /** The most valuable first, and last the assets that have no location. */
-    places: subtotalsBy(project, counted, ({ own }) => names.get(placeOf(own))!).sort(
-      (a, b) => Number(!a.of) - Number(!b.of) || b.totals.total - a.totals.total,
-    ),
+    places: subtotalsByPlace(project, counted),
   };
 }
 

@@ -14,7 +14,6 @@ export const projectWorkbook = {
       excluded: 'Excluded, outside the totals',
       unchecked: 'Not inspected, but counted',
     },
-    noPlace: 'No location',
     otherPlaces: 'Other locations',
     summaryLegend:
       'Totals are sums of the lines on the Assets sheet. A liquidation total shows only when every line in it has one. Book values are added up for the valued assets that have one.',

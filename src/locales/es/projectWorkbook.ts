@@ -17,7 +17,6 @@ export const projectWorkbook: Translation<typeof english> = {
       excluded: 'Excluidos, fuera de los totales',
       unchecked: 'No inspeccionados, pero incluidos',
     },
-    noPlace: 'Sin ubicación',
     otherPlaces: 'Otras ubicaciones',
     summaryLegend:
       'Los totales son sumas de los renglones de la hoja Bienes. Un total de liquidación solo aparece si todos sus renglones la tienen. El valor en libros suma solo los bienes valuados que lo tienen.',

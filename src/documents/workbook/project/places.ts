@@ -1,8 +1,7 @@
-import { groupedBy } from '../../../core/groupedBy';
+import { lineOf } from '../../../core/projects/assetLine';
 import { allAssets } from '../../../core/projects/assetList';
-import { placeNames, placeOf } from '../../../core/projects/assetQuery';
+import { subtotalsByPlace } from '../../../core/projects/breakdown';
 import type { Project } from '../../../core/projects/project';
-import { totalsOfAssets } from '../../../core/projects/totals';
 import type { Valuation } from '../../../core/valuation';
 import type { Locale } from '../../../locales/locale';
 
@@ -11,18 +10,18 @@ const MOST_PLACES = 200;
 
 /** The places that the Summary lists, from the most valuable down. Assets are added up by a place's number. */
 export function placesOf(project: Project, { t }: Locale) {
-  const names = placeNames(project.assets);
-  const byName = groupedBy(allAssets(project.assets), (asset) => names.get(placeOf(asset))!);
-  const named = [...byName]
-    .flatMap(([name, assets]) => (name ? { name, assets, total: totalsOfAssets(project, assets).total } : []))
-    .sort((a, b) => b.total - a.total);
+  const places = subtotalsByPlace(
+    project,
+    allAssets(project.assets).map((asset) => lineOf(project, asset)),
+  );
+  const named = places.flatMap(({ of, assets }) => (of ? { name: of, assets } : []));
   const groups = [
     ...named.slice(0, MOST_PLACES),
     {
       name: t('projectWorkbook.otherPlaces'),
       assets: named.slice(MOST_PLACES).flatMap(({ assets }) => assets),
     },
-    { name: t('projectWorkbook.noPlace'), assets: byName.get('') ?? [] },
+    { name: t('projectReport.noPlace'), assets: places[named.length]?.assets ?? [] },
   ].filter(({ assets }) => named.length > 0 && assets.length > 0);
   const numbers = new Map(groups.flatMap(({ assets }, i) => assets.map((asset) => [asset, i + 1] as const)));
   return { groups, numberOf: (asset: Valuation) => numbers.get(asset) };
