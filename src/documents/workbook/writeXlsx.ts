@@ -1,7 +1,8 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { utils, write, type CellObject, type Range, type WorkSheet } from 'xlsx';
+import { write, type CellObject, type Range, type WorkSheet } from 'xlsx';
 import { sum } from '../../core/statistics/summary';
 import { columnLetter, type Grid, type GridCell } from './grid';
+import { sharedElement, sharedFormulas } from './sharedFormulas';
 import { styleIndex, stylesPart } from './styles';
 
 /** XML cannot hold U+FFFE, U+FFFF or half of a surrogate pair. */
@@ -15,37 +16,47 @@ const PAGE_WIDTH = 240;
 export const writable = (text: string): string =>
   text.replace(UNWRITABLE, '$1').replace(LOOKS_ESCAPED, '_x005F_');
 
-function toCellObject({ value, formula }: GridCell): CellObject {
+type Shared = ReturnType<typeof sharedFormulas>;
+
+function toCellObject(cell: GridCell, shared: Shared): CellObject {
+  const { value, formula } = cell;
+  const f = (shared.get(cell)?.first ?? cell) === cell ? formula : undefined;
   // xlsx writes no cell without a value, so a blank is written as a false, which `dress` then empties.
   if (value === null || (value === '' && !formula)) return { t: 'b', v: false };
-  if (typeof value === 'number') return { t: 'n', v: value, f: formula };
-  return { t: 's', v: writable(value), f: formula };
+  if (typeof value === 'number') return { t: 'n', v: value, f };
+  return { t: 's', v: writable(value), f };
 }
 
-function toWorkSheet({ rows, widths, heights, spanned, table }: Grid): WorkSheet {
+function toWorkSheet({ rows, widths, heights, spanned, table }: Grid, shared: Shared): WorkSheet {
   const merges: Range[] = [];
   const sheet: WorkSheet = {
     '!ref': `A1:${columnLetter(widths.length - 1)}${rows.length}`,
     '!cols': widths.map((width) => ({ width })),
     '!rows': heights.map((hpt) => ({ hpt })),
     '!merges': merges,
+    '!data': rows.map((cells, r) =>
+      cells.map((cell, c) => {
+        if (cell.rowsSpanned)
+          merges.push({ s: { r, c }, e: { r: r + cell.rowsSpanned - 1, c: spanned - 1 } });
+        return toCellObject(cell, shared);
+      }),
+    ),
     '!margins': { left: 0.5, right: 0.5, top: 0.6, bottom: 0.6, header: 0.3, footer: 0.3 },
   };
   if (table)
     sheet['!autofilter'] = {
       ref: `A${rows.length}:${columnLetter(widths.length - 1)}${rows.length + table.rowCount}`,
     };
-  rows.forEach((cells, r) =>
-    cells.forEach((cell, c) => {
-      sheet[`${columnLetter(c)}${r + 1}`] = toCellObject(cell);
-      if (cell.rowsSpanned) merges.push({ s: { r, c }, e: { r: r + cell.rowsSpanned - 1, c: spanned - 1 } });
-    }),
-  );
   return sheet;
 }
 
-/** Adds what xlsx drops: each cell's style, frozen headings, and pages that fit the sheet's width. */
-function dress(xml: string, { rows, widths, frozenRows, frozenColumns, table }: Grid): string {
+/** Adds what xlsx drops: each cell's style, shared formulas, frozen headings, and pages that fit the sheet's width. */
+function dress(
+  xml: string,
+  { rows, widths, frozenRows, frozenColumns, table }: Grid,
+  shared: Shared,
+): string {
+  const places = new Map(widths.map((_, place) => [columnLetter(place), place]));
   const pagesAcross = table ? 1 : Math.ceil(sum(widths) / PAGE_WIDTH);
   const pane = frozenRows
     ? `<pane xSplit="${frozenColumns}" ySplit="${frozenRows}" topLeftCell="${columnLetter(frozenColumns)}${frozenRows + 1}"` +
@@ -54,14 +65,21 @@ function dress(xml: string, { rows, widths, frozenRows, frozenColumns, table }: 
   // xlsx gives cells a style of its own once it has read a file that redefines the General format.
   const cellTag = /<c r="([A-Z]+)(\d+)"(?: s="\d+")?(?: t="(\w+)")?>(<f>[^<]*<\/f>)?<v>([^<]*)<\/v><\/c>/g;
   return xml
-    .replace(cellTag, (_, letter: string, row: string, type = 'n', formula = '', stored: string) => {
-      const { look, format, value } = rows[Number(row) - 1]![utils.decode_col(letter)]!;
-      const opening = `<c r="${letter}${row}" s="${styleIndex(look, format)}"`;
-      if (type === 'b') return `${opening}/>`;
-      // A formula's text result belongs in the cell, not in the table of shared strings.
-      if (formula && type === 's') return `${opening} t="str">${formula}<v>${value}</v></c>`;
-      return `${opening} t="${type}">${formula}<v>${stored}</v></c>`;
-    })
+    .replace(
+      cellTag,
+      (_, letter: string, row: string, type: string | undefined, own = '', stored: string) => {
+        const cell = rows[Number(row) - 1]![places.get(letter)!]!;
+        const opening = `<c r="${letter}${row}" s="${styleIndex(cell.look, cell.format)}"`;
+        if (type === 'b') return `${opening}/>`;
+        const sharing = shared.get(cell);
+        const formula = sharing ? sharedElement(sharing, own.slice('<f>'.length, -'</f>'.length)) : own;
+        if (!type) return `${opening}>${formula}<v>${stored}</v></c>`;
+        // A formula's text result belongs in the cell, not in the table of shared strings.
+        return formula
+          ? `${opening} t="str">${formula}<v>${cell.value}</v></c>`
+          : `${opening} t="s"><v>${stored}</v></c>`;
+      },
+    )
     .replace('<dimension ', '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr><dimension ')
     .replace(
       '<sheetView workbookViewId="0"/>',
@@ -90,9 +108,10 @@ export const sheetPath = (index: number): string => `xl/worksheets/sheet${index 
 
 /** The files inside a workbook, by their paths. */
 export function xlsxParts(grids: Grid[]): Record<string, Uint8Array> {
+  const shared = grids.map(({ rows, widths }) => sharedFormulas(rows, widths.length));
   const book = {
     SheetNames: grids.map(({ title }) => title),
-    Sheets: Object.fromEntries(grids.map((grid) => [grid.title, toWorkSheet(grid)])),
+    Sheets: Object.fromEntries(grids.map((grid, i) => [grid.title, toWorkSheet(grid, shared[i]!)])),
     Workbook: { Names: grids.flatMap(namesOf) },
     Props: { Author: 'Peritia' },
   };
@@ -101,7 +120,7 @@ export function xlsxParts(grids: Grid[]): Record<string, Uint8Array> {
   );
   grids.forEach((grid, i) => {
     const path = sheetPath(i);
-    parts[path] = strToU8(dress(strFromU8(parts[path]!), grid));
+    parts[path] = strToU8(dress(strFromU8(parts[path]!), grid, shared[i]!));
   });
   parts['xl/styles.xml'] = strToU8(stylesPart());
   return parts;

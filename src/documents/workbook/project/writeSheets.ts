@@ -2,6 +2,7 @@ import { strFromU8, Zip, ZipDeflate } from 'fflate';
 import { sum } from '../../../core/statistics/summary';
 import type { Checkpoint } from '../../exchange/format';
 import { columnLetter, LEAST_ROW_HEIGHT, MOST_ROW_HEIGHT, textCell, type Grid } from '../grid';
+import { sharedElement } from '../sharedFormulas';
 import { styleIndex } from '../styles';
 import { sheetPath, writable, xlsxParts } from '../writeXlsx';
 import { addLikeLines } from './likeLines';
@@ -38,11 +39,11 @@ function rowWriter(table: Table) {
         ? { before: `${style} t="str">${element}<v>`, after: `</v></c>${next}` }
         : { before: `${style} t="inlineStr"><is><t xml:space="preserve">`, after: `</t></is></c>${next}` },
     });
-    const shared = `<f t="shared" si="${place}"`;
+    const shared = { id: place, cells: cellsOf(table, place) };
     return {
       formula,
-      first: framesWith(formula ? `${shared} ref="${cellsOf(table, place)}">${escaped(formula)}</f>` : ''),
-      later: framesWith(formula ? `${shared}/>` : ''),
+      first: framesWith(formula ? sharedElement(shared, escaped(formula)) : ''),
+      later: framesWith(formula ? sharedElement(shared) : ''),
       // Most texts repeat down a column.
       texts: new Map<string, { xml: string; height: number }>(),
     };
