@@ -9,6 +9,7 @@ import { allOf, belowLimit, inRange, onlyIf, orDash } from './formulas';
 import { formulaCell, type Grid } from './grid';
 import type { WorkbookContext } from './inputsSheet';
 import type { Column, ListSheet } from './listSheet';
+import { addTypicalErrors } from './typicalErrors';
 import { addCheck, addLine } from './workings';
 
 /** The least 1 − R² of any variable against the others, from the variables' correlations. */
@@ -46,7 +47,7 @@ function addCentred(
     '',
     formulaCell(orDash(`AVERAGE(${column.range})`), centre, 'money', 'quiet'),
   );
-  const { range } = list.add({
+  const centred = list.add({
     heading: locale.t('workbook.lessMean', { name }),
     formula: `IF(ISNUMBER(${column.cell}),${column.cell}-${grid.reference(meanCell)},0)`,
     found: (_, i) => (Number.isFinite(figures[i]) ? figures[i]! - centre : 0),
@@ -54,7 +55,7 @@ function addCentred(
     format: 'money',
     look: 'quiet',
   });
-  return { meanCell, deviations: range };
+  return { name, meanCell, column: centred, deviations: centred.range };
 }
 
 /** The fit, of prices or of their logarithms, with its columns beside the comparables. Gives the cell of the value. */
@@ -184,6 +185,7 @@ export function addRegression(grid: Grid, list: ListSheet<Comparable>, context: 
     '',
     formulaCell(onlyIf(allOf(isFitted, varies(explained)), `INDEX(${fit},3,1)`), statistics?.r2, 'factor'),
   );
+  addTypicalErrors(grid, list, { independent, price, centred: xs }, context);
   const prediction = addLine(
     grid,
     t('step.prediction'),

@@ -72,6 +72,10 @@ export const workbook = {
     ready: 'Inputs complete (1 = yes)',
     independent: 'Not collinear (1 = yes)',
     lessMean: '{{name}} − mean',
+    freed: '{{name}}, net of the variables before it',
+    leverage: 'Leverage',
+    logPrice: 'ln(price)',
+    leftOutError: 'Error when predicted from the other rows',
     rowsLegend:
       'Fill in an empty row to add it, or clear all its yellow cells to leave it out. A half-filled row makes the method a dash. For more rows, insert a copy of one between two others.',
     averageUsed: 'Average used',

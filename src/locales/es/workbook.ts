@@ -77,6 +77,10 @@ export const workbook: Translation<typeof english> = {
     ready: 'Datos completos (1 = sí)',
     independent: 'Sin colinealidad (1 = sí)',
     lessMean: '{{name}} − media',
+    freed: '{{name}}, sin el efecto de las variables anteriores',
+    leverage: 'Apalancamiento',
+    logPrice: 'ln(precio)',
+    leftOutError: 'Error al estimarlo con las demás filas',
     rowsLegend:
       'Llene una fila vacía para agregarla, o borre todas sus celdas amarillas para excluirla. Con una fila incompleta, el método muestra una raya. Para tener más filas, inserte la copia de una entre otras dos.',
     averageUsed: 'Promedio usado',
