@@ -26,9 +26,15 @@ export const spanningCell = (value: string, look?: CellLook): GridCell => ({
   rowsSpanned: 1,
 });
 
+export const headerCell = (value: string, over: CellFormat = 'figure'): GridCell => ({
+  value,
+  format: over === 'text' ? over : 'figure',
+  look: 'header',
+});
+
 /** The first heading is over labels, and the rest over figures. */
 export const headerCells = (headings: string[]): GridCell[] =>
-  headings.map((value, j) => ({ value, format: j === 0 ? 'text' : 'figure', look: 'header' }));
+  headings.map((value, j) => headerCell(value, j === 0 ? 'text' : 'figure'));
 
 export function inputCell(figure: Figure, format: CellFormat = 'figure'): GridCell {
   const value = typeof figure === 'object' && figure ? figure.typed : figure;
@@ -61,6 +67,16 @@ export const LEAST_ROW_HEIGHT = 18;
 export const MOST_ROW_HEIGHT = 400;
 const LINE_SPACING = 1.36;
 const CELL_PADDING = 3;
+/** Three digits and their separator. */
+const GROUPED = 4 / 3;
+
+/** In characters. A spreadsheet shows "###" for a figure that its column cannot hold. */
+export function widthOfAmount(amount: number, look: CellLook): number {
+  const digits = String(Math.trunc(amount)).length;
+  return (
+    Math.ceil(((digits * GROUPED + '.00'.length) * fontSizeOf(look)) / fontSizeOf('plain')) + CELL_PADDING
+  );
+}
 
 /** One sheet, filled from the top. */
 export class Grid {
@@ -91,9 +107,13 @@ export class Grid {
     return this.rows.length + 1;
   }
 
-  /** Adds a row and gives its number. Text too tall for one row covers the next ones too. */
+  /** Adds a row and gives its number. A long amount widens its column, and text too tall for one row covers the next ones. */
   add(...cells: GridCell[]): number {
     const number = this.next;
+    cells.forEach(({ value, format, look }, column) => {
+      if (typeof value === 'number' && (format === 'money' || format === 'grouped'))
+        this.widths[column] = Math.max(this.widths[column]!, widthOfAmount(value, look));
+    });
     const height = Math.max(LEAST_ROW_HEIGHT, ...cells.map((cell, column) => this.heightOf(cell, column)));
     const count = Math.ceil(height / MOST_ROW_HEIGHT);
     this.rows.push(

@@ -6,7 +6,7 @@ import { written } from '../../core/formulas/operators';
 import { labelOf } from '../../locales/describeField';
 import { enteredCell, formatOfField } from './fieldCells';
 import { accepts, allOf, lookedUp, onlyIf } from './formulas';
-import { columnLetter, formulaCell, Grid, spanningCell, textCell, type GridCell } from './grid';
+import { columnLetter, formulaCell, Grid, headerCell, spanningCell, textCell, type GridCell } from './grid';
 import type { WorkbookContext } from './inputsSheet';
 import type { CellFormat, CellLook } from './styles';
 
@@ -184,10 +184,7 @@ export class ListSheet<Row extends object> {
       cell: letter + EACH_ROW,
       range: this.grid.reference(`${letter}${FIRST_ROW}:${letter}${this.lastRow}`),
     };
-    this.columns.push({
-      heading: { value: heading, format: format === 'text' ? format : 'figure', look: 'header' },
-      cellOf,
-    });
+    this.columns.push({ heading: headerCell(heading, format), cellOf });
     this.grid.widths.push(width);
     holds.forEach((key) => this.held.set(key, column));
     return column;

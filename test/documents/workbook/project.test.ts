@@ -107,3 +107,16 @@ test('a row takes under 5 kB however long its formulas, with progress and Cancel
   await expect(built(project, english, cancel)).rejects.toThrow('Cancelled');
   expect(cancel).toHaveBeenCalledTimes(1);
 });
+
+test('each column is wide enough for its amounts of thirteen digits', async () => {
+  const project = withEach(machineShop, (asset) => ({ ...asset, quantity: null, replacementValue: 5e11 }));
+  const { Sheets } = read(await built(project), { cellStyles: true });
+  const room = ['Summary', 'Assets', 'Reconciliation'].flatMap((name) =>
+    Object.entries(Sheets[name]).flatMap(([address, { t, w }]) =>
+      t === 'n' ? Sheets[name]['!cols'][utils.decode_cell(address).c].width - w.length : [],
+    ),
+  );
+  expect(Math.min(...room)).toBeGreaterThanOrEqual(3);
+  // The headline is set larger.
+  expect(Sheets.Summary['!cols'][1].width).toBeGreaterThan((Sheets.Summary.B4.w.length * 14) / 11 + 2);
+});

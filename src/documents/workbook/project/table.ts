@@ -1,17 +1,30 @@
 import type { Field } from '../../../core/fields/field';
+import { LIMITS } from '../../../core/limits';
 import { labelOf } from '../../../locales/describeField';
 import type { Locale } from '../../../locales/locale';
 import { DASH } from '../../../locales/printNumber';
 import { enteredCell, formatOfField } from '../fieldCells';
 import { orDash } from '../formulas';
-import { columnLetter, Grid, spanningCell, textCell, type GridCell } from '../grid';
+import {
+  columnLetter,
+  Grid,
+  headerCell,
+  spanningCell,
+  textCell,
+  widthOfAmount,
+  type GridCell,
+} from '../grid';
 import type { CellFormat, CellLook } from '../styles';
 
 /** Under the title, the legend, the names of the groups of columns and the headings. */
 export const FIRST_ROW = 5;
 /** The title and legend keep to the columns that a screen shows. */
 const SPANNED_COLUMNS = 8;
-const WIDTH_OF_FORMAT: Partial<Record<CellFormat, number>> = { money: 19, text: 26 };
+/** The widths are written before any row is made, so they allow for the greatest amount. */
+const WIDTH_OF_FORMAT: Partial<Record<CellFormat, number>> = {
+  money: widthOfAmount(LIMITS.amount - 1, 'amount'),
+  text: 26,
+};
 const USUAL_WIDTH = 17;
 const FILTER_BUTTON_HEIGHT = 16;
 
@@ -129,13 +142,7 @@ export class Table<Row = unknown> {
     grid.add(spanningCell(grid.title, 'title'));
     grid.add(spanningCell(legend, 'quiet'));
     grid.add(...columns.map(({ opens = '' }) => textCell(opens, opens ? 'section' : 'plain')));
-    grid.frozenRows = grid.add(
-      ...columns.map(({ heading, format }): GridCell => ({
-        value: heading,
-        format: format === 'text' ? format : 'figure',
-        look: 'header',
-      })),
-    );
+    grid.frozenRows = grid.add(...columns.map(({ heading, format }) => headerCell(heading, format)));
     grid.heights[grid.frozenRows - 1]! += FILTER_BUTTON_HEIGHT;
     grid.frozenColumns = places.get(frozen)! + 1;
     grid.table = { rowCount, printedColumns: places.get(printed)! + 1 };
