@@ -15,17 +15,24 @@ const ENTITIES: Record<string, string> = {
   "'": '&#39;',
 };
 
+const SPECIAL = /[&<>"']/g;
+const entityOf = (character: string) => ENTITIES[character]!;
+
 function render(content: Content): string {
-  if (content instanceof Markup) return content.source;
-  if (Array.isArray(content)) return content.map(render).join('');
-  if (!content && content !== 0) return '';
-  return String(content).replace(/[&<>"']/g, (character) => ENTITIES[character]!);
+  if (!content) return content === 0 ? '0' : '';
+  if (typeof content !== 'object') return String(content).replace(SPECIAL, entityOf);
+  return content instanceof Markup ? content.source : content.map(render).join('');
 }
 
-export const html = (parts: TemplateStringsArray, ...contents: Content[]): Markup =>
-  new Markup(
-    contents.reduce<string>((source, content, i) => source + render(content) + parts[i + 1], parts[0]!),
-  );
+export function html(parts: TemplateStringsArray, ...contents: Content[]): Markup {
+  let source = parts[0]!;
+  for (let i = 0; i < contents.length; i++) source += render(contents[i]) + parts[i + 1];
+  return new Markup(source);
+}
+
+/** A plain cell for each content. */
+export const cells = (contents: Content[]): Content =>
+  contents.length > 0 && new Markup(`<td>${contents.map(render).join('</td><td>')}</td>`);
 
 /** Any text as a CSS string that can close neither itself nor its style element. */
 export const cssString = (text: string): string =>
@@ -87,8 +94,8 @@ export function inEvenParts<Item>(items: Item[], most: number): Item[][] {
 
 export function dataTable(columns: Column[], rows: Content[][], size = SIZE): Markup[] {
   const header = columns.map(({ heading, kind }) => html`<th scope="col" class="${kind}">${heading}</th>`);
-  const line = (cells: Content[]) =>
-    html`<tr>${cells.map((cell, j) => html`<td class="${columns[j]!.kind}">${cell}</td>`)}</tr>`;
+  const line = (row: Content[]) =>
+    html`<tr>${row.map((cell, j) => html`<td class="${columns[j]!.kind}">${cell}</td>`)}</tr>`;
   return inParts(columns, rows, size).map(
     (part) =>
       html`<div class="data"><table><thead><tr>${header}</tr></thead><tbody>${part.map(line)}</tbody></table></div>`,

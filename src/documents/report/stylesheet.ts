@@ -6,6 +6,9 @@ import { PAGE_MARGIN, PAPER, SCHEDULE } from './paper';
 const { text, subtitle, green, greenTint, amber, amberTint, tonal, rule, barLine, surface } = PALETTE;
 export const FONT = `-apple-system, Roboto, "Segoe UI", Helvetica, Arial, sans-serif`;
 
+/** On a screen, any after these are laid out only as they come into view, or a long report would freeze the page. */
+const LAID_OUT_SECTIONS = 20;
+
 const pageRule = (paper: PaperSize) => `@page { size: ${paper}; margin: ${PAGE_MARGIN}pt; }`;
 
 export const stylesheet = (paper: PaperSize, printerSetsPage = false): Markup =>
@@ -77,7 +80,7 @@ td.figure { white-space: nowrap; }
 .photos img { max-width: 100%; max-height: 172pt; border-radius: 3pt; }
 .signature { width: 250pt; max-width: 100%; margin-top: 58pt; padding-top: 4pt; border-top: 0.75pt solid ${text}; }
 .constants { display: flex; }
-.constants h3 { flex: none; width: 80pt; margin-top: 7pt; }
+.constants h3 { flex: none; width: 88pt; margin-top: 7pt; }
 .constants > div { flex: 1; min-width: 0; }
 .lookup { table-layout: fixed; margin-bottom: 4pt; }
 .lookup caption { padding: 5pt 6pt 2pt; text-align: left; color: ${subtitle}; }
@@ -87,9 +90,11 @@ td.figure { white-space: nowrap; }
 .fresh h2 { margin-top: 0; }
 .compact .data th, .compact .data td { padding: 2.2pt 4pt; font-size: min(8pt, var(--fitting, 8pt)); }
 .compact .data th { overflow-wrap: normal; }
+.compact .data .figure + .typed { padding-left: 14pt; }
 .summed .data:last-child tbody tr:last-child td { border-top: 1.5pt solid ${green}; border-bottom: 0; font-weight: 700; }
 .reconciled td.typed { white-space: nowrap; }
 .formulas { margin-top: 5pt; }
+.formulas th { width: 88pt; }
 .formulas th, .formulas td { padding-block: 2pt; }
 .assumed { display: flex; border-bottom: 0.75pt solid ${barLine}; font-size: 8.5pt; }
 .assumed > b { flex: none; width: 92pt; margin: 4pt 0; }
@@ -107,7 +112,8 @@ td.figure { white-space: nowrap; }
 .sheet td { white-space: nowrap; }
 .sheet .words { text-align: left; white-space: normal; overflow-wrap: anywhere; }
 .sheet .line { grid-template-columns: var(--line); }
-.sheet .inputs { grid-template-columns: var(--inputs); font-size: var(--inputs-size); }
+.sheet .inputs { grid-template-columns: var(--inputs-1); font-size: var(--inputs-size); }
+.sheet .inputs + .inputs { grid-template-columns: var(--inputs-2); }
 .sheet .inputs, .sheet .note { padding-left: var(--indent); background: ${tonal}; color: ${subtitle}; }
 .sheet .inputs th { font-weight: 400; }
 .sheet .note, .sheet .key { font-size: ${SCHEDULE.smallSize}pt; }
@@ -125,6 +131,7 @@ td.figure { white-space: nowrap; }
   .fresh h2 { margin-top: 22pt; }
   body { max-width: ${PAPER[paper].width}pt; margin: auto; padding: min(${PAGE_MARGIN}pt, 4vw); }
   section, .data { overflow-x: auto; }
+  section:nth-of-type(${LAID_OUT_SECTIONS}) ~ section { content-visibility: auto; contain-intrinsic-size: auto 400pt; }
   .data .typed { min-width: 52pt; }
   .data .source { min-width: 116pt; }
   .data th { overflow-wrap: normal; }

@@ -43,6 +43,7 @@ export const projectReport = {
     byPlace: 'By location ({{currency}})',
     noPlace: 'No location given',
     costNew: 'Cost new',
+    lackingHint: 'The assets that a sum lacks have no value yet. They are listed after the reconciliation.',
     partial: 'Not every asset has this figure, so the sum covers only those that do.',
     method: 'Method and assumptions',
     premise: {

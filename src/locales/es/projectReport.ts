@@ -45,6 +45,8 @@ export const projectReport: Translation<typeof english> = {
     byPlace: 'Por ubicación ({{currency}})',
     noPlace: 'Sin ubicación',
     costNew: 'Costo nuevo',
+    lackingHint:
+      'Los bienes que faltan en una suma aún no tienen valor. Se enumeran después de la conciliación.',
     partial: 'No todos los bienes tienen esta cifra; la suma abarca solo los que la tienen.',
     method: 'Método y supuestos',
     premise: {

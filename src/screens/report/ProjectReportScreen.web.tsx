@@ -5,23 +5,11 @@ import { annexPhoto } from '../../services/pdf/annexPhoto';
 import { HtmlPreview } from './HtmlPreview';
 import { useReport, type ReportSetup } from './useReport';
 
-async function projectHtml(project: Project, { device, checkpoint, ...page }: ReportSetup) {
-  const [{ buildProjectReport }, { annexPhotos }] = await Promise.all([
-    import('../../documents/report/project/buildProjectReport'),
-    import('../../documents/report/project/photoAnnex'),
-  ]);
-  const subject = projectSubjectOf(project, device, page.locale);
-  const listed = annexPhotos(subject);
-  const photos = new Map<string, string>();
-  for (const [i, photo] of listed.entries()) {
-    const base64 = await annexPhoto(photo, listed.length);
-    if (base64) photos.set(photo.id, base64);
-    await checkpoint((i + 1) / listed.length);
-  }
-  return {
-    shown: buildProjectReport({ ...page, ...subject, photos }),
-    photosLeftOut: listed.length - photos.size,
-  };
+async function projectHtml(project: Project, { device, checkpoint, ...setup }: ReportSetup) {
+  const { pacedProjectReport } = await import('../../documents/report/project/reportParts');
+  const job = { ...setup, ...projectSubjectOf(project, device, setup.locale) };
+  const { page, photosLeftOut } = await pacedProjectReport(job, annexPhoto, checkpoint);
+  return { shown: page, photosLeftOut };
 }
 
 export function ProjectReportScreen() {

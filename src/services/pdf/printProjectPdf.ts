@@ -1,6 +1,7 @@
 import type { Checkpoint } from '../../documents/exchange/format';
 import { fileNameFor } from '../../documents/fileName';
 import type { ProjectReportJob } from '../../documents/report/project/buildProjectReport';
+import { stageOf } from '../transfer/pacing';
 import { annexPhoto } from './annexPhoto';
 import { printPdf, type PrintedPdf } from './printPdf';
 
@@ -20,10 +21,10 @@ export async function printProjectPdf(
     return base64;
   };
   const pdf = await printPdf(
-    projectReportParts(job, load, (progress) => checkpoint(PRINTING * progress)),
+    projectReportParts(job, load, stageOf(checkpoint, 0, PRINTING)),
     job.paperSize,
     fileNameFor(job.project.title, job.project.valuationDate, 'pdf'),
-    (progress) => checkpoint(PRINTING + (1 - PRINTING) * progress),
+    stageOf(checkpoint, PRINTING, 1),
   );
   return { ...pdf, photosLeftOut };
 }

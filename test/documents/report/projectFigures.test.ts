@@ -127,9 +127,10 @@ function read(project, locale) {
 
   const sheets = matches(page, /class="sheet.*?<thead>(.*?)<\/thead>(.*?)<\/table>/g);
   const named = { [t('schedule.column.condition')]: 'condition', [t('schedule.column.bookValue')]: 'book' };
-  const symbols = rowsOf(sheets[0][0])[1].map(
-    (heading) => named[heading] ?? heading.replace(' %', '').split(' ').at(-1),
-  );
+  const symbols = rowsOf(sheets[0][0])
+    .slice(1)
+    .flat()
+    .map((heading) => named[heading] ?? heading.replace(' %', '').split(' ').at(-1));
   const [lines, sums] = [[], []];
   let group;
   for (const row of sheets.flatMap(([, body]) => rowsOf(body))) {
@@ -144,8 +145,10 @@ function read(project, locale) {
         inputs: {},
         notes: {},
       });
-    if (row.kind === 'inputs')
-      lines.at(-1).inputs = Object.fromEntries(symbols.map((symbol, i) => [symbol, row[i]]));
+    if (row.kind === 'inputs') {
+      const { inputs } = lines.at(-1);
+      for (const cell of row) inputs[symbols[Object.keys(inputs).length]] = cell;
+    }
     if (row.kind === 'note')
       lines.at(-1).notes = Object.fromEntries(row[0].split(' · ').map((note) => note.split(': ')));
     if (row.kind === 'line band sum') sums.push({ group, values: values.map(Number) });
@@ -204,4 +207,13 @@ describe.each([
       ]);
     }
   });
+});
+
+test('with a total of thirteen digits, figures take a second row or table and stay legible', () => {
+  const project = varied(4, { scale: 6000, omittedAnnexes: ['workings'] });
+  expect(String(totalsOf(project).total)).toMatch(/^\d{13}\b/);
+  const sizes = [...projectReport(project).matchAll(/--(?:inputs-size|fitting): ([\d.]+)pt/g)];
+  expect(Math.min(...sizes.map(([, size]) => Number(size)))).toBeGreaterThanOrEqual(7);
+  const { lines, recomputed } = read(project, english);
+  expect(lines.map(recomputed)).toEqual(lines.map(({ values }) => values));
 });

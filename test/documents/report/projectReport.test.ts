@@ -4,7 +4,7 @@ import { asComplete } from '../../../src/core/lifecycle';
 import { CURVES } from '../../../src/core/methods/curves';
 import { allAssets, assetListOf } from '../../../src/core/projects/assetList';
 import { buildProjectReport } from '../../../src/documents/report/project/buildProjectReport';
-import { projectReportParts } from '../../../src/documents/report/project/reportParts';
+import { pacedProjectReport, projectReportParts } from '../../../src/documents/report/project/reportParts';
 import { english, machineShop, spanish } from '../../support/cases';
 import { plant, projectReport, reportJob, withEachAsset, withPhotos } from '../../support/reportedProjects';
 import { visitedShop, withTagged } from '../../support/visitedShop';
@@ -184,6 +184,20 @@ test('the parts are each under 5 MB, load only their own photos, and together sa
   expect(texts.join(' ')).toBe(
     textOf(buildProjectReport({ ...reportJob(project), photos: { get: () => 'A' } })),
   );
+});
+
+test('a browser’s page is made in steps, and stops at any of them', async () => {
+  const job = reportJob(withPhotos(plant(40), 1));
+  const [load, progress] = [jest.fn(async ({ id }) => (id === 'asset-0-0' ? null : 'A')), []];
+  const made = await pacedProjectReport(job, load, (done) => void progress.push(done));
+  const photos = new Map(Array.from({ length: 39 }, (_, i) => [`asset-${i + 1}-0`, 'A']));
+  expect(made).toEqual({ page: buildProjectReport({ ...job, photos }), photosLeftOut: 1 });
+  expect([progress.length > 80, progress.at(-1)]).toEqual([true, 1]);
+  expect(progress).toEqual([...progress].sort((a, b) => a - b));
+
+  load.mockClear();
+  await expect(pacedProjectReport(job, load, () => Promise.reject(new Error('Cancelled')))).rejects.toThrow();
+  expect(load).not.toHaveBeenCalled();
 });
 
 test('the reconciliation leads from the register to what was valued, in both languages', () => {

@@ -1,4 +1,5 @@
 import { SHARE_FIELDS } from '../../../core/liquidation';
+import { remembered } from '../../../core/remembered';
 import type { ProjectSubject } from '../../projectFacts';
 
 /** A line or a sum of lines: with cents if it has any or the project does not round. */
@@ -15,12 +16,14 @@ const VALUES = [
 ] as const;
 
 /** The value, and each liquidation value that every line has. */
-export const valuesStated = ({ totals, locale }: ProjectSubject) =>
+export const valuesStated = remembered(({ totals, locale }: ProjectSubject) =>
   VALUES.filter(({ total }) => totals[total] !== null).map((value) => ({
     ...value,
     heading: locale.t(`schedule.column.${value.key}`),
-  }));
+  })),
+);
 
 /** The percentages behind those liquidation values. */
-export const sharesStated = (subject: ProjectSubject) =>
-  valuesStated(subject).flatMap(({ share }) => share ?? []);
+export const sharesStated = remembered((subject: ProjectSubject) =>
+  valuesStated(subject).flatMap(({ share }) => share ?? []),
+);

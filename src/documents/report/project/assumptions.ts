@@ -34,9 +34,11 @@ import { headedTable } from './headedTable';
 
 /** A filled field, followed by its source or reason. */
 export const factOf = (field: Field, value: unknown, locale: Locale, grounds = ''): Fact[] =>
-  stated([[labelOf(field, locale), fieldText(field, value, undefined, locale)]]).map((fact) =>
-    grounds.trim() ? { ...fact, text: `${fact.text} (${grounds.trim()})` } : fact,
-  );
+  value === null
+    ? []
+    : stated([[labelOf(field, locale), fieldText(field, value, undefined, locale)]]).map((fact) =>
+        grounds.trim() ? { ...fact, text: `${fact.text} (${grounds.trim()})` } : fact,
+      );
 
 /** The curve that a choice of depreciation stands for, with whichever of its own inputs are set. */
 export function curveFacts(depreciation: Depreciation, params: MethodParams, locale: Locale): Fact[] {

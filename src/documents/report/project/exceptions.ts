@@ -46,11 +46,18 @@ export function exceptionBlocks(subject: ProjectSubject): Markup[] {
     );
   }
 
+  // Unvalued assets have few reasons between them, and wording one is slow.
+  const sentences: Record<string, string> = {};
+  function whyUnvalued(asset: Valuation) {
+    const why = lineOf(project, asset).reason!;
+    return (sentences[JSON.stringify(why)] ??= describeReason(why, locale));
+  }
+
   const reason = textColumn(t('field.reason'));
   return [
     ...list('missing'),
     ...list('excluded', [reason, (asset) => asset.exclusionReason.trim()]),
     ...list('unregistered', [figureColumn(t('projectReport.standing')), standingIn(subject)]),
-    ...list('unvalued', [reason, (asset) => describeReason(lineOf(project, asset).reason!, locale)]),
+    ...list('unvalued', [reason, whyUnvalued]),
   ];
 }

@@ -21,7 +21,8 @@ function curveFormulas(curve: CurveId, locale: Locale): Fact {
   const steps = partsOf('step', [stepsOfCurve(CURVES[curve]).g], ({ kind }) => kind !== 'input');
   const formulas = steps.map((step) => inSymbols(step, locale));
   if (curve === 'marstonAgg') formulas.push(locale.t('projectReport.withoutInterest'));
-  return { label: locale.t(`method.${curve}`), text: formulas.join('\u2003·\u2003') };
+  const unbroken = formulas.map((formula) => formula.replace(/ /g, '\u00a0'));
+  return { label: locale.t(`method.${curve}`), text: unbroken.join('\u2003·\u2003') };
 }
 
 /** A formula shows its own constants, so only the tables that it looks figures up in are left to print. */

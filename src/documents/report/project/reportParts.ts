@@ -1,6 +1,6 @@
 import type { Checkpoint } from '../../exchange/format';
 import type { Markup } from '../html';
-import { projectPage, reportedLine, reportPieces, type ProjectReportJob } from './buildProjectReport';
+import { projectPage, reportPieces, wholeReport, type ProjectReportJob } from './buildProjectReport';
 import { annexPhotos, photoAnnex, type AnnexPhoto, type LoadedPhoto } from './photoAnnex';
 
 /** In characters, of three bytes at most. It makes some 50 pages, which a phone prints well within its time-out. */
@@ -8,10 +8,12 @@ const LONGEST_TEXT = 600_000;
 /** In characters of base64. A part of photos ends with the page on which it passes this. */
 const LONGEST_PHOTOS = 3_000_000;
 const PHOTOS_PER_PAGE = 12;
-/** The share of the progress that wording the lines stands for. */
+/** The share of the progress that wording the report stands for, where it is printed too. */
 const WORDING = 0.2;
 /** How many photos take as long as a part of text. */
 const PHOTOS_PER_STEP = 20;
+/** How many lines are worded in the time that a photo is scaled. */
+const LINES_PER_PHOTO = 500;
 
 function inParts(pieces: Markup[]): Markup[][] {
   const parts: Markup[][] = [];
@@ -27,21 +29,41 @@ function inParts(pieces: Markup[]): Markup[][] {
   return parts;
 }
 
+/** Gives a photo as base64, or null for one that is gone. */
+type PhotoLoader = (photo: AnnexPhoto, among: number) => Promise<string | null>;
+
+async function pacedPieces(job: ProjectReportJob, checkpoint: Checkpoint): Promise<Markup[]> {
+  const steps = reportPieces(job);
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) await checkpoint(step.value);
+  return step.value;
+}
+
+/** The same page as `buildProjectReport`, made in steps. */
+export async function pacedProjectReport(job: ProjectReportJob, load: PhotoLoader, checkpoint: Checkpoint) {
+  const listed = annexPhotos(job);
+  const wording =
+    listed.length > 0 ? job.lines.length / (job.lines.length + LINES_PER_PHOTO * listed.length) : 1;
+  const pieces = await pacedPieces(job, (progress) => checkpoint(wording * progress));
+  const photos = new Map<string, string>();
+  for (const [i, photo] of listed.entries()) {
+    const base64 = await load(photo, listed.length);
+    if (base64) photos.set(photo.id, base64);
+    await checkpoint(wording + ((1 - wording) * (i + 1)) / listed.length);
+  }
+  return { page: wholeReport({ ...job, photos }, pieces), photosLeftOut: listed.length - photos.size };
+}
+
 /**
  * The same report as `buildProjectReport`, in pages of HTML under 5 MB, since Android's web view takes about
  * 15 MiB at most. A part's photos are loaded only when it is asked for, and `load` gives null for one that is gone.
  */
 export async function* projectReportParts(
   job: ProjectReportJob,
-  load: (photo: AnnexPhoto, among: number) => Promise<string | null>,
+  load: PhotoLoader,
   checkpoint: Checkpoint,
 ): AsyncGenerator<string> {
-  const lines = [];
-  for (let place = 0; place < job.lines.length; place++) {
-    lines.push(reportedLine(job, place));
-    await checkpoint((WORDING * place) / job.lines.length);
-  }
-  const texts = inParts(reportPieces(job, lines));
+  const texts = inParts(await pacedPieces(job, (progress) => checkpoint(WORDING * progress)));
   const photos = annexPhotos(job);
   const reach = (step: number) =>
     checkpoint(WORDING + ((1 - WORDING) * step) / (texts.length + photos.length / PHOTOS_PER_STEP));

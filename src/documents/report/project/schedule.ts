@@ -2,7 +2,7 @@ import type { Totals } from '../../../core/projects/totals';
 import { sum } from '../../../core/statistics/summary';
 import { className, totalLabel } from '../../../locales/describeProject';
 import type { ProjectSubject } from '../../projectFacts';
-import { html, type Content, type Markup } from '../html';
+import { cells, html, type Content, type Markup } from '../html';
 import type { PageSetup } from '../page';
 import { SCHEDULE } from '../paper';
 import { valuesStated, valueText } from './amounts';
@@ -18,8 +18,6 @@ interface Block {
   markup: Content;
   height: number;
 }
-
-const cells = (texts: (string | undefined)[]) => texts.map((text) => html`<td>${text}</td>`);
 
 const bandOf = (row: Markup, lines: number): Block => ({
   markup: html`<tbody>${row}</tbody>`,
@@ -38,19 +36,19 @@ const sumBlock = (label: string, results: string[], { description }: ScheduleLay
     linesOf(label, description, BOLD_SIZE),
   );
 
-function entryBlock(entry: ScheduleEntry, number: number, keys: InputKey[], layout: ScheduleLayout): Block {
+function entryBlock(entry: ScheduleEntry, number: number, layout: ScheduleLayout): Block {
   const { tag, title, details, results, note } = entry;
   const [quantity, value, ...liquidations] = results;
-  const inputs = keys.map((key) => entry.inputs[key]);
-  const hasInputs = inputs.some(Boolean);
+  const inputRows = layout.inputRows.map((columns) => columns.map(({ key }) => entry.inputs[key]));
+  const hasInputs = inputRows.some((inputs) => inputs.some(Boolean));
   const rows = [
     html`<tr class="line"><td class="quiet">${number}</td><td class="words">${tag && html`<b>${tag}</b> `}${title}${details && html` <span class="quiet">· ${details}</span>`}</td><td>${quantity}</td><td><b>${value}</b></td>${cells(liquidations)}</tr>`,
-    hasInputs && html`<tr class="inputs">${cells(inputs)}</tr>`,
+    hasInputs && inputRows.map((inputs) => html`<tr class="inputs">${cells(inputs)}</tr>`),
     note && html`<tr class="note"><td class="words">${note}</td></tr>`,
   ];
   const lines =
     linesOf(`${tag} ${title} · ${details}`, layout.description, fontSize) +
-    Number(hasInputs) +
+    (hasInputs ? inputRows.length : 0) +
     (note ? linesOf(note, layout.beneath, smallSize) : 0);
   return { markup: html`<tbody>${rows}</tbody>`, height: lines * lineHeight + 2 * padding + rule };
 }
@@ -102,6 +100,7 @@ export function schedulePages(entries: ScheduleEntry[], subject: ProjectSubject 
     }),
   );
   const inputs = keys.map((key) => ({
+    key,
     heading: `${t(`schedule.column.${key}`)}\n${INPUTS[key].replace(' ', '\u00a0') || '\u00a0'}`,
     cells: entries.map((entry) => entry.inputs[key] ?? ''),
   }));
@@ -114,7 +113,7 @@ export function schedulePages(entries: ScheduleEntry[], subject: ProjectSubject 
     .filter(({ lines }) => lines.length > 0)
     .map(({ assetClass, totals, lines }): Group => {
       const name = className(assetClass, locale);
-      const blocks = lines.map(() => entryBlock(entries[count]!, ++count, keys, layout));
+      const blocks = lines.map(() => entryBlock(entries[count]!, ++count, layout));
       const sums = [
         summed(totals, t('schedule.subtotal', { name })),
         ...(count === entries.length ? [summed(subject.totals, t('projects.total'))] : []),
@@ -128,7 +127,7 @@ export function schedulePages(entries: ScheduleEntry[], subject: ProjectSubject 
 
   const headings = (columns: { heading: string }[]) =>
     columns.map(({ heading }) => html`<th scope="col">${heading}</th>`);
-  const header = html`<thead><tr class="line"><th scope="col">#</th><th scope="col" class="words">${t('report.asset')}</th>${headings(results)}</tr><tr class="inputs">${headings(inputs)}</tr></thead>`;
+  const header = html`<thead><tr class="line"><th scope="col">#</th><th scope="col" class="words">${t('report.asset')}</th>${headings(results)}</tr>${layout.inputRows.map((columns) => html`<tr class="inputs">${headings(columns)}</tr>`)}</thead>`;
   const key = [
     t('schedule.amountsIn', { currency: project.currency }),
     ...(Object.keys(MARKS) as (keyof typeof MARKS)[]).map(

@@ -75,7 +75,7 @@ function indexInputs(line: AssetLine, { print }: Locale): Inputs {
   const { costNew } = classFiguresOf(line);
   const decimals = fewestDecimals(4, (count) => {
     const error = toDecimals(now, count) / now / (toDecimals(then, count) / then);
-    return toCents(costNew * error) === toCents(costNew) && leavesLine(line, error);
+    return error === 1 || (toCents(costNew * error) === toCents(costNew) && leavesLine(line, error));
   });
   const mark = ownMark(line.own.params.indexation.currentIndex);
   return {
@@ -132,6 +132,13 @@ export function scheduleEntry(line: AssetLine, subject: ProjectSubject): Schedul
   const { condition } = resolvedOf(line).asset;
   const isInspected = wasInspected(project, own);
   const assumed = isInspected && !isConditionAssumed(own) ? '' : MARKS.assumed;
+  const inputs: Inputs = {
+    costNew: shown(unitCostNew(line), print.cents),
+    condition: condition ? optionWord(ASSET_FIELDS.condition, condition, locale) + assumed : '',
+    bookValue: shown(own.bookValue, print.money),
+  };
+  if (isValuedByClass(line))
+    Object.assign(inputs, costInputs(line, locale), depreciationInputs(line, locale));
   return {
     tag: own.tag.trim(),
     title: reportTitle({ valuation: own, locale }) + (isInspected ? '' : `\u00a0${MARKS.notInspected}`),
@@ -140,12 +147,7 @@ export function scheduleEntry(line: AssetLine, subject: ProjectSubject): Schedul
       print.asRead(quantityOf(line), 'amount'),
       ...valuesStated(subject).map(({ key }) => valueText(line[key]!, subject)),
     ],
-    inputs: {
-      ...(isValuedByClass(line) && { ...costInputs(line, locale), ...depreciationInputs(line, locale) }),
-      costNew: shown(unitCostNew(line), print.cents),
-      condition: condition ? optionWord(ASSET_FIELDS.condition, condition, locale) + assumed : '',
-      bookValue: shown(own.bookValue, print.money),
-    },
+    inputs,
     note: notesOf(line, subject)
       .map(({ label, text }) => `${label}: ${text}`)
       .join(' · '),

@@ -3,6 +3,7 @@ import { appraise, sharesIn } from '../../../core/appraise';
 import { isForeign, rateOf } from '../../../core/exchangeRates';
 import { COST_LINE_FIELDS } from '../../../core/fields/shared';
 import { METHODS } from '../../../core/methods';
+import type { NAMESAKES } from '../../../core/methods/curves';
 import { resolvedOf, type AssetLine, type LineSource } from '../../../core/projects/assetLine';
 import { classFiguresOf } from '../../../core/projects/lineFigures';
 import { isValuedByClass } from '../../../core/projects/lineWorking';
@@ -64,18 +65,24 @@ const SOURCE_TEXT: Record<LineSource, (line: AssetLine, locale: Locale) => strin
   adopted: ({ own, unitValue }, { print }) => `${print.money(unitValue!)} (${own.adopted!.reason.trim()})`,
 };
 
+/** An asset's curve and its inputs, where they are not its class's. */
+function ownCurve(line: AssetLine, locale: Locale): Fact[] {
+  const { assetClass, params: usual } = line.terms;
+  const method = assetClass.depreciation as keyof typeof NAMESAKES;
+  const { params } = resolvedOf(line);
+  if (params[method] === usual[method]) return [];
+  const facts = curveFacts(method, params, locale);
+  return isEqual(facts, curveFacts(method, usual, locale)) ? [] : facts;
+}
+
 /** Where an asset that its class values departs from that class. */
 function departures(line: AssetLine, locale: Locale): Fact[] {
   const { t, print } = locale;
-  const { own, terms, source } = line;
-  const { params } = resolvedOf(line);
+  const { own, source } = line;
   const { indexSource, indexDate, conditionWhenBought, currentIndex } = own.params.indexation;
   const { whenBought } = classFiguresOf(line);
-  const [curve, usual] = [params, terms.params].map((set) =>
-    curveFacts(terms.assetClass.depreciation!, set, locale),
-  );
   return [
-    ...(isEqual(curve, usual) ? [] : curve!),
+    ...ownCurve(line, locale),
     ...stated([
       [
         t('field.indexSource'),
