@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '../../context/settings';
 import type { FieldOf, Figure } from '../../core/fields/field';
@@ -73,7 +73,7 @@ function asFollowed({ field, value, hint }: FieldEntryProps, from: Origin, local
 }
 
 /** The control that a field's kind calls for, wired by its form. */
-export function FieldEntry(props: FieldEntryProps) {
+export const FieldEntry = memo(function FieldEntry(props: FieldEntryProps) {
   const locale = useLocale();
   const { inherited } = props;
   return (
@@ -86,4 +86,4 @@ export function FieldEntry(props: FieldEntryProps) {
       {inherited && <ResetLink {...props} inherited={inherited} />}
     </View>
   );
-}
+});

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { memo, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { FIGURE_GROWTH, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import type { Figure, FigureRule } from '../../core/fields/field';
@@ -94,18 +95,19 @@ export const NumberEntry = memo(function NumberEntry({
     else onChange(figure);
   }
 
+  const changeCurrency = useLatestCallback((chosen: string) => {
+    // "¥500" waits as text until it is known whose sign that is.
+    const waits = typeof value === 'object' && value && currency && otherCurrencyIn(value.typed, currency);
+    setEditing(null);
+    onChangeAmount?.(waits ? readFigure(value.typed, field, decimalSep, chosen) : value, chosen);
+  });
   const picker = canChangeCurrency && (
     <CurrencyCell
       label={entry.label}
       currency={currency}
       ownCurrency={ownCurrency}
       isApart={!fitsTables}
-      onChange={(chosen) => {
-        // "¥500" waits as text until it is known whose sign that is.
-        const waits = typeof value === 'object' && value && otherCurrencyIn(value.typed, currency);
-        setEditing(null);
-        onChangeAmount(waits ? readFigure(value.typed, field, decimalSep, chosen) : value, chosen);
-      }}
+      onChange={changeCurrency}
     />
   );
 
@@ -123,6 +125,8 @@ export const NumberEntry = memo(function NumberEntry({
         limit={LIMITS.figureLength}
         maxFontSizeMultiplier={FIGURE_GROWTH}
         keyboardType={keypadFor(field)}
+        // On Android a right-aligned single line keeps a drag from scrolling the page.
+        multiline={Platform.OS === 'android'}
         style={[styles.figure, unit !== undefined && styles.beforeUnit]}
         before={fitsTables && (picker || (currency && <FixedCurrencyCell currency={currency} />))}
         after={

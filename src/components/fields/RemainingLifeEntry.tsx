@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useLocale } from '../../context/settings';
 import { useValuationEditor } from '../../context/workspace';
 import { depreciationAge, remainingLife } from '../../core/age';
@@ -51,6 +52,10 @@ export function RemainingLifeEntry({ valuation }: { valuation: Valuation }) {
     ({ remainingLifeYears = null }) => change(remainingLifeYears),
     valuation,
   ).wire(FIELD);
+  const leave = useLatestCallback(() => {
+    entry.onLeave();
+    if (entry.value === null || (entry.value === left && !isSpent)) setTyped(null);
+  });
 
   return (
     <FieldEntry
@@ -58,10 +63,7 @@ export function RemainingLifeEntry({ valuation }: { valuation: Valuation }) {
       label={locale.t('lives.remaining')}
       hint={isSpent ? locale.t('asset.noYearsLeft') : undefined}
       error={typed?.figure && isReason(age) ? describeReason(age, locale) : entry.error}
-      onLeave={() => {
-        entry.onLeave();
-        if (entry.value === null || (entry.value === left && !isSpent)) setTyped(null);
-      }}
+      onLeave={leave}
     />
   );
 }

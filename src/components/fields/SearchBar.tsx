@@ -29,6 +29,8 @@ export function SearchBar({ label, search, onSearch, onSubmit, ref }: SearchBarP
         onChangeText={onSearch}
         autoCapitalize="none"
         autoCorrect={false}
+        autoComplete="off"
+        disableFullscreenUI
         returnKeyType="search"
         // react-native-web does not know submitBehavior.
         blurOnSubmit={!onSubmit}

@@ -20,7 +20,13 @@ export interface TextEntryProps
     EntryWiring,
     Pick<
       TextInputProps,
-      'autoCapitalize' | 'autoFocus' | 'keyboardType' | 'maxFontSizeMultiplier' | 'placeholder' | 'style'
+      | 'autoCapitalize'
+      | 'autoFocus'
+      | 'keyboardType'
+      | 'maxFontSizeMultiplier'
+      | 'multiline'
+      | 'placeholder'
+      | 'style'
     > {
   value: string;
   onChange(text: string): void;
@@ -66,7 +72,7 @@ export const TextEntry = memo(function TextEntry(props: TextEntryProps) {
             aria-label={isRequired ? t('form.required', { label }) : label}
             accessibilityHint={fault ?? hint}
             value={value}
-            multiline={isLong}
+            multiline={isLong || input.multiline}
             autoCorrect={Boolean(isLong)}
             autoComplete="off"
             disableFullscreenUI

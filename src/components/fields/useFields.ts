@@ -18,7 +18,7 @@ import type { Valuation } from '../../core/valuation';
 import { labelOf, unitOf } from '../../locales/describeField';
 import { describeBeneath } from '../../locales/describeReason';
 import { presentMoment } from '../../services/device';
-import { useReveal, type Reveal } from '../layout/usePageScroll';
+import { useReveal } from '../layout/usePageScroll';
 import { useArrival } from './useArrival';
 
 type Entry = [field: Field, value: unknown];
@@ -36,8 +36,6 @@ interface FormOptions {
   inheritance?: { of(field: Field): Inheritance | null; reset(field: Field): void };
   /** While the whole form is optional and empty, it asks for nothing. */
   isIdle?: boolean;
-  /** Scrolls to a field, for a form that is made above its screen's shell. */
-  reveal?: Reveal;
 }
 
 const isTyped = ({ kind }: Field) => kind === 'figure' || kind === 'line' || kind === 'longText';
@@ -48,14 +46,23 @@ const currencyBeside = (field: Field): Field | undefined =>
     ? { ...ownCurrency(field.name), name: field.name, holder: field.holder, key: field.currencyKey }
     : undefined;
 
+/** Gives back a field's last object while its new one is equal, so that React Compiler skips the cards around it. */
+function steadyByField() {
+  const latest = new Map<Field, unknown>();
+  return <Wiring>(field: Field, wiring: Wiring) => {
+    if (!isEqual(latest.get(field), wiring)) latest.set(field, wiring);
+    return latest.get(field) as Wiring;
+  };
+}
+
 /**
  * Wires declared fields to their values, errors and return key. Formik validates and remembers what was
  * visited; it follows the values and never leads them, so a screen lower in the stack cannot save stale ones.
  */
-function useFields({ fields, read, write, valuation, inheritance, isIdle, reveal }: FormOptions) {
+function useFields({ fields, read, write, valuation, inheritance, isIdle }: FormOptions) {
   const locale = useLocale();
   const [views] = useState(() => new Map<Field, TextInput | View | null>());
-  const revealInPage = useReveal();
+  const reveal = useReveal();
   const byName = <Value>(valueOf: (field: Field) => Value) =>
     Object.fromEntries(fields.map((field) => [field.name, valueOf(field)]));
   const check = (field: Field) =>
@@ -64,10 +71,11 @@ function useFields({ fields, read, write, valuation, inheritance, isIdle, reveal
       : checkField(field, read(field), valuation && surroundingsOf(valuation, presentMoment().today));
 
   const values = byName(read);
-  const formik = useFormik({
-    initialValues: values,
-    // A draft's bad figures show their errors on opening; its blanks wait to be visited.
-    initialTouched: byName((field) => read(field) !== null && read(field) !== ''),
+  // A draft's bad figures show their errors on opening; its blanks wait to be visited.
+  const [cameFilled] = useState(() => byName((field) => read(field) !== null && read(field) !== ''));
+  const formik = useFormik<typeof values>({
+    // Formik clones these at every render, so it is given the values once it is drawn.
+    initialValues: {},
     validationSchema: () =>
       object(
         byName((field) =>
@@ -76,13 +84,13 @@ function useFields({ fields, read, write, valuation, inheritance, isIdle, reveal
             .test((_, { createError }) => !check(field) || createError({ message: check(field)! })),
         ),
       ),
-    validateOnMount: true,
     validateOnBlur: false,
     onSubmit: () => undefined,
   });
   const { setValues, values: followed } = formik;
   const isTyping = useRef(false);
-  const showsError = Object.keys(formik.errors).some((name) => formik.touched[name]);
+  const isVisited = (name: string) => formik.touched[name] ?? cameFilled[name];
+  const showsError = Object.keys(formik.errors).some(isVisited);
   useEffect(() => {
     // Validating at each key would redraw the form twice more, for errors that are not shown yet.
     if ((showsError || !isTyping.current) && !isEqual(followed, values)) void setValues(values);
@@ -117,10 +125,12 @@ function useFields({ fields, read, write, valuation, inheritance, isIdle, reveal
   function show(field: Field) {
     leave(field);
     focus(field);
-    (reveal ?? revealInPage)(views.get(field) ?? null);
+    reveal(views.get(field) ?? null);
   }
   useArrival(Object.keys(values), (name) => show(fields.find((field) => field.name === name)!));
 
+  const reset = useLatestCallback((field: Field) => inheritance?.reset(field));
+  const [steady] = useState(steadyByField);
   // Made once, so that typing in one field redraws no other.
   const [handlers] = useState(() =>
     byName((field) => ({
@@ -130,6 +140,7 @@ function useFields({ fields, read, write, valuation, inheritance, isIdle, reveal
         currencyBeside(field) &&
         ((figure: Figure, currency: string) => changeAmount(field, figure, currency)),
       onLeave: () => leave(field),
+      onReset: () => reset(field),
       onNext: typedAfter(field).length > 0 ? () => focusAfter(field) : undefined,
     })),
   );
@@ -139,10 +150,10 @@ function useFields({ fields, read, write, valuation, inheritance, isIdle, reveal
     wire<Of extends Field>(field: Of) {
       // A day is picked whole, and another field can make it wrong, so its error waits for no visit.
       const id =
-        (formik.touched[field.name] || field.kind === 'day') && (formik.errors[field.name] as FieldReasonId);
-      const { onChangeAmount, ...wiring } = handlers[field.name]!;
+        (isVisited(field.name) || field.kind === 'day') && (formik.errors[field.name] as FieldReasonId);
+      const { onChangeAmount, onReset, ...wiring } = handlers[field.name]!;
       const inherited = inheritance?.of(field);
-      return {
+      return steady(field, {
         ...wiring,
         ...(field.kind === 'figure' &&
           valuation && {
@@ -152,12 +163,12 @@ function useFields({ fields, read, write, valuation, inheritance, isIdle, reveal
             unit: unitOf(field, valuation, locale),
             valuationYear: yearOf(valuation.valuationDate),
           }),
-        ...(inherited && { inherited: { ...inherited, reset: () => inheritance?.reset(field) } }),
+        ...(inherited && { inherited: { ...inherited, reset: onReset } }),
         field,
         label: labelOf(field, locale),
         value: read(field) as Of['blank'],
         error: id ? describeBeneath(id, field, locale) : undefined,
-      };
+      });
     },
 
     /** Shows every error and moves to the first field that has one. Says whether there is none. */
@@ -177,7 +188,7 @@ export type Form = ReturnType<typeof useFields>;
 export function useValuationFields(
   valuation: Valuation,
   fields: readonly Field[],
-  more?: Pick<FormOptions, 'isIdle' | 'reveal'>,
+  more?: Pick<FormOptions, 'isIdle'>,
 ) {
   const { edit, editOwn } = useValuationEditor();
   const line = useAssetLine();

@@ -34,10 +34,10 @@ export function useRowList<Row extends { id: string }>(list: RowList<Row>) {
     },
     change: (id: string, changes: Partial<Row>) =>
       edit(toRows((rows) => rows.map((row) => (row.id === id ? { ...row, ...changes } : row)))),
-    remove: (row: Row) =>
+    remove: (id: string) =>
       editUndoably(
         t('form.rowDeleted'),
-        toRows((rows) => rows.filter(({ id }) => id !== row.id)),
+        toRows((rows) => rows.filter((row) => row.id !== id)),
       ),
   };
 }

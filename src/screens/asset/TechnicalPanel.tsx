@@ -65,7 +65,7 @@ export function TechnicalPanel({ details, type }: { details: TechnicalDetail[]; 
           detail={detail}
           isNew={detail.id === newest}
           onChange={(changes) => list.change(detail.id, changes)}
-          onDelete={() => list.remove(detail)}
+          onDelete={() => list.remove(detail.id)}
         />
       ))}
       <View style={layouts.wrap}>

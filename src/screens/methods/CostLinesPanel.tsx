@@ -6,7 +6,6 @@ import { FoldedSources } from '../../components/fields/FoldedSources';
 import { useRecordFields } from '../../components/fields/useFields';
 import { ActionButton, AppText, layouts, Panel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
-import { appraise } from '../../core/appraise';
 import { isForeign } from '../../core/exchangeRates';
 import { COST_LINE_FIELDS, SHARED_FIELDS, type CostLine } from '../../core/fields/shared';
 import type { Valuation } from '../../core/valuation';
@@ -32,11 +31,7 @@ export function CostLinesPanel({ valuation }: { valuation: Valuation }) {
   const locale = useLocale();
   const { t, print } = locale;
   const { costLines } = valuation;
-  const rows = useExpandingRows(
-    SHARED_FIELDS.costLines,
-    valuation,
-    appraise(valuation).results.directCost.reason,
-  );
+  const rows = useExpandingRows(SHARED_FIELDS.costLines, valuation, 'directCost');
 
   return (
     <Panel

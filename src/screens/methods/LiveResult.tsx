@@ -3,24 +3,25 @@ import { ReasonLink } from '../../components/fields/ReasonLink';
 import { fieldThatSettles, useGoToCause } from '../../components/fields/useGoToField';
 import { AppText, layouts } from '../../components/layout';
 import { useLocale } from '../../context/settings';
-import { appraise } from '../../core/appraise';
-import type { MethodId } from '../../core/methods';
-import type { Valuation } from '../../core/valuation';
+import { useOpenValuation } from '../../context/workspace';
+import { METHODS, type MethodId } from '../../core/methods';
+import { isReason } from '../../core/reasons';
 import { methodName } from '../../locales/names';
 
 interface LiveResultProps {
   method: MethodId;
-  valuation: Valuation;
   /** For a reason that names no one field. */
   onShowInputs(): void;
 }
 
-/** The method's value, or what it lacks. */
-export function LiveResult({ method, valuation, onShowInputs }: LiveResultProps) {
+/** The method's value, or what it lacks. It does not wait for the other methods to be worked out. */
+export function LiveResult({ method, onShowInputs }: LiveResultProps) {
   const locale = useLocale();
   const { t, print } = locale;
+  const valuation = useOpenValuation();
   const goToCause = useGoToCause();
-  const { value, reason } = appraise(valuation).results[method];
+  const outcome = METHODS[method].valueFor(valuation);
+  const reason = isReason(outcome) && outcome;
   return (
     <View role="status" aria-live="polite" accessible={!reason} style={!reason && layouts.spread}>
       {reason ? (
@@ -38,7 +39,7 @@ export function LiveResult({ method, valuation, onShowInputs }: LiveResultProps)
             colour="green"
             isFigure
             style={layouts.trailing}
-          >{`${valuation.currency} ${print.cents(value)}`}</AppText>
+          >{`${valuation.currency} ${print.cents(outcome as number)}`}</AppText>
         </>
       )}
     </View>

@@ -1,15 +1,17 @@
 import { useDeferredValue, useRef, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { CurveChart } from '../../components/charts/CurveChart';
 import { PriceChart } from '../../components/charts/PriceChart';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
 import { RatesPanel } from '../../components/fields/RatesPanel';
 import { TickBox } from '../../components/fields/TickBox';
 import { ActionButton, AppText, Columns, layouts, Shell, type ShellHandle } from '../../components/layout';
+import { BelowTheFold } from '../../components/layout/BelowTheFold';
 import { SPACE } from '../../constants/tokens';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
-import { useAssetLine, useOpenValuation } from '../../context/workspace';
+import { useOpenValuation } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
 import { METHODS, type MethodId } from '../../core/methods';
 import type { Method } from '../../core/methods/method';
@@ -39,33 +41,37 @@ const OWN_PANELS: Partial<Record<MethodId, { Inputs: Panels; Findings?: Panels }
   comparison: { Inputs: ComparisonInputs },
 };
 
-function MethodInputs({ method, valuation }: { method: MethodId; valuation: Valuation }) {
+function MethodInputs({ method }: { method: MethodId }) {
+  const valuation = useOpenValuation();
   const { group, fields, depreciationIn }: Method = METHODS[method];
   const Inputs = OWN_PANELS[method]?.Inputs;
-  const rates = <RatesPanel valuation={valuation} />;
+  const shared = depreciationIn && <SharedInputsPanel method={method} valuation={valuation} />;
   return (
     <>
-      {Inputs && <Inputs valuation={valuation} />}
+      {Inputs ? <Inputs valuation={valuation} /> : shared}
       {/* The rates follow the panel that holds the method's amounts. */}
-      {Inputs && rates}
-      {fields.depreciation && <DepreciationPanel field={fields.depreciation} valuation={valuation} />}
-      {depreciationIn && <SharedInputsPanel method={method} valuation={valuation} />}
-      {!Inputs && rates}
-      {group === 'depreciation' && Object.keys(fields).length > 0 && (
-        <FormulaPanel method={method} valuation={valuation} />
-      )}
-      {group !== 'market' && <ObsolescencePanel valuation={valuation} />}
+      <RatesPanel valuation={valuation} />
+      <BelowTheFold>
+        {fields.depreciation && <DepreciationPanel field={fields.depreciation} valuation={valuation} />}
+        {Inputs && shared}
+        {group === 'depreciation' && Object.keys(fields).length > 0 && (
+          <FormulaPanel method={method} valuation={valuation} />
+        )}
+        {group !== 'market' && <ObsolescencePanel valuation={valuation} />}
+      </BelowTheFold>
     </>
   );
 }
 
-function Working(notes: ComponentProps<typeof ReviewNotes> & { method: MethodId }) {
-  const { method, valuation } = notes;
+/** It follows an edit once the field and the result have been drawn. */
+function Working(notes: Omit<ComponentProps<typeof ReviewNotes>, 'valuation'> & { method: MethodId }) {
+  const { method } = notes;
+  const valuation = useDeferredValue(useOpenValuation());
   const Findings = OWN_PANELS[method]?.Findings;
   const isMarket = METHODS[method].group === 'market';
   return (
     <>
-      <ReviewNotes {...notes} />
+      <ReviewNotes {...notes} valuation={valuation} />
       {Findings && <Findings valuation={valuation} />}
       {isMarket && <PriceChart valuation={valuation} method={method} />}
       <StepsPanel method={method} steps={appraise(valuation).results[method].steps} />
@@ -74,25 +80,25 @@ function Working(notes: ComponentProps<typeof ReviewNotes> & { method: MethodId 
   );
 }
 
-/** One method's inputs and worked steps, with its live result or what it lacks in the bar. */
+/**
+ * One method's inputs and worked steps, with its live result or what it lacks in the bar. Each of those reads the
+ * valuation itself, so that a keystroke does not redraw the shell.
+ */
 export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
   const { id, method } = route.params;
   const locale = useLocale();
   const { t } = locale;
   const valuation = useOpenValuation();
-  const line = useAssetLine();
   const { isTicked, setTicked, tickIfMeant } = useOwnTick(method, valuation);
   const shell = useRef<ShellHandle>(null);
   const inputs = useRef<View>(null);
   const showInputs = () => shell.current?.reveal(inputs.current);
-  // The field and the result are drawn first, and the working just after.
-  const settled = useDeferredValue(valuation);
   const name = methodName(method, valuation.params, locale);
 
-  function showResults() {
+  const showResults = useLatestCallback(() => {
     tickIfMeant();
     navigation.navigate('Results', { id }, { pop: true });
-  }
+  });
 
   return (
     <Shell
@@ -111,7 +117,7 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
       }
       bar={
         <>
-          <LiveResult method={method} valuation={valuation} onShowInputs={showInputs} />
+          <LiveResult method={method} onShowInputs={showInputs} />
           <View style={layouts.wrap}>
             <ActionButton
               icon="format-list-checks"
@@ -123,20 +129,17 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
         </>
       }
     >
-      {line && <MemberRemarks line={line} />}
+      <MemberRemarks />
       <Columns
         first={
           <View ref={inputs} collapsable={false} style={layouts.stack}>
-            <MethodInputs key={method} method={method} valuation={valuation} />
+            <MethodInputs key={method} method={method} />
           </View>
         }
         second={
-          <Working
-            method={method}
-            valuation={settled}
-            onShowAverage={showResults}
-            onShowMethod={showInputs}
-          />
+          <BelowTheFold>
+            <Working method={method} onShowAverage={showResults} onShowMethod={showInputs} />
+          </BelowTheFold>
         }
       />
     </Shell>

@@ -1,21 +1,23 @@
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { RowEditing } from '../../components/fields/ExpandingRow';
 import { useRowList, type RowList } from '../../components/fields/useRowList';
 import { usePaging } from '../../components/layout';
 import { useSoughtField } from '../../context/routes';
+import { appraise } from '../../core/appraise';
 import { valueIn } from '../../core/fields/valueIn';
-import type { Reason } from '../../core/reasons';
+import type { MethodId } from '../../core/methods';
 import type { Valuation } from '../../core/valuation';
 
 /** A paged list with one row open at a time. It starts at the row that the method's reason names. */
 export function useExpandingRows<Row extends { id: string }>(
   kind: RowList<Row>,
   valuation: Valuation,
-  reason: Reason | null,
+  method: MethodId,
 ) {
   const list = useRowList(kind);
   const rows: Row[] = valueIn(valuation, kind);
-  const named = (reason?.row ?? 0) - 1;
+  const [named] = useState(() => (appraise(valuation).results[method].reason?.row ?? 0) - 1);
   const { shown, show, pager } = usePaging(rows, named);
   const [open, setOpen] = useState({ id: rows[named]?.id, isNew: false });
 
@@ -26,10 +28,11 @@ export function useExpandingRows<Row extends { id: string }>(
     show(sought);
   }
 
-  function add() {
+  const add = useLatestCallback(() => {
     setOpen({ id: list.add(), isNew: true });
     show(Infinity);
-  }
+  });
+  const removeOpen = useLatestCallback(() => open.id && list.remove(open.id));
 
   return {
     shown,
@@ -42,7 +45,7 @@ export function useExpandingRows<Row extends { id: string }>(
       valuation,
       isNew: open.isNew,
       onChange: (changes) => list.change(row.id, changes),
-      onDelete: () => list.remove(row),
+      onDelete: removeOpen,
       onAddAnother: add,
     }),
   };

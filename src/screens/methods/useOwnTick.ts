@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useAssetLine, useEdit } from '../../context/workspace';
 import { appraise } from '../../core/appraise';
 import { withSelected } from '../../core/edits';
@@ -16,14 +17,14 @@ export function useOwnTick(method: MethodId, valuation: Valuation) {
   const visit = useRef({ inputs, isSetByHand: false });
   const tick = (isTicked: boolean) => edit((open) => withSelected(open, [method], isTicked));
 
+  const setTicked = useLatestCallback((isTicked: boolean) => {
+    visit.current.isSetByHand = true;
+    tick(isTicked);
+  });
   return {
     isTicked: valuation.selectedMethods.includes(method),
 
-    setTicked(isTicked: boolean) {
-      visit.current.isSetByHand = true;
-      tick(isTicked);
-    },
-
+    setTicked,
     /** For going to Results: ticks a method with a value if it is the first, or was worked on in this visit. */
     tickIfMeant() {
       const { results, selected } = appraise(valuation);

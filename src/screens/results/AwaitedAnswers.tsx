@@ -78,7 +78,7 @@ function PresumedAnswer({ field, valuation }: { field: Field; valuation: Valuati
 }
 
 /** Answers that an upgrade presumed come first, since changing one moves the figures in the questions. */
-export function AwaitedAnswers({ ref, valuation }: { ref: Ref<View>; valuation: Valuation }) {
+export function AwaitedAnswers({ ref, valuation }: { ref?: Ref<View>; valuation: Valuation }) {
   const { questions, confirmations } = awaitedOf(valuation);
   if (questions.length + confirmations.length === 0) return null;
   return (

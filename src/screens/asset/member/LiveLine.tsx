@@ -4,6 +4,7 @@ import { ReasonLink } from '../../../components/fields/ReasonLink';
 import { AppText, layouts, LinkButton } from '../../../components/layout';
 import { useStack } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
+import { useAssetLine } from '../../../context/workspace';
 import { isCounted, type AssetLine } from '../../../core/projects/assetLine';
 import type { Reason } from '../../../core/reasons';
 import { useGoToRemedy } from './useGoToRemedy';
@@ -24,7 +25,8 @@ export function UncountedBadge({ line: { own } }: { line: AssetLine }) {
 }
 
 /** The asset's line as it stands, or what it lacks. */
-export function LiveLine({ line }: { line: AssetLine }) {
+export function LiveLine() {
+  const line = useAssetLine()!;
   const { t, print } = useLocale();
   const stack = useStack();
   const { own, value, reason, terms, hasQuestion } = line;

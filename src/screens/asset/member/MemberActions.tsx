@@ -2,18 +2,18 @@ import { useFocusEffect } from '@react-navigation/native';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { ActionButton, layouts } from '../../../components/layout';
-import { useStack } from '../../../context/routes';
+import { useRouteId, useStack } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useValuationEditor } from '../../../context/workspace';
 import { assetIn } from '../../../core/projects/assetList';
-import type { Valuation } from '../../../core/valuation';
 import { useBackToList } from './useBackToList';
 
 /** Nothing holds an asset back: what it lacks shows in its line, and waits in the project's list. */
-export function MemberActions({ valuation: { id, projectId } }: { valuation: Valuation }) {
+export function MemberActions({ projectId }: { projectId: string }) {
   const { t } = useLocale();
   const stack = useStack();
-  const backToList = useBackToList(projectId!);
+  const id = useRouteId();
+  const backToList = useBackToList(projectId);
   const { project } = useValuationEditor();
   // A remedy leads to the project's screens, where the asset may have been deleted.
   const leaveIfGone = useLatestCallback(() => void (assetIn(project()!.assets, id) ?? backToList()));

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { RowHeadings, type RowEditing } from '../../../components/fields/ExpandingRow';
 import { ActionButton, AppText, layouts, Panel } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
-import { appraise } from '../../../core/appraise';
 import { SHARED_FIELDS, type Comparable } from '../../../core/fields/shared';
 import type { Valuation } from '../../../core/valuation';
 import { counted } from '../../../locales/names';
@@ -40,11 +39,7 @@ export function ComparablesPanel({
   const locale = useLocale();
   const { t } = locale;
   const count = valuation.comparables.length;
-  const rows = useExpandingRows(
-    SHARED_FIELDS.comparables,
-    valuation,
-    appraise(valuation).results[method].reason,
-  );
+  const rows = useExpandingRows(SHARED_FIELDS.comparables, valuation, method);
   const [isBringingIn, setBringingIn] = useState(false);
 
   return (

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ExpandingRow } from '../../../components/fields/ExpandingRow';
 import { AppText, layouts } from '../../../components/layout';
@@ -9,7 +11,7 @@ import type { ComparableLineProps } from '../comparables/ComparablesPanel';
 type GridLineProps = ComparableLineProps & { text: ReturnType<typeof describeGridRow> };
 
 /** A comparable's listed and adjusted prices and, while it is open, each factor between them. */
-export function GridLine({ row, number, isOpen, onToggle, text }: GridLineProps) {
+function AdjustedLine({ row, number, isOpen, onToggle, text }: GridLineProps) {
   const { t } = useLocale();
   const { listed, terms, origin, factors, adjusted, caution } = text;
   const words = [listed, terms, `${t('comparison.adjusted')} ${adjusted}`, caution].filter(Boolean);
@@ -60,5 +62,8 @@ export function GridLine({ row, number, isOpen, onToggle, text }: GridLineProps)
     </>
   );
 }
+
+/** An edit of one comparable leaves the words of the others as they were. */
+export const GridLine = memo(AdjustedLine, isEqual);
 
 const styles = StyleSheet.create({ factors: { marginBottom: SPACE.sm, gap: SPACE.xs } });

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { ExpandingRow } from '../../../components/fields/ExpandingRow';
 import { FieldEntry } from '../../../components/fields/FieldEntry';
 import { FieldRemark } from '../../../components/fields/Labelled';
@@ -46,10 +46,15 @@ const ComparableLine = memo(function ComparableLine({
   );
 });
 
+function worstFittingIds(valuation: Valuation) {
+  const { regression } = appraise(valuation);
+  const places = regression ? [...worstFitting(regression.statistics)] : [];
+  return new Set(places.map((place) => valuation.comparables[place]!.id));
+}
+
 export function RegressionRows({ valuation, extraName }: { valuation: Valuation; extraName?: string }) {
   const { t } = useLocale();
-  const { regression } = appraise(valuation);
-  const worst = regression ? worstFitting(regression.statistics) : new Set();
+  const worst = worstFittingIds(useDeferredValue(valuation));
   const names = { unit: t(`unit.${valuation.asset.usageUnit}`), extraName };
 
   return (
@@ -57,7 +62,7 @@ export function RegressionRows({ valuation, extraName }: { valuation: Valuation;
       method="regression"
       valuation={valuation}
       headings={<FigureColumns {...names} />}
-      lineOf={(line) => <ComparableLine {...line} {...names} fitsPoorly={worst.has(line.number - 1)} />}
+      lineOf={(line) => <ComparableLine {...line} {...names} fitsPoorly={worst.has(line.row.id)} />}
       editorOf={(editing) => (
         <ComparableEditor {...editing} beside="usage">
           {(form) =>

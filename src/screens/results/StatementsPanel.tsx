@@ -1,11 +1,11 @@
-import { useUndoableEdit } from '../../../components/feedback/toasts';
-import { useValuationFields } from '../../../components/fields/useFields';
-import { StatementsForm } from '../../../components/statements/StatementsForm';
-import { useLocale } from '../../../context/settings';
-import { useEdit } from '../../../context/workspace';
-import { appraise } from '../../../core/appraise';
-import { findingsOf } from '../../../core/statements';
-import { ENGAGEMENT_FIELDS, type Valuation } from '../../../core/valuation';
+import { useUndoableEdit } from '../../components/feedback/toasts';
+import { useValuationFields } from '../../components/fields/useFields';
+import { StatementsForm } from '../../components/statements/StatementsForm';
+import { useLocale } from '../../context/settings';
+import { useEdit } from '../../context/workspace';
+import { appraise } from '../../core/appraise';
+import { findingsOf } from '../../core/statements';
+import { ENGAGEMENT_FIELDS, type Valuation } from '../../core/valuation';
 
 const FIELDS = Object.values(ENGAGEMENT_FIELDS);
 
