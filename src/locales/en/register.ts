@@ -65,6 +65,7 @@ export const register = {
       noDate: 'No date',
       futureDate: 'Acquired after the valuation date',
       surplusCells: 'Its cells may have slipped along',
+      mayBeWrapped: 'May be part of a neighbouring line’s description',
       repeatedLine: 'Repeats another line',
       repeatedTag: 'Shares its tag',
     },

@@ -69,6 +69,7 @@ export const register: Translation<typeof english> = {
       noDate: 'Sin fecha',
       futureDate: 'Adquirido después de la fecha del avalúo',
       surplusCells: 'Sus celdas pueden estar desplazadas',
+      mayBeWrapped: 'Puede ser parte de la descripción de una línea vecina',
       repeatedLine: 'Repite otra línea',
       repeatedTag: 'Comparte su número de inventario',
     },
