@@ -83,6 +83,32 @@ test.each(['C1', ''])(
   },
 );
 
+test.each([{}, { book: 600 }, { quantity: 30, cost: 3000 }, { cost: 4800 }])(
+  'a split line whose tag changes is not added again (%j)',
+  async (line) => {
+    const project = await imported(await chairs(), { ...line, tag: 'X9' });
+    expect(column(project, 'tag')).toEqual(['X9', 'X9', 'X9', 'D1']);
+    expect(column(project, 'quantity')).toEqual([20, 3, 1, 1]);
+  },
+);
+
+test('other chairs under another tag are not taken for the split ones', async () => {
+  const again = await plan(await chairs(), { tag: 'X9', quantity: 10, cost: 5000 });
+  expect(again).toMatchObject({ addedCount: 1, absentCount: 3 });
+});
+
+test('a register that takes up a part’s own tag adds nothing, then or later', async () => {
+  const whole = await chairs();
+  let project = withChangedAssets(whole, [assetsOf(whole)[1].id], (own) => ({ ...own, tag: 'C1-B' }));
+  for (const title of ['Chair', 'Broken chair']) {
+    const file = await read(`${register({ quantity: 21, cost: 2100 })}\nC1-B|${title}|3|300|150|Poor`);
+    project = planImport(project, file, { addsRest: true }, english, newId).result(NOW);
+    expect(column(project, 'tag')).toEqual(['C1', 'C1-B', 'C1', 'D1']);
+    expect(column(project, 'title')).toEqual(['Chair', title, 'Chair', 'Desk']);
+    expect(column(project, 'quantity')).toEqual([20, 3, 1, 1]);
+  }
+});
+
 test('a cost that was shared to the cent still follows the register', async () => {
   const project = await chairs({ cost: 1000.12 });
   expect(costs(project)).toEqual([833.43, 125.02, 41.67, 310]);

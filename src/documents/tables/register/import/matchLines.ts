@@ -1,17 +1,31 @@
 import { groupedBy } from '../../../../core/groupedBy';
+import type { Valuation } from '../../../../core/valuation';
 import { totalUnits } from '../../../../core/visit/split';
 import { mapped, mappedInTurn, stretch, type Steps } from '../../steps';
 import type { RegisterRow } from '../types';
 import type { AssetValues, ValueKey } from './assetValues';
 import { imprintOf } from './imprint';
-import type { Parts } from './splitLines';
+import { wholeLinesOf, type Parts } from './splitLines';
 
 type Said = Partial<AssetValues>;
 
 const keysOf = (said: Said) => (Object.keys(said) as ValueKey[]).filter((key) => key !== 'notes');
 const saidOf = ([original]: Parts) => imprintOf(original).said;
-const identityOf = ({ tag, title, location, acquisitionDate }: Said) =>
-  JSON.stringify([tag, title, location, acquisitionDate].map((text) => text ?? ''));
+
+/** What a split line is known by when its tag does not tell, the surest first. */
+const IDENTITIES: ValueKey[][] = [
+  ['tag', 'title', 'location', 'acquisitionDate'],
+  ['title', 'location', 'acquisitionDate', 'cost'],
+  ['title', 'location', 'acquisitionDate', 'quantity'],
+  ['title', 'acquisitionDate', 'cost'],
+  ['acquisitionDate', 'cost', 'quantity'],
+];
+
+/** Empty where it would rest on neither a description nor a dated cost. */
+const identityOf = (said: Said, keys: ValueKey[]) =>
+  keys.includes('title') || keys.every((key) => said[key])
+    ? JSON.stringify(keys.map((key) => said[key] ?? ''))
+    : '';
 
 /** Parts that no original lists, in a duplicate or after a deletion, are still one line if they fit in its quantity. */
 function soleLine(lines: Parts[] = []): Parts | undefined {
@@ -25,9 +39,23 @@ function soleLine(lines: Parts[] = []): Parts | undefined {
 
 /**
  * The assets that each line stands for: those whose line is unchanged since the last import, or else the only ones
- * with its tag, or else the only split line with its description, place and date.
+ * with its tag, or else the only split line that is the same in other ways.
  */
-export function* matchLines(rows: RegisterRow[], lines: Parts[]): Steps<Map<RegisterRow, Parts>> {
+export function* matchLines(
+  rows: RegisterRow[],
+  assets: readonly Valuation[],
+): Steps<Map<RegisterRow, Parts>> {
+  const rowsByTag = groupedBy(rows, ({ values }) => values.tag ?? '');
+  const importedTags = new Set(assets.map((asset) => imprintOf(asset).said.tag));
+  /** The register's tag for an asset, until the register takes up one that the appraiser gave it. */
+  const tagOf = (asset: Valuation) =>
+    (rowsByTag.has(asset.tag) && !importedTags.has(asset.tag) && asset.tag) ||
+    imprintOf(asset).said.tag ||
+    asset.tag;
+  const lines = wholeLinesOf(
+    assets,
+    (part, original) => !['', tagOf(original)].includes(tagOf(part)) && rowsByTag.has(tagOf(part)),
+  );
   const matches = new Map<RegisterRow, Parts>();
   const inFile = keysOf(rows[0]?.values ?? {});
 
@@ -61,15 +89,20 @@ export function* matchLines(rows: RegisterRow[], lines: Parts[]): Steps<Map<Regi
     }
   }
   matchUnique(
-    groupedBy(rows, ({ values }) => values.tag ?? ''),
-    groupedBy(lines, (line) => saidOf(line).tag || line[0].tag),
+    rowsByTag,
+    groupedBy(lines, ([original]) => tagOf(original)),
   );
-  const otherRows = rows.filter((row) => !matches.has(row));
-  const otherLines = lines.filter(([original]) => !matched.has(original));
-  const byIdentity = groupedBy(otherLines, (line) => identityOf(saidOf(line)));
-  matchUnique(
-    groupedBy(otherRows, ({ values }) => identityOf(values)),
-    new Map([...byIdentity].filter(([, alike]) => alike.flat().length > 1)),
-  );
+  for (const keys of IDENTITIES) {
+    yield 1;
+    const otherLines = lines.filter(([original]) => !matched.has(original));
+    const split = [...groupedBy(otherLines, (line) => identityOf(saidOf(line), keys))].filter(
+      ([, alike]) => alike.flat().length > 1,
+    );
+    const otherRows = split.length > 0 ? rows.filter((row) => !matches.has(row)) : [];
+    matchUnique(
+      groupedBy(otherRows, ({ values }) => identityOf(values, keys)),
+      new Map(split),
+    );
+  }
   return matches;
 }

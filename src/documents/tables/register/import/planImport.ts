@@ -18,7 +18,7 @@ import { imprintOf, type Imprint } from './imprint';
 import { matchLines } from './matchLines';
 import { planClasses, type ClassNames } from './planClasses';
 import { assetMaker, type Offer } from './revision';
-import { lineDifferences, revisedLine, wholeLinesOf, type Parts } from './splitLines';
+import { lineDifferences, revisedLine, type Parts } from './splitLines';
 
 export interface ImportChoices {
   classNames?: ClassNames;
@@ -59,7 +59,7 @@ const matched = stage(function* (register: Register, project: Project) {
   const assets = allAssets(project.assets);
   const rows = register.rows.filter(({ isLeftOut }) => !isLeftOut);
   yield* stretch(0, 0.3, mapped(assets, imprintOf));
-  const matches = yield* stretch(0.3, 1, matchLines(assets.length > 0 ? rows : [], wholeLinesOf(assets)));
+  const matches = yield* stretch(0.3, 1, matchLines(assets.length > 0 ? rows : [], assets));
   return { assets, rows, matches };
 });
 

@@ -9,11 +9,17 @@ import { differencesOf, revised, type Difference, type Offer } from './revision'
 /** The assets that stand for one line of a register: one, or an original and all that was split from it. */
 export type Parts = [Valuation, ...Valuation[]];
 
-export function wholeLinesOf(assets: readonly Valuation[]): Parts[] {
-  const partIds = new Set(assets.flatMap(({ splitInto }) => splitInto.map(({ id }) => id)));
-  const waiting = new Map(assets.filter(({ id }) => partIds.has(id)).map((asset) => [asset.id, asset]));
+/** A part that has a line of its own by now is no longer one of its original's. */
+export function wholeLinesOf(
+  assets: readonly Valuation[],
+  hasOwnLine: (part: Valuation, original: Valuation) => boolean,
+): Parts[] {
+  const originals = new Map(assets.flatMap((asset) => asset.splitInto.map(({ id }) => [id, asset])));
+  const isPart = (asset: Valuation) =>
+    originals.has(asset.id) && !hasOwnLine(asset, originals.get(asset.id)!);
+  const waiting = new Map(assets.filter(isPart).map((asset) => [asset.id, asset]));
   return assets
-    .filter(({ id }) => !partIds.has(id))
+    .filter((asset) => !isPart(asset))
     .map((original) => {
       const parts: Parts = [original];
       for (const { splitInto } of parts)
