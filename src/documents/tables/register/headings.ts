@@ -18,7 +18,8 @@ const BOOK = `\\S*book\\S* libros? nbv wdv vnc net neto l.quido carrying written
 const NEW = 'replacement reposici.n reposi..o reemplazo new nuevo novo vrn rcn';
 const WEAR = 'dep depr deprec depn depreciation depreciaci.n deprecia..o amorti\\S* acc?um\\S* acc';
 const DISPOSAL = 'disposal disposed sale sold baja baixa venta venda';
-const PERSON = `supplier vendor proveedor fornecedor respons\\S* custodi\\S* employee empleado user usuario resguard\\S*
+const SUPPLIER = 'supplier vendor proveedor fornecedor';
+const PERSON = `${SUPPLIER} respons\\S* custodi\\S* employee empleado user usuario resguard\\S*
   company empresa`;
 const PAPER = 'invoice factura fatura nota nf order orden p.liza po';
 const CLASS = `\\S*class clase classe \\S*category categor.a cla(?:s|ss)ifica\\S* group grupo rubro fam.lia family`;
@@ -135,6 +136,7 @@ export const WORDS = {
     plain: anyOf(PLACE),
     vague: anyOf(`${DEPARTMENT} cent(?:er|re|ro)`),
     harmless: anyOf(`${OF_THING} ${NAME} ${DESCRIPTION} f.sica physical`),
+    never: anyOf(`${SUPPLIER} ${PAPER} ${DATE} manager ^(?:respons\\S*|jefe|gerente|encargad.)`),
   },
   condition: {
     plain: anyOf('condition cond condici.n condi..o conserva\\S*'),

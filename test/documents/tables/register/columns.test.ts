@@ -193,3 +193,11 @@ test('a figure that a comma split gives no cost', async () => {
   const { rows } = await read('Tag,Description,Cost\nA1,Lathe,4000\nA2,Mill,62,000\nA3,Van,9000');
   expect(rows[1]).toMatchObject({ values: { cost: null }, flags: ['surplusCells', 'noCost'] });
 });
+
+test.each(['Proveedor de la planta', 'Responsable del área', 'Plant manager'])(
+  '"%s" is no place',
+  async (heading) => {
+    const { roles } = await read(`Descripción|Costo|${heading}\nTorno|900|Aceros del Norte`);
+    expect(roles).toEqual({ description: 0, cost: 1 });
+  },
+);
