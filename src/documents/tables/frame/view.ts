@@ -1,5 +1,6 @@
 import type { TableChoices } from '../choices';
 import type { CellGrid, GridLine } from '../grid/grid';
+import { textCell } from '../grid/textCell';
 import { isFilled, textOf } from './lines';
 
 /** A sheet without what its owner hid. */
@@ -40,7 +41,7 @@ export function corrected(
   const cells = columns.map(({ index }, place) => {
     const text = typed[index]?.trim();
     if (text === undefined || text === line.cells[place]?.text) return line.cells[place];
-    return text === '' ? undefined : { text };
+    return textCell(text);
   });
   return { line: line.line, cells };
 }

@@ -2,17 +2,21 @@ import type { Checkpoint } from '../../../core/checkpoint';
 import { LIMITS } from '../../../core/limits';
 import { Refusal } from '../../../core/refusal';
 import { checkSize, type ByteSource } from '../../byteSource';
-import { paced, type Steps } from '../steps';
+import { finished, paced, type Steps } from '../steps';
 import { decodeText } from './decodeText';
 import type { CellGrid } from './grid';
+import { htmlGrid } from './htmlGrid';
 import { textGrid } from './textGrid';
 import { readWorkbook, workbookGrids } from './workbookGrids';
 import { xlsRecords } from './xlsRecords';
 import { xlsxGrids } from './xlsxGrids';
+import { isXmlSpreadsheet, readXmlSpreadsheet } from './xmlSpreadsheet';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 /** The container of XLS files, and of XLSX files with a password. */
 const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1];
+const MARKUP =
+  /^\s*<(?:[?!]|(?:html|head|meta|link|title|style|script|body|table|div|p|br|h\d|center|font|span|(?:ss:)?workbook)[\s/>])/i;
 /** SheetJS tells of a password only in the words of its error. */
 const PASSWORD_ERROR = /password|encrypt/i;
 
@@ -22,30 +26,39 @@ function filled(grids: CellGrid[]): CellGrid[] {
   return kept;
 }
 
-function refusalOf(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  return new Refusal({ id: PASSWORD_ERROR.test(String(error)) ? 'workbookPassword' : 'workbookDamaged' });
+function* gridsInWorkbook(open: () => Steps<CellGrid[]>): Steps<CellGrid[]> {
+  try {
+    return yield* open();
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw new Refusal({ id: PASSWORD_ERROR.test(String(error)) ? 'workbookPassword' : 'workbookDamaged' });
+  }
+}
+
+/** Accounting systems export web pages and Excel 2003's XML under the name of an XLS file. */
+function* gridsInText(text: string): Steps<CellGrid[]> {
+  if (!MARKUP.test(text)) return [textGrid(text)];
+  return isXmlSpreadsheet(text)
+    ? yield* gridsInWorkbook(() => workbookGrids(readXmlSpreadsheet(text)))
+    : [yield* htmlGrid(text)];
+}
+
+/** A file is judged by its content, since names and types from a phone's picker cannot be trusted. */
+function gridsInFile(bytes: Uint8Array): Steps<CellGrid[]> {
+  const startsWith = (signature: number[]) => signature.every((byte, i) => bytes[i] === byte);
+  if (startsWith(ZIP)) return gridsInWorkbook(() => xlsxGrids(bytes));
+  if (startsWith(COMPOUND_FILE)) return gridsInWorkbook(() => workbookGrids(readWorkbook(xlsRecords(bytes))));
+  return gridsInText(decodeText(bytes));
 }
 
 /** Reads CSV, TSV, pasted cells or text aligned by spaces. */
 export function gridsOfText(text: string): CellGrid[] {
   checkSize({ size: text.length }, LIMITS.tableBytes);
-  return filled([textGrid(text)]);
-}
-
-/** A file is judged by its content, since names and types from a phone's picker cannot be trusted. */
-function* gridsOfBytes(bytes: Uint8Array): Steps<CellGrid[]> {
-  const startsWith = (signature: number[]) => signature.every((byte, i) => bytes[i] === byte);
-  if (!startsWith(ZIP) && !startsWith(COMPOUND_FILE)) return gridsOfText(decodeText(bytes));
-  try {
-    return filled(yield* startsWith(ZIP) ? xlsxGrids(bytes) : workbookGrids(readWorkbook(xlsRecords(bytes))));
-  } catch (error) {
-    throw refusalOf(error);
-  }
+  return filled(finished(gridsInText(text)));
 }
 
 /** The file's sheets that hold anything, at least one. */
 export async function readGrids(source: ByteSource, checkpoint?: Checkpoint): Promise<CellGrid[]> {
   checkSize(source, LIMITS.tableBytes);
-  return paced(gridsOfBytes(await source.read(0, source.size)), checkpoint);
+  return filled(await paced(gridsInFile(await source.read(0, source.size)), checkpoint));
 }

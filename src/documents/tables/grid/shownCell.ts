@@ -1,6 +1,7 @@
 import { SSF, utils, type CellObject } from 'xlsx';
 import { remembering } from '../lists';
 import type { ShownCell } from './grid';
+import { textCell } from './textCell';
 
 /** What a number format makes of a number. */
 interface Format {
@@ -77,20 +78,19 @@ function shownNumber(value: number, code: string, { kind, traits }: Format, date
 export function cellReader(date1904: boolean): (cell: CellObject) => ShownCell | undefined {
   const readerFor = remembering((code) => {
     const format = readFormat(code);
-    return remembering((value: number) => shownNumber(value, code, format, date1904));
+    return remembering((value: number) => {
+      const cell = shownNumber(value, code, format, date1904);
+      return cell.text ? cell : undefined;
+    });
   });
 
-  function shown(cell: CellObject): ShownCell {
+  return (cell) => {
     const { t: type, v: value = '', z: code = '' } = cell;
-    if (type === 's') return { text: String(value).trim() };
+    if (type === 's') return textCell(String(value));
     if (type === 'n' && Number.isFinite(value)) return readerFor(String(code))(value as number);
-    if (type !== 'd') return { text: String(utils.format_cell(cell)).trim() };
+    if (type !== 'd') return textCell(String(utils.format_cell(cell)));
     // A few programs store a date as its text.
     const day = /^\d{4}-\d\d-\d\d/.exec(String(value))?.[0];
-    return day ? { text: day, day } : { text: String(value) };
-  }
-  return (stored) => {
-    const cell = shown(stored);
-    return cell.text ? cell : undefined;
+    return day ? { text: day, day } : textCell(String(value));
   };
 }

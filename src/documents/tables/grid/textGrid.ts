@@ -5,9 +5,10 @@ import { gridBuilder } from './buildGrid';
 import { eachDelimitedRow } from './delimitedText';
 import { partingOf } from './delimiter';
 import type { CellGrid } from './grid';
+import { textCell } from './textCell';
 
 const DECLARED_DELIMITER = /^"?sep=([^\n"\uFEFF])[^\n]*/i;
-const OTHER_FORMAT = /^\s*(?:%PDF-|\{\\rtf|<(?:\?xml|!doctype|html|table)\b)/i;
+const OTHER_FORMAT = /^\s*(?:%PDF-|\{\\rtf)/i;
 
 function checkLineLengths(text: string): void {
   for (let line = 1, start = 0; start < text.length; line++) {
@@ -27,9 +28,9 @@ export function textGrid(written: string): CellGrid {
 
   const grid = gridBuilder();
   const addRow = (cells: string[], line: number) =>
-    cells.forEach((cell, index) => {
-      const trimmed = cell.trim();
-      if (trimmed) grid.add({ line }, index, { text: trimmed });
+    cells.forEach((text, index) => {
+      const cell = textCell(text);
+      if (cell) grid.add({ line }, index, cell);
     });
   if (delimiter) eachDelimitedRow(text, { delimiter, widest }, addRow);
   else eachAlignedRow(text, addRow);

@@ -1,4 +1,4 @@
-import { read, type CellObject, type ParsingOptions, type Range, type WorkBook, type WorkSheet } from 'xlsx';
+import { read, type CellObject, type ParsingOptions, type WorkBook, type WorkSheet } from 'xlsx';
 import { Refusal } from '../../../core/refusal';
 import { mapped, mappedInTurn, type Steps } from '../steps';
 import { gridBuilder } from './buildGrid';
@@ -24,30 +24,9 @@ const walkParsed: SheetWalk = ({ '!data': rows = [], '!rows': styles }, add) =>
     for (const index of placesIn(rows[place]!)) add(row, index, rows[place]![index]!);
   });
 
-/** A merged cell repeats over the lines and columns that hold something of their own, and adds none. */
-function repeatMerged({ lines, columns }: Pick<CellGrid, 'columns' | 'lines'>, merges: Range[]): void {
-  const linePlaces = new Map(lines.map(({ line }, place) => [line - 1, place]));
-  const columnPlaces = new Map(columns.map(({ index }, place) => [index, place]));
-  for (const { s: start, e: end } of merges) {
-    const top = linePlaces.get(start.r) ?? -1;
-    const left = columnPlaces.get(start.c) ?? -1;
-    const first = lines[top]?.cells[left];
-    if (!first) continue;
-    const repeat = { ...first, isRepeat: true };
-    for (let y = top; y < lines.length && lines[y]!.line - 1 <= end.r; y++) {
-      const { cells } = lines[y]!;
-      // Only faulty ranges overlap, and following them all would take quadratic time.
-      if (y > top && cells[left]?.isRepeat) break;
-      for (let x = y === top ? left + 1 : left; x < columns.length && columns[x]!.index <= end.c; x++) {
-        cells[x] = repeat;
-      }
-    }
-  }
-}
-
 const hiddenMark = (isHidden: unknown) => (isHidden ? { isHidden: true } : undefined);
 
-export const readWorkbook = (file: Uint8Array, options?: ParsingOptions): WorkBook =>
+export const readWorkbook = (file: Uint8Array | string, options?: ParsingOptions): WorkBook =>
   read(file, {
     type: 'buffer',
     // On a phone, one object cannot hold as many properties as a long sheet has cells.
@@ -74,8 +53,7 @@ export function workbookGrids(book: WorkBook, walk = walkParsed): Steps<CellGrid
       const cell = readCell(stored);
       if (cell) builder.add(row, columnIndex, cell);
     });
-    const grid = builder.build();
-    if (sheet['!merges']) repeatMerged(grid, sheet['!merges']);
+    const grid = builder.build(sheet['!merges']);
     return {
       name,
       ...hiddenMark(book.Workbook?.Sheets?.[i]?.Hidden),

@@ -3,6 +3,7 @@ import type { CellObject } from 'xlsx';
 import { Refusal } from '../../../core/refusal';
 import { distinct } from '../lists';
 import { mapped, mappedInTurn, stretch, type Steps } from '../steps';
+import { SHEET_COLUMNS } from './buildGrid';
 import type { CellGrid } from './grid';
 import { readWorkbook, workbookGrids } from './workbookGrids';
 import { eachCellIn, rowsIn, sharedStringsIn } from './xlsxRows';
@@ -16,7 +17,6 @@ const SHEET_DATA = /<\/?(?:\w+:)?sheetData\s*>/;
 /** SheetJS makes an object for each cell under a link. */
 const LINK = /<(?:\w+:)?hyperlink\s[^<>]*>/g;
 const COLUMN_RANGE = /<(?:\w+:)?col\b[^<>]*>/g;
-const SHEET_COLUMNS = 16_384;
 const STYLE = /\ss=["']\d+["']/g;
 
 /** SheetJS makes an object for each column of each range that has a width or a style. */

@@ -22,9 +22,10 @@ export interface ParsedFigure {
 
 const PLAIN_INTEGER = /^\d{1,15}$/;
 const PLAIN_FIGURE = /^(\$?) ?(\d[\d.,]{0,30})$/;
-const FULL_WIDTH_DIGIT = /[０-９]/;
 const SCIENTIFIC = /^\d(?:[.,]\d+)?e[+-]\d\d?$/i;
 const DURATION = /^(\d+):([0-5]\d)(?::[0-5]\d)?(?: ?h\w*)?$/i;
+/** "x 1,000", "(000)", "USD '000". */
+const IN_THOUSANDS = /^(\D*?)(?:(?:[x×] ?1[.,]?|[$€£'’(])000['’]?s?|000['’]?s)(\D*)$/i;
 const REMARK = /\([^()]*\)|\[[^[\]]*\]/g;
 /** A spreadsheet's marks for "keep as text", and the dash that closes a price. */
 const DECORATION = /^'|^="|"$|[.,][-–]+(?= ?\D{0,3}$)/g;
@@ -76,7 +77,7 @@ function isUnderstood(phrase: string): boolean {
 /** Whether a text says nothing but what figures are in: "USD", "(miles de km)", "months". */
 export function isQualifier(text: string): boolean {
   const words = plainWordsOf(text);
-  if (/\d/.test(text)) return /^\(?(?:[x×] ?1[.,]?|[$'’])000s?\)?$/i.test(text);
+  if (/\d/.test(text)) return IN_THOUSANDS.test(text) && isUnderstood(text.replace(IN_THOUSANDS, '$1 $2'));
   return isUnderstood(text) && (measureIn(words) !== null || factorIn(words) > 1 || signsIn(text).length > 0);
 }
 
@@ -135,7 +136,6 @@ function parseText(text: string): ParsedFigure {
   if (PLAIN_INTEGER.test(text)) return exactly(Number(text));
   const plain = PLAIN_FIGURE.exec(text);
   if (plain) return { ...bare(readDigits(plain[2]!)), signs: plain[1] ? ['$'] : NO_SIGNS };
-  if (FULL_WIDTH_DIGIT.test(text)) return parseText(text.normalize('NFKC'));
   if (text.length > LONGEST_PHRASE || !/\d/.test(text)) return INVALID;
   if (SCIENTIFIC.test(text)) return exactly(Number(text.replace(',', '.')));
   const duration = DURATION.exec(text);
