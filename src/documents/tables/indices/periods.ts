@@ -10,7 +10,7 @@ export interface Stamp {
   mayBeSwapped?: boolean;
   /** Its month is a bare number, which some offices also use for quarters. */
   isNumbered?: boolean;
-  /** A quarter, a half or a fortnight, as it was written. */
+  /** A quarter, a half, a fortnight or a run of months, as it was written. */
   part?: string;
   /** "Annual", "Promedio", "M13". */
   isWholeYear?: boolean;
@@ -39,8 +39,10 @@ const MARKS =
   /[([][^)\]]*[)\]]|[*†‡¹²³]|(?:\s\d|\s?[a-z])\/(?=\s|$)|\s?\/[a-z]\d?$|\s\/\d$|(?<=\d{4}|\s)(?:[per]|prel\w*|prov\w*|rev\w*)\.?$/g;
 const TIME = /[t ]\d\d?:\d\d.*$/;
 const FILLERS = /^(?:de|del|of|ano|year|mes|month|st|nd|rd|th|er|do|ro|to|o)$/;
-const WHOLE_YEAR = /^(?:(?:annual|anual|average|avg|ann|ave|mean|promedio|prom|media) ?)+$|^m 13$|^a 0?1$/;
-const PART = /(?:^| )(?:[qtsh]|qtr|quarter|trim\w*|tri|half|sem\w*|quincena|i{1,3}|iv)(?: |$)/;
+const WHOLE_YEAR =
+  /^(?:(?:annual|anual|average|avg|ann|ave|mean|promedio|prom|media) ?)+$|^m 13$|^a 0?1$|^(?:jan|ene)\w* (?:a |to )?d[ei][cz]\w*$/;
+const PART = /(?:^| )(?:[qtsh]|qtr|quarter|(?:bi|tri|cuatri)m\w*|tri|half|sem\w*|quincena|i{1,3}|iv)(?: |$)/;
+const SHORT_QUARTER = /^(?:(?:[1-4] [qt]|[qt] [1-4]) \d\d|\d\d [qt] [1-4])$/;
 
 /** A period's parts in their order: Y a year, N a month's name, 9 one or two digits, m that letter. */
 const SHAPES: Record<string, (parts: number[]) => Stamp> = {
@@ -86,11 +88,13 @@ function readStamp(text: string): Stamp | null {
     const least = Math.min(month, day);
     return least >= 1 && Math.max(month, day) <= 31 && (mayBeSwapped ? least : month) <= 12 ? stamp : null;
   }
-  const years = words.filter(isYear).map(Number);
-  const rest = words.filter((word) => !isYear(word)).join(' ');
+  const years = words
+    .filter((word) => isYear(word) || (SHORT_QUARTER.test(words.join(' ')) && word.length === 2))
+    .map(Number);
+  const rest = words.filter((word) => !years.includes(Number(word))).join(' ');
   if (years.length > 1 || words.length > 4) return null;
   if (WHOLE_YEAR.test(rest)) return { year: years[0], isWholeYear: true };
-  return PART.test(rest) ? { year: years[0], part: rest } : null;
+  return PART.test(rest) || words.filter(monthNamed).length > 1 ? { year: years[0], part: rest } : null;
 }
 
 const knownStamp = remembering(readStamp);

@@ -36,10 +36,14 @@ function stampsOf(cells: Cells, latestYear: number): Stamps | null {
   const heading = wordsOf(cells[cells.indexOf(figures[0]) - 1]?.text);
   const areNumbered = figures.every(({ text }) => /^(?:0?[1-9]|1[0-3])$/.test(text));
   const areSerials = DATE_HEADING.test(heading) && figures.every(dayOfSerial);
+  const above = wordsOf(cells[cells.findIndex((cell) => /^[\d\W]+$/.test(cell?.text ?? '')) - 1]?.text);
+  const areParts = PART_HEADING.test(above) && above.split(' ').length <= 2;
   const stamps = cells.map((cell): Stamp | null => {
     if (!cell) return null;
-    if (!areNumbered || !isFigure(cell))
-      return stampOf(cell.day ?? ((areSerials && dayOfSerial(cell)) || cell.text), latestYear);
+    if (!areNumbered || !isFigure(cell)) {
+      const stamp = stampOf(cell.day ?? ((areSerials && dayOfSerial(cell)) || cell.text), latestYear);
+      return areParts && stamp?.isNumbered ? { year: stamp.year, part: cell.text } : stamp;
+    }
     if (PART_HEADING.test(heading)) return { part: cell.text };
     return cell.text === '13' ? { isWholeYear: true } : { month: Number(cell.text), isNumbered: true };
   });
@@ -51,14 +55,17 @@ function stampsOf(cells: Cells, latestYear: number): Stamps | null {
 function spellingOf(stamps: Stamps): (year: number, stamp: Stamp) => string {
   const dated = stamps.filter((stamp) => stamp?.year && stamp.month) as Required<Stamp>[];
   const count = (keyOf: (stamp: Required<Stamp>) => number) => distinct(dated.map(keyOf)).length;
-  const months = count(({ year, month }) => year * 12 + month);
+  const numbers = distinct(dated.map(({ year, month }) => year * 12 + month)).sort((a, b) => a - b);
+  const months = numbers.length;
   const areDates = dated.every(({ day }) => day);
   if (areDates && months > 1 && count(({ month }) => month) === 1) return (year) => periodText(year);
   const areOther = areDates
     ? count(({ year, month, day }) => (year * 12 + month) * 31 + day) > months * 1.5 ||
       (months > 4 && count(({ month }) => month % 3) === 1)
     : months > 4 && count(({ month }) => month) > 1 && dated.every((one) => one.isNumbered && one.month <= 4);
-  return (year, { month, day }) => (areOther ? `${year} part ${month} ${day}` : periodText(year, month));
+  const areQuarters = months >= 4 && numbers.every((number, i) => number === numbers[0]! + 3 * i);
+  return (year, { month, day }) =>
+    areOther || areQuarters ? `${year} part ${month} ${day}` : periodText(year, month);
 }
 
 /** A year that is written only on one line holds until the next, or until December and January meet. */
