@@ -1,6 +1,6 @@
 import type { GridLine } from '../grid/grid';
-import { continuesAbove, continuesBelow, joinedHeadings } from './header';
-import { cutTo, isFilled, textOf, textsOf, within } from './lines';
+import { headerAround } from './header';
+import { cutTo, isFilled, textOf, within } from './lines';
 import { sectionsOf, type Section } from './sections';
 import { stripsOf } from './strips';
 import type { Block, HeadingJudge, Span } from './types';
@@ -22,17 +22,10 @@ function blockOf(
   if (!header) return block;
   if (chosen === null) return { ...block, lines: [header, ...lines] };
 
-  const twoRows = (upper: GridLine, lower: GridLine) => ({
-    header: [upper, lower],
-    headings: joinedHeadings(upper, lower, judge),
-  });
-  const [above] = within(titles.slice(-1), span);
-  const [below] = lines;
-  if (above && header.line !== chosen && continuesAbove(header, above, judge))
-    return { ...block, ...twoRows(above, header), titles: titles.slice(0, -1) };
-  if (below && continuesBelow(header, below, judge))
-    return { ...block, ...twoRows(header, below), lines: lines.slice(1) };
-  return { ...block, header: [header], headings: textsOf(header) };
+  const found = headerAround(header, header.line === chosen ? [] : within(titles, span), lines, judge);
+  const numbers = found.header.map(({ line }) => line);
+  const isOther = ({ line }: GridLine) => !numbers.includes(line);
+  return { ...span, ...found, titles: titles.filter(isOther), lines: lines.filter(isOther) };
 }
 
 /**
