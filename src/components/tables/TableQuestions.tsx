@@ -36,6 +36,7 @@ export function TableQuestions({ state }: { state: TableState }) {
           />
         </Panel>
       ))}
+      {state.reading.isTurned && <Notice text={t('table.turned')} />}
       {parts !== '' && (
         <Notice text={t(takesHidden ? 'table.hidden.takenIn' : 'table.hidden.leftOut', { parts })}>
           <TickBox isTicked={takesHidden} onChange={state.takeHidden}>

@@ -34,6 +34,8 @@ export const tables = {
     block: 'Table in the sheet',
     headerRow: 'Header row',
     noHeader: 'No header',
+    turned:
+      'This table runs sideways, so each of its columns is shown as a line. The numbers and letters here are not the file’s.',
     hiddenSheet: 'Hidden in the file',
     hidden: {
       leftOut: 'Hidden in the file, and left out: {{parts}}.',

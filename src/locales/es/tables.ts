@@ -37,6 +37,8 @@ export const tables: Translation<typeof english> = {
     block: 'Tabla de la hoja',
     headerRow: 'Fila de encabezado',
     noHeader: 'Sin encabezado',
+    turned:
+      'Esta tabla está transpuesta, así que cada columna se muestra como una línea. Los números y las letras no son los del archivo.',
     hiddenSheet: 'Oculta en el archivo',
     hidden: {
       leftOut: 'No se incluye lo oculto en el archivo: {{parts}}.',

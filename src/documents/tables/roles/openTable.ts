@@ -2,6 +2,7 @@ import type { TableChoices } from '../choices';
 import { blocksOf } from '../frame/blocks';
 import { columnsOf, frameOf } from '../frame/frameOf';
 import { rate } from '../frame/header';
+import { turned } from '../frame/turned';
 import type { Block, Frame, HeadingJudge } from '../frame/types';
 import { viewOf, type SheetView } from '../frame/view';
 import type { CellGrid } from '../grid/grid';
@@ -18,6 +19,7 @@ const MOST_CANDIDATES = 12;
 /** One table of a file, with a column for each role that has one. */
 export interface OpenTable<Role extends string> {
   sheet: number;
+  isTurned: boolean;
   view: SheetView;
   blocks: Block[];
   block: Block;
@@ -40,16 +42,18 @@ const parted = stage(function* <Role extends string>(
   takesHidden: boolean,
   headerLine: TableChoices['headerLine'],
 ) {
-  const view = viewOf(grid, takesHidden);
+  const judge = judgeOf(kind);
+  const upright = turned(grid, judge);
+  const view = viewOf(upright ?? grid, takesHidden);
   yield 0;
-  return { view, blocks: blocksOf(view, judgeOf(kind), headerLine) };
+  return { isTurned: upright !== null, view, blocks: blocksOf(view, judge, headerLine) };
 });
 
 const framed = stage(frameOf);
 
 const cast = stage(function* <Role extends string>(
   frame: Frame,
-  opened: Pick<OpenTable<Role>, 'sheet' | 'view' | 'blocks' | 'block'>,
+  opened: Pick<OpenTable<Role>, 'sheet' | 'isTurned' | 'view' | 'blocks' | 'block'>,
   kind: TableKind<Role>,
   context: TableContext,
   chosen: TableChoices<Role>['columns'],
@@ -80,14 +84,14 @@ export function* openTable<Role extends string>(
     sheet: number,
     { takesHidden = false, headerLine, block: chosen = -1 }: TableChoices<Role>,
   ) {
-    const { view, blocks } = yield* parted(grids[sheet]!, kind, takesHidden, headerLine);
+    const { isTurned, view, blocks } = yield* parted(grids[sheet]!, kind, takesHidden, headerLine);
     const headed = blocks.filter(({ header }) => header.some(({ line }) => line === headerLine));
     const allowed = headed.length > 0 ? headed : blocks;
     const longest = [...allowed].sort((a, b) => b.lines.length - a.lines.length).slice(0, MOST_CANDIDATES);
     yield 0.5;
     const block =
       allowed.find((own) => own === blocks[chosen]) ?? best(longest, (own) => meritOf(own, view))!;
-    return { sheet, view, blocks, block };
+    return { sheet, isTurned, view, blocks, block };
   }
 
   /** A hidden sheet is proposed only where hidden things are taken in, and no visible one has the table. */

@@ -19,6 +19,8 @@ export interface ShownLine {
 export interface TableOutline<Role extends string> {
   sheets: { name: string; isHidden: boolean }[];
   sheet: number;
+  /** It has a record in each column and was read turned, so its lines and letters are not the file's. */
+  isTurned: boolean;
   /** The sheet's tables, each with its range, such as "A3:D20", and its first headings. */
   blocks: { range: string; name: string }[];
   block: number;
@@ -48,7 +50,7 @@ export function outlineOf<Role extends string>(
   grids: CellGrid[],
   table: OpenTable<Role>,
 ): TableOutline<Role> {
-  const { sheet, view, blocks, block, frame, places, missing } = table;
+  const { sheet, isTurned, view, blocks, block, frame, places, missing } = table;
   const countHidden = (things: { isHidden?: boolean }[]) => things.filter(({ isHidden }) => isHidden).length;
   const firstLineOf = ({ header, lines }: Block) => header[0] ?? lines[0];
 
@@ -71,6 +73,7 @@ export function outlineOf<Role extends string>(
   return {
     sheets: grids.map(({ name, isHidden = false }) => ({ name, isHidden })),
     sheet,
+    isTurned,
     blocks: blocks.map(describe),
     block: blocks.indexOf(block),
     headerLine: block.header[0]?.line ?? null,
