@@ -15,13 +15,25 @@ export type Answer =
   | 'takenIn'
   | 'leftOut'
   | 'dayFirst'
-  | 'monthFirst';
+  | 'monthFirst'
+  | 'oneIsBest'
+  | 'fiveIsBest'
+  | 'otherScale';
 
 /** Something about a column that its cells do not tell. The lines whose figures depend on it are listed until it is answered. */
 export interface TableQuestion {
   /** Its key in `answers`. */
   id: string;
-  kind: 'mark' | 'unit' | 'scale' | 'multiplier' | 'yearOrAge' | 'dayOrder' | 'costBasis' | 'hiddenRows';
+  kind:
+    | 'mark'
+    | 'unit'
+    | 'scale'
+    | 'multiplier'
+    | 'yearOrAge'
+    | 'dayOrder'
+    | 'costBasis'
+    | 'gradeScale'
+    | 'hiddenRows';
   /** The column's heading, or its letter. */
   column: string;
   /** A cell that raises it. */

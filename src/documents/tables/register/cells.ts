@@ -30,6 +30,7 @@ const GRADES = [
   [2, anyOf('good buen[ao]? bom boa excellent excelente otim[ao] (?:like|como)_n\\S+ ^m?b$')],
   [1, anyOf('new nuev[ao] nov[ao] ^n$')],
 ] as const;
+const NUMBERED_GRADE = /^(\d+)(?:[.,]0+| ?\/ ?5)?$/;
 const NEGATION = anyOf('not no nao');
 
 export const tidied = (text: string): string => fitLine(text.replace(/\s{2,}|[^\S ]/g, ' '));
@@ -48,11 +49,24 @@ export function roughAmount(cell: ShownCell | undefined): number | null {
   return figure.isLoose ? null : roughValue(figure);
 }
 
-/** A number is no grade, since scales run both ways. */
 export const gradeIn = remembering((text) => {
   const words = wordsOf(text);
   return NEGATION.test(words) ? null : (GRADES.find(([, names]) => names.test(words))?.[0] ?? null);
 });
+
+/** Scales run both ways, so a number is a grade only once the user has said which end is the best. */
+export function readGrades(column: RoleColumn): Required<LineValues>['condition'][] {
+  const { cells } = column;
+  const named = cells.map((cell) => (cell ? gradeIn(cell.text) : null));
+  const numbers = cells.map((cell, i) =>
+    named[i] || !cell ? 0 : Number(NUMBERED_GRADE.exec(cell.text)?.[1] ?? 0),
+  );
+  const example = numbers.every((number) => number <= GRADES.length) && cells[numbers.findIndex(Boolean)];
+  const scale = example && column.ask('gradeScale', example.text, ['oneIsBest', 'fiveIsBest', 'otherScale']);
+  const worstFirst = GRADES.map(([grade]) => grade);
+  const grades = scale === 'fiveIsBest' ? worstFirst : scale === 'oneIsBest' ? worstFirst.reverse() : [];
+  return named.map((grade, i) => grade ?? grades[numbers[i]! - 1] ?? null);
+}
 
 /** A day, a month or a year, whichever the cell gives. */
 export function readDates(column: RoleColumn): (string | null)[] {

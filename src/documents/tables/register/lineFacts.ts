@@ -25,6 +25,9 @@ export interface LineFacts {
   particulars: number;
   /** Null for as long as it counts as an asset. */
   verdict: NoAssetReason | null;
+  /** What the lines under it add to its description. */
+  rest: string;
+  mayBeWrapped: boolean;
 }
 
 const PARTICULARS: RegisterRole[] = [
@@ -80,7 +83,17 @@ export function* factsOf(lines: FramedLine[], places: Places): Steps<LineFacts[]
       if (cell && cell.text !== label && !cell.text.endsWith(':') && !saysNothing(cell)) particulars++;
     }
     const hasAmount = amounts.some((amount) => amount !== null);
-    return { source, label, isDescribed, amounts, hasAmount, particulars, verdict: null };
+    return {
+      source,
+      label,
+      isDescribed,
+      amounts,
+      hasAmount,
+      particulars,
+      verdict: null,
+      rest: '',
+      mayBeWrapped: false,
+    };
   });
   return usual.includes(places.tag!) ? withoutAccountCodes(facts, places) : facts;
 }

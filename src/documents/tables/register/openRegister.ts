@@ -157,7 +157,8 @@ const sorted = stage(function* (
     places: choices.columns?.cost === undefined ? withTitledBookValue(places, found.frame, choices) : places,
     missing: namingPlace(places) === undefined ? ['description'] : [],
   };
-  return { table, groups, others, totalAt: remembering((place: number) => ownTotal(lines, place)) };
+  const facts = lines.filter(({ verdict }) => !verdict);
+  return { table, groups, facts, others, totalAt: remembering((place: number) => ownTotal(lines, place)) };
 });
 
 export type OpenRegister = ResultOf<typeof sorted>;

@@ -11,7 +11,7 @@ import { readRoles } from '../roles/readRoles';
 import { surplusTest } from '../roles/surplus';
 import type { TableContext } from '../roles/types';
 import { mapped, stage, stretch } from '../steps';
-import { roughAmount, yearsInDescriptions } from './cells';
+import { roughAmount, tidied, yearsInDescriptions } from './cells';
 import { basisShownBy } from './costBasis';
 import { filledDown } from './groups';
 import { basisNamedBy } from './headings';
@@ -45,7 +45,7 @@ const FALLIBLE = [
 
 /** Reads each asset's line. A cell that cannot be read leaves a blank, and never costs the line. */
 export const readRows = stage(function* (
-  { table, groups, totalAt }: OpenRegister,
+  { table, groups, facts, totalAt }: OpenRegister,
   delimiter: string | undefined,
   context: TableContext,
   choices: Pick<RegisterChoices, 'answers' | 'corrections' | 'currency'>,
@@ -130,7 +130,7 @@ export const readRows = stage(function* (
   /** A code alone, as on a form's unused lines, is no asset. */
   function titleOf(i: number) {
     const name = description?.[i] || fitLine(`${brand?.[i] ?? ''} ${model?.[i] ?? ''}`.trim());
-    if (name) return name;
+    if (name) return facts[i]!.rest ? tidied(name + facts[i]!.rest) : name;
     const saysMore = acquisitionDate?.[i] || MONEY_ROLES.some((role) => roughAmount(cellOf(role, i)));
     return (saysMore && (tag?.[i] || serial?.[i])) || '';
   }
@@ -178,6 +178,7 @@ export const readRows = stage(function* (
       if (cell && !saysNothing(cell) && !isZero) unread.push([role, fitLine(cell.text)]);
     }
     const flags: LineFlag[] = isShifted[i] ? ['surplusCells'] : [];
+    if (facts[i]!.mayBeWrapped) flags.push('mayBeWrapped');
     if (areCostsSettled && values.cost === null && !values.newValue) flags.push('noCost');
     if (areDatesSettled && values.acquisitionDate === null && !values.yearMade) flags.push('noDate');
     if (values.acquisitionDate && parseInt(values.acquisitionDate, 10) > context.valuationYear)

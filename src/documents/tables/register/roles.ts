@@ -11,6 +11,7 @@ import {
   gradeIn,
   readCodes,
   readDates,
+  readGrades,
   readLives,
   readQuantities,
   readTexts,
@@ -152,7 +153,7 @@ export const REGISTER = {
     condition: {
       words: WORDS.condition,
       fits: (column, isSure) => (isSure ? isFilled(column) : column.mostly(({ text }) => gradeIn(text))),
-      read: ({ cells }) => cells.map((cell) => (cell ? gradeIn(cell.text) : null)),
+      read: readGrades,
     },
   },
   telltales: ['description', 'tag', 'cost', 'bookValue', 'acquisitionDate', 'quantity', 'serial', 'brand'],

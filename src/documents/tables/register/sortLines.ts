@@ -6,6 +6,7 @@ import { findTotals, totalNamedBy } from './findTotals';
 import { groupNamedBy, hasPageNumber, isCarriedOver, namesPost, opensNote, opensSignature } from './labels';
 import { shapeOfTag, type LineFacts } from './lineFacts';
 import type { Places } from './types';
+import { findWrappedLines } from './wrapping';
 
 /** A lone text longer than this is a sentence, and names neither an asset nor a group. */
 const LONGEST_NAME = 90;
@@ -78,7 +79,7 @@ function findHeadings(all: LineFacts[], places: Places): void {
 
   const lines = all.filter(
     ({ verdict, label }) =>
-      verdict !== 'pageHeader' && verdict !== 'note' && !(verdict && isCarriedOver(label)),
+      !verdict || !(['pageHeader', 'note', 'wrapped'].includes(verdict) || isCarriedOver(label)),
   );
   const opening = lines.find(({ verdict }) => !verdict);
   const model = opening && isBare(opening) ? opening : undefined;
@@ -130,6 +131,7 @@ export function sortLines(lines: LineFacts[], block: Block, places: Places): voi
 
   findPageFurniture(lines, block);
   findTotals(lines, () => (names ??= namesOfGroups()));
+  findWrappedLines(lines);
 
   // A summary under the last asset names the groups again, or has no descriptions.
   const end =

@@ -60,7 +60,8 @@ export interface LineValues {
 /** A null currency is the project's. */
 export type Amount = [value: number, currency: string | null];
 
-export type LineFlag = 'noCost' | 'noDate' | 'futureDate' | 'surplusCells' | 'repeatedLine' | 'repeatedTag';
+export type LineFlag =
+  'noCost' | 'noDate' | 'futureDate' | 'surplusCells' | 'mayBeWrapped' | 'repeatedLine' | 'repeatedTag';
 
 export interface RegisterRow extends ShownLine {
   values: LineValues;
@@ -70,4 +71,4 @@ export interface RegisterRow extends ShownLine {
   isLeftOut: boolean;
 }
 
-export type NoAssetReason = AsideReason | 'pageHeader' | 'signature' | 'noDescription';
+export type NoAssetReason = AsideReason | 'pageHeader' | 'signature' | 'wrapped' | 'noDescription';
