@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import type { ByteSource } from '../documents/byteSource';
-import { withCopyOf } from './pickFile';
+import { withCopyOf, type FollowCopy } from './pickFile';
 
 const nameIn = (address: string) => new File(address).name;
 
@@ -37,6 +37,7 @@ export function watchOpenedFiles(onOpened: (address: string) => void): () => voi
 /** Nothing is read until the user agrees. Many of Android's addresses end in a number, and so give no name. */
 export const openedFile = (address: string, unnamed: string) => ({
   name: /[^/:]+\.[a-z]\w*$/i.exec(nameIn(address))?.[0] ?? unnamed,
-  withSource: <Result>(task: (source: ByteSource) => Promise<Result>) => withCopyOf({ uri: address }, task),
+  withSource: <Result>(task: (source: ByteSource) => Promise<Result>, follow?: FollowCopy) =>
+    withCopyOf({ uri: address }, task, follow) as Promise<Result>,
   release: () => void clearInbox((name) => name === nameIn(address)),
 });

@@ -7,7 +7,7 @@ import { differingSettings, type Settings } from '../../core/settings';
 import type { ByteSource } from '../../documents/byteSource';
 import { counted } from '../../locales/names';
 import type { OutgoingFile } from '../../services/outgoing';
-import { withPickedFile } from '../../services/pickFile';
+import { withPickedFile, type FollowCopy } from '../../services/pickFile';
 import { exportToOutbox } from '../../services/transfer/exportToOutbox';
 import { LinkButton } from '../layout/buttons';
 import { Dialog } from './Dialog';
@@ -87,12 +87,15 @@ export function useTransfer(onExported?: () => void) {
       );
     });
 
+  const followCopy: FollowCopy = (copying) =>
+    withProgress(t('opening.copying'), t('opening.failed'), copying);
+
   /** Without a file, the user picks one. */
   const importValuations = (onImported: () => void, file?: IncomingFile) =>
     run(async () => {
       const outcome = await (file
         ? file.withSource(importSource).finally(() => file.release?.())
-        : withPickedFile(importSource));
+        : withPickedFile(importSource, followCopy));
       if (!outcome) return;
       onImported();
       const say = (key: (typeof IMPORT_COUNTS)[number]) =>

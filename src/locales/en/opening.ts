@@ -1,5 +1,6 @@
 export const opening = {
   opening: {
+    copying: 'Copying the file…',
     unnamed: 'this file',
     failed: 'The file was not opened',
     drop: {

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const opening: Translation<typeof english> = {
   opening: {
+    copying: 'Copiando el archivo…',
     unnamed: 'este archivo',
     failed: 'No se abrió el archivo',
     drop: {
