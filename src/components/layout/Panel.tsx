@@ -45,11 +45,13 @@ export function PlainCard({ children, ref }: { children: ReactNode; ref?: Ref<Vi
 export function Panel({
   children,
   ref,
-  ...heading
+  icon,
+  title,
+  aside,
 }: PanelHeading & { children: ReactNode; ref?: Ref<View> }) {
   return (
     <PlainCard ref={ref}>
-      <Heading {...heading} />
+      <Heading icon={icon} title={title} aside={aside} />
       {children}
     </PlainCard>
   );
@@ -67,7 +69,9 @@ const holds = (children: ReactNode, field: string): boolean =>
 export function FoldedPanel({
   children,
   startsOpen = false,
-  ...heading
+  icon,
+  title,
+  aside,
 }: PanelHeading & { children: ReactNode; startsOpen?: boolean }) {
   const [isOpen, setOpen] = useState(startsOpen);
   const { field } = useSoughtField();
@@ -75,7 +79,7 @@ export function FoldedPanel({
   return (
     <View style={layouts.card}>
       <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={[styles.padded, layouts.row]}>
-        <Heading {...heading} isPlain />
+        <Heading icon={icon} title={title} aside={aside} isPlain />
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size="title" colour="subtitle" />
       </Touchable>
       {isOpen && <View style={[styles.padded, styles.unfolded]}>{children}</View>}
