@@ -8,9 +8,9 @@ export const cutText = (text: string, length: number): string =>
 export const fitLine = (text: string, suffix = ''): string =>
   cutText(text, LIMITS.lineLength - suffix.length) + suffix;
 
-/** Lower case without accents, for matching: "Querétaro" gives "queretaro". */
+/**
+ * Lower case without accents, for matching: "Querétaro" gives "queretaro". ASCII is not normalised, since on
+ * Android each such call goes out to Java.
+ */
 export const fold = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+  (/[\u0080-\uffff]/.test(text) ? text.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : text).toLowerCase();
