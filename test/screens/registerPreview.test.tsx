@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { assetListOf } from '../../src/core/projects/assetList';
 import * as pacing from '../../src/services/transfer/pacing';
 import { machineShop } from '../support/cases';
-import { go, launch, settle, tap, type } from '../support/phone/app';
+import { launch, settle, tap as press, type } from '../support/phone/app';
 import { sqlite } from '../support/phone/sqlite';
 
 const REGISTER = `Tag;Description;Class;Qty;Cost;Supplier
@@ -11,6 +11,16 @@ A1;Lathe;Machinery;1;4000;Acme
 A2;Mill;Machines;1;ask;Acme
 A3;Chair;Office;24;2400;Brown
 ;Total;;;9900;`;
+
+/** A reading follows the frame that shows its choice. */
+async function tap(name, role) {
+  await press(name, role);
+  await waitFor(() => expect(screen.UNSAFE_queryAllByProps({ 'aria-busy': true }).length).toBe(0));
+}
+
+async function go(...names) {
+  for (const name of names) await tap(name);
+}
 
 async function paste(text) {
   getStringAsync.mockResolvedValue(text);
@@ -54,15 +64,35 @@ test('a register is questioned, corrected against its total, imported and undone
 test('Cancel writes nothing, and keeps the preview', async () => {
   let resume;
   const held = new Promise((resolve) => (resume = resolve));
+  await tap('The whole line', 'radio');
   const { pacedCheckpoint } = pacing;
   jest.spyOn(pacing, 'pacedCheckpoint').mockImplementationOnce((...given) => async (progress) => {
     if (progress === 1) await held;
     await pacedCheckpoint(...given)(progress);
   });
-  await tap('The whole line', 'radio');
   await go('Add 3 assets', 'Cancel');
   await settle(resume);
   expect([storedTitles(), button('Assets: 3')]).toEqual([[], expect.anything()]);
+});
+
+test('a paste that is cancelled while it is being read opens no preview', async () => {
+  let resume;
+  getStringAsync.mockReturnValueOnce(new Promise((resolve) => (resume = resolve)));
+  await go('Back', 'Import the register', 'Paste cells', 'Cancel');
+  await settle(() => resume(REGISTER));
+  expect(screen.queryByText('Asset register')).toBeNull();
+});
+
+test('a slow reading shows its choice at once, and Cancel takes that back', async () => {
+  jest
+    .spyOn(pacing, 'pacedCheckpoint')
+    .mockImplementationOnce((_, report) => () => new Promise(() => report(0.5)));
+  await tap('The whole line', 'radio');
+  expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 50 });
+  expect(screen.getByRole('radio', { name: 'The whole line' })).toBeChecked();
+  await tap('Cancel');
+  expect(screen.getByRole('radio', { name: 'The whole line' })).not.toBeChecked();
+  expect(button('Add 3 assets')).toBeDisabled();
 });
 
 test('another import first shows what it would change, and asks about the rest', async () => {

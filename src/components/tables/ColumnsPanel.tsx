@@ -65,6 +65,12 @@ export function ColumnsPanel<Role extends string>({
   const columns = new Map(reading.columns.map((column) => [column.index, column]));
   const sampleOf = (index: number | null) => (index === null ? undefined : firstCellsOf(columns.get(index)!));
 
+  /** A choice shows before the table has been read under it. */
+  function columnOf(role: Role) {
+    const chosen = choices.columns?.[role];
+    return chosen === null || columns.has(chosen!) ? chosen! : (reading.roles[role] ?? null);
+  }
+
   return (
     <>
       <Panel icon="view-column-outline" title={t('table.columns')}>
@@ -77,8 +83,8 @@ export function ColumnsPanel<Role extends string>({
                 key={role}
                 label={nameOf(role)}
                 options={[null, ...columns.keys()]}
-                value={reading.roles[role] ?? null}
-                hint={sampleOf(reading.roles[role] ?? null)}
+                value={columnOf(role)}
+                hint={sampleOf(columnOf(role))}
                 error={reading.missing.includes(role) ? t('table.needsColumn') : undefined}
                 nameOf={(index) =>
                   index === null ? t('table.noColumn') : columnName(columns.get(index)!, locale)

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useLocale } from '../../context/settings';
 import { CountTile } from '../CountTile';
-import { JobProgress } from '../feedback/JobProgress';
-import { AppText, layouts, PlainCard } from '../layout';
+import { LabelledProgress } from '../feedback/LabelledProgress';
+import { layouts, PlainCard } from '../layout';
 import type { TableReading } from './reading';
 
 interface LineCountsProps {
@@ -33,12 +33,7 @@ export function LineCounts({ reading: { rows, skipped, takenCount }, onShow }: L
         {takenCount < rows.length && tile('leftOut', rows.length - takenCount, 'amber')}
         {tile('skipped', skipped.length, 'amber')}
       </View>
-      <View style={layouts.tight}>
-        <JobProgress label={progress} progress={takenCount / Math.max(total, 1)} />
-        <AppText kind="caption" colour="secondary" aria-hidden>
-          {progress}
-        </AppText>
-      </View>
+      <LabelledProgress label={progress} progress={takenCount / Math.max(total, 1)} />
     </PlainCard>
   );
 }

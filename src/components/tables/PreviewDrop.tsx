@@ -15,7 +15,7 @@ export function PreviewDrop() {
 
   async function preview(source: ByteSource) {
     const grids = await withProgress(t('table.reading'), t('opening.failed'), async (checkpoint) => {
-      const read = await gridsOfFile(source);
+      const read = await gridsOfFile(source, checkpoint);
       await checkpoint(1);
       return read;
     });

@@ -14,7 +14,7 @@ export function TableQuestions({ state }: { state: TableState }) {
   const locale = useLocale();
   const { t } = locale;
   const { hidden, questions } = state.reading;
-  const { takesHidden = false } = state.choices;
+  const { takesHidden = false, answers } = state.choices;
   const parts = HIDDEN_PARTS.filter((part) => hidden[part] > 0)
     .map((part) => t(`table.hidden.${part}`, counted(hidden[part], locale)))
     .join(', ');
@@ -30,7 +30,7 @@ export function TableQuestions({ state }: { state: TableState }) {
           <Segments
             label={t('table.answer')}
             options={options}
-            value={answer}
+            value={answers?.[id] ?? answer}
             nameOf={(option) => t(`tableAnswer.${option}`)}
             onChange={(option) => state.answer(id, option)}
           />

@@ -8,12 +8,12 @@ type Column = TableReading['columns'][number];
 const SHOWN_LENGTH = { heading: 60, cell: 24, line: 120 };
 
 const shortened = (text: string, length: number) =>
-  text.length > length ? `${cutText(text, length)}…` : text;
+  text.length > length ? `${cutText(text, length).trimEnd()}…` : text;
 
 export const columnName = ({ letter, heading }: Column, { t }: Locale): string =>
   heading ? `${letter} · ${shortened(heading, SHOWN_LENGTH.heading)}` : t('table.column', { letter });
 
 export const firstCellsOf = ({ firstCells }: Column): string =>
-  firstCells.map((cell) => shortened(cell, SHOWN_LENGTH.cell)).join(' · ');
+  [...new Set(firstCells.map((cell) => shortened(cell, SHOWN_LENGTH.cell)))].join(' · ');
 
 export const startOfLine = (text: string): string => shortened(text, SHOWN_LENGTH.line);

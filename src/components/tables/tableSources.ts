@@ -1,4 +1,5 @@
 import { getStringAsync } from 'expo-clipboard';
+import type { Checkpoint } from '../../core/checkpoint';
 import type { ByteSource } from '../../documents/byteSource';
 
 const loadReader = () => import('../../documents/tables/grid/readGrids');
@@ -8,4 +9,5 @@ export async function pastedGrids() {
   return (await loadReader()).gridsOfText(text);
 }
 
-export const gridsOfFile = async (source: ByteSource) => (await loadReader()).readGrids(source);
+export const gridsOfFile = async (source: ByteSource, checkpoint: Checkpoint) =>
+  (await loadReader()).readGrids(source, checkpoint);

@@ -17,16 +17,16 @@ const holdsWork = (choices: TableChoices) =>
   );
 
 /**
- * A table as read under the user's choices. Typed cells wait in a draft, so that a keystroke never reads
+ * What the user can choose about a table. Typed cells wait in a draft, so that a keystroke never reads
  * the table again. Any other choice applies the draft too.
  */
-export function useTableChoices<Choices extends TableChoices, Reading extends TableReading>(
-  read: (choices: Partial<Choices>) => Reading,
+export function useTableEdits<Choices extends TableChoices, Reading extends TableReading>(
+  choices: Partial<Choices>,
+  reading: Reading,
+  readUnder: (choices: Partial<Choices>, onRead?: (reading: Reading) => void) => void,
 ) {
   const { t } = useLocale();
   const toast = useToast();
-  const readUnder = (choices: Partial<Choices>) => ({ choices, reading: read(choices) });
-  const [{ choices, reading }, setTable] = useState(() => readUnder({}));
   /** The choices under which other sheets and blocks were left, the latest first. */
   const [visited, setVisited] = useState<TableChoices[]>([]);
   const [openLine, setOpenLine] = useState<number | null>(null);
@@ -54,10 +54,8 @@ export function useTableChoices<Choices extends TableChoices, Reading extends Ta
 
   function change(changes: TableChoices, changedLine?: number) {
     const line = changedLine ?? draft?.line;
-    const table = readUnder({ ...choices, ...drafted, ...changes });
-    setTable(table);
+    readUnder({ ...choices, ...drafted, ...changes }, (read) => line !== undefined && tellOf(line, read));
     setDraft(null);
-    if (line !== undefined) tellOf(line, table.reading);
   }
 
   function settle(line: number, changes: TableChoices) {
@@ -71,9 +69,7 @@ export function useTableChoices<Choices extends TableChoices, Reading extends Ta
     const place = { sheet, block: inSheet[0]?.block, ...changes };
     const earlier = inSheet.find((visit) => visit.block === place.block);
     setVisited(all.filter((visit) => visit !== earlier));
-    setTable(
-      readUnder({ ...choices, ...picked(OF_SHEET, inSheet[0]), ...picked(OF_BLOCK, earlier), ...place }),
-    );
+    readUnder({ ...choices, ...picked(OF_SHEET, inSheet[0]), ...picked(OF_BLOCK, earlier), ...place });
     setDraft(null);
     setOpenLine(null);
   }
@@ -122,6 +118,19 @@ export function useTableChoices<Choices extends TableChoices, Reading extends Ta
       setOpenLine(null);
     },
   };
+}
+
+/** A table that is short enough to be read again within each tap. */
+export function useTableChoices<Choices extends TableChoices, Reading extends TableReading>(
+  read: (choices: Partial<Choices>) => Reading,
+) {
+  const readUnder = (choices: Partial<Choices>) => ({ choices, reading: read(choices) });
+  const [{ choices, reading }, setTable] = useState(() => readUnder({}));
+  return useTableEdits(choices, reading, (next, onRead) => {
+    const table = readUnder(next);
+    setTable(table);
+    onRead?.(table.reading);
+  });
 }
 
 /** What the shared parts of a preview work with, whatever the table holds. */

@@ -1,6 +1,7 @@
 export const projects = {
   projects: {
     total: 'Total',
+    totalling: 'Calculating…',
     lacking_one: '{{name}}, lacking {{total}}',
     lacking_other: '{{name}}, lacking {{total}}',
     assets_one: '{{total}} asset',

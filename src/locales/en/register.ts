@@ -4,6 +4,7 @@ export const register = {
     sourceHint:
       'Copy the client’s cells from a spreadsheet, or choose a CSV, TSV, XLSX or XLS file. Only a description is required.',
     title: 'Asset register',
+    sorting: 'Finding the assets…',
     role: {
       description: 'Description',
       tag: 'Tag',
@@ -32,6 +33,7 @@ export const register = {
     notAssets: 'Not assets',
     units: 'Units',
     costs: 'Sum of costs',
+    provisional: 'It may change with your answers.',
     bookValues: 'Sum of book values',
     control: {
       costs: 'The file’s own total',

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const projects: Translation<typeof english> = {
   projects: {
     total: 'Total',
+    totalling: 'Calculando…',
     lacking_one: '{{name}}, falta {{total}}',
     lacking_other: '{{name}}, faltan {{total}}',
     assets_one: '{{total}} bien',

@@ -7,6 +7,7 @@ export const register: Translation<typeof english> = {
     sourceHint:
       'Copie las celdas de la hoja de cálculo del solicitante o elija un archivo CSV, TSV, XLSX o XLS. Solo se requiere la descripción.',
     title: 'Relación de activos',
+    sorting: 'Buscando los bienes…',
     role: {
       description: 'Descripción',
       tag: 'N.º de inventario',
@@ -30,11 +31,12 @@ export const register: Translation<typeof english> = {
     count: {
       all: 'Bienes',
       attention: 'Por revisar',
-      skipped: 'Omitidas',
+      skipped: 'No son bienes',
     },
     notAssets: 'No son bienes',
     units: 'Unidades',
     costs: 'Suma de costos',
+    provisional: 'Puede cambiar con sus respuestas.',
     bookValues: 'Suma de valores en libros',
     control: {
       costs: 'Total del archivo',

@@ -77,7 +77,7 @@ export function ChangesPanel({ state }: { state: RegisterState }) {
           <Segments
             label={t('table.answer')}
             options={[true, false]}
-            value={addsRest}
+            value={state.decisions.addsRest ?? addsRest}
             nameOf={(adds) => t(adds ? 'register.changes.add' : 'register.changes.leaveOut')}
             onChange={(adds) => state.decide({ addsRest: adds })}
           />

@@ -16,6 +16,7 @@ interface RegisterSummaryProps {
 export function RegisterSummary({ state: { reading, project }, onShow }: RegisterSummaryProps) {
   const { t, print } = useLocale();
   const { rows, skipped, takenCount, sums, control, roles } = reading;
+  const isAnswered = reading.questions.every(({ answer }) => answer);
   const repeated = rows.filter(LINE_FILTERS.repeated).length;
   const foreign = sums.costs.flatMap(({ currency }) => currency ?? []);
   const lacksCosts =
@@ -51,6 +52,7 @@ export function RegisterSummary({ state: { reading, project }, onShow }: Registe
             key={currency}
             label={t('register.costs')}
             figure={`${currency ?? project.currency} ${print.money(total)}`}
+            remark={isAnswered ? undefined : t('register.provisional')}
           />
         ))}
         {control?.of === 'bookValue' && bookValues}
@@ -58,7 +60,7 @@ export function RegisterSummary({ state: { reading, project }, onShow }: Registe
           <FigureLine
             label={t(`register.control.${control.of}`)}
             figure={print.money(control.total)}
-            {...(reading.questions.every(({ answer }) => answer) && verdictOn(control.difference))}
+            {...(isAnswered && verdictOn(control.difference))}
           />
         )}
         {control?.of !== 'bookValue' && bookValues}
