@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { exportOf } from '../../dev/samples/exportOf';
@@ -26,6 +26,7 @@ test('Merge waits for every answer, and gives the total that it showed', async (
   expect(screen.getByRole('button', { name: 'Merge' })).toBeDisabled();
   await tap('The rest theirs');
   expect(screen.getByRole('radio', { name: 'Mine: MXN 700,000' })).toBeChecked();
+  await waitFor(() => expect(screen.queryAllByText(/^Counts your side/).length).toBe(0));
   const promised = screen.getAllByText(/^MXN \d,/)[1].props.children;
   await tap('Merge');
   expect(await screen.findByText('1 project merged.')).toBeOnTheScreen();

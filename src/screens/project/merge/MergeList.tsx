@@ -9,6 +9,7 @@ import type { MergeOffer } from '../../../services/transfer/mergeProject';
 import { ArrivalCard } from './ArrivalCard';
 import { ConflictCard, SIDES } from './ConflictCard';
 import { MergeSummary, type Tile } from './MergeSummary';
+import { MergeTotals } from './MergeTotals';
 
 interface MergeListProps {
   offer: MergeOffer;
@@ -89,9 +90,10 @@ export function MergeList(props: MergeListProps) {
           <MergeSummary
             offer={offer}
             arrivals={arrivals}
-            sides={sides.size === offer.conflicts.length ? sides : null}
             onShow={(tile) => setOnly(tile === only ? null : tile)}
-          />
+          >
+            <MergeTotals offer={offer} sides={sides.size === offer.conflicts.length ? sides : null} />
+          </MergeSummary>
           {only && (
             <View style={layouts.spread}>
               <AppText colour="subtitle" aria-live="polite">

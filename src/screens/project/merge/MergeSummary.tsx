@@ -1,13 +1,10 @@
-import { useDeferredValue, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CountTile } from '../../../components/CountTile';
 import { Notice } from '../../../components/feedback/Notice';
-import { AppText, FigureLine, layouts, PlainCard } from '../../../components/layout';
+import { AppText, layouts, PlainCard } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
-import type { Side } from '../../../core/merging/mergeRecord';
-import { totalByChoice, type Arrival } from '../../../core/merging/preview';
-import { totalsOf } from '../../../core/projects/totals';
-import { totalLabel } from '../../../locales/describeProject';
+import type { Arrival } from '../../../core/merging/preview';
 import type { MergeOffer } from '../../../services/transfer/mergeProject';
 import { CHANGE_TONES } from './ArrivalCard';
 
@@ -17,21 +14,15 @@ export type Tile = keyof typeof TILE_TONES;
 interface MergeSummaryProps {
   offer: MergeOffer;
   arrivals: Arrival[];
-  /** Null until every conflict has its answer. */
-  sides: ReadonlyMap<string, Side> | null;
+  /** The totals. */
+  children: ReactNode;
   onShow(tile: Tile): void;
 }
 
-/** The counts, and the total before and after. */
-export function MergeSummary({ offer, arrivals, sides, onShow }: MergeSummaryProps) {
-  const locale = useLocale();
-  const { t, print } = locale;
-  const { mine, project, conflicts } = offer;
-  const answers = useDeferredValue(sides);
-  const totalWith = useMemo(() => (offer.conflicts.length > 0 ? totalByChoice(offer) : null), [offer]);
-  const chosen = useMemo(() => answers && totalWith?.(answers), [answers, totalWith]);
-  const before = totalsOf(mine);
-  const after = chosen ?? { ...totalsOf(project), currency: project.currency };
+/** What the merge would do, in counts. */
+export function MergeSummary({ offer, arrivals, children, onShow }: MergeSummaryProps) {
+  const { t } = useLocale();
+  const { mine, conflicts } = offer;
 
   function countOf(tile: Tile) {
     if (tile === 'conflicts') return conflicts.length;
@@ -53,18 +44,7 @@ export function MergeSummary({ offer, arrivals, sides, onShow }: MergeSummaryPro
           />
         ))}
       </View>
-      <View>
-        <FigureLine
-          label={totalLabel(before, locale, t('merge.before'))}
-          figure={`${mine.currency} ${print.money(before.total)}`}
-        />
-        <FigureLine
-          colour="green"
-          label={totalLabel(after, locale, t('merge.after'))}
-          figure={`${after.currency} ${print.money(after.total)}`}
-          remark={answers ? undefined : t('merge.provisional')}
-        />
-      </View>
+      {children}
       {arrivals.length + conflicts.length === 0 && <AppText>{t('merge.onlyOrder')}</AppText>}
       {mine.status === 'complete' && <Notice text={t('merge.becomesDraft')} />}
     </PlainCard>
