@@ -13,8 +13,12 @@ const MENU = 'Rename, merge or delete';
 const shows = (text) => waitFor(() => expect(screen.getAllByText(text).length).toBeGreaterThan(0));
 const stored = async () => (await openWorkspace()).library.getProject(machineShop.id);
 
+const { id: forklift } = allAssets(machineShop.assets).find(({ sighting }) => sighting === 'excluded');
+const excludedAs = (project, exclusionReason) =>
+  withChangedAssets(project, [forklift], (asset) => ({ ...asset, exclusionReason }));
+
 const valuedShop = withoutAssets(
-  machineShop,
+  excludedAs(machineShop, 'Leased'),
   allAssets(machineShop.assets)
     .filter((asset) => needsAttention(lineOf(machineShop, asset)))
     .map(({ id }) => id),
@@ -62,11 +66,10 @@ describe('the project', () => {
   });
 
   test('stays a draft while an asset is excluded without a reason, and leads to that field', async () => {
-    const { id } = allAssets(valuedShop.assets).find(({ sighting }) => sighting === 'excluded');
-    await launch(withChangedAssets(valuedShop, [id], (asset) => ({ ...asset, exclusionReason: ' ' })));
+    await launch(excludedAs(valuedShop, ' '));
     await go(SHOP, 'Results', 'Save');
     expect((await stored()).status).toBe('draft');
-    await tap(/^Give the reason for/);
+    await tap('Give its reason');
     await type('Reason for excluding it', 'Leased');
     await go('Back', 'Save');
     await waitFor(async () => expect((await stored()).status).toBe('complete'));

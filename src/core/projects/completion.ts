@@ -23,17 +23,17 @@ const unexplainedAmong = remembered((assets: readonly Valuation[]) =>
   assets.filter(({ sighting, exclusionReason }) => sighting === 'excluded' && exclusionReason.trim() === ''),
 );
 
+/** These keep the user from completing a project. They do not undo the signature of one that a file brings. */
 export const excludedWithoutReason = ({ assets }: Project): Valuation[] =>
   assets.chunks.flatMap(unexplainedAmong);
 
-/** Once every counted asset has a value and no open question, and every excluded one its reason. */
+/** Once every counted asset has a value and no open question. */
 export function canCompleteProject(project: Project, today: string): boolean {
   const totals = totalsOf(project);
   return (
     headlineTotal(project, totals) !== null &&
     totals.unvalued +
       totals.questions +
-      excludedWithoutReason(project).length +
       seriesToConfirm(project).length +
       projectFieldsToCorrect(project, today).length ===
       0

@@ -13,6 +13,7 @@ import {
 } from '../../../components/layout';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
+import { useTalliedProject } from '../../../context/useTalliedProject';
 import { useOpenProject } from '../../../context/workspace';
 import { isOutOfDate } from '../../../core/projects/indexSeries';
 import type { IndexSeries, Project } from '../../../core/projects/project';
@@ -54,6 +55,7 @@ export function IndicesScreen({ navigation }: RouteProps<'ProjectIndices'>) {
   const locale = useLocale();
   const { t } = locale;
   const project = useOpenProject();
+  const { tallied, isBehind } = useTalliedProject();
   const { id, indexSeries } = project;
   const lacking = classNames(classesWithoutSeries(project), locale);
   const open = (seriesId?: string) => navigation.navigate('ProjectSeries', { id, seriesId });
@@ -64,10 +66,10 @@ export function IndicesScreen({ navigation }: RouteProps<'ProjectIndices'>) {
       subtitle={project.title}
       bar={
         <>
-          <RunningTotal totals={totalsOf(project)} currency={project.currency} />
+          <RunningTotal totals={totalsOf(tallied)} currency={tallied.currency} isBehind={isBehind} />
           <View style={layouts.wrap}>
-            <ActionButton icon="plus" label={t('indices.add')} onPress={open} />
-            <ActionButton filled icon="check" label={t('action.done')} onPress={navigation.goBack} />
+            <ActionButton isSnug icon="plus" label={t('indices.add')} onPress={open} />
+            <ActionButton isSnug filled icon="check" label={t('action.done')} onPress={navigation.goBack} />
           </View>
         </>
       }

@@ -4,6 +4,7 @@ import { useUndoOffer } from '../../../components/feedback/toasts';
 import { ActionButton, Columns, IconButton, layouts, Shell } from '../../../components/layout';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
+import { useTalliedProject } from '../../../context/useTalliedProject';
 import { LIMITS } from '../../../core/limits';
 import { totalsOf } from '../../../core/projects/totals';
 import { RunningTotal } from '../RunningTotal';
@@ -19,6 +20,7 @@ export function SeriesScreen({ navigation, route }: RouteProps<'ProjectSeries'>)
   const offerUndo = useUndoOffer();
   const state = useSeries(route.params);
   const { project, series, change } = state;
+  const { tallied, isBehind } = useTalliedProject();
   const { id, classId } = route.params;
   const heading = { title: t('field.indexSeriesId'), subtitle: project.title };
 
@@ -46,7 +48,7 @@ export function SeriesScreen({ navigation, route }: RouteProps<'ProjectSeries'>)
       }
       bar={
         <>
-          <RunningTotal totals={totalsOf(project)} currency={project.currency} />
+          <RunningTotal totals={totalsOf(tallied)} currency={tallied.currency} isBehind={isBehind} />
           <View style={layouts.wrap}>
             <ActionButton filled icon="check" label={t('action.done')} onPress={navigation.goBack} />
           </View>

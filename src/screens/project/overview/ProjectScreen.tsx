@@ -13,6 +13,7 @@ import {
 } from '../../../components/layout';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
+import { useTalliedProject } from '../../../context/useTalliedProject';
 import { useOpenProject } from '../../../context/workspace';
 import { totalsOf } from '../../../core/projects/totals';
 import { ActionMenu } from '../../library/ActionMenu';
@@ -31,7 +32,8 @@ export function ProjectScreen({ navigation, route }: RouteProps<'Project'>) {
   const locale = useLocale();
   const { t } = locale;
   const project = useOpenProject();
-  const totals = totalsOf(project);
+  const { tallied, isBehind } = useTalliedProject();
+  const totals = totalsOf(tallied);
   const [dialog, setDialog] = useState<'sources' | 'register' | null>(null);
   const close = () => setDialog(null);
   const isEmpty = totals.assets === 0;
@@ -57,7 +59,7 @@ export function ProjectScreen({ navigation, route }: RouteProps<'Project'>) {
       bar={
         !isEmpty && (
           <>
-            <RunningTotal totals={totals} currency={project.currency} />
+            <RunningTotal totals={totals} currency={tallied.currency} isBehind={isBehind} />
             <View style={layouts.wrap}>
               <ActionButton
                 icon="table-plus"
@@ -104,7 +106,7 @@ export function ProjectScreen({ navigation, route }: RouteProps<'Project'>) {
         }
         second={
           <>
-            <ClassesPanel project={project} />
+            <ClassesPanel project={tallied} />
             <IndicesLink project={project} />
           </>
         }

@@ -1,43 +1,41 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldRemark } from '../../../components/fields/Labelled';
 import { AppText, layouts, Panel, usePaging } from '../../../components/layout';
 import { PALETTE, SPACE } from '../../../constants/tokens';
 import { useLocale } from '../../../context/settings';
-import type { AssetLine } from '../../../core/projects/assetLine';
-import { breakdownOf } from '../../../core/projects/breakdown';
-import { costTotalsOf } from '../../../core/projects/lineFigures';
 import type { Project } from '../../../core/projects/project';
-import { totalsOf } from '../../../core/projects/totals';
-import { remembered } from '../../../core/remembered';
+import { classTotals, totalsOf } from '../../../core/projects/totals';
 import { className, totalLabel } from '../../../locales/describeProject';
+import type { Locale } from '../../../locales/locale';
 import { counted } from '../../../locales/names';
 import { SubtotalRow } from '../overview/SubtotalRow';
+import type { SlowFigures } from './useSlowFigures';
 
-const costsOf = remembered(costTotalsOf);
+interface LedgerProps {
+  project: Project;
+  /** Absent until they are first worked out. */
+  figures?: SlowFigures;
+}
 
-/** Words the cost new and book value of some lines. These take a pass over every asset, so they follow the first frame. */
-function useCostRemark() {
-  const { t, print } = useLocale();
-  const isDue = useDeferredValue(true, false);
+/** Words the cost new and book value of some lines. */
+function costRemark(costs: SlowFigures['costs'] | undefined, { t, print }: Locale): string {
   const names = { costNew: t('projectReport.costNew'), bookValue: t('field.bookValue') };
-  return (lines: AssetLine[]) =>
-    (isDue ? Object.entries(costsOf(lines)) : [])
-      .flatMap(([key, { total, isPartial }]) => {
-        if (total === null) return [];
-        const sum = `${names[key as keyof typeof names]}\u00a0${print.cents(total)}`;
-        return isPartial ? t('projectResults.partial', { sum }) : sum;
-      })
-      .join('\n');
+  return (costs ? Object.entries(costs) : [])
+    .flatMap(([key, { total, isPartial }]) => {
+      if (total === null) return [];
+      const sum = `${names[key as keyof typeof names]}\u00a0${print.cents(total)}`;
+      return isPartial ? t('projectResults.partial', { sum }) : sum;
+    })
+    .join('\n');
 }
 
 /** The classes' subtotals over a green rule, with the total and what stays outside it beneath. */
-export function ByClassPanel({ project }: { project: Project }) {
+export function ByClassPanel({ project, figures }: LedgerProps) {
   const locale = useLocale();
   const { t, print } = locale;
-  const costRemark = useCostRemark();
-  const { classes, lines } = breakdownOf(project);
-  const { shown, pager } = usePaging(classes);
+  const { shown, pager } = usePaging(
+    classTotals(project).filter((row) => row.totals.valued + row.totals.unvalued > 0),
+  );
   const totals = totalsOf(project);
   const list = (['missing', 'excluded'] as const)
     .filter((sighting) => totals[sighting] > 0)
@@ -48,10 +46,13 @@ export function ByClassPanel({ project }: { project: Project }) {
       <View>
         {shown.map(({ row }) => (
           <SubtotalRow
-            key={row.of.id}
-            name={className(row.of, locale)}
+            key={row.assetClass?.id ?? ''}
+            name={className(row.assetClass, locale)}
             totals={row.totals}
-            remark={costRemark(row.lines)}
+            remark={costRemark(
+              figures?.classes.find(({ of }) => of.id === (row.assetClass?.id ?? ''))?.costs,
+              locale,
+            )}
           />
         ))}
         {pager}
@@ -62,7 +63,7 @@ export function ByClassPanel({ project }: { project: Project }) {
               {print.money(totals.total)}
             </AppText>
           </View>
-          <FieldRemark hint={costRemark(lines)} />
+          <FieldRemark hint={costRemark(figures?.costs, locale)} />
           <FieldRemark hint={list && t('projectResults.outside', { list })} />
         </View>
       </View>
@@ -70,10 +71,9 @@ export function ByClassPanel({ project }: { project: Project }) {
   );
 }
 
-export function ByPlacePanel({ project }: { project: Project }) {
-  const { t } = useLocale();
-  const costRemark = useCostRemark();
-  const { places } = breakdownOf(project);
+export function ByPlacePanel({ project, figures: { places } }: Required<LedgerProps>) {
+  const locale = useLocale();
+  const { t } = locale;
   const { shown, pager } = usePaging(places);
   if (!places.some((place) => place.of)) return null;
   return (
@@ -84,7 +84,7 @@ export function ByPlacePanel({ project }: { project: Project }) {
             key={row.of}
             name={row.of || t('projectReport.noPlace')}
             totals={row.totals}
-            remark={costRemark(row.lines)}
+            remark={costRemark(row.costs, locale)}
           />
         ))}
         {pager}

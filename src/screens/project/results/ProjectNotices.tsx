@@ -83,9 +83,12 @@ export function ProjectNotices({ project }: { project: Project }) {
         ))}
       {toExplain && (
         <Notice
-          text={t('projectResults.unexplained', counted(unexplained.length, locale))}
+          text={t('projectResults.unexplained', {
+            ...counted(unexplained.length, locale),
+            name: assetName(toExplain, locale),
+          })}
           action={{
-            label: t('projectResults.explain', { name: assetName(toExplain, locale) }),
+            label: t('projectResults.explain'),
             onPress: () =>
               stack.navigate('Asset', { id: toExplain.id, field: MEMBERSHIP_FIELDS.exclusionReason.name }),
           }}

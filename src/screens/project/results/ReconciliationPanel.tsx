@@ -1,15 +1,9 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { AppText, layouts, Panel } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
-import type { Project } from '../../../core/projects/project';
-import {
-  reconciliationOf,
-  stepsStated,
-  type ReconciliationStep,
-} from '../../../core/projects/reconciliation';
-import { coverageText } from '../../../locales/describeReconciliation';
+import { stepsStated, type ReconciliationStep } from '../../../core/projects/reconciliation';
 import { counted } from '../../../locales/names';
+import type { SlowFigures } from './useSlowFigures';
 
 function StepRow({ step: { id, lines, units, withoutCost, costs } }: { step: ReconciliationStep }) {
   const locale = useLocale();
@@ -39,14 +33,9 @@ function StepRow({ step: { id, lines, units, withoutCost, costs } }: { step: Rec
   );
 }
 
-/** From the register to what was valued. It takes a pass over every asset, so it follows the first frame. */
-export function ReconciliationPanel({ project }: { project: Project }) {
-  const locale = useLocale();
-  const { t } = locale;
-  const isDue = useDeferredValue(true, false);
-  if (!isDue) return null;
-  const reconciliation = reconciliationOf(project);
-  const coverage = coverageText(project, locale);
+/** From the register to what was valued. */
+export function ReconciliationPanel({ figures: { reconciliation, coverage } }: { figures: SlowFigures }) {
+  const { t } = useLocale();
   return (
     <Panel icon="clipboard-check-outline" title={t('reconciliation.title')}>
       {coverage !== '' && <AppText>{coverage}</AppText>}

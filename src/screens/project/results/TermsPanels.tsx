@@ -6,7 +6,7 @@ import { FoldedPanel, Panel } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import type { Field } from '../../../core/fields/field';
 import { PROJECT_FIELDS, type Project } from '../../../core/projects/project';
-import { totalsOf } from '../../../core/projects/totals';
+import type { Totals } from '../../../core/projects/totals';
 import { useOwnFields } from '../overview/useOwnFields';
 import { FoldedShares } from './FoldedShares';
 
@@ -23,10 +23,10 @@ export function PremisePanel({ project }: { project: Project }) {
   );
 }
 
-export function SharesPanel({ project }: { project: Project }) {
+export function SharesPanel({ project, totals }: { project: Project; totals: Totals }) {
   const { t, print } = useLocale();
   const form = useOwnFields(project, { orderlyPercent, forcedPercent });
-  const { orderlyTotal, forcedTotal } = totalsOf(project);
+  const { orderlyTotal, forcedTotal } = totals;
   const entry = (field: Field, total: number | null) => ({
     ...form.wire(field),
     hint: total === null ? undefined : `${project.currency} ${print.money(total)}`,

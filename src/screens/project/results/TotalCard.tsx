@@ -8,7 +8,7 @@ import { DASH } from '../../../locales/printNumber';
 import { HeadlineCard } from '../../results/HeadlineCard';
 
 /** The total that the basis of value states, over the project's other totals. */
-export function TotalCard({ project }: { project: Project }) {
+export function TotalCard({ project, isBehind }: { project: Project; isBehind: boolean }) {
   const locale = useLocale();
   const { t } = locale;
   const totals = totalsOf(project);
@@ -33,7 +33,14 @@ export function TotalCard({ project }: { project: Project }) {
       hasControls={false}
       others={stated.filter((other) => other !== headline && other.text)}
     >
-      <Badge tone={project.status === 'complete' ? 'green' : 'amber'} label={t(`status.${project.status}`)} />
+      {isBehind ? (
+        <Badge tone="blue" label={t('projects.totalling')} />
+      ) : (
+        <Badge
+          tone={project.status === 'complete' ? 'green' : 'amber'}
+          label={t(`status.${project.status}`)}
+        />
+      )}
     </HeadlineCard>
   );
 }

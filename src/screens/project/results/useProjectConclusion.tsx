@@ -4,7 +4,8 @@ import { useTask } from '../../../components/feedback/useTask';
 import { SignerQuestion } from '../../../components/statements/signing';
 import { useStack } from '../../../context/routes';
 import { useLocale, useSettings } from '../../../context/settings';
-import { useProjectEditor } from '../../../context/workspace';
+import { useProjectEditor, useWorkspace } from '../../../context/workspace';
+import { excludedWithoutReason } from '../../../core/projects/completion';
 import { namedSigner } from '../../../core/signer';
 import { useProjectWorkbook } from '../useProjectWorkbook';
 
@@ -13,6 +14,7 @@ export function useProjectConclusion() {
   const { t } = useLocale();
   const { settings } = useSettings();
   const { current, complete, sign } = useProjectEditor();
+  const { editor } = useWorkspace();
   const stack = useStack();
   const toast = useToast();
   const { run } = useTask();
@@ -23,9 +25,11 @@ export function useProjectConclusion() {
   };
   const [unsigned, setUnsigned] = useState<keyof typeof makers | null>(null);
 
+  const conclude = () => (excludedWithoutReason(current()).length > 0 ? editor.flush() : complete(settings));
+
   const deliver = (kind: keyof typeof makers) =>
     run(async () => {
-      await complete(settings);
+      await conclude();
       const { status, signer } = current();
       if (status === 'complete' && !signer && namedSigner(settings)) setUnsigned(kind);
       else await makers[kind]();
@@ -33,7 +37,7 @@ export function useProjectConclusion() {
 
   const save = () =>
     run(async () => {
-      const wasSaved = await complete(settings);
+      const wasSaved = await conclude();
       if (wasSaved) toast(t(current().status === 'draft' ? 'saving.savedDraft' : 'saving.savedComplete'));
     });
 
