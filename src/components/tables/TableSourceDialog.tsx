@@ -23,7 +23,11 @@ interface TableSourceDialogProps {
   onDismiss(): void;
 }
 
-const pickedGrids = (checkpoint: Checkpoint) => withPickedFile((source) => gridsOfFile(source, checkpoint));
+const pickedGrids = (checkpoint: Checkpoint) =>
+  withPickedFile(
+    (source) => gridsOfFile(source, checkpoint),
+    (copy) => copy(checkpoint),
+  );
 
 /** Takes a table from the clipboard or from a file, picked or dropped. Closing it stops the reading. */
 export function TableSourceDialog({ title, text, onRead, onDismiss }: TableSourceDialogProps) {
