@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions, Platform, StyleSheet } from 'react-native';
 import { PALETTE } from '../../src/constants/tokens';
-import { pickup } from '../support/cases';
+import { machineShop, pickup } from '../support/cases';
 import { field, go, launch, PICKUP, settle } from '../support/phone/app';
 
 /** Beside its style, these decide whether a view is flattened away (`ViewShadowNode.cpp`). */
@@ -17,6 +17,8 @@ const FLATTENING_PROPS = [
   'removeClippedSubviews',
   'testID',
 ];
+
+const SHOP = /^Machine shop/;
 
 const styleOf = (view) => StyleSheet.flatten(view.props.style) ?? {};
 
@@ -49,10 +51,17 @@ test.each([
   ['Indexation', [PICKUP, 'Next', /^Indexation/]],
   ['the regression', [PICKUP, 'Next', /^Multiple Linear Regression/, 'Add']],
   ['Results', [PICKUP, 'Next', 'Results', /^Adopt your own value/]],
+  ['a new project', ['Project']],
+  ['a class', [SHOP, /^Vehicles/]],
+  ['a project’s assets', [SHOP, /^Assets/]],
+  ['a new asset', [SHOP, /^Assets/, 'Add', 'By hand']],
+  ['an index', [SHOP, /^Indices and rates/, /^Producer prices/]],
+  ['the site visit', [SHOP, /^Site visit/, 'Note, details']],
 ])('on %s, focus, errors and pressing change only the colours around an input', async (_, path) => {
-  await launch(pickup);
+  await launch(path[0] === SHOP ? machineShop : pickup);
   await go(...path);
-  const inputs = inputsInFront();
+  // A search comes last, since it takes away the rows beneath it.
+  const inputs = inputsInFront().reverse();
   expect(inputs).not.toHaveLength(0);
   for (const input of inputs) {
     const label = input.props['aria-label'];

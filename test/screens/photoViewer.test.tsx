@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Image } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { ScreenStackItem } from 'react-native-screens';
 import { pickup } from '../support/cases';
 import { go, launch, PICKUP, settle, tap, type } from '../support/phone/app';
 import { pickedPictures } from '../support/phone/modules';
@@ -82,4 +83,9 @@ test('a caption that cannot be saved shows the red bar, and is saved on trying a
   await tap('Try again');
   expect(screen.queryByText(/not saved yet/)).toBeNull();
   expect(sqlite.rows('SELECT caption FROM photos ORDER BY "order"')).toEqual([['Data plate'], ['']]);
+});
+
+test('on iOS, only a swipe from the edge goes back', () => {
+  const viewer = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+  expect(viewer.props.fullScreenSwipeEnabled).toBe(false);
 });
