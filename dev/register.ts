@@ -30,6 +30,8 @@ async function main() {
   const given: Partial<Record<TableQuestion['kind'], Answer>> = {
     costBasis: answerOf(values['cost-per'], { unit: 'perUnit', line: 'perLine' }),
     dayOrder: answerOf(values.dates, { dmy: 'dayFirst', mdy: 'monthFirst' }),
+    // No condition is printed.
+    gradeScale: 'otherScale',
   };
 
   const grids = await readGrids(fileSource(userPath(positionals[0]!)));

@@ -9,6 +9,7 @@ import { VALUATION_FIELDS } from '../../../src/core/valuation';
 import { readFields } from '../../../src/documents/exchange/readFields';
 import { fileNameFor } from '../../../src/documents/fileName';
 import { calendarDay, noonOf } from '../../../src/locales/dates';
+import { inYears } from '../../../src/locales/names';
 import { readNumber } from '../../../src/locales/readNumber';
 import { amountInWords } from '../../../src/locales/words';
 import { seededRandom } from '../../samples/valuations';
@@ -62,6 +63,12 @@ export async function checkFigures() {
         amountInWords(amount, 'MXN', language),
       ]),
     );
+  // Hermes has no Intl.PluralRules, so i18next falls back on a rule of its own.
+  await check('plurals', () =>
+    LOCALES.map((locale) =>
+      [0, 1, 1.5, 2, 1e6].map((years) => locale.t('unit.yearCount', inYears(years, locale))),
+    ),
+  );
   for (const name of NAMES)
     await check(`the name ${name}`, () => [
       fold(name),
