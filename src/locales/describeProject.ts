@@ -34,7 +34,8 @@ export const assetName = (asset: Valuation, locale: Locale): string =>
   [
     asset.tag,
     titleOf(asset, locale),
-    (asset.quantity ?? 1) !== 1 && `× ${shown(asset.quantity, locale.print.asRead)}`,
+    (asset.quantity ?? 1) !== 1 &&
+      `× ${shown(asset.quantity, (units) => locale.print.asRead(units, 'amount'))}`,
   ]
     .filter(Boolean)
     .join(' ');

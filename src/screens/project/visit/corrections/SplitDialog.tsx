@@ -49,8 +49,8 @@ export function SplitDialog({ assetId, onClose }: { assetId: string; onClose(): 
   const left = unitsLeft(asset, parts);
   const units = (count: number) => ({
     count,
-    total: print.asRead(count),
-    whole: print.asRead(unitsIn(asset)),
+    total: print.asRead(count, 'amount'),
+    whole: print.asRead(unitsIn(asset), 'amount'),
   });
 
   async function split() {
