@@ -86,7 +86,8 @@ export const projectAssets = {
     review: 'Review',
     reviewCount: 'Review {{total}}',
     terms:
-      'They leave the library and take the project’s currency ({{currency}}), date ({{date}}), rounding, rates and report details. This cannot be undone.',
+      'They leave the library and take the project’s currency ({{currency}}), date ({{date}}), rounding, rates and report details. To keep one as it is, duplicate it in the library first.',
+    oneWay: 'Moving cannot be undone.',
     effects: 'What would change',
     figure: { value: 'Value', orderly: 'Orderly liquidation', forced: 'Forced liquidation' },
     was: 'Was {{amount}}',

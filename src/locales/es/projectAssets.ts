@@ -90,7 +90,8 @@ export const projectAssets: Translation<typeof english> = {
     review: 'Revisar',
     reviewCount: 'Revisar {{total}}',
     terms:
-      'Salen de la biblioteca y toman del proyecto la moneda ({{currency}}), la fecha ({{date}}), el redondeo, los tipos de cambio y los datos del informe. No se puede deshacer.',
+      'Salen de la biblioteca y toman del proyecto la moneda ({{currency}}), la fecha ({{date}}), el redondeo, los tipos de cambio y los datos del informe. Para conservar uno como está, duplíquelo antes en la biblioteca.',
+    oneWay: 'Esto no se puede deshacer.',
     effects: 'Lo que cambiaría',
     figure: { value: 'Valor', orderly: 'Liquidación ordenada', forced: 'Liquidación forzosa' },
     was: 'Era {{amount}}',

@@ -104,9 +104,14 @@ export function MovePreviewScreen({ navigation, route: { params } }: RouteProps<
       title={t('moveIn.effects')}
       subtitle={project.title}
       bar={
-        <View style={layouts.wrap}>
-          <ActionButton filled icon="folder-move-outline" label={t('moveIn.move', many)} onPress={move} />
-        </View>
+        <>
+          <AppText kind="strong" colour="amber">
+            {t('moveIn.oneWay')}
+          </AppText>
+          <View style={layouts.wrap}>
+            <ActionButton filled icon="folder-move-outline" label={t('moveIn.move', many)} onPress={move} />
+          </View>
+        </>
       }
     >
       <PlainCard>
