@@ -1,17 +1,20 @@
 import { withAsset } from '../../src/core/edits';
 import { assetListOf } from '../../src/core/projects/assetList';
 import {
+  facetsApart,
   groupsBy,
   linesByValue,
   linesFoundBy,
   linesInOrder,
   linesWithin,
+  sharedDescription,
   shareOfTotal,
   totalsOfLines,
 } from '../../src/core/projects/assetQuery';
 import { blankAsset, withNewAssets } from '../../src/core/projects/edits';
 import { remedyFor } from '../../src/core/projects/remedy';
-import { machineShop } from '../support/cases';
+import { assetName } from '../../src/locales/describeProject';
+import { english, machineShop, spanish } from '../support/cases';
 
 const NOW = { instant: '2026-11-03T00:00:00.000Z', today: '2026-11-03' };
 const tags = (lines) => lines.map(({ own }) => own.tag);
@@ -46,6 +49,20 @@ test('descriptions and places join whatever their case and accents, but not acro
   const grouped = (facet) => groupsBy(facet, store).map(({ lines }) => tags(lines));
   expect(grouped('description')).toEqual([['007-A', '008'], ['009'], ['010']]);
   expect(grouped('place')).toEqual([['007-A', '008'], ['009'], ['010']]);
+});
+
+test('only what differs is offered as a filter, and assets share a description however it is spelt', () => {
+  const assets = store.map(({ own }) => own);
+  expect(facetsApart(store)).toEqual(['place', 'description']);
+  expect([assets.slice(0, 2), assets.slice(2), []].map(sharedDescription)).toEqual(['Cámara fría', '', '']);
+});
+
+test('an asset’s name groups the thousands of its quantity', () => {
+  const own = { ...store[3].own, quantity: 12500.5 };
+  expect([english, spanish].map((locale) => assetName(own, locale))).toEqual([
+    '010 Motor 15 hp × 12,500.5',
+    '010 Motor 15 hp × 12.500,5',
+  ]);
 });
 
 test('filters combine, and what they show has its own total', () => {

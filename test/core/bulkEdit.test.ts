@@ -67,6 +67,7 @@ describe('an edit of many assets', () => {
     [{ yearMade: 2017 }, ['M-01']],
     [{ yearMade: 2016 }, []],
     [{ acquisitionDate: '2020' }, ['O-02']],
+    [{ acquisitionDate: '2020', resets: [FIELDS.yearMade] }, ['O-02']],
   ])('with %j finds %j acquired before it was made', (changes, tags) => {
     const early = acquiredTooEarly(machineShop, [tagged('M-01'), tagged('O-02')], {
       ...NO_BULK_EDIT,

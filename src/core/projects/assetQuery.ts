@@ -1,3 +1,5 @@
+import type { Checkpoint } from '../checkpoint';
+import { groupedBy } from '../groupedBy';
 import { remembered } from '../remembered';
 import { fold } from '../text';
 import type { Valuation } from '../valuation';
@@ -25,7 +27,12 @@ const searchTextOf = remembered(({ tag, title, asset }: Valuation) =>
 /** Tells whether an asset holds every word of a search, whatever the case, accents or punctuation. Null for no words. */
 export function matcherOf(search: string): ((own: Valuation) => boolean) | null {
   const words = search.split(/\s+/).map(lettersAndDigits).filter(Boolean);
-  return words.length === 0 ? null : (own) => words.every((word) => searchTextOf(own).includes(word));
+  if (words.length === 0) return null;
+  return (own) => {
+    const text = searchTextOf(own);
+    for (let i = 0; i < words.length; i++) if (!text.includes(words[i]!)) return false;
+    return true;
+  };
 }
 
 export function linesFoundBy(lines: readonly AssetLine[], search: string): readonly AssetLine[] {
@@ -37,6 +44,18 @@ export function linesFoundBy(lines: readonly AssetLine[], search: string): reado
 const spelling = (text: string) => fold(text).replace(/\s+/g, ' ').trim().replace(/ ?\.$/, '');
 export const placeOf = remembered(({ asset }: Valuation) => spelling(asset.location));
 const descriptionOf = remembered(({ title }: Valuation) => spelling(title));
+
+const folded = remembered((chunk: readonly Valuation[]) =>
+  [searchTextOf, placeOf, descriptionOf].map((textOf) => chunk.map(textOf)),
+);
+
+/** Folds the assets' texts a chunk at a time, so that a search or a grouping then has them at once. */
+export async function foldInSteps({ chunks }: AssetList, checkpoint: Checkpoint): Promise<void> {
+  for (const [done, chunk] of chunks.entries()) {
+    await checkpoint(done / chunks.length);
+    folded(chunk);
+  }
+}
 
 /** What lines can be filtered and grouped by. A line that has none gives an empty key. */
 const FACETS = {
@@ -62,19 +81,25 @@ export interface LineGroup {
 }
 
 /** The largest group comes first. */
-export function groupsBy(facet: Facet, lines: readonly AssetLine[]): LineGroup[] {
-  const groups = new Map<string, LineGroup>();
-  for (const line of lines) {
-    const key = FACETS[facet](line);
-    if (groups.has(key)) groups.get(key)!.lines.push(line);
-    else groups.set(key, { key, lines: [line] });
-  }
-  return [...groups.values()].sort((a, b) => b.lines.length - a.lines.length);
+export const groupsBy = (facet: Facet, all: readonly AssetLine[]): LineGroup[] =>
+  Array.from(groupedBy(all, FACETS[facet]), ([key, lines]) => ({ key, lines }) as LineGroup).sort(
+    (a, b) => b.lines.length - a.lines.length,
+  );
+
+function differ<Item>(items: readonly Item[], keyOf: (item: Item) => string): boolean {
+  const first = items[0] && keyOf(items[0]);
+  return items.some((item) => keyOf(item) !== first);
 }
 
-/** Whether a filter could tell these lines apart. */
-export const differIn = (facet: Facet, lines: readonly AssetLine[]): boolean =>
-  lines.some((line) => FACETS[facet](line) !== FACETS[facet](lines[0]!));
+/** The filters that could tell these lines apart. */
+export const facetsApart = remembered((lines: readonly AssetLine[]) =>
+  (Object.keys(FACETS) as Facet[]).filter((facet) => differ(lines, FACETS[facet])),
+);
+
+/** The description that all these assets have, or none. */
+export const sharedDescription = remembered((assets: readonly Valuation[]) =>
+  differ(assets, descriptionOf) ? '' : (assets[0]?.title ?? ''),
+);
 
 export const linesInOrder = remembered((project: Project): readonly AssetLine[] =>
   allAssets(project.assets).map((asset) => lineOf(project, asset)),

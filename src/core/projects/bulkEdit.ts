@@ -66,10 +66,12 @@ export function acquiredTooEarly(
   edit: BulkEdit,
 ): Valuation[] {
   if (!sets(edit, yearMade) && !sets(edit, acquisitionDate)) return [];
+  const losesYear = edit.resets.includes(yearMade);
   return assets.filter((own) => {
-    const { asset } = withFields(own, edit);
-    const around = { valuationDate, yearMade: asset.yearMade, today: valuationDate };
-    return checkField(acquisitionDate, asset.acquisitionDate, around) === 'beforeMade';
+    const made = edit.yearMade ?? (losesYear && canReset(own, yearMade) ? null : own.asset.yearMade);
+    const acquired = edit.acquisitionDate ?? own.asset.acquisitionDate;
+    const around = { valuationDate, yearMade: made, today: valuationDate };
+    return checkField(acquisitionDate, acquired, around) === 'beforeMade';
   });
 }
 

@@ -9,8 +9,10 @@ import { SPACE } from '../../../constants/tokens';
 import { useLocale } from '../../../context/settings';
 import { counted } from '../../../locales/names';
 import { FacetChip } from './FacetChip';
+import { useAhead } from './useAhead';
 import { ASSET_ORDERS, type ShownAssets } from './useAssetList';
 import type { AssetSelection } from './useAssetSelection';
+import { useFoldedTexts } from './useFoldedTexts';
 
 function OrderChoice({ list: { order, setOrder } }: { list: ShownAssets }) {
   const { t } = useLocale();
@@ -38,6 +40,23 @@ function OrderChoice({ list: { order, setOrder } }: { list: ShownAssets }) {
   );
 }
 
+function ShowChoice({ list }: { list: ShownAssets }) {
+  const { t, print } = useLocale();
+  const [isAttentionOnly, setAttentionOnly] = useAhead(list.isAttentionOnly, list.setAttentionOnly);
+  return (
+    <View role="radiogroup" aria-label={t('assetList.show')} style={[layouts.wrap, { flexShrink: 1 }]}>
+      {(['all', 'attention'] as const).map((show) => (
+        <ChipButton
+          key={show}
+          label={t(`assetList.${show}`, { total: print.money(list.counts[show]) })}
+          isOn={isAttentionOnly === (show === 'attention')}
+          onPress={() => setAttentionOnly(show === 'attention')}
+        />
+      ))}
+    </View>
+  );
+}
+
 interface AssetFiltersProps {
   list: ShownAssets;
   selection: AssetSelection;
@@ -47,13 +66,12 @@ interface AssetFiltersProps {
 function ListLead({ list: { lines, groups, filters, filterBy }, selection }: AssetFiltersProps) {
   const locale = useLocale();
   const { t } = locale;
+  const [isAllTicked, tickAll] = useAhead(selection.lines?.length === lines.length, (isTicked) =>
+    selection.tick(lines, isTicked),
+  );
   if (selection.lines && lines.length > 0)
     return (
-      <TickBox
-        isTicked={selection.lines.length === lines.length}
-        onChange={(isTicked) => selection.tick(lines, isTicked)}
-        style={{ paddingLeft: SPACE.md }}
-      >
+      <TickBox isTicked={isAllTicked} onChange={tickAll} style={{ paddingLeft: SPACE.md }}>
         <AppText kind="strong">{t('assetList.selectAll', counted(lines.length, locale))}</AppText>
       </TickBox>
     );
@@ -75,20 +93,12 @@ function ListLead({ list: { lines, groups, filters, filterBy }, selection }: Ass
 export function AssetFilters({ list, selection }: AssetFiltersProps) {
   const locale = useLocale();
   const { t } = locale;
+  useFoldedTexts();
   useAnnouncement(list.search !== '' && t('library.found', counted(list.lines.length, locale)));
   return (
     <View>
       <View style={layouts.wrap}>
-        <View role="radiogroup" aria-label={t('assetList.show')} style={[layouts.wrap, { flexShrink: 1 }]}>
-          {(['all', 'attention'] as const).map((show) => (
-            <ChipButton
-              key={show}
-              label={t(`assetList.${show}`, { total: locale.print.money(list.counts[show]) })}
-              isOn={list.isAttentionOnly === (show === 'attention')}
-              onPress={() => list.setAttentionOnly(show === 'attention')}
-            />
-          ))}
-        </View>
+        <ShowChoice list={list} />
         <FacetChip facet="class" list={list} />
         <FacetChip facet="place" list={list} />
         <FacetChip facet="sighting" list={list} />

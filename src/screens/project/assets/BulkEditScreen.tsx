@@ -6,9 +6,8 @@ import { ActionButton, layouts, Shell } from '../../../components/layout';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useOpenProject } from '../../../context/workspace';
-import { lineOf } from '../../../core/projects/assetLine';
 import { assetIn } from '../../../core/projects/assetList';
-import { differIn } from '../../../core/projects/assetQuery';
+import { sharedDescription } from '../../../core/projects/assetQuery';
 import { asksForChange, NO_BULK_EDIT, withBulkEdit } from '../../../core/projects/bulkEdit';
 import { counted } from '../../../locales/names';
 import { BulkEditForm } from './BulkEditForm';
@@ -31,14 +30,6 @@ export function BulkEditScreen({
     () => assetIds.flatMap((id) => assetIn(project.assets, id) ?? []),
     [assetIds, project.assets],
   );
-  const isOneKind = useMemo(
-    () =>
-      !differIn(
-        'description',
-        assets.map((own) => lineOf(project, own)),
-      ),
-    [assets, project],
-  );
   const many = counted(assets.length, locale);
 
   async function apply() {
@@ -53,7 +44,7 @@ export function BulkEditScreen({
   return (
     <Shell
       title={t('bulk.title')}
-      subtitle={[t('projects.assets', many), isOneKind && assets[0]?.title].filter(Boolean).join(' · ')}
+      subtitle={[t('projects.assets', many), sharedDescription(assets)].filter(Boolean).join(' · ')}
       bar={
         <View style={layouts.wrap}>
           <ActionButton

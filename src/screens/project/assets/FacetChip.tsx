@@ -8,7 +8,7 @@ import { AppText, Icon, Touchable } from '../../../components/layout';
 import { PALETTE, SPACE } from '../../../constants/tokens';
 import { useLocale } from '../../../context/settings';
 import type { AssetLine } from '../../../core/projects/assetLine';
-import { differIn, groupsBy, linesWithin, type Facet } from '../../../core/projects/assetQuery';
+import { facetsApart, groupsBy, linesWithin, type Facet } from '../../../core/projects/assetQuery';
 import { fold } from '../../../core/text';
 import { className } from '../../../locales/describeProject';
 import type { Locale } from '../../../locales/locale';
@@ -17,6 +17,9 @@ import type { ShownAssets } from './useAssetList';
 
 /** A longer list of choices can be searched. */
 const MOST_UNSEARCHED = 10;
+
+/** A long name leaves room for the next chip, on the narrowest phone too. */
+const WIDEST_CHIP = 220;
 
 /** Padded, so that "Room 2" comes before "Room 10". */
 const sortKey = (name: string) => fold(name).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
@@ -134,12 +137,11 @@ export function FacetChip({ facet, list }: FacetProps) {
   const locale = useLocale();
   const { all } = list;
   const key = list.filters[facet];
-  const isOffered = useMemo(() => key !== undefined || differIn(facet, all), [key, facet, all]);
   const [example] = useMemo(
     () => (key === undefined ? [] : linesWithin(all, { [facet]: key })),
     [key, facet, all],
   );
-  if (!isOffered) return null;
+  if (key === undefined && !facetsApart(all).includes(facet)) return null;
 
   return (
     <FacetButton
@@ -153,6 +155,6 @@ export function FacetChip({ facet, list }: FacetProps) {
 }
 
 const styles = StyleSheet.create({
-  chip: { ...fieldStyles.box, maxWidth: '100%', paddingLeft: SPACE.md, paddingRight: SPACE.xs },
+  chip: { ...fieldStyles.box, maxWidth: WIDEST_CHIP, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
   inUse: { backgroundColor: PALETTE.blueTint, borderColor: PALETTE.blueTint },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tick } from '../../../components/fields/TickBox';
 import { AppText, Icon, layouts, Touchable } from '../../../components/layout';
 import { PALETTE, RADIUS, SPACE } from '../../../constants/tokens';
+import { useAhead } from './useAhead';
 
 /** The rows of a virtualised list join into one card. */
 export interface RowPlace {
@@ -30,12 +31,12 @@ export function ListRow({
   isCaution,
   isFirst,
   isLast,
-  isTicked,
   children,
   action,
   onOpen,
-  onTick,
+  ...choice
 }: ListRowProps) {
+  const [isTicked, tick] = useAhead(choice.isTicked, choice.onTick);
   const isChoosing = isTicked !== undefined;
   return (
     <View
@@ -49,8 +50,8 @@ export function ListRow({
       <Touchable
         role={isChoosing ? 'checkbox' : 'button'}
         aria-checked={isTicked}
-        onPress={() => (isChoosing ? onTick(!isTicked) : onOpen?.())}
-        onLongPress={() => onTick(!isTicked)}
+        onPress={() => (isChoosing ? tick(!isTicked) : onOpen?.())}
+        onLongPress={() => tick(!isTicked)}
         style={[layouts.row, styles.opener]}
       >
         {isChoosing && <Tick isTicked={isTicked} />}

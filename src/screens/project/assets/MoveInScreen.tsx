@@ -59,7 +59,7 @@ export function MoveInScreen({ navigation, route: { params } }: RouteProps<'Move
             detail={`${t(`status.${entry.status}`)} · ${locale.shortDate(entry.valuationDate)}`}
             isTicked={ticked.includes(entry.id)}
             onTick={(isTicked) =>
-              setTicked(isTicked ? [...ticked, entry.id] : ticked.filter((id) => id !== entry.id))
+              setTicked((ids) => (isTicked ? [...ids, entry.id] : ids.filter((id) => id !== entry.id)))
             }
           >
             {entry.finalValue !== null && (

@@ -1,9 +1,11 @@
 import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { SearchBar } from '../../../components/fields/SearchBar';
-import { layouts } from '../../../components/layout';
+import { layouts, Scroller } from '../../../components/layout';
+import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import { SPACE } from '../../../constants/tokens';
 import type { RowPlace } from './ListRow';
+import { useAhead } from './useAhead';
 
 type RowListProps<Row> = Pick<
   FlatListProps<Row>,
@@ -16,6 +18,11 @@ type RowListProps<Row> = Pick<
   drawRow(row: Row, place: RowPlace): ReactElement;
 };
 
+function RowSearch({ search, onSearch, ...bar }: ComponentProps<typeof SearchBar>) {
+  const [text, type] = useAhead(search, onSearch);
+  return <SearchBar {...bar} search={text} onSearch={type} />;
+}
+
 /** A fixed search bar over a list that draws only the rows near the screen. */
 export function RowList<Row>({ searchBar, rows, view, drawRow, ...parts }: RowListProps<Row>) {
   const list = useRef<FlatList<Row>>(null);
@@ -25,21 +32,23 @@ export function RowList<Row>({ searchBar, rows, view, drawRow, ...parts }: RowLi
   return (
     <>
       <View style={[layouts.content, styles.search]}>
-        <SearchBar {...searchBar} />
+        <RowSearch {...searchBar} />
       </View>
-      <FlatList
-        {...parts}
-        ref={list}
-        data={rows}
-        initialNumToRender={12}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={[layouts.content, styles.list]}
-        renderItem={({ item, index }) =>
-          drawRow(item, { isFirst: index === 0, isLast: index === rows.length - 1 })
-        }
-      />
+      <BelowTheFold>
+        <FlatList
+          {...parts}
+          ref={list}
+          data={rows}
+          initialNumToRender={12}
+          windowSize={3}
+          renderScrollComponent={(props) => <Scroller {...props} />}
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={[layouts.content, styles.list]}
+          renderItem={({ item, index }) =>
+            drawRow(item, { isFirst: index === 0, isLast: index === rows.length - 1 })
+          }
+        />
+      </BelowTheFold>
     </>
   );
 }

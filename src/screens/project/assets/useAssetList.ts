@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import type { Routes } from '../../../context/routes';
 import { needsAttention } from '../../../core/projects/assetLine';
 import {
@@ -26,16 +26,16 @@ export function useAssetList(project: Project, asked: Routes['ProjectAssets']) {
   });
   const [chosenOrder, setChosenOrder] = useState<(typeof ASSET_ORDERS)[number]>();
   const order = chosenOrder ?? (totalsOf(project).valued > 0 ? 'value' : 'register');
-  const sought = useDeferredValue(search);
 
   const all = (order === 'value' ? linesByValue : linesInOrder)(project);
   const within = useMemo(() => linesWithin(all, filters), [all, filters]);
-  const found = useMemo(() => linesFoundBy(within, sought), [within, sought]);
+  const found = useMemo(() => linesFoundBy(within, search), [within, search]);
   const wanting = useMemo(() => found.filter(needsAttention), [found]);
   const lines = isAttentionOnly ? wanting : found;
   const isGrouped = order === 'description' && filters.description === undefined;
   const groups = useMemo(() => (isGrouped ? groupsBy('description', lines) : null), [isGrouped, lines]);
-  const filterBy = (facet: Facet, key: string | undefined) => setFilters({ ...filters, [facet]: key });
+  const filterBy = (facet: Facet, key: string | undefined) =>
+    startTransition(() => setFilters((last) => ({ ...last, [facet]: key })));
 
   return {
     all,
@@ -44,7 +44,7 @@ export function useAssetList(project: Project, asked: Routes['ProjectAssets']) {
     groups,
     counts: { all: found.length, attention: wanting.length },
     /** Changes whenever the list should start again from its top. */
-    view: JSON.stringify([sought, filters, order, isAttentionOnly]),
+    view: JSON.stringify([search, filters, order, isAttentionOnly]),
     search,
     setSearch,
     isAttentionOnly,
@@ -52,10 +52,11 @@ export function useAssetList(project: Project, asked: Routes['ProjectAssets']) {
     filters,
     filterBy,
     order,
-    setOrder(next: typeof order) {
-      setChosenOrder(next);
-      filterBy('description', undefined);
-    },
+    setOrder: (next: typeof order) =>
+      startTransition(() => {
+        setChosenOrder(next);
+        filterBy('description', undefined);
+      }),
     showAll() {
       setSearch('');
       setAttentionOnly(false);

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import type { AssetLine } from '../../../core/projects/assetLine';
 import type { AssetList } from '../../../core/projects/assetList';
 import type { Project } from '../../../core/projects/project';
@@ -7,16 +7,19 @@ import type { Project } from '../../../core/projects/project';
 export function useAssetSelection({ assets }: Project, shown: readonly AssetLine[]) {
   const [choice, setChoice] = useState<{ among: AssetList; ids: ReadonlySet<string> } | null>(null);
   const ids = choice?.among === assets ? choice.ids : null;
+  const drawn = useDeferredValue(ids);
   return {
     lines: useMemo(() => ids && shown.filter(({ own }) => ids.has(own.id)), [ids, shown]),
     start: () => setChoice({ among: assets, ids: new Set() }),
     end: () => setChoice(null),
-    /** Undefined while not choosing. */
-    holds: (lines: readonly AssetLine[]) => (ids ? lines.every(({ own }) => ids.has(own.id)) : undefined),
+    /** Undefined while not choosing. The rows follow the bar into and out of the choosing. */
+    holds: (lines: readonly AssetLine[]) => (drawn ? lines.every(({ own }) => drawn.has(own.id)) : undefined),
     tick(lines: readonly AssetLine[], isTicked: boolean) {
-      const next = new Set(ids);
-      for (const { own } of lines) next[isTicked ? 'add' : 'delete'](own.id);
-      setChoice({ among: assets, ids: next });
+      setChoice((last) => {
+        const next = new Set(last?.among === assets ? last.ids : null);
+        for (const { own } of lines) next[isTicked ? 'add' : 'delete'](own.id);
+        return { among: assets, ids: next };
+      });
     },
   };
 }

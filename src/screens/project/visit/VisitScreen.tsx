@@ -1,10 +1,9 @@
 import { useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { Keyboard, View, type TextInput } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { JobProgress } from '../../../components/feedback/JobProgress';
 import { selectAll } from '../../../components/fields/selectAll';
 import { ActionButton, layouts, Shell } from '../../../components/layout';
-import { PALETTE } from '../../../constants/tokens';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useOpenProject, useProjectEditor } from '../../../context/workspace';
@@ -106,13 +105,7 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
         </>
       }
     >
-      <View aria-hidden style={styles.progress}>
-        <ProgressBar
-          animatedValue={progress.checked / (progress.all || 1)}
-          color={PALETTE.green}
-          style={styles.progress}
-        />
-      </View>
+      <JobProgress label={t('visit.title')} progress={progress.checked / (progress.all || 1)} />
       <RowList<Valuation>
         searchBar={{
           ref: searchBox,
@@ -163,5 +156,3 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
     </Shell>
   );
 }
-
-const styles = StyleSheet.create({ progress: { height: 6, backgroundColor: PALETTE.blueTint } });

@@ -5,7 +5,10 @@ import { useLocale } from '../../../context/settings';
 import { useOpenProject } from '../../../context/workspace';
 import { linesInOrder, linesWithin } from '../../../core/projects/assetQuery';
 import { VALUATION_FIELDS } from '../../../core/valuation';
+import type { Sighting } from '../../../core/visit/walk';
 import { FacetButton, FacetDialog, facetName } from '../assets/FacetChip';
+import { useAhead } from '../assets/useAhead';
+import { useFoldedTexts } from '../assets/useFoldedTexts';
 import { describeProgress } from './describeFinding';
 import type { Walk } from './useWalk';
 
@@ -37,40 +40,39 @@ function PartsDialog({ facet, walk, onClose }: { facet: 'place' | 'class'; walk:
 export function WalkFilters({ walk, onMarkAll }: { walk: Walk; onMarkAll(): void }) {
   const { t, print } = useLocale();
   const { view, progress, rows, isSearch } = walk;
+  const [shown, show] = useAhead(view.show, (next) => walk.change({ show: next }));
+  useFoldedTexts();
   useAnnouncement(isSearch && rows.length === 0 && t('library.noMatch'));
   if (isSearch) return rows.length > 0 && <AppText colour="subtitle">{t('visit.everywhere')}</AppText>;
 
-  const offered = VALUATION_FIELDS.sighting.options.filter(
-    (show) => show === 'unchecked' || show === view.show || progress[show] > 0,
+  const chipOf = (sighting: Sighting) => (
+    <ChipButton
+      key={sighting}
+      label={t(`visit.show.${sighting}`, { total: print.money(progress[sighting]) })}
+      isOn={sighting === shown}
+      onPress={() => show(sighting)}
+    />
+  );
+  const checked = VALUATION_FIELDS.sighting.options.filter(
+    (sighting) => sighting !== 'unchecked' && (sighting === view.show || progress[sighting] > 0),
   );
   return (
     <View>
       {/* One line however many chips there are, so that the open card stays under the thumb. */}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={layouts.row}
-      >
-        {(['place', 'class'] as const).map((facet) => (
-          <FacetButton
-            key={facet}
-            facet={facet}
-            isInUse={view[facet] !== undefined}
-            chosen={view[facet]?.name}
-          >
-            {(close) => <PartsDialog facet={facet} walk={walk} onClose={close} />}
-          </FacetButton>
-        ))}
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
         <View role="radiogroup" aria-label={t('assetList.show')} style={layouts.row}>
-          {offered.map((show) => (
-            <ChipButton
-              key={show}
-              label={t(`visit.show.${show}`, { total: print.money(progress[show]) })}
-              isOn={show === view.show}
-              onPress={() => walk.change({ show })}
-            />
+          {chipOf('unchecked')}
+          {(['place', 'class'] as const).map((facet) => (
+            <FacetButton
+              key={facet}
+              facet={facet}
+              isInUse={view[facet] !== undefined}
+              chosen={view[facet]?.name}
+            >
+              {(close) => <PartsDialog facet={facet} walk={walk} onClose={close} />}
+            </FacetButton>
           ))}
+          {checked.map(chipOf)}
         </View>
       </ScrollView>
       {(view.place || view.class) && view.show === 'unchecked' && progress.unchecked > 0 && (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import type { AssetList } from '../../../core/projects/assetList';
 import type { Valuation } from '../../../core/valuation';
 import { walkOf, WHOLE_WALK, type Sighting, type WalkView } from '../../../core/visit/walk';
@@ -58,7 +58,8 @@ export function useWalk(assets: AssetList, resumed?: { view: WalkView; assetId: 
     start: JSON.stringify([view, fromId]),
     open,
     moveOn,
-    change: (changes: Partial<WalkView>) => setPosition(startOf({ ...view, ...changes }, assets)),
+    change: (changes: Partial<WalkView>) =>
+      startTransition(() => setPosition((now) => startOf({ ...now.view, ...changes }, assets))),
     /** Brings any asset to the top, open. */
     goTo: (id: string) => setPosition(at(unsearched, id)),
     listMore: () => rows.length === limit && setPosition((now) => ({ ...now, limit: limit + PAGE })),
