@@ -40,6 +40,8 @@ export const library = {
     deleted: 'Valuation deleted',
     project: 'Project',
     untitledProject: 'Untitled project',
+    listed_one: '{{total}} asset listed',
+    listed_other: '{{total}} assets listed',
     lacking_one: 'Lacks {{total}} asset',
     lacking_other: 'Lacks {{total}} assets',
     serial: 'Serial {{serial}}',

@@ -43,6 +43,8 @@ export const library: Translation<typeof english> = {
     deleted: 'Avalúo eliminado',
     project: 'Proyecto',
     untitledProject: 'Proyecto sin título',
+    listed_one: '{{total}} bien en la lista',
+    listed_other: '{{total}} bienes en la lista',
     lacking_one: 'Falta {{total}} bien',
     lacking_other: 'Faltan {{total}} bienes',
     serial: 'Serie {{serial}}',

@@ -2,7 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/feedback/Badge';
 import { Tick } from '../../components/fields/TickBox';
-import { AppText, Icon, IconButton, layouts, Touchable, type IconName } from '../../components/layout';
+import {
+  AppText,
+  Icon,
+  IconButton,
+  layouts,
+  Touchable,
+  useScreenWidth,
+  type IconName,
+} from '../../components/layout';
 import { MEASURE, PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { shareFieldOf } from '../../core/liquidation';
@@ -56,6 +64,8 @@ export function CardFrame({
   const { t } = locale;
   const { status, basisOfValue } = entry;
   const title = shownTitle(entry, locale);
+  // With large text, the title and the value need the picture's room.
+  const { fitsTables } = useScreenWidth();
   const isChoosing = isTicked !== undefined;
 
   return (
@@ -71,7 +81,7 @@ export function CardFrame({
             onPress={() => !isSwiping && onAction('press', entry)}
             style={styles.body}
           >
-            <View style={styles.thumbnail}>{picture}</View>
+            {fitsTables && <View style={styles.thumbnail}>{picture}</View>}
             <View style={[layouts.fill, layouts.tight]}>
               <AppText kind="cardTitle" numberOfLines={title.marks ? undefined : 2} style={styles.title}>
                 {title.short}

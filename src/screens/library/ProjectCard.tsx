@@ -22,7 +22,7 @@ export const ProjectCard = memo(function ProjectCard({
       details={
         <>
           {client.trim() !== '' && <Detail icon="account-outline" text={client} />}
-          <Detail icon="format-list-bulleted" text={t('projects.assets', counted(assetCount, locale))} />
+          <Detail icon="format-list-bulleted" text={t('library.listed', counted(assetCount, locale))} />
         </>
       }
       amount={headlineValue === null ? null : `${currency} ${locale.print.money(headlineValue)}`}

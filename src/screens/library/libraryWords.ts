@@ -12,10 +12,13 @@ export const describeContents = (total: number, projects: number, locale: Locale
     .filter(Boolean)
     .join(', ');
 
-export function deletionWarning(entry: LibraryEntry, locale: Locale) {
+export function deletionWarning(
+  entry: Pick<LibraryEntry, 'kind' | 'title'> & { assetCount?: number },
+  locale: Locale,
+) {
   const { t } = locale;
   const title = shownTitle(entry, locale).whole;
-  const assets = entry.kind === 'project' ? entry.assetCount : 0;
+  const assets = entry.assetCount ?? 0;
   return {
     title: t(entry.kind === 'project' ? 'library.deleteProjectTitle' : 'library.deleteTitle'),
     text:

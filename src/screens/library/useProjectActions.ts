@@ -1,4 +1,3 @@
-import { useToast } from '../../components/feedback/toasts';
 import { useLongJob } from '../../components/feedback/useLongJob';
 import { useTask } from '../../components/feedback/useTask';
 import { useStack } from '../../context/routes';
@@ -9,6 +8,7 @@ import { blankProject } from '../../core/projects/edits';
 import type { Checkpoint } from '../../documents/exchange/format';
 import type { LibraryEntry, ProjectEntry } from '../../services/database/listing';
 import { freshId, presentMoment } from '../../services/device';
+import { useWholeProject } from '../project/useWholeProject';
 import type { MenuSpec } from './ActionMenu';
 import { shownTitle } from './shownTitle';
 import type { LibraryList } from './useLibraryList';
@@ -19,11 +19,11 @@ const ASSETS_READ_AT_ONCE = 500;
 /** What the library does with a whole project, and the dialog that shows its progress. */
 export function useProjectActions({ search, listing, refresh, showAdded }: LibraryList) {
   const locale = useLocale();
-  const { t, language } = locale;
+  const { t } = locale;
   const { settings } = useSettings();
   const { library, editor, projectKind } = useWorkspace();
   const stack = useStack();
-  const toast = useToast();
+  const whole = useWholeProject(showAdded, refresh);
   const { run } = useTask();
   const { withProgress, dialog } = useLongJob();
 
@@ -62,7 +62,7 @@ export function useProjectActions({ search, listing, refresh, showAdded }: Libra
   });
 
   return {
-    dialog,
+    dialog: dialog || whole.dialog,
     /** The first project starts at once; a later one asks what to start from. */
     start: (ask: (menu: MenuSpec) => void) =>
       run(async () => {
@@ -82,25 +82,7 @@ export function useProjectActions({ search, listing, refresh, showAdded }: Libra
         stack.navigate('ProjectAssets', { id: entry.id, search });
         if (assetId) stack.navigate('Asset', { id: assetId });
       }),
-    duplicate: (id: string) =>
-      run(async () => {
-        if (!(await editor.flush())) return;
-        const copy = await withProgress(
-          t('library.duplicating'),
-          t('library.duplicateFailed'),
-          (checkpoint) => library.duplicateProject(id, presentMoment(), language, checkpoint),
-        );
-        if (!copy) return;
-        showAdded(copy);
-        toast(t('library.duplicated'));
-      }),
-    remove: (id: string) =>
-      run(() =>
-        withProgress(t('library.deleting'), t('library.deleteFailed'), async (checkpoint) => {
-          await editor.delete(projectKind, id, checkpoint);
-          refresh();
-          toast(t('library.projectDeleted'));
-        }),
-      ),
+    duplicate: whole.duplicate,
+    remove: whole.remove,
   };
 }
