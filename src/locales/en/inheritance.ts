@@ -12,6 +12,7 @@ export const inheritance = {
       project: 'Use the project’s: {{value}}',
       acquisition: 'Use the year acquired: {{value}}',
     },
+    cannotFollow: '“{{blank}}” would give {{value}}, but is not offered while its class fixes this.',
     assumed: 'Assumed by its class. Tap a grade to make it this asset’s own.',
   },
   partialDate: {

@@ -15,6 +15,7 @@ export const inheritance: Translation<typeof english> = {
       project: 'Tomar del proyecto: {{value}}',
       acquisition: 'Tomar el año de adquisición: {{value}}',
     },
+    cannotFollow: '«{{blank}}» daría {{value}}, pero no se ofrece mientras su clase fije este dato.',
     assumed: 'Supuesto en su clase. Toque un estado para asignarlo a este bien.',
   },
   partialDate: {

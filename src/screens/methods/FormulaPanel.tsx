@@ -29,16 +29,19 @@ export function FormulaPanel({ method, valuation }: { method: MethodId; valuatio
     const choice = field as FieldOf<'choice'>;
     const nameOf = (option: unknown) =>
       optionAsUsed(choice, option, working, locale) ?? optionName(choice, option, locale);
-    const followed =
-      valueIn(valuation, field) === null &&
-      inputsInUse(working, valuation).find((part) => part.field === field)?.otherwise;
+    const wiring = form.wire(field);
+    const followed = inputsInUse(working, valuation).find((part) => part.field === field)?.otherwise;
     const figure = followed && evaluate(followed, valuation);
+    const value = typeof figure === 'number' ? nameOf(figure) : undefined;
+    // In a project a blank follows the class, so it cannot also follow the asset's condition or age.
+    const whyNoBlank =
+      value && wiring.inherited && t('inherited.cannotFollow', { blank: nameOf(null), value });
     return (
       <FieldEntry
         key={field.name}
-        {...form.wire(field)}
+        {...wiring}
         nameOf={nameOf}
-        hint={typeof figure === 'number' ? nameOf(figure) : undefined}
+        hint={wiring.value === null ? value : whyNoBlank}
       />
     );
   }
