@@ -67,6 +67,30 @@ const layoutFaults = (page) =>
     ),
   );
 
+/** Amounts that break across lines, or run past their field or their box. */
+const brokenFigures = (page) =>
+  page.evaluate(() => {
+    const amount = /\d{1,3}([.,]\d{3})+([.,]\d+)?/g;
+    const faults = [...document.querySelectorAll('input[inputmode]')]
+      .filter((input) => input.scrollWidth > input.clientWidth + 1)
+      .map((input) => `cut short: ${input.ariaLabel}`);
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode()) {
+      const text = texts.currentNode;
+      for (const { 0: figure, index } of text.data.matchAll(amount)) {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + figure.length);
+        const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+        const boxes = [text.parentElement, text.parentElement.parentElement];
+        const edge = Math.min(...boxes.map((box) => box.getBoundingClientRect().right));
+        const overhang = range.getBoundingClientRect().right - edge;
+        if (lines.size > 1 || overhang > 1) faults.push(`broken: ${text.data}`);
+      }
+    }
+    return faults;
+  });
+
 /** A picture of the whole page, however far it scrolls. */
 async function photograph(page, path) {
   const viewport = page.viewportSize();
@@ -103,7 +127,7 @@ export function onEveryDevice(subject, walk) {
           await expect(page.locator('[role=main] [style*="opacity: 0."]')).toHaveCount(0);
           const { violations } = await new AxeBuilder({ page })
             .setLegacyMode()
-            .options({ iframes: false })
+            .options({ iframes: false, resultTypes: ['violations'] })
             .analyze();
           const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
           expect
@@ -113,6 +137,7 @@ export function onEveryDevice(subject, walk) {
             )
             .toEqual([]);
           expect.soft(await layoutFaults(page), state).toEqual([]);
+          expect.soft(await brokenFigures(page), state).toEqual([]);
           const lines = (await page.locator('body').innerText()).split('\n');
           if (locale === spanish)
             expect

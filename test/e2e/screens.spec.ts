@@ -3,12 +3,13 @@ import { upload } from '../../dev/driver';
 import { drawPhoto } from '../../dev/samples/drawPhoto';
 import { sampleValuation, signedValuation } from '../../dev/samples/valuations';
 import { awkwardWorkbook } from '../support/awkwardWorkbook';
+import { readCase } from '../support/cases';
 import { onEveryDevice, starting } from './everyDevice';
 import { expect, importValuations, pasteCells, reload } from './fixtures';
 
-/** A long title and eleven-digit pesos. */
+/** A long title and thirteen-digit pesos. */
 function strained(valuation) {
-  const inflate = (amount) => amount * 61_234;
+  const inflate = (amount) => amount * 3_123_457;
   const { indexation } = valuation.params;
   return {
     ...valuation,
@@ -85,7 +86,7 @@ onEveryDevice('a valuation’s screens', async ({ app, page, t, inspect, isStrai
   await inspect('pick-list');
   await app.go(t('action.cancel'), starting(`${t('table.line', { line: 11 })}:`));
   await inspect('table-line');
-  await app.type('D · Precio', isStrained ? '25.412.110.000' : '415.000');
+  await app.type('D · Precio', isStrained ? '1.295.412.110.000' : '415.000');
   await app.go(t('table.apply'), starting(`${t('table.line', { line: 11 })}:`));
   await app.type('B · Año', 2020);
   await inspect('table-correcting');
@@ -117,11 +118,91 @@ onEveryDevice('a valuation’s screens', async ({ app, page, t, inspect, isStrai
   await app.tap(t('results.title'));
   await inspect('results');
   await app.go(starting(t('adopted.title')), starting(t('results.reportDetails')));
-  await app.type(t('field.adoptedValue'), isStrained ? 25123456789 : 410000);
+  await app.type(t('field.adoptedValue'), isStrained ? 1251234567891 : 410000);
   await app.type(t('field.adoptedReason'), 'Oferta en firme');
   await app.tap(starting(t('method.regression')), 'checkbox');
   await inspect('results-adopted');
   await app.tap('PDF');
   await expect(app.report).toContainText('Oferta en firme');
   await inspect('report');
+});
+
+onEveryDevice('a valuation’s questions and folded parts', async ({ app, page, t, inspect, isStrained }) => {
+  const [cancel, back] = [t('action.cancel'), t('action.back')];
+  const pickup = {
+    ...sampleValuation(0, { comparables: 20 }),
+    status: 'draft',
+    signer: null,
+    keptValue: null,
+  };
+  const outvoted = {
+    ...pickup,
+    comparables: pickup.comparables.map((row) => ({ ...row, price: row.price * 2 })),
+  };
+  await importValuations(app, [isStrained ? strained(outvoted) : outvoted]);
+  await page.getByRole('searchbox').fill('zzz');
+  await expect(app.text(t('library.noMatch'))).toBeVisible();
+  await inspect('library-no-match');
+  await app.go(t('library.clearSearch'), t('settings.title'), t('settings.firm'), t('settings.wording'));
+  await app.tap(starting(t('field.certification')));
+  await inspect('settings-unfolded');
+
+  await app.go(back, /^Toyota/, t('lives.lookUp'));
+  await inspect('lives');
+  await app.go(cancel, t('partialDate.open'));
+  await inspect('period');
+  await app.tap(cancel);
+  await app.pick(t('field.usageUnit'), t('unit.miles'));
+  await inspect('unit-question');
+  await app.go(cancel, starting(`${t('field.currency')}:`));
+  await app.type(t('currency.search'), 'USD');
+  await app.tap(/^USD/, 'radio');
+  await inspect('currency-question');
+
+  await app.go(cancel, t('action.next'), t('results.title'));
+  await inspect('results-question');
+  await app.go(t('question.weigh'), starting(t('liquidation.title')), starting(t('field.inspection')));
+  await app.type(t('field.orderlyPercent'), 90);
+  await app.type(t('field.forcedPercent'), 75);
+  await inspect('results-weighed');
+
+  await app.go(
+    back,
+    /^Mex/,
+    starting(t('field.formula')),
+    starting(t('obsolete.title')),
+    t('sourcesOf.amount'),
+  );
+  await app.tap(/Mexicano/, 'radio');
+  await app.tap(starting(t('rates.cell', { label: t('field.replacementValue'), currency: '' })));
+  await app.tap(/^USD/, 'radio');
+  await inspect('mex-foreign');
+  await app.go(back, back, t('action.library'));
+  await inspect('library-edited');
+
+  const shop = readCase('machine-shop.json');
+  if (isStrained) for (const asset of shop.valuations) asset.quantity *= 3e6;
+  Object.assign(shop.projects[0].classes[0], {
+    depreciation: 'ross',
+    depreciationParams: { formula: 'published', heideckeState: 2.5 },
+  });
+  await app.giveFiles(t('library.import'), upload('shop.json', Buffer.from(JSON.stringify(shop))));
+  await expect(app.control(/^Machine shop/)).toBeVisible();
+  await page.getByRole('searchbox').fill('M-0');
+  await expect(app.control(/^M-01/)).toBeVisible();
+  await inspect('library-found');
+  await app.tap(t('library.project'));
+  await expect(app.text(t('library.emptyProject'))).toBeVisible();
+  await inspect('library-new-project');
+  await app.go(cancel, /^M-01/, starting(t('assetLine.working')));
+  await app.type(t('field.usefulLifeYears'), 25);
+  await inspect('member');
+  await app.go(t('methods.title'), /^Ross/);
+  await inspect('member-method');
+  await app.tap(t('results.title'));
+  await inspect('member-results');
+  await app.go(t('action.done'), /^M-07/);
+  await app.giveFiles(t('photos.gallery'), upload('cut.jpg', Buffer.from('no picture'), 'image/jpeg'));
+  await expect(app.text(t('photos.failed', { cause: '' }))).toBeVisible();
+  await inspect('member-unvalued');
 });

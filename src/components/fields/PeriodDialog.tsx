@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../context/settings';
 import { yearOf } from '../../core/days';
 import { fieldsOf, figure, type Figure } from '../../core/fields/field';
@@ -45,15 +45,18 @@ export function PeriodDialog({ title, value, onChange, onClose }: PeriodDialogPr
       <Labelled label={t('field.month')}>
         <View role="radiogroup" aria-label={t('field.month')} style={layouts.wrap}>
           {months.map((name, number) => (
-            <ChipButton
-              key={name}
-              label={capitalised(name)}
-              isOn={number === month}
-              onPress={() => setMonth(number)}
-            />
+            <View key={name} style={number === 0 ? styles.noMonth : styles.month}>
+              <ChipButton
+                label={capitalised(name)}
+                isOn={number === month}
+                onPress={() => setMonth(number)}
+              />
+            </View>
           ))}
         </View>
       </Labelled>
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ noMonth: { width: '100%' }, month: { flexGrow: 1, minWidth: '30%' } });

@@ -1,5 +1,6 @@
 import { useState, type ComponentProps } from 'react';
 import { FlatList, View } from 'react-native';
+import { SPACE } from '../../constants/tokens';
 import { AppText } from '../layout/AppText';
 import { layouts } from '../layout/layouts';
 import { RadioRow } from './choices';
@@ -33,6 +34,7 @@ export function SearchedChoices({ label, searchLabel, noMatch, preface, rowsFor 
             aria-label={label}
             data={rows}
             ListHeaderComponent={preface ? <AppText colour="subtitle">{preface}</AppText> : null}
+            ListHeaderComponentStyle={{ paddingBottom: SPACE.sm }}
             keyboardShouldPersistTaps="handled"
             renderItem={({ item }) => <RadioRow {...item} />}
           />

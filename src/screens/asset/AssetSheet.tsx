@@ -41,7 +41,7 @@ export function AssetSheet({ ref, recovered }: AssetSheetProps) {
       <Panel
         icon="wrench-outline"
         title={t('field.condition')}
-        aside={condition.value ? undefined : t('beneath.missing')}
+        aside={condition.value || condition.error ? undefined : t('beneath.missing')}
       >
         <FieldEntry {...condition} as={RadioRows} />
         <FieldRemark

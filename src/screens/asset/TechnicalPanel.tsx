@@ -27,7 +27,7 @@ function TechnicalRow({ detail, isNew, onChange, onDelete }: TechnicalRowProps) 
     onChange(changes);
   });
   return (
-    <View style={{ flexDirection: 'row', alignItems: 'flex-end' }}>
+    <View style={[layouts.ruled, { flexDirection: 'row', alignItems: 'flex-end' }]}>
       <View style={layouts.fill}>
         <Pair least={120}>
           <FieldEntry {...form.wire(DETAIL_FIELDS.label)} autoFocus={isNew && detail.label === ''} />

@@ -31,7 +31,7 @@ export function LiveResult({ method, onShowInputs }: LiveResultProps) {
         />
       ) : (
         <>
-          <AppText kind="strong">
+          <AppText kind="strong" isFigure>
             {t('methods.valueOf', { method: methodName(method, valuation.params, locale) })}
           </AppText>
           <AppText

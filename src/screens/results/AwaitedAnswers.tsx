@@ -18,10 +18,10 @@ function Prompt({ title, text, children }: { title: string; text: string; childr
   return (
     <View role="group" aria-label={title} style={styles.prompt}>
       <View style={layouts.tight}>
-        <AppText kind="cardTitle" role="heading" aria-level={2}>
+        <AppText kind="cardTitle" isFigure role="heading" aria-level={2}>
           {title}
         </AppText>
-        <AppText>{text}</AppText>
+        <AppText isFigure>{text}</AppText>
       </View>
       <View style={layouts.wrap}>{children}</View>
     </View>

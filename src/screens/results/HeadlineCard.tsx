@@ -4,6 +4,8 @@ import { AppText, layouts, Pair, PlainCard } from '../../components/layout';
 import { SPACE } from '../../constants/tokens';
 
 const LONGEST_HEADLINE = 14;
+/** The least width of a tile, and roughly the room that a character of its figure takes, in points. */
+const TILE_ROOM = { least: 120, character: 8.5 };
 
 interface HeadlineCardProps {
   label: string;
@@ -16,6 +18,7 @@ interface HeadlineCardProps {
 
 /** One large figure, with lesser ones in tiles beneath. */
 export function HeadlineCard({ label, text, hasControls, others, children }: HeadlineCardProps) {
+  const widths = others.map((other) => other.text.length * TILE_ROOM.character);
   return (
     <PlainCard>
       <View role="status" aria-live="polite" accessible={!hasControls} style={styles.middle}>
@@ -35,7 +38,7 @@ export function HeadlineCard({ label, text, hasControls, others, children }: Hea
         {children}
       </View>
       {others.length > 0 && (
-        <Pair least={120}>
+        <Pair least={Math.max(TILE_ROOM.least, ...widths)}>
           {others.map((other) => (
             <View key={other.id} accessible style={[layouts.inset, styles.other]}>
               <AppText kind="label" colour="secondary" style={layouts.centred}>

@@ -5,7 +5,7 @@ import { useUndoableEdit } from '../../components/feedback/toasts';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { TickBox } from '../../components/fields/TickBox';
 import { useGoToCause } from '../../components/fields/useGoToField';
-import { AppText, Icon, layouts, Panel, Touchable } from '../../components/layout';
+import { AppText, Icon, layouts, Panel, Touchable, useScreenWidth } from '../../components/layout';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
 import { useEdit } from '../../context/workspace';
@@ -56,10 +56,16 @@ function LedgerLine({ valuation, method }: { valuation: Valuation; method: Metho
 
 function TotalLine({ label, amount, isUsed }: { label: string; amount: number; isUsed: boolean }) {
   const { print } = useLocale();
+  const { fitsTables } = useScreenWidth();
   return (
     <View accessible style={layouts.spread}>
       <AppText kind="cardTitle">{label}</AppText>
-      <AppText kind="section" colour={isUsed ? 'green' : 'secondary'} isFigure style={layouts.trailing}>
+      <AppText
+        kind={fitsTables ? 'section' : 'cardTitle'}
+        colour={isUsed ? 'green' : 'secondary'}
+        isFigure
+        style={layouts.trailing}
+      >
         {print.cents(amount)}
       </AppText>
     </View>

@@ -6,6 +6,7 @@ import { useLocale } from '../../../context/settings';
 import { useEdit } from '../../../context/workspace';
 import { actualAge } from '../../../core/age';
 import { withoutExtraVariable, withParams } from '../../../core/edits';
+import type { Figure } from '../../../core/fields/field';
 import { REGRESSION_FIELDS } from '../../../core/methods/regression';
 import type { Valuation } from '../../../core/valuation';
 
@@ -24,7 +25,8 @@ export function SubjectPanel({ valuation, hasExtra, onWantExtra }: SubjectPanelP
   const own = valuation.params.regression;
   const form = useValuationFields(valuation, Object.values(REGRESSION_FIELDS));
   const age = actualAge(valuation);
-  const hintFor = (isOwn: boolean) => t(isOwn ? 'regression.typedHere' : 'regression.fromAssetSheet');
+  const hintFor = (typed: Figure, isOnSheet: boolean) =>
+    typed !== null ? t('regression.typedHere') : isOnSheet ? t('regression.fromAssetSheet') : undefined;
 
   function removeExtra() {
     onWantExtra(false);
@@ -37,12 +39,12 @@ export function SubjectPanel({ valuation, hasExtra, onWantExtra }: SubjectPanelP
         <FieldEntry
           {...form.wire(REGRESSION_FIELDS.subjectAgeYears)}
           fallback={typeof age === 'number' ? age : null}
-          hint={hintFor(own.subjectAgeYears !== null)}
+          hint={hintFor(own.subjectAgeYears, typeof age === 'number')}
         />
         <FieldEntry
           {...form.wire(REGRESSION_FIELDS.subjectUsage)}
           fallback={asset.usageValue}
-          hint={hintFor(own.subjectUsage !== null)}
+          hint={hintFor(own.subjectUsage, asset.usageValue !== null)}
         />
       </Pair>
       {(own.subjectAgeYears ?? own.subjectUsage) !== null && (
