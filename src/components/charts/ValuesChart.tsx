@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useLocale } from '../../context/settings';
 import type { Valuation } from '../../core/valuation';
 import { valuesChart } from '../../documents/charts/valuesChart';
@@ -6,6 +5,6 @@ import { ChartCard } from './ChartCard';
 
 /** The ticked methods' values against the final one. */
 export function ValuesChart({ valuation }: { valuation: Valuation }) {
-  const chart = valuesChart(useDeferredValue(valuation), useLocale());
+  const chart = valuesChart(valuation, useLocale());
   return chart && <ChartCard icon="chart-timeline" chart={chart} />;
 }

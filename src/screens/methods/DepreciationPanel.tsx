@@ -1,20 +1,17 @@
 import { View } from 'react-native';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { ResetLink } from '../../components/fields/ResetLink';
-import { useValuationFields } from '../../components/fields/useFields';
+import { useValuationFields, type Form } from '../../components/fields/useFields';
 import { ChipButton, layouts, Panel } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import type { Field } from '../../core/fields/field';
 import { curveFor, DEPRECIATIONS, type Depreciation } from '../../core/methods/curves';
 import type { Valuation } from '../../core/valuation';
 
-/** What a method depreciates by. */
-export function DepreciationPanel({ field, valuation }: { field: Field; valuation: Valuation }) {
+function CurveChips({ wiring, params }: { wiring: ReturnType<Form['wire']>; params: Valuation['params'] }) {
   const { t } = useLocale();
-  const { ref, label, value, error, inherited, onChange } = useValuationFields(valuation, [field]).wire(
-    field,
-  );
-  const nameOf = (option: unknown) => t(`method.${curveFor(option as Depreciation, valuation.params)}`);
+  const { ref, field, label, value, error, inherited, onChange } = wiring;
+  const nameOf = (option: unknown) => t(`method.${curveFor(option as Depreciation, params)}`);
   return (
     <Panel icon="trending-down" title={t('field.depreciation')}>
       <View
@@ -38,4 +35,10 @@ export function DepreciationPanel({ field, valuation }: { field: Field; valuatio
       {inherited && <ResetLink {...{ field, label, inherited, nameOf }} />}
     </Panel>
   );
+}
+
+/** What a method depreciates by. */
+export function DepreciationPanel({ field, valuation }: { field: Field; valuation: Valuation }) {
+  const form = useValuationFields(valuation, [field]);
+  return <CurveChips wiring={form.wire(field)} params={valuation.params} />;
 }

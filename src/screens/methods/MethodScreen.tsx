@@ -63,21 +63,26 @@ function MethodInputs({ method }: { method: MethodId }) {
   );
 }
 
-/** It follows an edit once the field and the result have been drawn. */
-function Working(notes: Omit<ComponentProps<typeof ReviewNotes>, 'valuation'> & { method: MethodId }) {
-  const { method } = notes;
-  const valuation = useDeferredValue(useOpenValuation());
+type Remedies = Pick<ComponentProps<typeof ReviewNotes>, 'onShowAverage' | 'onShowMethod'>;
+
+function Working({ method, valuation, ...remedies }: Remedies & { method: MethodId; valuation: Valuation }) {
   const Findings = OWN_PANELS[method]?.Findings;
   const isMarket = METHODS[method].group === 'market';
   return (
     <>
-      <ReviewNotes {...notes} valuation={valuation} />
+      <ReviewNotes {...remedies} method={method} valuation={valuation} />
       {Findings && <Findings valuation={valuation} />}
       {isMarket && <PriceChart valuation={valuation} method={method} />}
       <StepsPanel method={method} steps={appraise(valuation).results[method].steps} />
       {!isMarket && <CurveChart valuation={valuation} methods={[method]} />}
     </>
   );
+}
+
+/** The working follows an edit once the field and the result have been drawn. */
+function FollowingWorking({ method, onShowAverage, onShowMethod }: Remedies & { method: MethodId }) {
+  const valuation = useDeferredValue(useOpenValuation());
+  return <Working {...{ method, valuation, onShowAverage, onShowMethod }} />;
 }
 
 /**
@@ -110,7 +115,7 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
           aria-label={t('methods.use', { method: name })}
           isTicked={isTicked}
           onChange={setTicked}
-          style={{ paddingHorizontal: SPACE.sm }}
+          style={{ paddingRight: SPACE.sm, gap: SPACE.xs }}
         >
           <AppText kind="strong">{t('methods.useThis')}</AppText>
         </TickBox>
@@ -138,7 +143,7 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
         }
         second={
           <BelowTheFold>
-            <Working method={method} onShowAverage={showResults} onShowMethod={showInputs} />
+            <FollowingWorking method={method} onShowAverage={showResults} onShowMethod={showInputs} />
           </BelowTheFold>
         }
       />

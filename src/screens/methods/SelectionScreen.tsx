@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { ActionButton, AppText, Columns, layouts, LinkButton, Shell } from '../../components/layout';
+import { BelowTheFold } from '../../components/layout/BelowTheFold';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
 import { useEdit, useOpenValuation } from '../../context/workspace';
@@ -62,7 +63,10 @@ export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
           {t(selected.length === 0 ? 'member.byClass' : 'member.byMethods')}
         </AppText>
       )}
-      <Columns first={[group('market'), group('depreciation')]} second={group('cost')} />
+      <Columns
+        first={[group('market'), group('depreciation')]}
+        second={<BelowTheFold>{group('cost')}</BelowTheFold>}
+      />
     </Shell>
   );
 }

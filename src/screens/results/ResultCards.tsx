@@ -1,4 +1,4 @@
-import { useRef, type Ref } from 'react';
+import { useDeferredValue, useRef, type Ref } from 'react';
 import { View } from 'react-native';
 import { ValuesChart } from '../../components/charts/ValuesChart';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
@@ -24,6 +24,8 @@ import { WeightsPanel } from './WeightsPanel';
 /** The cards in which a value is concluded, for a single valuation or a project's asset. */
 export function ResultCards({ awaitedRef }: { awaitedRef?: Ref<View> }) {
   const valuation = useOpenValuation();
+  // What only shows the valuation follows once the field and the headline have been drawn.
+  const settled = useDeferredValue(valuation);
   const line = useAssetLine();
   const { sign } = useValuationEditor();
   const id = useRouteId();
@@ -41,14 +43,14 @@ export function ResultCards({ awaitedRef }: { awaitedRef?: Ref<View> }) {
           <LedgerPanel ref={ledger} valuation={valuation} />
           <BelowTheFold>
             <WeightsPanel valuation={valuation} />
-            <ValuesChart valuation={valuation} />
+            <ValuesChart valuation={settled} />
           </BelowTheFold>
         </>
       }
       second={
         <BelowTheFold>
           <ReviewNotes
-            valuation={valuation}
+            valuation={settled}
             onShowAverage={() => reveal(ledger.current)}
             onShowMethod={(method) => stack.navigate('Method', { id, method })}
           />
@@ -59,7 +61,7 @@ export function ResultCards({ awaitedRef }: { awaitedRef?: Ref<View> }) {
           ) : (
             <>
               <StatementsPanel valuation={valuation} />
-              <SignerPanel report={valuation} onSign={sign} />
+              <SignerPanel report={settled} onSign={sign} />
             </>
           )}
         </BelowTheFold>

@@ -3,12 +3,13 @@ import { Notice } from '../../../components/feedback/Notice';
 import type { RowEditing } from '../../../components/fields/ExpandingRow';
 import { FieldEntry } from '../../../components/fields/FieldEntry';
 import { AppText, layouts } from '../../../components/layout';
+import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import { useLocale } from '../../../context/settings';
 import { COMPARABLE_FIELDS, type Comparable } from '../../../core/fields/shared';
 import { adjustmentGrid } from '../../../core/methods/comparison';
 import { isReason } from '../../../core/reasons';
 import type { Valuation } from '../../../core/valuation';
-import { describeGridRow, gridCautions } from '../../../locales/describeComparison';
+import { gridCautions } from '../../../locales/describeComparison';
 import { ComparableEditor } from '../comparables/ComparableEditor';
 import { ComparablesPanel, type ComparableLineProps } from '../comparables/ComparablesPanel';
 import { DiscountPanel } from '../comparables/DiscountPanel';
@@ -53,6 +54,8 @@ export function ComparisonInputs({ valuation }: { valuation: Valuation }) {
   const locale = useLocale();
   const { t } = locale;
   const grid = gridOf(valuation);
+  // Without what a keystroke in one row changes, so that no other is worded again.
+  const commonToRows = { ...valuation, comparables: [], updatedAt: '' };
   // While one row is unfinished, the others still show their figures.
   const outcomeOf = ({ row, number }: ComparableLineProps) =>
     grid?.rows[number - 1] ?? gridOf({ ...valuation, comparables: [row] })?.rows[0];
@@ -72,16 +75,16 @@ export function ComparisonInputs({ valuation }: { valuation: Valuation }) {
             </AppText>
           </View>
         }
-        lineOf={(line) => (
-          <GridLine {...line} text={describeGridRow(line.row, outcomeOf(line), valuation, locale)} />
-        )}
+        lineOf={(line) => <GridLine {...line} outcome={outcomeOf(line)} valuation={commonToRows} />}
         editorOf={(editing) => <OfferEditor {...editing} />}
       >
         {gridCautions(valuation, grid, locale).map((caution) => (
           <Notice key={caution} text={caution} />
         ))}
       </ComparablesPanel>
-      <DiscountPanel valuation={valuation} startsOpen />
+      <BelowTheFold>
+        <DiscountPanel valuation={valuation} startsOpen />
+      </BelowTheFold>
     </>
   );
 }

@@ -5,15 +5,26 @@ import { ExpandingRow } from '../../../components/fields/ExpandingRow';
 import { AppText, layouts } from '../../../components/layout';
 import { SPACE } from '../../../constants/tokens';
 import { useLocale } from '../../../context/settings';
-import type { describeGridRow } from '../../../locales/describeComparison';
+import type { AdjustmentGrid } from '../../../core/methods/comparison';
+import type { Valuation } from '../../../core/valuation';
+import { describeGridRow } from '../../../locales/describeComparison';
 import type { ComparableLineProps } from '../comparables/ComparablesPanel';
 
-type GridLineProps = ComparableLineProps & { text: ReturnType<typeof describeGridRow> };
+interface GridLineProps extends ComparableLineProps {
+  outcome: AdjustmentGrid['rows'][number] | undefined;
+  valuation: Valuation;
+}
 
 /** A comparable's listed and adjusted prices and, while it is open, each factor between them. */
-function AdjustedLine({ row, number, isOpen, onToggle, text }: GridLineProps) {
-  const { t } = useLocale();
-  const { listed, terms, origin, factors, adjusted, caution } = text;
+function AdjustedLine({ row, number, isOpen, onToggle, outcome, valuation }: GridLineProps) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { listed, terms, origin, factors, adjusted, caution } = describeGridRow(
+    row,
+    outcome,
+    valuation,
+    locale,
+  );
   const words = [listed, terms, `${t('comparison.adjusted')} ${adjusted}`, caution].filter(Boolean);
   const remark = row.description || origin;
   return (
@@ -63,7 +74,7 @@ function AdjustedLine({ row, number, isOpen, onToggle, text }: GridLineProps) {
   );
 }
 
-/** An edit of one comparable leaves the words of the others as they were. */
+/** An edit of one comparable leaves the others' outcomes equal. */
 export const GridLine = memo(AdjustedLine, isEqual);
 
 const styles = StyleSheet.create({ factors: { marginBottom: SPACE.sm, gap: SPACE.xs } });
