@@ -11,6 +11,7 @@ import {
   Shell,
   Touchable,
 } from '../../../components/layout';
+import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useTalliedProject } from '../../../context/useTalliedProject';
@@ -96,7 +97,11 @@ export function IndicesScreen({ navigation }: RouteProps<'ProjectIndices'>) {
             )}
           </Panel>
         }
-        second={<ProjectRatesPanel project={project} />}
+        second={
+          <BelowTheFold>
+            <ProjectRatesPanel project={project} />
+          </BelowTheFold>
+        }
       />
     </Shell>
   );

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { StateView } from '../../../components/feedback/StateView';
 import { useUndoOffer } from '../../../components/feedback/toasts';
 import { ActionButton, Columns, IconButton, layouts, Shell } from '../../../components/layout';
+import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useTalliedProject } from '../../../context/useTalliedProject';
@@ -66,10 +67,10 @@ export function SeriesScreen({ navigation, route }: RouteProps<'ProjectSeries'>)
           />
         }
         second={
-          <>
+          <BelowTheFold>
             <SeriesDetailsPanel project={project} details={series} onChange={change} />
             {project.classes.length > 0 && <SeriesClassesPanel {...state} />}
-          </>
+          </BelowTheFold>
         }
       />
     </Shell>

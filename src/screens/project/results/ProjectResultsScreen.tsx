@@ -9,6 +9,7 @@ import {
   Shell,
   useScreenWidth,
 } from '../../../components/layout';
+import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import { SignerPanel } from '../../../components/statements/signing';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
@@ -80,7 +81,9 @@ export function ProjectResultsScreen({ navigation, route }: RouteProps<'ProjectR
           <>
             <TotalCard project={tallied} isBehind={isBehind} />
             <ProjectNotices project={tallied} />
-            <ByClassPanel project={tallied} figures={figures} />
+            <BelowTheFold>
+              <ByClassPanel project={tallied} figures={figures} />
+            </BelowTheFold>
             {figures && <ByPlacePanel project={project} figures={figures} />}
             {figures && <ReconciliationPanel figures={figures} />}
           </>
