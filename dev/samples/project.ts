@@ -1,8 +1,10 @@
 import { withAsset, withParams } from '../../src/core/edits';
 import type { Asset } from '../../src/core/fields/asset';
 import { blankOf } from '../../src/core/fields/field';
+import { allAssets, assetListOf } from '../../src/core/projects/assetList';
 import { blankAsset, blankProject, withNewAssets } from '../../src/core/projects/edits';
 import { CLASS_FIELDS, SERIES_FIELDS, type AssetClass, type Project } from '../../src/core/projects/project';
+import { sum } from '../../src/core/statistics/summary';
 import type { Valuation } from '../../src/core/valuation';
 import { SAMPLE_APPRAISER, seededRandom } from './valuations';
 
@@ -136,4 +138,42 @@ export function sampleProject(count: number): Project {
     project,
     Array.from({ length: count }, (_, place) => sampleAsset(project, place, random)),
   );
+}
+
+const WALKED = ['Yard', 'Office', 'Design room', 'Store'];
+
+/** The plant part-way through its site visit. What has not been seen takes its class's assumed condition. */
+export function plantUnderWay(): Project {
+  const project = sampleProject(120);
+  function asFarAsSeen(asset: Valuation, place: number): Valuation {
+    const unseen = withAsset(asset, { condition: null });
+    if (!WALKED.includes(asset.asset.location)) return { ...unseen, sighting: 'unchecked' };
+    if (place % 40 === 13) return { ...unseen, sighting: 'missing' };
+    return place === 7 ? { ...unseen, sighting: 'excluded', exclusionReason: 'Leased' } : asset;
+  }
+  return {
+    ...project,
+    classes: project.classes.map((one) => ({ ...one, condition: 2 })),
+    assets: assetListOf(allAssets(project.assets).map(asFarAsSeen)),
+  };
+}
+
+/** A project's assets as its client would list them: under a title, each line with its whole cost, over a total. */
+export function clientsRegisterOf({ owner, classes, assets }: Project): string {
+  const costOf = ({ params, quantity }: Valuation) =>
+    Number(params.indexation.historicalCost) * Number(quantity);
+  return [
+    [`${owner}: fixed assets`],
+    ['Asset no.', 'Description', 'Category', 'Location', 'Qty', 'Acquired', 'Cost'],
+    ...allAssets(assets).map((own) => [
+      own.tag,
+      own.title,
+      classes.find(({ id }) => id === own.classId)!.name,
+      own.asset.location,
+      own.quantity,
+      own.asset.acquisitionDate,
+      `"${costOf(own).toLocaleString('en', { minimumFractionDigits: 2 })}"`,
+    ]),
+    ['', 'Total', '', '', '', '', sum(allAssets(assets).map(costOf))],
+  ].join('\n');
 }
