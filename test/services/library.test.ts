@@ -6,6 +6,7 @@ import { sampleValuation } from '../../dev/samples/valuations';
 import { connect } from '../../src/services/database/connect';
 import { prepareDatabase } from '../../src/services/database/connection';
 import { MIGRATIONS } from '../../src/services/database/migrations';
+import { storeValuations } from '../../src/services/database/valuationRows';
 import { openLibrary } from '../../src/services/library';
 import { photoFiles } from '../../src/services/photos/photoFiles';
 import { thumbnailAddress } from '../../src/services/photos/thumbnails';
@@ -36,6 +37,30 @@ test('any draft comes back as it was saved, over any earlier version of it', asy
       await library.delete(first.id);
     }),
     { ...SEEDED, numRuns: 60 },
+  );
+});
+
+test('drafts that are written and read together come back as they were, whatever they have in common', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(anyDraft, { minLength: 1, maxLength: 3 }), async (kinds) => {
+      await sqlite.install();
+      const library = await start();
+      // The last differs from the first only in the type of a figure.
+      const drafts = Array.from({ length: 40 }, (_, i) => ({
+        ...kinds[i < 30 ? 0 : i % kinds.length],
+        id: `draft-${i + 10}`,
+        bookValue: i < 39 ? 1500 : { typed: '1500' },
+        photos: [],
+      }));
+      await library.change((db) =>
+        storeValuations(
+          db,
+          drafts.map((valuation) => ({ valuation })),
+        ),
+      );
+      expect(await library.getMany(drafts.map(({ id }) => id))).toEqual(drafts);
+    }),
+    { ...SEEDED, numRuns: 15 },
   );
 });
 

@@ -48,6 +48,9 @@ export async function readExport(
 ): Promise<ExportReader> {
   const records = await openRecords(source);
   const projects = new Map<string, { summary: ProjectSummary; count: number }>();
+  let valuationCount = 0;
+  /** By their places in the file. A project is held whole anyway, so that many are not read again. */
+  const checkedAssets = new Map<number, Valuation>();
 
   async function checkMembership(projectId: string, classId: string | null, place: string) {
     if (!projects.has(projectId)) {
@@ -61,9 +64,10 @@ export async function readExport(
   }
 
   async function* valuations() {
+    if (checkedAssets.size === valuationCount) return yield* checkedAssets.values();
     for await (const raw of records()) {
       if (raw.section === 'photos') return;
-      if (raw.section === 'valuations') yield valuationOf(raw);
+      if (raw.section === 'valuations') yield checkedAssets.get(raw.index) ?? valuationOf(raw);
     }
   }
 
@@ -72,7 +76,6 @@ export async function readExport(
 
     async check(takePhoto, checkpoint) {
       const recordIds = new Set<string>();
-      let valuationCount = 0;
       const listed = new Set<string>();
       const present = new Set<string>();
       let settings: Settings | undefined;
@@ -89,10 +92,12 @@ export async function readExport(
           note(recordIds, summary.id);
           projects.set(summary.id, { summary, count: 0 });
         } else if (raw.section === 'valuations') {
-          const { id, photos, projectId, classId } = readValuation(raw.data, placeOf(raw), FORMAT_VERSION);
+          const valuation = readValuation(raw.data, placeOf(raw), FORMAT_VERSION);
+          const { id, photos, projectId, classId } = valuation;
           note(recordIds, id);
           valuationCount++;
           if (projectId) await checkMembership(projectId, classId, placeOf(raw));
+          if (projectId && checkedAssets.size < LIMITS.assets) checkedAssets.set(raw.index, valuation);
           for (const photo of photos) note(listed, photo.id);
         } else {
           const { id, base64 } = readPhoto(raw.data, placeOf(raw));

@@ -105,6 +105,12 @@ function readValue(field: Field, value: unknown, place: string): unknown {
   }
 }
 
+/** Most of a record is empty texts and lists, which need no checking. */
+const isEmptyFor = ({ kind, blank }: Field, value: unknown) =>
+  value === ''
+    ? blank === '' && (kind === 'line' || kind === 'longText')
+    : value !== null && Array.isArray(value) && value.length === 0 && Array.isArray(blank);
+
 /**
  * A record's declared fields, checked for type, choice, id and limit. Ranges are not checked: a draft may
  * hold a figure that is out of range. `place` says where in the file it is.
@@ -115,7 +121,8 @@ export function readFields<Of extends Fields>(fields: Of, data: unknown, place: 
   for (const key in fields) {
     const field = fields[key]!;
     const value = (data as Record<string, unknown>)[key];
-    if (value !== null && value !== undefined) values[key] = readValue(field, value, `${place}.${key}`);
+    if (isEmptyFor(field, value)) values[key] = field.blank;
+    else if (value !== null && value !== undefined) values[key] = readValue(field, value, `${place}.${key}`);
     else if (value === null && (field.blank === null || field.kind === 'figure')) values[key] = null;
     else {
       demand(!REQUIRED.has(`${field.holder}.${key}`), `${place}.${key}`);

@@ -16,21 +16,25 @@ const FILE_FIELDS = fieldsOf('valuation', { ...RECORD_FIELDS, photos: rows(LISTE
 export function readValuation(data: unknown, place: string, formatVersion: number): Valuation {
   const record = readFields(FILE_FIELDS, data, place);
   const { asset, methodInputs } = data as { asset: unknown; methodInputs: { params?: unknown }[] };
-  const valuation = fromRecord({
-    ...record,
-    asset: readFields(ASSET_FIELDS, asset, `${place}.asset`),
-    methodInputs: record.methodInputs.map((input, i) => ({
-      ...input,
-      params: readFields(
-        METHODS[input.method].fields,
-        methodInputs[i]!.params ?? {},
-        `${place}.methodInputs[${i}].params`,
-      ),
-    })),
-    photos: record.photos
-      .sort((a, b) => a.order - b.order)
-      .map(({ order, ...photo }) => ({ ...photo, localUri: '' })),
-  });
+  const valuation = fromRecord(
+    Object.assign(record, {
+      asset: readFields(ASSET_FIELDS, asset, `${place}.asset`),
+      methodInputs: record.methodInputs.map((input, i) => ({
+        ...input,
+        params: readFields(
+          METHODS[input.method].fields,
+          methodInputs[i]!.params ?? {},
+          `${place}.methodInputs[${i}].params`,
+        ),
+      })),
+      photos:
+        record.photos.length === 0
+          ? RECORD_FIELDS.photos.blank
+          : record.photos
+              .sort((a, b) => a.order - b.order)
+              .map(({ order, ...photo }) => ({ ...photo, localUri: '' })),
+    }),
+  );
   return formatVersion === 1 ? upgradedFromFirst(valuation) : valuation;
 }
 

@@ -40,21 +40,35 @@ export const RECORD_FIELDS = fieldsOf('valuation', {
 /** A valuation as the database and the export file hold it: its inputs, with its results written beside them. */
 export type ValuationRecord = Values<typeof RECORD_FIELDS> & Pick<Valuation, 'asset'>;
 
+const KEPT_KEYS = Object.keys(KEPT_FIELDS) as (keyof Inputs)[];
+type Inputs = Values<typeof KEPT_FIELDS>;
+
+/** A new object with what a valuation and its record share. Without JIT, each copy of so many fields counts. */
+function inputsOf(source: Inputs): Inputs {
+  const inputs: Record<string, unknown> = {};
+  for (const key of KEPT_KEYS) inputs[key] = source[key];
+  return inputs as Inputs;
+}
+
 function withoutBlanks(method: MethodId, params: object): object {
   const blank: Record<string, unknown> = BLANK_PARAMS[method];
-  return Object.fromEntries(
-    Object.entries(params).filter(([name, value]) => (value ?? blank[name]) !== blank[name]),
-  );
+  const set: Record<string, unknown> = {};
+  for (const name in params) {
+    const value = params[name as never];
+    if ((value ?? blank[name]) !== blank[name]) set[name] = value;
+  }
+  return set;
 }
 
 /** A project's asset has no results of its own to write: they change with its class. */
 export function toRecord(valuation: Valuation): ValuationRecord {
-  const { override, params, ...inputs } = valuation;
+  const { override, params, asset } = valuation;
   const appraisal = valuation.projectId ? null : appraise(valuation);
-  return {
-    ...inputs,
+  return Object.assign(inputsOf(valuation), {
+    asset,
     manualOverride: override !== null,
-    includedInAverage: override ?? appraisal?.recommendation?.methods ?? [],
+    includedInAverage:
+      override ?? appraisal?.recommendation?.methods ?? RECORD_FIELDS.includedInAverage.blank,
     methodInputs: METHOD_IDS.filter((method) => appraisal || params[method] !== BLANK_PARAMS[method]).map(
       (method) => ({
         method,
@@ -67,29 +81,20 @@ export function toRecord(valuation: Valuation): ValuationRecord {
     finalValue: appraisal?.finalValue ?? null,
     headlineValue: appraisal?.headline ?? null,
     roundingStep: appraisal?.calculated?.step ?? null,
-  };
+  });
 }
 
 /** Keeps the inputs alone: results are always calculated anew. */
 export function fromRecord(record: ValuationRecord): Valuation {
-  const {
-    manualOverride,
-    includedInAverage,
-    methodInputs,
-    recommendedAverage,
-    finalValue,
-    roundingStep,
-    headlineValue,
-    ...inputs
-  } = record;
+  const { manualOverride, includedInAverage, methodInputs, asset } = record;
   const params: Record<MethodId, object> = { ...BLANK_PARAMS };
   for (const input of methodInputs) {
     const own = withoutBlanks(input.method, input.params);
     if (Object.keys(own).length > 0) params[input.method] = { ...params[input.method], ...own };
   }
-  return {
-    ...inputs,
+  return Object.assign(inputsOf(record), {
+    asset,
     override: manualOverride ? includedInAverage : null,
     params: params as MethodParams,
-  };
+  });
 }

@@ -49,7 +49,8 @@ export async function writeProject(
   checkpoint: Checkpoint = pacedCheckpoint(),
 ): Promise<void> {
   await tallyInSteps(project, stageOf(checkpoint, 0, TOTALLING_SHARE));
-  await TABLES.projects.save(db, [{ ...summaryOf(project), ...listingKeysOf(project) }]);
+  const row = { ...summaryOf(project), ...listingKeysOf(project) };
+  await (stored ? TABLES.projects.update(db, row, stored) : TABLES.projects.save(db, [row]));
 
   const before = stored?.assets ?? assetListOf([]);
   const { changed, removed } = changesSince(before, project.assets);

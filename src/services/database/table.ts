@@ -1,92 +1,109 @@
-import type { Field, Fields, Figure, Values } from '../../core/fields/field';
+import type { Fields, Values } from '../../core/fields/field';
+import { columnFor, type Column, type SqlValue } from './column';
 import { BOUND_LIST, columnOf, type Connection } from './connection';
 
-type SqlValue = string | number | null;
-
 /** Well under SQLite's limit of 32,766 for one statement. */
-const MOST_PARAMETERS = 4000;
+const MOST_PARAMETERS = 20_000;
+/** Fewer cells are read sooner than it can be learnt which of them repeat. */
+const MANY_CELLS = 2000;
 
-const CODECS = {
-  plain: {
-    // iOS and browsers would cut text off at a NUL.
-    write: (value: unknown) => (typeof value === 'string' ? value.replace(/\0/g, '') : (value as SqlValue)),
-    read: (cell: SqlValue) => cell,
-  },
-  figure: {
-    write: (value: unknown) =>
-      typeof value === 'object' && value ? (value as { typed: string }).typed : (value as SqlValue),
-    read: (cell: SqlValue): Figure => (typeof cell === 'string' ? { typed: cell } : cell),
-  },
-  json: {
-    write: (value: unknown) => (value === null ? null : JSON.stringify(value)),
-    read: (cell: SqlValue): unknown => JSON.parse(cell as string),
-  },
-  flag: { write: Number, read: Boolean },
-};
+type Cells = Record<string, SqlValue>;
 
-function codecOf({ kind }: Field) {
-  if (kind === 'figure' || kind === 'flag') return CODECS[kind];
-  return kind === 'choices' || kind === 'group' || kind === 'rows' ? CODECS.json : CODECS.plain;
+const listed = (columns: Column[], term = ({ sql }: Column) => sql) => columns.map(term).join(', ');
+
+function withValues(row: Record<string, unknown>, cells: Cells, columns: Column[]) {
+  for (const { key, read } of columns) row[key] = read(cells[key]!);
+  return row;
 }
 
-/** Lists, saves and deletes a table's rows, with a column for each field. The first key column holds the id of the row's valuation. */
+/**
+ * Lists, saves and deletes a table's rows, with a column for each field. The first key column holds the id of the
+ * row's owner. Most columns hold one value for a whole batch of assets, and that value passes between
+ * JavaScript and SQLite only once.
+ */
 export function sqlTable<Of extends Fields>(
   name: string,
   key: [owner: keyof Of & string, within?: keyof Of & string],
   fields: Of,
 ) {
   type Row = Values<Of>;
-  const columns = Object.keys(fields);
-  const codecs = Object.values(fields).map(codecOf);
-  /** What a column gives in a row that is older than the column. */
-  const blanks = Object.values(fields).map(({ kind, blank }) => (kind === 'figure' ? null : blank));
-  const quoted = (names: unknown[]) => names.map((column) => `"${column}"`).join(', ');
-  const tuple = `(${columns.map(() => '?').join(', ')})`;
-  const updates = columns
-    .filter((column) => !key.includes(column))
-    .map((column) => `"${column}" = excluded."${column}"`);
+  const columns = Object.values(fields).map(columnFor);
+  const keySql = key.map((part) => `"${part}"`).join(', ');
+  const owned = `${name} WHERE ${key[0]} IN ${BOUND_LIST}`;
+  const updates = listed(
+    columns.filter((column) => !key.includes(column.key)),
+    ({ sql }) => `${sql} = excluded.${sql}`,
+  );
+  const firstRow = `SELECT ${listed(columns)} FROM ${owned} LIMIT 1`;
+  const variation = `SELECT ${listed(columns, ({ sql }) => `max(one.${sql} IS NOT other.${sql}) AS ${sql}`)}
+    FROM (${firstRow}) AS one, (SELECT * FROM ${owned}) AS other`;
   const rowsPerStatement = Math.floor(MOST_PARAMETERS / columns.length);
+
+  function saveBatch(db: Connection, rows: Row[]) {
+    const first = rows[0]!;
+    const varying = columns.filter(
+      (column) => column.key === key[0] || rows.some((row) => row[column.key] !== first[column.key]),
+    );
+    const params = columns.flatMap((column) =>
+      varying.includes(column) ? [] : [column.write(first[column.key])],
+    );
+    for (const row of rows) for (const column of varying) params.push(column.write(row[column.key]));
+    const tuple = `(${listed(varying, () => '?')})`;
+    return db.runAsync(
+      `INSERT INTO ${name} (${listed(columns)})
+       SELECT ${listed(columns, (column) => (varying.includes(column) ? `column${varying.indexOf(column) + 1}` : '?'))}
+       FROM (VALUES ${rows.map(() => tuple).join(', ')}) WHERE true
+       ON CONFLICT (${keySql}) DO UPDATE SET ${updates}`,
+      params,
+    );
+  }
 
   return {
     /** Gives each field that is newer than the table its column. */
     async addMissingColumns(db: Connection): Promise<void> {
       const present = await columnOf(db, 'SELECT name FROM pragma_table_info(?)', [name]);
-      const missing = columns.filter((column) => !present.includes(column));
-      for (const column of missing) await db.execAsync(`ALTER TABLE ${name} ADD COLUMN "${column}" ANY`);
+      const missing = columns.filter((column) => !present.includes(column.key));
+      for (const { sql } of missing) await db.execAsync(`ALTER TABLE ${name} ADD COLUMN ${sql} ANY`);
     },
 
-    async list(db: Connection, valuationIds: string[]): Promise<Row[]> {
-      const rows = await db.getAllAsync<Record<string, unknown>>(
-        `SELECT ${quoted(columns)} FROM ${name} WHERE ${key[0]} IN ${BOUND_LIST} ORDER BY ${quoted(key)}`,
-        [JSON.stringify(valuationIds)],
-      );
-      for (const row of rows)
-        columns.forEach(
-          (column, j) =>
-            (row[column] = row[column] === null ? blanks[j] : codecs[j]!.read(row[column] as SqlValue)),
-        );
-      return rows as Row[];
+    async list(db: Connection, ownerIds: string[]): Promise<Row[]> {
+      const ids = JSON.stringify(ownerIds);
+      let varying = columns;
+      const shared = {};
+      if (ownerIds.length * columns.length >= MANY_CELLS) {
+        const [first] = await db.getAllAsync<Cells>(firstRow, [ids]);
+        if (!first) return [];
+        const [varies] = await db.getAllAsync<Cells>(variation, [ids, ids]);
+        varying = columns.filter((column) => column.key === key[0] || varies![column.key]);
+        withValues(shared, first, columns);
+      }
+      const rows = await db.getAllAsync<Cells>(`SELECT ${listed(varying)} FROM ${owned} ORDER BY ${keySql}`, [
+        ids,
+      ]);
+      return rows.map((cells) => withValues({ ...shared }, cells, varying) as Row);
     },
 
     async save(db: Connection, rows: Row[]): Promise<void> {
-      for (let from = 0; from < rows.length; from += rowsPerStatement) {
-        const batch = rows.slice(from, from + rowsPerStatement);
-        await db.runAsync(
-          `INSERT INTO ${name} (${quoted(columns)}) VALUES ${batch.map(() => tuple).join(', ')}
-           ON CONFLICT (${quoted(key)}) DO UPDATE SET ${updates.join(', ')}`,
-          batch.flatMap((row) => columns.map((column, j) => codecs[j]!.write(row[column]))),
-        );
-      }
+      for (let from = 0; from < rows.length; from += rowsPerStatement)
+        await saveBatch(db, rows.slice(from, from + rowsPerStatement));
     },
 
-    /** Deletes valuations' rows or, in an ordered table, those from a place onward. */
-    async delete(db: Connection, valuationIds: string[], fromOrder?: number): Promise<void> {
-      if (valuationIds.length === 0) return;
-      const ids = JSON.stringify(valuationIds);
-      const sql = `DELETE FROM ${name} WHERE ${key[0]} IN ${BOUND_LIST}`;
+    /** Writes those of a stored row's values that are not the ones known to be there. */
+    async update(db: Connection, row: Row, known: Partial<Row>): Promise<void> {
+      const changed = columns.filter((column) => row[column.key] !== known[column.key]);
+      await db.runAsync(
+        `UPDATE ${name} SET ${listed(changed, ({ sql }) => `${sql} = ?`)} WHERE ${key[0]} = ?`,
+        [...changed.map((column) => column.write(row[column.key])), row[key[0]] as string],
+      );
+    },
+
+    /** Deletes these owners' rows or, in an ordered table, those from a place onward. */
+    async delete(db: Connection, ownerIds: string[], fromOrder?: number): Promise<void> {
+      if (ownerIds.length === 0) return;
+      const ids = JSON.stringify(ownerIds);
       await (fromOrder === undefined
-        ? db.runAsync(sql, [ids])
-        : db.runAsync(`${sql} AND "order" >= ?`, [ids, fromOrder]));
+        ? db.runAsync(`DELETE FROM ${owned}`, [ids])
+        : db.runAsync(`DELETE FROM ${owned} AND "order" >= ?`, [ids, fromOrder]));
     },
   };
 }

@@ -1,3 +1,4 @@
+import { groupedBy } from '../../core/groupedBy';
 import type { AssetPhoto, Valuation } from '../../core/valuation';
 import { fromRecord, toRecord } from '../../documents/exchange/record';
 import type { Connection } from './connection';
@@ -7,14 +8,12 @@ import { TABLES } from './tables';
 
 type Ordered<Row> = Row & { valuationId: string; order: number };
 
+const NO_ROWS: never[] = [];
+
 /** Gives each valuation's rows, without the columns that only place them. */
 function byValuation<Row extends { valuationId: string; order?: number }>(rows: Row[]) {
-  const groups = new Map<string, Omit<Row, 'valuationId' | 'order'>[]>();
-  for (const { valuationId, order, ...row } of rows) {
-    if (!groups.has(valuationId)) groups.set(valuationId, []);
-    groups.get(valuationId)!.push(row);
-  }
-  return (id: string) => groups.get(id) ?? [];
+  const groups = groupedBy(rows, ({ valuationId }) => valuationId);
+  return (id: string) => groups.get(id)?.map(({ valuationId, order, ...row }) => row) ?? NO_ROWS;
 }
 
 /** Those of the valuations that exist, in the order of their ids. */
@@ -25,15 +24,16 @@ export async function readValuations(db: Connection, ids: string[]): Promise<Val
   const comparables = byValuation(await TABLES.comparables.list(db, ids));
   const costLines = byValuation(await TABLES.costLines.list(db, ids));
   const photos = byValuation(await TABLES.photos.list(db, ids));
-  return rows.map(({ dateKey, nameKey, searchText, ...row }) =>
-    fromRecord({
-      ...row,
-      asset: assets(row.id)[0]!,
-      methodInputs: methodInputs(row.id),
-      comparables: comparables(row.id),
-      costLines: costLines(row.id),
-      photos: photos(row.id),
-    }),
+  return rows.map((row) =>
+    fromRecord(
+      Object.assign(row, {
+        asset: assets(row.id)[0]!,
+        methodInputs: methodInputs(row.id),
+        comparables: comparables(row.id),
+        costLines: costLines(row.id),
+        photos: photos(row.id),
+      }),
+    ),
   );
 }
 
@@ -65,7 +65,9 @@ async function writeOrdered<Row extends object>(
 
 /** To be called inside a transaction. */
 export async function writeValuations(db: Connection, revisions: Revision[]): Promise<void> {
-  const records = revisions.map(({ valuation }) => ({ ...toRecord(valuation), ...listingKeysOf(valuation) }));
+  const records = revisions.map(({ valuation }) =>
+    Object.assign(toRecord(valuation), listingKeysOf(valuation)),
+  );
   await TABLES.valuations.save(db, records);
   const described = records.filter(({ asset }, i) => asset !== revisions[i]!.stored?.asset);
   await TABLES.assets.save(
