@@ -3,7 +3,10 @@ import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { openWorkspace } from '../../src/context/workspace';
+import { connect } from '../../src/services/database/connect';
 import { DATABASE_FILE } from '../../src/services/database/connection';
+import { openLibrary } from '../../src/services/library';
+import { photoFiles } from '../../src/services/photos/photoFiles';
 import { readSettings } from '../../src/services/settings';
 import { exportFile } from '../../src/services/transfer/exportFile';
 import { importFile } from '../../src/services/transfer/importFile';
@@ -107,5 +110,50 @@ test('a format 1 file keeps its value and status with a currency and dates that 
     status: 'complete',
     signer: null,
     finalValue: 393000,
+  });
+});
+
+describe.each([
+  ['fails once', (statement, failing) => statement === failing],
+  ['is the last before the app is killed', (statement, failing) => statement >= failing],
+])('when each statement of the migration in turn %s', (_, fails) => {
+  const stateOfFile = () => [
+    sqlite.rows('PRAGMA user_version'),
+    sqlite.rows('SELECT sql FROM sqlite_schema ORDER BY name'),
+    ...sqlite
+      .rows("SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name")
+      .map(([table]) => sqlite.rows(`SELECT * FROM ${table}`)),
+  ];
+
+  /** Gives how many statements were asked for, and what the next start finds. */
+  async function migrate(failing) {
+    await sqlite.install(new Uint8Array(kept('1.0.0', DATABASE_FILE)));
+    const db = await connect();
+    let statements = 0;
+    for (const name of ['execAsync', 'runAsync', 'getAllAsync']) {
+      const real = db[name].bind(db);
+      db[name] = async (sql, ...params) => {
+        let result;
+        for (const statement of name === 'execAsync' ? sql.split(';') : [sql]) {
+          if (fails(++statements, failing)) throw new Error('Injected failure');
+          result = await real(statement, ...params);
+        }
+        return result;
+      };
+    }
+    await openLibrary(db, photoFiles, nothing).catch(nothing);
+    await connect();
+    return { statements, found: stateOfFile() };
+  }
+
+  test('the library is whole in the old schema or the new, and the next start opens it', async () => {
+    const [before, after] = [await migrate(1), await migrate(Infinity)];
+    expect([before.found[0], after.found[0]]).toEqual([[[1]], [[2]]]);
+    expect(after.statements).toBeGreaterThan(100);
+    for (let failing = 1; failing <= after.statements; failing++) {
+      expect([before.found, after.found]).toContainEqual((await migrate(failing)).found);
+      await openLibrary(await connect(), photoFiles, nothing);
+      expect({ failing, found: stateOfFile() }).toEqual({ failing, found: after.found });
+    }
   });
 });
