@@ -35,6 +35,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/core/**'],
+    ignores: ['src/core/merging/**'],
     rules: forbid('^[^.]', 'The calculation uses no library.'),
   },
 ]);

@@ -8,6 +8,7 @@ const keyOf = ({ of, stamp }: History[number]) => `${of} ${stamp}`;
 
 /** The changes in one history that another has not seen. */
 export function unseenBy(other: History, history: History): History {
+  if (other.length === 0 || history.length === 0) return history;
   const seen = new Set(other.map(keyOf));
   return history.filter((change) => !seen.has(keyOf(change)));
 }

@@ -1,10 +1,12 @@
+import isEqual from 'fast-deep-equal';
 import type { History } from '../fields/history';
 import { allAssets, assetIn, assetListOf, byPosition } from '../projects/assetList';
 import type { Project } from '../projects/project';
+import { finished, mapped } from '../steps';
 import type { Valuation } from '../valuation';
 import { united, withinLimit } from './history';
 import { mergeRecord, type Both, type Difference, type Judge, type Side } from './mergeRecord';
-import { ASSET, isSame, PROJECT, type Kind } from './units';
+import { ASSET, PROJECT, type Kind } from './units';
 
 export interface Choices {
   /** By each conflict's key. */
@@ -20,8 +22,9 @@ function partsOfLostSplits(assets: Map<string, Valuation>, sides: Project[]): Se
   const partsOf = (id: string) =>
     sides.flatMap((side) => assetIn(side.assets, id)?.splitInto ?? []).map((part) => part.id);
   const lost = new Set<string>();
-  for (const { id, splitInto } of assets.values())
-    for (const part of partsOf(id)) if (!splitInto.some((kept) => kept.id === part)) lost.add(part);
+  for (const { id, splitInto } of sides.flatMap((side) => allAssets(side.assets)))
+    for (const part of splitInto)
+      if (assets.get(id)?.splitInto.every((kept) => kept.id !== part.id)) lost.add(part.id);
   // Those that lost earlier are on record without a deletion, for a file that has them without their line.
   const chosen = new Set([...assets.values()].flatMap(({ splitInto }) => splitInto.map(({ id }) => id)));
   for (const { id, changes } of sides.flatMap(({ deletedAssets }) => deletedAssets))
@@ -35,7 +38,7 @@ const SET_BY_SPLIT = ['sighting', 'condition', 'historicalCost'];
 
 const isOverSplit = ({ fields, mine, theirs }: Difference) =>
   fields.some(({ name }) => name === 'splitInto') &&
-  !isSame((mine as Valuation).splitInto, (theirs as Valuation).splitInto);
+  !isEqual((mine as Valuation).splitInto, (theirs as Valuation).splitInto);
 
 /** A class or a series that one side deleted stays while anything of the other side's uses it. */
 function withThoseInUse<Row extends { id: string }>(
@@ -52,7 +55,7 @@ function withThoseInUse<Row extends { id: string }>(
  * Takes into my version of a project all that changed in theirs alone. What both changed, or one changed and the
  * other deleted, is a conflict, and stays as mine until `choices` names it. Status and dates are left as mine.
  */
-export function mergeProjects(mine: Project, theirs: Project, choices?: Choices) {
+export function* mergeInSteps(mine: Project, theirs: Project, choices?: Choices) {
   const incoming: Difference[] = [];
   const conflicts: Difference[] = [];
   const disputedLines = new Set<string>();
@@ -84,13 +87,13 @@ export function mergeProjects(mine: Project, theirs: Project, choices?: Choices)
   const [own, others] = [historiesOf(mine), historiesOf(theirs)];
   const assets = new Map<string, Valuation>();
   const deleted = new Map<string, History>();
-  for (const id of new Set([...own.keys(), ...others.keys()])) {
+  yield* mapped([...new Set([...own.keys(), ...others.keys()])], (id) => {
     const histories = { mine: own.get(id) ?? [], theirs: others.get(id) ?? [] };
     const sides = { mine: assetIn(mine.assets, id), theirs: assetIn(theirs.assets, id) };
     const [asset, changes] = merge(ASSET, id, sides, histories);
     if (asset) assets.set(id, asset.changes === changes ? asset : { ...asset, changes });
     else deleted.set(id, changes);
-  }
+  });
   const lostParts = partsOfLostSplits(assets, [mine, theirs]);
   for (const id of lostParts) {
     assets.delete(id);
@@ -128,3 +131,6 @@ export function mergeProjects(mine: Project, theirs: Project, choices?: Choices)
   });
   return { project, incoming: [...incoming.filter(takesEffect), ...partsGoing], conflicts };
 }
+
+export const mergeProjects = (...versions: Parameters<typeof mergeInSteps>) =>
+  finished(mergeInSteps(...versions));

@@ -1,10 +1,12 @@
+import isEqual from 'fast-deep-equal';
 import { ASSET_FIELDS } from '../fields/asset';
 import type { Field, Fields } from '../fields/field';
 import { RATE_FIELDS, type ExchangeRate } from '../fields/shared';
-import { heldIn } from '../fields/valueIn';
-import { METHODS } from '../methods';
+import { groupedBy } from '../groupedBy';
+import { METHODS, type MethodId } from '../methods';
 import { CLASS_FIELDS, PROJECT_FIELDS, SERIES_FIELDS, type ProjectRecord } from '../projects/project';
 import { PROJECT_WIDE } from '../projects/resolve';
+import { remembered } from '../remembered';
 import { PHOTO_FIELDS, VALUATION_FIELDS, type Valuation } from '../valuation';
 
 /** Fields that merge as one, because one side's figure would be misread with the other side's unit or currency. */
@@ -20,7 +22,8 @@ export interface Kind<Item = never> {
   /** Its lists whose rows merge one by one. Any other list merges whole. */
   lists: Record<string, Kind>;
   idOf(item: Item): string;
-  read(item: Item, field: Field): unknown;
+  /** The part of it in which a holder's fields are. */
+  partOf(item: Item, holder: string): object;
   write(item: Item, field: Field, value: unknown): object;
 }
 
@@ -66,7 +69,7 @@ const flat = (name: Kind['name'], fields: Fields, lists: Kind['lists'] = {}): Ki
   lists,
   units: unitsOf([fields], Object.keys(lists)),
   idOf: ({ id }) => id,
-  read: (item, { key }) => item[key as 'id'],
+  partOf: (item) => item,
   write: (item, { key }, value) => ({ ...item, [key]: value }),
 });
 
@@ -88,7 +91,8 @@ export const ASSET: Kind<Valuation> = {
     [...PROJECT_WIDE, 'photos'],
   ),
   idOf: ({ id }) => id,
-  read: heldIn,
+  partOf: (asset, holder) =>
+    holder === 'valuation' ? asset : holder === 'asset' ? asset.asset : asset.params[holder as MethodId],
   write(asset, { holder, key }, value) {
     if (holder === 'valuation') return { ...asset, [key]: value };
     if (holder === 'asset') return { ...asset, asset: { ...asset.asset, [key]: value } };
@@ -97,18 +101,31 @@ export const ASSET: Kind<Valuation> = {
   },
 };
 
-/** Stored values are plain data. */
-export function isSame(a: unknown, b: unknown): boolean {
-  if (a === b || typeof a !== 'object' || typeof b !== 'object' || !a || !b) return a === b;
-  const keys = Object.keys(a) as never[];
-  return keys.length === Object.keys(b).length && keys.every((key) => isSame(a[key], b[key]));
-}
+export const readField = <Item>(kind: Kind<Item>, item: Item, { holder, key }: Field): unknown =>
+  kind.partOf(item, holder)[key as never];
+
+/** Each field's key beside its unit, under their holder. */
+const keysByHolder = remembered((units: Unit[]) => [
+  ...groupedBy(
+    units.flatMap((unit) => unit.fields.map(({ holder, key }) => ({ holder, key, unit }))),
+    ({ holder }) => holder,
+  ).values(),
+]);
 
 /** The units in which two versions of a record differ. */
-export const unitsApart = <Item>({ units, read }: Kind<Item>, a: Item, b: Item): Unit[] =>
-  a === b
-    ? []
-    : units.filter(({ fields }) => fields.some((field) => !isSame(read(a, field), read(b, field))));
+export function unitsApart<Item>({ units, partOf }: Kind<Item>, a: Item, b: Item): Unit[] {
+  const apart: Unit[] = [];
+  for (const keys of keysByHolder(units)) {
+    const { holder } = keys[0]!;
+    const one = partOf(a, holder) as Record<string, unknown>;
+    const other = partOf(b, holder) as Record<string, unknown>;
+    if (one === other) continue;
+    for (const { key, unit } of keys)
+      if (one[key] !== other[key] && !isEqual(one[key], other[key]) && !apart.includes(unit))
+        apart.push(unit);
+  }
+  return apart.sort((x, y) => units.indexOf(x) - units.indexOf(y));
+}
 
 /** One of a record's lists, by its rows' ids and in their order. */
 export const rowsOf = (item: unknown, key: string, kind: Kind) =>

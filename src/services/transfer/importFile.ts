@@ -92,8 +92,9 @@ export const importFile = (
     if (mayMerge)
       for await (const item of reader.contents(() => report(++steps))) {
         if (!('summary' in item)) continue;
-        const mine = await library.read((db) => otherVersionOf(db, item, () => report(steps)));
-        const decision = mine && (await decisionOn(mine, partWithFiles(item), decide));
+        const pause = () => report(steps);
+        const mine = await library.read((db) => otherVersionOf(db, item, pause));
+        const decision = mine && (await decisionOn(mine, partWithFiles(item), decide, pause));
         if (decision && decision !== 'copy') merges.set(item.summary.id, decision);
       }
 

@@ -1,11 +1,13 @@
 import { UNSIGNED } from '../../core/lifecycle';
 import { isEdited } from '../../core/merging/history';
-import { mergeProjects, type Choices } from '../../core/merging/mergeProjects';
+import { mergeInSteps, type Choices } from '../../core/merging/mergeProjects';
 import type { Difference, Side } from '../../core/merging/mergeRecord';
 import { mergeRefusal } from '../../core/merging/mergeRefusal';
 import { allAssets, assetIn } from '../../core/projects/assetList';
 import type { Project } from '../../core/projects/project';
+import { tallyInSteps } from '../../core/projects/totals';
 import { Refusal } from '../../core/refusal';
+import { paced } from '../../core/steps';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { importedProject } from '../../documents/exchange/projectRecord';
 import type { ProjectPart } from '../../documents/exchange/readExport';
@@ -31,7 +33,7 @@ export interface MergeOffer {
 /** Answers with a side for each conflict's key, or asks for a copy. It cancels the whole import by throwing. */
 export type Decide = (offer: MergeOffer) => Promise<'copy' | ReadonlyMap<string, Side>>;
 
-function mergeOf(mine: Project, part: ProjectPart, choices?: Choices) {
+async function mergeOf(mine: Project, part: ProjectPart, checkpoint: Checkpoint, choices?: Choices) {
   const { summary, assets } = inIdsOf(mine, part);
   const theirs = importedProject(
     summary,
@@ -41,7 +43,11 @@ function mergeOf(mine: Project, part: ProjectPart, choices?: Choices) {
         : asset,
     ),
   );
-  const offer: MergeOffer = { mine, theirs, ...mergeProjects(mine, theirs, choices) };
+  const offer: MergeOffer = {
+    mine,
+    theirs,
+    ...(await paced(mergeInSteps(mine, theirs, choices), checkpoint)),
+  };
   const isChanged = isEdited(mine, offer.project);
   const bringsNews = isChanged || offer.conflicts.length > 0;
   if (bringsNews) offer.refusal = mergeRefusal(mine, theirs, offer.project);
@@ -49,11 +55,18 @@ function mergeOf(mine: Project, part: ProjectPart, choices?: Choices) {
 }
 
 /** Asks, unless the file has nothing to merge and is no earlier or signed state that might be wanted as a copy. */
-export async function decisionOn(mine: Project, part: ProjectPart, decide: Decide): ReturnType<Decide> {
-  const { offer, bringsNews } = mergeOf(mine, part);
+export async function decisionOn(
+  mine: Project,
+  part: ProjectPart,
+  decide: Decide,
+  checkpoint: Checkpoint,
+): ReturnType<Decide> {
+  const { offer, bringsNews } = await mergeOf(mine, part, checkpoint);
   const { theirs } = offer;
   const isSignedThereOnly = theirs.status === 'complete' && mine.status === 'draft';
-  return bringsNews || isSignedThereOnly || isEdited(theirs, mine) ? decide(offer) : new Map();
+  if (!bringsNews && !isSignedThereOnly && !isEdited(theirs, mine)) return new Map();
+  for (const version of [mine, offer.project]) await tallyInSteps(version, checkpoint);
+  return decide(offer);
 }
 
 /**
@@ -66,9 +79,12 @@ export async function mergeProject(
   sides: Choices['sides'],
   checkpoint: Checkpoint,
 ) {
-  const mine = await readProject(db, part.summary.id, stageOf(checkpoint, 0, 0.5));
+  const mine = await readProject(db, part.summary.id, stageOf(checkpoint, 0, 0.3));
   if (!mine) throw new Refusal({ id: 'valuationGone' });
-  const { offer, isChanged, bringsNews } = mergeOf(mine, part, { sides, stamp: editStamp() });
+  const { offer, isChanged, bringsNews } = await mergeOf(mine, part, stageOf(checkpoint, 0.3, 0.5), {
+    sides,
+    stamp: editStamp(),
+  });
   if (offer.refusal) throw offer.refusal;
 
   const merged = await withFreeIds(db, offer.project, mine);

@@ -2,6 +2,7 @@ import type { Field } from '../../../core/fields/field';
 import type { ExchangeRate } from '../../../core/fields/shared';
 import { unseenBy } from '../../../core/merging/history';
 import type { Both, Difference, Side } from '../../../core/merging/mergeRecord';
+import { readField } from '../../../core/merging/units';
 import { assetIn } from '../../../core/projects/assetList';
 import type { Project } from '../../../core/projects/project';
 import type { AssetPhoto, Valuation } from '../../../core/valuation';
@@ -41,7 +42,7 @@ export function photosIn({ kind, fields, mine, theirs }: Difference): AssetPhoto
 }
 
 const readerOf = (difference: Difference, side: Side) => (field: Field) =>
-  difference.kind.read(difference[side] as never, field);
+  readField(difference.kind, difference[side] as never, field);
 
 /** What it takes to print one side's values. */
 function viewFrom(side: Side, difference: Difference, versions: Versions, locale: Locale) {
