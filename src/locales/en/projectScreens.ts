@@ -17,8 +17,6 @@ export const projectScreens = {
     indices: 'Indices and rates',
     series_one: '{{total}} index',
     series_other: '{{total}} indices',
-    working: 'Updating the assets…',
-    failed: 'Nothing was changed',
   },
   projectCurrency: {
     oldSeries: 'Price indices stay with {{from}}.',

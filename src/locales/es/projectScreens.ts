@@ -21,8 +21,6 @@ export const projectScreens: Translation<typeof english> = {
     indices: 'Índices y divisas',
     series_one: '{{total}} índice',
     series_other: '{{total}} índices',
-    working: 'Actualizando los bienes…',
-    failed: 'No se cambió nada',
   },
   projectCurrency: {
     oldSeries: 'Los índices de precios siguen siendo de {{from}}.',

@@ -32,8 +32,8 @@ export const ArrivalCard = memo(function ArrivalCard({
     .flatMap((difference) => describeIncoming(difference, offer, locale));
   return (
     <PlainCard>
-      <View style={layouts.row}>
-        <AppText kind="cardTitle" numberOfLines={2} style={layouts.fill}>
+      <View style={layouts.spread}>
+        <AppText kind="cardTitle" numberOfLines={2}>
           {ownerName(ownerId, offer, locale)}
         </AppText>
         {change !== 'project' && <Badge label={t(`merge.badge.${change}`)} tone={CHANGE_TONES[change]} />}

@@ -9,7 +9,7 @@ export function LinkCard({ icon, label, aside, onPress }: IconButtonSpec & { asi
       <Icon name={icon} size="title" />
       <View style={[layouts.fill, layouts.spread]}>
         <AppText kind="cardTitle">{label}</AppText>
-        <AppText kind="caption" colour="secondary" numberOfLines={1}>
+        <AppText kind="caption" colour="secondary" numberOfLines={2}>
           {aside}
         </AppText>
       </View>

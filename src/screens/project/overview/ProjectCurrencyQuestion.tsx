@@ -1,5 +1,4 @@
-import { Dialog } from '../../../components/feedback/Dialog';
-import { RadioRows } from '../../../components/fields/choices';
+import { OwnCurrencyQuestion } from '../../../components/fields/OwnCurrencyQuestion';
 import { useLocale } from '../../../context/settings';
 import { amountsWithoutCurrency } from '../../../core/projects/ownCurrency';
 import type { Project } from '../../../core/projects/project';
@@ -21,24 +20,11 @@ export function ProjectCurrencyQuestion({ project, to, onAnswer, onClose }: Proj
   const codes = { from: project.currency, to };
   const { adopted, book } = amountsWithoutCurrency(project);
   const consequences = (answer: Answer) => [
-    t(`ownCurrency.${answer}`, codes),
     adopted > 0 && t(`projectCurrency.${answer}Adopted`, { ...codes, ...counted(adopted, locale) }),
     book > 0 && t(`projectCurrency.${answer}Book`, { ...codes, ...counted(book, locale) }),
     project.indexSeries.length > 0 && t(`projectCurrency.${answer}Series`, codes),
   ];
   return (
-    <Dialog title={t('ownCurrency.question', codes)} text={t('ownCurrency.consequence')} onDismiss={onClose}>
-      <RadioRows<Answer>
-        label={t('ownCurrency.question', codes)}
-        options={['old', 'new']}
-        value={null}
-        nameOf={(answer) => t('ownCurrency.answer', { currency: answer === 'old' ? codes.from : to })}
-        hintOf={(answer) => consequences(answer).filter(Boolean).join(' ')}
-        onChange={(answer) => {
-          onClose();
-          onAnswer(answer);
-        }}
-      />
-    </Dialog>
+    <OwnCurrencyQuestion {...codes} consequencesOf={consequences} onAnswer={onAnswer} onClose={onClose} />
   );
 }

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { Dialog } from '../../../components/feedback/Dialog';
 import { useTransfer } from '../../../components/feedback/useTransfer';
 import { IconButton } from '../../../components/layout';
-import { useStack } from '../../../context/routes';
+import { useRouteId, useStack } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useProjectEditor } from '../../../context/workspace';
-import type { ProjectEntry } from '../../../services/database/listing';
 import { ActionMenu, type MenuSpec } from '../../library/ActionMenu';
 import { deletionWarning } from '../../library/libraryWords';
 import { shownTitle } from '../../library/shownTitle';
@@ -16,16 +15,17 @@ export function ProjectMenu() {
   const locale = useLocale();
   const { t } = locale;
   const { current } = useProjectEditor();
+  const id = useRouteId();
   const stack = useStack();
   const toLibrary = () => stack.popTo('Library');
   const { duplicate, remove, dialog } = useWholeProject(toLibrary, toLibrary);
   const transfer = useTransfer();
   const [menu, setMenu] = useState<MenuSpec | null>(null);
-  const [doomed, setDoomed] = useState<ProjectEntry | null>(null);
+  const [warning, setWarning] = useState<ReturnType<typeof deletionWarning> | null>(null);
 
   function open() {
-    const { id, title, assets } = current();
-    const entry = { kind: 'project', id, title, assetCount: assets.places.size } as ProjectEntry;
+    const { title, assets } = current();
+    const entry = { kind: 'project', title, assetCount: assets.places.size } as const;
     const { name, marks, whole } = shownTitle(entry, locale);
     setMenu({
       title: name,
@@ -45,7 +45,12 @@ export function ProjectMenu() {
             }),
         },
         { icon: 'content-duplicate', label: t('library.duplicate'), onPress: () => duplicate(id) },
-        { icon: 'delete-outline', label: t('action.delete'), colour: 'red', onPress: () => setDoomed(entry) },
+        {
+          icon: 'delete-outline',
+          label: t('action.delete'),
+          colour: 'red',
+          onPress: () => setWarning(deletionWarning(entry, locale)),
+        },
       ],
     });
   }
@@ -54,11 +59,11 @@ export function ProjectMenu() {
     <>
       <IconButton icon="dots-vertical" label={t('overview.menu')} onPress={open} />
       {menu && <ActionMenu {...menu} onDismiss={() => setMenu(null)} />}
-      {doomed && (
+      {warning && (
         <Dialog
-          {...deletionWarning(doomed, locale)}
-          confirm={{ label: t('action.delete'), colour: 'red', onPress: () => remove(doomed.id) }}
-          onDismiss={() => setDoomed(null)}
+          {...warning}
+          confirm={{ label: t('action.delete'), colour: 'red', onPress: () => remove(id) }}
+          onDismiss={() => setWarning(null)}
         />
       )}
       {transfer.dialog}

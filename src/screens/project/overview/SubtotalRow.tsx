@@ -20,9 +20,9 @@ interface SubtotalRowProps {
 export function SubtotalRow({ name, totals, remark, lack, onPress }: SubtotalRowProps) {
   const locale = useLocale();
   const hasValue = totals.valued > 0;
-  const caption = (text: string | undefined, colour: Colour) =>
+  const caption = (text: string | undefined, colour: Colour, isFigure = false) =>
     text ? (
-      <AppText kind="caption" colour={colour}>
+      <AppText kind="caption" colour={colour} isFigure={isFigure}>
         {text}
       </AppText>
     ) : null;
@@ -37,7 +37,7 @@ export function SubtotalRow({ name, totals, remark, lack, onPress }: SubtotalRow
         </AppText>
       </View>
       {caption(describeCounts(totals, locale), 'secondary')}
-      {caption(remark, 'secondary')}
+      {caption(remark, 'secondary', true)}
       {caption(lack, 'amber')}
     </View>
   );

@@ -23,7 +23,7 @@ function costRemark(costs: SlowFigures['costs'] | undefined, { t, print }: Local
   return (costs ? Object.entries(costs) : [])
     .flatMap(([key, { total, isPartial }]) => {
       if (total === null) return [];
-      const sum = `${names[key as keyof typeof names]}\u00a0${print.cents(total)}`;
+      const sum = `${names[key as keyof typeof names]} ${print.cents(total)}`;
       return isPartial ? t('projectResults.partial', { sum }) : sum;
     })
     .join('\n');
@@ -37,6 +37,7 @@ export function ByClassPanel({ project, figures }: LedgerProps) {
     classTotals(project).filter((row) => row.totals.valued + row.totals.unvalued > 0),
   );
   const totals = totalsOf(project);
+  const costs = costRemark(figures?.costs, locale);
   const list = (['missing', 'excluded'] as const)
     .filter((sighting) => totals[sighting] > 0)
     .map((sighting) => t(`projectResults.${sighting}`, counted(totals[sighting], locale)))
@@ -63,7 +64,11 @@ export function ByClassPanel({ project, figures }: LedgerProps) {
               {print.money(totals.total)}
             </AppText>
           </View>
-          <FieldRemark hint={costRemark(figures?.costs, locale)} />
+          {costs !== '' && (
+            <AppText kind="caption" colour="secondary" isFigure>
+              {costs}
+            </AppText>
+          )}
           <FieldRemark hint={list && t('projectResults.outside', { list })} />
         </View>
       </View>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { AppText, layouts, Panel } from '../../../components/layout';
+import { FIGURE_GROWTH } from '../../../constants/tokens';
 import { useLocale } from '../../../context/settings';
 import { stepsStated, type ReconciliationStep } from '../../../core/projects/reconciliation';
 import { counted } from '../../../locales/names';
@@ -25,7 +26,7 @@ function StepRow({ step: { id, lines, units, withoutCost, costs } }: { step: Rec
         )}
       </View>
       {lines > 0 && (
-        <AppText kind="caption" colour="secondary">
+        <AppText kind="caption" colour="secondary" isFigure>
           {details.filter(Boolean).join(' · ')}
         </AppText>
       )}
@@ -38,7 +39,7 @@ export function ReconciliationPanel({ figures: { reconciliation, coverage } }: {
   const { t } = useLocale();
   return (
     <Panel icon="clipboard-check-outline" title={t('reconciliation.title')}>
-      {coverage !== '' && <AppText>{coverage}</AppText>}
+      {coverage !== '' && <AppText maxFontSizeMultiplier={FIGURE_GROWTH}>{coverage}</AppText>}
       <View>
         {stepsStated(reconciliation).map((step) => (
           <StepRow key={step.id} step={step} />
