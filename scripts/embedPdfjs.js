@@ -1,13 +1,23 @@
-// Runs after install. Turns pdf.js's sources into strings that the report preview can put in a web view.
+// Runs after install. Turns pdf.js's sources into strings that the report preview unpacks in its web view.
+const { buildSync } = require('esbuild');
 const { readFileSync, writeFileSync } = require('node:fs');
+const { gzipSync } = require('node:zlib');
 
-/** ASCII only, which Hermes stores at one byte a character, and with nothing that would end a script element. */
-const sourceOf = (name) =>
-  readFileSync(require.resolve(`pdfjs-dist/legacy/build/${name}`), 'utf8')
-    .replace(/[\u0080-\uffff]/g, (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`)
-    .replace(/<(?=\/script|!--)/gi, '\\x3c');
+/** Two fifths of the source's size, and ASCII, which Hermes stores at one byte a character. */
+const packed = (name) =>
+  gzipSync(readFileSync(require.resolve(`pdfjs-dist/legacy/build/${name}`))).toString('base64');
+
+/** What unpacks them, since DecompressionStream has reported faults on iOS 16.4. */
+const fflate = buildSync({
+  stdin: { contents: "export { gunzipSync } from 'fflate';", resolveDir: '.' },
+  globalName: 'fflate',
+  target: 'es2020',
+  bundle: true,
+  minify: true,
+  write: false,
+}).outputFiles[0].text;
 
 writeFileSync(
   'src/documents/report/pdfjs.generated.json',
-  JSON.stringify({ library: sourceOf('pdf.min.mjs'), worker: sourceOf('pdf.worker.min.mjs') }),
+  JSON.stringify({ fflate, library: packed('pdf.min.mjs'), worker: packed('pdf.worker.min.mjs') }),
 );

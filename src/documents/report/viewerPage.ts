@@ -4,12 +4,19 @@ import pdfjs from './pdfjs.generated.json';
 /** A multiple of four, so that each piece decodes by itself. */
 const PIECE_LENGTH = 256 * 1024;
 
-/** Runs in the web view, after pdf.js. Only pages near the screen are drawn, since each canvas takes about 8 MB. */
+/** Runs in the web view. Only pages near the screen are drawn, since each canvas takes about 8 MB. */
 const VIEWER_SCRIPT = `
 const CANVAS_WIDTH = 1240;
 const tell = (message) => window.ReactNativeWebView.postMessage(message);
 const pages = document.querySelector('main');
 const pieces = [];
+const bytesOf = (binary) => new Uint8Array(binary.length).map((_, i) => binary.charCodeAt(i));
+
+const run = (packed) => new Promise((resolve) => {
+  window.onRun = resolve;
+  const textContent = new TextDecoder().decode(fflate.gunzipSync(bytesOf(atob(packed)))) + '\\n;onRun();';
+  document.head.append(Object.assign(document.createElement('script'), { type: 'module', textContent }));
+});
 
 async function draw(frame, page) {
   const viewport = page.getViewport({ scale: CANVAS_WIDTH / page.getViewport({ scale: 1 }).width });
@@ -20,8 +27,7 @@ async function draw(frame, page) {
 }
 
 async function open() {
-  const bytes = pieces.splice(0).join('');
-  const data = new Uint8Array(bytes.length).map((_, i) => bytes.charCodeAt(i));
+  const data = bytesOf(pieces.splice(0).join(''));
   const pdf = await pdfjsLib.getDocument({ data, isEvalSupported: false, useWasm: false }).promise;
   for (let number = 1; number <= pdf.numPages; number++) {
     const page = await pdf.getPage(number);
@@ -44,10 +50,10 @@ window.viewer = {
     scrollTo((pages.offsetWidth - innerWidth) / 2, middle * pages.offsetHeight - innerHeight / 2);
   },
 };
-tell('ready');
+run('${pdfjs.worker}')
+  .then(() => run('${pdfjs.library}'))
+  .then(() => tell('ready'), () => tell('failed'));
 `;
-
-const inline = (source: string) => `<script type="module">${source}</script>`;
 
 /**
  * A page that shows a PDF with no request, since Android's web view cannot show one by itself. It posts
@@ -64,7 +70,8 @@ export const viewerPage = (): string => `<!doctype html>
   canvas { display: block; width: 100%; }
 </style>
 <main></main>
-${inline(pdfjs.worker)}${inline(pdfjs.library)}${inline(VIEWER_SCRIPT)}`;
+<script>${pdfjs.fflate}</script>
+<script type="module">${VIEWER_SCRIPT}</script>`;
 
 /** The scripts that hand a PDF to that page. Each ends in true, as a web view's injected scripts must. */
 export function feedScripts(base64: string): string[] {
