@@ -15,13 +15,23 @@ interface RunningTotalProps {
 /** The total in a screen's bar, with how many assets it lacks. */
 export function RunningTotal({ name, totals, currency, isBehind }: RunningTotalProps) {
   const locale = useLocale();
+  const label = totalLabel(totals, locale, name);
+  const amount = `${currency} ${locale.print.money(totals.total)}`;
   return (
-    <View role="status" aria-live="polite" aria-busy={isBehind} accessible style={layouts.spread}>
+    // Without a label, Android would go on reading "busy" in the total's place.
+    <View
+      role="status"
+      aria-live="polite"
+      aria-label={`${label}: ${amount}`}
+      aria-busy={isBehind}
+      accessible
+      style={layouts.spread}
+    >
       <AppText kind="strong" numberOfLines={2}>
-        {totalLabel(totals, locale, name)}
+        {label}
       </AppText>
       <AppText kind="section" colour={isBehind ? 'secondary' : 'green'} isFigure style={layouts.trailing}>
-        {`${currency} ${locale.print.money(totals.total)}`}
+        {amount}
       </AppText>
     </View>
   );
