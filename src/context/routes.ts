@@ -5,6 +5,7 @@ import type { Valuation } from '../core/valuation';
 import type { ByteSource } from '../documents/byteSource';
 import type { WalkView } from '../core/visit/walk';
 import type { CellGrid } from '../documents/tables/grid/grid';
+import type { FollowCopy } from '../services/pickFile';
 
 /** The field that a screen is to show, and its comparable or cost line, counted from 1. */
 type SoughtField = { field?: string; row?: number };
@@ -15,8 +16,11 @@ type OfRecord = { id: string };
 /** A file that another app, or a drop, has handed over. */
 export interface IncomingFile {
   name: string;
-  /** Runs a task on its bytes. */
-  withSource<Result>(task: (source: ByteSource) => Promise<Result>): Promise<Result>;
+  /** Runs a task on its bytes. Gives null when its copying was given up. */
+  withSource<Result>(
+    task: (source: ByteSource) => Promise<Result>,
+    follow?: FollowCopy,
+  ): Promise<Result | null>;
   /** Called once, when it has been imported or turned down. */
   release?(): void;
 }

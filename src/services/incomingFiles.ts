@@ -38,6 +38,6 @@ export function watchOpenedFiles(onOpened: (address: string) => void): () => voi
 export const openedFile = (address: string, unnamed: string) => ({
   name: /[^/:]+\.[a-z]\w*$/i.exec(nameIn(address))?.[0] ?? unnamed,
   withSource: <Result>(task: (source: ByteSource) => Promise<Result>, follow?: FollowCopy) =>
-    withCopyOf({ uri: address }, task, follow) as Promise<Result>,
+    withCopyOf({ uri: address }, task, follow),
   release: () => void clearInbox((name) => name === nameIn(address)),
 });

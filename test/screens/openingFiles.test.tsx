@@ -59,6 +59,17 @@ test('a file opened over a valuation saves what was typed, and can be turned dow
   expect(screen.getByText(QUESTION)).toBeOnTheScreen();
 });
 
+test('a file that is slow to arrive can be cancelled', async () => {
+  await launch();
+  await open(await handedOver());
+  copyAsync.mockReturnValueOnce(new Promise(() => undefined));
+  await tap('Import');
+  await screen.findByRole('progressbar', { name: 'Copying the file…' });
+  await tap('Cancel');
+  await screen.findByText('Cancelled. Nothing was changed.');
+  expect([titles(), copiesLeft()]).toEqual([[], []]);
+});
+
 test('unapplied entries are not discarded unasked', async () => {
   await launch(machineShop);
   await go(/^Machine shop/, /Assets/, 'Add', 'By hand');

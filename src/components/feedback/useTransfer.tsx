@@ -94,7 +94,7 @@ export function useTransfer(onExported?: () => void) {
   const importValuations = (onImported: () => void, file?: IncomingFile) =>
     run(async () => {
       const outcome = await (file
-        ? file.withSource(importSource).finally(() => file.release?.())
+        ? file.withSource(importSource, followCopy).finally(() => file.release?.())
         : withPickedFile(importSource, followCopy));
       if (!outcome) return;
       onImported();
