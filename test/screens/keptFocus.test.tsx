@@ -131,4 +131,17 @@ describe('with the keyboard up', () => {
     await keyboard('Hide', 0);
     expect(barButtons()).toBe(2);
   });
+
+  test.each([
+    ['gives way on a small phone', 375, 667, 260, 0],
+    ['stays on a larger one', 390, 844, 336, 1],
+  ])('the site visit’s bar %s', async (_, width, height, keyboardHeight, buttons) => {
+    Dimensions.set({ window: { ...usual, width, height } });
+    await launch(machineShop);
+    await go(SHOP, /^Site visit/);
+    await keyboard('Show', keyboardHeight);
+    expect(screen.queryAllByText('An asset not in the register')).toHaveLength(buttons);
+    await keyboard('Hide', 0);
+    expect(screen.getByText('An asset not in the register')).toBeVisible();
+  });
 });

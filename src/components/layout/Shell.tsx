@@ -51,7 +51,7 @@ export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
             <ToastOutlet />
           </View>
           {bar ? (
-            <GivesWay role="contentinfo" style={styles.footer}>
+            <GivesWay role="contentinfo" isUnderList={isFixed} style={styles.footer}>
               <View style={[layouts.content, styles.bar]}>{bar}</View>
             </GivesWay>
           ) : null}
