@@ -14,7 +14,9 @@ export function isFigure(cell: ShownCell | undefined): boolean {
 
 /** A dash or "n/a", where a figure is missing. */
 export const saysNothing = ({ text }: ShownCell): boolean =>
-  /^(?:[\s\-–—.?*]+|#?n\W?[ade]\W?|s\W[di]\W?|null|nan)$/i.test(text);
+  /^(?:[\s\-–—.?*]+|#?n\W?[ade]\W?|s\W[di]\W?|null|nan|no aplica|not applicable|sin (?:marca|modelo|datos?))$/i.test(
+    text,
+  );
 
 /** How many figures a line has, counting no further than `enough`. */
 export function figureCount({ cells }: GridLine, enough = 3): number {

@@ -13,6 +13,18 @@ export interface Group {
   location: string;
 }
 
+/** Without its sums, or what an export prints on every line. */
+function headingOf(
+  { source, label, hasAmount, isDescribed }: LineFacts,
+  next: LineFacts | undefined,
+): string {
+  if (hasAmount) return label;
+  const cells = source.cells.filter(
+    (cell, place) => !isDescribed || cell?.text === label || cell?.text !== next?.source.cells[place]?.text,
+  );
+  return textOf({ ...source, cells });
+}
+
 /** Each asset's group: named by the heading over it, or else by the subtotal under it. */
 export function groupsOf(lines: LineFacts[], { titles }: Block): Group[] {
   const groups: Group[] = [];
@@ -31,9 +43,9 @@ export function groupsOf(lines: LineFacts[], { titles }: Block): Group[] {
   )
     open(textOf(title));
 
-  for (const line of lines) {
+  for (const [i, line] of lines.entries()) {
     if (!line.verdict) groups.push(group);
-    else if (line.verdict === 'groupHeading') open(line.hasAmount ? line.label : textOf(line.source));
+    else if (line.verdict === 'groupHeading') open(headingOf(line, lines[i + 1]));
     else if (line.verdict === 'total' && !isCarriedOver(line.label)) {
       const name = totalNamedBy(line) ?? groupNamedBy(line.label).name;
       const isHeaded = group.class !== '';

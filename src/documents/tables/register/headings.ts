@@ -21,7 +21,7 @@ const DISPOSAL = 'disposal disposed sale sold baja baixa venta venda';
 const SUPPLIER = 'supplier vendor proveedor fornecedor';
 const PERSON = `${SUPPLIER} respons\\S* custodi\\S* employee empleado user usuario resguard\\S*
   company empresa`;
-const PAPER = 'invoice factura fatura nota nf order orden p.liza po';
+const PAPER = 'invoice factura fatura nota nf order orden p.liza po transaction documento? doc';
 const CLASS = `\\S*class clase classe \\S*category categor.a cla(?:s|ss)ifica\\S* group grupo rubro fam.lia family`;
 const ACCOUNT = 'account acct gl cuenta cta conta';
 const PLACE = `\\S*location ubicaci.n localiza\\S* local lugar site sitio`;
@@ -40,12 +40,13 @@ export const WORDS = {
     harmless: anyOf(`${OF_THING} ${YEAR} month mes service placed on dd mm yy yyyy aa aaaa`),
     never:
       anyOf(`${COST} value valor importe monto ${WEAR} ${DISPOSAL} fabrica\\S* manufactur\\S* mfg warranty garant.a
-      last .ltim[ao] next inventario inventory inspec\\S* venc\\S* expir\\S* report corte print\\S* end fin`),
+      last .ltim[ao] next inventario inventory inspec\\S* venc\\S* expir\\S* report corte print\\S* end fin
+      modifi\\S* updated? a[ct]+ualiza\\S*`),
   },
   bookValue: {
     plain: anyOf(BOOK),
     vague: anyOf('valor_(?:actual|atual|residual) current_value'),
-    telling: anyOf('net neto l.quido nbv'),
+    telling: anyOf('net neto l.quido nbv libros'),
     harmless: anyOf(`${VALUE} ${COST} ${UNIT} ${OF_THING} down saldo por balance al at as`),
     never: anyOf(`acc?um\\S* ${ACCOUNT} ${CODE} ${CLASS} weight peso life vida ${NEW} book_depreciation
       ^deprecia(?:ci.n|..o)_(?:contable|cont.bil|en_libros)`),
@@ -58,14 +59,15 @@ export const WORDS = {
     isStrict: true,
   },
   cost: {
-    plain: anyOf(`${COST} moi pu p_u(?:nit\\S*)? (?:${BOUGHT.replace(/ /g, '|')}) hist.ric\\S* original`),
+    plain: anyOf(`${COST} moi apc pu p_u(?:nit\\S*)? (?:${BOUGHT.replace(/ /g, '|')}) hist.ric\\S* original`),
     vague: anyOf(`${VALUE} basis inversi.n ^total$`),
     telling: anyOf(`${BOUGHT} hist.ric\\S* original origen`),
     harmless: anyOf(
       `${VALUE} ${UNIT} ${LINE} ${OF_THING} p c per por gross bruto basis inversi.n sin iva igv paid`,
     ),
     never:
-      anyOf(`${BOOK} ${NEW} replacement\\S* ${WEAR} depreciable deprecia\\S* ${DISPOSAL} ${DATE} ${YEAR} ${CODE} ${NUMBER}
+      anyOf(`${BOOK} ${NEW} replacement\\S* ${WEAR} depreciable deprecia\\S* ${DISPOSAL} ${YEAR} ${CODE} ${NUMBER}
+      (?<!(?:apc|cost)_(?:at|as)_.*)(?:${DATE.replace(/ /g, '|')})
       actual(?!_cost) atual a[ct]+ualizado current residual salvage rescate desecho market mercado comercial fair razonable
       insur\\S* asegurado seguro aval.o apprais\\S* tasaci.n revalu\\S* maint\\S* manten\\S* manuten\\S* repair\\S* fuel
       freight flete cent(?:er|re|ro) order orden qty cantidad`),
@@ -125,7 +127,7 @@ export const WORDS = {
     plain: anyOf(CLASS),
     vague: anyOf(`\\S*type tipo ${ACCOUNT} partida`),
     harmless: anyOf(`${OF_THING} ${NAME} ${DESCRIPTION} contable cont.bil`),
-    never: anyOf(`replacement cambio fuel combustible ${BOUGHT} ${WEAR} ${PAPER} documento doc moneda`),
+    never: anyOf(`replacement cambio fuel combustible ${BOUGHT} ${WEAR} ${PAPER} moneda`),
   },
   brand: {
     plain: anyOf('brand make manufacturer mfr marca fabricante'),

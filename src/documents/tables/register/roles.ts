@@ -1,11 +1,12 @@
 import { mean } from '../../../core/statistics/summary';
+import { saysNothing } from '../frame/lines';
 import { distinct } from '../lists';
 import { signsStatedIn } from '../roles/currencies';
 import { isQualifier } from '../roles/figures';
 import { headingScore } from '../roles/headings';
 import type { ColumnProfile } from '../roles/profile';
 import { isInCurrency, readMoney } from '../roles/readMoney';
-import type { Casting, TableKind } from '../roles/types';
+import type { Casting, TableContext, TableKind } from '../roles/types';
 import { anyOf, wordsOf } from '../words';
 import {
   gradeIn,
@@ -23,12 +24,14 @@ import { basisNamedBy, WORDS } from './headings';
 import type { RegisterRole } from './types';
 
 /** It lacks what was bought during the year. */
-const OPENING_BALANCE = anyOf('opening beginning b_f inicial anterior jan january enero janeiro');
+const OPENING_BALANCE = anyOf('opening beginning start b_f inicial anterior jan january enero janeiro');
 
 const isFilled = ({ isEmpty }: ColumnProfile) => !isEmpty;
+const isTelling = ({ cells }: ColumnProfile) => cells.filter(saysNothing).length < cells.length / 2;
 const isWorded = (column: ColumnProfile) =>
   !column.isDates && column.mostly(({ text }) => /[a-zà-ÿ]{2}/i.test(text) && !/^\S*\d\S*$/.test(text));
 const textsIn = ({ cells }: ColumnProfile) => distinct(cells.map(({ text }) => text));
+const isRepetitive = (column: ColumnProfile) => textsIn(column).length <= column.cells.length / 2;
 /** Lines are numbered afresh in each print, so their numbers identify nothing. */
 const numbersLines = ({ isFigures, cells }: ColumnProfile) => isFigures && cells[0]!.text === '1';
 const isCodes = (column: ColumnProfile) =>
@@ -39,7 +42,8 @@ const isCodes = (column: ColumnProfile) =>
 const money = {
   fits: (column: ColumnProfile, isSure: boolean) =>
     !column.isDates && (isSure ? column.hasFigures || !isWorded(column) : column.isFigures),
-  isWanted: isInCurrency,
+  isWanted: (heading: string, context: TableContext) =>
+    !OPENING_BALANCE.test(wordsOf(heading)) && isInCurrency(heading, context),
   qualifiedBy: 'currency',
   read: readMoney,
 } as const;
@@ -95,8 +99,11 @@ export const REGISTER = {
     acquisitionDate: {
       words: WORDS.acquisitionDate,
       // Under a heading that says so, a bare number is a spreadsheet's day.
-      fits: ({ isDates, isYears, isEmpty, heading }) =>
-        isDates || isYears || (!isEmpty && /date|fecha|data|year|a[ñn]o\b|acquired/i.test(heading)),
+      fits: ({ isDates, isYears, cells, heading }, isSure) =>
+        isDates ||
+        isYears ||
+        (cells.some(({ text }) => isSure || /\d/.test(text)) &&
+          /date|fecha|data|year|a[ñn]o\b|acquired/i.test(heading)),
       read: readDates,
     },
     bookValue: { ...money, words: WORDS.bookValue },
@@ -105,8 +112,7 @@ export const REGISTER = {
       ...money,
       words: WORDS.cost,
       isWanted: (heading, context) =>
-        !OPENING_BALANCE.test(wordsOf(heading)) &&
-        (isInCurrency(heading, context) ?? (basisNamedBy(heading) === 'perUnit' || null)),
+        money.isWanted(heading, context) ?? (basisNamedBy(heading) === 'perUnit' || null),
     },
     lineCost: money,
     quantity: {
@@ -128,19 +134,20 @@ export const REGISTER = {
     serial: { words: WORDS.serial, fits: isFilled, read: readCodes },
     description: {
       words: WORDS.description,
-      fits: (column, isSure) => (isSure ? isFilled(column) : isWorded(column)),
+      fits: (column, isSure) => isTelling(column) && (isSure || isWorded(column)),
       read: readTexts,
     },
     tag: {
       words: WORDS.tag,
       fits: (column, isSure) =>
-        isSure && WORDS.tag.plain.test(wordsOf(column.heading)) ? isFilled(column) : isCodes(column),
+        isSure && WORDS.tag.plain.test(wordsOf(column.heading))
+          ? isFilled(column)
+          : isCodes(column) && (isSure || !isRepetitive(column)),
       read: readCodes,
     },
     class: {
       words: WORDS.class,
-      fits: (column, isSure) =>
-        isFilled(column) && (isSure || isWorded(column) || textsIn(column).length <= column.cells.length / 2),
+      fits: (column, isSure) => isFilled(column) && (isSure || isWorded(column) || isRepetitive(column)),
       read: readTexts,
     },
     brand: { words: WORDS.brand, fits: isFilled, read: readTexts },

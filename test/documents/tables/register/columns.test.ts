@@ -201,3 +201,36 @@ test.each(['Proveedor de la planta', 'Responsable del área', 'Plant manager'])(
     expect(roles).toEqual({ description: 0, cost: 1 });
   },
 );
+
+test.each([
+  [
+    'balances at the start and the end of the year',
+    `Asset|APC FY Start|Acquisition, Current Year|APC at Reporting Date|Net Book Value FY Start|Net Book Value at Reporting Date
+    Lathe|900|100|1000|700|650`,
+    { description: 0, cost: 3, bookValue: 5 },
+  ],
+  [
+    'descriptions that say nothing, and a gross value in the accounts',
+    'Bien|Descripción|Valor contable|Valor en libros\nMesa|No aplica|47|4.7\nTorno|No aplica|1350|135',
+    { description: 0, bookValue: 3 },
+  ],
+  [
+    'the code of a branch, and data that are no dates',
+    'Branch office|Outlet code|Description|PCI Data\nA|331|Desk|No\nA|331|Safe|No\nB|908|Desk|Yes\nB|908|Till|No',
+    { location: 0, description: 2 },
+  ],
+  [
+    'the day of its last edit, and its papers',
+    'Description|Modified|Document ID\nDesk|2024-03-05|952',
+    { description: 0 },
+  ],
+])('a register with %s gets the right columns', async (_, content, roles) => {
+  expect((await read(content)).roles).toEqual(roles);
+});
+
+test('a cell that every line has is no part of a class’s name', async () => {
+  const register = await read(
+    'Tag|Description|Cost|Company\n|MACHINERY||ACME\nM-1|Lathe|900|ACME\nM-2|Mill|700|ACME',
+  );
+  expect(valuesIn(register, 'class')).toEqual(['MACHINERY', 'MACHINERY']);
+});

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { utils, write } from 'xlsx';
 import { blankProject } from '../../../../src/core/projects/edits';
 import { readGrids } from '../../../../src/documents/tables/grid/readGrids';
