@@ -20,7 +20,7 @@ export type Answer =
   | 'fiveIsBest'
   | 'otherScale';
 
-/** Something about a column that its cells do not tell. The lines whose figures depend on it are listed until it is answered. */
+/** Something about a column that its cells do not tell. The cells that depend on it are not read until it is answered. */
 export interface TableQuestion {
   /** Its key in `answers`. */
   id: string;

@@ -10,6 +10,10 @@ test('digits in full width and marks without width lose no point', () => {
   );
 });
 
+test('dates from before 1954 are read where a spreadsheet saved their numbers', () => {
+  expect(pointsIn('Date,Index\n14458,99.3\n14489,99.4')).toEqual(['1939-08 99.3', '1939-09 99.4']);
+});
+
 const SPANS = ['Ene-Mar', 'Abr-Jun', 'Jul-Sep', 'Oct-Dic'];
 
 test.each([

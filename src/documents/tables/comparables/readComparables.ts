@@ -1,16 +1,16 @@
 import { checkFigure } from '../../../core/fields/rules';
 import { COMPARABLE_FIELDS } from '../../../core/fields/shared';
+import { finished } from '../../../core/steps';
 import type { CellGrid } from '../grid/grid';
 import { currencyOf } from '../roles/currencies';
 import { openTable } from '../roles/openTable';
-import { outlineOf, shownLine } from '../roles/outline';
+import { apartFromHeads, outlineOf, shownLine } from '../roles/outline';
 import type { YearOrAge } from '../roles/readAges';
 import type { CellFault } from '../roles/readFigures';
 import { readRoles } from '../roles/readRoles';
 import { surplusTest } from '../roles/surplus';
 import type { TableContext } from '../roles/types';
 import { isLikelyYear } from '../roles/years';
-import { finished } from '../steps';
 import { COMPARABLES, OFFERS } from './roles';
 import type { ColumnRole, ListedLine, ReaderChoices, ReadRow, SkipReason } from './types';
 
@@ -118,15 +118,12 @@ export function readComparables(grids: CellGrid[], context: TableContext, choice
       });
     } else rows.push(Object.assign(shownLine(line, width), read));
   });
-  listed.sort((a, b) => a.line - b.line);
-  const isHead = ({ reason }: ListedLine) => reason === 'title' || reason === 'header';
 
   return {
     ...outline,
     questions,
     rows,
-    skipped: listed.filter((line) => !isHead(line)),
-    heads: listed.filter(isHead),
+    ...apartFromHeads(listed),
     /** The unit of most rows, where the table says. */
     unit: readings.usage?.usualUnit ?? null,
     hasYears: readings.age?.some((read) => typeof read === 'object' && 'year' in read) ?? false,

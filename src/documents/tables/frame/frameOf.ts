@@ -1,7 +1,7 @@
+import { mapped, type Steps } from '../../../core/steps';
 import type { TableChoices } from '../choices';
 import type { GridLine } from '../grid/grid';
 import { commonest } from '../lists';
-import { mapped, type Steps } from '../steps';
 import { cutTo, figureCount, inReadingOrder, ownCells, textOf, wordingOf } from './lines';
 import { totalsTest } from './totals';
 import type { AsideReason, Block, Frame } from './types';

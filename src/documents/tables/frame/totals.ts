@@ -31,7 +31,7 @@ const OF_ALL_AMOUNTS: [RegExp, (amounts: number[]) => number][] = [
 ];
 
 /** A total may have been rounded to the unit. */
-const TOLERANCE = 0.5;
+export const agree = (a: number, b: number): boolean => Math.abs(a - b) <= 0.5;
 
 function amountIn(cell: ShownCell | undefined): number | null {
   if (!cell || cell.day || !isFigure(cell)) return null;
@@ -103,9 +103,7 @@ export function totalsTest(headings: string[]) {
         return { amount, sum, count, above: () => amounts.slice(counts[start]) };
       });
       const allAre = (statistic: (column: (typeof columns)[number]) => number) =>
-        columns.every(
-          (column) => column.count >= enough && Math.abs(column.amount - statistic(column)) <= TOLERANCE,
-        );
+        columns.every((column) => column.count >= enough && agree(column.amount, statistic(column)));
       if (allAre(({ sum }) => sum)) return true;
       if (named) return allAre(({ above }) => named(above()));
       if (!allAre(({ sum, count }) => sum / count)) return false;

@@ -1,7 +1,7 @@
 import type { Range } from 'xlsx';
 import { LIMITS } from '../../../core/limits';
 import { Refusal } from '../../../core/refusal';
-import type { Steps } from '../steps';
+import type { Steps } from '../../../core/steps';
 import { gridBuilder, SHEET_COLUMNS } from './buildGrid';
 import { unescaped } from './entities';
 import type { CellGrid } from './grid';

@@ -1,8 +1,8 @@
 import type { Checkpoint } from '../../../core/checkpoint';
 import { LIMITS } from '../../../core/limits';
 import { Refusal } from '../../../core/refusal';
+import { finished, paced, type Steps } from '../../../core/steps';
 import { checkSize, type ByteSource } from '../../byteSource';
-import { finished, paced, type Steps } from '../steps';
 import { decodeText } from './decodeText';
 import type { CellGrid } from './grid';
 import { htmlGrid } from './htmlGrid';

@@ -1,6 +1,6 @@
 import { read, type CellObject, type ParsingOptions, type WorkBook, type WorkSheet } from 'xlsx';
 import { Refusal } from '../../../core/refusal';
-import { mapped, mappedInTurn, type Steps } from '../steps';
+import { mapped, mappedInTurn, type Steps } from '../../../core/steps';
 import { gridBuilder } from './buildGrid';
 import type { CellGrid, GridLine } from './grid';
 import { cellReader } from './shownCell';

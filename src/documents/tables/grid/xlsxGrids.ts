@@ -1,8 +1,8 @@
 import { strToU8, zipSync } from 'fflate';
 import type { CellObject } from 'xlsx';
 import { Refusal } from '../../../core/refusal';
+import { mapped, mappedInTurn, stretch, type Steps } from '../../../core/steps';
 import { distinct } from '../lists';
-import { mapped, mappedInTurn, stretch, type Steps } from '../steps';
 import { SHEET_COLUMNS } from './buildGrid';
 import type { CellGrid } from './grid';
 import { readWorkbook, workbookGrids } from './workbookGrids';
@@ -11,9 +11,9 @@ import { partsOf, textsOf } from './zipParts';
 
 const WORKBOOK_PART = /(?:^|[\\/])workbook[^\\/]*\.xml$/i;
 /** All but the pictures, and the lists that only serve to calculate. */
-const READ_PART = /^(?!.*(?:calcChain|pivotCache)).*\.(?:xml|rels)$/i;
+const READ_PART = /^(?!.*(?:calcChain|pivotCache|externalLink)).*\.(?:xml|rels)$/i;
 const SHARED_STRINGS = /^[^<]*(?:<[?!][^<]*)*<(?:\w+:)?sst\b/;
-const SHEET_DATA = /<\/?(?:\w+:)?sheetData\s*>/;
+const SHEET_DATA = /<\/?(?:\w+:)?sheetData\b[^<>]*(?<!\/)>/;
 /** SheetJS makes an object for each cell under a link. */
 const LINK = /<(?:\w+:)?hyperlink\s[^<>]*>/g;
 const COLUMN_RANGE = /<(?:\w+:)?col\b[^<>]*>/g;
@@ -39,11 +39,10 @@ function checkColumnRanges(xml: string): void {
  */
 function* emptied([name, xml]: [string, string], number: number) {
   const [before = '', sheetData, after] = xml.split(SHEET_DATA);
-  if (sheetData !== undefined && after === undefined && /<(?:\w+:)?worksheet\b/.test(before))
-    throw new Refusal({ id: 'workbookDamaged' });
   checkColumnRanges(before);
-  if (after === undefined) return { name, xml: xml.replace(LINK, ''), rows: [] };
-  const rows = yield* stretch(0, 0.5, rowsIn(sheetData!));
+  if (sheetData === undefined) return { name, xml: xml.replace(LINK, ''), rows: [] };
+  if (after === undefined) throw new Refusal({ id: 'workbookDamaged' });
+  const rows = yield* stretch(0, 0.5, rowsIn(sheetData));
   const styles = new Set([' s="0"']);
   const noteStyles = (row: { xml: string }) => row.xml.match(STYLE)?.forEach((style) => styles.add(style));
   yield* stretch(0.5, 1, mapped(rows, noteStyles));

@@ -1,8 +1,8 @@
 import { utils, type CellObject } from 'xlsx';
 import { LIMITS } from '../../../core/limits';
 import { Refusal } from '../../../core/refusal';
+import { mapped, type Steps } from '../../../core/steps';
 import { remembering } from '../lists';
-import { mapped, type Steps } from '../steps';
 import { checkTableSize } from './buildGrid';
 import { unescaped } from './entities';
 

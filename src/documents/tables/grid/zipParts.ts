@@ -3,7 +3,7 @@ import { UnzipInflate, UnzipPassThrough, unzipSync, ZipPassThrough, type UnzipFi
 import { LIMITS } from '../../../core/limits';
 import { Refusal } from '../../../core/refusal';
 import { sum } from '../../../core/statistics/summary';
-import type { Steps } from '../steps';
+import type { Steps } from '../../../core/steps';
 import { split, viewOf } from './bytes';
 
 /** Places in a directory entry and in a part's own header, from PKWARE's APPNOTE. */

@@ -1,4 +1,5 @@
 import { fold } from '../../../core/text';
+import { fullYear } from '../fullYear';
 import { remembering } from '../lists';
 
 /** As much of a period as one cell says. */
@@ -102,9 +103,7 @@ const knownStamp = remembering(readStamp);
 /** Reads a period in English, Spanish or Portuguese. A year in two digits is the latest that is not after `latestYear`. */
 export function stampOf(text: string, latestYear: number): Stamp | null {
   const stamp = text.length > LONGEST_PERIOD ? null : knownStamp(text);
-  return stamp?.year !== undefined && stamp.year < 100
-    ? { ...stamp, year: latestYear - ((latestYear - stamp.year) % 100) }
-    : stamp;
+  return stamp?.year === undefined ? stamp : { ...stamp, year: fullYear(stamp.year, latestYear) };
 }
 
 export const periodText = (year: number, month?: number): string =>

@@ -1,3 +1,4 @@
+import type { ShownCell } from '../grid/grid';
 import { best, distinct } from '../lists';
 import { dayOfSerial } from '../roles/years';
 import { anyOf, wordsOf } from '../words';
@@ -17,6 +18,9 @@ type Stamps = (Stamp | null)[];
 const DATE_HEADING = anyOf('date fecha data period periodo month mes time');
 const PART_HEADING = anyOf('quarter qtr trimestre trim semestre half');
 
+/** Some indices go back to 1913, so any day's number that is too large for a year will do. */
+const dayNumbered = (cell: ShownCell) => dayOfSerial(cell, 3000);
+
 /** In a series of dates that never pass 12, it is the month that moves. */
 function withMonthsInPlace(stamps: Stamps): Stamps {
   const open = stamps.filter((stamp) => stamp?.mayBeSwapped) as Required<Stamp>[];
@@ -35,13 +39,13 @@ function stampsOf(cells: Cells, latestYear: number): Stamps | null {
   const figures = cells.filter(isFigure);
   const heading = wordsOf(cells[cells.indexOf(figures[0]) - 1]?.text);
   const areNumbered = figures.every(({ text }) => /^(?:0?[1-9]|1[0-3])$/.test(text));
-  const areSerials = DATE_HEADING.test(heading) && figures.every(dayOfSerial);
+  const areSerials = DATE_HEADING.test(heading) && figures.every(dayNumbered);
   const above = wordsOf(cells[cells.findIndex((cell) => /^[\d\W]+$/.test(cell?.text ?? '')) - 1]?.text);
   const areParts = PART_HEADING.test(above) && above.split(' ').length <= 2;
   const stamps = cells.map((cell): Stamp | null => {
     if (!cell) return null;
     if (!areNumbered || !isFigure(cell)) {
-      const stamp = stampOf(cell.day ?? ((areSerials && dayOfSerial(cell)) || cell.text), latestYear);
+      const stamp = stampOf(cell.day ?? ((areSerials && dayNumbered(cell)) || cell.text), latestYear);
       return areParts && stamp?.isNumbered ? { year: stamp.year, part: cell.text } : stamp;
     }
     if (PART_HEADING.test(heading)) return { part: cell.text };

@@ -1,13 +1,11 @@
 import { sum } from '../../../core/statistics/summary';
+import { agree } from '../frame/totals';
 import type { GridLine } from '../grid/grid';
 import { sampleOf } from '../roles/profile';
 import { roughAmount } from './cells';
 import { basisNamedBy } from './headings';
 
 type Figures = (number | null)[];
-
-/** A total may have been rounded to the unit. */
-export const agree = (a: number, b: number): boolean => Math.abs(a - b) <= 0.5;
 
 /** Whether, on most lines, one column is another times the quantity. */
 export function isProduct(totals: Figures, units: Figures, quantities: Figures): boolean {

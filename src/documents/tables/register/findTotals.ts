@@ -1,6 +1,6 @@
 import { ownCells } from '../frame/lines';
+import { agree } from '../frame/totals';
 import { wordsOf } from '../words';
-import { agree } from './costBasis';
 import { isCarriedOver, namesAdjustment, totalledBy } from './labels';
 import type { LineFacts } from './lineFacts';
 

@@ -41,7 +41,7 @@ export const WORDS = {
     never:
       anyOf(`${COST} value valor importe monto ${WEAR} ${DISPOSAL} fabrica\\S* manufactur\\S* mfg warranty garant.a
       last .ltim[ao] next inventario inventory inspec\\S* venc\\S* expir\\S* report corte print\\S* end fin
-      modifi\\S* updated? a[ct]+ualiza\\S*`),
+      modifi\\S* updated? a[ct]+ualiza\\S* (?:current|this|prior|the)_year ytd del_(?:a.o|ejercicio|periodo)`),
   },
   bookValue: {
     plain: anyOf(BOOK),

@@ -1,8 +1,8 @@
+import { mapped, type Steps } from '../../../core/steps';
 import { ownCells, saysNothing } from '../frame/lines';
 import type { AsideReason } from '../frame/types';
 import type { GridLine } from '../grid/grid';
 import { sampleOf } from '../roles/profile';
-import { mapped, type Steps } from '../steps';
 import { roughAmount } from './cells';
 import { MONEY_ROLES, type NoAssetReason, type Places, type RegisterRole } from './types';
 

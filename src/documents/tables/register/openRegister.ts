@@ -1,4 +1,4 @@
-import { sum } from '../../../core/statistics/summary';
+import { stretch, type ResultOf, type Steps } from '../../../core/steps';
 import { cutTo, inReadingOrder, isFilled, ownCells, textOf } from '../frame/lines';
 import type { CellGrid, GridLine } from '../grid/grid';
 import { remembering } from '../lists';
@@ -6,15 +6,13 @@ import { castRoles } from '../roles/castRoles';
 import { headingScore } from '../roles/headings';
 import { openTable, type OpenTable } from '../roles/openTable';
 import type { TableContext } from '../roles/types';
-import { stage, stretch, type ResultOf, type Steps } from '../steps';
+import { stage } from '../stage';
 import { anyOf, wordsOf } from '../words';
 import { roughAmount } from './cells';
-import { agree } from './costBasis';
-import { totalNamedBy } from './findTotals';
 import { groupsOf } from './groups';
 import { WORDS } from './headings';
-import { isCarriedOver } from './labels';
 import { factsOf, namingPlace, type FramedLine, type LineFacts } from './lineFacts';
+import { ownTotal } from './ownTotal';
 import { REGISTER } from './roles';
 import { sortLines } from './sortLines';
 import type { NoAssetReason, Places, RegisterChoices, RegisterRole } from './types';
@@ -74,26 +72,6 @@ function continuations({ blocks, block, places }: Table): Map<number, FramedLine
     for (const { line } of header) reasons.set(line, i === 0 ? 'header' : 'repeatedHeader');
   });
   return reasons;
-}
-
-/** The file's own total of a column: its grand total, or else the sum of subtotals that leave no asset out. */
-function ownTotal(lines: LineFacts[], place: number): number | null {
-  const subtotals: number[] = [];
-  let grand: number | null = null;
-  let [hasOpenAssets, isOfGroups] = [false, false];
-  for (const line of lines) {
-    hasOpenAssets ||= !line.verdict;
-    const amount =
-      line.verdict === 'total' && !isCarriedOver(line.label) ? roughAmount(line.source.cells[place]) : null;
-    if (amount === null) continue;
-    const isBare = totalNamedBy(line) === '' && !/sub/i.test(line.label);
-    if (hasOpenAssets) {
-      isOfGroups = subtotals.push(amount) > 1 || !isBare;
-      grand = null;
-    } else if (isBare || agree(amount, sum(subtotals))) grand = amount;
-    hasOpenAssets = false;
-  }
-  return grand ?? (subtotals.length === 0 || (hasOpenAssets && isOfGroups) ? null : sum(subtotals));
 }
 
 /** Under a title that speaks of book values, a column headed only "Value" holds those. */

@@ -1,19 +1,16 @@
 import type { Checkpoint } from '../../../core/checkpoint';
 import { groupedBy } from '../../../core/groupedBy';
 import { remembered } from '../../../core/remembered';
-import { toCents } from '../../../core/rounding';
+import { finished, paced, stretch, type ResultOf } from '../../../core/steps';
 import type { TableQuestion } from '../choices';
 import { textOf } from '../frame/lines';
 import type { CellGrid } from '../grid/grid';
-import { commonest } from '../lists';
-import { outlineOf, shownLine } from '../roles/outline';
+import { apartFromHeads, outlineOf, shownLine } from '../roles/outline';
 import type { TableContext } from '../roles/types';
-import { finished, paced, stretch, type ResultOf } from '../steps';
-import { roughAmount } from './cells';
-import { agree } from './costBasis';
 import { openRegister, type OpenRegister } from './openRegister';
 import { readRows } from './readRows';
-import type { LineFlag, NoAssetReason, RegisterChoices, RegisterRow } from './types';
+import { controlOf, sumsOf } from './sums';
+import type { LineFlag, RegisterChoices, RegisterRow } from './types';
 
 const HIDDEN_ROWS = 'hiddenRows';
 
@@ -64,54 +61,6 @@ function marked(rows: RegisterRow[], leftOut: RegisterChoices['leftOut'] = {}): 
   });
 }
 
-function sumsOf(rows: RegisterRow[]) {
-  const costs = new Map<string | null, number>();
-  let [units, bookValue] = [0, 0];
-  for (const { values } of rows) {
-    const { cost, quantity } = values;
-    units += quantity ?? 1;
-    bookValue += values.bookValue ?? 0;
-    if (cost) costs.set(cost[1], (costs.get(cost[1]) ?? 0) + cost[0] * (quantity ?? 1));
-  }
-  return {
-    units: toCents(units),
-    /** By currency. Null is the project's. */
-    costs: [...costs].map(([currency, total]) => ({ currency, total: toCents(total) })),
-    bookValue: toCents(bookValue),
-  };
-}
-
-/** The file's own total, and by how much the lines that are taken exceed it. */
-function controlOf(
-  { table, totalAt }: OpenRegister,
-  { rows, amountOf, isCostPerUnit }: ResultOf<typeof readRows>,
-  leftOut: RegisterChoices['leftOut'] = {},
-) {
-  for (const role of ['lineCost', 'cost', 'bookValue'] as const) {
-    const place = table.places[role];
-    const written = place === undefined ? null : totalAt(place);
-    if (written === null) continue;
-    let [plain, extended] = [0, 0];
-    /** What the column's figures were multiplied by, as under "in thousands". */
-    const factors: number[] = [];
-    rows.forEach(({ line, values }, i) => {
-      const amount = amountOf(role, i)?.[0];
-      if (!amount || leftOut[line] || !values.title || (role !== 'bookValue' && amount < 0)) return;
-      if (factors.length < 9)
-        factors.push(Math.round(amount / (roughAmount(table.frame.body[i]!.cells[place!]) ?? amount)));
-      plain += amount;
-      extended += amount * (values.quantity ?? 1);
-    });
-    const total = written * (commonest(factors) || 1);
-    const isExtended = role === 'cost' && isCostPerUnit;
-    const addsUnitCosts = isExtended && Math.abs(plain - total) < Math.abs(extended - total);
-    const read = isExtended && !addsUnitCosts ? extended : plain;
-    const of = role === 'bookValue' ? role : addsUnitCosts ? 'unitCosts' : 'costs';
-    return { of, total: toCents(total), difference: agree(read, total) ? 0 : toCents(read - total) } as const;
-  }
-  return null;
-}
-
 function* registerOf(grids: CellGrid[], context: TableContext, choices: RegisterChoices) {
   const { answers, corrections, currency, leftOut } = choices;
   const shown = answers?.[HIDDEN_ROWS] === 'takenIn' ? grids.map(withRowsShown) : grids;
@@ -145,8 +94,7 @@ function* registerOf(grids: CellGrid[], context: TableContext, choices: Register
         canTakeBack: false,
         column: outline.roles.description,
       })),
-  ].sort((a, b) => a.line - b.line);
-  const isHead = ({ reason }: { reason: NoAssetReason }) => reason === 'title' || reason === 'header';
+  ];
 
   return {
     ...outline,
@@ -156,8 +104,7 @@ function* registerOf(grids: CellGrid[], context: TableContext, choices: Register
     unclearCurrency: read.unclearCurrency,
     rows,
     takenCount: taken.length,
-    skipped: listed.filter((line) => !isHead(line)),
-    heads: listed.filter(isHead),
+    ...apartFromHeads(listed),
     sums: sumsOf(taken),
     control: controlOf(opened, read, leftOut),
   };

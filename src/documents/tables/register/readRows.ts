@@ -2,15 +2,15 @@ import { isWithinLimit } from '../../../core/fields/rules';
 import { meaningsOf } from '../../../core/currencySigns';
 import { isIsoCurrency } from '../../../core/currencies';
 import { fitLine } from '../../../core/text';
-import type { TableQuestion } from '../choices';
+import { mapped, stretch } from '../../../core/steps';
 import { saysNothing } from '../frame/lines';
 import type { GridLine } from '../grid/grid';
 import { currencyOf } from '../roles/currencies';
-import { letterOf, shownLine } from '../roles/outline';
+import { shownLine } from '../roles/outline';
 import { readRoles } from '../roles/readRoles';
 import { surplusTest } from '../roles/surplus';
 import type { TableContext } from '../roles/types';
-import { mapped, stage, stretch } from '../steps';
+import { stage } from '../stage';
 import { roughAmount, tidied, yearsInDescriptions } from './cells';
 import { basisShownBy } from './costBasis';
 import { filledDown } from './groups';
@@ -52,7 +52,7 @@ export const readRows = stage(function* (
 ) {
   const { frame, places } = table;
   const { body, columns } = frame;
-  const { readings, questions } = yield* stretch(
+  const { readings, questions, askAbout } = yield* stretch(
     0,
     0.6,
     readRoles(table, REGISTER.roles, context, choices.answers),
@@ -89,21 +89,12 @@ export const readRows = stage(function* (
       ) ?? -1;
     if (several < 0) return 'perLine';
     const place = places[role]!;
-    const { heading, index } = columns[place]!;
+    const { heading } = columns[place]!;
     const totals = columns.map((_, other) => totalAt(other));
     const shown = basisShownBy({ place, heading, lines: body, quantities: readings.quantity!, totals });
     if (shown) return shown;
-    const id = `${role}.${index}.costBasis`;
-    const question: TableQuestion = {
-      id,
-      kind: 'costBasis',
-      column: fitLine(heading) || letterOf(index),
-      example: `${cellOf(role, several)!.text} (${cellOf('quantity', several)!.text} × ${readings.description?.[several] ?? ''})`,
-      options: ['perUnit', 'perLine'],
-      answer: choices.answers?.[id] ?? null,
-    };
-    questions.push(question);
-    return question.answer;
+    const example = `${cellOf(role, several)!.text} (${cellOf('quantity', several)!.text} × ${readings.description?.[several] ?? ''})`;
+    return askAbout(role)('costBasis', example, ['perUnit', 'perLine']);
   }
   const bases = { cost: basisOf('cost'), newValue: basisOf('newValue'), lineCost: 'perLine' };
 

@@ -1,3 +1,4 @@
+import { isFigure } from '../frame/lines';
 import { opensNote, opensSignature } from './labels';
 import type { LineFacts } from './lineFacts';
 
@@ -38,8 +39,11 @@ export function findWrappedLines(lines: LineFacts[]): void {
         line.verdict = 'wrapped';
         return;
       }
+      const isBare =
+        line.particulars === 0 &&
+        !line.source.cells.some((cell) => isFigure(cell) && cell!.text !== line.label);
       line.mayBeWrapped =
-        (above !== undefined && line.particulars === 0 && (opening!.hasAmount || opening!.mayBeWrapped)) ||
+        (above !== undefined && isBare && (opening!.hasAmount || opening!.mayBeWrapped)) ||
         (neighbourOf(i, 1) !== undefined && BREAKS_OFF.test(line.label));
     }
     opening = line;

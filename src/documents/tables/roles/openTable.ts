@@ -1,3 +1,4 @@
+import { mappedInTurn, stretch, type Steps } from '../../../core/steps';
 import type { TableChoices } from '../choices';
 import { blocksOf } from '../frame/blocks';
 import { columnsOf, frameOf } from '../frame/frameOf';
@@ -7,7 +8,7 @@ import type { Block, Frame, HeadingJudge } from '../frame/types';
 import { viewOf, type SheetView } from '../frame/view';
 import type { CellGrid } from '../grid/grid';
 import { best, remembering } from '../lists';
-import { mappedInTurn, stage, stretch, type Steps } from '../steps';
+import { stage } from '../stage';
 import { castRoles } from './castRoles';
 import { isQualifier } from './figures';
 import { headingScore } from './headings';

@@ -46,6 +46,13 @@ export function shownLine(line: GridLine, width: number, text = textOf(line)): S
   return { line: line.line, cells, text: fitLine(text) };
 }
 
+/** The lines that were not read, in order. The titles and the header are no loss, so they are listed apart. */
+export function apartFromHeads<Line extends { line: number; reason: string }>(listed: Line[]) {
+  const inOrder = [...listed].sort((a, b) => a.line - b.line);
+  const isHead = ({ reason }: Line) => reason === 'title' || reason === 'header';
+  return { skipped: inOrder.filter((line) => !isHead(line)), heads: inOrder.filter(isHead) };
+}
+
 export function outlineOf<Role extends string>(
   grids: CellGrid[],
   table: OpenTable<Role>,

@@ -1,6 +1,5 @@
 import { fitLine } from '../../../core/text';
 import type { TableChoices, TableQuestion } from '../choices';
-import type { Steps } from '../steps';
 import type { OpenTable } from './openTable';
 import { letterOf } from './outline';
 import type { RoleColumn, RoleDeclaration, TableContext } from './types';
@@ -10,16 +9,16 @@ type Readings<Roles> = {
   [Role in keyof Roles]?: Roles[Role] extends { read(column: RoleColumn): infer Result } ? Result : never;
 };
 
-/** Puts each role's column through its declared reader, and gathers what they ask. */
+/** Puts each role's column through its declared reader, and gathers what they and any later stage ask. */
 export function* readRoles<Role extends string, Roles extends Record<Role, RoleDeclaration<Role>>>(
   { frame, places }: OpenTable<Role>,
   roles: Roles,
   context: TableContext,
   answers: TableChoices['answers'] = {},
-): Steps<{ readings: Readings<Roles>; questions: TableQuestion[] }> {
+) {
   const { body, columns, captions, distantCaptions } = frame;
   const groups = body.map(({ group }) => group);
-  const questions = new Map<string, TableQuestion>();
+  const questions: TableQuestion[] = [];
   const readings: Record<string, unknown> = {};
 
   function columnOf(role: Role | undefined) {
@@ -29,22 +28,32 @@ export function* readRoles<Role extends string, Roles extends Record<Role, RoleD
       : null;
   }
 
+  const askAbout =
+    (role: Role): RoleColumn['ask'] =>
+    (kind, example, options) => {
+      const { index, heading } = columns[places[role]!]!;
+      const id = `${role}.${index}.${kind}`;
+      const answer = options.find((option) => option === answers[id]) ?? null;
+      if (!questions.some((asked) => asked.id === id))
+        questions.push({
+          id,
+          kind,
+          column: fitLine(heading) || letterOf(index),
+          example: fitLine(example),
+          options,
+          answer,
+        });
+      return answer;
+    };
+
   for (const role of Object.keys(roles) as Role[]) {
     const { read, qualifiedBy } = roles[role];
     const column = read && columnOf(role);
     if (!column) continue;
     yield Object.keys(readings).length / Object.keys(places).length;
-    const ask: RoleColumn['ask'] = (kind, example, options) => {
-      const id = `${role}.${column.index}.${kind}`;
-      if (!questions.has(id)) {
-        const answer = options.find((option) => option === answers[id]) ?? null;
-        const name = fitLine(column.heading) || letterOf(column.index);
-        questions.set(id, { id, kind, column: name, example: fitLine(example), options, answer });
-      }
-      return questions.get(id)!.answer;
-    };
+    const ask = askAbout(role);
     const qualifier = columnOf(qualifiedBy);
     readings[role] = read({ ...context, ...column, qualifier, groups, captions, distantCaptions, ask });
   }
-  return { readings: readings as Readings<Roles>, questions: [...questions.values()] };
+  return { readings: readings as Readings<Roles>, questions, askAbout };
 }

@@ -1,4 +1,5 @@
 import { EARLIEST_YEAR } from '../../../core/fields/rules';
+import { fullYear } from '../fullYear';
 import type { ShownCell } from '../grid/grid';
 import { distinct } from '../lists';
 import { LONGEST_PHRASE } from '../words';
@@ -31,9 +32,9 @@ const LATEST_LIKELY_YEAR = 2100;
 export const isLikelyYear = (value: number | null): value is number =>
   value !== null && Number.isInteger(value) && value >= EARLIEST_YEAR && value <= LATEST_LIKELY_YEAR;
 
-/** Two digits are the latest such year that is not after `latest`. */
-const fullYear = (digits: string, latest: number) =>
-  digits.length > 2 ? Number(digits) : latest - ((latest - Number(digits)) % 100);
+/** "0001", which some systems print for no date, is not 2001. */
+const yearIn = (digits: string, latest: number) =>
+  digits.length > 2 ? Number(digits) : fullYear(Number(digits), latest);
 
 /** Only the year matters, so day and month may come in either order. */
 const isDayAndMonth = (a: string | undefined, b = '1') =>
@@ -44,9 +45,9 @@ const isDayAndMonth = (a: string | undefined, b = '1') =>
 const serialOf = ({ serial, value, text }: ShownCell) => serial ?? value ?? Number(text);
 
 /** The day that a bare number stands for in a spreadsheet, or null. */
-export function dayOfSerial(cell: ShownCell): string | null {
+export function dayOfSerial(cell: ShownCell, earliest = SERIALS.from): string | null {
   const serial = serialOf(cell);
-  return serial >= SERIALS.from && serial <= SERIALS.to
+  return serial >= earliest && serial <= SERIALS.to
     ? new Date(Date.UTC(1899, 11, 30 + serial)).toISOString().slice(0, 10)
     : null;
 }
@@ -65,7 +66,7 @@ export function yearOfDate(cell: ShownCell | undefined, latest: number): number 
   const year = last
     ? isDayAndMonth(last[1], last[2]) && last[3]
     : (NAMED_MONTH.exec(text) ?? NAMED_MONTH_SHORT_YEAR.exec(text))?.slice(1).find(Boolean);
-  return year ? fullYear(year, latest) : null;
+  return year ? yearIn(year, latest) : null;
 }
 
 /** The years that a description or a shared cell may be giving. */
@@ -74,7 +75,7 @@ function yearsInText(whole: string, latest: number): number[] {
   const years = distinct((text.match(YEAR_IN_TEXT) ?? []).map((year) => Number(year.slice(0, 4))));
   if (years.length > 1) return years.filter((year) => year <= latest + 1);
   const short = years.length === 0 && SHORT_YEAR_IN_TEXT.exec(text);
-  return short ? [fullYear(short[1]!, latest)] : years;
+  return short ? [yearIn(short[1]!, latest)] : years;
 }
 
 /** Whether a text is a year made and a model year in two digits each, as "18/19". */
@@ -94,7 +95,7 @@ export function yearsOf(cells: (ShownCell | undefined)[], latest: number): numbe
     const { text, day } = cell;
     if (day) return [Number(day.slice(0, 4))];
     if (/^\d{4}$/.test(text) || TWO_YEARS.test(text)) return [Number(text.slice(0, 4))];
-    if (/^\d\d?$/.test(text) || (hasPairs && isShortPair(text))) return [fullYear(text.slice(0, 2), latest)];
+    if (/^\d\d?$/.test(text) || (hasPairs && isShortPair(text))) return [yearIn(text.slice(0, 2), latest)];
     const figure = parseFigure(cell);
     const value =
       !figure.isLoose && figure.signs.length === 0 && (figure.unit ?? 'years') === 'years'

@@ -217,7 +217,7 @@ test.each([
   [
     'the code of a branch, and data that are no dates',
     'Branch office|Outlet code|Description|PCI Data\nA|331|Desk|No\nA|331|Safe|No\nB|908|Desk|Yes\nB|908|Till|No',
-    { location: 0, description: 2 },
+    { description: 2 },
   ],
   [
     'the day of its last edit, and its papers',
@@ -233,4 +233,11 @@ test('a cell that every line has is no part of a class’s name', async () => {
     'Tag|Description|Cost|Company\n|MACHINERY||ACME\nM-1|Lathe|900|ACME\nM-2|Mill|700|ACME',
   );
   expect(valuesIn(register, 'class')).toEqual(['MACHINERY', 'MACHINERY']);
+});
+
+test('accents that are saved apart from their letters change nothing', async () => {
+  const content = 'Descripción|Año de compra|Costo\nGrúa año 2015|18|900';
+  expect(valuesIn(await read(content.normalize('NFD')), 'title', 'acquisitionDate', 'yearMade')).toEqual([
+    'Grúa año 2015|2018|2015',
+  ]);
 });

@@ -1,7 +1,7 @@
 import { groupedBy } from '../../../../core/groupedBy';
 import type { Valuation } from '../../../../core/valuation';
 import { totalUnits } from '../../../../core/visit/split';
-import { mapped, mappedInTurn, stretch, type Steps } from '../../steps';
+import { mapped, mappedInTurn, stretch, type Steps } from '../../../../core/steps';
 import type { RegisterRow } from '../types';
 import type { AssetValues, ValueKey } from './assetValues';
 import { imprintOf } from './imprint';

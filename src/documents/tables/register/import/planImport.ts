@@ -9,8 +9,9 @@ import { CLASS_FIELDS, type AssetClass, type Project } from '../../../../core/pr
 import { Refusal } from '../../../../core/refusal';
 import { cutText } from '../../../../core/text';
 import type { Valuation } from '../../../../core/valuation';
+import { finished, mapped, paced, stretch, type Steps } from '../../../../core/steps';
 import type { Locale } from '../../../../locales/locale';
-import { finished, mapped, paced, stage, stretch, type Steps } from '../../steps';
+import { stage } from '../../stage';
 import { tidied } from '../cells';
 import type { Register } from '../readRegister';
 import type { RegisterRow } from '../types';
