@@ -39,7 +39,7 @@ export const WORDS = {
     telling: anyOf(DATE),
     harmless: anyOf(`${OF_THING} ${YEAR} month mes service placed on dd mm yy yyyy aa aaaa`),
     never:
-      anyOf(`${COST} value valor importe monto ${WEAR} ${DISPOSAL} fabrica\\S* manufactur\\S* mfg warranty garant.a
+      anyOf(`${COST} apc nbv value valor importe monto balance saldo ${WEAR} ${DISPOSAL} fabrica\\S* manufactur\\S* mfg warranty garant.a
       last .ltim[ao] next inventario inventory inspec\\S* venc\\S* expir\\S* report corte print\\S* end fin
       modifi\\S* updated? a[ct]+ualiza\\S* (?:current|this|prior|the)_year ytd del_(?:a.o|ejercicio|periodo)`),
   },
