@@ -35,8 +35,8 @@ export const skips = {
     leftOut: 'Leave them out',
     dayFirst: 'The day',
     monthFirst: 'The month',
-    oneIsBest: '1',
-    fiveIsBest: '5',
+    oneIsBest: '1 is best',
+    fiveIsBest: '5 is best',
     otherScale: 'Another scale',
   },
   skip: {
