@@ -33,6 +33,7 @@ export type RefusalDetails =
         | 'valuationGone'
         | 'emptyTable'
         | 'notATable'
+        | 'webPage'
         | 'workbookPassword'
         | 'workbookDamaged'
         | 'tableTooLong'

@@ -12,6 +12,8 @@ export const refusals = {
     missingColumn: 'No column is set for “{{column}}”.',
     emptyTable: 'There are no rows to read. Copy the cells or choose another file.',
     notATable: 'This file is not a table that Peritia can read. Save it as XLSX, XLS or CSV.',
+    webPage:
+      'This file is really a web page, and Peritia would misread it. Open it in a spreadsheet program and save it as XLSX.',
     workbookPassword: 'This workbook has a password. Save a copy without one and try again.',
     workbookDamaged:
       'This workbook is damaged or incomplete. Open it in a spreadsheet program and save a new copy.',

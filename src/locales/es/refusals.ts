@@ -17,6 +17,8 @@ export const refusals: Translation<typeof english> = {
     missingColumn: 'No hay una columna asignada a «{{column}}».',
     emptyTable: 'No hay filas que leer. Copie las celdas o elija otro archivo.',
     notATable: 'El archivo no es una tabla que Peritia pueda leer. Guárdelo como XLSX, XLS o CSV.',
+    webPage:
+      'Este archivo es en realidad una página web y Peritia lo leería mal. Ábralo en un programa de hojas de cálculo y guárdelo como XLSX.',
     workbookPassword: 'Este libro tiene contraseña. Guarde una copia sin contraseña e inténtelo de nuevo.',
     workbookDamaged:
       'Este libro está dañado o incompleto. Ábralo en un programa de hojas de cálculo y guarde una copia nueva.',

@@ -6,9 +6,6 @@ import type { CellGrid, GridLine, ShownCell } from './grid';
 const DITTO_MARK = /^(?:-? ?(?:["“”„»〃″]|''|’’) ?-?|-do-|ditto|[ií]dem\.?)$/i;
 const LONGEST_DITTO_MARK = "- '' -".length;
 
-/** All that a spreadsheet has. */
-export const SHEET_COLUMNS = 16_384;
-
 export function checkTableSize(lineCount: number, columnCount: number): void {
   if (lineCount > LIMITS.tableLines) throw new Refusal({ id: 'tableTooLong' });
   if (columnCount > LIMITS.tableColumns) throw new Refusal({ id: 'tableTooWide' });

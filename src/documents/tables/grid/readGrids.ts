@@ -1,15 +1,16 @@
+import type { WorkBook } from 'xlsx';
 import type { Checkpoint } from '../../../core/checkpoint';
 import { LIMITS } from '../../../core/limits';
 import { Refusal } from '../../../core/refusal';
-import { finished, paced, type Steps } from '../../../core/steps';
+import { finished, paced, stretch, type Steps } from '../../../core/steps';
 import { checkSize, type ByteSource } from '../../byteSource';
 import { decodeText } from './decodeText';
 import type { CellGrid } from './grid';
-import { htmlGrid } from './htmlGrid';
 import { textGrid } from './textGrid';
+import { readWebPage } from './webPage';
 import { readWorkbook, workbookGrids } from './workbookGrids';
 import { xlsRecords } from './xlsRecords';
-import { xlsxGrids } from './xlsxGrids';
+import { repackedXlsx } from './xlsxPackage';
 import { isXmlSpreadsheet, readXmlSpreadsheet } from './xmlSpreadsheet';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
@@ -26,29 +27,43 @@ function filled(grids: CellGrid[]): CellGrid[] {
   return kept;
 }
 
-function* gridsInWorkbook(open: () => Steps<CellGrid[]>): Steps<CellGrid[]> {
+/** Gives any failure of the libraries as a refusal. */
+function* refusing(steps: Steps<CellGrid[]>): Steps<CellGrid[]> {
   try {
-    return yield* open();
+    return yield* steps;
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw new Refusal({ id: PASSWORD_ERROR.test(String(error)) ? 'workbookPassword' : 'workbookDamaged' });
   }
 }
 
+/** SheetJS reads in one go, between these two points of the progress. */
+const PARSING = { from: 0.3, to: 0.85 };
+
+function* parsed(read: () => WorkBook): Steps<CellGrid[]> {
+  yield PARSING.from;
+  return yield* stretch(PARSING.to, 1, workbookGrids(read()));
+}
+
 /** Accounting systems export web pages and Excel 2003's XML under the name of an XLS file. */
 function* gridsInText(text: string): Steps<CellGrid[]> {
   if (!MARKUP.test(text)) return [textGrid(text)];
-  return isXmlSpreadsheet(text)
-    ? yield* gridsInWorkbook(() => workbookGrids(readXmlSpreadsheet(text)))
-    : [yield* htmlGrid(text)];
+  return yield* refusing(
+    parsed(() => (isXmlSpreadsheet(text) ? readXmlSpreadsheet(text) : readWebPage(text))),
+  );
+}
+
+function* gridsInWorkbook(bytes: Uint8Array, isXlsx: boolean): Steps<CellGrid[]> {
+  const checked = isXlsx ? yield* stretch(0, PARSING.from, repackedXlsx(bytes)) : xlsRecords(bytes);
+  return yield* parsed(() => readWorkbook(checked));
 }
 
 /** A file is judged by its content, since names and types from a phone's picker cannot be trusted. */
 function gridsInFile(bytes: Uint8Array): Steps<CellGrid[]> {
   const startsWith = (signature: number[]) => signature.every((byte, i) => bytes[i] === byte);
-  if (startsWith(ZIP)) return gridsInWorkbook(() => xlsxGrids(bytes));
-  if (startsWith(COMPOUND_FILE)) return gridsInWorkbook(() => workbookGrids(readWorkbook(xlsRecords(bytes))));
-  return gridsInText(decodeText(bytes));
+  return startsWith(ZIP) || startsWith(COMPOUND_FILE)
+    ? refusing(gridsInWorkbook(bytes, startsWith(ZIP)))
+    : gridsInText(decodeText(bytes));
 }
 
 /** Reads CSV, TSV, pasted cells or text aligned by spaces. */

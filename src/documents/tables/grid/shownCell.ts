@@ -1,5 +1,4 @@
-import { SSF, utils, type CellObject } from 'xlsx';
-import { remembering } from '../lists';
+import { SSF, type CellObject } from 'xlsx';
 import type { ShownCell } from './grid';
 import { textCell } from './textCell';
 
@@ -41,32 +40,21 @@ const tidy = (value: number) => (Number.isInteger(value) ? value : Number(value.
 
 const DAYS_FROM_1900_TO_1904 = 1462;
 
-/** The short date follows the region of whoever opens it, so it is shown in an order that none misreads. */
-const ISO_DAY = 'yyyy-mm-dd';
-
-function printed(value: number, code: string, date1904: boolean): string {
-  try {
-    return SSF.format(code, value, { date1904, dateNF: ISO_DAY }).trim();
-  } catch {
-    // SSF does not know every format.
-    return String(value);
-  }
-}
-
-function shownNumber(value: number, code: string, { kind, traits }: Format, date1904: boolean): ShownCell {
-  if (kind === 'general') {
-    const text = String(tidy(value));
-    return date1904 ? { text, value, serial: value + DAYS_FROM_1900_TO_1904 } : { text, value };
-  }
-  const text = printed(value, code, date1904);
+function shownNumber(value: number, text: string, { kind, traits }: Format, date1904: boolean): ShownCell {
   switch (kind) {
+    case 'general':
+      return {
+        text: String(tidy(value)),
+        value,
+        ...(date1904 && { serial: value + DAYS_FROM_1900_TO_1904 }),
+      };
     case 'percent':
       return { text, value: tidy(value * 100), shownAs: kind };
     case 'duration':
       // To the millisecond, since a 24th of a day has no exact decimal.
       return { text, value: Math.round(value * 86_400_000) / 3_600_000, shownAs: kind };
     case 'date': {
-      const day = value >= 1 && printed(value, ISO_DAY, date1904);
+      const day = value >= 1 && SSF.format('yyyy-mm-dd', value, { date1904 });
       return day ? { text, day } : { text: String(value), value };
     }
     default:
@@ -76,21 +64,14 @@ function shownNumber(value: number, code: string, { kind, traits }: Format, date
 
 /** Reads the cells of one workbook, which share a few formats and a date system. */
 export function cellReader(date1904: boolean): (cell: CellObject) => ShownCell | undefined {
-  const readerFor = remembering((code) => {
-    const format = readFormat(code);
-    return remembering((value: number) => {
-      const cell = shownNumber(value, code, format, date1904);
+  const formats = new Map<CellObject['z'], Format>();
+  return ({ t: type, v: value, w: shown, z: code }) => {
+    if (type === 'n' && typeof value === 'number' && Number.isFinite(value)) {
+      if (!formats.has(code)) formats.set(code, readFormat(String(code ?? '')));
+      const format = formats.get(code)!;
+      const cell = shownNumber(value, (shown ?? String(value)).trim(), format, date1904);
       return cell.text ? cell : undefined;
-    });
-  });
-
-  return (cell) => {
-    const { t: type, v: value = '', z: code = '' } = cell;
-    if (type === 's') return textCell(String(value));
-    if (type === 'n' && Number.isFinite(value)) return readerFor(String(code))(value as number);
-    if (type !== 'd') return textCell(String(utils.format_cell(cell)));
-    // A few programs store a date as its text.
-    const day = /^\d{4}-\d\d-\d\d/.exec(String(value))?.[0];
-    return day ? { text: day, day } : textCell(String(value));
+    }
+    return textCell(String((type === 's' ? value : (shown ?? value)) ?? ''));
   };
 }

@@ -1,15 +1,9 @@
-import { read, type CellObject, type ParsingOptions, type WorkBook, type WorkSheet } from 'xlsx';
+import { read, type ParsingOptions, type WorkBook } from 'xlsx';
 import { Refusal } from '../../../core/refusal';
 import { mapped, mappedInTurn, type Steps } from '../../../core/steps';
 import { gridBuilder } from './buildGrid';
-import type { CellGrid, GridLine } from './grid';
+import type { CellGrid } from './grid';
 import { cellReader } from './shownCell';
-
-/** Adds each of a sheet's cells, line by line. */
-type SheetWalk = (
-  sheet: WorkSheet,
-  add: (row: Omit<GridLine, 'cells'>, columnIndex: number, cell: CellObject) => void,
-) => Steps<unknown>;
 
 /** Only the places that exist, so that a stray cell costs no more than any other. */
 function placesIn(sparse: unknown[]): number[] {
@@ -17,12 +11,6 @@ function placesIn(sparse: unknown[]): number[] {
   if (!places.every((place) => place >= 0)) throw new Refusal({ id: 'workbookDamaged' });
   return places.filter((place) => sparse[place]);
 }
-
-const walkParsed: SheetWalk = ({ '!data': rows = [], '!rows': styles }, add) =>
-  mapped(placesIn(rows), (place) => {
-    const row = { line: place + 1, isHidden: styles?.[place]?.hidden };
-    for (const index of placesIn(rows[place]!)) add(row, index, rows[place]![index]!);
-  });
 
 const hiddenMark = (isHidden: unknown) => (isHidden ? { isHidden: true } : undefined);
 
@@ -36,12 +24,13 @@ export const readWorkbook = (file: Uint8Array | string, options?: ParsingOptions
     cellStyles: true,
     cellFormula: false,
     cellHTML: false,
-    cellText: false,
+    // The short date follows the region of whoever opens it, so it is shown in an order that none misreads.
+    dateNF: 'yyyy-mm-dd',
     ...options,
   });
 
 /** Every sheet of a workbook. */
-export function workbookGrids(book: WorkBook, walk = walkParsed): Steps<CellGrid[]> {
+export function workbookGrids(book: WorkBook): Steps<CellGrid[]> {
   const readCell = cellReader(Boolean(book.Workbook?.WBProps?.date1904));
 
   return mappedInTurn(book.SheetNames, function* (name, i) {
@@ -49,9 +38,13 @@ export function workbookGrids(book: WorkBook, walk = walkParsed): Steps<CellGrid
     // SheetJS leaves out a sheet that it could not parse.
     if (!sheet) throw new Refusal({ id: 'workbookDamaged' });
     const builder = gridBuilder();
-    yield* walk(sheet, (row, columnIndex, stored) => {
-      const cell = readCell(stored);
-      if (cell) builder.add(row, columnIndex, cell);
+    const rows = sheet['!data'] ?? [];
+    yield* mapped(placesIn(rows), (place) => {
+      const row = { line: place + 1, isHidden: sheet['!rows']?.[place]?.hidden };
+      for (const index of placesIn(rows[place]!)) {
+        const cell = readCell(rows[place]![index]!);
+        if (cell) builder.add(row, index, cell);
+      }
     });
     const grid = builder.build(sheet['!merges']);
     return {
