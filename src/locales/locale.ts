@@ -44,7 +44,8 @@ function onceEach(translate: (key: string, values?: object) => string) {
 
 export function localeFor(language: Language, decimalSep: DecimalSeparator): Locale {
   const fixed = translations.getFixedT(language);
-  const word = onceEach((key, values) => fixed(key, { ...values, defaultValue: '' }));
+  // Spanish has a third plural form, for whole millions, which is worded as the usual plural.
+  const word = onceEach((key, values) => fixed([key, `${key}_other`], { ...values, defaultValue: '' }));
   const t = word as TFunction;
   return {
     language,

@@ -15,6 +15,10 @@ test('each Spanish string has its English twin’s placeholders', () => {
   expect(placeholders(es)).toEqual(placeholders(en));
 });
 
+test('a whole million has its plural in Spanish', () => {
+  expect(spanish.t('library.count', { count: 1e6, total: '1.000.000' })).toBe('1.000.000 avalúos');
+});
+
 test('plurals work on an engine without Intl.PluralRules, as Hermes is', () => {
   const { PluralRules } = Intl;
   Intl.PluralRules = undefined;
