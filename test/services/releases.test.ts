@@ -3,6 +3,10 @@ import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { openWorkspace } from '../../src/context/workspace';
+import { withChangedAssets } from '../../src/core/projects/edits';
+import { gridsOfText } from '../../src/documents/tables/grid/readGrids';
+import { planImport } from '../../src/documents/tables/register/import/planImport';
+import { readRegister } from '../../src/documents/tables/register/readRegister';
 import { connect } from '../../src/services/database/connect';
 import { DATABASE_FILE } from '../../src/services/database/connection';
 import { openLibrary } from '../../src/services/library';
@@ -10,7 +14,7 @@ import { photoFiles } from '../../src/services/photos/photoFiles';
 import { readSettings } from '../../src/services/settings';
 import { exportFile } from '../../src/services/transfer/exportFile';
 import { importFile } from '../../src/services/transfer/importFile';
-import { sourceOf } from '../support/cases';
+import { sourceOf, spanish } from '../support/cases';
 import { near } from '../support/near';
 import { sqlite } from '../support/phone/sqlite';
 
@@ -32,13 +36,15 @@ async function restore(release) {
 
 async function contentsOf(library) {
   let text = '';
+  const { listOrder, ...settings } = await readSettings();
   const openPart = () => ({ write: (piece) => void (text += piece), close: nothing });
-  await exportFile(library, await library.ids(), { exportedAt: '', openPart }, nothing);
+  await exportFile(library, await library.ids(), { exportedAt: '', openPart, settings }, nothing);
   return JSON.parse(text);
 }
 
 /** Method inputs go by name, since a later release may have more methods. */
-const byMethod = ({ valuations, photos }) => ({
+const byMethod = ({ projects = [], valuations, photos }) => ({
+  projects,
   photos,
   valuations: valuations.map((valuation) => ({
     ...valuation,
@@ -56,7 +62,8 @@ describe.each(RELEASES)('what release %s stored', (release) => {
 
   test('imports whole from its export', async () => {
     const { library } = await openWorkspace();
-    await importFile(library, sourceOf(kept(release, 'export.json')), 'en', nothing);
+    const { settings } = await importFile(library, sourceOf(kept(release, 'export.json')), 'en', nothing);
+    expect(settings).toEqual(JSON.parse(kept(release, 'export.json')).settings);
     expect(near(byMethod(await contentsOf(library)), expected)).toMatchObject(expected);
   });
 
@@ -85,6 +92,28 @@ test('no field of the newest kept release is dropped, and none is added without 
   expect(pathsIn(today)).toEqual(expect.arrayContaining(pathsIn(then)));
   if (today.export.formatVersion === then.export.formatVersion)
     expect(pathsIn(then)).toEqual(expect.arrayContaining(pathsIn(today)));
+});
+
+test('the project of 2.0.0 is still signed, and still knows its own export and its register', async () => {
+  const library = await restore('2.0.0');
+  const project = await library.getProject('sample-plant');
+  expect([project.status, project.signer.firm]).toEqual(['complete', 'Robles Valuaciones']);
+  expect(await importFile(library, sourceOf(kept('2.0.0', 'export.json')), 'en', nothing)).toMatchObject({
+    projects: 0,
+    skipped: 1,
+  });
+
+  const register = readRegister(gridsOfText(String(kept('2.0.0', 'register.csv'))), {
+    valuationYear: 2026,
+    decimalSep: ',',
+  });
+  const renamed = withChangedAssets(project, [...project.assets.places.keys()], (own) => ({
+    ...own,
+    title: 'Edited since',
+  }));
+  expect(planImport(renamed, register, { addsRest: true, keptColumns: [7] }, spanish, nothing)).toMatchObject(
+    { addedCount: 0, changedCount: 0 },
+  );
 });
 
 test('the migration records this device’s signer in complete valuations, and search finds a plate', async () => {
