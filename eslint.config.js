@@ -34,6 +34,18 @@ module.exports = defineConfig([
     rules: forbid('^@?(react|expo)', 'From documents/ down, the device comes in as arguments.'),
   },
   {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-globals': ['error', 'Intl'],
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy', 'fromAsync', 'localeCompare', 'toLocaleString', 'toLocaleDateString'].map(
+          (property) => ({ property, message: 'Hermes lacks it, or each phone has its own.' }),
+        ),
+      ],
+    },
+  },
+  {
     files: ['src/core/**'],
     ignores: ['src/core/merging/**'],
     rules: forbid('^[^.]', 'The calculation uses no library.'),

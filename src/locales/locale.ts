@@ -42,10 +42,13 @@ function onceEach(translate: (key: string, values?: object) => string) {
     values ? translate(key, values) : (plain[key] ??= translate(key));
 }
 
+/** The plural is chosen here: Hermes has no rules for it, and a browser's give Spanish a third form for millions. */
+const keysFor = (key: string, { count }: { count?: number } = {}) =>
+  count === undefined ? key : [`${key}_${count === 1 ? 'one' : 'other'}`, key];
+
 export function localeFor(language: Language, decimalSep: DecimalSeparator): Locale {
   const fixed = translations.getFixedT(language);
-  // Spanish has a third plural form, for whole millions, which is worded as the usual plural.
-  const word = onceEach((key, values) => fixed([key, `${key}_other`], { ...values, defaultValue: '' }));
+  const word = onceEach((key, values) => fixed(keysFor(key, values), { replace: values, defaultValue: '' }));
   const t = word as TFunction;
   return {
     language,

@@ -33,13 +33,17 @@ const REQUIRED = new Set(
   ),
 );
 
-const isInstant = (text: string) => !Number.isNaN(Date.parse(text));
+/** Engines roll 30 February over into March, so a day must come back as itself. */
+const isDay = (text: string) =>
+  !Number.isNaN(Date.parse(text)) && new Date(text).toISOString().slice(0, 10) === text;
+
+/** Spelt out, since Hermes parses an hour of 25 that a browser refuses. */
+const TIME = /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-]([01]\d|2[0-3]):?[0-5]\d)?$/;
 
 const TEXT_FORMS: Partial<Record<Field['kind'], (text: string) => boolean>> = {
   id: (text) => /^[A-Za-z0-9][\w-]{0,63}$/.test(text),
-  instant: (text) => text.length <= 40 && /^\d{4}-\d\d-\d\dT/.test(text) && isInstant(text),
-  // Engines roll 30 February over into March, so a day must come back as itself.
-  day: (text) => isInstant(text) && new Date(text).toISOString().slice(0, 10) === text,
+  instant: (text) => isDay(text.slice(0, 10)) && TIME.test(text.slice(10)),
+  day: isDay,
   currency: (text) => /^[A-Z]{0,3}$/.test(text),
 };
 
