@@ -41,12 +41,14 @@ test('an extra asset needs a name, and Undo takes it away', async () => {
 });
 
 test('all that is left is marked at once, with one Undo', async () => {
-  await tap('Class');
+  await go('Not found', 'Class');
   await tap(/^Office/, 'radio');
   await go(/^Mark all/, /^Condition:/);
   await tap('3 Fair', 'radio');
   await tap('Mark 3 assets');
   await progress('3 of 3');
+  expect(screen.getAllByText('Undo')).toHaveLength(1);
   await tap('Undo');
   await progress('0 of 3');
+  expect(screen.getByRole('status', { name: /^M-08/ })).toBeOnTheScreen();
 });

@@ -1,6 +1,5 @@
 import { withAsset } from '../edits';
 import type { Asset } from '../fields/asset';
-import { assetIn } from '../projects/assetList';
 import { withChangedAssets } from '../projects/edits';
 import type { Project } from '../projects/project';
 import type { Valuation } from '../valuation';
@@ -18,9 +17,6 @@ export const withFinding = (own: Valuation, { sighting, condition }: Finding, to
   inspectionDate: today,
 });
 
-export const uncheckedAmong = ({ assets }: Project, ids: readonly string[]): string[] =>
-  ids.filter((id) => assetIn(assets, id)?.sighting === 'unchecked');
-
 /** An asset that is already found, not found or excluded stays as it is. */
 export const withAllMarked = (
   project: Project,
@@ -28,4 +24,6 @@ export const withAllMarked = (
   finding: Finding,
   today: string,
 ): Project =>
-  withChangedAssets(project, uncheckedAmong(project, ids), (own) => withFinding(own, finding, today));
+  withChangedAssets(project, ids, (own) =>
+    own.sighting === 'unchecked' ? withFinding(own, finding, today) : own,
+  );

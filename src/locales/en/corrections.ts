@@ -19,7 +19,6 @@ export const corrections = {
     title: 'Mark all: {{name}}',
     hint_one: '{{total}} asset is left to inspect. Any already marked stay as they are.',
     hint_other: '{{total}} assets are left to inspect. Any already marked stay as they are.',
-    noneLeft: 'Nothing is left to inspect here. To change an asset, open it.',
     as: 'Mark as',
     keep: 'Keep each one’s own',
     keepHint: 'An asset with none takes its class’s, shown as assumed.',

@@ -22,7 +22,6 @@ export const corrections: Translation<typeof english> = {
     title: 'Marcar todo: {{name}}',
     hint_one: 'Falta {{total}} bien por inspeccionar. Los ya marcados quedan como están.',
     hint_other: 'Faltan {{total}} bienes por inspeccionar. Los ya marcados quedan como están.',
-    noneLeft: 'Aquí no falta nada por inspeccionar. Para cambiar un bien, ábralo.',
     as: 'Marcar como',
     keep: 'Conservar el de cada uno',
     keepHint: 'El bien que no tenga uno toma el de su clase, como supuesto.',

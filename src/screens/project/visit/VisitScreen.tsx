@@ -53,6 +53,10 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
   const [scannedId, setScannedId] = useState<string>();
   const [correction, correct] = useState<Correction>();
   const close = () => correct(undefined);
+  const corrected = () => {
+    close();
+    steps.giveWay();
+  };
   const addExtra = () => correct({ kind: 'extra' });
   const open = useLatestCallback(walk.open);
 
@@ -105,7 +109,11 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
         </>
       }
     >
-      <JobProgress label={t('visit.title')} progress={progress.checked / (progress.all || 1)} />
+      <JobProgress
+        colour="green"
+        label={t('visit.title')}
+        progress={progress.checked / (progress.all || 1)}
+      />
       <RowList<Valuation>
         searchBar={{
           ref: searchBox,
@@ -136,11 +144,14 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
           )
         }
       />
-      {correction?.kind === 'split' && <SplitDialog assetId={correction.assetId} onClose={close} />}
+      {correction?.kind === 'split' && (
+        <SplitDialog assetId={correction.assetId} onDone={corrected} onClose={close} />
+      )}
       {correction?.kind === 'all' && (
         <MarkAllDialog
           assetIds={correction.assetIds}
           name={[view.place?.name, view.class?.name].filter(Boolean).join(' · ')}
+          onDone={corrected}
           onClose={close}
         />
       )}
@@ -149,7 +160,10 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
           location={view.place?.key ? view.place.name : undefined}
           classId={view.class?.key || undefined}
           title={walk.rows.length === 0 ? view.search.trim() : undefined}
-          onAdded={walk.goTo}
+          onDone={(id) => {
+            corrected();
+            walk.goTo(id);
+          }}
           onClose={close}
         />
       )}

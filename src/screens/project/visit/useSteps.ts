@@ -18,7 +18,8 @@ export function useSteps(assets: AssetList) {
   const { editor } = useWorkspace();
   const { current, edit } = useProjectEditor();
   const [steps, setSteps] = useState<ToldStep[]>([]);
-  const last = steps.at(-1);
+  const [corrected, setCorrected] = useState<AssetList>();
+  const last = assets === corrected ? undefined : steps.at(-1);
 
   /** What is typed into one field is one step, and is saved behind the typing. */
   function take(id: string, change: Change, done: string, isTyped = false) {
@@ -44,6 +45,8 @@ export function useSteps(assets: AssetList) {
   return {
     take,
     undo,
+    /** A correction has an Undo of its own. An older step's, shown beside it, would be taken for that. */
+    giveWay: () => setCorrected(current().assets),
     count: steps.length,
     last: last && canUndo(assetIn(assets, last.after.id), last) ? last : undefined,
   };

@@ -10,7 +10,7 @@ import { useAssetsCommit } from '../../assets/useAssetsCommit';
 import { useProjectFields } from '../../useProjectFields';
 
 interface ExtraAssetDialogProps extends Partial<Omit<ExtraEntry, 'quantity'>> {
-  onAdded(id: string): void;
+  onDone(id: string): void;
   onClose(): void;
 }
 
@@ -19,7 +19,7 @@ export function ExtraAssetDialog({
   location = '',
   classId,
   title = '',
-  onAdded,
+  onDone,
   onClose,
 }: ExtraAssetDialogProps) {
   const { t } = useLocale();
@@ -40,10 +40,7 @@ export function ExtraAssetDialog({
     commit({
       change: (open) => withExtraAsset(open, id, entry, presentMoment()),
       done: t('quickAsset.added', { name: entry.title.trim() }),
-      onDone() {
-        onClose();
-        onAdded(id);
-      },
+      onDone: () => onDone(id),
     });
   }
 

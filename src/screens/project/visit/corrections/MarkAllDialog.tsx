@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { Dialog } from '../../../../components/feedback/Dialog';
 import { PickList, Segments } from '../../../../components/fields/choices';
 import { useLocale } from '../../../../context/settings';
-import { useProjectEditor } from '../../../../context/workspace';
 import { ASSET_FIELDS } from '../../../../core/fields/asset';
-import { uncheckedAmong, withAllMarked, type Finding } from '../../../../core/visit/wholePlace';
+import { withAllMarked, type Finding } from '../../../../core/visit/wholePlace';
 import { optionName } from '../../../../locales/describeField';
 import { counted } from '../../../../locales/names';
 import { presentMoment } from '../../../../services/device';
@@ -14,41 +13,29 @@ interface MarkAllDialogProps {
   assetIds: readonly string[];
   /** Of the place or class. */
   name: string;
+  onDone(): void;
   onClose(): void;
 }
 
 /** Marks all that is left to inspect in a place or class. */
-export function MarkAllDialog({ assetIds, name, onClose }: MarkAllDialogProps) {
+export function MarkAllDialog({ assetIds, name, onDone, onClose }: MarkAllDialogProps) {
   const locale = useLocale();
   const { t } = locale;
-  const editor = useProjectEditor();
   const { commit, dialog } = useAssetsCommit();
-  const [ids] = useState(() => uncheckedAmong(editor.current(), assetIds));
   const [finding, setFinding] = useState<Finding>({ sighting: 'found', condition: null });
-  const title = t('markAll.title', { name });
-  const count = counted(ids.length, locale);
-
-  if (ids.length === 0)
-    return (
-      <Dialog
-        title={title}
-        text={t('markAll.noneLeft')}
-        dismissLabel={t('action.close')}
-        onDismiss={onClose}
-      />
-    );
+  const count = counted(assetIds.length, locale);
 
   const mark = () =>
     commit({
-      change: (open) => withAllMarked(open, ids, finding, presentMoment().today),
+      change: (open) => withAllMarked(open, assetIds, finding, presentMoment().today),
       done: t(`markAll.${finding.sighting}`, count),
-      onDone: onClose,
+      onDone,
     });
 
   return (
     <>
       <Dialog
-        title={title}
+        title={t('markAll.title', { name })}
         text={t('markAll.hint', count)}
         staysOpen
         confirm={{ label: t('markAll.confirm', count), onPress: mark }}

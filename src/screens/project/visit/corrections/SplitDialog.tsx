@@ -29,8 +29,14 @@ const COUNT_FIELDS = fieldsOf(
   Object.fromEntries(FINDINGS.map((finding) => [keyOf(finding), figure({ label: 'quantity', min: 0 })])),
 );
 
+interface SplitDialogProps {
+  assetId: string;
+  onDone(): void;
+  onClose(): void;
+}
+
 /** Splits a line by how many of its units are in each condition, or were not found. */
-export function SplitDialog({ assetId, onClose }: { assetId: string; onClose(): void }) {
+export function SplitDialog({ assetId, onDone, onClose }: SplitDialogProps) {
   const locale = useLocale();
   const { t, print } = locale;
   const project = useOpenProject();
@@ -59,7 +65,7 @@ export function SplitDialog({ assetId, onClose }: { assetId: string; onClose(): 
     commit({
       change: (open) => withSplit(open, assetId, parts, freshId, presentMoment()),
       done: t('split.done', counted(parts.length + (left > 0 ? 1 : 0), locale)),
-      onDone: onClose,
+      onDone,
     });
   }
 
