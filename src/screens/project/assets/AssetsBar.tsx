@@ -12,7 +12,8 @@ import { counted } from '../../../locales/names';
 import { ActionMenu } from '../../library/ActionMenu';
 import { RegisterSourceDialog } from '../register/RegisterSourceDialog';
 import { RunningTotal } from '../RunningTotal';
-import { facetName } from './FacetChip';
+import { facetName } from './FacetDialog';
+import { useAhead } from './useAhead';
 import type { ShownAssets } from './useAssetList';
 import { useAssetsCommit } from './useAssetsCommit';
 import type { AssetSelection } from './useAssetSelection';
@@ -63,7 +64,8 @@ export function AssetsBar({ project, list, selection, onChange }: AssetsBarProps
   const { t } = locale;
   const { commit, dialog } = useAssetsCommit();
   const [isDeleting, setDeleting] = useState(false);
-  const lines = selection.lines ?? list.within;
+  const [ticked, choose] = useAhead<readonly AssetLine[] | null, []>(selection.lines, selection.start);
+  const lines = ticked ?? list.within;
   const totals = useMemo(() => totalsOfLines(project, lines), [project, lines]);
   const many = counted(lines.length, locale);
   const facets = (Object.keys(list.filters) as Facet[]).filter((facet) => list.filters[facet] !== undefined);
@@ -84,12 +86,14 @@ export function AssetsBar({ project, list, selection, onChange }: AssetsBarProps
 
   return (
     <>
-      <RunningTotal
-        name={selection.lines ? t('library.selected', many) : part || undefined}
-        totals={totals}
-        currency={project.currency}
-      />
-      {selection.lines ? (
+      {list.all.length > 0 && (
+        <RunningTotal
+          name={ticked ? t('library.selected', many) : part || undefined}
+          totals={totals}
+          currency={project.currency}
+        />
+      )}
+      {ticked ? (
         <View style={layouts.wrap}>
           <ActionButton
             icon="delete-outline"
@@ -111,12 +115,12 @@ export function AssetsBar({ project, list, selection, onChange }: AssetsBarProps
             icon="checkbox-multiple-marked-outline"
             label={t('assetList.select')}
             disabled={list.lines.length === 0}
-            onPress={selection.start}
+            onPress={() => choose([])}
           />
           <AddButton classId={list.filters.class || null} />
         </View>
       )}
-      {isDeleting && selection.lines && (
+      {isDeleting && ticked && (
         <Dialog
           title={t('bulk.deleteTitle', many)}
           text={t('bulk.deleteText')}

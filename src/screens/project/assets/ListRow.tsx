@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Tick } from '../../../components/fields/TickBox';
 import { AppText, Icon, layouts, Touchable } from '../../../components/layout';
 import { PALETTE, RADIUS, SPACE } from '../../../constants/tokens';
 import { useAhead } from './useAhead';
+
+/** A figure that would leave the name less room than this, in points, goes beneath it. */
+const LEAST_WORDS = 140;
 
 /** The rows of a virtualised list join into one card. */
 export interface RowPlace {
@@ -37,6 +40,7 @@ export function ListRow({
   ...choice
 }: ListRowProps) {
   const [isTicked, tick] = useAhead(choice.isTicked, choice.onTick);
+  const { fontScale } = useWindowDimensions();
   const isChoosing = isTicked !== undefined;
   return (
     <View
@@ -55,21 +59,23 @@ export function ListRow({
         style={[layouts.row, styles.opener]}
       >
         {isChoosing && <Tick isTicked={isTicked} />}
-        <View style={layouts.fill}>
-          <AppText kind="strong" numberOfLines={3}>
-            {name}
-          </AppText>
-          {detail !== '' && (
-            <AppText
-              kind="caption"
-              colour={isCaution ? 'amber' : 'secondary'}
-              numberOfLines={isCaution ? undefined : 2}
-            >
-              {detail}
+        <View style={[layouts.fill, layouts.spread]}>
+          <View style={[styles.words, { flexBasis: LEAST_WORDS * fontScale }]}>
+            <AppText kind="strong" numberOfLines={3}>
+              {name}
             </AppText>
-          )}
+            {detail !== '' && (
+              <AppText
+                kind="caption"
+                colour={isCaution ? 'amber' : 'secondary'}
+                numberOfLines={isCaution ? undefined : 2}
+              >
+                {detail}
+              </AppText>
+            )}
+          </View>
+          <View style={styles.figures}>{children}</View>
         </View>
-        <View style={styles.figures}>{children}</View>
         {!isChoosing && !action && <Icon name="chevron-right" size="title" colour="secondary" />}
       </Touchable>
       {!isChoosing && action}
@@ -89,5 +95,6 @@ const styles = StyleSheet.create({
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   ticked: { backgroundColor: PALETTE.chosen },
   opener: { flex: 1, paddingVertical: SPACE.md },
-  figures: { alignItems: 'flex-end', maxWidth: '50%' },
+  words: { flexGrow: 1, flexShrink: 1 },
+  figures: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -12,7 +12,7 @@ export function useAssetSelection({ assets }: Project, shown: readonly AssetLine
     lines: useMemo(() => ids && shown.filter(({ own }) => ids.has(own.id)), [ids, shown]),
     start: () => setChoice({ among: assets, ids: new Set() }),
     end: () => setChoice(null),
-    /** Undefined while not choosing. The rows follow the bar into and out of the choosing. */
+    /** Undefined while not choosing. The rows follow the bar out of the choosing. */
     holds: (lines: readonly AssetLine[]) => (drawn ? lines.every(({ own }) => drawn.has(own.id)) : undefined),
     tick(lines: readonly AssetLine[], isTicked: boolean) {
       setChoice((last) => {

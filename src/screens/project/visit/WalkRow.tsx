@@ -31,6 +31,7 @@ export const WalkRow = memo(function WalkRow({ own, isOpen = false, onOpen }: Wa
   ]
     .filter(Boolean)
     .join(' · ');
+  const mostLines = isOpen ? undefined : 3;
   return (
     <Touchable
       aria-expanded={isOpen}
@@ -38,11 +39,11 @@ export const WalkRow = memo(function WalkRow({ own, isOpen = false, onOpen }: Wa
       style={[layouts.row, !isOpen && [layouts.card, styles.closed]]}
     >
       <View style={styles.words}>
-        <AppText kind={isOpen ? 'cardTitle' : 'strong'} numberOfLines={3}>
+        <AppText kind={isOpen ? 'cardTitle' : 'strong'} numberOfLines={mostLines}>
           {assetName(own, locale)}
         </AppText>
         {detail !== '' && (
-          <AppText kind="caption" colour="subtitle" numberOfLines={3}>
+          <AppText kind="caption" colour="subtitle" numberOfLines={mostLines}>
             {detail}
           </AppText>
         )}
