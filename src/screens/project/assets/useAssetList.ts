@@ -1,4 +1,4 @@
-import { startTransition, useMemo, useState } from 'react';
+import { startTransition, useDeferredValue, useMemo, useState } from 'react';
 import type { Routes } from '../../../context/routes';
 import { needsAttention } from '../../../core/projects/assetLine';
 import {
@@ -27,7 +27,9 @@ export function useAssetList(project: Project, asked: Routes['ProjectAssets']) {
   const [chosenOrder, setChosenOrder] = useState<(typeof ASSET_ORDERS)[number]>();
   const order = chosenOrder ?? (totalsOf(project).valued > 0 ? 'value' : 'register');
 
-  const all = (order === 'value' ? linesByValue : linesInOrder)(project);
+  // The first frame has no rows, so it need not wait for the sorting.
+  const hasRows = useDeferredValue(true, false);
+  const all = (order === 'value' && hasRows ? linesByValue : linesInOrder)(project);
   const within = useMemo(() => linesWithin(all, filters), [all, filters]);
   const found = useMemo(() => linesFoundBy(within, search), [within, search]);
   const wanting = useMemo(() => found.filter(needsAttention), [found]);
