@@ -34,7 +34,7 @@ export const projectAssets: Translation<typeof english> = {
       'Se busca en número de inventario, nombre, serie, marca, modelo, datos técnicos y ubicación, entre lo que muestran los filtros.',
     allSettled: 'Nada por atender',
     allSettledHint: 'Cada uno de estos bienes tiene valor o está fuera del total.',
-    showAll: 'Mostrar todos los bienes',
+    showAll: 'Mostrar todos',
     select: 'Seleccionar',
     selectAll_one: 'Seleccionarlo',
     selectAll_other: 'Seleccionar los {{total}}',

@@ -7,7 +7,8 @@ import type { ToldStep } from './useSteps';
 
 export function LastStep({ step, onUndo }: { step: ToldStep; onUndo(step: ToldStep): void }) {
   const locale = useLocale();
-  const name = assetName(step.after, locale);
+  // On one line, a quantity could be cut to a smaller number.
+  const name = assetName({ ...step.after, quantity: null }, locale);
   useAnnouncement(`${name}: ${step.done}`);
   return (
     <View style={layouts.row}>

@@ -3,7 +3,7 @@ import { Keyboard, View, type TextInput } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { JobProgress } from '../../../components/feedback/JobProgress';
 import { selectAll } from '../../../components/fields/selectAll';
-import { ActionButton, layouts, Shell } from '../../../components/layout';
+import { ActionButton, layouts, Shell, useScreenWidth } from '../../../components/layout';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useOpenProject, useProjectEditor } from '../../../context/workspace';
@@ -36,6 +36,7 @@ type Correction =
 export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
   const locale = useLocale();
   const { t } = locale;
+  const { fitsTables } = useScreenWidth();
   const { assets } = useOpenProject();
   const { current } = useProjectEditor();
   const walk = useWalk(assets, params.resumed);
@@ -104,7 +105,11 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
           {/* Each step has an Undo of its own, so that a double tap takes back only one. */}
           {steps.last && <LastStep key={steps.count} step={steps.last} onUndo={undo} />}
           <View style={layouts.wrap}>
-            <ActionButton icon="plus" label={t('visit.addExtra')} onPress={addExtra} />
+            <ActionButton
+              icon="plus"
+              label={t(fitsTables ? 'visit.addExtra' : 'action.add')}
+              onPress={addExtra}
+            />
           </View>
         </>
       }
