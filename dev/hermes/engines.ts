@@ -29,11 +29,11 @@ export function forNode(entry: string, inputs: Partial<Inputs> = {}, flags: stri
   return [process.execPath, [...flags, outfile]];
 }
 
-/** Hermes has no WebAssembly, so SQLite is its asm.js build. The `crypto` that it asks for is hidden from the app. */
-const sqliteInJavaScript = () => `((module, exports, crypto) => {
+/** Hermes has no WebAssembly, so SQLite is its asm.js build. What it asks of a browser is hidden from the app. */
+const sqliteInJavaScript = () => `((module, exports, crypto, console) => {
   ${readFileSync(require.resolve('sql.js/dist/sql-asm-memory-growth.js'), 'utf8')}
   return module.exports;
-})({}, {}, { getRandomValues: (bytes) => bytes })`;
+})({}, {}, { getRandomValues: (bytes) => bytes }, { log: print, error: print, warn() {} })`;
 
 /** Bundles and compiles a program as Android's release build does, and gives the command that runs it on Hermes. */
 export function forHermes(hermes: string, entry: string, inputs: Partial<Inputs>): Command {

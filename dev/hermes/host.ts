@@ -10,6 +10,8 @@ for (const ofCommandLine of ['quit', 'createHeapSnapshot', 'loadSegment', 'setIm
   delete engine[ofCommandLine];
 
 Object.assign(engine, {
+  // A phone's has no PluralRules, and the rest of it is the platform's own. Empty, it fails whatever relies on it.
+  Intl: {},
   RN$Bridgeless: true,
   RN$useAlwaysAvailableJSErrorHandling: true,
   RN$registerCallableModule: () => undefined,

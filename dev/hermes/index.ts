@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join, sep } from 'node:path';
+import { promisify } from 'node:util';
 import { compare, type Result } from './compare';
 import { forHermes, forNode, type Command } from './engines';
 import { printedParts } from './printedParts';
@@ -15,15 +16,18 @@ const filesIn = (folder: string, as: string) =>
   );
 
 /** West of Greenwich and with summer time, so that a day taken for local time on one engine shows. */
-const resultsOf = (command: Command): Result[] =>
-  execFileSync(...command, {
-    encoding: 'utf8',
+const TZ = 'America/Santiago';
+
+async function resultsOf([program, args]: Command): Promise<Result[]> {
+  const { stdout } = await promisify(execFile)(program, args, {
     maxBuffer: Infinity,
-    env: { ...process.env, TZ: 'America/Santiago' },
-  })
+    env: { ...process.env, TZ },
+  });
+  return stdout
     .trimEnd()
     .split('\n')
     .map((line) => (line.startsWith('{"name"') ? JSON.parse(line) : { name: 'A log', error: line }));
+}
 
 async function main({ HERMES, REFERENCE_DATA }: NodeJS.ProcessEnv) {
   if (!HERMES) return console.log('Skipped: set HERMES to the path of a Hermes engine.');
@@ -35,9 +39,9 @@ async function main({ HERMES, REFERENCE_DATA }: NodeJS.ProcessEnv) {
     ...(REFERENCE_DATA && filesIn(REFERENCE_DATA, 'reference')),
     ...(await printedParts([1000])),
   };
+  const [hermes, node] = [forHermes(HERMES, CHECKS, { files }), forNode(CHECKS, { files })];
   const { identical, nearlySo, faults } = compare(
-    resultsOf(forNode(CHECKS, { files })),
-    resultsOf(forHermes(HERMES, CHECKS, { files })),
+    ...(await Promise.all([resultsOf(node), resultsOf(hermes)])),
   );
   for (const fault of faults) console.error(fault);
   console.log(

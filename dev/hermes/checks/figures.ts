@@ -18,7 +18,7 @@ import { check, LOCALES, orRefusal } from './check';
 
 const random = seededRandom(2);
 /** Of up to thirteen digits, and often on half a cent. */
-const AMOUNTS = Array.from({ length: 1000 }, () => Math.round(10 ** (15 * random())) / 200);
+const AMOUNTS = Array.from({ length: 1000 }, (_, i) => Math.round(random() * Number(`2e${i % 16}`)) / 200);
 const NAMES = ['Ñandú, QUERÉTARO', 'Pingu\u0308ino nº ２', 'İSTANBUL Straße', 'ΟΔΟΣ', '旋盤 🚜 a/b:c'];
 const DAYS = ['2026-09-06', '2024-02-29', '2026-02-30', '2026-13-01', '1900-01-01', '2026-1-5', '2026'];
 const TIMES = ['15:00:00.000Z', '15:00Z', '15:00:00.123456+05:30', '15:00:00', '24:00:00Z', '25:00:00Z'];
