@@ -87,7 +87,7 @@ test('a slow reading shows its choice at once, and Cancel takes that back', asyn
   jest
     .spyOn(pacing, 'pacedCheckpoint')
     .mockImplementationOnce((_, report) => () => new Promise(() => report(0.5)));
-  await tap('The whole line', 'radio');
+  await press('The whole line', 'radio');
   expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 50 });
   expect(screen.getByRole('radio', { name: 'The whole line' })).toBeChecked();
   await tap('Cancel');
