@@ -12,7 +12,7 @@ import { DropTarget } from '../feedback/DropTarget';
 import { LabelledProgress } from '../feedback/LabelledProgress';
 import { Notice } from '../feedback/Notice';
 import { useTask } from '../feedback/useTask';
-import { AppText, layouts, TileButton } from '../layout';
+import { layouts, TileButton } from '../layout';
 import { gridsOfFile, pastedGrids } from './tableSources';
 
 interface TableSourceDialogProps {
@@ -55,9 +55,8 @@ export function TableSourceDialog({ title, text, onRead, onDismiss }: TableSourc
 
   return (
     <>
-      <Dialog title={title} isSticky={isBusy} onDismiss={onDismiss}>
+      <Dialog title={title} text={failure ? undefined : text} isSticky={isBusy} onDismiss={onDismiss}>
         {failure ? <Notice tone="red" text={failure} /> : null}
-        <AppText colour="subtitle">{text}</AppText>
         <View style={layouts.wrap}>
           <TileButton
             icon="content-paste"
