@@ -120,6 +120,7 @@ test('a valuation is moved in after its new value is shown, with no Undo that co
   await tap('Review 1');
   expect(await screen.findByText('Was USD 66,300')).toBeOnTheScreen();
   expect(screen.getByText(/Its signature is lost/)).toBeOnTheScreen();
+  expect(screen.getByText('Moving cannot be undone.')).toBeOnTheScreen();
   await total('1,170,000');
   await tap('Move 1 valuation');
   await total('3,859,650');
