@@ -16,6 +16,7 @@ test('a web page saved as XLS is read with its title, accents, leading zeros and
     <tr><th>Código</th><th>Descripción</th><th>Costo</th><th>Fecha de compra</th></tr></thead>
     <tr><td>007</td><td><b>Grúa<br>5&nbsp;t &amp; caño</b></td><td align=right>1.250,50</td><td>13/02/2020</td></tr></table>`;
   const register = await readRegister(Buffer.from(page, 'latin1'));
+  expect(register.sheets).toEqual([{ name: '', isHidden: false }]);
   expect(valuesIn(register, 'tag', 'title', 'cost', 'acquisitionDate')).toEqual([
     '007|Grúa 5 t & caño|1250500|2020-02-13',
   ]);

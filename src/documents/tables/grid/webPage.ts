@@ -36,5 +36,10 @@ export function readWebPage(page: string): WorkBook {
   if (!isPlain) throw new Refusal({ id: 'webPage' });
   checkTableSize(rows.length, 0);
   // SheetJS tells the format by its opening. With `raw` it leaves figures and dates as they are written.
-  return readWorkbook(`<html>${html.slice(html.search(/<table\b/i))}`, { type: 'string', raw: true });
+  const { Sheets } = readWorkbook(`<html>${html.slice(html.search(/<table\b/i))}`, {
+    type: 'string',
+    raw: true,
+  });
+  // Like any text, a page has no name. SheetJS would give it one in English.
+  return { SheetNames: [''], Sheets: { '': Object.values(Sheets)[0]! } };
 }

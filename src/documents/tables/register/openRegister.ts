@@ -11,7 +11,7 @@ import { anyOf, wordsOf } from '../words';
 import { roughAmount } from './cells';
 import { groupsOf } from './groups';
 import { WORDS } from './headings';
-import { factsOf, namingPlace, type FramedLine, type LineFacts } from './lineFacts';
+import { factsOf, namingPlace, type FramedLine } from './lineFacts';
 import { ownTotal } from './ownTotal';
 import { REGISTER } from './roles';
 import { sortLines } from './sortLines';

@@ -7,7 +7,7 @@ import { textOf } from '../frame/lines';
 import type { CellGrid } from '../grid/grid';
 import { apartFromHeads, outlineOf, shownLine } from '../roles/outline';
 import type { TableContext } from '../roles/types';
-import { openRegister, type OpenRegister } from './openRegister';
+import { openRegister } from './openRegister';
 import { readRows } from './readRows';
 import { controlOf, sumsOf } from './sums';
 import type { LineFlag, RegisterChoices, RegisterRow } from './types';
