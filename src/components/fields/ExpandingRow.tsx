@@ -7,7 +7,7 @@ import type { Valuation } from '../../core/valuation';
 
 interface ExpandingRowProps {
   /** Counted from 1. */
-  number: number;
+  number?: number;
   /** The whole row in words, for screen readers. */
   label: string;
   isOpen: boolean;
@@ -25,13 +25,15 @@ export function ExpandingRow({ number, label, isOpen, isMarked, onToggle, childr
       onPress={onToggle}
       style={[layouts.ruled, styles.line, isMarked && styles.marked]}
     >
-      <AppText
-        kind={isMarked ? 'badge' : 'caption'}
-        colour={isMarked ? 'amber' : 'subtitle'}
-        style={styles.number}
-      >
-        {number}
-      </AppText>
+      {number !== undefined && (
+        <AppText
+          kind={isMarked ? 'badge' : 'caption'}
+          colour={isMarked ? 'amber' : 'subtitle'}
+          style={styles.number}
+        >
+          {number}
+        </AppText>
+      )}
       <View style={layouts.fill}>{children}</View>
       <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size="detail" colour="subtitle" />
     </Touchable>

@@ -83,14 +83,13 @@ export function PointList({ points, valuationDate, onChange }: PointListProps) {
       {gaps ? <FieldRemark hint={t('indices.gapsAre', { gaps })} /> : null}
       {shown.length > 0 && (
         <View>
-          {shown.map(({ row, index }) => {
+          {shown.map(({ row }) => {
             const period = shortDate(row.period);
             const figure = shownFigure(row.value, print.asRead);
             const isOpen = row.period === openPeriod;
             return (
               <View key={row.period}>
                 <ExpandingRow
-                  number={index + 1}
                   label={`${period}: ${figure}`}
                   isOpen={isOpen}
                   isMarked={!isOpen && checkFigure(row.value, valueField) !== null}
