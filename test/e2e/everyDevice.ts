@@ -152,7 +152,7 @@ export function onEveryDevice(subject, walk) {
         if (fontScale) await scaleFonts(page, fontScale);
         await page.goto('/');
         await expect(app.text(t('library.empty'))).toBeVisible();
-        await walk({ app, page, t, inspect, isStrained });
+        await walk({ app, page, t, inspect, isStrained, fontScale });
       });
     });
   }

@@ -29,7 +29,7 @@ export function HeadlineCard({ label, text, hasControls, others, children }: Hea
           <AppText
             kind={text.length > LONGEST_HEADLINE ? 'screenTitle' : 'headline'}
             colour="green"
-            maxFontSizeMultiplier={1.25}
+            maxFontSizeMultiplier={text.length > LONGEST_HEADLINE ? 1 : 1.25}
             style={layouts.centred}
           >
             {text}
