@@ -1,6 +1,6 @@
 import { LIFE_TABLES, type LifeTable } from './lifeTables';
 import type { Language } from './settings';
-import { fold } from './text';
+import { holdsEveryWord } from './text';
 
 export interface CitedLife {
   table: LifeTable['id'];
@@ -13,10 +13,9 @@ export interface CitedLife {
 
 /** The lives whose class holds every word in either language, whatever its case and accents. */
 export function citedLives(search: string, language: Language): CitedLife[] {
-  const words = fold(search).split(/\s+/);
   return LIFE_TABLES.flatMap(({ id, citation, publishedIn, classes }) =>
     classes
-      .filter(([, ...names]) => words.every((word) => fold(names.join(' ')).includes(word)))
+      .filter(([, ...names]) => holdsEveryWord(names.join(' '), search))
       .map(([years, asPublished, translated]) => ({
         table: id,
         name: language === publishedIn ? asPublished : translated,
@@ -25,3 +24,6 @@ export function citedLives(search: string, language: Language): CitedLife[] {
       })),
   );
 }
+
+export const isCitation = (source: string): boolean =>
+  LIFE_TABLES.some(({ citation }) => source.startsWith(citation));

@@ -1,4 +1,4 @@
-/** ISO 4217 codes, to tell "450 USD" from "450 mil". */
+/** ISO 4217 codes: what a currency field accepts, and what tells "450 USD" from "450 mil". */
 const ISO_CODES = new Set(
   `AED AFN ALL AMD ANG AOA ARS AUD AWG AZN BAM BBD BDT BGN BHD BIF BMD BND BOB BRL BSD BTN BWP BYN BZD CAD
    CDF CHF CLF CLP CNY COP CRC CUC CUP CVE CZK DJF DKK DOP DZD EGP ERN ETB EUR FJD FKP GBP GEL GHS GIP GMD

@@ -14,3 +14,11 @@ export const fitLine = (text: string, suffix = ''): string =>
  */
 export const fold = (text: string): string =>
   (/[\u0080-\uffff]/.test(text) ? text.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : text).toLowerCase();
+
+/** Whether a text holds every word of a search, whatever their case and accents. */
+export function holdsEveryWord(text: string, search: string): boolean {
+  const folded = fold(text);
+  return fold(search)
+    .split(/\s+/)
+    .every((word) => folded.includes(word));
+}

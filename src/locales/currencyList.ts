@@ -1,5 +1,5 @@
 import type { Language } from '../core/settings';
-import { fold } from '../core/text';
+import { fold, holdsEveryWord } from '../core/text';
 import { currencyNames as en } from './en/currencies';
 import { currencyNames as es } from './es/currencies';
 
@@ -14,10 +14,8 @@ export const currenciesIn = (language: Language): Currency[] =>
 
 /** Those whose code or name holds every word, whatever its case and accents. Codes that begin so come first. */
 export function matchingCurrencies(currencies: Currency[], search: string): Currency[] {
-  const words = fold(search).trim().split(/\s+/);
-  const found = currencies.filter(({ code, name }) =>
-    words.every((word) => fold(`${code} ${name}`).includes(word)),
-  );
-  const byCode = found.filter(({ code }) => fold(code).startsWith(words[0]!));
+  const [firstWord] = fold(search).trim().split(/\s/);
+  const found = currencies.filter(({ code, name }) => holdsEveryWord(`${code} ${name}`, search));
+  const byCode = found.filter(({ code }) => fold(code).startsWith(firstWord!));
   return [...new Set([...byCode, ...found])];
 }

@@ -5,7 +5,7 @@ import type { WorkedStep } from '../core/formulas/working';
 import { toCents } from '../core/rounding';
 import type { Locale } from './locale';
 
-export interface StepText {
+interface StepText {
   label: string;
   /** In symbols: "D = V × (1 − s)". */
   formula: string;

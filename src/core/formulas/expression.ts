@@ -6,7 +6,7 @@ import type { Operation } from './operators';
 /** How a figure is printed: money with two decimals, a factor with six, a coefficient with ten digits. */
 export type FigureStyle = 'money' | 'amount' | 'factor' | 'coefficient' | 'plain';
 
-export type ConstantId = keyof typeof COEFFICIENTS.formula;
+type ConstantId = keyof typeof COEFFICIENTS.formula;
 export type TableId = keyof typeof COEFFICIENTS.tables;
 
 /** A row of the constants table. Formulas show it as a number. */

@@ -81,11 +81,10 @@ export const adjustmentGrid = remembered((valuation: Valuation): AdjustmentGrid 
   }
 
   // Long lists repeat a few ages, so the curve is worked out once for each age and condition.
-  const likenesses = new Map<unknown, ReturnType<typeof likenessOf>[]>();
+  const likenesses: Record<string, ReturnType<typeof likenessOf>> = {};
   const rows: AdjustedRow[] = [];
   for (const row of valuation.comparables) {
-    if (!likenesses.has(row.ageYears)) likenesses.set(row.ageYears, []);
-    const likeness = (likenesses.get(row.ageYears)![row.condition ?? 0] ??= likenessOf(row));
+    const likeness = (likenesses[`${row.ageYears} ${row.condition}`] ??= likenessOf(row));
     if (isReason(likeness))
       return inRow(
         [evaluate(MARKET_PRICE, valuation, row), likeness].find(isReason)!,
