@@ -1,5 +1,6 @@
 import { depreciationAge } from './age';
 import { appraise, methodsToAverage } from './appraise';
+import { isCitation } from './citedLives';
 import { convertedTo } from './distance';
 import type { Asset, AssetType, UsageUnit } from './fields/asset';
 import { blankOf, type Field, type Figure } from './fields/field';
@@ -29,8 +30,8 @@ export function withAsset(valuation: Valuation, changes: Partial<Asset>): Valuat
   if (asset.type !== before.type && isUnitUnused && asset.usageUnit === USUAL_UNIT[before.type]) {
     asset.usageUnit = USUAL_UNIT[asset.type];
   }
-  // A citation belongs to the life that it gave.
-  if (asset.usefulLifeYears !== before.usefulLifeYears)
+  // A citation belongs to the life that it gave. A source that was typed is the user's to change.
+  if (asset.usefulLifeYears !== before.usefulLifeYears && isCitation(before.usefulLifeSource))
     asset.usefulLifeSource = changes.usefulLifeSource ?? '';
   const { name, marks } = splitTitle(valuation.title);
   const [was, now] = [titleFor(before, marks), titleFor(asset, marks)];
@@ -91,6 +92,12 @@ export function withDistancesIn(valuation: Valuation, usageUnit: 'km' | 'miles')
 const setMembers = (list: readonly MethodId[], methods: readonly MethodId[], isMember: boolean) =>
   METHOD_IDS.filter((method) => (methods.includes(method) ? isMember : list.includes(method)));
 
+/** Arriving back at the recommended methods, with no weights, ends the override. */
+function withOverride(valuation: Valuation, override: MethodId[], weights: Valuation['weights']): Valuation {
+  const isRecommended = String(override) === String(appraise(valuation).recommendation?.methods ?? []);
+  return { ...valuation, weights, override: isRecommended && !weights ? null : override };
+}
+
 /** Unticking a method also takes it out of an override. */
 export function withSelected(
   valuation: Valuation,
@@ -99,17 +106,10 @@ export function withSelected(
 ): Valuation {
   const { selectedMethods, override } = valuation;
   if (methods.every((method) => selectedMethods.includes(method) === isSelected)) return valuation;
-  return {
-    ...valuation,
-    selectedMethods: setMembers(selectedMethods, methods, isSelected),
-    override: override && !isSelected ? setMembers(override, methods, false) : override,
-  };
-}
-
-/** Arriving back at the recommended methods, with no weights, ends the override. */
-function withOverride(valuation: Valuation, override: MethodId[], weights: Valuation['weights']): Valuation {
-  const isRecommended = String(override) === String(appraise(valuation).recommendation?.methods ?? []);
-  return { ...valuation, weights, override: isRecommended && !weights ? null : override };
+  const changed = { ...valuation, selectedMethods: setMembers(selectedMethods, methods, isSelected) };
+  return override && !isSelected
+    ? withOverride(changed, setMembers(override, methods, false), valuation.weights)
+    : changed;
 }
 
 /** Puts a method into the average or takes it out, by hand. */

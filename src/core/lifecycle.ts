@@ -88,7 +88,7 @@ export function duplicateOf(valuation: Valuation, newId: () => string, now: Mome
     params: {
       ...params,
       regression: { ...params.regression, subjectAgeYears: null },
-      indexation: { ...params.indexation, currentIndex: isSameMonth ? params.indexation.currentIndex : null },
+      indexation: { ...params.indexation, ...(!isSameMonth && { currentIndex: null, indexDate: null }) },
     },
   };
 }

@@ -1,3 +1,5 @@
+import { appraise } from '../../src/core/appraise';
+import { citedLives } from '../../src/core/citedLives';
 import { withAsset, withAveraged, withRemainingLife, withSelected } from '../../src/core/edits';
 import { blankValuation, canComplete, duplicateOf } from '../../src/core/lifecycle';
 import { pickup, pickupWith } from '../support/cases';
@@ -99,4 +101,30 @@ test('a duplicate drops the inspection date, and the current index once the mont
     acquisitionIndex: 103.3,
     currentIndex: null,
   });
+});
+
+test('a duplicate drops the current index’s date with that index', () => {
+  const original = pickupWith({ params: { indexation: { indexDate: '2026-10-31', indexSource: 'INEGI' } } });
+  const copyOn = (today) => duplicateOf(original, String, { ...NOW, today }).params.indexation;
+  expect(copyOn('2026-11-30').indexDate).toBe('2026-10-31');
+  expect(copyOn('2026-12-01')).toMatchObject({ indexDate: null, indexSource: 'INEGI' });
+});
+
+test('a new useful life drops a table’s citation, and keeps a source that was typed', () => {
+  const sourceAfter = (usefulLifeSource) =>
+    withAsset(pickupWith({ asset: { usefulLifeSource } }), { usefulLifeYears: 25 }).asset.usefulLifeSource;
+  expect(sourceAfter('Maker’s manual')).toBe('Maker’s manual');
+  expect(citedLives('', 'en').filter(({ source }) => sourceAfter(source))).toEqual([]);
+});
+
+test('an override that unticking has made equal to the recommendation ends, and silences no later question', () => {
+  const curves = pickupWith({
+    replacementValue: 1e6,
+    effectiveAgeYears: 3,
+    selectedMethods: ['mex', 'ross', 'mars', 'helio'],
+  });
+  const overridden = withAveraged(curves, 'mars', false);
+  expect(overridden.override).toEqual(['mex', 'ross', 'helio']);
+  const withMarket = withSelected(withSelected(overridden, ['mars'], false), ['regression'], true);
+  expect(appraise(withMarket).questions).toMatchObject([{ id: 'market' }]);
 });
