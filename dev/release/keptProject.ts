@@ -73,7 +73,14 @@ export function keptProject(): Project {
     withChange(3, (own) => ({ ...own, inRegister: false })),
     withChange(4, (own) => ({ ...own, sighting: 'unchecked', bookValue: { typed: 'n/d' } })),
     withChange(5, (own) => ({ ...own, quantity: 24 })),
-    (project) => withSplit(project, `${project.id}-5`, [{ sighting: 'missing', quantity: 1 }], newId, NOW),
+    (project) =>
+      withSplit(
+        project,
+        `${project.id}-5`,
+        [{ sighting: 'missing', condition: null, quantity: 1 }],
+        newId,
+        NOW,
+      ),
     (project) => withoutAssets(project, [`${project.id}-6`]),
   ];
   const edited = edits.reduce(
