@@ -95,3 +95,12 @@ test('the preview shows a project’s report, with its photos at their printed s
   writeFileSync(info.outputPath('photos.pdf'), pdf);
   expect(pdfImages(pdf).map(({ width, height }) => Math.max(width, height))).toEqual(Array(36).fill(400));
 });
+
+test('a long report is laid out on screen only as it comes into view', async ({ page }) => {
+  await page.setContent(projectReport(plant(1000)));
+  const last = page.locator('.sheet').last();
+  const isLaidOut = () => last.evaluate((sheet) => sheet.checkVisibility({ contentVisibilityAuto: true }));
+  expect(await isLaidOut()).toBe(false);
+  await last.evaluate((sheet) => sheet.scrollIntoView());
+  await expect.poll(isLaidOut).toBe(true);
+});

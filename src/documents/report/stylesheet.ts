@@ -131,7 +131,7 @@ td.figure { white-space: nowrap; }
   .fresh h2 { margin-top: 22pt; }
   body { max-width: ${PAPER[paper].width}pt; margin: auto; padding: min(${PAGE_MARGIN}pt, 4vw); }
   section, .data { overflow-x: auto; }
-  section:nth-of-type(${LAID_OUT_SECTIONS}) ~ section { content-visibility: auto; contain-intrinsic-size: auto 400pt; }
+  section:nth-of-type(n + ${LAID_OUT_SECTIONS + 1}) { content-visibility: auto; contain-intrinsic-size: auto 400pt; }
   .data .typed { min-width: 52pt; }
   .data .source { min-width: 116pt; }
   .data th { overflow-wrap: normal; }
