@@ -43,7 +43,7 @@ export const reportTitle = ({
   locale: Locale;
 }): string => titleOf({ title: splitTitle(valuation.title).name }, locale);
 
-type Entry = [label: string, text: string | null | false];
+export type Entry = [label: string, text: string | null | false];
 
 const isStated = (text: Entry[1]): text is string => Boolean(text && text.trim());
 

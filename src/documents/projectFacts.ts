@@ -1,9 +1,8 @@
-import { isCounted, lineOf, type AssetLine } from '../core/projects/assetLine';
-import { allAssets } from '../core/projects/assetList';
-import { projectFindings } from '../core/projects/breakdown';
-import type { AssetClass, Project } from '../core/projects/project';
+import { isCounted, type AssetLine } from '../core/projects/assetLine';
+import { countedLines, projectFindings, subtotalsByClass } from '../core/projects/breakdown';
+import type { Project } from '../core/projects/project';
 import { coverageOf } from '../core/projects/reconciliation';
-import { classTotals, totalsOf, type Totals } from '../core/projects/totals';
+import { totalsOf, type Totals } from '../core/projects/totals';
 import type { Appraiser } from '../core/settings';
 import { signerOf } from '../core/signer';
 import type { Valuation } from '../core/valuation';
@@ -18,7 +17,7 @@ export interface ProjectSubject extends Pick<DocumentSubject, 'appraiser' | 'sta
   project: Project;
   totals: Totals;
   /** The classes that have assets to count, each with the lines that it adds to the total. */
-  classes: { assetClass: AssetClass | null; totals: Totals; lines: AssetLine[] }[];
+  classes: ReturnType<typeof subtotalsByClass>;
   /** Those lines, class after class. A line's number is its place here, counted from 1. */
   lines: AssetLine[];
 }
@@ -32,21 +31,10 @@ export function inspectedShare({ project, locale }: Pick<ProjectSubject, 'projec
   };
 }
 
-function classesOf(project: Project): ProjectSubject['classes'] {
-  const classes = new Map(
-    classTotals(project).map((one) => [one.assetClass, { ...one, lines: [] as AssetLine[] }]),
-  );
-  for (const asset of allAssets(project.assets).filter(isCounted)) {
-    const line = lineOf(project, asset);
-    if (line.value !== null) (classes.get(line.terms.assetClass) ?? classes.get(null)!).lines.push(line);
-  }
-  return [...classes.values()].filter(({ totals }) => totals.valued + totals.unvalued > 0);
-}
-
 /** A project with its results, and with whoever signs it on a device that has these Settings. */
 export function projectSubjectOf(project: Project, device: Appraiser, locale: Locale): ProjectSubject {
   const totals = totalsOf(project);
-  const classes = classesOf(project);
+  const classes = subtotalsByClass(project, countedLines(project));
   const lines = classes.flatMap((one) => one.lines);
   const ofMany = wordedForMany(locale);
   const { extent, counts } = inspectedShare({ project, locale });

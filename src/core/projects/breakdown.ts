@@ -31,6 +31,13 @@ function subtotalsBy<Of>(
 
 const isInTotal = ({ own, value }: AssetLine) => value !== null && isCounted(own);
 
+/** In the project's order, and last the assets that have no class. */
+export function subtotalsByClass(project: Project, lines: AssetLine[]): Subtotal<AssetClass>[] {
+  const order = new Map(project.classes.map((one, i) => [one, i]));
+  const rank = ({ of }: Subtotal<AssetClass>) => order.get(of) ?? order.size;
+  return subtotalsBy(project, lines, ({ terms }) => terms.assetClass).sort((a, b) => rank(a) - rank(b));
+}
+
 /** The most valuable first, and last the assets that have no location. */
 export function subtotalsByPlace(project: Project, lines: AssetLine[]): Subtotal<string>[] {
   const names = placeNames(project.assets);
@@ -39,20 +46,21 @@ export function subtotalsByPlace(project: Project, lines: AssetLine[]): Subtotal
   );
 }
 
-function brokenDown(project: Project) {
-  const counted = allAssets(project.assets)
+export const countedLines = (project: Project): AssetLine[] =>
+  allAssets(project.assets)
     .filter(isCounted)
     .map((asset) => lineOf(project, asset));
+
+function brokenDown(project: Project) {
+  const counted = countedLines(project);
   const lines = counted.filter(isInTotal);
-  const order = new Map(project.classes.map((one, i) => [one, i]));
-  const rank = ({ of }: Subtotal<AssetClass>) => order.get(of) ?? order.size;
   const approaches = lines.flatMap((line): Findings['approaches'] =>
     isValuedByClass(line) ? ['cost'] : findingsOf(appraise(resolvedOf(line))).approaches,
   );
   return {
     lines,
     approaches: [...new Set(approaches)],
-    classes: subtotalsBy(project, counted, ({ terms }) => terms.assetClass).sort((a, b) => rank(a) - rank(b)),
+    classes: subtotalsByClass(project, counted),
     places: subtotalsByPlace(project, counted),
   };
 }

@@ -21,7 +21,8 @@ export function buildReport(job: ReportJob): string {
   const methods = appraisal.pool.map(({ method }) => method);
   const printed = withJpegs(valuation.photos, photos);
 
-  return reportPage({ title: reportTitle(job), reportNumber: valuation.reportNumber }, job, [
+  const { reportNumber, status } = valuation;
+  return reportPage({ title: reportTitle(job), reportNumber, isDraft: status === 'draft' }, job, [
     cover(job, printed[0]?.base64),
     numberedSections([
       [t('report.technicalSheet'), () => technicalSheet(job)],

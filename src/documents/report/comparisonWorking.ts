@@ -6,7 +6,8 @@ import { describeGridRow, gridCautions } from '../../locales/describeComparison'
 import { fieldText, optionWord } from '../../locales/describeField';
 import { DASH } from '../../locales/printNumber';
 import type { DocumentSubject } from '../facts';
-import { hint, html, inEvenParts, type Content } from './html';
+import { hint, html, type Content } from './html';
+import { inEvenParts } from './parts';
 
 /** More comparables than this would not fit across a page beside the subject. */
 const MOST_ABREAST = 4;

@@ -5,6 +5,7 @@ import { DASH, shown } from '../../locales/printNumber';
 import { amountInWords } from '../../locales/words';
 import { appraiserFacts, engagementFacts, reportTitle, stated, type DocumentSubject } from '../facts';
 import { factStrip, hint, html, jpegImage, type Content, type Markup } from './html';
+import { inParts } from './parts';
 import { letterhead } from './statements';
 
 /** In characters: a title that takes one line, and one that is set smaller. */
@@ -32,9 +33,7 @@ function heightOf(facts: Fact[]): number {
     const columns = i === facts.length - 1 ? COLUMNS - (i % COLUMNS) : 1;
     return Math.ceil(text.length / (columns * CHARACTERS_PER_LINE));
   });
-  return sum(
-    lines.map((_, i) => (i % COLUMNS ? 0 : ROOM.row + ROOM.line * Math.max(...lines.slice(i, i + COLUMNS)))),
-  );
+  return sum(inParts(lines, COLUMNS).map((row) => ROOM.row + ROOM.line * Math.max(...row)));
 }
 
 /** Where the appraiser departed from the calculation. */

@@ -18,13 +18,20 @@ const IN_MARGIN = `${LOOK} vertical-align: top; padding-top: ${FOOTER.gap}pt;`;
 export interface ReportHeading {
   title: string;
   reportNumber: string;
+  isDraft: boolean;
 }
 
-/** What ties each inner page to its valuation. A browser prints it in the margin, beside the page's number. */
+/** What ties each inner page to its valuation, and marks a draft's. A browser prints it in the margin, beside the page's number. */
 export function footer(heading: ReportHeading, { t }: Locale): { rules: Markup; stamp: Markup } {
   const number = shortened(heading.reportNumber, LONGEST.reportNumber);
   const title = shortened(heading.title, LONGEST.title);
-  const text = number ? `${t('field.reportNumber')}: ${number} · ${title}` : title;
+  const text = [
+    heading.isDraft && t('status.draft'),
+    number && `${t('field.reportNumber')}: ${number}`,
+    title,
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const rules = new Markup(`
     @page {
       @bottom-left { content: ${cssString(text)}; ${IN_MARGIN} }

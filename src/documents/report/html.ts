@@ -1,4 +1,5 @@
 import type { Fact } from '../../locales/describeOutcome';
+import { inParts } from './parts';
 
 /** Markup that is safe as it stands. Any plain string that joins it is escaped. */
 export class Markup {
@@ -67,36 +68,18 @@ const SIZE = { part: 280, rowPadding: 7, line: 13.5, table: 460, figure: 64, cha
 const COMPACT = { part: 330, rowPadding: 5, line: 11.2, table: 470, figure: 56, character: 3.9 };
 
 /** WebKit repeats no header on a new page, so a long table is printed in unbroken parts that each have one. */
-function inParts(columns: Column[], rows: Content[][], size: typeof SIZE): Content[][][] {
+function inTableParts(columns: Column[], rows: Content[][], size: typeof SIZE): Content[][][] {
   const textWidth = size.table - size.figure * columns.filter(({ kind }) => kind === 'figure').length;
   const linesOf = (cell: Content) =>
     typeof cell === 'string' ? Math.ceil((cell.length * size.character) / textWidth) : 1;
-  const parts: Content[][][] = [];
-  let room = 0;
-  for (const row of rows) {
-    const height = size.rowPadding + size.line * Math.max(...row.map(linesOf));
-    if (height > room) {
-      parts.push([]);
-      room = size.part;
-    }
-    parts[parts.length - 1]!.push(row);
-    room -= height;
-  }
-  return parts;
-}
-
-/** In parts as equal as can be, so that five with at most four to a part make three and two. */
-export function inEvenParts<Item>(items: Item[], most: number): Item[][] {
-  const count = Math.ceil(items.length / most);
-  const startOf = (part: number) => Math.ceil((part * items.length) / count);
-  return Array.from({ length: count }, (_, part) => items.slice(startOf(part), startOf(part + 1)));
+  return inParts(rows, size.part, (row) => size.rowPadding + size.line * Math.max(...row.map(linesOf)));
 }
 
 export function dataTable(columns: Column[], rows: Content[][], size = SIZE): Markup[] {
   const header = columns.map(({ heading, kind }) => html`<th scope="col" class="${kind}">${heading}</th>`);
   const line = (row: Content[]) =>
     html`<tr>${row.map((cell, j) => html`<td class="${columns[j]!.kind}">${cell}</td>`)}</tr>`;
-  return inParts(columns, rows, size).map(
+  return inTableParts(columns, rows, size).map(
     (part) =>
       html`<div class="data"><table><thead><tr>${header}</tr></thead><tbody>${part.map(line)}</tbody></table></div>`,
   );

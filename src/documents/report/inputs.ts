@@ -11,10 +11,9 @@ import { METHODS, type MethodId } from '../../core/methods';
 import { CURVES } from '../../core/methods/curves';
 import { fieldText, figureText, labelOf, optionAsUsed, optionWord } from '../../locales/describeField';
 import type { Fact } from '../../locales/describeOutcome';
-import { stated, type DocumentSubject } from '../facts';
+import { stated, type DocumentSubject, type Entry } from '../facts';
 
 type Stating = Pick<DocumentSubject, 'valuation' | 'locale'>;
-type Entry = [label: string, text: string | null | false];
 
 /** What a field holds. An amount stands under its own currency, which may not be the valuation's. */
 export function statedValue(field: Field, { valuation, locale }: Stating, row?: object): string {

@@ -7,6 +7,7 @@ import { inYears } from '../../locales/names';
 import type { ConstantGroup } from '../constantsInUse';
 import { assetFacts, fieldFacts, stated, type DocumentSubject } from '../facts';
 import { factStrip, factTable, hint, html, jpegImage, together, type Content } from './html';
+import { inParts } from './parts';
 
 const OBSOLESCENCE = [
   [SHARED_FIELDS.functionalPercent, SHARED_FIELDS.functionalReason],
@@ -83,9 +84,7 @@ export function photoBlocks(
     const name = t('photos.numbered', { number: String(i + 1) });
     return html`<figure>${jpegImage(base64, name)}<figcaption class="typed"><b>${name}</b> ${caption}</figcaption></figure>`;
   });
-  const pairs = figures.flatMap((figure, i) =>
-    i % 2 ? [] : html`<div class="photos whole">${figure}${figures[i + 1]}</div>`,
-  );
+  const pairs = inParts(figures, 2).map((pair) => html`<div class="photos whole">${pair}</div>`);
   const leftOut = valuation.photos.length - printed.length;
   return leftOut ? [...pairs, hint(t('transfer.photosLeftOut', { count: leftOut }))] : pairs;
 }

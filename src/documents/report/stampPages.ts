@@ -1,6 +1,6 @@
 import { colorString, ParseSpeeds, PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import { PALETTE } from '../../constants/tokens';
-import type { Checkpoint } from '../exchange/format';
+import type { Checkpoint } from '../../core/checkpoint';
 import { FOOTER, PAGE_MARGIN } from './paper';
 
 const withRules = (page: string, rules: string) => page.replace('</head>', `<style>${rules}</style></head>`);

@@ -16,7 +16,6 @@ import {
   figureColumn,
   html,
   INDEX_COLUMN,
-  inEvenParts,
   textColumn,
   together,
   type Column,
@@ -24,6 +23,7 @@ import {
   type Markup,
 } from './html';
 import { inputFacts, rateText, statedValue } from './inputs';
+import { inEvenParts } from './parts';
 import { regressionBlocks, subjectFacts } from './regressionWorking';
 
 function costTables({ valuation, locale }: DocumentSubject): Markup[] {

@@ -3,14 +3,14 @@ import { shareFieldOf } from '../../core/liquidation';
 import type { MethodId } from '../../core/methods';
 import { isReason } from '../../core/reasons';
 import { roundAverage, toCents } from '../../core/rounding';
-import { splitTitle } from '../../core/titleMarks';
 import { keptByAppraiser } from '../../core/unconfirmed';
 import { ADOPTION_FIELDS, VALUATION_FIELDS } from '../../core/valuation';
 import { describeReason } from '../../locales/describeReason';
-import { methodName, titleOf } from '../../locales/names';
+import { methodName } from '../../locales/names';
 import { addAverage, addFigure } from './average';
 import { onlyIf } from './formulas';
-import { formulaCell, Grid, headerCells, spanningCell, textCell } from './grid';
+import { formulaCell, headerCells, spanningCell, textCell, type Grid } from './grid';
+import { headedSummary } from './headedSummary';
 import type { WorkbookContext } from './inputsSheet';
 import { inCents, roundingOf, shareOf } from './rounding';
 
@@ -106,10 +106,7 @@ export function summarySheet(
   const { t } = locale;
   const { currency, adopted } = valuation;
   const { selected, calculated, finalValue, reason } = appraisal;
-  const grid = new Grid(t('workbook.summary'), [44, 28, 18, 18, 16, 16, 16]);
-  grid.add(spanningCell(titleOf({ title: splitTitle(valuation.title).name }, locale), 'title'));
-  grid.add(spanningCell(`${t('report.title')} · ${t(`status.${valuation.status}`)}`, 'quiet'));
-  grid.add();
+  const grid = headedSummary(valuation, [44, 28, 18, 18, 16, 16, 16], locale);
   if (selected.length === 0 && !adopted) {
     grid.add(spanningCell(describeReason(reason!, locale)));
     return grid;

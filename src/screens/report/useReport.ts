@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useLocale, useSettings } from '../../context/settings';
+import type { Checkpoint } from '../../core/checkpoint';
 import type { Appraiser } from '../../core/settings';
-import type { Checkpoint } from '../../documents/exchange/format';
 import type { PageSetup } from '../../documents/report/page';
 import { pacedCheckpoint } from '../../services/transfer/pacing';
 

@@ -1,8 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import type { Checkpoint } from '../../core/checkpoint';
 import { Refusal } from '../../core/refusal';
 import type { PaperSize } from '../../core/settings';
-import type { Checkpoint } from '../../documents/exchange/format';
 import { PAGE_MARGIN, PAPER } from '../../documents/report/paper';
 import { freshId } from '../device';
 import { needingRoom } from '../fullDisk';

@@ -1,4 +1,4 @@
-import type { Checkpoint } from '../../documents/exchange/format';
+import type { Checkpoint } from '../../core/checkpoint';
 import { fileNameFor } from '../../documents/fileName';
 import type { ProjectReportJob } from '../../documents/report/project/buildProjectReport';
 import { stageOf } from '../transfer/pacing';

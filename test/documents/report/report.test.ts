@@ -107,3 +107,12 @@ test('any draft makes a report without a hole in it', () => {
     { ...SEEDED, numRuns: 60 },
   );
 });
+
+test('a draft says so at the foot of every page', () => {
+  const footOf = (status) =>
+    /class="stamp">(.*?)</.exec(reportOf({ ...pickup, title: 'Van', reportNumber: '7', status }))[1];
+  expect(['draft', 'complete'].map(footOf)).toEqual([
+    'Draft · Report number: 7 · Van',
+    'Report number: 7 · Van',
+  ]);
+});

@@ -55,9 +55,9 @@ export function curveFacts(depreciation: Depreciation, params: MethodParams, loc
 const seriesName = (series: IndexSeries, { project, locale }: ProjectSubject) =>
   series.name.trim() || `${locale.t('field.indexSeriesId')} ${project.indexSeries.indexOf(series) + 1}`;
 
-function classFacts(assetClass: AssetClass | null, subject: ProjectSubject): Fact[] {
+function classFacts(of: AssetClass, subject: ProjectSubject): Fact[] {
   const { project, locale } = subject;
-  const { assetClass: of, params, series } = termsFor(project, assetClass?.id ?? null);
+  const { params, series } = termsFor(project, of.id);
   const fact = (key: keyof AssetClass, grounds?: string) =>
     factOf(CLASS_FIELDS[key], of[key], locale, grounds);
   const hasSalvage = !of.depreciation || !CURVES[curveFor(of.depreciation, params)].leavesNoSalvage;
@@ -76,7 +76,7 @@ function classFacts(assetClass: AssetClass | null, subject: ProjectSubject): Fac
 export function classBlocks(subject: ProjectSubject): Content[] {
   const { locale } = subject;
   const { t } = locale;
-  const [first, ...rest] = subject.classes.flatMap(({ assetClass }) => {
+  const [first, ...rest] = subject.classes.flatMap(({ of: assetClass }) => {
     const facts = factStrip(classFacts(assetClass, subject));
     return facts
       ? html`<div class="assumed whole"><b class="typed">${className(assetClass, locale)}</b>${facts}</div>`
@@ -95,9 +95,7 @@ export function seriesBlocks(subject: ProjectSubject): Content[] {
   const { project, classes, locale } = subject;
   const { t } = locale;
   const { valuationDate } = project;
-  const used = project.indexSeries.filter(({ id }) =>
-    classes.some(({ assetClass }) => assetClass?.indexSeriesId === id),
-  );
+  const used = project.indexSeries.filter(({ id }) => classes.some(({ of }) => of.indexSeriesId === id));
   const figure = (field: Field, value: unknown) => fieldText(field, value, undefined, locale);
   const isYearly = ({ points, yearlyPercent }: IndexSeries) => points.length === 0 && yearlyPercent !== null;
   const rows = used.map((series) => {

@@ -72,18 +72,11 @@ export function* reportPieces(job: ProjectReportJob): Generator<number, Markup[]
   ];
 }
 
-/** Any stretch of the report as a page of HTML. A draft says so at the foot of every page. */
+/** Any stretch of the report as a page of HTML. */
 export function projectPage(job: ProjectReportJob, body: Content): string {
   const { project, locale } = job;
   const title = reportTitle({ valuation: project, locale });
-  return reportPage(
-    {
-      title: isDraft(job) ? `${locale.t('status.draft')} · ${title}` : title,
-      reportNumber: project.reportNumber,
-    },
-    job,
-    body,
-  );
+  return reportPage({ title, reportNumber: project.reportNumber, isDraft: isDraft(job) }, job, body);
 }
 
 type WithPhotos = ProjectReportJob & {

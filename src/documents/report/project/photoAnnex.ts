@@ -5,6 +5,7 @@ import { standingIn, taggedTitle, type ProjectSubject } from '../../projectFacts
 import { shortened } from '../footer';
 import { hint, html, jpegImage, type Content } from '../html';
 import { section } from '../page';
+import { inParts } from '../parts';
 
 const ABREAST = 3;
 /** In characters. The schedule has the name in full. */
@@ -39,9 +40,7 @@ export function photoAnnex(photos: LoadedPhoto[], { t }: Locale, { isFirst = tru
       html`<figure>${jpegImage(base64, name)}<figcaption class="typed"><b>${standing}</b> · ${name}${caption.trim() && ` · ${caption}`}</figcaption></figure>`,
   );
   const blocks = [
-    ...figures.flatMap((_, i) =>
-      i % ABREAST ? [] : html`<div class="photos small whole">${figures.slice(i, i + ABREAST)}</div>`,
-    ),
+    ...inParts(figures, ABREAST).map((row) => html`<div class="photos small whole">${row}</div>`),
     ...(leftOut ? [hint(t('transfer.photosLeftOut', { count: leftOut }))] : []),
   ];
   return isFirst && blocks.length > 0 ? section(t('projectReport.annex.photos'), blocks, true) : blocks;

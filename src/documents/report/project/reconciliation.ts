@@ -3,16 +3,8 @@ import { coverageText } from '../../../locales/describeReconciliation';
 import { counted } from '../../../locales/names';
 import { DASH } from '../../../locales/printNumber';
 import type { ProjectSubject } from '../../projectFacts';
-import {
-  compactTable,
-  figureColumn,
-  hint,
-  html,
-  inEvenParts,
-  textColumn,
-  together,
-  type Markup,
-} from '../html';
+import { compactTable, figureColumn, hint, html, textColumn, together, type Markup } from '../html';
+import { inEvenParts } from '../parts';
 
 /** More columns of figures than fit across a page go on in another table. */
 const MOST_COLUMNS = 5;

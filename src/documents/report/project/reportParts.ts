@@ -1,5 +1,6 @@
-import type { Checkpoint } from '../../exchange/format';
+import type { Checkpoint } from '../../../core/checkpoint';
 import type { Markup } from '../html';
+import { inParts } from '../parts';
 import { projectPage, reportPieces, wholeReport, type ProjectReportJob } from './buildProjectReport';
 import { annexPhotos, photoAnnex, type AnnexPhoto, type LoadedPhoto } from './photoAnnex';
 
@@ -14,20 +15,6 @@ const WORDING = 0.2;
 const PHOTOS_PER_STEP = 20;
 /** How many lines are worded in the time that a photo is scaled. */
 const LINES_PER_PHOTO = 500;
-
-function inParts(pieces: Markup[]): Markup[][] {
-  const parts: Markup[][] = [];
-  let room = 0;
-  for (const piece of pieces) {
-    if (piece.source.length > room) {
-      parts.push([]);
-      room = LONGEST_TEXT;
-    }
-    parts[parts.length - 1]!.push(piece);
-    room -= piece.source.length;
-  }
-  return parts;
-}
 
 /** Gives a photo as base64, or null for one that is gone. */
 type PhotoLoader = (photo: AnnexPhoto, among: number) => Promise<string | null>;
@@ -63,7 +50,8 @@ export async function* projectReportParts(
   load: PhotoLoader,
   checkpoint: Checkpoint,
 ): AsyncGenerator<string> {
-  const texts = inParts(await pacedPieces(job, (progress) => checkpoint(WORDING * progress)));
+  const all = await pacedPieces(job, (progress) => checkpoint(WORDING * progress));
+  const texts = inParts(all, LONGEST_TEXT, ({ source }) => source.length);
   const photos = annexPhotos(job);
   const reach = (step: number) =>
     checkpoint(WORDING + ((1 - WORDING) * step) / (texts.length + photos.length / PHOTOS_PER_STEP));

@@ -111,8 +111,8 @@ export function schedulePages(entries: ScheduleEntry[], subject: ProjectSubject 
   let count = 0;
   const groups = subject.classes
     .filter(({ lines }) => lines.length > 0)
-    .map(({ assetClass, totals, lines }): Group => {
-      const name = className(assetClass, locale);
+    .map(({ of, totals, lines }): Group => {
+      const name = className(of, locale);
       const blocks = lines.map(() => entryBlock(entries[count]!, ++count, layout));
       const sums = [
         summed(totals, t('schedule.subtotal', { name })),

@@ -5,7 +5,8 @@ import { totalsOfAssets, type Totals } from '../../../core/projects/totals';
 import { className, totalLabel } from '../../../locales/describeProject';
 import { DASH } from '../../../locales/printNumber';
 import type { ProjectSubject } from '../../projectFacts';
-import { compactTable, figureColumn, hint, html, inEvenParts, textColumn, type Content } from '../html';
+import { compactTable, figureColumn, hint, html, textColumn, type Content } from '../html';
+import { inEvenParts } from '../parts';
 import { valuesStated, valueText } from './amounts';
 import { headedTable } from './headedTable';
 import { widthOf } from './scheduleLayout';
@@ -83,7 +84,7 @@ export function summaryBlocks(subject: ProjectSubject): Content[] {
     return headedTable(t(`projectReport.${by}`, { currency: project.currency }), parts);
   }
 
-  const classes = subject.classes.map((one) => ({ ...one, name: className(one.assetClass, locale) }));
+  const classes = subject.classes.map((one) => ({ ...one, name: className(one.of, locale) }));
   return [
     ...tableOf('byClass', t('field.classId'), classes),
     ...tableOf('byPlace', t('field.location'), placesOf(subject)),

@@ -2,12 +2,11 @@ import { input } from '../../../core/formulas/expression';
 import { isCounted, lineOf, type LineSource } from '../../../core/projects/assetLine';
 import { allAssets } from '../../../core/projects/assetList';
 import { resolveAsset } from '../../../core/projects/resolve';
-import { splitTitle } from '../../../core/titleMarks';
 import { VALUATION_FIELDS } from '../../../core/valuation';
 import { className } from '../../../locales/describeProject';
 import { describeReason } from '../../../locales/describeReason';
 import type { Locale } from '../../../locales/locale';
-import { titleOf } from '../../../locales/names';
+import { reportTitle } from '../../facts';
 import { belowLimit, firstOf, onlyIf, quoted } from '../formulas';
 import { inCents, roundingOf, shareOf } from '../rounding';
 import {
@@ -44,7 +43,7 @@ function identityColumns({ locale, assets, classes }: AssetsContext): AssetColum
       heading: t('field.description'),
       format: 'text',
       width: 36,
-      value: ({ own }) => titleOf({ title: splitTitle(own.title).name }, locale),
+      value: ({ own }) => reportTitle({ valuation: own, locale }),
     },
     {
       key: 'class',

@@ -5,7 +5,7 @@ import type { Project } from '../../../core/projects/project';
 import type { Appraiser } from '../../../core/settings';
 import { signerOf } from '../../../core/signer';
 import type { Locale } from '../../../locales/locale';
-import type { Checkpoint } from '../../exchange/format';
+import type { Checkpoint } from '../../../core/checkpoint';
 import { constantsSheet } from '../constantsSheet';
 import { ratesSheet } from '../ratesSheet';
 import { assetsSheet } from './assetsSheet';

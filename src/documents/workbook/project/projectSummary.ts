@@ -1,18 +1,19 @@
+import { groupedBy } from '../../../core/groupedBy';
 import { shareFieldOf } from '../../../core/liquidation';
 import { allAssets } from '../../../core/projects/assetList';
 import { PROJECT_FIELDS } from '../../../core/projects/project';
 import { coverageOf } from '../../../core/projects/reconciliation';
+import { termsFor } from '../../../core/projects/resolve';
 import { totalsOf } from '../../../core/projects/totals';
 import type { Appraiser } from '../../../core/settings';
-import { splitTitle } from '../../../core/titleMarks';
 import type { Valuation } from '../../../core/valuation';
 import { className } from '../../../locales/describeProject';
 import { statedText } from '../../../locales/describeStatements';
-import { titleOf } from '../../../locales/names';
 import { appraiserFacts, engagementFacts, stated } from '../../facts';
 import { enteredCell } from '../fieldCells';
 import { NO_FIGURE, onlyIf, quoted } from '../formulas';
-import { formulaCell, Grid, spanningCell, textCell, type GridCell } from '../grid';
+import { formulaCell, spanningCell, textCell, type Grid, type GridCell } from '../grid';
+import { headedSummary } from '../headedSummary';
 import { ownKey, type AssetsContext } from './assetRow';
 import type { Places } from './places';
 import { subtotalCells, subtotalHeadings, SUBTOTALS } from './subtotals';
@@ -24,15 +25,19 @@ interface Group {
 }
 
 function classGroups({ project, locale }: AssetsContext): Group[] {
-  const groups = new Map(
-    project.classes.map((one, i): [string | null, Group] => [
-      one.id,
-      { name: className(one, locale), assets: [], where: [ownKey('class'), i + 1] },
-    ]),
+  const byClass = groupedBy(
+    allAssets(project.assets),
+    ({ classId }) => termsFor(project, classId).assetClass.id,
   );
-  const without: Group = { name: className(null, locale), assets: [], where: ['classRow', NO_FIGURE] };
-  for (const asset of allAssets(project.assets)) (groups.get(asset.classId) ?? without).assets.push(asset);
-  return [...groups.values(), ...(without.assets.length > 0 ? [without] : [])];
+  const groups = project.classes.map((one, i): Group => ({
+    name: className(one, locale),
+    assets: byClass.get(one.id) ?? [],
+    where: [ownKey('class'), i + 1],
+  }));
+  const without = byClass.get('');
+  if (without)
+    groups.push({ name: className(null, locale), assets: without, where: ['classRow', NO_FIGURE] });
+  return groups;
 }
 
 /** Gives the row of the total. */
@@ -99,13 +104,8 @@ function addCounts(grid: Grid, { project, locale: { t }, assets }: AssetsContext
 export function projectSummary(places: Places, appraiser: Appraiser, context: AssetsContext): Grid {
   const { project, locale } = context;
   const { t } = locale;
-  const { status, premise } = project;
-  const grid = new Grid(t('workbook.summary'), [48, 28, 14, 22, 22, 22, 22]);
-  grid.add(spanningCell(titleOf({ title: splitTitle(project.title).name }, locale), 'title'));
-  grid.add(
-    spanningCell(`${t('report.title')} · ${t(`status.${status}`)}`, status === 'draft' ? 'caution' : 'quiet'),
-  );
-  grid.add();
+  const { premise } = project;
+  const grid = headedSummary(project, [48, 28, 14, 22, 22, 22, 22], locale);
   const tieHeadline = addHeadline(grid, context);
   const date = enteredCell(PROJECT_FIELDS.valuationDate, project.valuationDate);
   grid.add(textCell(t('field.valuationDate')), formulaCell(context.inputs.date, date.value, date.format));

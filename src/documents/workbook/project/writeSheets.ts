@@ -1,14 +1,12 @@
 import { strFromU8, Zip, ZipDeflate } from 'fflate';
 import { sum } from '../../../core/statistics/summary';
-import type { Checkpoint } from '../../exchange/format';
+import type { Checkpoint } from '../../../core/checkpoint';
 import { columnLetter, LEAST_ROW_HEIGHT, MOST_ROW_HEIGHT, textCell, type Grid } from '../grid';
 import { sharedElement } from '../sharedFormulas';
 import { styleIndex } from '../styles';
 import { sheetPath, writable, xlsxParts } from '../writeXlsx';
 import { addLikeLines } from './likeLines';
 import { FIRST_ROW, Table } from './table';
-
-const ROWS_AT_ONCE = 32;
 
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 
@@ -108,7 +106,7 @@ function joined(pieces: Uint8Array[]): Uint8Array {
   return whole;
 }
 
-/** xlsx holds a whole sheet in memory, so a table's rows bypass it and are compressed a few at a time. */
+/** xlsx holds a whole sheet in memory, so a table's rows bypass it and are compressed one at a time. */
 export async function writeSheets(sheets: (Grid | Table)[], checkpoint?: Checkpoint): Promise<Uint8Array> {
   const tables = new Map(
     sheets.flatMap((sheet, i) => (sheet instanceof Table ? [[sheetPath(i), sheet]] : [])),
@@ -136,7 +134,7 @@ export async function writeSheets(sheets: (Grid | Table)[], checkpoint?: Checkpo
     file.write([before]);
     for (let index = 0; index < table.rowCount; index++) {
       file.write(piecesOfRow(index));
-      if ((allRows - ++rowsDone) % ROWS_AT_ONCE === 0) await checkpoint?.(rowsDone / allRows);
+      await checkpoint?.(++rowsDone / allRows);
     }
     file.write([after]);
     file.end();
