@@ -68,7 +68,7 @@ function edited(bytes, edit) {
 }
 
 test('every formula of a project’s workbook gives the app’s figure', async () => {
-  const seeded = [1, 2, 3, 4].map((seed) => seededProject(seed, 250));
+  const seeded = [250, 250, 250, 1001].map((count, i) => seededProject(i + 1, count));
   const bare = { ...machineShop, classes: [], indexSeries: [] };
   const projects = [
     machineShop,

@@ -1,4 +1,4 @@
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import { read, utils } from 'xlsx';
 import { SAMPLE_APPRAISER } from '../../../dev/samples/valuations';
 import { withAsset } from '../../../src/core/edits';
@@ -119,4 +119,18 @@ test('each column is wide enough for its amounts of thirteen digits', async () =
   expect(Math.min(...room)).toBeGreaterThanOrEqual(3);
   // The headline is set larger.
   expect(Sheets.Summary['!cols'][1].width).toBeGreaterThan((Sheets.Summary.B4.w.length * 14) / 11 + 2);
+});
+
+test('texts are shared, and a long table without addresses reads as a short one does', async () => {
+  const [short, long] = await Promise.all([30, 1001].map((count) => built(seededProject(1, count))));
+  const [ofShort, ofLong] = [short, long].map((bytes) =>
+    strFromU8(unzipSync(bytes)['xl/worksheets/sheet2.xml']),
+  );
+  expect([ofShort, ofLong].map((xml) => [xml.includes('r="B20"'), xml.includes('inlineStr')])).toEqual([
+    [true, false],
+    [false, false],
+  ]);
+  const linesIn = (bytes) =>
+    rowsOf(read(bytes).Sheets.Assets).map((row) => [row.Tag, row.Description, row['Value (MXN)']]);
+  expect(linesIn(long).slice(0, 30)).toEqual(linesIn(short));
 });

@@ -1,12 +1,19 @@
-import { strFromU8, Zip, ZipDeflate } from 'fflate';
+import { strFromU8, strToU8, Zip, ZipDeflate } from 'fflate';
 import { sum } from '../../../core/statistics/summary';
 import type { Checkpoint } from '../../../core/checkpoint';
 import { columnLetter, LEAST_ROW_HEIGHT, MOST_ROW_HEIGHT, textCell, type Grid } from '../grid';
 import { sharedElement } from '../sharedFormulas';
 import { styleIndex } from '../styles';
 import { sheetPath, writable, xlsxParts } from '../writeXlsx';
-import { addLikeLines } from './likeLines';
 import { FIRST_ROW, Table } from './table';
+
+const ROWS_AT_ONCE = 16;
+/**
+ * A cell's address is optional, and without them a sheet is compressed much sooner. A table up to this long keeps
+ * them, as Excel writes it, since it may be read in a phone's simpler preview.
+ */
+const MOST_ROWS_ADDRESSED = 1000;
+const STRINGS_PATH = 'xl/sharedStrings.xml';
 
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 
@@ -20,57 +27,53 @@ const escaped = (text: string) =>
 const cellsOf = ({ rowCount }: Table, place: number) =>
   `${columnLetter(place)}${FIRST_ROW}:${columnLetter(place)}${FIRST_ROW + rowCount - 1}`;
 
-/**
- * Gives a function from a row's index to its XML, cut where one row differs from the next. A formula is written
- * in the first row, and shared by the rest.
- */
-function rowWriter(table: Table) {
+/** The workbook's texts, to which tables add theirs: iOS's preview has left a text inside its cell blank. */
+function sharedStrings(part: Uint8Array) {
+  const [opening, ...items] = strFromU8(part)
+    .replace(/ count="\d+" uniqueCount="\d+"/, '')
+    .replace('</sst>', '')
+    .split(/(?=<si>)/);
+  return {
+    add: (text: string) => items.push(`<si><t xml:space="preserve">${escaped(text)}</t></si>`) - 1,
+    pieces: () => [opening!, ...items, '</sst>'],
+  };
+}
+
+/** Gives a function from a row's index to its XML. A formula is written in the first row, and shared by the rest. */
+function rowWriter(table: Table, strings: ReturnType<typeof sharedStrings>) {
+  const isAddressed = table.rowCount <= MOST_ROWS_ADDRESSED;
   const columns = table.columns.map(({ look = 'plain', format = 'figure' }, place) => {
     const formula = table.formulas[place];
-    const style = `" s="${styleIndex(look, format)}"`;
-    const next = place + 1 < table.columns.length ? `<c r="${columnLetter(place + 1)}` : '</row>';
-    /** What stands between a cell's address and its value, and between that and the next cell's row number. */
-    const framesWith = (element: string) => ({
-      blank: { before: `${style}/>${next}`, after: '' },
-      figure: { before: `${style}>${element}<v>`, after: `</v></c>${next}` },
-      text: formula
-        ? { before: `${style} t="str">${element}<v>`, after: `</v></c>${next}` }
-        : { before: `${style} t="inlineStr"><is><t xml:space="preserve">`, after: `</t></is></c>${next}` },
-    });
     const shared = { id: place, cells: cellsOf(table, place) };
     return {
-      formula,
-      first: framesWith(formula ? sharedElement(shared, escaped(formula)) : ''),
-      later: framesWith(formula ? sharedElement(shared) : ''),
+      letter: columnLetter(place),
+      style: `s="${styleIndex(look, format)}"`,
+      first: formula ? sharedElement(shared, escaped(formula)) : '',
+      later: formula ? sharedElement(shared) : '',
       // Most texts repeat down a column.
-      texts: new Map<string, { xml: string; height: number }>(),
+      texts: new Map<string, { stored: string | number; height: number }>(),
     };
   });
-  return (index: number): (string | number)[] => {
-    const number = FIRST_ROW + index;
-    const [tens, units] = [Math.floor(number / 10) || '', number % 10];
-    const pieces = ['<row r="', number, '" ht="', LEAST_ROW_HEIGHT, '" customHeight="1"><c r="A'];
+  return (index: number): string => {
+    const number = String(FIRST_ROW + index);
     let tallest = LEAST_ROW_HEIGHT;
-    const values = table.valuesAt(index);
-    for (let place = 0; place < values.length; place++) {
-      const column = columns[place]!;
-      const frames = index === 0 ? column.first : column.later;
-      let value = values[place] ?? '';
-      const frame =
-        typeof value === 'number' ? frames.figure : value || column.formula ? frames.text : frames.blank;
-      if (value && typeof value === 'string') {
-        let text = column.texts.get(value);
-        if (!text) {
-          text = { xml: escaped(value), height: table.grid.heightOf(textCell(value), place) };
-          column.texts.set(value, text);
-        }
-        if (text.height > tallest) tallest = text.height;
-        value = text.xml;
-      }
-      pieces.push(tens, units, frame.before, value, frame.after);
-    }
-    pieces[3] = Math.ceil(Math.min(tallest, MOST_ROW_HEIGHT));
-    return pieces;
+    const cells = table.valuesAt(index).map((value, place) => {
+      const { letter, style, first, later, texts } = columns[place]!;
+      const start = isAddressed ? `<c r="${letter}${number}" ${style}` : `<c ${style}`;
+      const formula = index === 0 ? first : later;
+      if (typeof value === 'number') return `${start}>${formula}<v>${value}</v></c>`;
+      if (value === null || (value === '' && !formula)) return `${start}/>`;
+      if (!texts.has(value))
+        texts.set(value, {
+          stored: formula ? escaped(value) : strings.add(value),
+          height: table.grid.heightOf(textCell(value), place),
+        });
+      const { stored, height } = texts.get(value)!;
+      tallest = Math.max(tallest, height);
+      return `${start} t="${formula ? 'str' : 's'}">${formula}<v>${stored}</v></c>`;
+    });
+    const height = Math.ceil(Math.min(tallest, MOST_ROW_HEIGHT));
+    return `<row r="${number}" ht="${height}" customHeight="1">${cells.join('')}</row>`;
   };
 }
 
@@ -106,12 +109,14 @@ function joined(pieces: Uint8Array[]): Uint8Array {
   return whole;
 }
 
-/** xlsx holds a whole sheet in memory, so a table's rows bypass it and are compressed one at a time. */
+/** xlsx holds a whole sheet in memory, so a table's rows bypass it and are compressed a few at a time. */
 export async function writeSheets(sheets: (Grid | Table)[], checkpoint?: Checkpoint): Promise<Uint8Array> {
   const tables = new Map(
     sheets.flatMap((sheet, i) => (sheet instanceof Table ? [[sheetPath(i), sheet]] : [])),
   );
-  const parts = xlsxParts(sheets.map((sheet) => (sheet instanceof Table ? sheet.grid : sheet)));
+  const { [STRINGS_PATH]: ownStrings, ...parts } = xlsxParts(
+    sheets.map((sheet) => (sheet instanceof Table ? sheet.grid : sheet)),
+  );
   const allRows = sum([...tables.values()].map(({ rowCount }) => rowCount));
   let rowsDone = 0;
   const pieces: Uint8Array[] = [];
@@ -120,25 +125,39 @@ export async function writeSheets(sheets: (Grid | Table)[], checkpoint?: Checkpo
     pieces.push(piece);
   });
 
+  function started(path: string) {
+    const file = new ZipDeflate(path, { level: 1 });
+    zip.add(file);
+    return file;
+  }
+
+  async function pushEach(file: ZipDeflate, count: number, xmlAt: (index: number) => string) {
+    for (let from = 0; from < count; from += ROWS_AT_ONCE) {
+      const length = Math.min(ROWS_AT_ONCE, count - from);
+      file.push(strToU8(Array.from({ length }, (_, i) => xmlAt(from + i)).join('')));
+      await checkpoint?.(rowsDone / allRows);
+    }
+  }
+
+  const strings = sharedStrings(ownStrings!);
   for (const [path, bytes] of Object.entries(parts)) {
-    const table = tables.get(path);
+    const [file, table] = [started(path), tables.get(path)];
     if (!table) {
-      const file = new ZipDeflate(path, { level: 1 });
-      zip.add(file);
       file.push(bytes, true);
       continue;
     }
-    const file = addLikeLines(zip, path);
     const [before, after] = aroundRows(bytes, table);
-    const piecesOfRow = rowWriter(table);
-    file.write([before]);
-    for (let index = 0; index < table.rowCount; index++) {
-      file.write(piecesOfRow(index));
-      await checkpoint?.(++rowsDone / allRows);
-    }
-    file.write([after]);
-    file.end();
+    const xmlOfRow = rowWriter(table, strings);
+    file.push(strToU8(before));
+    await pushEach(file, table.rowCount, (index) => {
+      rowsDone++;
+      return xmlOfRow(index);
+    });
+    file.push(strToU8(after), true);
   }
+  const [file, texts] = [started(STRINGS_PATH), strings.pieces()];
+  await pushEach(file, texts.length, (index) => texts[index]!);
+  file.push(new Uint8Array(), true);
   zip.end();
   return joined(pieces);
 }
