@@ -35,9 +35,13 @@ const ageWhenBought: Step = {
   requires: { below: USEFUL_LIFE, otherwise: 'boughtSpent' },
 };
 
-/** Two or more years after it was made, the price may have been a used one, so the appraiser is asked. */
+/** This long or more after it was made, the price may have been a used one, so the appraiser is asked. */
+export const LATE_AFTER_YEARS = 2;
+
 export const isAcquiredLate = ({ asset: { acquisitionDate, yearMade } }: Valuation): boolean =>
-  acquisitionDate !== null && typeof yearMade === 'number' && yearOf(acquisitionDate) - yearMade >= 2;
+  acquisitionDate !== null &&
+  typeof yearMade === 'number' &&
+  yearOf(acquisitionDate) - yearMade >= LATE_AFTER_YEARS;
 
 /**
  * Indexation: the historical cost brought to today's prices, V = H × I₁ ÷ I₀, and depreciated by the

@@ -2,7 +2,7 @@ import { ASSET_FIELDS } from '../../../core/fields/asset';
 import type { Field } from '../../../core/fields/field';
 import { input, partsOf, rateFor } from '../../../core/formulas/expression';
 import { METHODS } from '../../../core/methods';
-import { isAcquiredLate } from '../../../core/methods/indexation';
+import { isAcquiredLate, LATE_AFTER_YEARS } from '../../../core/methods/indexation';
 import { VALUATION_FIELDS } from '../../../core/valuation';
 import { allOf, NO_FIGURE, onlyIf } from '../formulas';
 import {
@@ -65,7 +65,7 @@ function costColumns(context: AssetsContext): AssetColumn[] {
   const isLate = () =>
     allOf(
       `COUNT(${own('acquisitionDate')},${own('yearMade')})=2`,
-      `N(${own('acquisitionDate')})-N(${own('yearMade')})>=2`,
+      `N(${own('acquisitionDate')})-N(${own('yearMade')})>=${LATE_AFTER_YEARS}`,
     );
   return [
     onlyWhere(
