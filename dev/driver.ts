@@ -87,10 +87,11 @@ export class Driver {
 
   /** The previewed report, as the browser prints it. */
   async printReport(): Promise<Buffer> {
-    return printToPdf(
-      await this.page.context().newPage(),
-      (await this.page.locator('iframe').getAttribute('srcdoc'))!,
-    );
+    await this.report.locator('h1').waitFor();
+    const html = await this.page
+      .locator('iframe')
+      .evaluate(async (frame: HTMLIFrameElement) => (await fetch(frame.contentDocument!.URL)).text());
+    return printToPdf(await this.page.context().newPage(), html);
   }
 }
 

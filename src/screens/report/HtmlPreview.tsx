@@ -1,12 +1,22 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useLocale } from '../../context/settings';
 import { ReportFrame } from './ReportFrame';
 import type { Report } from './useReport';
 
 /** A browser shows the report's HTML, and makes the PDF through its own print dialog. The frame runs no script. */
-export function HtmlPreview({ report }: { report: Report<string> }) {
+export function HtmlPreview({ report }: { report: Report<string | string[]> }) {
   const { t } = useLocale();
   const frame = useRef<HTMLIFrameElement>(null);
+  const { shown } = report;
+
+  // As a file, since a srcdoc is held several times over and a report may be 25 MB.
+  useEffect(() => {
+    if (!shown || !frame.current) return;
+    const address = URL.createObjectURL(new Blob([shown].flat(), { type: 'text/html' }));
+    frame.current.contentWindow?.location.replace(address);
+    return () => URL.revokeObjectURL(address);
+  }, [shown]);
+
   return (
     <ReportFrame
       report={report}
@@ -19,7 +29,6 @@ export function HtmlPreview({ report }: { report: Report<string> }) {
       <iframe
         ref={frame}
         title={t('report.title')}
-        srcDoc={report.shown}
         sandbox="allow-same-origin allow-modals"
         style={{ flex: 1, border: 0 }}
       />

@@ -1,7 +1,5 @@
-import { Refusal } from '../../core/refusal';
 import type { AssetPhoto } from '../../core/valuation';
-import { encodeJpeg } from '../photos/encode';
-import { photoFiles } from '../photos/photoFiles';
+import { scaledPhoto } from './scaledPhoto';
 
 /** In pixels. A photo is printed about two inches wide, so these are some 190 and 100 to the inch. */
 const EDGE = { usual: 400, least: 200 };
@@ -9,20 +7,17 @@ const EDGE = { usual: 400, least: 200 };
 const MOST = { all: 20_000_000, one: 60_000 };
 
 /** A photo at its printed size, as base64, or smaller if it would take more than its share. Null if it is gone or damaged. */
-export async function annexPhoto({ localUri }: AssetPhoto, among: number): Promise<string | null> {
-  const address = await photoFiles.addressOf(localUri);
-  if (!address) return null;
+export function annexPhoto({ localUri }: AssetPhoto, among: number): Promise<string | null> {
   const share = Math.min(MOST.all / among, MOST.one);
 
-  async function within(edge: number): Promise<string> {
-    const base64 = await encodeJpeg(address!, edge);
+  async function within(edge: number): Promise<string | null> {
+    const base64 = await scaledPhoto(localUri, edge);
+    if (!base64) return null;
     const excess = (base64.length * 0.75) / share;
     if (excess <= 1 || edge === EDGE.least) return base64;
     // A JPEG's size goes roughly with its area.
     return within(Math.max(Math.floor((0.95 * edge) / Math.sqrt(excess)), EDGE.least));
   }
 
-  return within(EDGE.usual).catch((error: unknown) =>
-    error instanceof Refusal && error.details.id === 'notAPicture' ? null : Promise.reject(error),
-  );
+  return within(EDGE.usual);
 }

@@ -1,6 +1,6 @@
 import type { AssetPhoto } from '../../core/valuation';
-import { encodeJpeg } from '../photos/encode';
 import { photoFiles } from '../photos/photoFiles';
+import { scaledPhoto } from './scaledPhoto';
 
 /** A report is sent by mail or chat, so its photos together stay within this. */
 const REPORT_PHOTO_BYTES = 4 * 1024 * 1024;
@@ -14,8 +14,7 @@ export async function reportPhotos(photos: AssetPhoto[]): Promise<Map<string, st
   for (const { id, localUri } of photos) {
     const size = await photoFiles.sizeOf(localUri);
     if (!size) continue;
-    const address = size > share && (await photoFiles.addressOf(localUri));
-    const smaller = address && (await encodeJpeg(address, PRINT_EDGE).catch(() => null));
+    const smaller = size > share && (await scaledPhoto(localUri, PRINT_EDGE).catch(() => null));
     found.set(id, smaller || (await photoFiles.read(localUri)));
   }
   return found;

@@ -188,10 +188,10 @@ test('the parts are each under 5 MB, load only their own photos, and together sa
 
 test('a browser’s page is made in steps, and stops at any of them', async () => {
   const job = reportJob(withPhotos(plant(40), 1));
-  const [load, progress] = [jest.fn(async ({ id }) => (id === 'asset-0-0' ? null : 'A')), []];
+  const [load, progress] = [jest.fn(async ({ id }) => (id === 'asset-0-0' ? null : id)), []];
   const made = await pacedProjectReport(job, load, (done) => void progress.push(done));
-  const photos = new Map(Array.from({ length: 39 }, (_, i) => [`asset-${i + 1}-0`, 'A']));
-  expect(made).toEqual({ page: buildProjectReport({ ...job, photos }), photosLeftOut: 1 });
+  const photos = new Map(Array.from({ length: 39 }, (_, i) => Array(2).fill(`asset-${i + 1}-0`)));
+  expect([made.page.join(''), made.photosLeftOut]).toEqual([buildProjectReport({ ...job, photos }), 1]);
   expect([progress.length > 80, progress.at(-1)]).toEqual([true, 1]);
   expect(progress).toEqual([...progress].sort((a, b) => a - b));
 

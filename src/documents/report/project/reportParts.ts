@@ -26,19 +26,29 @@ async function pacedPieces(job: ProjectReportJob, checkpoint: Checkpoint): Promi
   return step.value;
 }
 
-/** The same page as `buildProjectReport`, made in steps. */
+/** Holds a photo's place. No text can, since its brackets are escaped. */
+const PHOTO_MARK = '<photo>';
+
+/** The same page as `buildProjectReport`, made in steps. It comes in stretches, since joining them would copy every photo. */
 export async function pacedProjectReport(job: ProjectReportJob, load: PhotoLoader, checkpoint: Checkpoint) {
   const listed = annexPhotos(job);
   const wording =
     listed.length > 0 ? job.lines.length / (job.lines.length + LINES_PER_PHOTO * listed.length) : 1;
   const pieces = await pacedPieces(job, (progress) => checkpoint(wording * progress));
   const photos = new Map<string, string>();
+  const jpegs: string[] = [];
   for (const [i, photo] of listed.entries()) {
     const base64 = await load(photo, listed.length);
-    if (base64) photos.set(photo.id, base64);
+    if (base64) {
+      photos.set(photo.id, PHOTO_MARK);
+      jpegs.push(base64);
+    }
     await checkpoint(wording + ((1 - wording) * (i + 1)) / listed.length);
   }
-  return { page: wholeReport({ ...job, photos }, pieces), photosLeftOut: listed.length - photos.size };
+  const page = wholeReport({ ...job, photos }, pieces)
+    .split(PHOTO_MARK)
+    .flatMap((text, i) => [text, jpegs[i] ?? '']);
+  return { page, photosLeftOut: listed.length - photos.size };
 }
 
 /**
