@@ -14,6 +14,7 @@ const by = (method, changes) => pickupWith({ selectedMethods: [method], rounding
 const typed = (sheet, label, below, values) => (grids) => {
   const { rows } = grids.find(({ title }) => title === sheet);
   const index = rows.findIndex(([first]) => first?.value === label) + below;
+  while (rows.length < index) rows.push([]);
   const cells = (rows[index] ??= values.map(() => ({ format: 'figure', look: 'plain' })));
   values.forEach((value, j) => value === undefined || (cells[j].value = value));
 };
