@@ -4,7 +4,7 @@ import { ReportFrame } from './ReportFrame';
 import type { Report } from './useReport';
 
 /** A browser shows the report's HTML, and makes the PDF through its own print dialog. The frame runs no script. */
-export function HtmlPreview({ report }: { report: Report<string | string[]> }) {
+export function HtmlPreview({ report }: { report: Report<string | BlobPart[]> }) {
   const { t } = useLocale();
   const frame = useRef<HTMLIFrameElement>(null);
   const { shown } = report;

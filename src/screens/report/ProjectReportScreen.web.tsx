@@ -5,10 +5,16 @@ import { annexPhoto } from '../../services/pdf/annexPhoto';
 import { HtmlPreview } from './HtmlPreview';
 import { useReport, type ReportSetup } from './useReport';
 
+/** The browser holds a blob outside the page's memory. */
+async function photoAsBlob(...photo: Parameters<typeof annexPhoto>) {
+  const base64 = await annexPhoto(...photo);
+  return base64 ? new Blob([base64]) : null;
+}
+
 async function projectHtml(project: Project, { device, checkpoint, ...setup }: ReportSetup) {
   const { pacedProjectReport } = await import('../../documents/report/project/reportParts');
   const job = { ...setup, ...projectSubjectOf(project, device, setup.locale) };
-  const { page, photosLeftOut } = await pacedProjectReport(job, annexPhoto, checkpoint);
+  const { page, photosLeftOut } = await pacedProjectReport(job, photoAsBlob, checkpoint);
   return { shown: page, photosLeftOut };
 }
 

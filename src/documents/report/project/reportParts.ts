@@ -17,7 +17,7 @@ const PHOTOS_PER_STEP = 20;
 const LINES_PER_PHOTO = 500;
 
 /** Gives a photo as base64, or null for one that is gone. */
-type PhotoLoader = (photo: AnnexPhoto, among: number) => Promise<string | null>;
+type PhotoLoader<Base64 = string> = (photo: AnnexPhoto, among: number) => Promise<Base64 | null>;
 
 async function pacedPieces(job: ProjectReportJob, checkpoint: Checkpoint): Promise<Markup[]> {
   const steps = reportPieces(job);
@@ -30,13 +30,17 @@ async function pacedPieces(job: ProjectReportJob, checkpoint: Checkpoint): Promi
 const PHOTO_MARK = '<photo>';
 
 /** The same page as `buildProjectReport`, made in steps. It comes in stretches, since joining them would copy every photo. */
-export async function pacedProjectReport(job: ProjectReportJob, load: PhotoLoader, checkpoint: Checkpoint) {
+export async function pacedProjectReport<Base64>(
+  job: ProjectReportJob,
+  load: PhotoLoader<Base64>,
+  checkpoint: Checkpoint,
+) {
   const listed = annexPhotos(job);
   const wording =
     listed.length > 0 ? job.lines.length / (job.lines.length + LINES_PER_PHOTO * listed.length) : 1;
   const pieces = await pacedPieces(job, (progress) => checkpoint(wording * progress));
   const photos = new Map<string, string>();
-  const jpegs: string[] = [];
+  const jpegs: Base64[] = [];
   for (const [i, photo] of listed.entries()) {
     const base64 = await load(photo, listed.length);
     if (base64) {
