@@ -3,6 +3,7 @@ import type { WayBack } from '../../context/editor';
 import { useLocale } from '../../context/settings';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { describeError } from '../../locales/describeError';
+import { nextTurn } from '../../services/transfer/nextTurn';
 import { pacedCheckpoint } from '../../services/transfer/pacing';
 import { Dialog } from './Dialog';
 import { JobProgress } from './JobProgress';
@@ -27,7 +28,9 @@ export function useLongJob() {
     const cancel = () => controller.abort();
     const report = (progress: number) => setShown({ title, progress, cancel });
     report(0);
-    return job(pacedCheckpoint(controller.signal, report), cancel)
+    // The dialog is drawn before the job's first stretch.
+    return nextTurn()
+      .then(() => job(pacedCheckpoint(controller.signal, report), cancel))
       .finally(() => setShown(null))
       .catch((error: unknown) => {
         if (controller.signal.aborted) toast(t('transfer.cancelled'));
