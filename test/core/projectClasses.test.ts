@@ -1,3 +1,4 @@
+import { citedLives } from '../../src/core/citedLives';
 import { allAssets } from '../../src/core/projects/assetList';
 import { breakdownOf } from '../../src/core/projects/breakdown';
 import { previewWithoutClass, withClass, withoutClass } from '../../src/core/projects/classEdits';
@@ -12,9 +13,12 @@ const [machinery, imported, , office] = machineShop.classes;
 
 describe('a class', () => {
   test('drops its citation with its life, and its params with its curve', () => {
-    const cited = withClass(machineShop, imported.id, { usefulLifeYears: 12, usefulLifeSource: 'A table' });
+    const cited = withClass(machineShop, imported.id, {
+      usefulLifeYears: 12,
+      usefulLifeSource: citedLives('', 'en')[0].source,
+    });
     expect(cited.classes[1]).toMatchObject({
-      usefulLifeSource: 'A table',
+      usefulLifeSource: citedLives('', 'en')[0].source,
       depreciationParams: { formula: 'published' },
     });
     const changed = withClass(cited, imported.id, { usefulLifeYears: 13, depreciation: 'helio' });

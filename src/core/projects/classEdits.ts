@@ -1,3 +1,4 @@
+import { isCitation } from '../citedLives';
 import { blankOf } from '../fields/field';
 import { lineOf } from './assetLine';
 import { assetIn } from './assetList';
@@ -16,7 +17,8 @@ function changedClass(before: AssetClass, changes: Partial<AssetClass>): AssetCl
   const { usefulLifeYears, depreciation } = { ...before, ...changes };
   return {
     ...before,
-    ...(usefulLifeYears !== before.usefulLifeYears && { usefulLifeSource: '' }),
+    ...(usefulLifeYears !== before.usefulLifeYears &&
+      isCitation(before.usefulLifeSource) && { usefulLifeSource: '' }),
     ...(depreciation !== before.depreciation && { depreciationParams: null }),
     ...changes,
   };
