@@ -4,6 +4,9 @@ import { LIMITS } from './limits';
 export const cutText = (text: string, length: number): string =>
   text.length > length ? text.slice(0, length).replace(/[\uD800-\uDBFF]$/, '') : text;
 
+export const shortened = (text: string, length: number): string =>
+  text.length > length ? `${cutText(text, length).trimEnd()}…` : text;
+
 /** Shortens text so that, with its suffix, it fits a one-line field. */
 export const fitLine = (text: string, suffix = ''): string =>
   cutText(text, LIMITS.lineLength - suffix.length) + suffix;

@@ -1,4 +1,4 @@
-import { cutText } from '../../core/text';
+import { shortened } from '../../core/text';
 import type { Locale } from '../../locales/locale';
 import type { TableReading } from './reading';
 
@@ -6,9 +6,6 @@ type Column = TableReading['columns'][number];
 
 /** In characters. */
 const SHOWN_LENGTH = { heading: 60, cell: 24, line: 120 };
-
-const shortened = (text: string, length: number) =>
-  text.length > length ? `${cutText(text, length).trimEnd()}…` : text;
 
 export const columnName = ({ letter, heading }: Column, { t }: Locale): string =>
   heading ? `${letter} · ${shortened(heading, SHOWN_LENGTH.heading)}` : t('table.column', { letter });

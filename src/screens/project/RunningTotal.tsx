@@ -2,7 +2,11 @@ import { View } from 'react-native';
 import { AppText, layouts } from '../../components/layout';
 import { useLocale } from '../../context/settings';
 import type { Totals } from '../../core/projects/totals';
+import { shortened } from '../../core/text';
 import { totalLabel } from '../../locales/describeProject';
+
+/** A longer name gives way, so that what the total lacks always shows. */
+const SHOWN_NAME_LENGTH = 24;
 
 interface RunningTotalProps {
   name?: string;
@@ -15,7 +19,7 @@ interface RunningTotalProps {
 /** The total in a screen's bar, with how many assets it lacks. */
 export function RunningTotal({ name, totals, currency, isBehind }: RunningTotalProps) {
   const locale = useLocale();
-  const label = totalLabel(totals, locale, name);
+  const label = totalLabel(totals, locale, name && shortened(name, SHOWN_NAME_LENGTH));
   const amount = `${currency} ${locale.print.money(totals.total)}`;
   return (
     // Without a label, Android would go on reading "busy" in the total's place.
@@ -27,9 +31,7 @@ export function RunningTotal({ name, totals, currency, isBehind }: RunningTotalP
       accessible
       style={layouts.spread}
     >
-      <AppText kind="strong" numberOfLines={2}>
-        {label}
-      </AppText>
+      <AppText kind="strong">{label}</AppText>
       <AppText kind="section" colour={isBehind ? 'secondary' : 'green'} isFigure style={layouts.trailing}>
         {amount}
       </AppText>
