@@ -14,13 +14,13 @@ import {
 import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
-import { useTalliedProject } from '../../../context/useTalliedProject';
 import { useOpenProject } from '../../../context/workspace';
 import { isOutOfDate } from '../../../core/projects/indexSeries';
 import type { IndexSeries, Project } from '../../../core/projects/project';
 import { classesUsing, classesWithoutSeries } from '../../../core/projects/seriesEdits';
 import { totalsOf } from '../../../core/projects/totals';
 import { RunningTotal } from '../RunningTotal';
+import { useTalliedProject } from '../useTalliedProject';
 import { classNames, describeFigures } from './describeSeries';
 import { ProjectRatesPanel } from './ProjectRatesPanel';
 

@@ -5,10 +5,10 @@ import { ActionButton, Columns, IconButton, layouts, Shell } from '../../../comp
 import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
-import { useTalliedProject } from '../../../context/useTalliedProject';
 import { LIMITS } from '../../../core/limits';
 import { totalsOf } from '../../../core/projects/totals';
 import { RunningTotal } from '../RunningTotal';
+import { useTalliedProject } from '../useTalliedProject';
 import { FiguresPanel } from './FiguresPanel';
 import { SeriesClassesPanel } from './SeriesClassesPanel';
 import { SeriesDetailsPanel } from './SeriesDetailsPanel';

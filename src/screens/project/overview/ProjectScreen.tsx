@@ -13,12 +13,12 @@ import {
 } from '../../../components/layout';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
-import { useTalliedProject } from '../../../context/useTalliedProject';
 import { useOpenProject } from '../../../context/workspace';
 import { totalsOf } from '../../../core/projects/totals';
 import { ActionMenu } from '../../library/ActionMenu';
 import { RegisterSourceDialog } from '../register/RegisterSourceDialog';
 import { RunningTotal } from '../RunningTotal';
+import { useTalliedProject } from '../useTalliedProject';
 import { describeProgress } from '../visit/describeFinding';
 import { ClassesPanel } from './ClassesPanel';
 import { CountTiles } from './CountTiles';
