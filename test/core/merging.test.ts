@@ -1,37 +1,19 @@
 import * as fc from 'fast-check';
-import { withAsset } from '../../src/core/edits';
-import { withHistory } from '../../src/core/merging/history';
 import { mergeProjects } from '../../src/core/merging/mergeProjects';
 import { allAssets, assetIn } from '../../src/core/projects/assetList';
-import { withChangedAssets, withNewAssets, withoutAssets } from '../../src/core/projects/edits';
+import { withNewAssets } from '../../src/core/projects/edits';
 import { totalsOf } from '../../src/core/projects/totals';
 import { SEEDED } from '../support/arbitraries';
 import { machineShop } from '../support/cases';
+import { edit, on, remove, set, settle } from '../support/projectEdits';
 
 const [mill, press, welders] = allAssets(machineShop.assets);
-let stamps = 0;
-const edit = (project, ...changes) =>
-  changes.reduce((before, change) => withHistory(before, change(before), `s${++stamps}`), project);
-const on =
-  ({ id }, change) =>
-  (project) =>
-    withChangedAssets(project, [id], change);
-const set = (asset, fields) => on(asset, (own) => withAsset(own, fields));
-const remove =
-  ({ id }) =>
-  (project) =>
-    withoutAssets(project, [id]);
 const photo = (asset, id) =>
   on(asset, (own) => ({ ...own, photos: [...own.photos, { id, localUri: id, caption: '' }] }));
 const split = (id, units) => (project) =>
   withNewAssets(on(welders, (own) => ({ ...own, quantity: 6 - units, splitInto: [{ id }] }))(project), [
     { ...welders, id, quantity: units },
   ]);
-
-function settle(mine, theirs, side) {
-  const sides = new Map(mergeProjects(mine, theirs).conflicts.map(({ key }) => [key, side]));
-  return mergeProjects(mine, theirs, { sides, stamp: `s${++stamps}` }).project;
-}
 
 test('three people’s fields, photos, new assets and deletions merge in either order', () => {
   const a = edit(machineShop, set(mill, { condition: 4 }), photo(mill, 'm'));

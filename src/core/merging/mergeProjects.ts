@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import type { History } from '../fields/history';
 import { allAssets, assetIn, assetListOf, byPosition } from '../projects/assetList';
 import type { Project } from '../projects/project';
@@ -6,6 +5,7 @@ import { finished, mapped } from '../steps';
 import type { Valuation } from '../valuation';
 import { united, withinLimit } from './history';
 import { mergeRecord, type Both, type Difference, type Judge, type Side } from './mergeRecord';
+import { isOverSplit, isSetBySplit, partsEditedWhole, partsOfLostSplits } from './splits';
 import { ASSET, PROJECT, type Kind } from './units';
 
 export interface Choices {
@@ -16,29 +16,6 @@ export interface Choices {
 
 const historiesOf = ({ assets, deletedAssets }: Project) =>
   new Map<string, History>([...deletedAssets, ...allAssets(assets)].map(({ id, changes }) => [id, changes]));
-
-/** Where both sides split one line, only the parts of the chosen split stay, or its units would count twice. */
-function partsOfLostSplits(assets: Map<string, Valuation>, sides: Project[]): Set<string> {
-  const partsOf = (id: string) =>
-    sides.flatMap((side) => assetIn(side.assets, id)?.splitInto ?? []).map((part) => part.id);
-  const lost = new Set<string>();
-  for (const { id, splitInto } of sides.flatMap((side) => allAssets(side.assets)))
-    for (const part of splitInto)
-      if (assets.get(id)?.splitInto.every((kept) => kept.id !== part.id)) lost.add(part.id);
-  // Those that lost earlier are on record without a deletion, for a file that has them without their line.
-  const chosen = new Set([...assets.values()].flatMap(({ splitInto }) => splitInto.map(({ id }) => id)));
-  for (const { id, changes } of sides.flatMap(({ deletedAssets }) => deletedAssets))
-    if (changes.length === 0 && !chosen.has(id)) lost.add(id);
-  for (const id of lost) for (const part of partsOf(id)) lost.add(part);
-  return lost;
-}
-
-/** What a split sets on the line that it shrinks, so that it is true only of the units that this split left there. */
-const SET_BY_SPLIT = ['sighting', 'condition', 'historicalCost'];
-
-const isOverSplit = ({ fields, mine, theirs }: Difference) =>
-  fields.some(({ name }) => name === 'splitInto') &&
-  !isEqual((mine as Valuation).splitInto, (theirs as Valuation).splitInto);
 
 /** A class or a series that one side deleted stays while anything of the other side's uses it. */
 function withThoseInUse<Row extends { id: string }>(
@@ -60,9 +37,8 @@ export function* mergeInSteps(mine: Project, theirs: Project, choices?: Choices)
   const conflicts: Difference[] = [];
   const disputedLines = new Set<string>();
   const judge: Judge = (difference, edited) => {
-    const { ownerId, fields } = difference;
-    const later =
-      disputedLines.has(ownerId) && fields.some(({ name }) => SET_BY_SPLIT.includes(name)) ? null : edited;
+    const { ownerId } = difference;
+    const later = disputedLines.has(ownerId) && isSetBySplit(difference) ? null : edited;
     if (!later && isOverSplit(difference)) disputedLines.add(ownerId);
     if (later !== 'mine') (later ? incoming : conflicts).push(difference);
     return later ?? choices?.sides.get(difference.key) ?? 'mine';
@@ -72,6 +48,7 @@ export function* mergeInSteps(mine: Project, theirs: Project, choices?: Choices)
     id: string,
     sides: Partial<Both<Owner>>,
     histories: Both<History>,
+    history = united(histories.mine, histories.theirs),
   ) {
     const earlier = conflicts.length;
     const owner = mergeRecord(kind, id, sides, histories, judge);
@@ -81,19 +58,31 @@ export function* mergeInSteps(mine: Project, theirs: Project, choices?: Choices)
       .flatMap(({ key, fields }) =>
         choices && fields.length > 0 ? [{ of: key.slice(id.length + 1), stamp: choices.stamp }] : [],
       );
-    return [owner, united(united(histories.mine, histories.theirs), chosen)] as const;
+    return [owner, united(history, chosen)] as const;
   }
 
   const [own, others] = [historiesOf(mine), historiesOf(theirs)];
   const assets = new Map<string, Valuation>();
   const deleted = new Map<string, History>();
+  function keep(id: string, [asset, changes]: readonly [Valuation | undefined, History]) {
+    if (asset) return void assets.set(id, asset.changes === changes ? asset : { ...asset, changes });
+    assets.delete(id);
+    deleted.set(id, changes);
+  }
   yield* mapped([...new Set([...own.keys(), ...others.keys()])], (id) => {
     const histories = { mine: own.get(id) ?? [], theirs: others.get(id) ?? [] };
     const sides = { mine: assetIn(mine.assets, id), theirs: assetIn(theirs.assets, id) };
-    const [asset, changes] = merge(ASSET, id, sides, histories);
-    if (asset) assets.set(id, asset.changes === changes ? asset : { ...asset, changes });
-    else deleted.set(id, changes);
+    keep(id, merge(ASSET, id, sides, histories));
   });
+  for (const isMine of [true, false]) {
+    const both = <Item>(splitter: Item, other: Item): Both<Item> =>
+      isMine ? { mine: splitter, theirs: other } : { mine: other, theirs: splitter };
+    const parts = isMine ? partsEditedWhole(mine, theirs, others) : partsEditedWhole(theirs, mine, own);
+    for (const { part, edited, rivals, edits } of parts) {
+      const history = united(part.changes, edits);
+      keep(part.id, merge(ASSET, part.id, both(part, edited), both(rivals, edits), history));
+    }
+  }
   const lostParts = partsOfLostSplits(assets, [mine, theirs]);
   for (const id of lostParts) {
     assets.delete(id);
@@ -123,8 +112,11 @@ export function* mergeInSteps(mine: Project, theirs: Project, choices?: Choices)
   };
 
   const staying = new Set<object | undefined>([...classes, ...indexSeries]);
+  const asked = new Set(conflicts.map(({ key }) => key));
   const takesEffect = (difference: Difference) =>
-    !lostParts.has(difference.ownerId) && (difference.theirs || !staying.has(difference.mine));
+    !lostParts.has(difference.ownerId) &&
+    !asked.has(difference.key) &&
+    (difference.theirs || !staying.has(difference.mine));
   const partsGoing = [...lostParts].flatMap((id): Difference[] => {
     const own = assetIn(mine.assets, id);
     return own ? [{ key: `${id}/`, kind: ASSET, ownerId: id, fields: [], mine: own }] : [];

@@ -2,7 +2,7 @@ import type { Field } from '../fields/field';
 import type { History } from '../fields/history';
 import { MEMBERSHIP_FIELDS } from '../fields/membership';
 import { unseenBy } from './history';
-import { firstMoved, readField, rowsOf, unitsApart, type Kind } from './units';
+import { firstMoved, rowsOf, unitsApart, withFieldsOf, type Kind } from './units';
 
 export type Side = 'mine' | 'theirs';
 export type Both<Item> = Record<Side, Item>;
@@ -64,7 +64,7 @@ export function mergeRecord<Owner extends object>(
     let item = mine;
     for (const { name, fields } of unitsApart(kind, mine, theirs))
       if (ask(at + name, fields, laterAt(at + name)) === 'theirs')
-        for (const field of fields) item = kind.write(item, field, readField(kind, theirs, field)) as Item;
+        item = withFieldsOf(kind, item, theirs, fields);
 
     for (const [key, rowKind] of Object.entries(kind.lists)) {
       const [own, others] = [rowsOf(mine, key, rowKind), rowsOf(theirs, key, rowKind)];

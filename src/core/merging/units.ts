@@ -104,6 +104,9 @@ export const ASSET: Kind<Valuation> = {
 export const readField = <Item>(kind: Kind<Item>, item: Item, { holder, key }: Field): unknown =>
   kind.partOf(item, holder)[key as never];
 
+export const withFieldsOf = <Item>(kind: Kind<Item>, item: Item, source: Item, fields: Field[]): Item =>
+  fields.reduce((soFar, field) => kind.write(soFar, field, readField(kind, source, field)) as Item, item);
+
 /** Each field's key beside its unit, under their holder. */
 const keysByHolder = remembered((units: Unit[]) => [
   ...groupedBy(

@@ -1,0 +1,74 @@
+import isEqual from 'fast-deep-equal';
+import type { History } from '../fields/history';
+import { allAssets, assetIn } from '../projects/assetList';
+import type { Project } from '../projects/project';
+import type { Valuation } from '../valuation';
+import { unseenBy } from './history';
+import type { Difference } from './mergeRecord';
+import { ASSET, withFieldsOf } from './units';
+
+/** The unit that holds a line's quantity and its parts. */
+const SPLIT = 'quantity';
+const FINDINGS = ['sighting', 'condition'];
+/** A split can move the cost by less than a cent. */
+const SET_BY_SPLIT = [...FINDINGS, 'indexation.historicalCost'];
+
+const isUnit = ({ key, ownerId }: Difference, name: string) => key === `${ownerId}/${name}`;
+
+export const isOverSplit = (difference: Difference): boolean =>
+  isUnit(difference, SPLIT) &&
+  !isEqual((difference.mine as Valuation).splitInto, (difference.theirs as Valuation).splitInto);
+
+/** What a split sets on the line that it shrinks is true only of the units that this split left there. */
+export const isSetBySplit = (difference: Difference): boolean =>
+  SET_BY_SPLIT.some((name) => isUnit(difference, name));
+
+/** Where both sides split one line, only the parts of the chosen split stay, or its units would count twice. */
+export function partsOfLostSplits(assets: Map<string, Valuation>, sides: Project[]): Set<string> {
+  const partsOf = (id: string) =>
+    sides.flatMap((side) => assetIn(side.assets, id)?.splitInto ?? []).map((part) => part.id);
+  const lost = new Set<string>();
+  for (const { id, splitInto } of sides.flatMap((side) => allAssets(side.assets)))
+    for (const part of splitInto)
+      if (assets.get(id)?.splitInto.every((kept) => kept.id !== part.id)) lost.add(part.id);
+  // Those that lost earlier are on record without a deletion, for a file that has them without their line.
+  const chosen = new Set([...assets.values()].flatMap(({ splitInto }) => splitInto.map(({ id }) => id)));
+  for (const { id, changes } of sides.flatMap(({ deletedAssets }) => deletedAssets))
+    if (changes.length === 0 && !chosen.has(id)) lost.add(id);
+  for (const id of lost) for (const part of partsOf(id)) lost.add(part);
+  return lost;
+}
+
+const touches = (history: History, unit: string) => history.some(({ of }) => of === unit);
+
+const partsOnlyIn = (line?: Valuation, other?: Valuation) =>
+  (line?.splitInto ?? []).filter(({ id }) => !other?.splitInto.some((part) => part.id === id));
+
+/**
+ * The parts of one side's splits whose line the other side edited or deleted without having seen the split, and so
+ * for their units too. Each comes as those `edits` would leave it, with the `rivals` that its own side has to them.
+ */
+export function* partsEditedWhole(splitter: Project, other: Project, otherHistories: Map<string, History>) {
+  for (const line of allAssets(splitter.assets)) {
+    if (line.splitInto.length === 0) continue;
+    const whole = assetIn(other.assets, line.id);
+    const history = otherHistories.get(line.id) ?? [];
+    const isSplitByBoth = partsOnlyIn(whole, line).length > 0;
+    const leftOut = [SPLIT, 'position', 'photos', ...(isSplitByBoth ? FINDINGS : [])];
+    const ofWhole = unseenBy(line.changes, history);
+    const edits = ofWhole.filter(({ of }) => !leftOut.includes(of.split('/')[0]!));
+    const ofLine = unseenBy(history, line.changes);
+    if (edits.length === 0 || !touches(ofLine, SPLIT)) continue;
+
+    const fields = ASSET.units.flatMap((unit) => (touches(edits, unit.name) ? unit.fields : []));
+    const alwaysAsked = (touches(ofWhole, SPLIT) ? SET_BY_SPLIT : FINDINGS).map((of) => ({ of, stamp: '' }));
+    const inherited = new Map(partsOnlyIn(line, whole).map(({ id }) => [id, [...ofLine, ...alwaysAsked]]));
+    for (const [id, earlier] of inherited) {
+      const part = assetIn(splitter.assets, id);
+      if (!part || otherHistories.has(id)) continue;
+      const rivals = [...earlier, ...unseenBy(history, part.changes)];
+      for (const further of part.splitInto) inherited.set(further.id, rivals);
+      yield { part, rivals, edits, edited: whole && withFieldsOf(ASSET, part, whole, fields) };
+    }
+  }
+}
