@@ -323,7 +323,7 @@ test('history outlives a closing tab, and is neither duplicated nor exported wit
   await a.using(async (library) => {
     const copy = await library.duplicateProject(plant.id, NOW, 'en', nothing);
     expect(copy).toMatchObject({ changes: [], deletedAssets: [] });
-    expect(allAssets(copy.assets)).toMatchObject(Array(6).fill({ changes: [], splitInto: [] }));
+    expect(allAssets(copy.assets)).toMatchObject(Array(6).fill({ changes: [] }));
     await library.saveProject(stored, edited);
     const { aside } = projectKindOf(library);
     expect((await aside.read(aside.write(edited, stored))).unsaved).toEqual(edited);

@@ -82,9 +82,9 @@ export function classMethodOf(
 }
 
 function byOwnMethods(resolved: Valuation): number | Reason {
-  const { reason: lack, finalValue, averaged, results, selected } = appraise(resolved);
+  const { reason: lack, averaged, results, selected } = appraise(resolved);
   if (lack) return lack.id === 'noMethodValue' ? results[selected[0]!].reason! : lack;
-  return resolved.adopted ? finalValue! : averaged!.average;
+  return resolved.adopted ? (resolved.adopted.value as number) : averaged!.average;
 }
 
 function workOut(terms: Terms, own: Valuation): AssetLine {

@@ -1,4 +1,3 @@
-import { NO_HISTORY } from '../fields/history';
 import { duplicateOf, type Moment } from '../lifecycle';
 import { allAssets, assetListOf } from './assetList';
 import { blankAsset } from './edits';
@@ -23,9 +22,19 @@ export const modelledOn = (project: Project, earlier: ProjectRecord): Project =>
  */
 export function duplicateProject(project: Project, newId: () => string, now: Moment): Project {
   const report = duplicateOf({ ...blankAsset(project.id, now, project), ...project }, newId, now);
-  const assets = allAssets(project.assets).map((asset) => ({
-    ...duplicateOf({ ...asset, valuationDate: project.valuationDate }, newId, now),
-    ...NO_HISTORY,
+  const duplicates = new Map(
+    allAssets(project.assets).map((asset) => [
+      asset.id,
+      duplicateOf({ ...asset, valuationDate: project.valuationDate }, newId, now),
+    ]),
+  );
+  const assets = [...duplicates.values()].map((asset) => ({
+    ...asset,
+    changes: [],
+    // A split line is still one line of the register.
+    splitInto: asset.splitInto.flatMap(({ id }) =>
+      duplicates.has(id) ? { id: duplicates.get(id)!.id } : [],
+    ),
     projectId: report.id,
     exchangeRates: [],
     sighting: asset.sighting === 'excluded' ? asset.sighting : ('unchecked' as const),
