@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { mergeProjects } from '../../src/core/merging/mergeProjects';
 import { allAssets, assetIn } from '../../src/core/projects/assetList';
+import { withClass } from '../../src/core/projects/classEdits';
 import { withNewAssets } from '../../src/core/projects/edits';
 import { totalsOf } from '../../src/core/projects/totals';
 import { SEEDED } from '../support/arbitraries';
@@ -166,4 +167,15 @@ test('over any edits, deletions and rounds, only a choice or a later edit loses 
     }),
     { ...SEEDED, numRuns: 40 },
   );
+});
+
+test.each([
+  [{ depreciation: 'mex' }, { depreciationParams: { formula: 'published' } }],
+  [{ usefulLifeYears: 12 }, { usefulLifeYears: 25, usefulLifeSource: 'A published table' }],
+])('a class set to %j takes nothing that belongs to the other side’s %j', (own, other) => {
+  const [mine, theirs] = [own, other].map((changes) =>
+    edit(machineShop, (open) => withClass(open, open.classes[0].id, changes)),
+  );
+  expect(settle(mine, theirs, 'mine').classes).toEqual(mine.classes);
+  expect(settle(mine, theirs, 'theirs').classes).toEqual(theirs.classes);
 });

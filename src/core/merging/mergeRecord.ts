@@ -2,7 +2,7 @@ import type { Field } from '../fields/field';
 import type { History } from '../fields/history';
 import { MEMBERSHIP_FIELDS } from '../fields/membership';
 import { unseenBy } from './history';
-import { firstMoved, rowsOf, unitsApart, withFieldsOf, type Kind } from './units';
+import { choicesApart, firstMoved, rowsOf, withFieldsOf, type Kind } from './units';
 
 export type Side = 'mine' | 'theirs';
 export type Both<Item> = Record<Side, Item>;
@@ -47,8 +47,10 @@ export function mergeRecord<Owner extends object>(
     mine: pathsOf(unseenBy(histories.theirs, histories.mine)),
     theirs: pathsOf(unseenBy(histories.mine, histories.theirs)),
   };
-  const laterAt = (path: string): Side | null =>
-    news.mine.has(path) === news.theirs.has(path) ? null : news.mine.has(path) ? 'mine' : 'theirs';
+  function laterAt(...paths: string[]): Side | null {
+    const [isMine, isTheirs] = [news.mine, news.theirs].map((edits) => paths.some((path) => edits.has(path)));
+    return isMine === isTheirs ? null : isMine ? 'mine' : 'theirs';
+  }
 
   function merged<Item extends object>(kind: Kind<Item>, sides: Partial<Both<Item>>, at: string) {
     const { mine, theirs } = sides;
@@ -62,9 +64,12 @@ export function mergeRecord<Owner extends object>(
     }
 
     let item = mine;
-    for (const { name, fields } of unitsApart(kind, mine, theirs))
-      if (ask(at + name, fields, laterAt(at + name)) === 'theirs')
+    for (const units of choicesApart(kind, mine, theirs)) {
+      const paths = units.map(({ name }) => at + name);
+      const fields = units.flatMap((unit) => unit.fields);
+      if (ask(paths[0]!, fields, laterAt(...paths)) === 'theirs')
         item = withFieldsOf(kind, item, theirs, fields);
+    }
 
     for (const [key, rowKind] of Object.entries(kind.lists)) {
       const [own, others] = [rowsOf(mine, key, rowKind), rowsOf(theirs, key, rowKind)];

@@ -38,6 +38,12 @@ const TOGETHER = [
   ['points', 'yearlyPercent'],
 ];
 
+/** Units with a history each that are still chosen as one: a citation is of one life, and params are of one curve. */
+const PAIRS = [
+  ['usefulLifeYears', 'usefulLifeSource'],
+  ['depreciation', 'depreciationParams'],
+];
+
 /** No edit of the user's: a merge that changes anything makes a draft. */
 const UNMERGED = [
   'id',
@@ -128,6 +134,16 @@ export function unitsApart<Item>({ units, partOf }: Kind<Item>, a: Item, b: Item
         apart.push(unit);
   }
   return apart.sort((x, y) => units.indexOf(x) - units.indexOf(y));
+}
+
+/** What there is to choose between two versions of a record: each unit that differs, with any that it pairs with. */
+export function choicesApart<Item>(kind: Kind<Item>, a: Item, b: Item): Unit[][] {
+  const choices = new Map<object, Unit[]>();
+  for (const unit of unitsApart(kind, a, b)) {
+    const pair = PAIRS.find((names) => names.includes(unit.name));
+    choices.set(pair ?? unit, pair ? kind.units.filter(({ name }) => pair.includes(name)) : [unit]);
+  }
+  return [...choices.values()];
 }
 
 /** One of a record's lists, by its rows' ids and in their order. */

@@ -49,7 +49,7 @@ export async function readExport(
   const records = await openRecords(source);
   const projects = new Map<string, { summary: ProjectSummary; count: number }>();
   let valuationCount = 0;
-  /** By their places in the file. A project is held whole anyway, so that many are not read again. */
+  /** By their places in the file. Up to one project's worth is kept, so that they are not read twice. */
   const checkedAssets = new Map<number, Valuation>();
 
   async function checkMembership(projectId: string, classId: string | null, place: string) {
