@@ -59,4 +59,4 @@ export function PeriodDialog({ title, value, onChange, onClose }: PeriodDialogPr
   );
 }
 
-const styles = StyleSheet.create({ noMonth: { width: '100%' }, month: { flexGrow: 1, minWidth: '30%' } });
+const styles = StyleSheet.create({ noMonth: { width: '100%' }, month: { minWidth: '31%' } });

@@ -19,7 +19,7 @@ export function MethodRow({ method, valuation }: { method: MethodId; valuation: 
   const { t, print } = locale;
   const edit = useEdit();
   const goToCause = useGoToCause();
-  const { isCramped } = useScreenWidth();
+  const { isCramped, fitsTables } = useScreenWidth();
   const { value, reason } = appraise(valuation).results[method];
   const name = fullMethodName(method, valuation.params, locale);
   const isTicked = valuation.selectedMethods.includes(method);
@@ -46,7 +46,7 @@ export function MethodRow({ method, valuation }: { method: MethodId; valuation: 
           {isCramped && tag}
         </View>
         {!isCramped && tag}
-        <Icon name="chevron-right" colour="secondary" />
+        {fitsTables && <Icon name="chevron-right" colour="secondary" />}
       </Touchable>
     </View>
   );
