@@ -12,5 +12,5 @@ export const changes = rows(CHANGE_FIELDS, Infinity);
 
 export type History = Values<typeof CHANGE_FIELDS>[];
 
-/** What an asset has of its past once it is copied, or taken out of its project or into one. */
+/** What an asset has of its past once it is taken out of its project or into one. */
 export const NO_HISTORY = { changes: [], splitInto: [] };

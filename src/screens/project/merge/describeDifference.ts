@@ -47,7 +47,11 @@ const readerOf = (difference: Difference, side: Side) => (field: Field) =>
 /** What it takes to print one side's values. */
 function viewFrom(side: Side, difference: Difference, versions: Versions, locale: Locale) {
   const project = versions[side];
-  const setting = { project, asset: assetIn(project.assets, difference.ownerId), locale };
+  const asset =
+    difference.kind.name === 'asset'
+      ? (difference[side] as Valuation)
+      : assetIn(project.assets, difference.ownerId);
+  const setting = { project, asset, locale };
   return [
     readerOf(difference, side),
     setting,
