@@ -6,6 +6,7 @@ import { tallyInSteps, totalsOf } from '../projects/totals';
 import { sum } from '../statistics/summary';
 import { mergeProjects } from './mergeProjects';
 import type { Both, Side } from './mergeRecord';
+import { splitLinesOf } from './splits';
 
 type Merging = Both<Project> & Pick<ReturnType<typeof mergeProjects>, 'project' | 'conflicts'>;
 
@@ -17,7 +18,7 @@ const ASSETS_IN_A_BATCH = 25;
  */
 function batchesAtStake({ mine, theirs, project, conflicts }: Merging): string[][] {
   const tied = new Set<string>();
-  for (const { id, splitInto } of [...allAssets(mine.assets), ...allAssets(theirs.assets)])
+  for (const { id, splitInto } of [mine, theirs].flatMap(splitLinesOf))
     for (const part of splitInto) tied.add(id).add(part.id);
   const loose = new Set(conflicts.map(({ ownerId }) => ownerId).filter((id) => !tied.has(id)));
   const members = new Map<string | null, string>();

@@ -94,7 +94,7 @@ export function withHistory(before: Project, after: Project, stamp: string): Pro
       : [];
   });
   const stillDeleted = after.deletedAssets.filter(({ id }) => !after.assets.places.has(id));
-  const deleted = removed.map(({ id, changes }) => noted({ id, changes }, ['']));
+  const deleted = removed.map(({ id, changes, splitInto }) => noted({ id, changes, splitInto }, ['']));
   return {
     ...project,
     assets: withVersions(project.assets, returned),

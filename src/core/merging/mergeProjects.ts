@@ -1,11 +1,12 @@
 import type { History } from '../fields/history';
+import { groupedBy } from '../groupedBy';
 import { allAssets, assetIn, assetListOf, byPosition } from '../projects/assetList';
 import type { Project } from '../projects/project';
 import { finished, mapped } from '../steps';
 import type { Valuation } from '../valuation';
 import { united, withinLimit } from './history';
 import { mergeRecord, type Both, type Difference, type Judge, type Side } from './mergeRecord';
-import { isOverSplit, isSetBySplit, partsEditedWhole, partsOfLostSplits } from './splits';
+import { isOverSplit, isSetBySplit, partsEditedWhole, partsOfLostSplits, splitLinesOf } from './splits';
 import { ASSET, PROJECT, type Kind } from './units';
 
 export interface Choices {
@@ -102,12 +103,17 @@ export function* mergeInSteps(mine: Project, theirs: Project, choices?: Choices)
     classes.map(({ indexSeriesId }) => indexSeriesId),
     [...mine.indexSeries, ...theirs.indexSeries],
   );
+  const splitLines = groupedBy([mine, theirs].flatMap(splitLinesOf), ({ id }) => id);
+  const partsLeftOf = (line: string) =>
+    [...new Set(splitLines.get(line)?.flatMap(({ splitInto }) => splitInto.map(({ id }) => id)))]
+      .sort()
+      .flatMap((id) => (lostParts.has(id) ? [] : { id }));
   const project: Project = {
     ...record,
     classes,
     indexSeries,
     changes,
-    deletedAssets: withinLimit([...deleted.keys()].sort().map((id) => ({ id, changes: deleted.get(id)! }))),
+    deletedAssets: withinLimit([...deleted.keys()].sort().map((id) => ({ id, changes: deleted.get(id)!, splitInto: partsLeftOf(id) }))),
     assets: assetListOf(kept),
   };
 

@@ -32,12 +32,11 @@ function renamed<Row extends { id: string }>(row: Row, rename: Rename): Row {
   return id === row.id ? row : { ...row, id };
 }
 
-export const withAssetIds: Renaming = ({ assets, deletedAssets }, rename) => ({
-  assets: assets.map((asset) =>
-    withRows(renamed(asset, rename), 'splitInto', (part) => renamed(part, rename)),
-  ),
-  deletedAssets: deletedAssets.map((asset) => renamed(asset, rename)),
-});
+export const withAssetIds: Renaming = ({ assets, deletedAssets }, rename) => {
+  const inLine = <Line extends Pick<Valuation, 'id' | 'splitInto'>>(line: Line) =>
+    withRows(renamed(line, rename), 'splitInto', (part) => renamed(part, rename));
+  return { assets: assets.map(inLine), deletedAssets: deletedAssets.map(inLine) };
+};
 
 export const withPhotoIds: Renaming = ({ assets, deletedAssets }, rename) => {
   const inHistory = <Owner extends { changes: History }>(owner: Owner) =>

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { History } from '../fields/history';
+import { groupedBy } from '../groupedBy';
 import { allAssets, assetIn } from '../projects/assetList';
 import type { Project } from '../projects/project';
 import type { Valuation } from '../valuation';
@@ -23,19 +24,26 @@ export const isOverSplit = (difference: Difference): boolean =>
 export const isSetBySplit = (difference: Difference): boolean =>
   SET_BY_SPLIT.some((name) => isUnit(difference, name));
 
-/** Where both sides split one line, only the parts of the chosen split stay, or its units would count twice. */
+/** A project's lines that were split, those deleted since among them. */
+export const splitLinesOf = ({ assets, deletedAssets }: Project) =>
+  [...allAssets(assets), ...deletedAssets].filter(({ splitInto }) => splitInto.length > 0);
+
+/**
+ * A line that stays keeps only the parts of its own split, or its units would count twice: where both sides split
+ * it, or one split and then deleted it.
+ */
 export function partsOfLostSplits(assets: Map<string, Valuation>, sides: Project[]): Set<string> {
-  const partsOf = (id: string) =>
-    sides.flatMap((side) => assetIn(side.assets, id)?.splitInto ?? []).map((part) => part.id);
-  const lost = new Set<string>();
-  for (const { id, splitInto } of sides.flatMap((side) => allAssets(side.assets)))
+  const lines = sides.flatMap(splitLinesOf);
+  const [chosen, lost] = [new Set<string>(), new Set<string>()];
+  for (const { id, splitInto } of lines)
     for (const part of splitInto)
-      if (assets.get(id)?.splitInto.every((kept) => kept.id !== part.id)) lost.add(part.id);
+      (assets.get(id)?.splitInto.every((kept) => kept.id !== part.id) ? lost : chosen).add(part.id);
   // Those that lost earlier are on record without a deletion, for a file that has them without their line.
-  const chosen = new Set([...assets.values()].flatMap(({ splitInto }) => splitInto.map(({ id }) => id)));
   for (const { id, changes } of sides.flatMap(({ deletedAssets }) => deletedAssets))
     if (changes.length === 0 && !chosen.has(id)) lost.add(id);
-  for (const id of lost) for (const part of partsOf(id)) lost.add(part);
+  const versions = groupedBy(lines, ({ id }) => id);
+  for (const id of lost)
+    for (const { splitInto } of versions.get(id) ?? []) for (const part of splitInto) lost.add(part.id);
   return lost;
 }
 

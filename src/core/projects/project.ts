@@ -95,7 +95,7 @@ export const PROJECT_FIELDS = fieldsOf('project', {
   classes: rows(CLASS_FIELDS, LIMITS.classes),
   changes,
   /** What is left of them, since absence from a file never means deletion. */
-  deletedAssets: rows(fieldsOf('deletedAssets', { id: id(), changes }), LIMITS.assets),
+  deletedAssets: rows(fieldsOf('deletedAssets', { id: id(), changes, splitInto: VALUATION_FIELDS.splitInto }), LIMITS.assets),
 });
 
 export type IndexSeries = Values<typeof SERIES_FIELDS>;
