@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { sampleProject } from '../../dev/samples/project';
 import { openWorkspace } from '../../src/context/workspace';
 import { lineOf, needsAttention } from '../../src/core/projects/assetLine';
 import { allAssets } from '../../src/core/projects/assetList';
@@ -211,4 +212,13 @@ describe('the results', () => {
     await sharedFile();
     expect((await stored()).signer.appraiserName).toBe('Luis Paz');
   });
+});
+
+test('a project that lacks a part of its export is a draft until the user goes on without it', async () => {
+  await launch({ ...sampleProject(5), awaitedAssets: 3 });
+  await go(/^Metalworking/, 'Results', 'Save');
+  await shows(/The total lacks 3 assets/);
+  expect(sqlite.rows('SELECT status FROM projects')).toEqual([['draft']]);
+  await go('Go on with what is here', 'Save');
+  await waitFor(() => expect(sqlite.rows('SELECT status, awaitedAssets FROM projects')).toEqual([['complete', null]]));
 });

@@ -8,6 +8,7 @@ import { asComplete } from '../../src/core/lifecycle';
 import { LIMITS } from '../../src/core/limits';
 import { lineOf } from '../../src/core/projects/assetLine';
 import { allAssets } from '../../src/core/projects/assetList';
+import { canCompleteProject } from '../../src/core/projects/completion';
 import { withChangedAssets, withoutAssets } from '../../src/core/projects/edits';
 import { totalsOf } from '../../src/core/projects/totals';
 import { describeError } from '../../src/locales/describeError';
@@ -91,6 +92,8 @@ test('parts join in any order, and the project is complete only once it is whole
     const library = await anotherPhone();
     for (const part of [...others, others[0]]) await take(library, part);
     expect(await cards(library)).toMatchObject([{ status: 'draft' }]);
+    const partial = await library.getProject(plant.id);
+    expect([partial.awaitedAssets, canCompleteProject(partial, NOW.today)]).toEqual([JSON.parse(last).valuations.length, false]);
     expect(await take(library, last)).toMatchObject({ projects: 1, copies: 0, awaited: 0 });
     expect(await take(library, last)).toMatchObject({ skipped: 1 });
     expect(await partsOf(library, [plant.id])).toEqual([whole]);

@@ -57,6 +57,7 @@ const UNMERGED = [
   'localUri',
   'changes',
   'deletedAssets',
+  'awaitedAssets',
 ];
 
 function unitsOf(groups: Fields[], leftOut: readonly string[]): Unit[] {

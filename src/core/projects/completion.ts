@@ -27,10 +27,11 @@ const unexplainedAmong = remembered((assets: readonly Valuation[]) =>
 export const excludedWithoutReason = ({ assets }: Project): Valuation[] =>
   assets.chunks.flatMap(unexplainedAmong);
 
-/** Once every counted asset has a value and no open question. */
+/** Once all its assets are here, and every counted one has a value and no open question. */
 export function canCompleteProject(project: Project, today: string): boolean {
   const totals = totalsOf(project);
   return (
+    !project.awaitedAssets &&
     headlineTotal(project, totals) !== null &&
     totals.unvalued +
       totals.questions +

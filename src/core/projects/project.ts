@@ -10,6 +10,7 @@ import {
   line,
   orNull,
   ownCurrency,
+  result,
   rows,
   source,
   type Fields,
@@ -93,6 +94,8 @@ export const PROJECT_FIELDS = fieldsOf('project', {
   omittedAnnexes: choices(['workings', 'photos'] as const),
   indexSeries: rows(SERIES_FIELDS, LIMITS.indexSeries),
   classes: rows(CLASS_FIELDS, LIMITS.classes),
+  /** How many of its assets are in parts of an export that have not been imported. */
+  awaitedAssets: result(),
   changes,
   /** What is left of them, since absence from a file never means deletion. */
   deletedAssets: rows(fieldsOf('deletedAssets', { id: id(), changes, splitInto: VALUATION_FIELDS.splitInto }), LIMITS.assets),

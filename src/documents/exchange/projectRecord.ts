@@ -40,9 +40,10 @@ const END_OF_TIME = '9999-12-31';
 
 /** A file's project stays complete only with all of its assets, and if its inputs allow. */
 export function importedProject(summary: ProjectSummary, assets: readonly Valuation[]): Project {
-  const project = projectFrom(summary, assets);
-  const isWhole = (summary.assetCount ?? assets.length) === assets.length;
-  return project.status === 'draft' || (isWhole && canCompleteProject(project, END_OF_TIME))
+  const elsewhere = (summary.assetCount ?? assets.length) - assets.length;
+  const awaitedAssets = Math.max(0, (summary.awaitedAssets ?? 0) + elsewhere) || null;
+  const project = projectFrom({ ...summary, awaitedAssets }, assets);
+  return project.status === 'draft' || (elsewhere === 0 && canCompleteProject(project, END_OF_TIME))
     ? project
     : { ...project, ...UNSIGNED };
 }

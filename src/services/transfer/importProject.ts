@@ -29,7 +29,7 @@ function additionsTo(stored: Project, { summary, assets }: ProjectPart): Valuati
     else if (!isSameAsset(asset, version)) return null;
   }
   // A project is unsigned while it waits for a part.
-  const ignored = { assets: null, ...(added.length > 0 && { ...UNSIGNED, wasComplete: false }) };
+  const ignored = { assets: null, awaitedAssets: null, ...(added.length > 0 && { ...UNSIGNED, wasComplete: false }) };
   const incoming = importedProject(summary, allAssets(stored.assets));
   return isEqual({ ...incoming, ...ignored }, { ...stored, ...ignored }) ? added : null;
 }
@@ -71,15 +71,12 @@ export async function importProject(
 ) {
   const { summary, stored, added, isNewCopy } = await homeOf(db, part, checkpoint);
   const kept = stored ? allAssets(stored.assets) : [];
-  const count = kept.length + added.length;
-  if (count > LIMITS.assets) throw new Refusal({ id: 'tooManyAssets' });
-  const isSkipped = stored !== undefined && added.length === 0;
+  if (kept.length + added.length > LIMITS.assets) throw new Refusal({ id: 'tooManyAssets' });
+  if (stored && added.length === 0) return { isSkipped: true, isNewCopy, awaited: stored.awaitedAssets ?? 0 };
 
-  if (!isSkipped) {
-    const assets = added.map((asset) => ({ ...asset, projectId: summary.id }));
-    const title = isNewCopy ? await markedTitle(summary.title) : summary.title;
-    const project = importedProject({ ...summary, title }, [...kept, ...assets]);
-    await writeProject(db, await withFreeIds(db, project, stored), stored, checkpoint);
-  }
-  return { isSkipped, isNewCopy, awaited: Math.max(0, (summary.assetCount ?? 0) - count) };
+  const assets = added.map((asset) => (asset.projectId === summary.id ? asset : { ...asset, projectId: summary.id }));
+  const title = isNewCopy ? await markedTitle(summary.title) : summary.title;
+  const project = importedProject({ ...summary, title }, [...kept, ...assets]);
+  await writeProject(db, await withFreeIds(db, project, stored), stored, checkpoint);
+  return { isSkipped: false, isNewCopy, awaited: project.awaitedAssets ?? 0 };
 }

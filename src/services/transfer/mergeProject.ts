@@ -69,6 +69,13 @@ export async function decisionOn(
   return decide(offer);
 }
 
+/** How many assets either version has in other parts that are still unknown here. */
+function awaitedAfter(mine: Project, { summary }: ProjectPart, merged: Project): number {
+  const known = ({ assets, deletedAssets }: Project) => assets.places.size + deletedAssets.length;
+  const inTheirs = (summary.assetCount ?? 0) + (summary.awaitedAssets ?? 0) + summary.deletedAssets.length;
+  return Math.max(0, Math.max(inTheirs, known(mine) + (mine.awaitedAssets ?? 0)) - known(merged));
+}
+
 /**
  * Merges a file's project, or its part of one, into the stored one. Its history is taken even when it changes nothing.
  * To be called inside a transaction.
@@ -88,15 +95,14 @@ export async function mergeProject(
   if (offer.refusal) throw offer.refusal;
 
   const merged = await withFreeIds(db, offer.project, mine);
-  const project = isChanged ? { ...merged, ...UNSIGNED, updatedAt: new Date().toISOString() } : merged;
+  const awaited = awaitedAfter(mine, part, merged);
+  const project = isChanged ? { ...merged, ...UNSIGNED, awaitedAssets: awaited || null, updatedAt: new Date().toISOString() } : merged;
   await writeProject(db, project, mine, stageOf(checkpoint, 0.5, 1));
   if (isChanged) await unexported.mark(db, 'projects', project.id);
 
-  const { assetCount, deletedAssets } = part.summary;
-  const known = project.assets.places.size + project.deletedAssets.length;
   return {
     isSkipped: !bringsNews,
-    awaited: Math.max(0, (assetCount ?? 0) + deletedAssets.length - known),
+    awaited,
     /** Those of them that the merge dropped are strays now. */
     earlierFiles: allAssets(mine.assets).flatMap(({ photos }) => photos.map(({ localUri }) => localUri)),
   };

@@ -46,6 +46,23 @@ function OldSeriesNotice({ project, series }: { project: Project; series: IndexS
   );
 }
 
+function AwaitedPartsNotice({ count }: { count: number }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { edit } = useProjectEditor();
+  const offerUndo = useUndoOffer();
+  const stopWaiting = () => edit((open) => ({ ...open, awaitedAssets: null }));
+  return (
+    <Notice
+      text={t('projectResults.awaited', counted(count, locale))}
+      action={{
+        label: t('projectResults.stopWaiting'),
+        onPress: () => offerUndo(t('projectResults.notWaiting'), stopWaiting),
+      }}
+    />
+  );
+}
+
 /** What the totals lack and what keeps the project a draft, each leading to its remedy. */
 export function ProjectNotices({ project }: { project: Project }) {
   const locale = useLocale();
@@ -69,6 +86,7 @@ export function ProjectNotices({ project }: { project: Project }) {
   const [refused] = projectFieldsToCorrect(project, presentMoment().today);
   return (
     <>
+      {project.awaitedAssets ? <AwaitedPartsNotice count={project.awaitedAssets} /> : null}
       {totals.valued + totals.unvalued === 0 && (
         <Notice text={t('projectResults.noneCounted')} action={showAssets(totals.assets)} />
       )}
