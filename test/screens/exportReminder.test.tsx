@@ -44,6 +44,14 @@ test('a share that fails, or an export without photos, leaves the work pointed o
   expect(await pending('1 project')).toBeOnTheScreen();
 });
 
+test('what has been deleted is not offered again', async () => {
+  await launch(pickup, machineShop);
+  await exportedBy('Export now');
+  await go(/^Actions for Toyota/, 'Delete', 'Delete');
+  await screen.findByText('1 project');
+  expect(screen.queryByText('Export again')).toBeNull();
+});
+
 test('what was imported is in a file already, and what was merged is not', async () => {
   const { library } = await openWorkspace();
   const bringIn = async (...records) =>

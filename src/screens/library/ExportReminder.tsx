@@ -19,10 +19,12 @@ interface ExportReminderProps {
 export function ExportReminder({ list: { listing }, onExport }: ExportReminderProps) {
   const locale = useLocale();
   const { t } = locale;
-  const [offered, setOffered] = useState<UnexportedCard[]>([]);
+  const [offered, setOffered] = useState<{ cards: UnexportedCard[]; total: number }>();
   if (!listing || listing.search !== '') return null;
   const state = listing.unexported.length > 0 ? 'pending' : 'offered';
-  const cards = state === 'pending' ? listing.unexported : offered;
+  const { total } = listing;
+  // A deletion may have taken what was offered.
+  const cards = state === 'offered' && offered?.total === total ? offered.cards : listing.unexported;
   if (cards.length === 0) return null;
 
   const contents = describeContents(
@@ -31,7 +33,7 @@ export function ExportReminder({ list: { listing }, onExport }: ExportReminderPr
     locale,
   );
   function exportThem() {
-    setOffered(cards);
+    setOffered({ cards, total });
     onExport(
       contents,
       cards.map(({ id }) => id),
