@@ -4,8 +4,11 @@ import { LIMITS } from './limits';
 export const cutText = (text: string, length: number): string =>
   text.length > length ? text.slice(0, length).replace(/[\uD800-\uDBFF]$/, '') : text;
 
-export const shortened = (text: string, length: number): string =>
-  text.length > length ? `${cutText(text, length).trimEnd()}…` : text;
+/** On one line, and with an ellipsis where it is cut. */
+export function shortened(text: string, length: number): string {
+  const line = text.trim().replace(/\s+/g, ' ');
+  return line.length > length ? `${cutText(line, length).trimEnd()}…` : line;
+}
 
 /** Shortens text so that, with its suffix, it fits a one-line field. */
 export const fitLine = (text: string, suffix = ''): string =>

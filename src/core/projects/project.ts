@@ -19,6 +19,7 @@ import {
 import { changes } from '../fields/history';
 import { LIMITS } from '../limits';
 import { METHODS } from '../methods';
+import { curveFor, type CurveId } from '../methods/curves';
 import { depreciation } from '../methods/depreciate';
 import { REPORT_FIELDS, VALUATION_FIELDS } from '../valuation';
 import type { AssetList } from './assetList';
@@ -98,7 +99,10 @@ export const PROJECT_FIELDS = fieldsOf('project', {
   awaitedAssets: result(),
   changes,
   /** What is left of them, since absence from a file never means deletion. */
-  deletedAssets: rows(fieldsOf('deletedAssets', { id: id(), changes, splitInto: VALUATION_FIELDS.splitInto }), LIMITS.assets),
+  deletedAssets: rows(
+    fieldsOf('deletedAssets', { id: id(), changes, splitInto: VALUATION_FIELDS.splitInto }),
+    LIMITS.assets,
+  ),
 });
 
 export type IndexSeries = Values<typeof SERIES_FIELDS>;
@@ -111,3 +115,6 @@ export type ProjectRecord = Values<typeof PROJECT_FIELDS>;
 export interface Project extends ProjectRecord {
   assets: AssetList;
 }
+
+export const curveOfClass = ({ depreciation: chosen, depreciationParams }: AssetClass): CurveId | null =>
+  chosen && curveFor(chosen, { [chosen]: depreciationParams });

@@ -1,4 +1,5 @@
 import { PALETTE } from '../../constants/tokens';
+import { shortened } from '../../core/text';
 import type { Locale } from '../../locales/locale';
 import { cssString, html, Markup } from './html';
 import { FOOTER } from './paper';
@@ -6,11 +7,6 @@ import { FONT } from './stylesheet';
 
 /** In characters, so that the widest still fit the footer's three lines. Page one has both in full. */
 const LONGEST = { reportNumber: 40, title: 90 };
-
-export function shortened(text: string, longest: number): string {
-  const characters = [...text.trim().replace(/\s+/g, ' ')];
-  return characters.slice(0, longest).join('') + (characters.length > longest ? '…' : '');
-}
 
 const LOOK = `font: ${FOOTER.fontSize}pt/${FOOTER.lineHeight}pt ${FONT}; color: ${PALETTE.subtitle}; overflow-wrap: anywhere;`;
 const IN_MARGIN = `${LOOK} vertical-align: top; padding-top: ${FOOTER.gap}pt;`;

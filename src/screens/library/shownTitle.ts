@@ -1,4 +1,4 @@
-import { cutText } from '../../core/text';
+import { shortened } from '../../core/text';
 import { splitTitle } from '../../core/titleMarks';
 import type { Locale } from '../../locales/locale';
 import { titleOf } from '../../locales/names';
@@ -15,6 +15,6 @@ export function shownTitle({ title, kind }: Pick<LibraryEntry, 'title' | 'kind'>
       ? locale.t('library.untitledProject')
       : titleOf({ title: parts.name }, locale);
   const marks = parts.marks.trim();
-  const cut = name.length > SHORT_NAME_LENGTH ? `${cutText(name, SHORT_NAME_LENGTH).trimEnd()}…` : name;
+  const cut = shortened(name, SHORT_NAME_LENGTH);
   return { name, marks, whole: marks ? `${name} ${marks}` : name, short: marks ? `${cut} ${marks}` : name };
 }

@@ -14,7 +14,7 @@ import type { Question } from '../../core/questions';
 import { WEIGHT_FIELDS, type Valuation } from '../../core/valuation';
 import { fieldText, labelOf } from '../../locales/describeField';
 
-function Prompt({ title, text, children }: { title: string; text: string; children: ReactNode }) {
+function QuestionCard({ title, text, children }: { title: string; text: string; children: ReactNode }) {
   return (
     <View role="group" aria-label={title} style={styles.prompt}>
       <View style={layouts.tight}>
@@ -40,7 +40,7 @@ function OpenQuestion({ question, valuation }: { question: Question; valuation: 
   }
 
   return (
-    <Prompt
+    <QuestionCard
       title={t(`question.${id}.title`, { value: print.cents(value) })}
       text={t('question.recommended', { value: print.cents(appraise(valuation).recommendation!.average) })}
     >
@@ -52,7 +52,7 @@ function OpenQuestion({ question, valuation }: { question: Question; valuation: 
           onPress={() => give(answer)}
         />
       ))}
-    </Prompt>
+    </QuestionCard>
   );
 }
 
@@ -63,7 +63,7 @@ function PresumedAnswer({ field, valuation }: { field: Field; valuation: Valuati
   const goToField = useGoToField();
   const answer = valueIn(valuation, field);
   return (
-    <Prompt
+    <QuestionCard
       title={`${labelOf(field, locale)}: ${fieldText(field, answer, valuation, locale)}`}
       text={`${word(`presumed.meaning.${field.key}`)} ${t('presumed.why')}`}
     >
@@ -73,7 +73,7 @@ function PresumedAnswer({ field, valuation }: { field: Field; valuation: Valuati
         onPress={() => editUndoably(t('presumed.confirmed'), (open) => withField(open, field, answer))}
       />
       <ActionButton label={t('presumed.change')} onPress={() => goToField(field)} />
-    </Prompt>
+    </QuestionCard>
   );
 }
 

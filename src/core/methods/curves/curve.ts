@@ -13,6 +13,8 @@ export interface Curve<Own extends Fields = Fields> {
   leavesNoSalvage?: boolean;
   /** Condition weighs enough in it to tell a wreck from a sound asset. */
   weighsCondition?: boolean;
+  /** It has a factor of its own for obsolescence. */
+  weighsObsolescence?: boolean;
 }
 
 export const curve = <Own extends Fields = Record<never, never>>(

@@ -21,5 +21,5 @@ export const mexicano = curve(
     times(constant('conditionWeight'), Fc),
     times(constant('obsolescenceWeight'), Fo),
   ),
-  { fields, leavesNoSalvage: true, weighsCondition: true },
+  { fields, leavesNoSalvage: true, weighsCondition: true, weighsObsolescence: true },
 );

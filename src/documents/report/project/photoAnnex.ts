@@ -1,8 +1,8 @@
 import { allAssets } from '../../../core/projects/assetList';
+import { shortened } from '../../../core/text';
 import type { AssetPhoto } from '../../../core/valuation';
 import type { Locale } from '../../../locales/locale';
 import { standingIn, taggedTitle, type ProjectSubject } from '../../projectFacts';
-import { shortened } from '../footer';
 import { hint, html, jpegImage, type Content } from '../html';
 import { section } from '../page';
 import { inParts } from '../parts';

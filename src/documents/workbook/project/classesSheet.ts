@@ -1,10 +1,9 @@
 import { ASSET_FIELDS } from '../../../core/fields/asset';
 import type { CurveId } from '../../../core/methods/curves';
-import { CLASS_FIELDS, type AssetClass } from '../../../core/projects/project';
-import { termsFor } from '../../../core/projects/resolve';
+import { CLASS_FIELDS, curveOfClass, type AssetClass } from '../../../core/projects/project';
 import { className } from '../../../locales/describeProject';
 import { whatItTakes } from '../inputsSheet';
-import { curveOfClass, fieldsOfCurves } from './curves';
+import { fieldsOfCurves } from './curves';
 import type { ProjectContext } from './projectInputs';
 import { enteredColumn, numberColumn, Table, type TableColumn } from './table';
 
@@ -50,7 +49,7 @@ export function classesSheet(context: ProjectContext): Table<AssetClass> {
     },
     entered('usefulLifeYears'),
     entered('salvagePercent'),
-    curveColumn(({ id }) => curveOfClass(termsFor(project, id)), context),
+    curveColumn(curveOfClass, context),
     ...fieldsOfCurves(curves).map((field) =>
       enteredColumn(field, (one: AssetClass) => one.depreciationParams?.[field.key as never], locale),
     ),

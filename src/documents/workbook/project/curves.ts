@@ -1,5 +1,7 @@
-import type { Field } from '../../../core/fields/field';
+import { COEFFICIENTS } from '../../../core/coefficients';
+import { blankOf, type Field } from '../../../core/fields/field';
 import type { Working } from '../../../core/formulas/working';
+import { BLANK_PARAMS } from '../../../core/lifecycle';
 import {
   curveFor,
   CURVES,
@@ -18,24 +20,18 @@ import {
 } from '../../../core/projects/assetLine';
 import { allAssets } from '../../../core/projects/assetList';
 import { blankAsset } from '../../../core/projects/edits';
-import { CLASS_FIELDS, CURVE_PARAM_FIELDS, type Project } from '../../../core/projects/project';
-import { blankOf } from '../../../core/fields/field';
-import { BLANK_PARAMS } from '../../../core/lifecycle';
-import { costInputsOf, termsFor, type Terms } from '../../../core/projects/resolve';
+import { CLASS_FIELDS, CURVE_PARAM_FIELDS, curveOfClass, type Project } from '../../../core/projects/project';
+import { costInputsOf } from '../../../core/projects/resolve';
 import type { Valuation } from '../../../core/valuation';
 import type { Locale } from '../../../locales/locale';
-import { COEFFICIENTS } from '../../../core/coefficients';
 import { constantsInUse, type ConstantGroup } from '../../constantsInUse';
 import type { DocumentSubject } from '../../facts';
-
-export const curveOfClass = ({ assetClass: { depreciation }, params }: Terms): CurveId | null =>
-  depreciation && curveFor(depreciation, params);
 
 /** Its class's, unless the asset sets that method to another formula. */
 export function curveOfAsset({ terms, own }: AssetLine): CurveId | null {
   const method = terms.assetClass.depreciation as keyof typeof NAMESAKES;
   return own.params[method] === BLANK_PARAMS[method]
-    ? curveOfClass(terms)
+    ? curveOfClass(terms.assetClass)
     : curveFor(method, costInputsOf(terms, own).params);
 }
 
@@ -43,7 +39,7 @@ export function curveOfAsset({ terms, own }: AssetLine): CurveId | null {
 export function curvesOnOffer(project: Project): CurveId[] {
   const offered = new Set([
     ...DEPRECIATIONS,
-    ...project.classes.map(({ id }) => curveOfClass(termsFor(project, id))),
+    ...project.classes.map(curveOfClass),
     ...allAssets(project.assets).map((asset) => curveOfAsset(lineOf(project, asset))),
   ]);
   return (Object.keys(CURVES) as CurveId[]).filter((curve) => offered.has(curve));

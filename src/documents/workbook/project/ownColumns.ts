@@ -4,11 +4,12 @@ import type { Field } from '../../../core/fields/field';
 import { valueIn } from '../../../core/fields/valueIn';
 import { METHODS } from '../../../core/methods';
 import { lineOf } from '../../../core/projects/assetLine';
+import { curveOfClass } from '../../../core/projects/project';
 import { VALUATION_FIELDS } from '../../../core/valuation';
 import { DASH } from '../../../locales/printNumber';
 import { ownKey, type AssetColumn, type AssetRow, type AssetsContext } from './assetRow';
 import { curveColumn } from './classesSheet';
-import { curveOfClass, fieldsOfCurves } from './curves';
+import { fieldsOfCurves } from './curves';
 import { monthOf } from './projectInputs';
 import { enteredColumn } from './table';
 
@@ -82,7 +83,7 @@ export function ownColumns(context: AssetsContext): AssetColumn[] {
       ASSET_FIELDS.usefulLifeYears,
       VALUATION_FIELDS.salvagePercent,
     ].map(entered),
-    curveColumn(({ curve, terms }) => (curve === curveOfClass(terms) ? null : curve), context),
+    curveColumn(({ curve, terms }) => (curve === curveOfClass(terms.assetClass) ? null : curve), context),
     ...[
       ...fieldsOfCurves(curves),
       VALUATION_FIELDS.functionalPercent,

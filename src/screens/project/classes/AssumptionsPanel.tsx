@@ -4,8 +4,8 @@ import { LifeLookUp } from '../../../components/fields/LifeLookUp';
 import { Pair, Panel } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import { CURVES } from '../../../core/methods/curves';
-import { CLASS_FIELDS } from '../../../core/projects/project';
-import { CurveEntries, curveOfClass } from './CurveEntries';
+import { CLASS_FIELDS, curveOfClass } from '../../../core/projects/project';
+import { CurveEntries } from './CurveEntries';
 import { SeriesEntry } from './SeriesEntry';
 import { useClassFields, type ClassProps } from './useClassFields';
 

@@ -5,15 +5,12 @@ import { Labelled } from '../../../components/fields/Labelled';
 import { ChipButton, layouts } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import { blankOf } from '../../../core/fields/field';
-import { curveFor, CURVES, DEPRECIATIONS, NAMESAKES } from '../../../core/methods/curves';
-import { CLASS_FIELDS, CURVE_PARAM_FIELDS, type AssetClass } from '../../../core/projects/project';
+import { CURVES, DEPRECIATIONS, NAMESAKES } from '../../../core/methods/curves';
+import { CLASS_FIELDS, CURVE_PARAM_FIELDS, curveOfClass } from '../../../core/projects/project';
 import { useProjectFields } from '../useProjectFields';
 import type { ClassFields, ClassProps } from './useClassFields';
 
 const NO_PARAMS = blankOf(CURVE_PARAM_FIELDS);
-
-export const curveOfClass = ({ depreciation: choice, depreciationParams }: AssetClass) =>
-  choice && curveFor(choice, { [choice]: depreciationParams });
 
 /** What a class depreciates by: the method, its standard or published formula, and that curve's own inputs. */
 export function CurveEntries({ project, assetClass, form, change, hintFor }: ClassProps & ClassFields) {
