@@ -121,3 +121,10 @@ describe('what the upgrade from 1.0.0 presumed', () => {
     expect(field('Historical cost')).toBeOnTheScreen();
   });
 });
+
+test('Results draws the curves of the ticked methods together', async () => {
+  await openResults(caseOf(OUTVOTED));
+  expect(await screen.findByText('Value over the useful life')).toBeOnTheScreen();
+  for (const curve of ['Mex', 'Ross', 'Mars', 'Helio'])
+    expect(screen.getByText(new RegExp(`^${curve}: .* today`), { includeHiddenElements: true })).toBeTruthy();
+});

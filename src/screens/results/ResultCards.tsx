@@ -1,5 +1,6 @@
 import { useDeferredValue, useRef, type Ref } from 'react';
 import { View } from 'react-native';
+import { CurveChart } from '../../components/charts/CurveChart';
 import { ValuesChart } from '../../components/charts/ValuesChart';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
 import { Columns } from '../../components/layout';
@@ -8,6 +9,7 @@ import { useReveal } from '../../components/layout/usePageScroll';
 import { SignerPanel } from '../../components/statements/signing';
 import { useRouteId, useStack } from '../../context/routes';
 import { useAssetLine, useOpenValuation, useValuationEditor } from '../../context/workspace';
+import { appraise } from '../../core/appraise';
 import { isValuedByClass } from '../../core/projects/lineWorking';
 import { LineWorkingPanel } from '../asset/member/LineWorkingPanel';
 import { TermsPanel } from '../asset/member/TermsPanel';
@@ -44,6 +46,7 @@ export function ResultCards({ awaitedRef }: { awaitedRef?: Ref<View> }) {
           <BelowTheFold>
             <WeightsPanel valuation={valuation} />
             <ValuesChart valuation={settled} />
+            <CurveChart valuation={settled} methods={appraise(settled).pool.map(({ method }) => method)} />
           </BelowTheFold>
         </>
       }
