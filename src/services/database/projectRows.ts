@@ -4,15 +4,13 @@ import { tallyInSteps } from '../../core/projects/totals';
 import type { Valuation } from '../../core/valuation';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { projectFrom, summaryOf, type ProjectSummary } from '../../documents/exchange/projectRecord';
-import { pacedCheckpoint, stageOf } from '../transfer/pacing';
+import { ASSETS_AT_ONCE, pacedCheckpoint, stageOf } from '../transfer/pacing';
 import { columnOf, type Connection } from './connection';
 import { listingKeysOf } from './searching';
 import { strayFiles } from './strayFiles';
 import { TABLES } from './tables';
 import { deleteValuations, droppedFiles, readValuations, storeValuations } from './valuationRows';
 
-/** How many assets are read or written between two turns of the screen. */
-const ASSETS_AT_ONCE = 250;
 const TOTALLING_SHARE = 0.1;
 
 export const readSummaries = async (db: Connection, ids: string[]): Promise<ProjectSummary[]> =>

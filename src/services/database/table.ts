@@ -5,7 +5,7 @@ import { BOUND_LIST, columnOf, type Connection } from './connection';
 /** Well under SQLite's limit of 32,766 for one statement. */
 const MOST_PARAMETERS = 20_000;
 /** Fewer cells are read sooner than it can be learnt which of them repeat. */
-const MANY_CELLS = 2000;
+const MANY_CELLS = 10_000;
 
 type Cells = Record<string, SqlValue>;
 

@@ -3,6 +3,8 @@ import { nextTurn } from './nextTurn';
 
 /** How many valuations an import or export holds at once. */
 export const BATCH_SIZE = 50;
+/** A project's assets are lighter, and more of them are read or written between two turns of the screen. */
+export const ASSETS_AT_ONCE = 250;
 
 /** Lets a long job through for this long before the screen gets a turn. */
 const WORK_SPELL_MS = 12;
