@@ -1,9 +1,9 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Notice } from '../../../components/feedback/Notice';
 import type { RowEditing } from '../../../components/fields/ExpandingRow';
 import { FieldEntry } from '../../../components/fields/FieldEntry';
 import { AppText, layouts } from '../../../components/layout';
-import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import { useLocale } from '../../../context/settings';
 import { COMPARABLE_FIELDS, type Comparable } from '../../../core/fields/shared';
 import { adjustmentGrid } from '../../../core/methods/comparison';
@@ -49,8 +49,7 @@ function OfferEditor(editing: RowEditing<Comparable>) {
   );
 }
 
-/** The adjustment grid, whose rows open to be edited, and the asking discount. */
-export function ComparisonInputs({ valuation }: { valuation: Valuation }) {
+function Offers({ valuation }: { valuation: Valuation }) {
   const locale = useLocale();
   const { t } = locale;
   const grid = gridOf(valuation);
@@ -61,30 +60,37 @@ export function ComparisonInputs({ valuation }: { valuation: Valuation }) {
     grid?.rows[number - 1] ?? gridOf({ ...valuation, comparables: [row] })?.rows[0];
 
   return (
+    <ComparablesPanel
+      method="comparison"
+      valuation={valuation}
+      headings={
+        <View style={layouts.spread}>
+          <AppText kind="label" colour="subtitle">
+            {t('field.price')}
+          </AppText>
+          <AppText kind="label" colour="subtitle" style={layouts.trailing}>
+            {t('comparison.adjusted')}
+          </AppText>
+        </View>
+      }
+      lineOf={(line) => <GridLine {...line} outcome={outcomeOf(line)} valuation={commonToRows} />}
+      editorOf={(editing) => <OfferEditor {...editing} />}
+    >
+      {gridCautions(valuation, grid, locale).map((caution) => (
+        <Notice key={caution} text={caution} />
+      ))}
+    </ComparablesPanel>
+  );
+}
+
+/** The adjustment grid, whose rows open to be edited, and the asking discount. */
+export function ComparisonInputs({ valuation }: { valuation: Valuation }) {
+  // A keystroke elsewhere moves every row, so they follow once the field and the result have been drawn.
+  const settled = useDeferredValue(valuation);
+  return (
     <>
-      <ComparablesPanel
-        method="comparison"
-        valuation={valuation}
-        headings={
-          <View style={layouts.spread}>
-            <AppText kind="label" colour="subtitle">
-              {t('field.price')}
-            </AppText>
-            <AppText kind="label" colour="subtitle" style={layouts.trailing}>
-              {t('comparison.adjusted')}
-            </AppText>
-          </View>
-        }
-        lineOf={(line) => <GridLine {...line} outcome={outcomeOf(line)} valuation={commonToRows} />}
-        editorOf={(editing) => <OfferEditor {...editing} />}
-      >
-        {gridCautions(valuation, grid, locale).map((caution) => (
-          <Notice key={caution} text={caution} />
-        ))}
-      </ComparablesPanel>
-      <BelowTheFold>
-        <DiscountPanel valuation={valuation} startsOpen />
-      </BelowTheFold>
+      <Offers valuation={settled.comparables === valuation.comparables ? settled : valuation} />
+      <DiscountPanel valuation={valuation} startsOpen />
     </>
   );
 }
