@@ -22,7 +22,8 @@ export function describeCounts({ valued, unvalued, units }: Totals, locale: Loca
   const assets = valued + unvalued;
   return [
     t('projects.assets', counted(assets, locale)),
-    units !== assets && t('projects.units', { count: units, total: locale.print.asRead(toDecimals(units, 6), 'amount') }),
+    units !== assets &&
+      t('projects.units', { count: units, total: locale.print.asRead(toDecimals(units, 6), 'amount') }),
     unvalued > 0 && t('projects.unvalued', counted(unvalued, locale)),
   ]
     .filter(Boolean)

@@ -1,10 +1,11 @@
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { PALETTE, SPACE } from '../../constants/tokens';
+import { MEASURE, PALETTE, SPACE } from '../../constants/tokens';
 import { SaveFailure } from '../feedback/SaveFailure';
 import { ToastOutlet } from '../feedback/toasts';
 import { AboveKeyboard } from './AboveKeyboard';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { layouts } from './layouts';
 import { GivesWay } from './GivesWay';
 import { Scroller } from './Scroller';
@@ -44,7 +45,7 @@ export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
             ) : (
               <Scroller ref={scroller}>
                 <View ref={page} collapsable={false} style={[layouts.content, styles.page]}>
-                  {children}
+                  <AfterFirstFrame>{children}</AfterFirstFrame>
                 </View>
               </Scroller>
             )}
@@ -52,7 +53,9 @@ export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
           </View>
           {bar ? (
             <GivesWay role="contentinfo" isUnderList={isFixed} style={styles.footer}>
-              <View style={[layouts.content, styles.bar]}>{bar}</View>
+              <View style={[layouts.content, styles.bar]}>
+                <AfterFirstFrame>{bar}</AfterFirstFrame>
+              </View>
             </GivesWay>
           ) : null}
         </AboveKeyboard>
@@ -67,5 +70,10 @@ const styles = StyleSheet.create({
   main: { flex: 1, backgroundColor: PALETTE.page },
   page: { padding: SPACE.lg, gap: SPACE.md },
   footer: { borderTopWidth: 1, borderTopColor: PALETTE.barLine },
-  bar: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
+  bar: {
+    minHeight: MEASURE.touch + 2 * SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    gap: SPACE.sm,
+  },
 });

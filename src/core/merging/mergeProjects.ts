@@ -113,7 +113,9 @@ export function* mergeInSteps(mine: Project, theirs: Project, choices?: Choices)
     classes,
     indexSeries,
     changes,
-    deletedAssets: withinLimit([...deleted.keys()].sort().map((id) => ({ id, changes: deleted.get(id)!, splitInto: partsLeftOf(id) }))),
+    deletedAssets: withinLimit(
+      [...deleted.keys()].sort().map((id) => ({ id, changes: deleted.get(id)!, splitInto: partsLeftOf(id) })),
+    ),
     assets: assetListOf(kept),
   };
 

@@ -87,8 +87,10 @@ export const projectScreens = {
       '“{{name}}” ends in {{period}}, more than twelve months before the valuation date. This is a draft until you extend or confirm it.',
     extend: 'Add later figures',
     confirmed: 'Index confirmed',
-    awaited_one: 'The total lacks {{total}} asset, which is in another part of the export. This is a draft until you import that part.',
-    awaited_other: 'The total lacks {{total}} assets, which are in other parts of the export. This is a draft until you import them.',
+    awaited_one:
+      'The total lacks {{total}} asset, which is in another part of the export. This is a draft until you import that part.',
+    awaited_other:
+      'The total lacks {{total}} assets, which are in other parts of the export. This is a draft until you import them.',
     stopWaiting: 'Go on with what is here',
     notWaiting: 'No other part is awaited',
     lacksShare: '{{name}} has no total until every asset has a valid percentage.',

@@ -91,8 +91,10 @@ export const projectScreens: Translation<typeof english> = {
       '«{{name}}» termina en {{period}}, más de doce meses antes de la fecha del avalúo. Será un borrador hasta que lo amplíe o lo confirme.',
     extend: 'Agregar cifras posteriores',
     confirmed: 'Índice confirmado',
-    awaited_one: 'Al total le falta {{total}} bien, que está en otra parte de la exportación. Es un borrador hasta que la importe.',
-    awaited_other: 'Al total le faltan {{total}} bienes, que están en otras partes de la exportación. Es un borrador hasta que las importe.',
+    awaited_one:
+      'Al total le falta {{total}} bien, que está en otra parte de la exportación. Es un borrador hasta que la importe.',
+    awaited_other:
+      'Al total le faltan {{total}} bienes, que están en otras partes de la exportación. Es un borrador hasta que las importe.',
     stopWaiting: 'Seguir con lo que hay',
     notWaiting: 'Ya no se espera otra parte',
     lacksShare: '{{name}}: no habrá total hasta que cada bien tenga un porcentaje válido.',

@@ -5,7 +5,6 @@ import { ASSET_SHEET, MEMBER_SHEET } from '../../components/fields/forms';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { useValuationFields, type Form } from '../../components/fields/useFields';
 import { Columns, Panel } from '../../components/layout';
-import { BelowTheFold } from '../../components/layout/BelowTheFold';
 import { useLocale } from '../../context/settings';
 import { useAssetLine, useOpenValuation, useOwningProject } from '../../context/workspace';
 import { ASSET_FIELDS } from '../../core/fields/asset';
@@ -64,11 +63,11 @@ export function AssetSheet({ ref, recovered }: AssetSheetProps) {
             </>
           )}
           {!project && identification}
-          <BelowTheFold>{project ? identification : wear}</BelowTheFold>
+          {project ? identification : wear}{' '}
         </>
       }
       second={
-        <BelowTheFold>
+        <>
           {project && wear}
           <PhotosPanel photos={valuation.photos} recovered={recovered} />
           <Panel icon="map-marker" title={t('asset.locationAndNotes')}>
@@ -81,7 +80,7 @@ export function AssetSheet({ ref, recovered }: AssetSheetProps) {
             <DateAndCurrencyPanel form={form} valuation={valuation} />
           )}
           <TechnicalPanel details={valuation.asset.details} type={valuation.asset.type} />
-        </BelowTheFold>
+        </>
       }
     />
   );

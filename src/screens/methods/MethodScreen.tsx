@@ -7,7 +7,6 @@ import { ReviewNotes } from '../../components/feedback/ReviewNotes';
 import { RatesPanel } from '../../components/fields/RatesPanel';
 import { TickBox } from '../../components/fields/TickBox';
 import { ActionButton, AppText, Columns, layouts, Shell, type ShellHandle } from '../../components/layout';
-import { BelowTheFold } from '../../components/layout/BelowTheFold';
 import { SPACE } from '../../constants/tokens';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
@@ -51,14 +50,12 @@ function MethodInputs({ method }: { method: MethodId }) {
       {Inputs ? <Inputs valuation={valuation} /> : shared}
       {/* The rates follow the panel that holds the method's amounts. */}
       <RatesPanel valuation={valuation} />
-      <BelowTheFold>
-        {fields.depreciation && <DepreciationPanel field={fields.depreciation} valuation={valuation} />}
-        {Inputs && shared}
-        {group === 'depreciation' && Object.keys(fields).length > 0 && (
-          <FormulaPanel method={method} valuation={valuation} />
-        )}
-        {group !== 'market' && <ObsolescencePanel valuation={valuation} />}
-      </BelowTheFold>
+      {fields.depreciation && <DepreciationPanel field={fields.depreciation} valuation={valuation} />}
+      {Inputs && shared}
+      {group === 'depreciation' && Object.keys(fields).length > 0 && (
+        <FormulaPanel method={method} valuation={valuation} />
+      )}
+      {group !== 'market' && <ObsolescencePanel valuation={valuation} />}
     </>
   );
 }
@@ -142,9 +139,9 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
           </View>
         }
         second={
-          <BelowTheFold>
+          <>
             <FollowingWorking method={method} onShowAverage={showResults} onShowMethod={showInputs} />
-          </BelowTheFold>
+          </>
         }
       />
     </Shell>

@@ -1,7 +1,6 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { ActionButton, AppText, Columns, layouts, LinkButton, Shell } from '../../components/layout';
-import { BelowTheFold } from '../../components/layout/BelowTheFold';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
 import { useEdit, useOpenValuation } from '../../context/workspace';
@@ -63,10 +62,7 @@ export function SelectionScreen({ navigation }: RouteProps<'Methods'>) {
           {t(selected.length === 0 ? 'member.byClass' : 'member.byMethods')}
         </AppText>
       )}
-      <Columns
-        first={[group('market'), group('depreciation')]}
-        second={<BelowTheFold>{group('cost')}</BelowTheFold>}
-      />
+      <Columns first={[group('market'), group('depreciation')]} second={group('cost')} />
     </Shell>
   );
 }

@@ -4,7 +4,6 @@ import { CurveChart } from '../../components/charts/CurveChart';
 import { ValuesChart } from '../../components/charts/ValuesChart';
 import { ReviewNotes } from '../../components/feedback/ReviewNotes';
 import { Columns } from '../../components/layout';
-import { BelowTheFold } from '../../components/layout/BelowTheFold';
 import { useReveal } from '../../components/layout/usePageScroll';
 import { SignerPanel } from '../../components/statements/signing';
 import { useRouteId, useStack } from '../../context/routes';
@@ -43,15 +42,13 @@ export function ResultCards({ awaitedRef }: { awaitedRef?: Ref<View> }) {
           <ResultNotices valuation={valuation} />
           {line && isValuedByClass(line) && <LineWorkingPanel line={line} startsOpen />}
           <LedgerPanel ref={ledger} valuation={valuation} />
-          <BelowTheFold>
-            <WeightsPanel valuation={valuation} />
-            <ValuesChart valuation={settled} />
-            <CurveChart valuation={settled} methods={appraise(settled).pool.map(({ method }) => method)} />
-          </BelowTheFold>
+          <WeightsPanel valuation={valuation} />
+          <ValuesChart valuation={settled} />
+          <CurveChart valuation={settled} methods={appraise(settled).pool.map(({ method }) => method)} />
         </>
       }
       second={
-        <BelowTheFold>
+        <>
           <ReviewNotes
             valuation={settled}
             onShowAverage={() => reveal(ledger.current)}
@@ -67,7 +64,7 @@ export function ResultCards({ awaitedRef }: { awaitedRef?: Ref<View> }) {
               <SignerPanel report={settled} onSign={sign} />
             </>
           )}
-        </BelowTheFold>
+        </>
       }
     />
   );

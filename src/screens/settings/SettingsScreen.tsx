@@ -6,7 +6,6 @@ import { FieldEntry } from '../../components/fields/FieldEntry';
 import { FieldRemark } from '../../components/fields/Labelled';
 import { useRecordFields } from '../../components/fields/useFields';
 import { ActionButton, AppText, Columns, layouts, Panel, Shell } from '../../components/layout';
-import { BelowTheFold } from '../../components/layout/BelowTheFold';
 import { useLocale, useSettings } from '../../context/settings';
 import { SETTINGS_FIELDS } from '../../core/settings';
 import { AppraiserPanels } from './AppraiserPanels';
@@ -23,7 +22,7 @@ export function SettingsScreen() {
       <Columns
         first={<AppraiserPanels form={form} />}
         second={
-          <BelowTheFold>
+          <>
             <Panel icon="translate" title={t('settings.languageAndNumbers')}>
               <FieldEntry {...form.wire(SETTINGS_FIELDS.language)} as={Segments} />
               <FieldEntry {...form.wire(SETTINGS_FIELDS.decimalSep)} as={Segments} />
@@ -43,7 +42,7 @@ export function SettingsScreen() {
                 />
               </View>
             </Panel>
-          </BelowTheFold>
+          </>
         }
       />
       <AppText kind="caption" colour="subtitle" style={layouts.centred}>

@@ -59,7 +59,7 @@ export async function exportFile(
   }
   async function* valuations() {
     yield* outgoing(pending);
-    for (let from = 0; from < storedIds.length; ) {
+    for (let from = 0; from < storedIds.length;) {
       const batch = storedIds.slice(from, (from += from < singles ? BATCH_SIZE : ASSETS_AT_ONCE));
       yield* outgoing((await library.getMany(batch)).sort(byPosition));
     }

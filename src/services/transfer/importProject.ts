@@ -29,7 +29,11 @@ function additionsTo(stored: Project, { summary, assets }: ProjectPart): Valuati
     else if (!isSameAsset(asset, version)) return null;
   }
   // A project is unsigned while it waits for a part.
-  const ignored = { assets: null, awaitedAssets: null, ...(added.length > 0 && { ...UNSIGNED, wasComplete: false }) };
+  const ignored = {
+    assets: null,
+    awaitedAssets: null,
+    ...(added.length > 0 && { ...UNSIGNED, wasComplete: false }),
+  };
   const incoming = importedProject(summary, allAssets(stored.assets));
   return isEqual({ ...incoming, ...ignored }, { ...stored, ...ignored }) ? added : null;
 }
@@ -74,7 +78,9 @@ export async function importProject(
   if (kept.length + added.length > LIMITS.assets) throw new Refusal({ id: 'tooManyAssets' });
   if (stored && added.length === 0) return { isSkipped: true, isNewCopy, awaited: stored.awaitedAssets ?? 0 };
 
-  const assets = added.map((asset) => (asset.projectId === summary.id ? asset : { ...asset, projectId: summary.id }));
+  const assets = added.map((asset) =>
+    asset.projectId === summary.id ? asset : { ...asset, projectId: summary.id },
+  );
   const title = isNewCopy ? await markedTitle(summary.title) : summary.title;
   const project = importedProject({ ...summary, title }, [...kept, ...assets]);
   await writeProject(db, await withFreeIds(db, project, stored), stored, checkpoint);

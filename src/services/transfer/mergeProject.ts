@@ -96,7 +96,9 @@ export async function mergeProject(
 
   const merged = await withFreeIds(db, offer.project, mine);
   const awaited = awaitedAfter(mine, part, merged);
-  const project = isChanged ? { ...merged, ...UNSIGNED, awaitedAssets: awaited || null, updatedAt: new Date().toISOString() } : merged;
+  const project = isChanged
+    ? { ...merged, ...UNSIGNED, awaitedAssets: awaited || null, updatedAt: new Date().toISOString() }
+    : merged;
   await writeProject(db, project, mine, stageOf(checkpoint, 0.5, 1));
   if (isChanged) await unexported.mark(db, 'projects', project.id);
 

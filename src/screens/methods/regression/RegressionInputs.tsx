@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import { useLocale } from '../../../context/settings';
 import { variablesOf } from '../../../core/methods/regression';
 import type { Valuation } from '../../../core/valuation';
@@ -20,10 +19,8 @@ export function RegressionInputs({ valuation }: { valuation: Valuation }) {
         valuation={valuation}
         extraName={hasExtra ? variableName('extraVar', valuation, locale) : undefined}
       />
-      <BelowTheFold>
-        <SubjectPanel valuation={valuation} hasExtra={hasExtra} onWantExtra={setWanted} />
-        <DiscountPanel valuation={valuation} />
-      </BelowTheFold>
+      <SubjectPanel valuation={valuation} hasExtra={hasExtra} onWantExtra={setWanted} />
+      <DiscountPanel valuation={valuation} />
     </>
   );
 }

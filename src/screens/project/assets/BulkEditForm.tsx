@@ -5,7 +5,6 @@ import { Segments } from '../../../components/fields/choices';
 import { FieldEntry } from '../../../components/fields/FieldEntry';
 import type { Form } from '../../../components/fields/useFields';
 import { AppText, Columns, Pair, Panel } from '../../../components/layout';
-import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import { useReveal } from '../../../components/layout/usePageScroll';
 import { useLocale } from '../../../context/settings';
 import { acquiredTooEarly, adopts, BULK_FIELDS, type BulkEdit } from '../../../core/projects/bulkEdit';
@@ -59,65 +58,61 @@ export function BulkEditForm({ ref, project, assets, edit, onChange }: BulkEditF
   return (
     <>
       <AppText colour="subtitle">{t('bulk.hint')}</AppText>
-      <BelowTheFold>
-        <Columns
-          first={
-            <>
-              <Panel icon="shape-outline" title={t('bulk.classAndPlace')}>
-                <Pair>
-                  <ClassPick
-                    project={project}
-                    value={edit.classId}
-                    blankName={unchanged}
-                    onChange={(classId) => onChange({ classId })}
-                  />
-                  <FieldEntry {...form.wire(BULK_FIELDS.location)} />
-                </Pair>
-              </Panel>
-              <Panel ref={ages} icon="timer-sand" title={t('bulk.ageAndCondition')}>
-                <Pair>
-                  <FieldEntry
-                    {...form.wire(BULK_FIELDS.condition)}
-                    label={t('methods.condition')}
-                    nameOf={gradeName}
-                  />
-                  <FieldEntry {...form.wire(BULK_FIELDS.usefulLifeYears)} />
-                </Pair>
-                <Pair>
-                  <FieldEntry {...form.wire(BULK_FIELDS.yearMade)} />
-                  <FieldEntry {...form.wire(BULK_FIELDS.acquisitionDate)} />
-                </Pair>
-                {refusal?.edit === edit && <Notice tone="red" text={refusal.text} />}
-                <Segments
-                  {...form.wire(BULK_FIELDS.boughtUsed)}
-                  options={[null, true, false]}
-                  nameOf={(isSo) => (isSo === null ? unchanged : t(isSo ? 'report.yes' : 'report.no'))}
+      <Columns
+        first={
+          <>
+            <Panel icon="shape-outline" title={t('bulk.classAndPlace')}>
+              <Pair>
+                <ClassPick
+                  project={project}
+                  value={edit.classId}
+                  blankName={unchanged}
+                  onChange={(classId) => onChange({ classId })}
                 />
-                {edit.boughtUsed && (
-                  <FieldEntry {...form.wire(BULK_FIELDS.conditionWhenBought)} nameOf={gradeName} />
-                )}
-              </Panel>
-            </>
-          }
-          second={
-            <>
-              <Panel icon="cash" title={t('bulk.unitValue')}>
-                <FieldEntry {...form.wire(BULK_FIELDS.replacementValue)} hint={t('bulk.newValueHint')} />
-                {edit.replacementValue !== null && (
-                  <FieldEntry {...form.wire(BULK_FIELDS.replacementSource)} />
-                )}
+                <FieldEntry {...form.wire(BULK_FIELDS.location)} />
+              </Pair>
+            </Panel>
+            <Panel ref={ages} icon="timer-sand" title={t('bulk.ageAndCondition')}>
+              <Pair>
                 <FieldEntry
-                  {...adoption.wire(ADOPTION_FIELDS.value)}
-                  {...untilAdopted}
-                  hint={t('bulk.adoptedHint')}
+                  {...form.wire(BULK_FIELDS.condition)}
+                  label={t('methods.condition')}
+                  nameOf={gradeName}
                 />
-                {adopts(edit) && <FieldEntry {...adoption.wire(ADOPTION_FIELDS.reason)} />}
-              </Panel>
-              <ResetsPanel assets={assets} edit={edit} onChange={onChange} />
-            </>
-          }
-        />
-      </BelowTheFold>
+                <FieldEntry {...form.wire(BULK_FIELDS.usefulLifeYears)} />
+              </Pair>
+              <Pair>
+                <FieldEntry {...form.wire(BULK_FIELDS.yearMade)} />
+                <FieldEntry {...form.wire(BULK_FIELDS.acquisitionDate)} />
+              </Pair>
+              {refusal?.edit === edit && <Notice tone="red" text={refusal.text} />}
+              <Segments
+                {...form.wire(BULK_FIELDS.boughtUsed)}
+                options={[null, true, false]}
+                nameOf={(isSo) => (isSo === null ? unchanged : t(isSo ? 'report.yes' : 'report.no'))}
+              />
+              {edit.boughtUsed && (
+                <FieldEntry {...form.wire(BULK_FIELDS.conditionWhenBought)} nameOf={gradeName} />
+              )}
+            </Panel>
+          </>
+        }
+        second={
+          <>
+            <Panel icon="cash" title={t('bulk.unitValue')}>
+              <FieldEntry {...form.wire(BULK_FIELDS.replacementValue)} hint={t('bulk.newValueHint')} />
+              {edit.replacementValue !== null && <FieldEntry {...form.wire(BULK_FIELDS.replacementSource)} />}
+              <FieldEntry
+                {...adoption.wire(ADOPTION_FIELDS.value)}
+                {...untilAdopted}
+                hint={t('bulk.adoptedHint')}
+              />
+              {adopts(edit) && <FieldEntry {...adoption.wire(ADOPTION_FIELDS.reason)} />}
+            </Panel>
+            <ResetsPanel assets={assets} edit={edit} onChange={onChange} />
+          </>
+        }
+      />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { SearchBar } from '../../../components/fields/SearchBar';
 import { layouts, Scroller } from '../../../components/layout';
-import { BelowTheFold } from '../../../components/layout/BelowTheFold';
+import { AfterFirstFrame } from '../../../components/layout/AfterFirstFrame';
 import { SPACE } from '../../../constants/tokens';
 import type { RowPlace } from './ListRow';
 import { useAhead } from './useAhead';
@@ -34,7 +34,7 @@ export function RowList<Row>({ searchBar, rows, view, drawRow, ...parts }: RowLi
       <View style={[layouts.content, styles.search]}>
         <RowSearch {...searchBar} />
       </View>
-      <BelowTheFold>
+      <AfterFirstFrame>
         <FlatList
           {...parts}
           ref={list}
@@ -48,7 +48,7 @@ export function RowList<Row>({ searchBar, rows, view, drawRow, ...parts }: RowLi
             drawRow(item, { isFirst: index === 0, isLast: index === rows.length - 1 })
           }
         />
-      </BelowTheFold>
+      </AfterFirstFrame>
     </>
   );
 }

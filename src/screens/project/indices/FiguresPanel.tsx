@@ -4,7 +4,6 @@ import { useUndoOffer } from '../../../components/feedback/toasts';
 import { Segments } from '../../../components/fields/choices';
 import { FieldEntry } from '../../../components/fields/FieldEntry';
 import { ActionButton, layouts, Panel } from '../../../components/layout';
-import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import { TableSourceDialog } from '../../../components/tables/TableSourceDialog';
 import { useLocale } from '../../../context/settings';
 import { SERIES_FIELDS } from '../../../core/projects/project';
@@ -55,13 +54,11 @@ export function FiguresPanel({
               onPress={() => setPicking(true)}
             />
           </View>
-          <BelowTheFold>
-            <PointList
-              points={series.points}
-              valuationDate={project.valuationDate}
-              onChange={(points) => change({ points })}
-            />
-          </BelowTheFold>
+          <PointList
+            points={series.points}
+            valuationDate={project.valuationDate}
+            onChange={(points) => change({ points })}
+          />
         </>
       )}
       {isPicking && (

@@ -11,7 +11,6 @@ import {
   Shell,
   Touchable,
 } from '../../../components/layout';
-import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { useOpenProject } from '../../../context/workspace';
@@ -98,9 +97,9 @@ export function IndicesScreen({ navigation }: RouteProps<'ProjectIndices'>) {
           </Panel>
         }
         second={
-          <BelowTheFold>
+          <>
             <ProjectRatesPanel project={project} />
-          </BelowTheFold>
+          </>
         }
       />
     </Shell>

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { StateView } from '../../../components/feedback/StateView';
 import { useUndoOffer } from '../../../components/feedback/toasts';
 import { ActionButton, Columns, IconButton, layouts, Shell } from '../../../components/layout';
-import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { LIMITS } from '../../../core/limits';
@@ -67,10 +66,10 @@ export function SeriesScreen({ navigation, route }: RouteProps<'ProjectSeries'>)
           />
         }
         second={
-          <BelowTheFold>
+          <>
             <SeriesDetailsPanel project={project} details={series} onChange={change} />
             {project.classes.length > 0 && <SeriesClassesPanel {...state} />}
-          </BelowTheFold>
+          </>
         }
       />
     </Shell>

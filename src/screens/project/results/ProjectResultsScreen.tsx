@@ -9,7 +9,6 @@ import {
   Shell,
   useScreenWidth,
 } from '../../../components/layout';
-import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import { SignerPanel } from '../../../components/statements/signing';
 import type { RouteProps } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
@@ -81,9 +80,7 @@ export function ProjectResultsScreen({ navigation, route }: RouteProps<'ProjectR
           <>
             <TotalCard project={tallied} isBehind={isBehind} />
             <ProjectNotices project={tallied} />
-            <BelowTheFold>
-              <ByClassPanel project={tallied} figures={figures} />
-            </BelowTheFold>
+            <ByClassPanel project={tallied} figures={figures} />
             {figures && <ByPlacePanel project={project} figures={figures} />}
             {figures && <ReconciliationPanel figures={figures} />}
           </>
