@@ -83,7 +83,7 @@ const config: ExpoConfig = {
   locales: { en: { ios: PERMISSION_TEXTS.en }, es: { ios: PERMISSION_TEXTS.es } },
   ios: {
     bundleIdentifier: identifier,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -105,7 +105,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: identifier,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     blockedPermissions: blockedPermissions.map((name) => `android.permission.${name}`),
     intentFilters: [

@@ -81,6 +81,9 @@ export function keptProject(): Project {
         newId,
         NOW,
       ),
+    withChange(6, (own) => ({ ...own, quantity: 2 })),
+    (project) =>
+      withSplit(project, `${project.id}-6`, [{ sighting: 'found', condition: 4, quantity: 1 }], newId, NOW),
     (project) => withoutAssets(project, [`${project.id}-6`]),
   ];
   const edited = edits.reduce(

@@ -118,8 +118,13 @@ test('a cost corrected by the side whose split lost reaches the chosen parts una
 });
 
 test('a line that one side split and deleted, and the other edited, comes back whole or stays gone', () => {
-  const [a, b] = [edit(machineShop, split, remove(welders)), edit(machineShop, set(welders, { serial: 'B' }))];
+  const [a, b] = [
+    edit(machineShop, split, remove(welders)),
+    edit(machineShop, set(welders, { serial: 'B' })),
+  ];
   const unitsIn = (project) => [welders, poor].map(({ id }) => assetIn(project.assets, id)?.quantity ?? 0);
-  expect([settle(a, b, 'theirs'), settle(b, a, 'mine')].map(unitsIn)).toEqual(Array(2).fill([welders.quantity, 0]));
+  expect([settle(a, b, 'theirs'), settle(b, a, 'mine')].map(unitsIn)).toEqual(
+    Array(2).fill([welders.quantity, 0]),
+  );
   expect([settle(a, b, 'mine'), settle(b, a, 'theirs')].map(unitsIn)).toEqual(Array(2).fill([0, 3]));
 });

@@ -220,5 +220,7 @@ test('a project that lacks a part of its export is a draft until the user goes o
   await shows(/The total lacks 3 assets/);
   expect(sqlite.rows('SELECT status FROM projects')).toEqual([['draft']]);
   await go('Go on with what is here', 'Save');
-  await waitFor(() => expect(sqlite.rows('SELECT status, awaitedAssets FROM projects')).toEqual([['complete', null]]));
+  await waitFor(() =>
+    expect(sqlite.rows('SELECT status, awaitedAssets FROM projects')).toEqual([['complete', null]]),
+  );
 });

@@ -93,7 +93,10 @@ test('parts join in any order, and the project is complete only once it is whole
     for (const part of [...others, others[0]]) await take(library, part);
     expect(await cards(library)).toMatchObject([{ status: 'draft' }]);
     const partial = await library.getProject(plant.id);
-    expect([partial.awaitedAssets, canCompleteProject(partial, NOW.today)]).toEqual([JSON.parse(last).valuations.length, false]);
+    expect([partial.awaitedAssets, canCompleteProject(partial, NOW.today)]).toEqual([
+      JSON.parse(last).valuations.length,
+      false,
+    ]);
     expect(await take(library, last)).toMatchObject({ projects: 1, copies: 0, awaited: 0 });
     expect(await take(library, last)).toMatchObject({ skipped: 1 });
     expect(await partsOf(library, [plant.id])).toEqual([whole]);
