@@ -136,7 +136,7 @@ describe('with the keyboard up', () => {
     ['gives way on a small phone', 375, 667, 260, 0],
     ['stays on a larger one', 390, 844, 336, 1],
   ])('the site visit’s bar %s', async (_, width, height, keyboardHeight, buttons) => {
-    Dimensions.set({ window: { ...usual, width, height } });
+    Dimensions.set({ window: { ...usual, width, height, fontScale: 1 } });
     await launch(machineShop);
     await go(SHOP, /^Site visit/);
     await keyboard('Show', keyboardHeight);

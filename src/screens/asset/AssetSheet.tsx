@@ -63,7 +63,7 @@ export function AssetSheet({ ref, recovered }: AssetSheetProps) {
             </>
           )}
           {!project && identification}
-          {project ? identification : wear}{' '}
+          {project ? identification : wear}
         </>
       }
       second={
