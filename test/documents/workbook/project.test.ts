@@ -121,16 +121,11 @@ test('each column is wide enough for its amounts of thirteen digits', async () =
   expect(Sheets.Summary['!cols'][1].width).toBeGreaterThan((Sheets.Summary.B4.w.length * 14) / 11 + 2);
 });
 
-test('texts are shared, and a long table without addresses reads as a short one does', async () => {
-  const [short, long] = await Promise.all([30, 1001].map((count) => built(seededProject(1, count))));
-  const [ofShort, ofLong] = [short, long].map((bytes) =>
-    strFromU8(unzipSync(bytes)['xl/worksheets/sheet2.xml']),
-  );
-  expect([ofShort, ofLong].map((xml) => [xml.includes('r="B20"'), xml.includes('inlineStr')])).toEqual([
-    [true, false],
-    [false, false],
+test('every cell has its address and every text is shared, as simple viewers need', async () => {
+  const xml = strFromU8(unzipSync(await built(seededProject(1, 1001)))['xl/worksheets/sheet2.xml']);
+  expect([xml.includes('<c r="B1000"'), /<c (?!r=)/.test(xml), xml.includes('inlineStr')]).toEqual([
+    true,
+    false,
+    false,
   ]);
-  const linesIn = (bytes) =>
-    rowsOf(read(bytes).Sheets.Assets).map((row) => [row.Tag, row.Description, row['Value (MXN)']]);
-  expect(linesIn(long).slice(0, 30)).toEqual(linesIn(short));
 });

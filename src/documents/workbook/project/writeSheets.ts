@@ -8,11 +8,6 @@ import { sheetPath, writable, xlsxParts } from '../writeXlsx';
 import { FIRST_ROW, Table } from './table';
 
 const ROWS_AT_ONCE = 16;
-/**
- * A cell's address is optional, and without them a sheet is compressed much sooner. A table up to this long keeps
- * them, as Excel writes it, since it may be read in a phone's simpler preview.
- */
-const MOST_ROWS_ADDRESSED = 1000;
 const STRINGS_PATH = 'xl/sharedStrings.xml';
 
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
@@ -41,7 +36,6 @@ function sharedStrings(part: Uint8Array) {
 
 /** Gives a function from a row's index to its XML. A formula is written in the first row, and shared by the rest. */
 function rowWriter(table: Table, strings: ReturnType<typeof sharedStrings>) {
-  const isAddressed = table.rowCount <= MOST_ROWS_ADDRESSED;
   const columns = table.columns.map(({ look = 'plain', format = 'figure' }, place) => {
     const formula = table.formulas[place];
     const shared = { id: place, cells: cellsOf(table, place) };
@@ -59,7 +53,7 @@ function rowWriter(table: Table, strings: ReturnType<typeof sharedStrings>) {
     let tallest = LEAST_ROW_HEIGHT;
     const cells = table.valuesAt(index).map((value, place) => {
       const { letter, style, first, later, texts } = columns[place]!;
-      const start = isAddressed ? `<c r="${letter}${number}" ${style}` : `<c ${style}`;
+      const start = `<c r="${letter}${number}" ${style}`;
       const formula = index === 0 ? first : later;
       if (typeof value === 'number') return `${start}>${formula}<v>${value}</v></c>`;
       if (value === null || (value === '' && !formula)) return `${start}/>`;
