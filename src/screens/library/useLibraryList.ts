@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useSettings } from '../../context/settings';
 import { unsavedRecord } from '../../context/unsavedRecord';
 import { useWorkspace } from '../../context/workspace';
@@ -95,8 +96,9 @@ export function useLibraryList(only?: ListFilter['only']) {
     total,
     failure,
     rewinds,
-    refresh,
-    showAdded,
+    // Jobs call these when they end, and the search may have changed by then.
+    refresh: useLatestCallback(refresh),
+    showAdded: useLatestCallback(showAdded),
     loadMore,
   };
 }
