@@ -11,7 +11,7 @@ export async function launch(...records) {
   for (const record of records)
     await (await openWorkspace()).library[record.assets ? 'saveProject' : 'save'](record);
   render(<Peritia />);
-  await screen.findByRole('button', { name: /^(New|Nuevo|Next|Done|Add|Try again)$/ });
+  await screen.findByRole('button', { name: /^(New|Nuevo|Next|Done|Back|Try again)$/ });
   await settle();
 }
 
