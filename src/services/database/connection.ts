@@ -56,3 +56,7 @@ export async function columnOf<Value = string>(
   const rows = await db.getAllAsync<Record<string, Value>>(sql, params);
   return rows.map((row) => Object.values(row)[0]!);
 }
+
+/** Rises with every row that this connection writes. */
+export const writesSoFar = async (db: Connection): Promise<number> =>
+  (await columnOf<number>(db, 'SELECT total_changes()'))[0]!;

@@ -1,11 +1,12 @@
 import { withNewIds } from '../../core/lifecycle';
 import type { Side } from '../../core/merging/mergeRecord';
+import type { Project } from '../../core/projects/project';
 import type { Language } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
 import type { ByteSource } from '../../documents/byteSource';
 import type { Checkpoint } from '../../documents/exchange/format';
 import { readExport, type ProjectPart } from '../../documents/exchange/readExport';
-import type { Connection } from '../database/connection';
+import { writesSoFar, type Connection } from '../database/connection';
 import { storeValuations } from '../database/valuationRows';
 import { storedTitleMarker, type Library } from '../library';
 import { importProject, otherVersionOf } from './importProject';
@@ -89,11 +90,17 @@ export const importFile = (
     const report = (done: number) => checkpoint(READING_SHARE + ((1 - READING_SHARE) * done) / allSteps);
 
     const merges = new Map<string, ReadonlyMap<string, Side>>();
+    /** The last project that was read for its merge. It is not read again unless something has been written since. */
+    let lastRead: { mine?: Project; writes: number } | undefined;
     if (mayMerge)
       for await (const item of reader.contents(() => report(++steps))) {
         if (!('summary' in item)) continue;
         const pause = () => report(steps);
-        const mine = await library.read((db) => otherVersionOf(db, item, pause));
+        lastRead = await library.read(async (db) => ({
+          mine: await otherVersionOf(db, item, pause),
+          writes: await writesSoFar(db),
+        }));
+        const { mine } = lastRead;
         const decision = mine && (await decisionOn(mine, partWithFiles(item), decide, pause));
         if (decision && decision !== 'copy') merges.set(item.summary.id, decision);
       }
@@ -105,7 +112,14 @@ export const importFile = (
       const writing = (progress: number) => report(steps + progress * part.assets.length);
       const sides = merges.get(part.summary.id);
       if (sides) {
-        const { isSkipped, awaited, earlierFiles } = await mergeProject(db, part, sides, writing);
+        const isFresh = lastRead?.mine?.id === part.summary.id && lastRead.writes === (await writesSoFar(db));
+        const { isSkipped, awaited, earlierFiles } = await mergeProject(
+          db,
+          part,
+          sides,
+          writing,
+          isFresh ? lastRead?.mine : undefined,
+        );
         outcome[isSkipped ? 'skipped' : 'merged']++;
         outcome.awaited += awaited;
         possibleStrays.push(earlierFiles);

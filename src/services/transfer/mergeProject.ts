@@ -85,8 +85,9 @@ export async function mergeProject(
   part: ProjectPart,
   sides: Choices['sides'],
   checkpoint: Checkpoint,
+  stored?: Project,
 ) {
-  const mine = await readProject(db, part.summary.id, stageOf(checkpoint, 0, 0.3));
+  const mine = stored ?? (await readProject(db, part.summary.id, stageOf(checkpoint, 0, 0.3)));
   if (!mine) throw new Refusal({ id: 'valuationGone' });
   const { offer, isChanged, bringsNews } = await mergeOf(mine, part, stageOf(checkpoint, 0.3, 0.5), {
     sides,
