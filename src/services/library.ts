@@ -145,7 +145,7 @@ export async function openLibrary(
   const titleOfCopy = async ({ title }: { title: string }, language: Language) =>
     (await inTurn(() => storedTitleMarker(db, 'copy', language)))(title);
 
-  await prepareDatabase(db, MIGRATIONS, () => upgradeRows(db, deviceSigner));
+  await prepareDatabase(db, MIGRATIONS, (version) => upgradeRows(db, version, deviceSigner));
   await sweep();
   await spare.take();
 

@@ -4,11 +4,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { openWorkspace } from '../../src/context/workspace';
 import { withChangedAssets } from '../../src/core/projects/edits';
+import { NO_APPRAISER } from '../../src/core/settings';
 import { gridsOfText } from '../../src/documents/tables/grid/readGrids';
 import { planImport } from '../../src/documents/tables/register/import/planImport';
 import { readRegister } from '../../src/documents/tables/register/readRegister';
 import { connect } from '../../src/services/database/connect';
-import { DATABASE_FILE } from '../../src/services/database/connection';
+import { DATABASE_FILE, prepareDatabase } from '../../src/services/database/connection';
+import { MIGRATIONS } from '../../src/services/database/migrations';
+import { upgradeRows } from '../../src/services/database/upgradeRows';
 import { openLibrary } from '../../src/services/library';
 import { photoFiles } from '../../src/services/photos/photoFiles';
 import { readSettings } from '../../src/services/settings';
@@ -114,6 +117,17 @@ test('the project of 2.0.0 is still signed, and still knows its own export and i
   expect(planImport(renamed, register, { addsRest: true, keptColumns: [7] }, spanish, nothing)).toMatchObject(
     { addedCount: 0, changedCount: 0 },
   );
+});
+
+test('a later migration gives none of the answers that the upgrade from 1.0.0 does', async () => {
+  const library = await restore('2.0.0');
+  const before = await contentsOf(library);
+  const db = await connect();
+  await prepareDatabase(db, [...MIGRATIONS, ''], (version) => upgradeRows(db, version, NO_APPRAISER));
+  expect([sqlite.rows('PRAGMA user_version'), await contentsOf(library)]).toEqual([
+    [[MIGRATIONS.length + 1]],
+    before,
+  ]);
 });
 
 test('the migration records this device’s signer in complete valuations, and search finds a plate', async () => {

@@ -31,7 +31,7 @@ export async function transact(db: Connection, task: () => Promise<void>): Promi
 export async function prepareDatabase(
   db: Connection,
   migrations = MIGRATIONS,
-  upgradeRows?: () => Promise<void>,
+  upgradeRows?: (storedVersion: number) => Promise<void>,
 ): Promise<void> {
   const [stored] = await db.getAllAsync<{ user_version: number }>('PRAGMA user_version');
   const version = stored!.user_version;
@@ -40,7 +40,7 @@ export async function prepareDatabase(
   if (version === migrations.length) return;
   await transact(db, async () => {
     await db.execAsync(`${migrations.slice(version).join(';')}; PRAGMA user_version = ${migrations.length}`);
-    await upgradeRows?.();
+    await upgradeRows?.(version);
   });
 }
 

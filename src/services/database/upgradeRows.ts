@@ -10,8 +10,13 @@ import { readValuations, writeValuations } from './valuationRows';
  * Adds the newer fields' columns, and writes schema 1's valuations again: upgraded, with today's search
  * keys, and with this device's signer in the complete ones.
  */
-export async function upgradeRows(db: Connection, deviceSigner: Appraiser): Promise<void> {
+export async function upgradeRows(
+  db: Connection,
+  storedVersion: number,
+  deviceSigner: Appraiser,
+): Promise<void> {
   for (const table of Object.values(TABLES)) await table.addMissingColumns(db);
+  if (storedVersion !== 1) return;
   const ids = await columnOf(db, 'SELECT id FROM valuations');
   for (let from = 0; from < ids.length; from += BATCH_SIZE) {
     const batch = await readValuations(db, ids.slice(from, from + BATCH_SIZE));
