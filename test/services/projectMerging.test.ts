@@ -6,6 +6,7 @@ import { createEditor } from '../../src/context/editor';
 import { createProjectEditor, projectKindOf } from '../../src/context/projectEditor';
 import { withAsset } from '../../src/core/edits';
 import { asComplete } from '../../src/core/lifecycle';
+import { withHistory } from '../../src/core/merging/history';
 import { allAssets, assetIn } from '../../src/core/projects/assetList';
 import { withChangedAssets, withoutAssets } from '../../src/core/projects/edits';
 import { withProjectCurrency } from '../../src/core/projects/ownCurrency';
@@ -197,6 +198,19 @@ test('an older backup is offered, and its other parts join the copy unasked', as
     await a.using((library) => library.list({ search: 'imported', order: 'name', limit: 9 })),
   ).toMatchObject([{ status: 'complete', assetCount: 6 }]);
   expect(await a.project()).toEqual(before);
+});
+
+test('what is saved while a merge waits for its answer is merged too', async () => {
+  const [a, b] = [await phone(), await phone()];
+  await b.edit(set(second, { notes: 'B' }));
+  const file = await b.send();
+  await a.using((library) =>
+    importFile(library, sourceOf(file), 'en', nothing, async ({ mine }) => {
+      await library.saveProject(withHistory(mine, set(second, { serial: 'A' })(mine), 'late'), mine);
+      return new Map();
+    }),
+  );
+  expect(allAssets((await a.project()).assets)[1].asset).toMatchObject({ serial: 'A', notes: 'B' });
 });
 
 test('a file without photos removes none, and they follow in a later one', async () => {
