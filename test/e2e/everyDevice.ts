@@ -122,6 +122,10 @@ export function onEveryDevice(subject, walk) {
         let count = 0;
         async function inspect(state) {
           await page.mouse.move(0, 0);
+          // A page follows its header.
+          await page.evaluate(
+            () => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: 1000 })),
+          );
           if (fontScale) await capFonts(page, fontScale);
           // A passing message is judged once it has faded in.
           await expect(page.locator('[role=main] [style*="opacity: 0."]')).toHaveCount(0);
