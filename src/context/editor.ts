@@ -1,4 +1,4 @@
-import type { Checkpoint } from '../documents/exchange/format';
+import type { Checkpoint } from '../core/checkpoint';
 import { takingTurns } from '../services/inTurn';
 import { setAsideOnClosing, takeSetAside } from '../services/unsavedWork';
 
@@ -94,7 +94,7 @@ export function createEditor() {
    */
   function commit<Item extends Identified>(
     kind: RecordKind<Item>,
-    change: (record: Item) => Item | Promise<Item>,
+    change: (record: Item) => Item,
     checkpoint: Checkpoint,
   ): Promise<WayBack | null> {
     async function write(next: Item, pace: Checkpoint) {
@@ -105,7 +105,7 @@ export function createEditor() {
     }
     return whenFree(async () => {
       const before = currentOf(kind)!;
-      const next = await change(before);
+      const next = change(before);
       await write(next, checkpoint);
       const undo: WayBack = (pace) =>
         whenFree(async () => (current === next ? write(before, pace) : undefined));

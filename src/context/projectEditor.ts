@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import type { Checkpoint } from '../core/checkpoint';
 import { asComplete, UNSIGNED } from '../core/lifecycle';
 import { withHistory } from '../core/merging/history';
 import { lineOf, resolvedOf } from '../core/projects/assetLine';
@@ -9,7 +10,6 @@ import type { Project, ProjectRecord } from '../core/projects/project';
 import { tallyInSteps } from '../core/projects/totals';
 import { Refusal } from '../core/refusal';
 import type { Appraiser } from '../core/settings';
-import type { Checkpoint } from '../documents/exchange/format';
 import { fromRecord, toRecord, type ValuationRecord } from '../documents/exchange/record';
 import { presentMoment } from '../services/device';
 import { editStamp } from '../services/editStamp';

@@ -1,3 +1,4 @@
+import type { Checkpoint } from '../core/checkpoint';
 import { duplicateOf, type Moment } from '../core/lifecycle';
 import { allAssets, assetListOf } from '../core/projects/assetList';
 import { duplicateProject } from '../core/projects/duplicate';
@@ -6,7 +7,6 @@ import { Refusal } from '../core/refusal';
 import { NO_APPRAISER, type Appraiser, type Language } from '../core/settings';
 import { titleMarker, type TitleMark } from '../core/titleMarks';
 import type { AssetPhoto, Valuation } from '../core/valuation';
-import type { Checkpoint } from '../documents/exchange/format';
 import { BOUND_LIST, columnOf, prepareDatabase, transact, type Connection } from './database/connection';
 import { countEntries, listEntries, type ListFilter, type ListQuery } from './database/listing';
 import { MIGRATIONS } from './database/migrations';

@@ -1,8 +1,8 @@
+import type { Checkpoint } from '../core/checkpoint';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import type { ByteSource } from '../documents/byteSource';
-import type { Checkpoint } from '../documents/exchange/format';
 import { freshId } from './device';
 import { needingRoom } from './fullDisk';
 

@@ -1,7 +1,7 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
 import type { WayBack } from '../../context/editor';
 import { useLocale } from '../../context/settings';
-import type { Checkpoint } from '../../documents/exchange/format';
+import type { Checkpoint } from '../../core/checkpoint';
 import { describeError } from '../../locales/describeError';
 import { nextTurn } from '../../services/transfer/nextTurn';
 import { pacedCheckpoint } from '../../services/transfer/pacing';

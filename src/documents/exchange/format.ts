@@ -20,5 +20,3 @@ export const CLOSING_LINE = ']}';
 
 export const notAnExport = (cause: ExportCause, place?: string, limit?: number): Refusal =>
   new Refusal({ id: 'notAnExport', cause, place, limit });
-
-export type { Checkpoint } from '../../core/checkpoint';

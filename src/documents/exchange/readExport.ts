@@ -1,10 +1,11 @@
+import type { Checkpoint } from '../../core/checkpoint';
 import { canStayComplete } from '../../core/lifecycle';
 import { LIMITS } from '../../core/limits';
 import { Refusal } from '../../core/refusal';
 import type { Settings } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
 import type { ByteSource } from '../byteSource';
-import { FORMAT_VERSION, notAnExport, type Checkpoint } from './format';
+import { FORMAT_VERSION, notAnExport } from './format';
 import { isJpeg } from './pictures';
 import { checkReference, readProjectSummary, type ProjectSummary } from './projectRecord';
 import { readPhoto, readSettingsRecord, readValuation } from './readRecords';

@@ -1,8 +1,8 @@
+import type { Checkpoint } from '../../core/checkpoint';
 import { assetIn, assetListOf, changesSince } from '../../core/projects/assetList';
 import type { Project } from '../../core/projects/project';
 import { tallyInSteps } from '../../core/projects/totals';
 import type { Valuation } from '../../core/valuation';
-import type { Checkpoint } from '../../documents/exchange/format';
 import { projectFrom, summaryOf, type ProjectSummary } from '../../documents/exchange/projectRecord';
 import { ASSETS_AT_ONCE, pacedCheckpoint, stageOf } from '../transfer/pacing';
 import { columnOf, type Connection } from './connection';

@@ -1,9 +1,9 @@
+import type { Checkpoint } from '../../core/checkpoint';
 import { withoutPhotoHistory } from '../../core/merging/history';
 import { allAssets, byPosition } from '../../core/projects/assetList';
 import type { Project } from '../../core/projects/project';
 import { standingAlone } from '../../core/projects/standAlone';
 import type { Valuation } from '../../core/valuation';
-import type { Checkpoint } from '../../documents/exchange/format';
 import { summaryOf } from '../../documents/exchange/projectRecord';
 import { writeExport, type ExportJob } from '../../documents/exchange/writeExport';
 import { renewEditStamp } from '../editStamp';
@@ -60,7 +60,8 @@ export async function exportFile(
   async function* valuations() {
     yield* outgoing(pending);
     for (let from = 0; from < storedIds.length;) {
-      const batch = storedIds.slice(from, (from += from < singles ? BATCH_SIZE : ASSETS_AT_ONCE));
+      const batch = storedIds.slice(from, from + (from < singles ? BATCH_SIZE : ASSETS_AT_ONCE));
+      from += batch.length;
       yield* outgoing((await library.getMany(batch)).sort(byPosition));
     }
   }

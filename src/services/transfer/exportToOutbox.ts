@@ -1,4 +1,4 @@
-import type { Checkpoint } from '../../documents/exchange/format';
+import type { Checkpoint } from '../../core/checkpoint';
 import { fileNameFor } from '../../documents/fileName';
 import { presentMoment } from '../device';
 import type { Library } from '../library';

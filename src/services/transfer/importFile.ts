@@ -1,10 +1,10 @@
+import type { Checkpoint } from '../../core/checkpoint';
 import { withNewIds } from '../../core/lifecycle';
 import type { Side } from '../../core/merging/mergeRecord';
 import type { Project } from '../../core/projects/project';
 import type { Language } from '../../core/settings';
 import type { Valuation } from '../../core/valuation';
 import type { ByteSource } from '../../documents/byteSource';
-import type { Checkpoint } from '../../documents/exchange/format';
 import { readExport, type ProjectPart } from '../../documents/exchange/readExport';
 import { writesSoFar, type Connection } from '../database/connection';
 import { storeValuations } from '../database/valuationRows';

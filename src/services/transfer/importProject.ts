@@ -1,11 +1,11 @@
 import isEqual from 'fast-deep-equal';
+import type { Checkpoint } from '../../core/checkpoint';
 import { UNSIGNED } from '../../core/lifecycle';
 import { LIMITS } from '../../core/limits';
 import { allAssets, assetIn } from '../../core/projects/assetList';
 import type { Project } from '../../core/projects/project';
 import { Refusal } from '../../core/refusal';
 import type { Valuation } from '../../core/valuation';
-import type { Checkpoint } from '../../documents/exchange/format';
 import { importedProject } from '../../documents/exchange/projectRecord';
 import type { ProjectPart } from '../../documents/exchange/readExport';
 import type { Connection } from '../database/connection';

@@ -1,3 +1,4 @@
+import type { Checkpoint } from '../../core/checkpoint';
 import { UNSIGNED } from '../../core/lifecycle';
 import { isEdited } from '../../core/merging/history';
 import { mergeInSteps, type Choices } from '../../core/merging/mergeProjects';
@@ -8,7 +9,6 @@ import type { Project } from '../../core/projects/project';
 import { tallyInSteps } from '../../core/projects/totals';
 import { Refusal } from '../../core/refusal';
 import { paced } from '../../core/steps';
-import type { Checkpoint } from '../../documents/exchange/format';
 import { importedProject } from '../../documents/exchange/projectRecord';
 import type { ProjectPart } from '../../documents/exchange/readExport';
 import type { Connection } from '../database/connection';

@@ -1,4 +1,4 @@
-import type { Checkpoint } from '../../documents/exchange/format';
+import type { Checkpoint } from '../../core/checkpoint';
 import { nextTurn } from './nextTurn';
 
 /** How many valuations an import or export holds at once. */
