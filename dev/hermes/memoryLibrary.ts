@@ -9,8 +9,6 @@ import { given } from './given';
 let ids = 0;
 export const nextId = (): string => `id-${++ids}`;
 
-export const uncancelled = () => pacedCheckpoint(new AbortController().signal, () => undefined);
-
 /** The app's library on either engine, from a database file and photos by `localUri`, or empty. */
 export async function memoryLibrary(file?: Uint8Array, photos = new Map<string, string>()): Promise<Library> {
   const { Database } = await given.initSqlJs();
@@ -34,7 +32,7 @@ export async function exportedPieces(library: Library): Promise<string[]> {
     library,
     await library.ids(),
     { exportedAt: new Date().toISOString(), openPart },
-    uncancelled(),
+    pacedCheckpoint(),
   );
   return pieces;
 }

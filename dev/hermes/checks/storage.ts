@@ -15,14 +15,14 @@ import { mixedPlantOf, NOW } from '../../bench/plant';
 import { jpegLike, sourceOf } from '../../samples/bytes';
 import { exportTextOf } from '../../samples/exportOf';
 import { bytesAt, given, pathsLike } from '../given';
-import { exportedPieces, memoryLibrary, nextId, uncancelled } from '../memoryLibrary';
+import { exportedPieces, memoryLibrary, nextId } from '../memoryLibrary';
 import { check } from './check';
 import { exportFiles } from './exportFiles';
 
 const exported = async (library: Library) => (await exportedPieces(library)).join('');
 
 const importText = (library: Library, text: string, decide?: Decide) =>
-  importFile(library, sourceOf(text), 'es', uncancelled(), decide);
+  importFile(library, sourceOf(text), 'es', pacedCheckpoint(), decide);
 
 const contentsOf = async (library: Library) => ({
   byName: await library.list({ search: '', order: 'name', limit: 200 }),
@@ -97,7 +97,7 @@ export async function checkStorage() {
   for (const [name, source] of await exportFiles())
     await check(`${name}: imported, exported and imported again`, async () => {
       const library = await memoryLibrary();
-      const first = await importFile(library, source, 'es', uncancelled());
+      const first = await importFile(library, source, 'es', pacedCheckpoint());
       return [first, await importText(library, await exported(library)), await contentsOf(library)];
     });
   for (const path of pathsLike(/^releases\/.*\.db$/))
