@@ -36,7 +36,7 @@ export function useTransfer(onExported?: () => void) {
   const { settings } = useSettings();
   const toast = useToast();
   const share = useShare();
-  const { run, isBusy } = useTask();
+  const { runAs, isBusy } = useTask();
   const { withProgress, dialog: progress } = useLongJob();
   const { question, ask } = useMergeQuestion();
   const [shown, setShown] = useState<Shown | null>(null);
@@ -44,7 +44,7 @@ export function useTransfer(onExported?: () => void) {
 
   /** Without ids, the whole library with Settings. */
   const exportValuations = (name: string, ids?: string[], { withoutPhotos = false } = {}) =>
-    run(async () => {
+    runAs(`export ${name} ${ids?.join()}`, async () => {
       const outcome = await withProgress(
         t('transfer.exporting'),
         t('transfer.exportFailed'),
@@ -92,7 +92,7 @@ export function useTransfer(onExported?: () => void) {
 
   /** Without a file, the user picks one. */
   const importValuations = (onImported: () => void, file?: IncomingFile) =>
-    run(async () => {
+    runAs('import', async () => {
       const outcome = await (file
         ? file.withSource(importSource, followCopy).finally(() => file.release?.())
         : withPickedFile(importSource, followCopy));
@@ -125,7 +125,7 @@ export function useTransfer(onExported?: () => void) {
             key={part.name}
             icon="share-variant"
             label={part.name}
-            onPress={() => run(async () => shown.sharePart?.(part))}
+            onPress={() => runAs(`share ${part.name}`, async () => shown.sharePart?.(part))}
           />
         ))}
       </Dialog>

@@ -18,10 +18,10 @@ function SaveAndNext({ sheet }: { sheet: RefObject<Form | null> }) {
   const { current } = useValuationEditor();
   const stack = useStack();
   const toast = useToast();
-  const { run } = useTask();
+  const { runAs } = useTask();
   /** The draft is saved whatever the check finds. */
-  const whenValid = (proceed: (wasSaved: boolean) => void) =>
-    run(async () => {
+  const whenValid = (name: string, proceed: (wasSaved: boolean) => void) =>
+    runAs(name, async () => {
       const [isValid, wasSaved] = await Promise.all([sheet.current?.validate(), editor.flush()]);
       // An earlier release completed valuations on fewer checks, and they can be read without an edit.
       if (isValid || current().status === 'complete') return proceed(wasSaved);
@@ -32,13 +32,13 @@ function SaveAndNext({ sheet }: { sheet: RefObject<Form | null> }) {
       <ActionButton
         icon="content-save"
         label={t('action.save')}
-        onPress={() => whenValid((wasSaved) => wasSaved && toast(t('saving.saved')))}
+        onPress={() => whenValid('save', (wasSaved) => wasSaved && toast(t('saving.saved')))}
       />
       <ActionButton
         filled
         icon="arrow-right"
         label={t('action.next')}
-        onPress={() => whenValid(() => stack.navigate('Methods', { id: current().id }))}
+        onPress={() => whenValid('next', () => stack.navigate('Methods', { id: current().id }))}
       />
     </View>
   );

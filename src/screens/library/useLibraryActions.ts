@@ -16,7 +16,7 @@ export function useLibraryActions({ refresh, showAdded }: LibraryList) {
   const { library, editor, valuationKind, projectKind } = useWorkspace();
   const stack = useStack();
   const toast = useToast();
-  const { run } = useTask();
+  const { run, runAs } = useTask();
   const recovery = useTask();
 
   const start = (id: string) => editor.start(valuationKind, blankValuation(id, presentMoment(), settings));
@@ -62,13 +62,13 @@ export function useLibraryActions({ refresh, showAdded }: LibraryList) {
         if (editor.current(valuationKind)?.id === id) stack.navigate('Asset', { id });
       }),
     duplicate: (id: string) =>
-      run(async () => {
+      runAs(`duplicate ${id}`, async () => {
         if (!(await editor.flush())) return;
         showAdded(await library.duplicate(id, presentMoment(), language));
         toast(t('library.duplicated'));
       }),
     remove: (id: string) =>
-      run(async () => {
+      runAs(`remove ${id}`, async () => {
         await editor.delete(valuationKind, id);
         // This also retries a failed save, for which there may now be room.
         refresh();

@@ -35,7 +35,7 @@ export function useConclusion(showAwaited: () => void) {
   const goToCause = useGoToCause();
   const toast = useToast();
   const share = useShare();
-  const { run } = useTask();
+  const { run, runAs } = useTask();
   const [awaitingSigner, setAwaitingSigner] = useState<{ make: Delivery } | null>(null);
 
   const leave = useLatestCallback(() => {
@@ -76,7 +76,7 @@ export function useConclusion(showAwaited: () => void) {
       />
     ),
     save: () =>
-      run(async () => {
+      runAs('save', async () => {
         if (await editor.complete(settings))
           toast(t(editor.current().status === 'complete' ? 'saving.savedComplete' : 'saving.savedDraft'));
       }),

@@ -17,7 +17,7 @@ export function useProjectConclusion() {
   const { editor } = useWorkspace();
   const stack = useStack();
   const toast = useToast();
-  const { run } = useTask();
+  const { run, runAs } = useTask();
   const workbook = useProjectWorkbook();
   const makers = {
     pdf: () => stack.navigate('ProjectReport', { id: current().id }),
@@ -36,7 +36,7 @@ export function useProjectConclusion() {
     });
 
   const save = () =>
-    run(async () => {
+    runAs('save', async () => {
       const wasSaved = await conclude();
       if (wasSaved) toast(t(current().status === 'draft' ? 'saving.savedDraft' : 'saving.savedComplete'));
     });
