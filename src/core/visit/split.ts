@@ -52,9 +52,12 @@ export function withCostToTheCent(parts: Valuation[]): Valuation[] {
   const [cost, ...others] = parts.map(({ params }) => params.indexation.historicalCost);
   if (typeof cost !== 'number' || others.some((other) => other !== cost) || !parts.every(unitsIn))
     return parts;
-  const whole = toCents(cost * totalUnits(parts));
+  const unrounded = cost * totalUnits(parts);
+  const whole = toCents(unrounded);
   if (toCents(sum(parts.map((part) => toCents(cost * unitsIn(part))))) === whole) return parts;
   const shares = sharesOf(whole, parts);
+  // The register's total counts a line's own fraction of a cent.
+  shares[0]! += toDecimals(unrounded - whole, 5);
   return parts.map((part, i) =>
     withParams(part, 'indexation', { historicalCost: shares[i]! / unitsIn(part) }),
   );
