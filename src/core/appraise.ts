@@ -10,7 +10,7 @@ import { fitComparables, type RegressionModel } from './methods/regression';
 import { questionsRaised, type Question } from './questions';
 import { isReason, reason, type Reason } from './reasons';
 import { remembered } from './remembered';
-import { roundAverage, toCents, type Rounded } from './rounding';
+import { roundAverage, roundProduct, type Rounded } from './rounding';
 import { dot } from './statistics/leastSquares';
 import { sum } from './statistics/summary';
 import { ADOPTION_FIELDS, WEIGHT_FIELDS, type AdoptedValue, type Valuation } from './valuation';
@@ -102,7 +102,9 @@ function averageUsed(
 function adoptedValue(adopted: AdoptedValue): number | Reason {
   const value = usable(adopted.value, ADOPTION_FIELDS.value);
   if (isReason(value)) return value;
-  return adopted.reason.trim() ? toCents(value) : reason('missing', { field: ADOPTION_FIELDS.reason });
+  return adopted.reason.trim()
+    ? roundProduct(value, 1, 'none')
+    : reason('missing', { field: ADOPTION_FIELDS.reason });
 }
 
 function calculate(valuation: Valuation): Appraisal {

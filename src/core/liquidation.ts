@@ -1,6 +1,6 @@
 import type { Figure } from './fields/field';
 import { checkerOf } from './fields/rules';
-import { roundAverage, type RoundingMode } from './rounding';
+import { roundProduct, type RoundingMode } from './rounding';
 import { VALUATION_FIELDS, type Valuation } from './valuation';
 
 /** The share of the final value that each liquidation basis states. */
@@ -23,5 +23,5 @@ export function liquidationValue(
 ): number | null {
   if (finalValue === null || checkShare(percent)) return null;
   if (percent === 100) return finalValue;
-  return Math.min(finalValue, roundAverage((finalValue * (percent as number)) / 100, mode).value);
+  return Math.min(finalValue, roundProduct(finalValue, percent as number, mode, 0.01));
 }

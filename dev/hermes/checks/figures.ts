@@ -1,7 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { recommend, type MethodValue } from '../../../src/core/average';
 import { lettersAndDigits } from '../../../src/core/projects/assetQuery';
-import { roundAverage, ROUNDING_MODES, type RoundingMode } from '../../../src/core/rounding';
+import { roundAverage, ROUNDING_MODES, roundProduct, type RoundingMode } from '../../../src/core/rounding';
 import { inferFrom } from '../../../src/core/statistics/inference';
 import { fitLeastSquares } from '../../../src/core/statistics/leastSquares';
 import { fold } from '../../../src/core/text';
@@ -51,7 +51,9 @@ export async function checkFigures() {
   );
 
   await check('amounts rounded', () =>
-    ROUNDING_MODES.map((mode) => AMOUNTS.map((amount) => roundAverage(amount, mode))),
+    ROUNDING_MODES.map((mode) =>
+      AMOUNTS.map((amount) => [roundAverage(amount, mode), roundProduct(amount, 0.75, mode)]),
+    ),
   );
   for (const { language, decimalSep, print } of LOCALES)
     await check(`amounts in figures and words (${language} ${decimalSep})`, () =>

@@ -9,7 +9,7 @@ import type { Method } from '../methods/method';
 import { depreciatedReplacement } from '../methods/replacement';
 import { isReason, reason, type Reason } from '../reasons';
 import { remembered } from '../remembered';
-import { roundAverage } from '../rounding';
+import { roundAverage, roundProduct } from '../rounding';
 import type { Valuation } from '../valuation';
 import { CLASS_FIELDS, type ProjectRecord } from './project';
 import { costInputsOf, inheritedIndices, resolveAsset, termsFor, type Terms } from './resolve';
@@ -123,7 +123,10 @@ function workOut(terms: Terms, own: Valuation): AssetLine {
     const { roundingMode, orderlyPercent, forcedPercent } =
       by && !isReason(by) ? by.valuation : resolvedOf(line);
     line.unitValue = unitValue;
-    line.value = roundAverage(unitValue * quantity, source === 'adopted' ? 'none' : roundingMode).value;
+    line.value =
+      source === 'adopted'
+        ? roundProduct(unitValue, quantity, 'none')
+        : roundAverage(unitValue * quantity, roundingMode).value;
     line.orderlyValue = liquidationValue(line.value, orderlyPercent, roundingMode);
     line.forcedValue = liquidationValue(line.value, forcedPercent, roundingMode);
     line.hasQuestion = source === 'methods' && appraise(resolvedOf(line)).questions.length > 0;

@@ -8,7 +8,7 @@ import { CURVES } from '../methods/curves';
 import { stepsOfCurve } from '../methods/percentGood';
 import type { Reason } from '../reasons';
 import { remembered } from '../remembered';
-import { toCents } from '../rounding';
+import { roundProduct, toCents } from '../rounding';
 import { sum } from '../statistics/summary';
 import type { Valuation } from '../valuation';
 import { classMethodOf, resolvedOf, type AssetLine } from './assetLine';
@@ -66,7 +66,7 @@ export const costTotalsOf = (lines: AssetLine[]) => ({
   costNew: sumOfKnown(
     lines.map((line) => {
       const cost = unitCostNew(line);
-      return cost && toCents(cost) * quantityOf(line);
+      return cost && roundProduct(toCents(cost), quantityOf(line), 'none');
     }),
   ),
   bookValue: sumOfKnown(lines.map(({ own }) => own.bookValue)),

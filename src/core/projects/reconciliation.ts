@@ -3,7 +3,7 @@ import { isWithinLimit, usable } from '../fields/rules';
 import { METHODS } from '../methods';
 import { remembered } from '../remembered';
 import { toCents, toDecimals } from '../rounding';
-import { sum } from '../statistics/summary';
+import { sum, sumOfAmounts } from '../statistics/summary';
 import type { Valuation } from '../valuation';
 import { isCounted, lineOf, type AssetLine } from './assetLine';
 import { allAssets } from './assetList';
@@ -49,13 +49,15 @@ export function recordedCostOf({ params, quantity }: Valuation): number | null {
 }
 
 function tallyOf(lines: AssetLine[]) {
-  const sums = new Map<string, number>();
+  const costs = new Map<string, number[]>();
   let withoutCost = 0;
   for (const line of lines) {
     const [cost, currency] = [recordedCostOf(line.own), costCurrencyOf(line)];
     if (cost === null) withoutCost++;
-    else sums.set(currency, (sums.get(currency) ?? 0) + cost);
+    else if (costs.has(currency)) costs.get(currency)!.push(cost);
+    else costs.set(currency, [cost]);
   }
+  const sums = new Map([...costs].map(([currency, amounts]) => [currency, sumOfAmounts(amounts)]));
   const units = toDecimals(sum(lines.map(({ own }) => unitsOf(own))), 6);
   return { lines: lines.length, units, withoutCost, sums };
 }

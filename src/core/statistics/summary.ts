@@ -4,6 +4,17 @@ export function sum(values: readonly number[]): number {
   return total;
 }
 
+/** Adds whole parts and fractions apart, or thousands of additions to a large total would wear its cents away. */
+export function sumOfAmounts(amounts: readonly number[]): number {
+  let [wholes, fractions] = [0, 0];
+  for (let i = 0; i < amounts.length; i++) {
+    const whole = Math.trunc(amounts[i]!);
+    wholes += whole;
+    fractions += amounts[i]! - whole;
+  }
+  return wholes + fractions;
+}
+
 export const mean = (values: readonly number[]): number => sum(values) / values.length;
 
 export function median(values: readonly number[]): number {

@@ -1,4 +1,6 @@
+import { groupedBy } from '../../../core/groupedBy';
 import { toCents } from '../../../core/rounding';
+import { sumOfAmounts } from '../../../core/statistics/summary';
 import type { ResultOf } from '../../../core/steps';
 import { agree } from '../frame/totals';
 import { commonest } from '../lists';
@@ -8,19 +10,17 @@ import type { readRows } from './readRows';
 import type { RegisterChoices, RegisterRow } from './types';
 
 export function sumsOf(rows: RegisterRow[]) {
-  const costs = new Map<string | null, number>();
-  let [units, bookValue] = [0, 0];
-  for (const { values } of rows) {
-    const { cost, quantity } = values;
-    units += quantity ?? 1;
-    bookValue += values.bookValue ?? 0;
-    if (cost) costs.set(cost[1], (costs.get(cost[1]) ?? 0) + cost[0] * (quantity ?? 1));
-  }
+  const totalOf = (some: RegisterRow[], figureOf: (values: RegisterRow['values']) => number) =>
+    toCents(sumOfAmounts(some.map(({ values }) => figureOf(values))));
+  const withCost = rows.filter(({ values }) => values.cost);
   return {
-    units: toCents(units),
+    units: totalOf(rows, ({ quantity }) => quantity ?? 1),
     /** By currency. Null is the project's. */
-    costs: [...costs].map(([currency, total]) => ({ currency, total: toCents(total) })),
-    bookValue: toCents(bookValue),
+    costs: [...groupedBy(withCost, ({ values }) => values.cost![1])].map(([currency, own]) => ({
+      currency,
+      total: totalOf(own, ({ cost, quantity }) => cost![0] * (quantity ?? 1)),
+    })),
+    bookValue: totalOf(rows, ({ bookValue }) => bookValue ?? 0),
   };
 }
 
