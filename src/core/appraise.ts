@@ -10,7 +10,7 @@ import { fitComparables, type RegressionModel } from './methods/regression';
 import { questionsRaised, type Question } from './questions';
 import { isReason, reason, type Reason } from './reasons';
 import { remembered } from './remembered';
-import { roundAverage, roundProduct, type Rounded } from './rounding';
+import { roundAverage, roundProduct, SETTLES_BY, type Rounded } from './rounding';
 import { dot } from './statistics/leastSquares';
 import { sum } from './statistics/summary';
 import { ADOPTION_FIELDS, WEIGHT_FIELDS, type AdoptedValue, type Valuation } from './valuation';
@@ -128,7 +128,9 @@ function calculate(valuation: Valuation): Appraisal {
   const recommendation = recommend(pool);
   const used = averageUsed(valuation, pool, recommendation);
   const averaged = isReason(used) ? null : used;
-  const calculated = averaged && roundAverage(averaged.average, roundingMode);
+  // What 1.0.0 signed stands as it was rounded then.
+  const slack = valuation.status === 'complete' && valuation.completedOn === null ? SETTLES_BY : undefined;
+  const calculated = averaged && roundAverage(averaged.average, roundingMode, slack);
   const conclusion = adopted ? adoptedValue(adopted) : (calculated?.value ?? (used as Reason));
   const finalValue = isReason(conclusion) ? null : conclusion;
   const raised =

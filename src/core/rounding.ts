@@ -20,7 +20,13 @@ export function toCents(value: number): number {
   return (Math.sign(value) * (digits.charAt(point + 3) >= '5' ? cents + 1 : cents)) / 100;
 }
 
-const SETTLES_BY = 0.5 / 10 ** settledDecimals;
+export const SETTLES_BY = 0.5 / 10 ** settledDecimals;
+
+/**
+ * How far below a whole number an average still counts as that number. Binary arithmetic is good for 14 digits, which
+ * in billions is less than five decimals. What would print as a cent below never counts.
+ */
+const slackOf = (average: number) => Math.min(Math.max(SETTLES_BY, average * 1e-14), unroundedStep / 2);
 
 function stepOfBand(settled: number): number {
   let band = 0;
@@ -29,10 +35,10 @@ function stepOfBand(settled: number): number {
 }
 
 /** In auto mode 123,456.7 gives 123,000, with a step of 1,000. */
-export function roundAverage(average: number, mode: RoundingMode): Rounded {
+export function roundAverage(average: number, mode: RoundingMode, slack = slackOf(average)): Rounded {
   if (mode === 'none') return { value: toCents(average), step: unroundedStep };
   // Every bound and half step is a whole number, so only the whole part of the settled average matters.
-  const whole = Math.floor(average) + (average % 1 >= 1 - SETTLES_BY ? 1 : 0);
+  const whole = Math.floor(average) + (average % 1 >= 1 - slack ? 1 : 0);
   const step = stepOfBand(whole);
   return { value: Math.floor((whole + step / 2) / step) * step, step };
 }

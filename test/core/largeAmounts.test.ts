@@ -6,9 +6,10 @@ import { lineOf } from '../../src/core/projects/assetLine';
 import { allAssets, assetListOf } from '../../src/core/projects/assetList';
 import { reconciliationOf } from '../../src/core/projects/reconciliation';
 import { totalsOf } from '../../src/core/projects/totals';
+import { roundAverage } from '../../src/core/rounding';
 import { sumsOf } from '../../src/documents/tables/register/sums';
 import { SEEDED } from '../support/arbitraries';
-import { machineShop, pickup } from '../support/cases';
+import { machineShop, pickup, pickupWith } from '../support/cases';
 
 const welders = allAssets(machineShop.assets)[2];
 const adopting = (asset, value) => ({ ...asset, adopted: { value, reason: 'Offer', calculatedValue: null } });
@@ -52,6 +53,38 @@ test('adopted lines and liquidation values are exact at every size', () => {
 
 test('a share that falls on half of the largest step rounds up', () => {
   expect(liquidationValue(900_005_000_000, 33.3, 'auto')).toBe(299_701_670_000);
+});
+
+describe('an average of billions on half a step', () => {
+  // 70,000,000,000 × (1 − 0.15625) × (1 − 0.53) = 27,759,375,000, which is computed as 27,759,374,999.999992.
+  const worn = pickupWith({
+    status: 'draft',
+    selectedMethods: ['helio'],
+    replacementValue: 70e9,
+    effectiveAgeYears: 5,
+    salvagePercent: 0,
+    asset: { usefulLifeYears: 20, condition: 4 },
+  });
+
+  test('rounds up, alone and as a line', () => {
+    expect([appraise(worn).finalValue, lineOf(machineShop, worn).value]).toEqual([
+      27_759_380_000, 27_759_380_000,
+    ]);
+    expect(appraise({ ...worn, status: 'complete', completedOn: '2026-11-03' }).finalValue).toBe(
+      27_759_380_000,
+    );
+  });
+
+  test('stays as 1.0.0 signed it', () => {
+    expect(appraise({ ...worn, status: 'complete', completedOn: null }).finalValue).toBe(27_759_370_000);
+  });
+
+  test.each([
+    [27_759_374_999.999, 27_759_370_000],
+    [9_000_000_004_999.99, 9_000_000_000_000],
+  ])('is told from %d', (average, value) => {
+    expect(roundAverage(average, 'auto').value).toBe(value);
+  });
 });
 
 test('a thousand lines of billions add up to the cent', () => {
