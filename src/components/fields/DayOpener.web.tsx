@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { MEASURE, PALETTE, SPACE, TYPE_SCALE } from '../../constants/tokens';
 import { isPeriod } from '../../core/days';
 import type { DayOpenerProps } from './DayOpener';
+import { DAY_RANGE } from './dayRange';
 import { fieldStyles } from './Labelled';
 
 /** The browser's own date input, laid over the field and seen only while it has the focus. */
@@ -16,8 +17,8 @@ export function DayOpener({ label, value, onChange, children }: DayOpenerProps) 
       <input
         type="date"
         aria-label={label}
-        min="1900-01-01"
-        max="2999-12-31"
+        min={DAY_RANGE.first}
+        max={DAY_RANGE.last}
         value={typed ?? day}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onFocus={() => setTyped(day)}
