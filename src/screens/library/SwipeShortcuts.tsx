@@ -33,6 +33,8 @@ export function SwipeShortcuts({ onDuplicate, onDelete, children }: SwipeShortcu
       renderRightActions={() => behind('delete-outline', 'red')}
       onSwipeableOpenStartDrag={() => setSwiping(true)}
       onSwipeableWillClose={() => setSwiping(false)}
+      // It would take a drag that the system cut short, as for Android's Back, for a finished swipe.
+      onCancelled={() => swipeable.current?.close()}
       onSwipeableOpen={(side) => {
         swipeable.current?.close();
         (side === 'left' ? onDuplicate : onDelete)();
