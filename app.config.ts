@@ -3,6 +3,7 @@ import {
   AndroidConfig,
   CodeGenerator,
   withAndroidManifest,
+  withAndroidStyles,
   withMainActivity,
   type ConfigPlugin,
 } from 'expo/config-plugins';
@@ -68,6 +69,18 @@ const withScanners: ConfigPlugin = (base) =>
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults).$;
     const handled = new Set(activity['android:configChanges']!.split('|')).add('navigation');
     activity['android:configChanges'] = [...handled].join('|');
+    return mod;
+  });
+
+/** Android paints its date picker and text handles in the theme's accent, which `primaryColor` does not set. */
+const withAccent: ConfigPlugin = (base) =>
+  withAndroidStyles(base, (mod) => {
+    mod.modResults = AndroidConfig.Styles.assignStylesValue(mod.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    });
     return mod;
   });
 
@@ -142,4 +155,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withScanners(withOpenedFiles(config));
+export default withAccent(withScanners(withOpenedFiles(config)));

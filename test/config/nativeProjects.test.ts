@@ -97,3 +97,12 @@ test('a scanner that connects or sleeps does not start the screens anew on Andro
   const [, handled] = /configChanges="(.*?)"/.exec(generated('android/app/src/main/AndroidManifest.xml'));
   expect(handled.split('|')).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']));
 });
+
+test('Android’s own date picker and text handles are light, and the app’s blue', () => {
+  const values = (name) => generated(`android/app/src/main/res/values/${name}.xml`);
+  expect(/<style name="AppTheme".*?<\/style>/s.exec(values('styles'))[0]).toContain(
+    '<item name="colorAccent">@color/colorPrimary</item>',
+  );
+  expect(values('colors')).toContain('<color name="colorPrimary">#206dc8</color>');
+  expect(values('strings')).toMatch(/user_interface_style.*>light</);
+});
