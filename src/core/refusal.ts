@@ -53,6 +53,7 @@ export type RefusalDetails =
         | 'writeFailed'
         | 'notAPicture'
         | 'photoPermission'
+        | 'photoUnavailable'
         | 'printTimedOut';
     };
 

@@ -39,6 +39,8 @@ export const refusals = {
     photoNotDelivered:
       'Peritia was closed while the camera was open, and no photo reached it. If the camera will not open now, restart the app.',
     writeFailed: 'The device could not write to its storage, which may be full.',
+    photoUnavailable:
+      'The gallery could not deliver all that was chosen. A photo kept only in iCloud needs a connection.',
     notAPicture: 'The file is not a picture that this device can read.',
     diskFull: 'The device’s storage is full. Free some space and try again.',
     unexpected: 'The device reported: {{message}}',

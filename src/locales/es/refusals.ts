@@ -46,6 +46,8 @@ export const refusals: Translation<typeof english> = {
     photoNotDelivered:
       'Peritia se cerró mientras la cámara estaba abierta y no recibió ninguna foto. Si ahora la cámara no abre, reinicie la aplicación.',
     writeFailed: 'El dispositivo no pudo escribir en su almacenamiento, que podría estar lleno.',
+    photoUnavailable:
+      'La galería no pudo entregar todo lo elegido. Una foto guardada solo en iCloud necesita conexión.',
     notAPicture: 'El archivo no es una imagen que este dispositivo pueda leer.',
     diskFull: 'El almacenamiento del dispositivo está lleno. Libere espacio e inténtelo de nuevo.',
     unexpected: 'El dispositivo informó: {{message}}',

@@ -8,6 +8,7 @@ import { freshId } from '../device';
 import { needingRoom } from '../fullDisk';
 import type { Library } from '../library';
 import { encodeJpeg } from './encode';
+import { openGallery } from './gallery';
 import { cameraLeftovers, discardTemporary, photoFiles } from './photoFiles';
 
 /** Says whose pictures are awaited while a picker is open, since Android may kill the app behind it. */
@@ -24,15 +25,8 @@ interface OpenPicker {
 }
 
 async function launch(source: PhotoSource, room: number) {
-  // The system's gallery picker needs no permission on either platform.
-  if (source === 'gallery') {
-    return ImagePicker.launchImageLibraryAsync({
-      mediaTypes: 'images',
-      allowsMultipleSelection: room > 1,
-      selectionLimit: room,
-      orderedSelection: true,
-    });
-  }
+  if (source === 'gallery')
+    return openGallery({ allowsMultipleSelection: room > 1, selectionLimit: room, orderedSelection: true });
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new Refusal({ id: 'photoPermission' });
   return ImagePicker.launchCameraAsync({ mediaTypes: 'images' });

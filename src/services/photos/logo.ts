@@ -1,7 +1,7 @@
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { LIMITS } from '../../core/limits';
 import { needingRoom } from '../fullDisk';
 import { encodePng } from './encode';
+import { openGallery } from './gallery';
 import { discardTemporary } from './photoFiles';
 
 /** A PNG, since Android would turn a JPEG's transparent ground black. A busy picture shrinks until it fits. */
@@ -12,7 +12,7 @@ async function encodeLogo(address: string, longEdge: number): Promise<string> {
 
 /** The picture that the user picks from the gallery, small enough to keep in Settings. Null if they cancel. */
 export async function chooseLogo(): Promise<string | null> {
-  const { assets } = await needingRoom(() => launchImageLibraryAsync({ mediaTypes: 'images' }));
+  const { assets } = await needingRoom(openGallery);
   const address = assets?.[0]?.uri;
   if (!address) return null;
   try {
