@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { Dialog } from '../../components/feedback/Dialog';
 import { SaveFailure } from '../../components/feedback/SaveFailure';
 import { TextEntry } from '../../components/fields/TextEntry';
@@ -14,6 +13,7 @@ import {
   LinkButton,
   Scroller,
 } from '../../components/layout';
+import { SafeFrame } from '../../components/layout/SafeFrame';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
@@ -57,7 +57,7 @@ export function PhotoViewerScreen({ navigation, route }: RouteProps<'Photo'>) {
   }
 
   return (
-    <SafeAreaView role="main" style={styles.dark}>
+    <SafeFrame role="main" style={styles.dark}>
       <StatusBar style="light" />
       <AboveKeyboard style={[layouts.fill, layouts.content]}>
         <GivesWay style={[layouts.row, styles.top]}>
@@ -127,7 +127,7 @@ export function PhotoViewerScreen({ navigation, route }: RouteProps<'Photo'>) {
           confirm={{ label: t('photos.remove'), colour: 'red', onPress: remove }}
         />
       )}
-    </SafeAreaView>
+    </SafeFrame>
   );
 }
 
