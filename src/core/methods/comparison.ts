@@ -114,6 +114,11 @@ export const comparison: Method<typeof fields> = {
   group: 'market',
   fields,
   rows: SHARED_FIELDS.comparables,
+  rowFieldsIn: () => [
+    COMPARABLE_FIELDS.ageYears,
+    COMPARABLE_FIELDS.condition,
+    COMPARABLE_FIELDS.adjustmentPercent,
+  ],
   constants: Object.keys(COEFFICIENTS.comparison),
   depreciationIn: comparisonFormulas,
   stepsFor: (valuation) => [

@@ -1,4 +1,4 @@
-import type { FieldOf, Fields } from '../fields/field';
+import type { Field, FieldOf, Fields } from '../fields/field';
 import type { Step } from '../formulas/expression';
 import type { Working } from '../formulas/working';
 import type { Reason } from '../reasons';
@@ -19,6 +19,8 @@ export interface Method<Own extends Fields = Fields> {
   fields: Own;
   /** The list that it draws on. */
   rows?: FieldOf<'rows'>;
+  /** What it reads of each comparable, beside the price. */
+  rowFieldsIn?(valuation: Valuation): Field[];
   /** The constants that it uses outside its formulas. */
   constants?: readonly string[];
   /** How it depreciates, as it is set: by which curve, and in which steps. Null while a choice is open. */

@@ -155,6 +155,7 @@ export const regression: Method<typeof REGRESSION_FIELDS> = {
   group: 'market',
   fields: REGRESSION_FIELDS,
   rows: SHARED_FIELDS.comparables,
+  rowFieldsIn: (valuation) => variablesOf(valuation).map((variable) => COMPARABLE_FIELDS[variable]),
   constants: ['collinearBelow'],
   stepsFor: (valuation) => [predictionStep(fitComparables(valuation) as RegressionModel)],
   valueFor(valuation) {

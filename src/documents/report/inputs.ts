@@ -5,10 +5,11 @@ import type { Field, FieldOf } from '../../core/fields/field';
 import { RATE_FIELDS, SHARED_FIELDS } from '../../core/fields/shared';
 import { valueIn } from '../../core/fields/valueIn';
 import { evaluate } from '../../core/formulas/evaluate';
-import { termsOf, type Input } from '../../core/formulas/expression';
+import { partsOf, type Expression, type Input } from '../../core/formulas/expression';
 import { inputsInUse, type Working } from '../../core/formulas/working';
 import { METHODS, type MethodId } from '../../core/methods';
 import { CURVES } from '../../core/methods/curves';
+import { x } from '../../core/methods/curves/curve';
 import { fieldText, figureText, labelOf, optionAsUsed, optionWord } from '../../locales/describeField';
 import type { Fact } from '../../locales/describeOutcome';
 import { stated, type DocumentSubject, type Entry } from '../facts';
@@ -31,11 +32,16 @@ export const rateText = (currency: string, { valuation, locale }: Stating): stri
     currency,
   });
 
-const { historicalCost, acquisitionIndex, currentIndex, conditionWhenBought } = METHODS.indexation.fields;
-const OF_NEW_VALUE = [SHARED_FIELDS.replacementValue, historicalCost, acquisitionIndex, currentIndex];
-const OF_PURCHASE = [ASSET_FIELDS.acquisitionDate, SHARED_FIELDS.valuationDate, conditionWhenBought];
+const { conditionWhenBought } = METHODS.indexation.fields;
+/** These are read in this order, which is not the one in which formulas take them. */
+const OF_PURCHASE: Field[] = [ASSET_FIELDS.acquisitionDate, SHARED_FIELDS.valuationDate, conditionWhenBought];
 const OF_EVERY_CURVE = [AGE.field, USEFUL_LIFE.field, SHARED_FIELDS.salvagePercent, ASSET_FIELDS.condition];
-const OF_OBSOLESCENCE = [SHARED_FIELDS.functionalPercent, SHARED_FIELDS.economicPercent];
+
+const isAmount = (part: Exclude<Expression, number>) =>
+  part.kind === 'operation' || (part.kind === 'step' && part.style === 'money');
+
+/** The fields that these amounts take directly, and not by way of a factor. */
+const fieldsOfAmounts = (parts: Expression[]) => partsOf('input', parts, isAmount).map(({ field }) => field);
 
 /** An input with its symbol. One that only follows another is stated with the figure that it took. */
 function entryOf(part: Input, working: Working, subject: Stating): Entry {
@@ -59,19 +65,20 @@ export function inputFacts(method: MethodId, subject: Stating): Fact[] {
   const inputs = new Map(inputsInUse(working, valuation).map((part) => [part.field, part]));
   const entriesOf = (fields: Field[]) =>
     fields.filter((field) => inputs.has(field)).map((field) => entryOf(inputs.get(field)!, working, subject));
-  const rates = working.steps
-    .flatMap(({ formula }) => termsOf(formula))
-    .filter((term) => typeof term === 'object' && term.kind === 'rate');
+  const ofNewValue = fieldsOfAmounts(working.parts.slice(0, working.parts.indexOf(x)));
+  const ofValue = fieldsOfAmounts(working.parts.slice(-1)).filter((field) => !ofNewValue.includes(field));
   const purchase: Entry[] = [[t('field.boughtUsed'), t('report.yes')], ...entriesOf(OF_PURCHASE)];
 
   return stated([
-    ...entriesOf(OF_NEW_VALUE),
-    ...rates.map(({ of, symbol }): Entry => [
+    ...entriesOf(ofNewValue.filter((field) => !OF_PURCHASE.includes(field))),
+    ...partsOf('rate', working.parts, isAmount).map(({ of, symbol }): Entry => [
       `${t('field.rate')} (${symbol})`,
       rateText(valueIn(valuation, of) as string, subject),
     ]),
     ...(inputs.has(ASSET_FIELDS.acquisitionDate) ? purchase : []),
     [t('field.depreciation'), 'depreciation' in METHODS[method].fields && t(`method.${curve}`)],
-    ...entriesOf([...OF_EVERY_CURVE, ...Object.values<Field>(CURVES[curve].fields), ...OF_OBSOLESCENCE]),
+    ...entriesOf([
+      ...new Set([...OF_EVERY_CURVE, ...Object.values<Field>(CURVES[curve].fields), ...ofValue]),
+    ]),
   ]);
 }

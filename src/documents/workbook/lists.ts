@@ -1,4 +1,5 @@
 import { ASSET_FIELDS } from '../../core/fields/asset';
+import type { Field } from '../../core/fields/field';
 import {
   COMPARABLE_FIELDS,
   COST_LINE_FIELDS,
@@ -6,6 +7,7 @@ import {
   type Comparable,
   type CostLine,
 } from '../../core/fields/shared';
+import { METHODS } from '../../core/methods';
 import { MARKET_PRICE } from '../../core/methods/marketPrice';
 import { variablesOf } from '../../core/methods/regression';
 import { stepName } from '../../locales/describeStep';
@@ -18,18 +20,17 @@ import { ListSheet } from './listSheet';
 export function comparablesList(context: WorkbookContext): ListSheet<Comparable> {
   const { valuation, appraisal, locale } = context;
   const { t } = locale;
-  const { description, price, currency, sold, condition, adjustmentPercent } = COMPARABLE_FIELDS;
-  const variables = appraisal.selected.includes('regression')
-    ? variablesOf(valuation)
-    : ['ageYears' as const];
-  const isCompared = appraisal.selected.includes('comparison');
+  const { description, price, currency, sold, condition } = COMPARABLE_FIELDS;
+  const read = new Set(appraisal.selected.flatMap((id) => METHODS[id].rowFieldsIn?.(valuation) ?? []));
+  const variables = variablesOf(valuation).filter((variable) => read.has(COMPARABLE_FIELDS[variable]));
+  const leading: Field[] = [description, price, ...variables.map((variable) => COMPARABLE_FIELDS[variable])];
   const grades = whatItTakes(ASSET_FIELDS.condition, locale);
   const list = new ListSheet<Comparable>(
     {
       title: t('regression.comparables'),
       list: SHARED_FIELDS.comparables,
-      leading: [description, price, ...variables.map((variable) => COMPARABLE_FIELDS[variable])],
-      optional: [currency, sold, ...(isCompared ? [condition, adjustmentPercent] : [])],
+      leading,
+      optional: [currency, sold, ...read].filter((field) => !leading.includes(field)),
       headings: Object.fromEntries(
         variables.map((variable) => [variable, variableName(variable, valuation, locale)]),
       ),
@@ -38,7 +39,7 @@ export function comparablesList(context: WorkbookContext): ListSheet<Comparable>
     context,
   );
   list.notes.push(t('workbook.soldLegend'));
-  if (isCompared) list.notes.push(t('workbook.conditionLegend', { grades }));
+  if (read.has(condition)) list.notes.push(t('workbook.conditionLegend', { grades }));
   list.add({
     heading: stepName(MARKET_PRICE, locale),
     formula: list.guarded(MARKET_PRICE.formula, (formula) => onlyIf(belowLimit(formula), formula)),

@@ -12,6 +12,12 @@ import { comparablesList, costLinesList } from './lists';
 import { addRegression } from './regressionWorking';
 import { addLine, addWorking } from './workings';
 
+/** The workings that are more than a list of steps. */
+const OWN_WORKINGS: Partial<Record<MethodId, typeof addComparison>> = {
+  regression: addRegression,
+  comparison: addComparison,
+};
+
 /** Steps that the valuation does not call for are there too, so that filling in their inputs counts. */
 function wayOf(method: MethodId, valuation: Valuation) {
   const { rows, depreciationIn } = METHODS[method];
@@ -48,8 +54,8 @@ export function methodsSheets(context: WorkbookContext) {
     ];
     grid.add();
     grid.add(spanningCell([...new Set(names)].filter(Boolean).join(' · '), 'header'));
-    if (method === 'regression') return addRegression(grid, comparables!, context);
-    if (method === 'comparison') return addComparison(grid, comparables!, context);
+    const addOwn = OWN_WORKINGS[method];
+    if (addOwn) return addOwn(grid, comparables!, context);
     if (way) return addWorking(grid, way.working, context, costLines);
     return addLine(grid, t('step.value'), describeReason(results[method].reason!, locale), {
       value: DASH,

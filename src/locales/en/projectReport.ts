@@ -67,7 +67,7 @@ export const projectReport = {
     steps: 'Step by value of the line',
     liquidation:
       'A liquidation value is a percentage of the line, rounded by the same rule and never above the line. The percentage is the line’s own, or else its class’s, or else the project’s.',
-    withoutInterest: 'f = x if i = 0',
+    limitOf: { marstonAgg: 'f = x if i = 0' },
     lineValue: 'Value of the line',
     classes: 'Assumptions of each class',
     classesHint: 'They apply wherever a line shows no figure of its own.',

@@ -70,7 +70,7 @@ export const projectReport: Translation<typeof english> = {
     steps: 'Múltiplo según el valor del renglón',
     liquidation:
       'Un valor de liquidación es un porcentaje del renglón, redondeado con la misma regla y nunca mayor que este. El porcentaje es el del renglón o, en su defecto, el de su clase o el del proyecto.',
-    withoutInterest: 'f = x si i = 0',
+    limitOf: { marstonAgg: 'f = x si i = 0' },
     lineValue: 'Valor del renglón',
     classes: 'Supuestos de cada clase',
     classesHint: 'Se aplican siempre que el renglón no muestre una cifra propia.',

@@ -19,9 +19,11 @@ const paragraph = (...sentences: (string | false)[]) =>
 /** The steps from an age to a percent good. */
 function curveFormulas(curve: CurveId, locale: Locale): Fact {
   const steps = partsOf('step', [stepsOfCurve(CURVES[curve]).g], ({ kind }) => kind !== 'input');
-  const formulas = steps.map((step) => inSymbols(step, locale));
-  if (curve === 'marstonAgg') formulas.push(locale.t('projectReport.withoutInterest'));
-  const unbroken = formulas.map((formula) => formula.replace(/ /g, '\u00a0'));
+  const formulas = [
+    ...steps.map((step) => inSymbols(step, locale)),
+    locale.word(`projectReport.limitOf.${curve}`),
+  ];
+  const unbroken = formulas.filter(Boolean).map((formula) => formula.replace(/ /g, '\u00a0'));
   return { label: locale.t(`method.${curve}`), text: unbroken.join('\u2003·\u2003') };
 }
 
