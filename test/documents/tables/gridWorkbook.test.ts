@@ -96,6 +96,23 @@ describe.each(['xlsx', 'xls'])('an %s workbook', (type) => {
   });
 });
 
+/** With this many filled rows, which unpack in many pieces. */
+const longXlsx = (count) =>
+  editedXlsx(
+    '</sheetData>',
+    `${Array.from({ length: count - 1 }, (_, i) => `<row r="${i + 2}"><c r="A${i + 2}"><v>${i}</v></c></row>`).join('')}$&`,
+  );
+
+test('a sheet with as many lines as the limit is read whole', async () => {
+  expect((await read(longXlsx(LIMITS.tableLines)))[0].lines).toHaveLength(LIMITS.tableLines);
+});
+
+test('a sheet that is too long is refused before the rest of it is unpacked', async () => {
+  const zip = Buffer.from(longXlsx(2 * LIMITS.tableLines));
+  const damaged = Math.round(0.8 * zip.length);
+  expect(await refusalOf(zip.fill(0xff, damaged, damaged + 100))).toBe('tableTooLong');
+});
+
 test('a hidden row is kept, marked', async () => {
   const [{ lines }] = await read(workbook('xlsx', [[1], [2]], { sheet: { '!rows': [{ hidden: true }] } }));
   expect(lines.map(({ isHidden }) => isHidden)).toEqual([true, undefined]);

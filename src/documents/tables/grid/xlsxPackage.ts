@@ -4,7 +4,7 @@ import { LIMITS } from '../../../core/limits';
 import { Refusal } from '../../../core/refusal';
 import { stretch, type Steps } from '../../../core/steps';
 import { checkTableSize } from './buildGrid';
-import { partsOf, textsOf } from './zipParts';
+import { partsOf, textsOf, type Inspector } from './zipParts';
 
 const WORKBOOK_PART = /(?:^|[\\/])workbook[^\\/]*\.xml$/i;
 const SHEET_PART = /sheet[^.]*\.xml$/i;
@@ -18,19 +18,25 @@ const SHEET_COLUMNS = 16_384;
 const ROW = /<(?:\w+:)?row[\s>]/;
 const VALUE = /<(?:\w+:)?[vt](?: [^<>]*[^<>/])?>\s*[^<\s]/g;
 const SHORTEST_CELL = '<c><v>1</v></c>';
+/** Without a bound, a sheet of one endless row would take quadratic time. */
+const LONGEST_CARRIED_ROW = 65_536;
 /** From column AAA on. */
 const FAR_CELL = / r=["']([A-Z]{3,})(\d+)/g;
 /** SheetJS keeps a place for every column up to each row's last cell. This many take about 150 MB. */
 const FAR_PLACES = 15_000_000;
 
-/** Counts filled rows and their cells in a fraction of the time that parsing them takes. */
-function checkSheetSize(xml: string): void {
-  let lineCount = 0;
-  for (const row of xml.split(ROW)) {
-    if (row.search(VALUE) < 0) continue;
-    const mayBeTooWide = row.length > LIMITS.tableColumns * SHORTEST_CELL.length;
-    checkTableSize(++lineCount, mayBeTooWide ? row.match(VALUE)!.length : 0);
-  }
+/** Counts filled rows and their cells as they are unpacked. A sheet's stated range would count its empty ones too. */
+function sheetSizeChecker(): Inspector {
+  let [lineCount, unfinished] = [0, ''];
+  return (piece, isLast) => {
+    const rows = (unfinished + piece).split(ROW);
+    if (!isLast) unfinished = rows.pop()!.slice(-LONGEST_CARRIED_ROW);
+    for (const row of rows) {
+      if (row.search(VALUE) < 0) continue;
+      const mayBeTooWide = row.length > LIMITS.tableColumns * SHORTEST_CELL.length;
+      checkTableSize(++lineCount, mayBeTooWide ? row.match(VALUE)!.length : 0);
+    }
+  };
 }
 
 function checkFarCells(xml: string): void {
@@ -54,7 +60,6 @@ function checkColumnRanges(xml: string): void {
 }
 
 function leanSheet(xml: string): string {
-  checkSheetSize(xml);
   checkColumnRanges(xml);
   const lean = xml.replace(EMPTY_CELL_OR_LINK, '');
   checkFarCells(lean);
@@ -65,7 +70,10 @@ function leanSheet(xml: string): string {
 export function* repackedXlsx(zip: Uint8Array): Steps<Uint8Array> {
   const parts = partsOf(zip).filter(({ name }) => READ_PART.test(name));
   if (!parts.some(({ name }) => WORKBOOK_PART.test(name))) throw new Refusal({ id: 'notATable' });
-  const texts = yield* stretch(0, 0.8, textsOf(parts));
+  // The largest is the likeliest to be refused.
+  parts.sort((a, b) => b.originalSize - a.originalSize);
+  const inspectorFor = (name: string) => (SHEET_PART.test(name) ? sheetSizeChecker() : null);
+  const texts = yield* stretch(0, 0.8, textsOf(parts, inspectorFor));
   for (const [name, xml] of texts) if (SHEET_PART.test(name)) texts.set(name, leanSheet(xml));
   yield 0.85;
   return zipSync(Object.fromEntries([...texts].map(([name, xml]) => [name, strToU8(xml)])), { level: 0 });

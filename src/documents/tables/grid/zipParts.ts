@@ -52,31 +52,43 @@ export function partsOf(zip: Uint8Array): ZipPart[] {
   });
 }
 
+/** Is shown a part's text piece by piece, and may refuse it before the rest is unpacked. */
+export type Inspector = (piece: string, isLast: boolean) => void;
+
 /** Each part's text, by its name. A zip may understate its sizes, so they are measured as they come. */
-export function* textsOf(parts: ZipPart[]): Steps<Map<string, string>> {
+export function* textsOf(
+  parts: ZipPart[],
+  inspectorFor: (name: string) => Inspector | null,
+): Steps<Map<string, string>> {
   const texts = new Map<string, string>();
-  const total = sum(parts.map(({ size }) => size));
+  const total = 2 * sum(parts.map(({ size }) => size));
   let [taken, unpacked] = [0, 0];
   for (const { name, compression, packed, checksum } of parts) {
-    const pieces: string[] = [];
+    const pieces: { bytes: Uint8Array; text: string }[] = [];
+    const inspect = inspectorFor(name);
     let decoder: InstanceType<typeof TextDecoder> | undefined;
-    // Only a stream that packs works out a checksum.
-    const summed = Object.assign(new ZipPassThrough(name), { ondata() {} });
     const stream = compression ? new UnzipInflate() : new UnzipPassThrough();
-    stream.ondata = (error, piece, isLast) => {
+    stream.ondata = (error, bytes, isLast) => {
       if (error) throw error;
-      checkUnpackedSize((unpacked += piece.length));
-      summed.push(piece, isLast);
-      decoder ??= new TextDecoder(getBOMEncoding(piece) ?? 'utf-8');
-      pieces.push(decoder.decode(piece, { stream: !isLast }));
+      checkUnpackedSize((unpacked += bytes.length));
+      decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8');
+      const text = decoder.decode(bytes, { stream: !isLast });
+      inspect?.(text, isLast);
+      pieces.push({ bytes, text });
     };
     const unread = split(packed, PIECE_BYTES);
     for (const [i, piece] of unread.entries()) {
       stream.push(piece, i === unread.length - 1);
       yield (taken += piece.length) / total;
     }
+    // The checksum takes longer than unpacking, so no refusal waits for it. Only a stream that packs works one out.
+    const summed = Object.assign(new ZipPassThrough(name), { ondata() {} });
+    for (const [i, { bytes }] of pieces.entries()) {
+      summed.push(bytes, i === pieces.length - 1);
+      yield (taken += Math.floor(packed.length / pieces.length)) / total;
+    }
     if (summed.crc >>> 0 !== checksum) throw new Refusal({ id: 'workbookDamaged' });
-    texts.set(name, pieces.join(''));
+    texts.set(name, pieces.map(({ text }) => text).join(''));
   }
   return texts;
 }
