@@ -7,7 +7,7 @@ import { Pair, Panel } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import { MEMBERSHIP_FIELDS } from '../../../core/fields/membership';
 import type { AssetClass } from '../../../core/projects/project';
-import { fold } from '../../../core/text';
+import { holdsEveryWord } from '../../../core/text';
 import { className } from '../../../locales/describeProject';
 
 const { tag, quantity, classId, sighting, exclusionReason, inRegister, bookValue } = MEMBERSHIP_FIELDS;
@@ -36,7 +36,7 @@ function ClassChoice({ form, classes }: { form: Form; classes: AssetClass[] }) {
                     onChange(one?.id ?? null);
                   },
                 }))
-                .filter(({ name }) => fold(name).includes(fold(search)))
+                .filter(({ name }) => holdsEveryWord(name, search))
             }
           />
         </Dialog>

@@ -5,7 +5,7 @@ import { IconButton, type IconButtonSpec } from '../../../components/layout';
 import { useStack } from '../../../context/routes';
 import { useLocale } from '../../../context/settings';
 import { CLASS_FIELDS, type AssetClass } from '../../../core/projects/project';
-import { fold } from '../../../core/text';
+import { holdsEveryWord } from '../../../core/text';
 import { className } from '../../../locales/describeProject';
 import { ActionMenu } from '../../library/ActionMenu';
 import { RemovalQuestion } from './RemovalQuestion';
@@ -48,7 +48,7 @@ export function ClassActions({ onRemove, ...of }: ClassProps & { onRemove(into: 
         isOn: false,
         onPress: () => setStage({ into }),
       }))
-      .filter(({ name }) => fold(name).includes(fold(search.trim())));
+      .filter(({ name }) => holdsEveryWord(name, search));
 
   return (
     <>

@@ -5,7 +5,7 @@ import { SearchedChoices } from '../../../components/fields/SearchedChoices';
 import { FigureLine, Panel } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import { gapsIn } from '../../../core/projects/periods';
-import { fold } from '../../../core/text';
+import { holdsEveryWord } from '../../../core/text';
 import type { FoundSeries } from '../../../documents/tables/indices/types';
 import { describeFigures, describeGaps } from './describeSeries';
 
@@ -34,7 +34,7 @@ function SeriesPicker({ all, found, onChange }: FoundSeriesProps) {
             noMatch={t('indices.noMatch')}
             rowsFor={(search) =>
               [...all.entries()]
-                .filter(([, { name, sheet }]) => fold(`${name} ${sheet}`).includes(fold(search.trim())))
+                .filter(([, { name, sheet }]) => holdsEveryWord(`${name} ${sheet}`, search))
                 .map(([place, one]) => ({
                   id: String(place),
                   name: nameOf(one),
