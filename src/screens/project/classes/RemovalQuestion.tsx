@@ -40,8 +40,8 @@ export function RemovalQuestion({ project, assetClass, into, onConfirm, onDismis
   );
   return (
     <Dialog
-      title={t(`assetClass.${kind}Question`, names)}
-      text={hasAssets ? t(`assetClass.${kind}Hint`, names) : t('assetClass.noAssets')}
+      title={t(`assetClass.${kind}Question`)}
+      text={`${t(`assetClass.${kind}Outcome`, names)} ${t(hasAssets ? `assetClass.${kind}Hint` : 'assetClass.noAssets')}`}
       confirm={{
         label: t(into ? 'assetClass.merge' : 'action.delete'),
         colour: into ? 'blue' : 'red',
