@@ -134,9 +134,8 @@ const decoyOf = (part, key) => {
   if (key === 'override') return part ? null : [];
   if (part === null && FIELDS[key]?.kind === 'figure' && !/extraVar|yearMade/i.test(key)) return 3;
   if (part === null && typeof options?.[0] === 'number') return options[0];
-  if (key === 'sold') return !part;
-  // The year made decides whether Indexation waits for an answer.
-  if (typeof part === 'number' && key !== 'yearMade') return part * 0.75 + 0.5;
+  if (key === 'sold' || key === 'boughtUsed') return !part;
+  if (typeof part === 'number') return part * 0.75 + 0.5;
   if (key === 'valuationDate') return '2031-05-05';
   if (Array.isArray(part)) return part.map((one) => decoyOf(one));
   if (part === null || typeof part !== 'object') return part;

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { appraise } from '../../src/core/appraise';
-import { withRemainingLife } from '../../src/core/edits';
+import { withAsset, withParams, withRemainingLife } from '../../src/core/edits';
 import { NO_APPRAISER } from '../../src/core/settings';
 import { subjectOf } from '../../src/documents/facts';
 import { layOutWorkbook } from '../../src/documents/workbook/buildWorkbook';
@@ -229,6 +229,29 @@ test('the form of the fit, the condition when bought and the condition factor fo
       edit,
     ]);
   }
+});
+
+test('whether it was bought used is answered in the workbook', () => {
+  const byHelio = withParams(marketCase('Bought used'), 'indexation', { depreciation: 'helio' });
+  const answered = (boughtUsed, asset) =>
+    withAsset(withParams({ ...byHelio, roundingMode: 'none' }, 'indexation', { boughtUsed }), asset);
+  const answer = (value) => input('Bought used', value);
+  const undated = answered(null, { acquisitionDate: null });
+  const [ifUsed, ifNew] = [31785.69, 21071.06];
+  const cases = [
+    [ifNew, answered(true), answer(0)],
+    [ifUsed, answered(false), answer(1)],
+    ['—', answered(null)],
+    [ifUsed, answered(null), answer(1)],
+    [ifNew, answered(null), answer(0)],
+    ['—', answered(true), answer(null)],
+    ['—', answered(true), answer('yes')],
+    [ifNew, undated],
+    ['—', undated, answer(1)],
+    [ifUsed, undated, answer(1), input('Acquisition date', 2022)],
+    [ifNew, answered(false), input('Condition when bought', 9)],
+  ];
+  expect(finalValuesOf(...cases.map(([, ...typing]) => typing))).toEqual(cases.map(([value]) => value));
 });
 
 test('an adopted value is rounded half-up to the cent, as in the app', () => {

@@ -9,6 +9,7 @@ import {
   termsFacts,
   type DocumentSubject,
 } from '../facts';
+import { withBoughtUsed } from './boughtUsed';
 import { constantsSheet } from './constantsSheet';
 import { Grid, spanningCell, textCell } from './grid';
 import { inputsSheet } from './inputsSheet';
@@ -39,7 +40,8 @@ function factsSheet(subject: DocumentSubject): Grid {
 export function layOutWorkbook(subject: DocumentSubject): Grid[] {
   const { selected } = subject.appraisal;
   const names = new Set<string>();
-  const constants = constantsSheet(constantsInUse(selected, subject), subject.locale, names);
+  const answered = { ...subject, valuation: withBoughtUsed(subject.valuation, true) };
+  const constants = constantsSheet(constantsInUse(selected, answered), subject.locale, names);
   const rates = ratesSheet(subject, names);
   const tables = { ...subject, constants: constants.names, rateIn: rates.rateIn };
   const { grid: inputsGrid, inputs } = inputsSheet(tables, names);

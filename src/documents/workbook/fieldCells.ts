@@ -33,6 +33,8 @@ export function enteredCell(field: Field, value: unknown): GridCell {
   // As a date, a year or a month would claim to be its first day.
   if (format === 'date' && isPeriod(value))
     return Number(value) ? inputCell(Number(value)) : textCell(value as string, 'input');
+  // Where a year may be typed, the format of a date would show 2022 as a day of 1905.
+  if (field.isPartial && value === null) return inputCell(null);
   if (typeof value === 'string')
     return format === 'date'
       ? inputCell(Date.parse(value) / DAY_MS + EPOCH_SERIAL, format)

@@ -1,11 +1,11 @@
 import { AGE, USEFUL_LIFE } from '../../core/age';
-import { isPeriod } from '../../core/days';
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import type { Field, FigureRule } from '../../core/fields/field';
 import { SHARED_FIELDS } from '../../core/fields/shared';
 import { valueIn } from '../../core/fields/valueIn';
 import { evaluate } from '../../core/formulas/evaluate';
 import {
+  input,
   termsOf,
   type Expression,
   type Input,
@@ -15,11 +15,13 @@ import {
 } from '../../core/formulas/expression';
 import { max, minus, written } from '../../core/formulas/operators';
 import { METHODS } from '../../core/methods';
+import { LATE_AFTER_YEARS } from '../../core/methods/indexation';
 import { fieldText, labelOf, unitOf } from '../../locales/describeField';
 import { capitalised, describeRange } from '../../locales/describeReason';
 import { stepName } from '../../locales/describeStep';
 import type { Locale } from '../../locales/locale';
 import type { DocumentSubject } from '../facts';
+import { answerIn, whenUnanswered } from './boughtUsed';
 import type { ConstantNames } from './constantsSheet';
 import { enteredCell, formatOfField } from './fieldCells';
 import { allOf, lookedUp, onlyIf, orDash, within } from './formulas';
@@ -117,7 +119,7 @@ export function inputsSheet(
       enteredCells.set(field, grid.reference(cell));
       const own =
         field.kind === 'day'
-          ? isPeriod(valueIn(valuation, field))
+          ? field.isPartial
             ? orDash(`IF(N(${cell})>2999,YEAR(${cell}),VALUE(LEFT(${cell},4)))`)
             : onlyIf(`ISNUMBER(${cell})`, orDash(`YEAR(${cell})`))
           : within(field, cell, ...(bound ? [`${cell}<=${bound}`] : []));
@@ -185,6 +187,23 @@ export function inputsSheet(
       t('workbook.currencyLegend'),
     );
 
+  /** Comes after the age, which asks for the year made. */
+  function addBoughtUsed(): string {
+    const { boughtUsed } = INDEXATION;
+    const label = labelOf(boughtUsed, locale);
+    const blank = whenUnanswered(
+      cellOf(input(ASSET_FIELDS.acquisitionDate)),
+      enteredCells.get(ASSET_FIELDS.yearMade)!,
+    );
+    return addRow(
+      label,
+      label,
+      enteredCell(boughtUsed, valueIn(valuation, boughtUsed)),
+      (cell) => formulaCell(`IF(ISBLANK(${cell}),${blank},${within(boughtUsed, cell)})`, answerIn(valuation)),
+      `${t('workbook.yesOrNo')}. ${t('workbook.remarkOn.boughtUsed', { years: LATE_AFTER_YEARS })}`,
+    );
+  }
+
   const added = new Map<Field | Step, string>();
   function cellOf(term: Term): string {
     if (typeof term === 'number') return String(term);
@@ -205,6 +224,7 @@ export function inputsSheet(
       ref: formulaOf(expression),
       value: evaluate(expression, valuation),
     }),
+    addBoughtUsed,
     addSwitch: (label, isOn) =>
       addRow(
         label,
@@ -223,6 +243,7 @@ interface Inputs {
   cellsOf(field: Field): { entered: string; used: string };
   /** Adds a choice of yes or no, and gives its name. */
   addSwitch(label: string, isOn: boolean): string;
+  addBoughtUsed(): string;
 }
 
 /** What each calculating sheet is built from. */

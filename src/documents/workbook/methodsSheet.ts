@@ -5,6 +5,7 @@ import type { Valuation } from '../../core/valuation';
 import { describeReason } from '../../locales/describeReason';
 import { fullMethodName } from '../../locales/names';
 import { DASH } from '../../locales/printNumber';
+import { withBoughtUsed } from './boughtUsed';
 import { addComparison } from './comparisonWorking';
 import { Grid, spanningCell } from './grid';
 import type { WorkbookContext } from './inputsSheet';
@@ -19,10 +20,13 @@ const OWN_WORKINGS: Partial<Record<MethodId, typeof addComparison>> = {
 };
 
 /** Steps that the valuation does not call for are there too, so that filling in their inputs counts. */
-function wayOf(method: MethodId, valuation: Valuation) {
+function wayOf(method: MethodId, valuation: Valuation, isBoughtUsed = true) {
   const { rows, depreciationIn } = METHODS[method];
   const isConvertible = rows || valuation.exchangeRates.length > 0;
-  return depreciationIn?.(valuation, { isObsolete: true, ...(isConvertible && { isConverted: true }) });
+  return depreciationIn?.(withBoughtUsed(valuation, isBoughtUsed), {
+    isObsolete: true,
+    ...(isConvertible && { isConverted: true }),
+  });
 }
 
 /** The input most often changed heads its sheet, with its currency. */
@@ -47,16 +51,16 @@ export function methodsSheets(context: WorkbookContext) {
 
   function addMethod(method: MethodId): string {
     const way = wayOf(method, valuation);
-    const names = [
-      fullMethodName(method, valuation.params, locale),
-      way && t(`method.${way.curve}`),
-      method === 'indexation' && valuation.params.indexation.boughtUsed && t('field.boughtUsed'),
-    ];
+    const names = [fullMethodName(method, valuation.params, locale), way && t(`method.${way.curve}`)];
     grid.add();
     grid.add(spanningCell([...new Set(names)].filter(Boolean).join(' · '), 'header'));
     const addOwn = OWN_WORKINGS[method];
     if (addOwn) return addOwn(grid, comparables!, context);
-    if (way) return addWorking(grid, way.working, context, costLines);
+    if (way)
+      return addWorking(grid, way.working, context, {
+        costLines,
+        boughtNew: wayOf(method, valuation, false)!.working,
+      });
     return addLine(grid, t('step.value'), describeReason(results[method].reason!, locale), {
       value: DASH,
       format: 'figure',

@@ -1,10 +1,18 @@
 import type { CostLine } from '../../core/fields/shared';
 import { evaluate } from '../../core/formulas/evaluate';
-import { partsOf, termsOf, type Expression, type Term, type Total } from '../../core/formulas/expression';
+import {
+  partsOf,
+  termsOf,
+  type Expression,
+  type Step,
+  type Term,
+  type Total,
+} from '../../core/formulas/expression';
 import { written } from '../../core/formulas/operators';
 import { workingOf, type Working } from '../../core/formulas/working';
 import { isReason } from '../../core/reasons';
 import { inSymbols, stepName } from '../../locales/describeStep';
+import { answerIn, stepsWhenBought } from './boughtUsed';
 import { formatOfField, formatOfStep } from './fieldCells';
 import { allOf, boundsOf, lookedUp, onlyIf, orDash } from './formulas';
 import { formulaCell, textCell, type Grid, type GridCell, type Live } from './grid';
@@ -58,16 +66,23 @@ function given(
   }
 }
 
+interface WorkingOptions {
+  costLines?: ListSheet<CostLine>;
+  /** The same working for an asset that was bought new. */
+  boughtNew?: Working;
+}
+
 /**
  * Adds the figures that a working is given, and then its steps, which show a dash until all of those are there,
  * and from any step that is out of its bounds. Gives the last step's cell.
  */
 export function addWorking(
   grid: Grid,
-  { steps }: Working,
+  working: Working,
   context: WorkbookContext,
-  costLines?: ListSheet<CostLine>,
+  { costLines, boughtNew = working }: WorkingOptions = {},
 ): string {
+  const { steps } = working;
   const { valuation, locale, inputs, constants } = context;
   const cells = new Map<Term, string>();
   const cellOf = (term: Term): string =>
@@ -77,20 +92,46 @@ export function addWorking(
       : inputs.live(term).ref);
   const formulaOf = (expression: Expression) => written(expression, 'cell', cellOf);
 
-  const first = grid.next;
-  let hasFigure = true;
-  for (const term of new Set(steps.flatMap(({ formula }) => termsOf(formula)))) {
-    if (typeof term === 'number' || term.kind === 'constant') continue;
-    const figure = given(term, context, costLines);
-    if (!figure) continue;
-    hasFigure &&= !isReason(figure.value);
-    cells.set(
-      term,
-      addLine(grid, figure.label, term.symbol ?? '', formulaCell(figure.ref, figure.value, figure.format)),
-    );
+  /** Gives the condition that each figure is there, and whether the app finds so. */
+  function addGiven(to: readonly Step[], first = grid.next) {
+    let isMet = true;
+    for (const term of to.flatMap(({ formula }) => termsOf(formula))) {
+      if (typeof term === 'number' || term.kind === 'constant' || cells.has(term)) continue;
+      const figure = given(term, context, costLines);
+      if (!figure) continue;
+      isMet &&= !isReason(figure.value);
+      cells.set(
+        term,
+        addLine(grid, figure.label, term.symbol ?? '', formulaCell(figure.ref, figure.value, figure.format)),
+      );
+    }
+    return { condition: `COUNT(C${first}:C${grid.next - 1})=${grid.next - first}`, isMet };
   }
-  const isComplete = `COUNT(C${first}:C${grid.next - 1})=${grid.next - first}`;
-  let mayGoOn = `${addCheck(grid, locale.t('workbook.ready'), [isComplete], hasFigure)}=1`;
+
+  const whenBought = stepsWhenBought(working);
+  const answer = answerIn(valuation);
+
+  /** Whether it was bought used, and the figures that are needed only if so. */
+  function addPurchase() {
+    const used = formulaCell(inputs.addBoughtUsed(), answer);
+    const isNew = `${addLine(grid, locale.t('field.boughtUsed'), locale.t('workbook.yesOrNo'), used)}=0`;
+    const { condition, isMet } = addGiven(whenBought, grid.next - 1);
+    return { isNew, condition: `OR(${isNew},${condition})`, isMet: answer === 0 || (answer === 1 && isMet) };
+  }
+
+  const always = addGiven(steps.filter((step) => !whenBought.includes(step)));
+  const purchase = whenBought.length > 0 ? addPurchase() : null;
+  const needs = purchase ? [always, purchase] : [always];
+  let hasFigure = needs.every(({ isMet }) => isMet);
+  const conditions = needs.map(({ condition }) => condition);
+  const isReady = `${addCheck(grid, locale.t('workbook.ready'), conditions, hasFigure)}=1`;
+  let mayGoOn = isReady;
+
+  /** An asset that was bought new had all of its value then, and takes no step to find that. */
+  function ifBoughtNew(step: Step) {
+    if (whenBought.includes(step)) return step === whenBought.at(-1) ? 1 : '';
+    return evaluate(boughtNew.steps.find(({ symbol }) => symbol === step.symbol) ?? step, valuation);
+  }
 
   const mayOverflow = partsOf(
     'step',
@@ -100,14 +141,17 @@ export function addWorking(
     const formula = formulaOf(step.formula);
     const bounds = boundsOf(step, formula, formulaOf);
     const bounded = bounds.length > 0 ? onlyIf(allOf(...bounds), formula) : formula;
-    const found = evaluate(step, valuation);
+    const guarded = onlyIf(mayGoOn, mayOverflow.includes(step) ? orDash(bounded) : bounded);
+    const found = answer === 0 ? ifBoughtNew(step) : evaluate(step, valuation);
     hasFigure &&= !isReason(found);
     const cell = addLine(
       grid,
       stepName(step, locale),
       [inSymbols(step, locale), locale.word(`workbook.remarkOn.${step.name}`)].filter(Boolean).join('\n'),
       formulaCell(
-        onlyIf(mayGoOn, mayOverflow.includes(step) ? orDash(bounded) : bounded),
+        whenBought.includes(step)
+          ? `IF(${allOf(isReady, purchase!.isNew)},${ifBoughtNew(step) || '""'},${guarded})`
+          : guarded,
         hasFigure && found,
         formatOfStep(step),
         step.name === 'value' ? 'amount' : 'plain',

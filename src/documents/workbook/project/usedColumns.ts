@@ -2,8 +2,8 @@ import { ASSET_FIELDS } from '../../../core/fields/asset';
 import type { Field } from '../../../core/fields/field';
 import { input, partsOf, rateFor } from '../../../core/formulas/expression';
 import { METHODS } from '../../../core/methods';
-import { isAcquiredLate, LATE_AFTER_YEARS } from '../../../core/methods/indexation';
 import { VALUATION_FIELDS } from '../../../core/valuation';
+import { answerIn, whenUnanswered } from '../boughtUsed';
 import { allOf, NO_FIGURE, onlyIf } from '../formulas';
 import {
   CLASS_SOURCES,
@@ -62,11 +62,6 @@ function costColumns(context: AssetsContext): AssetColumn[] {
   const own = (key: string) => assets.cell(ownKey(key));
   const used = (field: Field, follow?: () => string) => usedColumn(input(field), context, follow);
   const isIndexed = isFrom(['indexedCost'], context);
-  const isLate = () =>
-    allOf(
-      `COUNT(${own('acquisitionDate')},${own('yearMade')})=2`,
-      `N(${own('acquisitionDate')})-N(${own('yearMade')})>=${LATE_AFTER_YEARS}`,
-    );
   return [
     onlyWhere(
       isFrom(['newValue'], context),
@@ -86,11 +81,8 @@ function costColumns(context: AssetsContext): AssetColumn[] {
     ...indexColumns(context),
     onlyWhere(isFrom(['newValue', 'indexedCost'], context), rateColumn(context, isIndexed)),
     onlyWhere(isIndexed, {
-      ...used(INDEXATION.boughtUsed, () => `IF(${isLate()},${NO_FIGURE},0)`),
-      value({ resolved }) {
-        const { boughtUsed } = resolved.params.indexation;
-        return boughtUsed === null && isAcquiredLate(resolved) ? null : Number(boughtUsed);
-      },
+      ...used(INDEXATION.boughtUsed, () => whenUnanswered(own('acquisitionDate'), own('yearMade'))),
+      value: ({ resolved }) => answerIn(resolved),
     }),
     onlyWhere(
       isBoughtUsed(context),
