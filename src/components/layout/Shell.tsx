@@ -1,6 +1,5 @@
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { MEASURE, PALETTE, SPACE } from '../../constants/tokens';
 import { SaveFailure } from '../feedback/SaveFailure';
 import { ToastOutlet } from '../feedback/toasts';
@@ -8,6 +7,7 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { AfterFirstFrame } from './AfterFirstFrame';
 import { layouts } from './layouts';
 import { GivesWay } from './GivesWay';
+import { SafeFrame } from './SafeFrame';
 import { Scroller } from './Scroller';
 import { TopBar, type TopBarProps } from './TopBar';
 import { RevealContext, usePageScroll, type Reveal } from './usePageScroll';
@@ -33,7 +33,7 @@ export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
 
   return (
     <RevealContext value={reveal}>
-      <SafeAreaView style={styles.frame}>
+      <SafeFrame style={styles.frame}>
         <AboveKeyboard style={layouts.fill}>
           <GivesWay role="banner" style={styles.header}>
             <TopBar {...top} />
@@ -59,7 +59,7 @@ export function Shell({ children, bar, isFixed, ref, ...top }: ShellProps) {
             </GivesWay>
           ) : null}
         </AboveKeyboard>
-      </SafeAreaView>
+      </SafeFrame>
     </RevealContext>
   );
 }

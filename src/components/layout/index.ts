@@ -10,6 +10,7 @@ export * from './layouts';
 export * from './Pager';
 export * from './Panel';
 export * from './PhotoImage';
+export * from './SafeFrame';
 export * from './Scroller';
 export * from './Shell';
 export * from './TopBar';

@@ -11,9 +11,9 @@ import {
   IconButton,
   layouts,
   LinkButton,
+  SafeFrame,
   Scroller,
 } from '../../components/layout';
-import { SafeFrame } from '../../components/layout/SafeFrame';
 import { PALETTE, SPACE } from '../../constants/tokens';
 import type { RouteProps } from '../../context/routes';
 import { useLocale } from '../../context/settings';
