@@ -1,9 +1,11 @@
+import fc from 'fast-check';
 import { withParams } from '../../src/core/edits';
 import { chosenTotal } from '../../src/core/merging/chosenTotal';
 import { mergeProjects } from '../../src/core/merging/mergeProjects';
-import { allAssets, assetIn } from '../../src/core/projects/assetList';
+import { allAssets, assetIn, assetListOf } from '../../src/core/projects/assetList';
 import { totalsOf } from '../../src/core/projects/totals';
 import { withSplit } from '../../src/core/visit/split';
+import { SEEDED } from '../support/arbitraries';
 import { machineShop } from '../support/cases';
 import { edit, on, remove, set, settle } from '../support/projectEdits';
 
@@ -127,4 +129,73 @@ test('a line that one side split and deleted, and the other edited, comes back w
     Array(2).fill([welders.quantity, 0]),
   );
   expect([settle(a, b, 'mine'), settle(b, a, 'theirs')].map(unitsIn)).toEqual(Array(2).fill([0, 3]));
+});
+
+test('where both split a line, a cost that one corrected is no choice, and a share of a cent is', () => {
+  const [a, b] = [
+    edit(machineShop, split),
+    edit(machineShop, cost(welders, 1000), splitOff(welders, worn, 1, 4)),
+  ];
+  const { project, conflicts } = mergeProjects(a, b);
+  expect([costOf(project, welders), costOf(project, poor)]).toEqual([1000, 1000]);
+  expect(keysOf(conflicts)).toEqual([`${welders.id}/quantity`]);
+
+  const uneven = edit(machineShop, cost(welders, 10.005));
+  const shared = mergeProjects(edit(uneven, splitOff(welders, worn, 2, 4)), edit(uneven, split));
+  expect([costOf(shared.project, welders), costOf(shared.project, worn)]).toEqual([10.005, 10.005]);
+  expect(keysOf(shared.conflicts)).toContain(`${welders.id}/indexation.historicalCost`);
+});
+
+test('a part that lost and is then chosen after all takes the corrections that it missed', () => {
+  const [a, b] = [edit(machineShop, splitOff(welders, worn, 1, 4)), edit(machineShop, split)];
+  const mine = edit(settle(a, b, 'mine'), cost(welders, 1000));
+  const theirs = settle(b, a, 'mine');
+  for (const project of [settle(mine, theirs, 'theirs'), settle(theirs, mine, 'mine')])
+    expect([costOf(project, welders), costOf(project, poor)]).toEqual([1000, 1000]);
+});
+
+test('however three people split and merge, every unit has the latest cost and life that one of them gave', () => {
+  const correction = (figure) => (project) =>
+    allAssets(project.assets).reduce(
+      (soFar, line) => set(line, { usefulLifeYears: figure })(cost(line, figure)(soFar)),
+      project,
+    );
+  const start = correction(1)({
+    ...machineShop,
+    classes: [],
+    indexSeries: [],
+    assets: assetListOf([{ ...welders, quantity: 24 }]),
+  });
+  const person = fc.nat(2);
+  const step = fc.oneof(
+    { weight: 1, arbitrary: fc.constant({ person: 0 }) },
+    { weight: 3, arbitrary: fc.record({ person, place: fc.nat(5) }) },
+    { weight: 5, arbitrary: fc.record({ person, from: person, side: fc.constantFrom('mine', 'theirs') }) },
+  );
+  fc.assert(
+    fc.property(fc.array(step, { minLength: 15, maxLength: 30 }), (steps) => {
+      const people = [0, 1, 2].map(() => ({ project: start, latest: 1 }));
+      steps.forEach(({ person: at, place, from, side }, i) => {
+        const [own, other] = [people[at], people[from]];
+        if (other) {
+          own.project = settle(own.project, other.project, side);
+          own.latest = Math.max(own.latest, other.latest);
+          expect(mergeProjects(own.project, other.project)).toMatchObject({ incoming: [], conflicts: [] });
+        } else if (place === undefined) own.project = edit(own.project, correction(++own.latest));
+        else {
+          const lines = allAssets(own.project.assets);
+          const line = lines[place % lines.length];
+          own.project = edit(
+            own.project,
+            splitOff(line, { id: `part-${i}` }, Math.ceil(line.quantity / 3), 5),
+          );
+        }
+        const units = allAssets(own.project.assets).flatMap(({ quantity, asset, params }) =>
+          Array(quantity).fill(`${params.indexation.historicalCost} ${asset.usefulLifeYears}`),
+        );
+        expect(units).toEqual(Array(24).fill(`${own.latest} ${own.latest}`));
+      });
+    }),
+    { ...SEEDED, numRuns: 100 },
+  );
 });

@@ -3,7 +3,9 @@ import type { History } from '../fields/history';
 import { groupedBy } from '../groupedBy';
 import { allAssets, assetIn } from '../projects/assetList';
 import type { Project } from '../projects/project';
+import { sum } from '../statistics/summary';
 import type { Valuation } from '../valuation';
+import { unitsIn } from '../visit/split';
 import { unseenBy } from './history';
 import type { Difference } from './mergeRecord';
 import { ASSET, withFieldsOf } from './units';
@@ -11,8 +13,15 @@ import { ASSET, withFieldsOf } from './units';
 /** The unit that holds a line's quantity and its parts. */
 const SPLIT = 'quantity';
 const FINDINGS = ['sighting', 'condition'];
-/** A split can move the cost by less than a cent. */
-const SET_BY_SPLIT = [...FINDINGS, 'indexation.historicalCost'];
+
+/** A split can move a line's cost by a cent or so. Two versions that are further apart were corrected. */
+function setBySplits(...versions: [Valuation, Valuation]): string[] {
+  const [one, other] = [versions[0].params.indexation, versions[1].params.indexation];
+  const apart = Math.abs(Number(one.historicalCost) - Number(other.historicalCost));
+  const isShare =
+    one.currency === other.currency && apart < sum(versions.map((line) => 0.02 / unitsIn(line)));
+  return isShare ? [...FINDINGS, 'indexation.historicalCost'] : FINDINGS;
+}
 
 const isUnit = ({ key, ownerId }: Difference, name: string) => key === `${ownerId}/${name}`;
 
@@ -22,7 +31,10 @@ export const isOverSplit = (difference: Difference): boolean =>
 
 /** What a split sets on the line that it shrinks is true only of the units that this split left there. */
 export const isSetBySplit = (difference: Difference): boolean =>
-  SET_BY_SPLIT.some((name) => isUnit(difference, name));
+  difference.kind === ASSET &&
+  setBySplits(difference.mine as Valuation, difference.theirs as Valuation).some((name) =>
+    isUnit(difference, name),
+  );
 
 /** A project's lines that were split, those deleted since among them. */
 export const splitLinesOf = ({ assets, deletedAssets }: Project) =>
@@ -69,11 +81,14 @@ export function* partsEditedWhole(splitter: Project, other: Project, otherHistor
     if (edits.length === 0 || !touches(ofLine, SPLIT)) continue;
 
     const fields = ASSET.units.flatMap((unit) => (touches(edits, unit.name) ? unit.fields : []));
-    const alwaysAsked = (touches(ofWhole, SPLIT) ? SET_BY_SPLIT : FINDINGS).map((of) => ({ of, stamp: '' }));
+    const alwaysAsked = (whole && touches(ofWhole, SPLIT) ? setBySplits(line, whole) : FINDINGS).map(
+      (of) => ({ of, stamp: '' }),
+    );
     const inherited = new Map(partsOnlyIn(line, whole).map(({ id }) => [id, [...ofLine, ...alwaysAsked]]));
     for (const [id, earlier] of inherited) {
       const part = assetIn(splitter.assets, id);
-      if (!part || otherHistories.has(id)) continue;
+      // A part whose split lost on the other side is on record there without a history, and missed its edits too.
+      if (!part || assetIn(other.assets, id) || otherHistories.get(id)?.length) continue;
       const rivals = [...earlier, ...unseenBy(history, part.changes)];
       for (const further of part.splitInto) inherited.set(further.id, rivals);
       yield { part, rivals, edits, edited: whole && withFieldsOf(ASSET, part, whole, fields) };
