@@ -2,7 +2,7 @@ import { input } from '../../core/formulas/expression';
 import { shareFieldOf } from '../../core/liquidation';
 import type { MethodId } from '../../core/methods';
 import { isReason } from '../../core/reasons';
-import { roundAverage, toCents } from '../../core/rounding';
+import { roundAverage, roundProduct } from '../../core/rounding';
 import { keptByAppraiser } from '../../core/unconfirmed';
 import { ADOPTION_FIELDS, VALUATION_FIELDS } from '../../core/valuation';
 import { describeReason } from '../../locales/describeReason';
@@ -32,7 +32,7 @@ function addAdoption(grid: Grid, reason: string, { locale, inputs, constants }: 
     grid,
     locale.t('adopted.flag'),
     onlyIf(`ISNUMBER(${ref})`, inCents(ref, constants)),
-    isReason(value) ? null : toCents(value),
+    isReason(value) ? null : roundProduct(value, 1, 'none'),
   );
   const reasonRow = grid.add(textCell(locale.t('field.adoptedReason')), spanningCell(reason, 'input'));
   return onlyIf(`TRIM(CLEAN(B${reasonRow}))<>""`, adopted);
