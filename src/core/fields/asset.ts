@@ -1,5 +1,6 @@
 import { yearOf } from '../days';
 import { LIMITS } from '../limits';
+import { reason, type Reason } from '../reasons';
 import {
   choice,
   day,
@@ -11,6 +12,7 @@ import {
   orNull,
   preset,
   rows,
+  type Figure,
   type Values,
 } from './field';
 import { EARLIEST_YEAR } from './rules';
@@ -25,6 +27,13 @@ export const DETAIL_FIELDS = fieldsOf('details', {
   value: line({ name: 'detailValue' }),
 });
 
+function checkAcquisition(acquired: string, valuationDate: string, yearMade: Figure) {
+  if (acquired > valuationDate) return 'afterValuation';
+  // A model is on sale from the year before the one that it is named for.
+  const isEarly = typeof yearMade === 'number' && yearOf(acquired) < yearMade - 1;
+  return isEarly && yearMade <= yearOf(valuationDate) ? 'beforeMade' : null;
+}
+
 /** In the order of the documents' technical sheet. */
 export const ASSET_FIELDS = fieldsOf('asset', {
   type: preset(['vehicle', 'machine', 'equipment'], { words: 'assetType' }),
@@ -37,12 +46,8 @@ export const ASSET_FIELDS = fieldsOf('asset', {
     day({
       symbol: 'Y₀',
       isPartial: true,
-      check(acquired: string, { valuationDate, yearMade }) {
-        if (acquired > valuationDate) return 'afterValuation';
-        const isYearKnown = typeof yearMade === 'number' && yearMade <= yearOf(valuationDate);
-        // A model is on sale from the year before the one that it is named for.
-        return isYearKnown && yearOf(acquired) < yearMade - 1 ? 'beforeMade' : null;
-      },
+      check: (acquired: string, { valuationDate, yearMade }) =>
+        checkAcquisition(acquired, valuationDate, yearMade),
     }),
   ),
   yearMade: figure({
@@ -63,3 +68,12 @@ export type Asset = Values<typeof ASSET_FIELDS>;
 export type AssetType = Asset['type'];
 export type UsageUnit = Asset['usageUnit'];
 export type TechnicalDetail = Values<typeof DETAIL_FIELDS>;
+
+/** Why nothing may be worked out from the acquisition date, if it is impossible. */
+export function impossibleAcquisition(
+  { acquisitionDate, yearMade }: Asset,
+  valuationDate: string,
+): Reason | null {
+  const fault = acquisitionDate && checkAcquisition(acquisitionDate, valuationDate, yearMade);
+  return fault ? reason(fault, { field: ASSET_FIELDS.acquisitionDate }) : null;
+}

@@ -1,6 +1,7 @@
 import { COEFFICIENTS } from '../coefficients';
 import { yearOf } from '../days';
 import { rateOf } from '../exchangeRates';
+import { ASSET_FIELDS, impossibleAcquisition } from '../fields/asset';
 import type { Figure } from '../fields/field';
 import { checkerOf, isWithinLimit } from '../fields/rules';
 import { heldIn, valueIn } from '../fields/valueIn';
@@ -42,11 +43,16 @@ function inputRun({ field, otherwise, atMost }: Input): Run {
   const rule = field.kind === 'figure' ? field : null;
   const scale = rule?.unit === 'percent' ? 100 : 1;
   const check = rule && checkerOf(rule);
+  const isAcquisition = field === ASSET_FIELDS.acquisitionDate;
   const read = field.usual ? valueIn : heldIn;
   return once((evaluation) => {
     const value = read(evaluation.valuation, field, evaluation.row) as Figure | string | boolean;
     if (typeof value === 'boolean') return Number(value);
-    if (typeof value === 'string') return yearOf(value);
+    if (typeof value === 'string') {
+      const { asset, valuationDate } = evaluation.valuation;
+      const impossible = isAcquisition && impossibleAcquisition(asset, valuationDate);
+      return impossible ? fail(evaluation, impossible.id, impossible) : yearOf(value);
+    }
     if (value === null) return follow ? follow(evaluation) : fail(evaluation, 'missing', { field });
     const id = check && check(value);
     if (id) return fail(evaluation, id, { field });

@@ -1,11 +1,11 @@
 import { AGE, USEFUL_LIFE, VALUATION_YEAR } from '../age';
 import { yearOf } from '../days';
 import { isForeign } from '../exchangeRates';
-import { ASSET_FIELDS, grade, type Asset } from '../fields/asset';
+import { ASSET_FIELDS, grade, impossibleAcquisition, type Asset } from '../fields/asset';
 import { day, fieldsOf, figure, flag, line, orNull, ownCurrency } from '../fields/field';
 import { input, rateFor, step, type Step } from '../formulas/expression';
 import { max, minus, over, times } from '../formulas/operators';
-import { reason } from '../reasons';
+import { reason, type Reason } from '../reasons';
 import type { Valuation } from '../valuation';
 import { depreciating, depreciation } from './depreciate';
 import type { Method } from './method';
@@ -43,6 +43,15 @@ export const isAcquiredLate = ({ asset: { acquisitionDate, yearMade } }: Valuati
   typeof yearMade === 'number' &&
   yearOf(acquisitionDate) - yearMade >= LATE_AFTER_YEARS;
 
+/** Why a blank answer to whether it was bought used cannot be taken for a no. Only a possible date can tell. */
+export function whyUnanswered(valuation: Valuation): Reason | null {
+  if (valuation.params.indexation.boughtUsed !== null) return null;
+  return (
+    impossibleAcquisition(valuation.asset, valuation.valuationDate) ??
+    (isAcquiredLate(valuation) ? reason('missing', { field: fields.boughtUsed }) : null)
+  );
+}
+
 /**
  * Indexation: the historical cost brought to today's prices, V = H × I₁ ÷ I₀, and depreciated by the
  * chosen method. A cost of 1,000 at an index of 80 is 1,500 at 120. It is indexed in its own currency and
@@ -54,9 +63,12 @@ export const indexation: Method<typeof fields> = depreciating({
   by: fields.depreciation,
   shapeIn(valuation) {
     const { boughtUsed, currency } = valuation.params.indexation;
-    if (boughtUsed === null && isAcquiredLate(valuation))
-      return reason('missing', { field: fields.boughtUsed });
-    return { isConverted: isForeign(valuation, currency), isBoughtUsed: boughtUsed === true };
+    return (
+      whyUnanswered(valuation) ?? {
+        isConverted: isForeign(valuation, currency),
+        isBoughtUsed: boughtUsed === true,
+      }
+    );
   },
   newValue({ isConverted, isBoughtUsed }, curve) {
     let cost = step('indexedCost', 'J', 'money', indexed);

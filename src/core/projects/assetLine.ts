@@ -1,5 +1,6 @@
 import { appraise } from '../appraise';
 import { withParams } from '../edits';
+import { ASSET_FIELDS, impossibleAcquisition } from '../fields/asset';
 import { MEMBERSHIP_FIELDS } from '../fields/membership';
 import { isWithinLimit, usable } from '../fields/rules';
 import { liquidationValue } from '../liquidation';
@@ -87,6 +88,14 @@ function byOwnMethods(resolved: Valuation): number | Reason {
   return resolved.adopted ? (resolved.adopted.value as number) : averaged!.average;
 }
 
+/** An index that the series could not give is the series' to explain, and a year made the acquisition date's. */
+function causeOf(lack: Reason, { terms, own }: AssetLine): Reason {
+  if (lack.field === ASSET_FIELDS.yearMade)
+    return impossibleAcquisition(own.asset, terms.valuationDate) ?? lack;
+  const indices = lack.field === METHODS.indexation.fields.acquisitionIndex && inheritedIndices(terms, own);
+  return isReason(indices) ? indices : lack;
+}
+
 function workOut(terms: Terms, own: Valuation): AssetLine {
   const source = sourceOf(own);
   const line: AssetLine = {
@@ -112,12 +121,8 @@ function workOut(terms: Terms, own: Valuation): AssetLine {
       ? by
       : by.method.valueFor(by.valuation);
   const quantity = usable(own.quantity ?? 1, MEMBERSHIP_FIELDS.quantity);
-  if (typeof unitValue !== 'number') {
-    // An index that the series could not give is the series' to explain.
-    const indices =
-      unitValue.field === METHODS.indexation.fields.acquisitionIndex && inheritedIndices(terms, own);
-    line.reason = isReason(indices) ? indices : unitValue;
-  } else if (typeof quantity !== 'number') line.reason = quantity;
+  if (typeof unitValue !== 'number') line.reason = causeOf(unitValue, line);
+  else if (typeof quantity !== 'number') line.reason = quantity;
   else if (!isWithinLimit(unitValue * quantity)) line.reason = reason('resultTooLarge');
   else {
     const { roundingMode, orderlyPercent, forcedPercent } =

@@ -1,5 +1,5 @@
 import { yearOf } from '../days';
-import { ASSET_FIELDS } from '../fields/asset';
+import { ASSET_FIELDS, impossibleAcquisition } from '../fields/asset';
 import { blankOf } from '../fields/field';
 import { usable } from '../fields/rules';
 import { BLANK_PARAMS } from '../lifecycle';
@@ -72,7 +72,10 @@ export function inheritedIndices(terms: Terms, { asset, params }: Valuation): In
   const costCurrency = currency ?? terms.currency;
   if (terms.series && (terms.series.currency ?? terms.currency) !== costCurrency)
     return reason('seriesCurrency', { currency: costCurrency });
-  const acquired = asset.acquisitionDate ?? usable(asset.yearMade, ASSET_FIELDS.yearMade);
+  const acquired =
+    impossibleAcquisition(asset, terms.valuationDate) ??
+    asset.acquisitionDate ??
+    usable(asset.yearMade, ASSET_FIELDS.yearMade);
   return isReason(acquired) ? acquired : terms.indicesFor(String(acquired));
 }
 
@@ -137,7 +140,11 @@ export function costInputsOf(terms: Terms, own: Valuation) {
     forcedPercent: own.forcedPercent ?? of.forcedPercent ?? terms.forcedPercent,
     asset: {
       ...asset,
-      yearMade: asset.yearMade ?? (asset.acquisitionDate === null ? null : yearOf(asset.acquisitionDate)),
+      yearMade:
+        asset.yearMade ??
+        (asset.acquisitionDate === null || impossibleAcquisition(asset, terms.valuationDate)
+          ? null
+          : yearOf(asset.acquisitionDate)),
       usefulLifeYears: asset.usefulLifeYears ?? of.usefulLifeYears,
       usefulLifeSource: asset.usefulLifeSource || (asset.usefulLifeYears === null ? of.usefulLifeSource : ''),
       condition: asset.condition ?? of.condition,

@@ -1,6 +1,6 @@
 import { withParams } from '../../core/edits';
 import { workingOf, type Working } from '../../core/formulas/working';
-import { isAcquiredLate, LATE_AFTER_YEARS } from '../../core/methods/indexation';
+import { LATE_AFTER_YEARS, whyUnanswered } from '../../core/methods/indexation';
 import type { Valuation } from '../../core/valuation';
 import { allOf, NO_FIGURE } from './formulas';
 
@@ -8,16 +8,18 @@ export const withBoughtUsed = (valuation: Valuation, boughtUsed: boolean): Valua
   withParams(valuation, 'indexation', { boughtUsed });
 
 /** Whether it was bought used, as 1 or 0. Null while that must still be answered. */
-export function answerIn(valuation: Valuation): number | null {
-  const { boughtUsed } = valuation.params.indexation;
-  return boughtUsed === null && isAcquiredLate(valuation) ? null : Number(boughtUsed);
+export const answerIn = (valuation: Valuation): number | null =>
+  whyUnanswered(valuation) ? null : Number(valuation.params.indexation.boughtUsed);
+
+/** The same for a blank answer, from the cells of the acquisition as entered, its year as used, and the year made. */
+export function whenUnanswered(entered: string, acquired: string, made: string): string {
+  const isLate = allOf(`COUNT(${acquired},${made})=2`, `N(${acquired})-N(${made})>=${LATE_AFTER_YEARS}`);
+  return `IF(OR(${isLate},COUNTA(${entered})>COUNT(${acquired})),${NO_FIGURE},0)`;
 }
 
-/** The same for a blank answer, from the cells of the two years. */
-export function whenUnanswered(acquired: string, made: string): string {
-  const isLate = allOf(`COUNT(${acquired},${made})=2`, `N(${acquired})-N(${made})>=${LATE_AFTER_YEARS}`);
-  return `IF(${isLate},${NO_FIGURE},0)`;
-}
+/** The condition that a year is not too early for the year made. A wrong year made is not held against it. */
+export const isOnSaleBy = (year: string, made: string, valuationYear: string): string =>
+  `OR(${year}>=N(${made})-1,N(${made})>${valuationYear})`;
 
 /** The steps that only a used price takes. The last is the percent good that it is divided by. */
 export const stepsWhenBought = ({ steps }: Working) =>

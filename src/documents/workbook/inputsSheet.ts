@@ -1,4 +1,4 @@
-import { AGE, USEFUL_LIFE } from '../../core/age';
+import { AGE, USEFUL_LIFE, VALUATION_YEAR } from '../../core/age';
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import type { Field, FigureRule } from '../../core/fields/field';
 import { SHARED_FIELDS } from '../../core/fields/shared';
@@ -21,7 +21,7 @@ import { capitalised, describeRange } from '../../locales/describeReason';
 import { stepName } from '../../locales/describeStep';
 import type { Locale } from '../../locales/locale';
 import type { DocumentSubject } from '../facts';
-import { answerIn, whenUnanswered } from './boughtUsed';
+import { answerIn, isOnSaleBy, whenUnanswered } from './boughtUsed';
 import type { ConstantNames } from './constantsSheet';
 import { enteredCell, formatOfField } from './fieldCells';
 import { allOf, lookedUp, onlyIf, orDash, within } from './formulas';
@@ -106,6 +106,20 @@ export function inputsSheet(
   }
 
   const enteredCells = new Map<Field, string>();
+
+  /** Of a date, a year, or a year and month, if it is possible. Comes after the age, which asks for its bounds. */
+  function yearAcquired(cell: string): string {
+    const ifDate = (ofDate: string, ofPeriod: string) => `IF(N(${cell})>2999,${ofDate},${ofPeriod})`;
+    const typedYear = `VALUE(LEFT(${cell},4))`;
+    const year = ifDate(`YEAR(${cell})`, typedYear);
+    const firstDay = ifDate(cell, `DATE(${typedYear},VALUE(MID(${cell}&"-01",6,2)),1)`);
+    const isPossible = allOf(
+      `${firstDay}<=${enteredCells.get(VALUATION_YEAR.field)}`,
+      isOnSaleBy(year, enteredCells.get(ASSET_FIELDS.yearMade)!, cellOf(VALUATION_YEAR)),
+    );
+    return orDash(onlyIf(isPossible, year));
+  }
+
   function addInput(part: Input, wrap = (formula: string) => formula): string {
     const { field, otherwise, atMost } = part;
     const [bound, followed] = [atMost, otherwise].map((other) =>
@@ -120,7 +134,7 @@ export function inputsSheet(
       const own =
         field.kind === 'day'
           ? field.isPartial
-            ? orDash(`IF(N(${cell})>2999,YEAR(${cell}),VALUE(LEFT(${cell},4)))`)
+            ? yearAcquired(cell)
             : onlyIf(`ISNUMBER(${cell})`, orDash(`YEAR(${cell})`))
           : within(field, cell, ...(bound ? [`${cell}<=${bound}`] : []));
       return formulaCell(
@@ -191,8 +205,10 @@ export function inputsSheet(
   function addBoughtUsed(): string {
     const { boughtUsed } = INDEXATION;
     const label = labelOf(boughtUsed, locale);
+    const acquired = cellOf(input(ASSET_FIELDS.acquisitionDate));
     const blank = whenUnanswered(
-      cellOf(input(ASSET_FIELDS.acquisitionDate)),
+      enteredCells.get(ASSET_FIELDS.acquisitionDate)!,
+      acquired,
       enteredCells.get(ASSET_FIELDS.yearMade)!,
     );
     return addRow(

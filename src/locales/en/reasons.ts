@@ -29,6 +29,8 @@ export const reasons = {
     missing: 'Needs {{field}}',
     unreadable: 'Check how {{field}} is typed',
     outOfRange: '{{field}} must be {{range}}',
+    beforeMade: '{{field}} is too early for the year made',
+    afterValuation: '{{field}} is after the valuation date',
     in: { comparables: '{{field}} of comparable {{row}}', costLines: '{{field}} of cost line {{row}}' },
     tooFewComparables: 'Need at least {{needed}} comparables.',
     collinear: 'Variables are collinear.',

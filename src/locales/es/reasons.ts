@@ -32,6 +32,8 @@ export const reasons: Translation<typeof english> = {
     missing: 'Falta {{field}}',
     unreadable: 'Revise cómo escribió {{field}}',
     outOfRange: '{{field}} debe ser {{range}}',
+    beforeMade: '{{field}} es muy anterior al año de fabricación',
+    afterValuation: '{{field}} es posterior a la del avalúo',
     in: { comparables: '{{field}} del comparable {{row}}', costLines: '{{field}} de la partida {{row}}' },
     tooFewComparables: 'Se necesitan al menos {{needed}} comparables.',
     collinear: 'Las variables son colineales.',

@@ -1,4 +1,3 @@
-import { yearOf } from '../../../core/days';
 import { ASSET_FIELDS } from '../../../core/fields/asset';
 import type { Field } from '../../../core/fields/field';
 import { usable } from '../../../core/fields/rules';
@@ -87,10 +86,10 @@ export function indexColumns(context: AssetsContext): AssetColumn[] {
       heading: t('projectWorkbook.indexYear'),
       formula: () =>
         `IF(ISBLANK(${own('acquisitionDate')}),${within(ASSET_FIELDS.yearMade, own('yearMade'))},${cell('acquisitionDate')})`,
-      value: ({ own: { asset } }) =>
+      value: ({ own: { asset } }, beside) =>
         asset.acquisitionDate === null
           ? usable(asset.yearMade, ASSET_FIELDS.yearMade)
-          : yearOf(asset.acquisitionDate),
+          : beside('acquisitionDate'),
     },
   ];
   return [

@@ -29,6 +29,7 @@ export function lackColumn({ locale, curves, assets }: AssetsContext): AssetColu
     [['acquisitionIndex'], t('projectWorkbook.lack.acquisitionIndex')],
     field('currentIndex'),
     [['rate'], t('projectWorkbook.lack.rate')],
+    [['acquisitionDate', 'boughtUsed'], t('projectWorkbook.lack.acquisitionYear')],
     [['boughtUsed'], t('projectWorkbook.lack.boughtUsed')],
     field('yearMade', 'effectiveAgeYears'),
     field('effectiveAgeYears'),

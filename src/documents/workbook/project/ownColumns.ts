@@ -25,12 +25,19 @@ export function ownColumns(context: AssetsContext): AssetColumn[] {
     ...entered(field),
     heading: word(`workbook.currencyOf.${field.name}`),
   });
-  const acquired = (key: string, heading: string, partOf: (date: string) => number | null): AssetColumn => ({
+  const acquired = (
+    key: string,
+    heading: string,
+    partOf: (date: string) => number | string | null,
+  ): AssetColumn => ({
     key,
     heading,
     look: 'input',
     value: ({ own: { asset } }) => asset.acquisitionDate && partOf(asset.acquisitionDate),
   });
+  /** Formulas know no day, so a date that only its day makes too late stands whole, which they take for no year. */
+  const yearOrDate = (date: string) =>
+    date > project.valuationDate && date.startsWith(project.valuationDate.slice(0, 7)) ? date : yearOf(date);
   /** One that has no value yet holds a dash, or the row would fall to its class. */
   const given = (source: 'methods' | 'adopted'): AssetColumn => ({
     key: source,
@@ -54,7 +61,7 @@ export function ownColumns(context: AssetsContext): AssetColumn[] {
     entered(ASSET_FIELDS.condition),
     entered(INDEXATION.historicalCost),
     currency(INDEXATION.currency),
-    acquired('acquisitionDate', t('workbook.nameOf.acquisitionDate'), yearOf),
+    acquired('acquisitionDate', t('workbook.nameOf.acquisitionDate'), yearOrDate),
     acquired('month', t('projectWorkbook.acquisitionMonth'), monthOf),
     entered(ASSET_FIELDS.yearMade),
     entered(VALUATION_FIELDS.replacementValue),

@@ -3,7 +3,7 @@ import type { Field } from '../../../core/fields/field';
 import { input, partsOf, rateFor } from '../../../core/formulas/expression';
 import { METHODS } from '../../../core/methods';
 import { VALUATION_FIELDS } from '../../../core/valuation';
-import { answerIn, whenUnanswered } from '../boughtUsed';
+import { answerIn, isOnSaleBy, whenUnanswered } from '../boughtUsed';
 import { allOf, NO_FIGURE, onlyIf } from '../formulas';
 import {
   CLASS_SOURCES,
@@ -56,6 +56,16 @@ function rateColumn({ assets, locale, rateIn }: AssetsContext, isIndexed: RowTes
   };
 }
 
+/** From the year before the year made to the valuation's month. */
+function isPossibleAcquisition({ assets, inputs }: AssetsContext): string {
+  const [year, month, made] = ['acquisitionDate', 'month', 'yearMade'].map((key) => assets.cell(ownKey(key)));
+  return allOf(
+    `ISNUMBER(${year})`,
+    `IF(${year}=${inputs.year},N(${month})<=${inputs.month},${year}<${inputs.year})`,
+    isOnSaleBy(year!, made!, inputs.year),
+  );
+}
+
 /** The figures that lead to the new cost, from whichever source the asset has. */
 function costColumns(context: AssetsContext): AssetColumn[] {
   const { assets, costLines } = context;
@@ -71,17 +81,14 @@ function costColumns(context: AssetsContext): AssetColumn[] {
     onlyWhere(isIndexed, used(INDEXATION.historicalCost)),
     onlyWhere(isIndexed, {
       ...used(ASSET_FIELDS.acquisitionDate),
-      // A whole date typed here would be a year of five digits.
-      formula: () =>
-        onlyIf(
-          allOf(`ISNUMBER(${own('acquisitionDate')})`, `${own('acquisitionDate')}<10^4`),
-          own('acquisitionDate'),
-        ),
+      formula: () => onlyIf(isPossibleAcquisition(context), own('acquisitionDate')),
     }),
     ...indexColumns(context),
     onlyWhere(isFrom(['newValue', 'indexedCost'], context), rateColumn(context, isIndexed)),
     onlyWhere(isIndexed, {
-      ...used(INDEXATION.boughtUsed, () => whenUnanswered(own('acquisitionDate'), own('yearMade'))),
+      ...used(INDEXATION.boughtUsed, () =>
+        whenUnanswered(own('acquisitionDate'), assets.cell('acquisitionDate'), own('yearMade')),
+      ),
       value: ({ resolved }) => answerIn(resolved),
     }),
     onlyWhere(
@@ -112,7 +119,7 @@ function curveColumns(context: AssetsContext): AssetColumn[] {
       value: ({ curve }) => curve && t(`method.${curve}`),
     },
     usedColumn(partOf(ASSET_FIELDS.yearMade), context, (checked) =>
-      checked(assets.cell(ownKey('acquisitionDate'))),
+      onlyIf(isPossibleAcquisition(context), checked(assets.cell(ownKey('acquisitionDate')))),
     ),
     ...[
       VALUATION_FIELDS.effectiveAgeYears,
