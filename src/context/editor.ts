@@ -135,17 +135,16 @@ export function createEditor() {
     /** Takes up the work of this kind that the last run set aside, and sets it aside in turn when this run closes. */
     async carryOver(kind: RecordKind<Identified>) {
       const { key, read, write } = kind.aside;
-      const json = takeSetAside(key);
-      if (json) {
-        const work = await read(json);
-        openKind = kind;
-        current = work.unsaved;
-        stored = settled = work.stored;
-        await flush();
-      }
+      let unread = takeSetAside(key);
       setAsideOnClosing(key, () =>
-        kind === openKind && current !== settled ? write(current!, stored) : null,
+        kind === openKind && current !== settled ? write(current!, stored) : unread,
       );
+      if (!unread) return;
+      const work = await read(unread).finally(() => (unread = null));
+      openKind = kind;
+      current = work.unsaved;
+      stored = settled = work.stored;
+      await flush();
     },
 
     /** Runs an action, and gives the way back to the very version before it. That lapses at the next change. */

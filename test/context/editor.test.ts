@@ -22,6 +22,7 @@ const savedTexts = () => notes.save.mock.calls.map(([{ text }]) => text);
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  jest.mocked(takeSetAside).mockReturnValue(null);
   notes = kindOf('notes', { text: 'Stored' });
   lists = kindOf('lists', { items: [] });
   editor = createEditor();
@@ -116,9 +117,10 @@ test('an undo brings back the very version before, and lapses at the next change
   expect(editor.current(notes).text).toBe('C');
 });
 
+const close = () =>
+  Object.fromEntries(jest.mocked(setAsideOnClosing).mock.calls.map(([key, unsaved]) => [key, unsaved()]));
+
 test('a closing tab sets unsaved work aside under its own kind, and the next start saves it', async () => {
-  const close = () =>
-    Object.fromEntries(jest.mocked(setAsideOnClosing).mock.calls.map(([key, unsaved]) => [key, unsaved()]));
   for (const kind of [notes, lists]) await editor.carryOver(kind);
   expect(close()).toEqual({ notes: null, lists: null });
   write('Unsaved');
@@ -129,4 +131,15 @@ test('a closing tab sets unsaved work aside under its own kind, and the next sta
   for (const kind of [notes, lists]) await next.carryOver(kind);
   expect(notes.save.mock.lastCall.map(({ text }) => text)).toEqual(['Unsaved', 'Stored']);
   expect(lists.save).not.toHaveBeenCalled();
+});
+
+test('a tab that closes again, while that work is being read or saved, sets it aside again', async () => {
+  const json = JSON.stringify({ id: 'a', text: 'Unsaved' });
+  jest.mocked(takeSetAside).mockReturnValueOnce(json);
+  notes.save.mockImplementation(() => close().notes);
+  const starting = createEditor().carryOver(notes);
+  expect(close().notes).toBe(json);
+  await starting;
+  expect(notes.save).toHaveReturnedWith(json);
+  expect(close().notes).toBeNull();
 });
