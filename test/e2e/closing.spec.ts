@@ -5,9 +5,9 @@ import { expect, importValuations, reload, test } from './fixtures';
 test('closing the tab at once after a keystroke keeps it', async ({ app, page, context }) => {
   await app.tap('New');
   await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 1000);
+  await page.clock.pauseAt(Date.now() + 60_000);
   await app.type('Brand', 'Komatsu');
-  await page.close({ runBeforeUnload: true });
+  await Promise.all([page.waitForEvent('close'), page.close({ runBeforeUnload: true })]);
   const reopened = new Driver(await context.newPage());
   await reopened.page.goto('/');
   await expect(reopened.control(/^Komatsu/)).toBeVisible();

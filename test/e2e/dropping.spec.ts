@@ -117,7 +117,7 @@ test.describe(() => {
   test.use({ locale: 'es-MX', viewport: { width: 320, height: 640 } });
 
   test('the hint covers a dialog, which stays open after a wrong file', async ({ app, page }) => {
-    await app.go('Proyecto', /^Importar/);
+    await app.go('Proyecto', 'Importar la relación');
     const letGo = await drag(page, casePath('pickup.json'));
     await expect(app.text('Suelte aquí una tabla')).toBeVisible();
     await picture(page, 'hint');
