@@ -7,7 +7,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { MEASURE, PALETTE, RADIUS, SPACE } from '../../constants/tokens';
 import { useLocale } from '../../context/settings';
@@ -21,7 +21,10 @@ import { useBrowserBack } from '../layout/useBrowserBack';
 
 const OpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
-/** Keeps TalkBack off the screens while a dialog is over them. Paper does so only for VoiceOver. */
+/**
+ * Keeps TalkBack and Android's swipes off the screens while a dialog is over them. Paper hides them only from
+ * VoiceOver, and gestures pass through a sticky dialog's backdrop, which is disabled.
+ */
 export function DialogScope({ children }: { children: ReactNode }) {
   const [openCount, setOpenCount] = useState(0);
   return (
@@ -29,7 +32,7 @@ export function DialogScope({ children }: { children: ReactNode }) {
       <View
         collapsable={false}
         importantForAccessibility={openCount > 0 ? 'no-hide-descendants' : 'auto'}
-        style={layouts.fill}
+        style={[layouts.fill, openCount > 0 && Platform.OS === 'android' && styles.covered]}
       >
         {children}
       </View>
@@ -145,6 +148,7 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
+  covered: { pointerEvents: 'none' },
   backdrop: { alignItems: 'center', padding: SPACE.lg },
   dialog: {
     maxHeight: '100%',
