@@ -87,6 +87,8 @@ export class Grid {
   readonly names = new Map<string, string>();
   frozenRows = 0;
   frozenColumns = 0;
+  /** The row that each printed page repeats, where that is not the last frozen one. */
+  headingRow?: number;
   /** For a sheet whose last row heads a table: how many rows follow, and how many columns are printed. */
   table?: { rowCount: number; printedColumns: number };
 

@@ -114,7 +114,7 @@ export function subsetsSheet(
   const headings = (['members', 'mean', 'variation', 'agreeing', 'score', 'tiedMean', 'chosen'] as const).map(
     (key) => t(`workbook.${key}`),
   );
-  grid.add(...headerCells([t('workbook.group'), ...names, ...headings]));
+  grid.headingRow = grid.add(...headerCells([t('workbook.group'), ...names, ...headings]));
   groups.forEach((group, i) => {
     const [size, mean, variation, agreeing, score, tied] = letters.map((letter) => `${letter}${grid.next}`);
     const mask = `B${grid.next}:${lastLetter}${grid.next}`;

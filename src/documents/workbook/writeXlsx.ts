@@ -12,6 +12,9 @@ const LOOKS_ESCAPED = /_(?=x[\da-f]{4}_)/gi;
 
 /** The most characters that stay legible across a printed page. */
 const PAGE_WIDTH = 240;
+/** The names of the file and the sheet at left, and "3 / 12" at right. */
+const FOOTER =
+  '<headerFooter><oddFooter>&amp;L&amp;F · &amp;A&amp;R&amp;P / &amp;N</oddFooter></headerFooter>';
 
 export const writable = (text: string): string =>
   text.replace(UNWRITABLE, '$1').replace(LOOKS_ESCAPED, '_x005F_');
@@ -50,14 +53,12 @@ function toWorkSheet({ rows, widths, heights, spanned, table }: Grid, shared: Sh
   return sheet;
 }
 
+const pagesAcross = ({ table, widths }: Grid) => (table ? 1 : Math.ceil(sum(widths) / PAGE_WIDTH));
+
 /** Adds what xlsx drops: each cell's style, shared formulas, frozen headings, and pages that fit the sheet's width. */
-function dress(
-  xml: string,
-  { rows, widths, frozenRows, frozenColumns, table }: Grid,
-  shared: Shared,
-): string {
+function dress(xml: string, grid: Grid, shared: Shared): string {
+  const { rows, widths, frozenRows, frozenColumns } = grid;
   const places = new Map(widths.map((_, place) => [columnLetter(place), place]));
-  const pagesAcross = table ? 1 : Math.ceil(sum(widths) / PAGE_WIDTH);
   const pane = frozenRows
     ? `<pane xSplit="${frozenColumns}" ySplit="${frozenRows}" topLeftCell="${columnLetter(frozenColumns)}${frozenRows + 1}"` +
       ` activePane="${frozenColumns ? 'bottomRight' : 'bottomLeft'}" state="frozen"/>`
@@ -87,20 +88,21 @@ function dress(
     )
     .replace(
       /<pageMargins [^>]*>/,
-      `$&<pageSetup orientation="landscape" fitToWidth="${pagesAcross}" fitToHeight="0"/>`,
+      `$&<pageSetup orientation="landscape" fitToWidth="${pagesAcross(grid)}" fitToHeight="0"/>${FOOTER}`,
     );
 }
 
-/** A sheet's named cells and, for a table, what is printed and the heading that each page repeats. */
+/** A sheet's named cells, what a table prints, and the labels and headings that each printed page repeats. */
 function namesOf(grid: Grid, Sheet: number) {
-  const { names, table, title, rows } = grid;
-  const own = [...names].map(([Name, Ref]) => ({ Name, Ref }));
-  if (!table) return own;
-  const printed = `A1:${columnLetter(table.printedColumns - 1)}${rows.length + table.rowCount}`;
+  const { names, table, title, rows, headingRow = grid.frozenRows } = grid;
+  const repeated = [pagesAcross(grid) > 1 && '$A:$A', headingRow > 0 && `$${headingRow}:$${headingRow}`]
+    .flatMap((cells) => (cells ? `'${title}'!${cells}` : []))
+    .join();
+  const printed = table && `A1:${columnLetter(table.printedColumns - 1)}${rows.length + table.rowCount}`;
   return [
-    ...own,
-    { Name: '_xlnm.Print_Area', Sheet, Ref: grid.reference(printed) },
-    { Name: '_xlnm.Print_Titles', Sheet, Ref: `'${title}'!$${rows.length}:$${rows.length}` },
+    ...[...names].map(([Name, Ref]) => ({ Name, Ref })),
+    ...(printed ? [{ Name: '_xlnm.Print_Area', Sheet, Ref: grid.reference(printed) }] : []),
+    ...(repeated ? [{ Name: '_xlnm.Print_Titles', Sheet, Ref: repeated }] : []),
   ];
 }
 

@@ -64,7 +64,7 @@ test('any draft makes a workbook whose formulas are whole and whose names are di
   fc.assert(
     fc.property(anyDraft, fc.constantFrom(english, spanish), (draft, locale) => {
       const book = bookOf(draft, locale);
-      const names = book.Workbook.Names.map(({ Name }) => Name);
+      const names = book.Workbook.Names.map(({ Name, Sheet }) => `${Name} ${Sheet}`);
       expect(new Set(names).size).toBe(names.length);
       expect(
         cellsOf(book).filter(
@@ -119,7 +119,7 @@ test('a sheet takes any number of columns, and like labels get names of their ow
     '26.00',
     '702.00',
   ]);
-  expect(Workbook.Names.map(({ Ref }) => Ref)).toEqual(["'Wide'!$AA$1", "'Wide'!$AAA$1"]);
+  expect(Workbook.Names.map(({ Ref }) => Ref)).toEqual(["'Wide'!$AA$1", "'Wide'!$AAA$1", "'Wide'!$A:$A"]);
 });
 
 test('blanks and styles hold after a spreadsheet from LibreOffice has been read', () => {
