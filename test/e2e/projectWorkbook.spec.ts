@@ -185,7 +185,7 @@ test('sorting a project’s rows breaks no formula', async () => {
     [[], tables].map((names) => edited(bytes, (sheets) => names.forEach((name) => reverse(sheets[name])))),
   );
 
-  expect(rowsOf(after.Sheets.Assets)[0].Tag).toBe('00119');
+  expect(rowsOf(after.Sheets.Assets)[0].Tag).toBe(rowsOf(before.Sheets.Assets).at(-1).Tag);
   expectFiguresOf(project, after);
   expect(utils.sheet_to_csv(after.Sheets.Summary)).toBe(utils.sheet_to_csv(before.Sheets.Summary));
 });

@@ -18,7 +18,7 @@ export const projectWorkbook = {
     summaryLegend:
       'Totals are sums of the lines on the Assets sheet. A liquidation total shows only when every line in it has one. Book values are added up for the valued assets that have one.',
     assetsLegend:
-      'Yellow cells are inputs. To the right are each asset’s own figures, for one unit, and then its working. A blank is inherited from the class, and then from the project. Sort and filter with the buttons in the headings.',
+      'Assets are numbered as in the report’s schedule, and those outside it come last. Yellow cells are inputs. To the right are each asset’s own figures, for one unit, and then its working. A blank is inherited from the class, and then from the project. Sort and filter with the buttons in the headings.',
     classesLegend:
       'An asset takes these figures wherever its own are blank, and names its class by number. Condition: {{grades}}.',
     indicesLegend:

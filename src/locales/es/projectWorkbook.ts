@@ -21,7 +21,7 @@ export const projectWorkbook: Translation<typeof english> = {
     summaryLegend:
       'Los totales son sumas de los renglones de la hoja Bienes. Un total de liquidación solo aparece si todos sus renglones la tienen. El valor en libros suma solo los bienes valuados que lo tienen.',
     assetsLegend:
-      'Las celdas amarillas son datos. A la derecha están los datos propios de cada bien, por unidad, y luego su cálculo. Un dato en blanco se hereda de la clase y, después, del proyecto. Ordene y filtre con los botones de los encabezados.',
+      'Los bienes llevan su número de la relación del informe, y al final van los que no figuran en ella. Las celdas amarillas son datos. A la derecha están los datos propios de cada bien, por unidad, y luego su cálculo. Un dato en blanco se hereda de la clase y, después, del proyecto. Ordene y filtre con los botones de los encabezados.',
     classesLegend:
       'Un bien toma estas cifras donde las suyas están en blanco, y señala su clase por el número. Estado de conservación: {{grades}}.',
     indicesLegend:

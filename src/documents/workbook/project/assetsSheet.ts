@@ -1,6 +1,5 @@
 import { input } from '../../../core/formulas/expression';
 import { isCounted, lineOf, type LineSource } from '../../../core/projects/assetLine';
-import { allAssets } from '../../../core/projects/assetList';
 import { resolveAsset } from '../../../core/projects/resolve';
 import { VALUATION_FIELDS } from '../../../core/valuation';
 import { className } from '../../../locales/describeProject';
@@ -25,6 +24,7 @@ import { listKeyColumns } from './listsSheet';
 import { ownColumns } from './ownColumns';
 import type { Places } from './places';
 import { reconciliationColumns, visitColumns } from './reconciliationColumns';
+import { assetsInOrder } from './rowOrder';
 import { usedColumn } from './rowFormulas';
 import { stepColumns } from './stepColumns';
 import { enteredColumn, numberColumn, Table } from './table';
@@ -184,7 +184,7 @@ function keyColumns(
 export function assetsSheet(places: Places, sheets: Omit<AssetsContext, 'assets'>): Table<AssetRow> {
   const { project, locale, inputs, taken } = sheets;
   const { t } = locale;
-  const all = allAssets(project.assets);
+  const all = assetsInOrder(project);
   function rowAt(index: number): AssetRow {
     const line = lineOf(project, all[index]!);
     return {

@@ -3,11 +3,11 @@ import { evaluator } from '../../../core/formulas/evaluate';
 import { partsOf, rateFor, type Expression, type Total } from '../../../core/formulas/expression';
 import { written } from '../../../core/formulas/operators';
 import { resolvedOf } from '../../../core/projects/assetLine';
-import { allAssets } from '../../../core/projects/assetList';
 import { assetName } from '../../../locales/describeProject';
 import { accepts, allOf, onlyIf } from '../formulas';
 import { blankLineBy, workingFrom } from './curves';
 import type { ProjectContext } from './projectInputs';
+import { assetsInOrder } from './rowOrder';
 import { enteredColumn, numberColumn, Table } from './table';
 
 /** The sum of an asset's cost lines, which is the same by any curve. */
@@ -18,7 +18,7 @@ export const costTotal = ({ project, curves }: ProjectContext): Total =>
 export function costLinesSheet(context: ProjectContext): Table | undefined {
   const { project, locale, curves, taken, rateIn } = context;
   const { t } = locale;
-  const rows = allAssets(project.assets).flatMap((asset, i) =>
+  const rows = assetsInOrder(project).flatMap((asset, i) =>
     asset.costLines.map((line) => ({ number: i + 1, asset, line })),
   );
   if (rows.length === 0) return undefined;

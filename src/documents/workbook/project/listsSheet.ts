@@ -1,9 +1,9 @@
 import { lineOf } from '../../../core/projects/assetLine';
-import { allAssets } from '../../../core/projects/assetList';
 import type { Project } from '../../../core/projects/project';
 import { LISTS, type ListName } from '../../../core/projects/reconciliation';
 import { firstOf, NO_FIGURE, quoted } from '../formulas';
 import { isAnyOf, type AssetColumn, type AssetsContext } from './assetRow';
+import { assetsInOrder } from './rowOrder';
 import { numberColumn, Table, type TableColumn } from './table';
 
 const NAMES = Object.keys(LISTS) as ListName[];
@@ -13,9 +13,9 @@ const baseOf = (name: ListName) => (NAMES.indexOf(name) + 1) * LIST_SPAN;
 /** For assets that the reader's changes add to a list. */
 const SPARE_ROWS = 20;
 
-/** Each list's assets, by their place in the project. */
+/** Each list's assets, by their place on the Assets sheet. */
 function listEntries(project: Project) {
-  const lines = allAssets(project.assets).map((asset) => lineOf(project, asset));
+  const lines = assetsInOrder(project).map((asset) => lineOf(project, asset));
   return NAMES.flatMap((name) => lines.flatMap((line, index) => (LISTS[name](line) ? { name, index } : [])));
 }
 
