@@ -24,13 +24,14 @@ export type ConstantName = ScalarId | TableId | 'bands';
 
 interface ConstantTable {
   id: TableId | 'bands';
+  label?: string;
   /** A formula looks a row up by its key: a grade, a state, or the bound where its band begins. */
   rows: { label: string; key: number; value: number }[];
 }
 
 export interface ConstantGroup {
   title: string;
-  scalars: { id: ScalarId; label: string; value: number }[];
+  scalars: { id: ScalarId; label: string; value: number; isPercentage: boolean }[];
   tables: (ConstantTable & { label: string })[];
 }
 
@@ -61,10 +62,15 @@ export function constantLister(locale: Locale) {
         title,
         scalars: (Object.keys(SCALARS) as ScalarId[])
           .filter((id) => ids.includes(id) && isFresh(id))
-          .map((id) => ({ id, label: t(`constants.${id}`), value: SCALARS[id] })),
+          .map((id) => ({
+            id,
+            label: t(`constants.${id}`),
+            value: SCALARS[id],
+            isPercentage: id === 'maxVariation',
+          })),
         tables: tables
           .filter(({ id }) => isFresh(id))
-          .map((table) => ({ ...table, label: t(`constants.${table.id}`) })),
+          .map((table) => ({ ...table, label: table.label ?? t(`constants.${table.id}`) })),
       },
     ].filter((group) => group.scalars.length + group.tables.length > 0);
   const steps = bands.map(({ step }, i) => {
@@ -91,8 +97,8 @@ export function constantLister(locale: Locale) {
       return [...(way ? ofCurve(way.curve) : []), ...groupOf(t(`method.${id}`), constants)];
     },
     ofAverage: () => groupOf(t('constants.average'), Object.keys(COEFFICIENTS.average)),
-    ofRounding: () =>
-      groupOf(t('field.roundingMode'), Object.keys(roundingScalars), [{ id: 'bands', rows: steps }]),
+    ofRounding: (label?: string) =>
+      groupOf(t('field.roundingMode'), Object.keys(roundingScalars), [{ id: 'bands', label, rows: steps }]),
   };
 }
 

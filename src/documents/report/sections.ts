@@ -97,7 +97,12 @@ export function appendixBlocks(groups: ConstantGroup[], locale: Locale): Content
   return groups.map(({ title, scalars, tables }) =>
     constantGroup(
       title,
-      factStrip(scalars.map(({ label, value }) => ({ label, text: show(value) }))),
+      factStrip(
+        scalars.map(({ label, value, isPercentage }) => ({
+          label,
+          text: isPercentage ? locale.print.percent(value, 0) : show(value),
+        })),
+      ),
       tables.map(
         ({ label, rows }) => html`<table class="lookup">
           <caption>${label}</caption>

@@ -98,6 +98,7 @@ td.figure { white-space: nowrap; }
 .formulas th, .formulas td { padding-block: 2pt; }
 .assumed { display: flex; border-bottom: 0.75pt solid ${barLine}; font-size: 8.5pt; }
 .assumed > b { flex: none; width: 92pt; margin: 4pt 0; }
+.assumed .strip div { min-width: 36pt; }
 .assumed .strip { flex: 1; min-width: 0; gap: 2pt 12pt; margin: 4pt 0 4pt 8pt; }
 .assumed dt { font-size: 7pt; }
 .sheet { font-size: ${SCHEDULE.fontSize}pt; line-height: ${SCHEDULE.lineHeight}pt; }

@@ -15,8 +15,8 @@ export function constantsSheet(groups: ConstantGroup[], { t }: Locale, taken: Se
   for (const { title, scalars, tables } of groups) {
     grid.add();
     grid.add(spanningCell(title, 'header'));
-    for (const { id, label, value } of scalars) {
-      const format = id === 'maxVariation' ? 'percent' : formatOf(value);
+    for (const { id, label, value, isPercentage } of scalars) {
+      const format = isPercentage ? 'percent' : formatOf(value);
       names[id] = grid.name(
         taken,
         label,

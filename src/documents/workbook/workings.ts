@@ -57,10 +57,14 @@ function given(
       };
     case 'rate':
       return { label: t('field.rate'), ...inputs.live(term) };
-    case 'lookup':
-      return workingOf(term).steps.length > 0
-        ? null
-        : { label: t(`constants.${term.table}`), ...inputs.live(term) };
+    case 'lookup': {
+      if (workingOf(term).steps.length > 0) return null;
+      const step = t(`constants.${term.table}`);
+      return {
+        label: term.symbol?.endsWith('₀') ? t('evidence.whenBought', { step }) : step,
+        ...inputs.live(term),
+      };
+    }
     default:
       return null;
   }

@@ -548,7 +548,7 @@ const appendix = (valuation, { pool }) => [
       [CURVES[curveOf(method, valuation)]?.constants, OWN_CONSTANTS[method]].flat(),
     ),
   ),
-  line('Variation limit', 0.1),
+  line('Variation limit', 10),
   line('Decimals compared', 9),
   line('Decimals before rounding', 5),
   line('Step without rounding', 0.01),

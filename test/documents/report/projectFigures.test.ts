@@ -53,7 +53,7 @@ function read(project, locale) {
   function workOut(printed, given) {
     const known = { ...given };
     let result;
-    for (const step of printed.split(' · ').filter((one) => one !== t('projectReport.withoutInterest'))) {
+    for (const step of printed.split(' · ').filter((one) => one !== t('projectReport.limitOf.marstonAgg'))) {
       const [formula, symbol] = step.split(' = ').reverse();
       result = known[symbol] = evaluate(
         formula.replace(/\p{L}+[₀₁₂]?/gu, (name) => (name in known ? `(${known[name]})` : name)),

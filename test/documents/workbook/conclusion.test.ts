@@ -58,3 +58,9 @@ test.each(['mex', 'ross'])(
     );
   },
 );
+
+test('what the condition when bought looks up is told from today’s', () => {
+  const steps = sheetOf(caseOf('Bought used'), 'Methods');
+  expect(rowOf(steps, 'k by condition').slice(1)).toEqual(['k', 0.19]);
+  expect(rowOf(steps, 'k by condition when bought').slice(1)).toEqual(['k₀', 0.03]);
+});

@@ -28,14 +28,8 @@ function curveFormulas(curve: CurveId, locale: Locale): Fact {
 }
 
 /** A formula shows its own constants, so only the tables that it looks figures up in are left to print. */
-const tablesOf = (groups: ConstantGroup[], label?: string): ConstantGroup[] =>
-  groups
-    .filter(({ tables }) => tables.length > 0)
-    .map(({ title, tables }) => ({
-      title,
-      scalars: [],
-      tables: tables.map((table) => ({ ...table, label: label ?? table.label })),
-    }));
+const tablesOf = (groups: ConstantGroup[]): ConstantGroup[] =>
+  groups.filter(({ tables }) => tables.length > 0).map((group) => ({ ...group, scalars: [] }));
 
 /** How a line is worked out, and all that it assumes: enough to recompute any line of the schedule. */
 export function methodBlocks(subject: ProjectSubject): Content[] {
@@ -69,7 +63,7 @@ export function methodBlocks(subject: ProjectSubject): Content[] {
     together(
       paragraph(t(`projectReport.rounding.${project.roundingMode}`)),
       project.roundingMode === 'auto' &&
-        appendixBlocks(tablesOf(ofRounding(), t('projectReport.steps')), locale),
+        appendixBlocks(tablesOf(ofRounding(t('projectReport.steps'))), locale),
     ),
     shares.length > 0 &&
       together(

@@ -40,7 +40,7 @@ export function buildProjectWorkbook(
 ): Promise<Uint8Array> {
   const taken = new Set<string>();
   const curves = curvesOnOffer(project);
-  const constants = constantsSheet(constantsOfCurves(curves, project, locale), locale, taken);
+  const constants = constantsSheet(constantsOfCurves(curves, locale), locale, taken);
   const valuation = { ...resolvedOf(blankLineBy(curves[0]!, project)), exchangeRates: ratesNamed(project) };
   const rates = ratesSheet({ valuation, locale }, taken);
   const inputs = projectInputsSheet(project, locale, taken);

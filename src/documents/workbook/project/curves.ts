@@ -1,4 +1,3 @@
-import { COEFFICIENTS } from '../../../core/coefficients';
 import { blankOf, type Field } from '../../../core/fields/field';
 import type { Working } from '../../../core/formulas/working';
 import { BLANK_PARAMS } from '../../../core/lifecycle';
@@ -24,8 +23,7 @@ import { CLASS_FIELDS, CURVE_PARAM_FIELDS, curveOfClass, type Project } from '..
 import { costInputsOf } from '../../../core/projects/resolve';
 import type { Valuation } from '../../../core/valuation';
 import type { Locale } from '../../../locales/locale';
-import { constantsInUse, type ConstantGroup } from '../../constantsInUse';
-import type { DocumentSubject } from '../../facts';
+import { constantLister, type ConstantGroup } from '../../constantsInUse';
 
 /** Its class's, unless the asset sets that method to another formula. */
 export function curveOfAsset({ terms, own }: AssetLine): CurveId | null {
@@ -71,20 +69,7 @@ export function workingFrom(source: LineSource, line: AssetLine, isBoughtUsed = 
 }
 
 /** The constants of these curves, each once, and then those of rounding. No line is an average. */
-export function constantsOfCurves(curves: CurveId[], project: Project, locale: Locale): ConstantGroup[] {
-  const listed = new Set(Object.keys(COEFFICIENTS.average));
-  const isFresh = ({ id }: { id: string }) => !listed.has(id) && listed.add(id);
-  const groups = curves.map((curve) =>
-    constantsInUse(['indexation'], {
-      valuation: resolvedOf(blankLineBy(curve, project)),
-      locale,
-    } as DocumentSubject),
-  );
-  return [...groups.flatMap((own) => own.slice(0, -1)), ...groups[0]!]
-    .map(({ title, scalars, tables }) => ({
-      title,
-      scalars: scalars.filter(isFresh),
-      tables: tables.filter(isFresh),
-    }))
-    .filter(({ scalars, tables }) => scalars.length + tables.length > 0);
+export function constantsOfCurves(curves: CurveId[], locale: Locale): ConstantGroup[] {
+  const { ofCurve, ofRounding } = constantLister(locale);
+  return [...curves.flatMap(ofCurve), ...ofRounding(locale.t('projectReport.steps'))];
 }
