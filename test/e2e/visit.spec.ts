@@ -36,6 +36,19 @@ test('from the library, thirty assets are graded in at most 35 taps, and a photo
   await expect(app.control('Photo 1')).toBeVisible();
 });
 
+test('a double tap on Not found or Undo, or a held key, reaches one asset', async ({ app, page }) => {
+  await app.control('Not found').dblclick();
+  await expect(openCard(page)).toContainText('M-1 ');
+
+  await app.control('Fair', 'radio').focus();
+  for (let repeat = 0; repeat < 3; repeat++) await page.keyboard.down('Space');
+  await page.keyboard.up('Space');
+  await expect(app.text('2 of 200 checked')).toBeVisible();
+
+  await app.control('Undo').dblclick();
+  await expect(app.text('1 of 200 checked')).toBeVisible();
+});
+
 test('a double tap grades one asset, and a scanner needs no tap between scans', async ({ app, page }) => {
   await app.control('Good', 'radio').dblclick({ delay: 60 });
   await expect(openCard(page)).toContainText('M-1 ');

@@ -65,8 +65,9 @@ export function ActionButton({
 }
 
 export function LinkButton({ label, icon, colour = 'blue', disabled, onPress }: ButtonSpec) {
+  const press = useLatestCallback(() => onPress());
   return (
-    <Touchable key={label} disabled={disabled} onPress={() => onPress()} style={[layouts.row, styles.link]}>
+    <Touchable key={label} disabled={disabled} onPress={press} style={[layouts.row, styles.link]}>
       {icon && <Icon name={icon} size="title" colour={colour} />}
       <AppText kind="strong" colour={colour}>
         {label}

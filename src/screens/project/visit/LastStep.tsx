@@ -3,6 +3,7 @@ import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { AppText, layouts, LinkButton } from '../../../components/layout';
 import { useLocale } from '../../../context/settings';
 import { assetName } from '../../../locales/describeProject';
+import { useSingleUse } from './useSingleUse';
 import type { ToldStep } from './useSteps';
 
 export function LastStep({ step, onUndo }: { step: ToldStep; onUndo(step: ToldStep): void }) {
@@ -10,6 +11,7 @@ export function LastStep({ step, onUndo }: { step: ToldStep; onUndo(step: ToldSt
   // On one line, a quantity could be cut to a smaller number.
   const name = assetName({ ...step.after, quantity: null }, locale);
   useAnnouncement(`${name}: ${step.done}`);
+  const { key, press } = useSingleUse(() => onUndo(step));
   return (
     <View style={layouts.row}>
       <View accessible role="status" style={layouts.fill}>
@@ -20,7 +22,7 @@ export function LastStep({ step, onUndo }: { step: ToldStep; onUndo(step: ToldSt
           {step.done}
         </AppText>
       </View>
-      <LinkButton icon="undo" label={locale.t('action.undo')} onPress={() => onUndo(step)} />
+      <LinkButton key={key} icon="undo" label={locale.t('action.undo')} onPress={press} />
     </View>
   );
 }

@@ -33,6 +33,9 @@ import { WalkRow } from './WalkRow';
 type Correction =
   { kind: 'extra' } | { kind: 'split'; assetId: string } | { kind: 'all'; assetIds: string[] };
 
+/** In place of the open asset's id, so that the card is not built anew for the next. No id has brackets. */
+const CARD_KEY = '(card)';
+
 export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
   const locale = useLocale();
   const { t } = locale;
@@ -60,14 +63,15 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
   };
   const addExtra = () => correct({ kind: 'extra' });
   const open = useLatestCallback(walk.open);
+  const seek = useLatestCallback((search: string) => walk.change({ search }));
 
   /** Either way the next scan starts afresh: the box is emptied, or its text is left selected. */
-  function scan(text: string) {
+  const scan = useLatestCallback((text: string) => {
     const meant = assetMeantBy(assets, text);
     setScannedId(meant?.id);
     if (meant) walk.goTo(meant.id);
     else if (searchBox.current) selectAll(searchBox.current, text.length);
-  }
+  });
 
   function mark(own: Valuation, finding: Mark) {
     const { today } = presentMoment();
@@ -102,8 +106,7 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
       bar={
         <>
           {camera.failure && <IntakeNotice failure={camera.failure} />}
-          {/* Each step has an Undo of its own, so that a double tap takes back only one. */}
-          {steps.last && <LastStep key={steps.count} step={steps.last} onUndo={undo} />}
+          {steps.last && <LastStep step={steps.last} onUndo={undo} />}
           <View style={layouts.wrap}>
             <ActionButton
               icon="plus"
@@ -124,12 +127,12 @@ export function VisitScreen({ route: { params } }: RouteProps<'Visit'>) {
           ref: searchBox,
           label: t('assetList.search'),
           search: view.search,
-          onSearch: (search) => walk.change({ search }),
+          onSearch: seek,
           onSubmit: scan,
         }}
         rows={walk.rows}
         view={walk.start}
-        keyExtractor={({ id }) => id}
+        keyExtractor={({ id }) => (id === openId ? CARD_KEY : id)}
         onEndReached={walk.listMore}
         ListHeaderComponent={<WalkFilters walk={walk} onMarkAll={markAll} />}
         ListEmptyComponent={<NothingListed walk={walk} onAdd={addExtra} />}

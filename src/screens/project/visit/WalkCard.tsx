@@ -11,6 +11,7 @@ import type { Mark } from '../../../core/visit/steps';
 import { ExcludeDialog } from './ExcludeDialog';
 import { GradeStrip } from './GradeStrip';
 import { NotedFields } from './NotedFields';
+import { useSingleUse } from './useSingleUse';
 import { WalkRow } from './WalkRow';
 
 interface WalkCardProps {
@@ -23,13 +24,23 @@ interface WalkCardProps {
   onSplit(): void;
 }
 
-/** All that can be said of an asset on the spot. */
+/** All that can be said of an asset on the spot. One card serves each asset in turn. */
 export function WalkCard({ own, isCameraBusy, onOpen, onMark, onNote, onPhoto, onSplit }: WalkCardProps) {
   const { t } = useLocale();
   const stack = useStack();
   const [isNoting, setNoting] = useState(false);
   const [isExcluding, setExcluding] = useState(false);
+  const notFound = useSingleUse(() => onMark({ sighting: 'missing', condition: null }));
   const { id, photos, quantity } = own;
+
+  // Whatever holds typed text is closed before it can be drawn for another asset.
+  const [servedId, setServedId] = useState(id);
+  if (id !== servedId) {
+    setServedId(id);
+    setNoting(false);
+    setExcluding(false);
+  }
+
   return (
     <View style={[layouts.card, styles.card]}>
       <WalkRow isOpen own={own} onOpen={onOpen} />
@@ -46,10 +57,11 @@ export function WalkCard({ own, isCameraBusy, onOpen, onMark, onNote, onPhoto, o
           onPress={onPhoto}
         />
         <ActionButton
+          key={notFound.key}
           isSnug
           icon="help-rhombus-outline"
           label={t('sighting.missing')}
-          onPress={() => onMark({ sighting: 'missing', condition: null })}
+          onPress={notFound.press}
         />
       </View>
       {photos.length > 0 && (

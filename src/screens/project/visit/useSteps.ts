@@ -47,7 +47,6 @@ export function useSteps(assets: AssetList) {
     undo,
     /** A correction has an Undo of its own. An older step's, shown beside it, would be taken for that. */
     giveWay: () => setCorrected(current().assets),
-    count: steps.length,
     last: last && canUndo(assetIn(assets, last.after.id), last) ? last : undefined,
   };
 }
