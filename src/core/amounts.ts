@@ -1,6 +1,7 @@
 import { withAdopted, withParams } from './edits';
 import { isForeign } from './exchangeRates';
 import type { Figure } from './fields/field';
+import { remembered } from './remembered';
 import type { Valuation } from './valuation';
 
 type Amount = [figure: Figure, currency: string | null];
@@ -34,9 +35,20 @@ const amountsIn = ({
   [params.indexation.historicalCost, params.indexation.currency],
 ];
 
+const currenciesOf = remembered(
+  (rows: { currency: string | null }[]) => new Set(rows.map((row) => row.currency)),
+);
+
 /** The currencies that need a rate, by code. */
 export const foreignCurrenciesIn = (valuation: Valuation): string[] =>
-  [...new Set(amountsIn(valuation).map(([, currency]) => currency))]
+  [
+    ...new Set([
+      valuation.replacementCurrency,
+      ...currenciesOf(valuation.comparables),
+      ...currenciesOf(valuation.costLines),
+      valuation.params.indexation.currency,
+    ]),
+  ]
     .filter((currency) => isForeign(valuation, currency))
     .sort();
 

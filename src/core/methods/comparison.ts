@@ -60,6 +60,27 @@ export interface AdjustmentGrid {
   rows: AdjustedRow[];
 }
 
+const [marketPriceOf, adjustmentOf] = [evaluator([MARKET_PRICE]), evaluator([AFTER_ADJUSTMENT])];
+
+/** The factors of a row's adjusted price that owe nothing to the subject. Rows of one kind share the other. */
+const offerOf = (valuation: Valuation, row: Comparable) => ({
+  row,
+  kind: `${row.ageYears} ${row.condition}`,
+  price: marketPriceOf(valuation, row),
+  adjustment: adjustmentOf(valuation, row),
+});
+
+let latest: { terms: unknown[]; offers: ReturnType<typeof offerOf>[] } | undefined;
+
+/** They are kept while only the subject is edited. */
+function offersIn(valuation: Valuation) {
+  const { comparables, currency, exchangeRates, askingDiscountPercent } = valuation;
+  const terms = [comparables, currency, exchangeRates, askingDiscountPercent];
+  if (!latest?.terms.every((term, i) => term === terms[i]))
+    latest = { terms, offers: comparables.map((row) => offerOf(valuation, row)) };
+  return latest.offers;
+}
+
 /** Each comparable from its listed price to its adjusted one, or the first thing that is missing. */
 export const adjustmentGrid = remembered((valuation: Valuation): AdjustmentGrid | Reason => {
   if (valuation.comparables.length === 0) return reason('noComparables');
@@ -72,29 +93,20 @@ export const adjustmentGrid = remembered((valuation: Valuation): AdjustmentGrid 
     if (isReason(percentGood)) return percentGood;
     const ratio = percentGood > 0 ? (ofSubject as number) / percentGood : null;
     const compared = toDecimals(ratio ?? 0, COEFFICIENTS.average.comparedDecimals);
-    return {
-      percentGood,
-      ratio,
-      isUnlike: compared < leastRatio || compared > mostRatio,
-      adjust: evaluator([adjustedPrice(ratio ?? 0)]),
-    };
+    return { percentGood, ratio, isUnlike: compared < leastRatio || compared > mostRatio };
   }
 
   // Long lists repeat a few ages, so the curve is worked out once for each age and condition.
   const likenesses: Record<string, ReturnType<typeof likenessOf>> = {};
   const rows: AdjustedRow[] = [];
-  for (const row of valuation.comparables) {
-    const likeness = (likenesses[`${row.ageYears} ${row.condition}`] ??= likenessOf(row));
-    if (isReason(likeness))
-      return inRow(
-        [evaluate(MARKET_PRICE, valuation, row), likeness].find(isReason)!,
-        SHARED_FIELDS.comparables,
-        rows.length,
-      );
-    const { percentGood, ratio, isUnlike, adjust } = likeness;
-    const adjusted = adjust(valuation, row);
-    if (isReason(adjusted)) return inRow(adjusted, SHARED_FIELDS.comparables, rows.length);
-    rows.push({ percentGood, ratio, isUnlike, adjusted: ratio === null ? null : adjusted });
+  const refused = (cause: Reason) => inRow(cause, SHARED_FIELDS.comparables, rows.length);
+  for (const { row, kind, price, adjustment } of offersIn(valuation)) {
+    const likeness = (likenesses[kind] ??= likenessOf(row));
+    if (isReason(price)) return refused(price);
+    if (isReason(likeness)) return refused(likeness);
+    if (isReason(adjustment)) return refused(adjustment);
+    const { percentGood, ratio, isUnlike } = likeness;
+    rows.push({ percentGood, ratio, isUnlike, adjusted: ratio === null ? null : price * ratio * adjustment });
   }
   return { percentGood: ofSubject, rows };
 });
