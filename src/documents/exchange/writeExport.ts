@@ -9,6 +9,8 @@ import { toRecord } from './record';
 const FRAME_BYTES = 200;
 /** The most that one UTF-16 unit takes in UTF-8. */
 const BYTES_PER_CHARACTER = 3;
+/** In characters. A write costs as much as a record does, so short ones are gathered. */
+const LEAST_WRITE = 128 * 1024;
 
 interface TextSink {
   write(text: string): void | Promise<void>;
@@ -46,16 +48,21 @@ async function startPart(job: ExportJob, projectLines: string[]) {
   const sink = await job.openPart();
   const photos: AssetPhoto[] = [];
   let separator = '\n';
-  const writeRecord = async (line: string) => {
-    await sink.write(separator + line);
-    separator = ',\n';
-    await job.afterRecord?.();
-  };
   const head =
     projectLines.length === 0
       ? openingLine(job.exportedAt, job.settings, 'valuations')
       : `${openingLine(job.exportedAt, job.settings, 'projects')}\n${projectLines.join(',\n')}\n${VALUATIONS_LINE}`;
-  await sink.write(head);
+  let unwritten = head;
+
+  async function writeRecord(line: string) {
+    unwritten += separator + line;
+    separator = ',\n';
+    if (unwritten.length >= LEAST_WRITE) {
+      await sink.write(unwritten);
+      unwritten = '';
+    }
+    await job.afterRecord?.();
+  }
 
   return {
     room: (job.partBytes ?? LIMITS.exportFileBytes) - FRAME_BYTES - head.length * BYTES_PER_CHARACTER,
@@ -64,12 +71,12 @@ async function startPart(job: ExportJob, projectLines: string[]) {
       await writeRecord(line);
     },
     async finish() {
-      await sink.write(`\n${PHOTOS_LINE}`);
+      unwritten += `\n${PHOTOS_LINE}`;
       separator = '\n';
       for (const photo of photos) {
         await writeRecord(`{"id":${JSON.stringify(photo.id)},"base64":"${await job.photoBase64(photo)}"}`);
       }
-      await sink.write(`\n${CLOSING_LINE}\n`);
+      await sink.write(`${unwritten}\n${CLOSING_LINE}\n`);
       await sink.close();
     },
   };

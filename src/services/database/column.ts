@@ -32,9 +32,12 @@ export function columnFor(field: Field) {
   const blank = field.kind === 'figure' ? null : field.blank;
   // Every empty list is then one object, which saves memory and compares at a glance.
   const blankCell = write(blank);
+  const sql = `"${field.key}"`;
   return {
     key: field.key,
-    sql: `"${field.key}"`,
+    sql,
+    /** A null leaves SQLite far sooner than a text does, even an empty one. */
+    selected: blankCell === '' || blankCell === '[]' ? `nullif(${sql}, '${blankCell}') AS ${sql}` : sql,
     write,
     read: (cell: SqlValue): unknown => (cell === null || cell === blankCell ? blank : read(cell)),
   };

@@ -4,7 +4,7 @@ import type { Project } from '../../core/projects/project';
 import { tallyInSteps } from '../../core/projects/totals';
 import type { Valuation } from '../../core/valuation';
 import { projectFrom, summaryOf, type ProjectSummary } from '../../documents/exchange/projectRecord';
-import { ASSETS_AT_ONCE, pacedCheckpoint, stageOf } from '../transfer/pacing';
+import { BATCH_SIZE, pacedCheckpoint, stageOf } from '../transfer/pacing';
 import { columnOf, type Connection } from './connection';
 import { listingKeysOf } from './searching';
 import { strayFiles } from './strayFiles';
@@ -13,8 +13,8 @@ import { deleteValuations, droppedFiles, readValuations, storeValuations } from 
 
 const TOTALLING_SHARE = 0.1;
 
-export const readSummaries = async (db: Connection, ids: string[]): Promise<ProjectSummary[]> =>
-  (await TABLES.projects.list(db, ids)).map(({ dateKey, nameKey, searchText, ...summary }) => summary);
+export const readSummaries = (db: Connection, ids: string[]): Promise<ProjectSummary[]> =>
+  TABLES.projects.list(db, ids);
 
 /** In the project's order. */
 export const assetIdsOf = (db: Connection, projectId: string) =>
@@ -29,9 +29,9 @@ export async function readProject(
   if (!summary) return undefined;
   const ids = await assetIdsOf(db, id);
   const assets: Valuation[] = [];
-  for (let from = 0; from < ids.length; from += ASSETS_AT_ONCE) {
+  for (let from = 0; from < ids.length; from += BATCH_SIZE) {
     await checkpoint?.(from / ids.length);
-    assets.push(...(await readValuations(db, ids.slice(from, from + ASSETS_AT_ONCE))));
+    assets.push(...(await readValuations(db, ids.slice(from, from + BATCH_SIZE))));
   }
   return projectFrom(summary, assets);
 }
@@ -60,9 +60,9 @@ export async function writeProject(
       removed.map(({ id }) => id),
     );
   const writing = stageOf(checkpoint, TOTALLING_SHARE, 1);
-  for (let from = 0; from < revisions.length; from += ASSETS_AT_ONCE) {
+  for (let from = 0; from < revisions.length; from += BATCH_SIZE) {
     await writing(from / revisions.length);
-    await storeValuations(db, revisions.slice(from, from + ASSETS_AT_ONCE));
+    await storeValuations(db, revisions.slice(from, from + BATCH_SIZE));
   }
   await writing(1);
 }
@@ -71,9 +71,9 @@ export async function writeProject(
 export async function deleteProject(db: Connection, id: string, checkpoint?: Checkpoint): Promise<string[]> {
   const ids = await assetIdsOf(db, id);
   const dropped: string[] = [];
-  for (let from = 0; from < ids.length; from += ASSETS_AT_ONCE) {
+  for (let from = 0; from < ids.length; from += BATCH_SIZE) {
     await checkpoint?.(from / ids.length);
-    dropped.push(...(await deleteValuations(db, ids.slice(from, from + ASSETS_AT_ONCE))));
+    dropped.push(...(await deleteValuations(db, ids.slice(from, from + BATCH_SIZE))));
   }
   await TABLES.projects.delete(db, [id]);
   await checkpoint?.(1);

@@ -19,23 +19,25 @@ function withValues(row: Record<string, unknown>, cells: Cells, columns: Column[
 /**
  * Lists, saves and deletes a table's rows, with a column for each field. The first key column holds the id of the
  * row's owner. Most columns hold one value for a whole batch of assets, and that value passes between
- * JavaScript and SQLite only once.
+ * JavaScript and SQLite only once. The `derived` fields are written, and never listed.
  */
-export function sqlTable<Of extends Fields>(
+export function sqlTable<Of extends Fields, Derived extends Fields = Record<never, never>>(
   name: string,
   key: [owner: keyof Of & string, within?: keyof Of & string],
   fields: Of,
+  derived?: Derived,
 ) {
-  type Row = Values<Of>;
-  const columns = Object.values(fields).map(columnFor);
+  type Row = Values<Of> & Values<Derived>;
+  const columns = Object.values({ ...fields, ...derived }).map(columnFor);
+  const kept = columns.filter((column) => column.key in fields);
   const keySql = key.map((part) => `"${part}"`).join(', ');
   const owned = `${name} WHERE ${key[0]} IN ${BOUND_LIST}`;
   const updates = listed(
     columns.filter((column) => !key.includes(column.key)),
     ({ sql }) => `${sql} = excluded.${sql}`,
   );
-  const firstRow = `SELECT ${listed(columns)} FROM ${owned} LIMIT 1`;
-  const variation = `SELECT ${listed(columns, ({ sql }) => `max(one.${sql} IS NOT other.${sql}) AS ${sql}`)}
+  const firstRow = `SELECT ${listed(kept)} FROM ${owned} LIMIT 1`;
+  const variation = `SELECT ${listed(kept, ({ sql }) => `max(one.${sql} IS NOT other.${sql}) AS ${sql}`)}
     FROM (${firstRow}) AS one, (SELECT * FROM ${owned}) AS other`;
   const rowsPerStatement = Math.floor(MOST_PARAMETERS / columns.length);
 
@@ -66,21 +68,22 @@ export function sqlTable<Of extends Fields>(
       for (const { sql } of missing) await db.execAsync(`ALTER TABLE ${name} ADD COLUMN ${sql} ANY`);
     },
 
-    async list(db: Connection, ownerIds: string[]): Promise<Row[]> {
+    async list(db: Connection, ownerIds: string[], condition = 'true'): Promise<Values<Of>[]> {
       const ids = JSON.stringify(ownerIds);
-      let varying = columns;
+      let varying = kept;
       const shared = {};
-      if (ownerIds.length * columns.length >= MANY_CELLS) {
+      if (ownerIds.length * kept.length >= MANY_CELLS) {
         const [first] = await db.getAllAsync<Cells>(firstRow, [ids]);
         if (!first) return [];
         const [varies] = await db.getAllAsync<Cells>(variation, [ids, ids]);
-        varying = columns.filter((column) => column.key === key[0] || varies![column.key]);
-        withValues(shared, first, columns);
+        varying = kept.filter((column) => column.key === key[0] || varies![column.key]);
+        withValues(shared, first, kept);
       }
-      const rows = await db.getAllAsync<Cells>(`SELECT ${listed(varying)} FROM ${owned} ORDER BY ${keySql}`, [
-        ids,
-      ]);
-      return rows.map((cells) => withValues({ ...shared }, cells, varying) as Row);
+      const rows = await db.getAllAsync<Cells>(
+        `SELECT ${listed(varying, ({ selected }) => selected)} FROM ${owned} AND ${condition} ORDER BY ${keySql}`,
+        [ids],
+      );
+      return rows.map((cells) => withValues({ ...shared }, cells, varying) as Values<Of>);
     },
 
     async save(db: Connection, rows: Row[]): Promise<void> {

@@ -13,8 +13,8 @@ const orderedTable = <Of extends Fields>({ key, fields }: { key: string; fields:
   sqlTable(key, ['valuationId', 'order'], { ...PLACING, ...fields });
 
 export const TABLES = {
-  projects: sqlTable('projects', ['id'], { ...PROJECT_SUMMARY_FIELDS, ...LISTING_KEYS }),
-  valuations: sqlTable('valuations', ['id'], { ...OWN_COLUMNS, ...LISTING_KEYS }),
+  projects: sqlTable('projects', ['id'], PROJECT_SUMMARY_FIELDS, LISTING_KEYS),
+  valuations: sqlTable('valuations', ['id'], OWN_COLUMNS, LISTING_KEYS),
   assets: sqlTable('assets', ['valuationId'], { valuationId, ...ASSET_FIELDS }),
   methodInputs: sqlTable('methodInputs', ['valuationId', 'method'], { valuationId, ...methodInputs.fields }),
   photos: orderedTable(photos),

@@ -1,10 +1,9 @@
 import { asComplete } from '../../core/lifecycle';
 import type { Appraiser } from '../../core/settings';
 import { upgradedFromFirst } from '../../documents/exchange/upgrade';
-import { BATCH_SIZE } from '../transfer/pacing';
 import { columnOf, type Connection } from './connection';
 import { TABLES } from './tables';
-import { readValuations, writeValuations } from './valuationRows';
+import { inBatches, readValuations, writeValuations } from './valuationRows';
 
 /**
  * Adds the newer fields' columns, and writes schema 1's valuations again: upgraded, with today's search
@@ -17,9 +16,8 @@ export async function upgradeRows(
 ): Promise<void> {
   for (const table of Object.values(TABLES)) await table.addMissingColumns(db);
   if (storedVersion !== 1) return;
-  const ids = await columnOf(db, 'SELECT id FROM valuations');
-  for (let from = 0; from < ids.length; from += BATCH_SIZE) {
-    const batch = await readValuations(db, ids.slice(from, from + BATCH_SIZE));
+  for (const ids of await inBatches(db, await columnOf(db, 'SELECT id FROM valuations'))) {
+    const batch = await readValuations(db, ids);
     await writeValuations(
       db,
       batch.map((stored) => ({

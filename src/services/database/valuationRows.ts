@@ -1,7 +1,9 @@
 import { groupedBy } from '../../core/groupedBy';
 import type { AssetPhoto, Valuation } from '../../core/valuation';
 import { fromRecord, toRecord } from '../../documents/exchange/record';
-import type { Connection } from './connection';
+import { inParts } from '../../documents/report/parts';
+import { BATCH_SIZE, roomFor } from '../transfer/pacing';
+import { BOUND_LIST, type Connection } from './connection';
 import { listingKeysOf } from './searching';
 import { strayFiles } from './strayFiles';
 import { TABLES } from './tables';
@@ -16,11 +18,22 @@ function byValuation<Row extends { valuationId: string; order?: number }>(rows: 
   return (id: string) => groups.get(id)?.map(({ valuationId, order, ...row }) => row) ?? NO_ROWS;
 }
 
+/** The ids in their order, in batches that are small enough to be read at once. */
+export async function inBatches(db: Connection, ids: string[]): Promise<string[][]> {
+  const counts = await db.getAllAsync<{ id: string; count: number }>(
+    `SELECT valuationId AS id, count(*) AS count FROM comparables WHERE valuationId IN ${BOUND_LIST} GROUP BY valuationId`,
+    [JSON.stringify(ids)],
+  );
+  const comparables = new Map(counts.map(({ id, count }) => [id, count]));
+  return inParts(ids, BATCH_SIZE, (id) => roomFor(comparables.get(id) ?? 0));
+}
+
 /** Those of the valuations that exist, in the order of their ids. */
 export async function readValuations(db: Connection, ids: string[]): Promise<Valuation[]> {
   const rows = await TABLES.valuations.list(db, ids);
   const assets = byValuation(await TABLES.assets.list(db, ids));
-  const methodInputs = byValuation(await TABLES.methodInputs.list(db, ids));
+  // A method's row without params holds only its result, which is calculated anew.
+  const methodInputs = byValuation(await TABLES.methodInputs.list(db, ids, `params <> '{}'`));
   const comparables = byValuation(await TABLES.comparables.list(db, ids));
   const costLines = byValuation(await TABLES.costLines.list(db, ids));
   const photos = byValuation(await TABLES.photos.list(db, ids));

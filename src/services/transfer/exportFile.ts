@@ -6,9 +6,9 @@ import { standingAlone } from '../../core/projects/standAlone';
 import type { Valuation } from '../../core/valuation';
 import { summaryOf } from '../../documents/exchange/projectRecord';
 import { writeExport, type ExportJob } from '../../documents/exchange/writeExport';
+import { inBatches } from '../database/valuationRows';
 import { renewEditStamp } from '../editStamp';
 import type { Library } from '../library';
-import { ASSETS_AT_ONCE, BATCH_SIZE } from './pacing';
 
 export interface ExportExtras extends Pick<ExportJob, 'settings'> {
   /** A record that could not be saved. If its id is asked for, it stands in for any stored version. */
@@ -36,7 +36,6 @@ export async function exportFile(
 
   const stored = new Set(ids.filter((id) => !standIns.has(id)));
   const projects = await library.summaries([...stored]);
-  const singles = stored.size - projects.length;
   for (const { id } of projects) {
     stored.delete(id);
     for (const assetId of await library.assetIds(id)) stored.add(assetId);
@@ -59,11 +58,8 @@ export async function exportFile(
   }
   async function* valuations() {
     yield* outgoing(pending);
-    for (let from = 0; from < storedIds.length;) {
-      const batch = storedIds.slice(from, from + (from < singles ? BATCH_SIZE : ASSETS_AT_ONCE));
-      from += batch.length;
+    for (const batch of await library.read((db) => inBatches(db, storedIds)))
       yield* outgoing((await library.getMany(batch)).sort(byPosition));
-    }
   }
 
   const photoCount = withoutPhotos

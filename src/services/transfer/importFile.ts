@@ -11,7 +11,7 @@ import { storeValuations } from '../database/valuationRows';
 import { storedTitleMarker, type Library } from '../library';
 import { importProject, otherVersionOf } from './importProject';
 import { decisionOn, mergeProject, type Decide } from './mergeProject';
-import { BATCH_SIZE } from './pacing';
+import { BATCH_SIZE, roomFor } from './pacing';
 import { takenIds, takenRecordIds } from './takenIds';
 
 /** The share of the progress bar for checking the file and writing its photos. */
@@ -135,11 +135,16 @@ export const importFile = (
 
     await library.change(async (db) => {
       const batch: Valuation[] = [];
+      let room = BATCH_SIZE;
       for await (const item of reader.contents(() => report(++steps))) {
         if ('summary' in item) await addProject(db, partWithFiles(item));
         else {
           steps++;
-          if (batch.push(item) === BATCH_SIZE) await addBatch(db, batch.splice(0));
+          batch.push(item);
+          room -= roomFor(item.comparables.length);
+          if (room > 0) continue;
+          await addBatch(db, batch.splice(0));
+          room = BATCH_SIZE;
         }
       }
       await addBatch(db, batch);

@@ -1,10 +1,11 @@
 import type { Checkpoint } from '../../core/checkpoint';
 import { nextTurn } from './nextTurn';
 
-/** How many valuations an import or export holds at once. */
-export const BATCH_SIZE = 50;
-/** A project's assets are lighter, and more of them are read or written between two turns of the screen. */
-export const ASSETS_AT_ONCE = 250;
+/** How many valuations are read or written between two turns of the screen. */
+export const BATCH_SIZE = 250;
+
+/** A valuation's room in a batch. With a long list it takes that of many, so that memory stays level. */
+export const roomFor = (comparables: number): number => Math.max(1, comparables / 20);
 
 /** Lets a long job through for this long before the screen gets a turn. */
 const WORK_SPELL_MS = 12;
