@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { appraise } from '../../src/core/appraise';
 import { withParams } from '../../src/core/edits';
 import { liquidationValue } from '../../src/core/liquidation';

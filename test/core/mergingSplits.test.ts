@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { withParams } from '../../src/core/edits';
 import { chosenTotal } from '../../src/core/merging/chosenTotal';
 import { mergeProjects } from '../../src/core/merging/mergeProjects';
