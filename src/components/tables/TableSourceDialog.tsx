@@ -55,7 +55,12 @@ export function TableSourceDialog({ title, text, onRead, onDismiss }: TableSourc
 
   return (
     <>
-      <Dialog title={title} text={failure ? undefined : text} isSticky={isBusy} onDismiss={onDismiss}>
+      <Dialog
+        title={title}
+        text={failure || isBusy ? undefined : text}
+        isSticky={isBusy}
+        onDismiss={onDismiss}
+      >
         {failure ? <Notice tone="red" text={failure} /> : null}
         <View style={layouts.wrap}>
           <TileButton
