@@ -39,8 +39,8 @@ const capFonts = (page, scale) =>
       let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
       for (let up = 0; up < 5 && !fiber.memoizedProps?.maxFontSizeMultiplier; up++) fiber = fiber.return;
       const cap = fiber.memoizedProps?.maxFontSizeMultiplier;
-      if (!cap) continue;
-      element.style.fontSize = '';
+      if (!cap || cap >= fontScale) continue;
+      element.style.fontSize = element.dataset.uncapped ??= element.style.fontSize;
       element.style.fontSize = `${(parseFloat(getComputedStyle(element).fontSize) * cap) / fontScale}px`;
     }
   }, scale);
@@ -66,6 +66,14 @@ const layoutFaults = (page) =>
       },
     ),
   );
+
+/** The labels that Paper's buttons cut short. */
+const cutLabels = (page) =>
+  page
+    .getByTestId('button-text')
+    .evaluateAll((labels) =>
+      labels.filter((label) => label.scrollWidth > label.clientWidth + 1).map((label) => label.textContent),
+    );
 
 /** Amounts that break across lines, or run past their field or their box. */
 const brokenFigures = (page) =>
@@ -141,6 +149,7 @@ export function onEveryDevice(subject, walk) {
             )
             .toEqual([]);
           expect.soft(await layoutFaults(page), state).toEqual([]);
+          expect.soft(await cutLabels(page), state).toEqual([]);
           expect.soft(await brokenFigures(page), state).toEqual([]);
           const lines = (await page.locator('body').innerText()).split('\n');
           if (locale === spanish)

@@ -42,6 +42,8 @@ export function ActionButton({
       PILL_ROOM.rest,
     width * 0.7,
   );
+  // Paper's label has one line, so large text stops growing where it fills the screen.
+  const fillingScale = (width - 2 * SPACE.lg - PILL_ROOM.rest) / (label.length * PILL_ROOM.character);
   return (
     // On iOS, Paper splits a button's style between two views, so its size is set from outside.
     <View style={[styles.slot, { flexBasis }]}>
@@ -56,6 +58,7 @@ export function ActionButton({
         style={[styles.pill, filled && styles.filled]}
         contentStyle={styles.pillContent}
         labelStyle={styles.pillLabel}
+        maxFontSizeMultiplier={Math.max(1, fillingScale)}
         compact
       >
         {label}
