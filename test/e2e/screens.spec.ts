@@ -33,6 +33,7 @@ onEveryDevice('a valuation’s screens', async ({ app, page, t, inspect, isStrai
   await app.type(t('field.usefulLifeYears'), 15);
   await app.tap(/^4 /, 'radio');
   await app.tap(t('action.next'));
+  await expect(app.control(t('results.title'))).toBeVisible();
   await inspect('methods-empty');
   await app.tap(starting(t('method.regressionInFull')));
   await inspect('regression-empty');
@@ -72,6 +73,7 @@ onEveryDevice('a valuation’s screens', async ({ app, page, t, inspect, isStrai
   await app.tap(starting(t('photos.numbered', { number: 2 })));
   await inspect('photo');
   await app.go(t('action.close'), t('action.next'));
+  await expect(app.control(t('results.title'))).toBeVisible();
   await inspect('methods');
   await app.go(starting(t('method.regressionInFull')), /^Comparable 2:/, t('regression.statistics'));
   await inspect('regression');
