@@ -15,11 +15,14 @@ const [mill] = allAssets(machineShop.assets);
 async function valuesOf(assets) {
   const project = {
     ...machineShop,
-    assets: assetListOf(assets.map((own, i) => ({ ...own, id: `line-${i}` }))),
+    assets: assetListOf(assets.map((own, i) => ({ ...own, id: `line-${i}`, tag: `${i}` }))),
   };
   const bytes = await buildProjectWorkbook(project, NO_APPRAISER, english);
   return [read(bytes), ...recalculated([bytes])].map(({ Sheets }) =>
-    utils.sheet_to_json(Sheets.Assets, { range: 3 }).map((row) => row['Value (MXN)']),
+    utils
+      .sheet_to_json(Sheets.Assets, { range: 3 })
+      .sort((a, b) => a.Tag - b.Tag)
+      .map((row) => row['Value (MXN)']),
   );
 }
 
