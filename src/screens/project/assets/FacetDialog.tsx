@@ -6,7 +6,7 @@ import { SearchedChoices } from '../../../components/fields/SearchedChoices';
 import { useLocale } from '../../../context/settings';
 import type { AssetLine } from '../../../core/projects/assetLine';
 import { groupsBy, linesWithin, type Facet } from '../../../core/projects/assetQuery';
-import { fold } from '../../../core/text';
+import { fold, holdsEveryWord } from '../../../core/text';
 import { className } from '../../../locales/describeProject';
 import type { Locale } from '../../../locales/locale';
 import { counted, titleOf } from '../../../locales/names';
@@ -55,15 +55,13 @@ export function FacetDialog({
         .sort((a, b) => (a.place < b.place ? -1 : 1)),
     ].map((one) => ({
       ...one,
-      folded: fold(one.name),
       hint: describe?.(one.lines) ?? locale.t('projects.assets', counted(one.lines.length, locale)),
     }));
   }, [all, filters, facet, describe, locale]);
 
-  function rowsFor(search: string) {
-    const sought = fold(search.trim());
-    return choices
-      .filter(({ folded }) => folded.includes(sought))
+  const rowsFor = (search: string) =>
+    choices
+      .filter(({ name }) => holdsEveryWord(name, search))
       .map(({ key, name, hint }) => ({
         id: JSON.stringify([key]),
         name,
@@ -74,7 +72,6 @@ export function FacetDialog({
           filterBy(facet, key);
         },
       }));
-  }
 
   const isDue = useDeferredValue(true, false);
   const isLong = choices.length > MOST_UNSEARCHED;
