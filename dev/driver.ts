@@ -85,13 +85,12 @@ export class Driver {
     return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
   }
 
-  /** The previewed report, as the browser prints it. */
+  /** The previewed report, as the browser prints it. Playwright prints no frame, so it gets a tab of its own. */
   async printReport(): Promise<Buffer> {
     await this.report.locator('h1').waitFor();
-    const html = await this.page
-      .locator('iframe')
-      .evaluate(async (frame: HTMLIFrameElement) => (await fetch(frame.contentDocument!.URL)).text());
-    return printToPdf(await this.page.context().newPage(), html);
+    const tab = await this.page.context().newPage();
+    await tab.goto(await this.report.evaluate(() => document.URL));
+    return tab.pdf({ preferCSSPageSize: true });
   }
 }
 

@@ -39,9 +39,14 @@ export const cells = (contents: Content[]): Content =>
 export const cssString = (text: string): string =>
   `"${text.replace(/[^\w ]/gu, (character) => `\\${character.codePointAt(0)!.toString(16)} `)}"`;
 
-/** The base64 comes from the device's encoder or has passed the import's check, so it is not scanned again. */
-export const jpegImage = (base64: string, description: string): Markup =>
-  html`<img src="data:image/jpeg;base64,${new Markup(base64)}" alt="${description}" />`;
+/**
+ * From a browser's blob address, or from base64. That comes from the device's encoder or has passed the import's
+ * check, so it is not scanned again.
+ */
+export function jpegImage(jpeg: string, description: string): Markup {
+  const address = jpeg.startsWith('blob:') ? jpeg : new Markup(`data:image/jpeg;base64,${jpeg}`);
+  return html`<img src="${address}" alt="${description}" />`;
+}
 
 export const factTable = (facts: Fact[]): Content =>
   facts.length > 0 &&

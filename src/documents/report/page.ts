@@ -38,7 +38,7 @@ export function reportPage(
     <html lang="${locale.language}">
       <head>
         <meta charset="utf-8" />
-        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:" />
+        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data: blob:" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${locale.t('report.title')} · ${heading.title}</title>
         <style>${stylesheet(paperSize, printerSetsPage)}${rules}</style>

@@ -102,7 +102,7 @@ td.figure { white-space: nowrap; }
 .assumed .strip { flex: 1; min-width: 0; gap: 2pt 12pt; margin: 4pt 0 4pt 8pt; }
 .assumed dt { font-size: 7pt; }
 .sheet { font-size: ${SCHEDULE.fontSize}pt; line-height: ${SCHEDULE.lineHeight}pt; }
-.sheet table { table-layout: fixed; }
+.sheet table, .sheet thead, .sheet tbody { display: block; }
 .sheet thead .line { padding-bottom: ${SCHEDULE.padding}pt; background: ${text}; color: ${surface}; }
 .sheet tbody { break-inside: avoid; }
 .sheet tr { display: grid; column-gap: ${SCHEDULE.gap}pt; padding-inline: ${SCHEDULE.band}pt; }

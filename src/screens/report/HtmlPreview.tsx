@@ -4,15 +4,15 @@ import { ReportFrame } from './ReportFrame';
 import type { Report } from './useReport';
 
 /** A browser shows the report's HTML, and makes the PDF through its own print dialog. The frame runs no script. */
-export function HtmlPreview({ report }: { report: Report<string | BlobPart[]> }) {
+export function HtmlPreview({ report }: { report: Report<string> }) {
   const { t } = useLocale();
   const frame = useRef<HTMLIFrameElement>(null);
   const { shown } = report;
 
-  // As a file, since a srcdoc is held several times over and a report may be 25 MB.
+  // As a file, since a srcdoc is held several times over and a report may be many megabytes.
   useEffect(() => {
     if (!shown || !frame.current) return;
-    const address = URL.createObjectURL(new Blob([shown].flat(), { type: 'text/html' }));
+    const address = URL.createObjectURL(new Blob([shown], { type: 'text/html' }));
     frame.current.contentWindow?.location.replace(address);
     return () => URL.revokeObjectURL(address);
   }, [shown]);

@@ -10,6 +10,8 @@ import { pacedCheckpoint } from '../../services/transfer/pacing';
 export interface ReportSetup extends PageSetup {
   device: Appraiser;
   checkpoint: Checkpoint;
+  /** Tells when the report is no longer wanted, whether it is made by then or not. */
+  signal: AbortSignal;
 }
 
 /** A report as the platform shows it. */
@@ -41,6 +43,7 @@ export function useReport<Item extends { title: string }, Shown>(
       locale,
       paperSize: settings.paperSize,
       printerSetsPage: Platform.OS === 'ios',
+      signal: controller.signal,
       checkpoint: pacedCheckpoint(controller.signal, (progress) => show({ progress })),
     }).then(show, (error: unknown) => show({ failure: { error } }));
     return () => controller.abort();

@@ -191,7 +191,7 @@ test('a browser’s page is made in steps, and stops at any of them', async () =
   const [load, progress] = [jest.fn(async ({ id }) => (id === 'asset-0-0' ? null : id)), []];
   const made = await pacedProjectReport(job, load, (done) => void progress.push(done));
   const photos = new Map(Array.from({ length: 39 }, (_, i) => Array(2).fill(`asset-${i + 1}-0`)));
-  expect([made.page.join(''), made.photosLeftOut]).toEqual([buildProjectReport({ ...job, photos }), 1]);
+  expect([made.page, made.photosLeftOut]).toEqual([buildProjectReport({ ...job, photos }), 1]);
   expect([progress.length > 80, progress.at(-1)]).toEqual([true, 1]);
   expect(progress).toEqual([...progress].sort((a, b) => a - b));
 

@@ -16,8 +16,8 @@ const PHOTOS_PER_STEP = 20;
 /** How many lines are worded in the time that a photo is scaled. */
 const LINES_PER_PHOTO = 500;
 
-/** Gives a photo as base64, or null for one that is gone. */
-type PhotoLoader<Base64 = string> = (photo: AnnexPhoto, among: number) => Promise<Base64 | null>;
+/** Gives a photo as `jpegImage` takes it, or null for one that is gone. */
+type PhotoLoader = (photo: AnnexPhoto, among: number) => Promise<string | null>;
 
 async function pacedPieces(job: ProjectReportJob, checkpoint: Checkpoint): Promise<Markup[]> {
   const steps = reportPieces(job);
@@ -26,33 +26,19 @@ async function pacedPieces(job: ProjectReportJob, checkpoint: Checkpoint): Promi
   return step.value;
 }
 
-/** Holds a photo's place. No text can, since its brackets are escaped. */
-const PHOTO_MARK = '<photo>';
-
-/** The same page as `buildProjectReport`, made in steps. It comes in stretches, since joining them would copy every photo. */
-export async function pacedProjectReport<Base64>(
-  job: ProjectReportJob,
-  load: PhotoLoader<Base64>,
-  checkpoint: Checkpoint,
-) {
+/** The same page as `buildProjectReport`, made in steps. */
+export async function pacedProjectReport(job: ProjectReportJob, load: PhotoLoader, checkpoint: Checkpoint) {
   const listed = annexPhotos(job);
   const wording =
     listed.length > 0 ? job.lines.length / (job.lines.length + LINES_PER_PHOTO * listed.length) : 1;
   const pieces = await pacedPieces(job, (progress) => checkpoint(wording * progress));
   const photos = new Map<string, string>();
-  const jpegs: Base64[] = [];
   for (const [i, photo] of listed.entries()) {
-    const base64 = await load(photo, listed.length);
-    if (base64) {
-      photos.set(photo.id, PHOTO_MARK);
-      jpegs.push(base64);
-    }
+    const jpeg = await load(photo, listed.length);
+    if (jpeg) photos.set(photo.id, jpeg);
     await checkpoint(wording + ((1 - wording) * (i + 1)) / listed.length);
   }
-  const page = wholeReport({ ...job, photos }, pieces)
-    .split(PHOTO_MARK)
-    .flatMap((text, i) => [text, jpegs[i] ?? '']);
-  return { page, photosLeftOut: listed.length - photos.size };
+  return { page: wholeReport({ ...job, photos }, pieces), photosLeftOut: listed.length - photos.size };
 }
 
 /**
