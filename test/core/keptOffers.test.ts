@@ -30,7 +30,7 @@ test.each([
 ])('after an edit of %s, each adjusted price is what its formula gives', (_, edited) => {
   const before = pricesIn(offered);
   const byFormula = adjustmentGrid(edited).rows.map(({ ratio }, i) =>
-    evaluate(adjustedPrice(ratio), edited, edited.comparables[i]),
+    expect.closeTo(evaluate(adjustedPrice(ratio), edited, edited.comparables[i]), 7),
   );
   expect(pricesIn(edited)).toEqual(byFormula);
   expect(pricesIn(edited)).not.toEqual(before);

@@ -60,14 +60,13 @@ export interface AdjustmentGrid {
   rows: AdjustedRow[];
 }
 
-const [marketPriceOf, adjustmentOf] = [evaluator([MARKET_PRICE]), evaluator([AFTER_ADJUSTMENT])];
+const priceAtPar = evaluator([adjustedPrice(1)]);
 
-/** The factors of a row's adjusted price that owe nothing to the subject. Rows of one kind share the other. */
+/** A row with its adjusted price at a ratio of 1. Rows of one kind have the same ratio. */
 const offerOf = (valuation: Valuation, row: Comparable) => ({
   row,
+  atPar: priceAtPar(valuation, row),
   kind: `${row.ageYears} ${row.condition}`,
-  price: marketPriceOf(valuation, row),
-  adjustment: adjustmentOf(valuation, row),
 });
 
 let latest: { terms: unknown[]; offers: ReturnType<typeof offerOf>[] } | undefined;
@@ -100,13 +99,13 @@ export const adjustmentGrid = remembered((valuation: Valuation): AdjustmentGrid 
   const likenesses: Record<string, ReturnType<typeof likenessOf>> = {};
   const rows: AdjustedRow[] = [];
   const refused = (cause: Reason) => inRow(cause, SHARED_FIELDS.comparables, rows.length);
-  for (const { row, kind, price, adjustment } of offersIn(valuation)) {
+  for (const { row, atPar, kind } of offersIn(valuation)) {
     const likeness = (likenesses[kind] ??= likenessOf(row));
-    if (isReason(price)) return refused(price);
-    if (isReason(likeness)) return refused(likeness);
-    if (isReason(adjustment)) return refused(adjustment);
+    if (isReason(likeness))
+      return refused([evaluate(MARKET_PRICE, valuation, row), likeness].find(isReason)!);
+    if (isReason(atPar)) return refused(atPar);
     const { percentGood, ratio, isUnlike } = likeness;
-    rows.push({ percentGood, ratio, isUnlike, adjusted: ratio === null ? null : price * ratio * adjustment });
+    rows.push({ percentGood, ratio, isUnlike, adjusted: ratio === null ? null : atPar * ratio });
   }
   return { percentGood: ofSubject, rows };
 });
