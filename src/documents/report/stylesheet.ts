@@ -105,7 +105,7 @@ td.figure { white-space: nowrap; }
 .sheet table, .sheet thead, .sheet tbody { display: block; }
 .sheet thead .line { padding-bottom: ${SCHEDULE.padding}pt; background: ${text}; color: ${surface}; }
 .sheet tbody { break-inside: avoid; }
-.sheet tr { display: grid; column-gap: ${SCHEDULE.gap}pt; padding-inline: ${SCHEDULE.band}pt; }
+.sheet tr { display: grid; align-items: start; column-gap: ${SCHEDULE.gap}pt; padding-inline: ${SCHEDULE.band}pt; }
 .sheet tr:first-child { padding-top: ${SCHEDULE.padding}pt; }
 .sheet tr:last-child { padding-bottom: ${SCHEDULE.padding}pt; border-bottom: ${SCHEDULE.rule}pt solid ${rule}; }
 .sheet th, .sheet td { min-width: 0; padding: 0; border: 0; text-align: right; }
