@@ -138,11 +138,7 @@ export function MethodScreen({ navigation, route }: RouteProps<'Method'>) {
             <MethodInputs key={method} method={method} />
           </View>
         }
-        second={
-          <>
-            <FollowingWorking method={method} onShowAverage={showResults} onShowMethod={showInputs} />
-          </>
-        }
+        second={<FollowingWorking method={method} onShowAverage={showResults} onShowMethod={showInputs} />}
       />
     </Shell>
   );
