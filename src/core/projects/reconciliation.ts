@@ -1,5 +1,6 @@
 import { MEMBERSHIP_FIELDS } from '../fields/membership';
 import { isWithinLimit, usable } from '../fields/rules';
+import { groupedBy } from '../groupedBy';
 import { METHODS } from '../methods';
 import { remembered } from '../remembered';
 import { toCents, toDecimals } from '../rounding';
@@ -49,17 +50,14 @@ export function recordedCostOf({ params, quantity }: Valuation): number | null {
 }
 
 function tallyOf(lines: AssetLine[]) {
-  const costs = new Map<string, number[]>();
-  let withoutCost = 0;
-  for (const line of lines) {
-    const [cost, currency] = [recordedCostOf(line.own), costCurrencyOf(line)];
-    if (cost === null) withoutCost++;
-    else if (costs.has(currency)) costs.get(currency)!.push(cost);
-    else costs.set(currency, [cost]);
-  }
-  const sums = new Map([...costs].map(([currency, amounts]) => [currency, sumOfAmounts(amounts)]));
+  const costed = lines
+    .map((line) => ({ cost: recordedCostOf(line.own), currency: costCurrencyOf(line) }))
+    .filter(({ cost }) => cost !== null);
+  const sums = new Map<string, number>();
+  for (const [currency, own] of groupedBy(costed, (one) => one.currency))
+    sums.set(currency, sumOfAmounts(own.map(({ cost }) => cost!)));
   const units = toDecimals(sum(lines.map(({ own }) => unitsOf(own))), 6);
-  return { lines: lines.length, units, withoutCost, sums };
+  return { lines: lines.length, units, withoutCost: lines.length - costed.length, sums };
 }
 
 function reconciled(project: Project) {
