@@ -4,10 +4,11 @@ import type { Figure } from './fields/field';
 import { remembered } from './remembered';
 import type { Valuation } from './valuation';
 
-type Amount = [figure: Figure, currency: string | null];
-
 /** Gives each amount that can have a currency of its own the one chosen for it. */
-function withCurrencies(valuation: Valuation, choose: (...amount: Amount) => string | null): Valuation {
+function withCurrencies(
+  valuation: Valuation,
+  choose: (figure: Figure, currency: string | null) => string | null,
+): Valuation {
   const { replacementValue, replacementCurrency, comparables, costLines } = valuation;
   const { historicalCost, currency } = valuation.params.indexation;
   return withParams(
@@ -21,19 +22,6 @@ function withCurrencies(valuation: Valuation, choose: (...amount: Amount) => str
     { currency: choose(historicalCost, currency) },
   );
 }
-
-const amountsIn = ({
-  replacementValue,
-  replacementCurrency,
-  comparables,
-  costLines,
-  params,
-}: Valuation): Amount[] => [
-  [replacementValue, replacementCurrency],
-  ...comparables.map((row): Amount => [row.price, row.currency]),
-  ...costLines.map((row): Amount => [row.amount, row.currency]),
-  [params.indexation.historicalCost, params.indexation.currency],
-];
 
 const currenciesOf = remembered(
   (rows: { currency: string | null }[]) => new Set(rows.map((row) => row.currency)),
@@ -52,8 +40,20 @@ export const foreignCurrenciesIn = (valuation: Valuation): string[] =>
     .filter((currency) => isForeign(valuation, currency))
     .sort();
 
-export const hasAmounts = (valuation: Valuation): boolean =>
-  (valuation.adopted?.value ?? null) !== null || amountsIn(valuation).some(([figure]) => figure !== null);
+export const hasAmounts = ({
+  adopted,
+  replacementValue,
+  comparables,
+  costLines,
+  params,
+}: Valuation): boolean =>
+  [
+    adopted?.value ?? null,
+    replacementValue,
+    ...comparables.map(({ price }) => price),
+    ...costLines.map(({ amount }) => amount),
+    params.indexation.historicalCost,
+  ].some((figure) => figure !== null);
 
 /**
  * Changes the valuation's own currency, given which of the two its amounts are in. The rates led to the old one,
