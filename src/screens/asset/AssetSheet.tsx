@@ -62,8 +62,8 @@ export function AssetSheet({ ref, recovered }: AssetSheetProps) {
               <CostPanel form={form} valuation={valuation} />
             </>
           )}
-          {!project && identification}
-          {project ? identification : wear}
+          {identification}
+          {!project && wear}
         </>
       }
       second={

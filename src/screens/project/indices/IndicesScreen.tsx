@@ -96,11 +96,7 @@ export function IndicesScreen({ navigation }: RouteProps<'ProjectIndices'>) {
             )}
           </Panel>
         }
-        second={
-          <>
-            <ProjectRatesPanel project={project} />
-          </>
-        }
+        second={<ProjectRatesPanel project={project} />}
       />
     </Shell>
   );
