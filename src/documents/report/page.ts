@@ -9,6 +9,8 @@ export interface PageSetup {
   paperSize: PaperSize;
   /** iOS's printer is given the margins itself, and the page's own might be added to them. */
   printerSetsPage?: boolean;
+  /** Its photos are blobs of the page that shows it. Any other report holds its own. */
+  hasBlobPhotos?: boolean;
 }
 
 /** WebKit ignores "break-after: avoid", so a heading is wrapped with the first block that follows it. */
@@ -30,7 +32,7 @@ export function numberedSections(
 /** A report as one self-contained page of HTML, which can load nothing and run nothing. */
 export function reportPage(
   heading: ReportHeading,
-  { locale, paperSize, printerSetsPage }: PageSetup,
+  { locale, paperSize, printerSetsPage, hasBlobPhotos }: PageSetup,
   body: Content,
 ): string {
   const { rules, stamp } = footer(heading, locale);
@@ -38,7 +40,7 @@ export function reportPage(
     <html lang="${locale.language}">
       <head>
         <meta charset="utf-8" />
-        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data: blob:" />
+        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:${hasBlobPhotos && ' blob:'}" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${locale.t('report.title')} · ${heading.title}</title>
         <style>${stylesheet(paperSize, printerSetsPage)}${rules}</style>

@@ -19,7 +19,7 @@ const photoAddressUntil =
 
 async function projectHtml(project: Project, { device, checkpoint, signal, ...setup }: ReportSetup) {
   const { pacedProjectReport } = await import('../../documents/report/project/reportParts');
-  const job = { ...setup, ...projectSubjectOf(project, device, setup.locale) };
+  const job = { ...setup, ...projectSubjectOf(project, device, setup.locale), hasBlobPhotos: true };
   const { page, photosLeftOut } = await pacedProjectReport(job, photoAddressUntil(signal), checkpoint);
   return { shown: page, photosLeftOut };
 }

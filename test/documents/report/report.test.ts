@@ -95,7 +95,7 @@ test('photos come in order, and a missing one is said to be left out', () => {
 test('users’ text stays text, and the page can load and run nothing', () => {
   const report = reportOf(withTextEverywhere(pickup, '"></style><script>alert(1)</script>'));
   expect(report).not.toContain('<script');
-  expect(report).toContain(`content="default-src 'none'; style-src 'unsafe-inline'; img-src data: blob:"`);
+  expect(report).toContain(`content="default-src 'none'; style-src 'unsafe-inline'; img-src data:"`);
 });
 
 test('any draft makes a report without a hole in it', () => {
