@@ -5,28 +5,15 @@ import { lineOf } from '../../src/core/projects/assetLine';
 import { allAssets } from '../../src/core/projects/assetList';
 import { remedyFor } from '../../src/core/projects/remedy';
 import { describeReason } from '../../src/locales/describeReason';
-import { english, machineShop, pickupWith, spanish } from '../support/cases';
+import { english, machineShop, pickupAcquired, spanish } from '../support/cases';
 
 const TOO_LATE = 'The acquisition date is after the valuation date';
 const TOO_EARLY = 'The acquisition date is too early for the year made';
 const outcomeOf = ({ value, reason }, locale = english) => value ?? describeReason(reason, locale);
 
 describe('a single valuation', () => {
-  const indexation = {
-    historicalCost: 80_000,
-    acquisitionIndex: 100,
-    currentIndex: 125,
-    depreciation: 'ross',
-  };
-  const resultsFor = (acquisitionDate, boughtUsed) =>
-    appraise(
-      pickupWith({
-        valuationDate: '2026-11-03',
-        replacementValue: 100_000,
-        asset: { acquisitionDate, yearMade: 2021, usefulLifeYears: 10 },
-        params: { indexation: { ...indexation, boughtUsed } },
-      }),
-    ).results;
+  const resultsFor = (date, boughtUsed) =>
+    appraise(pickupAcquired(date, boughtUsed, { replacementValue: 100_000 })).results;
 
   test.each([
     ['2026-11-03', true, 100_000],

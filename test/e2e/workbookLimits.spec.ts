@@ -6,7 +6,7 @@ import { NO_APPRAISER } from '../../src/core/settings';
 import { subjectOf } from '../../src/documents/facts';
 import { buildWorkbook } from '../../src/documents/workbook/buildWorkbook';
 import { buildProjectWorkbook } from '../../src/documents/workbook/project/buildProjectWorkbook';
-import { english, machineShop, pickupWith } from '../support/cases';
+import { english, machineShop, pickupAcquired } from '../support/cases';
 import { besideLabel, recalculated } from './outsideTools';
 
 const [mill] = allAssets(machineShop.assets);
@@ -60,12 +60,6 @@ test('a workbook rounds half a step up in a line of billions', async () => {
 });
 
 test('a valuation’s workbook takes the acquisition dates that the app takes', () => {
-  const indexation = {
-    historicalCost: 80_000,
-    acquisitionIndex: 100,
-    currentIndex: 125,
-    depreciation: 'ross',
-  };
   const cases = [
     ...['2026', '2026-11', '2026-11-03'].map((date) => [date, true, 100_000]),
     ...['2027', '2026-12', '2026-11-04', '2019-12-31'].map((date) => [date, true, '—']),
@@ -74,12 +68,7 @@ test('a valuation’s workbook takes the acquisition dates that the app takes', 
     ['2035-01-01', false, 66_300],
   ];
   const workbooks = cases.map(([acquisitionDate, boughtUsed]) => {
-    const valuation = pickupWith({
-      selectedMethods: ['indexation'],
-      valuationDate: '2026-11-03',
-      asset: { acquisitionDate, yearMade: 2021, usefulLifeYears: 10 },
-      params: { indexation: { ...indexation, boughtUsed } },
-    });
+    const valuation = pickupAcquired(acquisitionDate, boughtUsed, { selectedMethods: ['indexation'] });
     return buildWorkbook(subjectOf(valuation, NO_APPRAISER, english));
   });
   for (const books of [workbooks.map((bytes) => read(bytes)), recalculated(workbooks)])

@@ -79,3 +79,20 @@ export const machineShop = withNewAssets(
   { ...readFields(PROJECT_FIELDS, readCase('machine-shop.json').projects[0], ''), assets: assetListOf([]) },
   valuationsIn('machine-shop.json'),
 );
+
+/** Five years into a life of ten, with a cost that is indexed to 100,000. */
+export const pickupAcquired = (acquisitionDate, boughtUsed, fields) =>
+  pickupWith({
+    ...fields,
+    valuationDate: '2026-11-03',
+    asset: { acquisitionDate, yearMade: 2021, usefulLifeYears: 10 },
+    params: {
+      indexation: {
+        historicalCost: 80_000,
+        acquisitionIndex: 100,
+        currentIndex: 125,
+        depreciation: 'ross',
+        boughtUsed,
+      },
+    },
+  });
