@@ -2,12 +2,12 @@ import { AGE, depreciationAge } from '../../core/age';
 import { isForeign } from '../../core/exchangeRates';
 import { ASSET_FIELDS } from '../../core/fields/asset';
 import { adjustmentGrid, type AdjustmentGrid } from '../../core/methods/comparison';
+import { inEvenParts } from '../../core/parts';
 import { describeGridRow, gridCautions } from '../../locales/describeComparison';
 import { fieldText, optionWord } from '../../locales/describeField';
 import { DASH } from '../../locales/printNumber';
 import type { DocumentSubject } from '../facts';
 import { hint, html, type Content } from './html';
-import { inEvenParts } from './parts';
 
 /** More comparables than this would not fit across a page beside the subject. */
 const MOST_ABREAST = 4;

@@ -1,3 +1,4 @@
+import { inParts } from '../../core/parts';
 import { sum } from '../../core/statistics/summary';
 import { calculatedText, headlineOf, type Fact } from '../../locales/describeOutcome';
 import { describeReason } from '../../locales/describeReason';
@@ -5,7 +6,6 @@ import { DASH, shown } from '../../locales/printNumber';
 import { amountInWords } from '../../locales/words';
 import { appraiserFacts, engagementFacts, reportTitle, stated, type DocumentSubject } from '../facts';
 import { factStrip, hint, html, jpegImage, type Content, type Markup } from './html';
-import { inParts } from './parts';
 import { letterhead } from './statements';
 
 /** In characters: a title that takes one line, and one that is set smaller. */

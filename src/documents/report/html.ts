@@ -1,5 +1,5 @@
+import { inParts } from '../../core/parts';
 import type { Fact } from '../../locales/describeOutcome';
-import { inParts } from './parts';
 
 /** Markup that is safe as it stands. Any plain string that joins it is escaped. */
 export class Markup {

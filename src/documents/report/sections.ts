@@ -1,5 +1,6 @@
 import { remainingLife } from '../../core/age';
 import { SHARED_FIELDS } from '../../core/fields/shared';
+import { inParts } from '../../core/parts';
 import type { AssetPhoto } from '../../core/valuation';
 import type { Fact } from '../../locales/describeOutcome';
 import type { Locale } from '../../locales/locale';
@@ -7,7 +8,6 @@ import { inYears } from '../../locales/names';
 import type { ConstantGroup } from '../constantsInUse';
 import { assetFacts, fieldFacts, stated, type DocumentSubject } from '../facts';
 import { factStrip, factTable, hint, html, jpegImage, together, type Content } from './html';
-import { inParts } from './parts';
 
 const OBSOLESCENCE = [
   [SHARED_FIELDS.functionalPercent, SHARED_FIELDS.functionalReason],

@@ -3,6 +3,7 @@ import { COST_LINE_FIELDS, SHARED_FIELDS } from '../../core/fields/shared';
 import { evaluate } from '../../core/formulas/evaluate';
 import { partsOf } from '../../core/formulas/expression';
 import { METHODS, type MethodId } from '../../core/methods';
+import { inEvenParts } from '../../core/parts';
 import type { Fact } from '../../locales/describeOutcome';
 import { describeStep } from '../../locales/describeStep';
 import { fullMethodName } from '../../locales/names';
@@ -23,7 +24,6 @@ import {
   type Markup,
 } from './html';
 import { inputFacts, rateText, statedValue } from './inputs';
-import { inEvenParts } from './parts';
 import { regressionBlocks, subjectFacts } from './regressionWorking';
 
 function costTables({ valuation, locale }: DocumentSubject): Markup[] {

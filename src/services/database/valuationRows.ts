@@ -1,7 +1,7 @@
 import { groupedBy } from '../../core/groupedBy';
+import { inParts } from '../../core/parts';
 import type { AssetPhoto, Valuation } from '../../core/valuation';
 import { fromRecord, toRecord } from '../../documents/exchange/record';
-import { inParts } from '../../documents/report/parts';
 import { BATCH_SIZE, roomFor } from '../transfer/pacing';
 import { BOUND_LIST, type Connection } from './connection';
 import { listingKeysOf } from './searching';

@@ -1,3 +1,4 @@
+import { inParts } from '../../../core/parts';
 import { allAssets } from '../../../core/projects/assetList';
 import { shortened } from '../../../core/text';
 import type { AssetPhoto } from '../../../core/valuation';
@@ -5,7 +6,6 @@ import type { Locale } from '../../../locales/locale';
 import { standingIn, taggedTitle, type ProjectSubject } from '../../projectFacts';
 import { hint, html, jpegImage, type Content } from '../html';
 import { section } from '../page';
-import { inParts } from '../parts';
 
 const ABREAST = 3;
 /** In characters. The schedule has the name in full. */

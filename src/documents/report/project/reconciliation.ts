@@ -1,10 +1,10 @@
+import { inEvenParts } from '../../../core/parts';
 import { reconciliationOf, stepsStated } from '../../../core/projects/reconciliation';
 import { coverageText } from '../../../locales/describeReconciliation';
 import { counted } from '../../../locales/names';
 import { DASH } from '../../../locales/printNumber';
 import type { ProjectSubject } from '../../projectFacts';
 import { compactTable, figureColumn, hint, html, textColumn, together, type Markup } from '../html';
-import { inEvenParts } from '../parts';
 
 /** More columns of figures than fit across a page go on in another table. */
 const MOST_COLUMNS = 5;

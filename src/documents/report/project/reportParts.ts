@@ -1,6 +1,6 @@
 import type { Checkpoint } from '../../../core/checkpoint';
+import { inParts } from '../../../core/parts';
 import type { Markup } from '../html';
-import { inParts } from '../parts';
 import { projectPage, reportPieces, wholeReport, type ProjectReportJob } from './buildProjectReport';
 import { annexPhotos, photoAnnex, type AnnexPhoto, type LoadedPhoto } from './photoAnnex';
 

@@ -1,7 +1,7 @@
+import { inEvenParts } from '../../../core/parts';
 import type { PaperSize } from '../../../core/settings';
 import { sum } from '../../../core/statistics/summary';
 import { PAGE_MARGIN, PAPER, SCHEDULE } from '../paper';
-import { inEvenParts } from '../parts';
 import type { InputKey } from './scheduleEntry';
 
 /** WebKit prints everything this much larger, so a page holds that much less. */

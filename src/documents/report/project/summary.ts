@@ -1,3 +1,4 @@
+import { inEvenParts } from '../../../core/parts';
 import type { AssetLine } from '../../../core/projects/assetLine';
 import { breakdownOf } from '../../../core/projects/breakdown';
 import { costTotalsOf } from '../../../core/projects/lineFigures';
@@ -6,7 +7,6 @@ import { className, totalLabel } from '../../../locales/describeProject';
 import { DASH } from '../../../locales/printNumber';
 import type { ProjectSubject } from '../../projectFacts';
 import { compactTable, figureColumn, hint, html, textColumn, type Content } from '../html';
-import { inEvenParts } from '../parts';
 import { valuesStated, valueText } from './amounts';
 import { headedTable } from './headedTable';
 import { widthOf } from './scheduleLayout';
